@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+export const tierSchema = z.enum(['guest', 'free', 'premium']);
+
+export const userSchema = z.object({
+  id: z.uuid(),
+  email: z.string().nullable(),
+  tier: tierSchema,
+  trialEndsAt: z.string().nullable(),
+  homeTimeZone: z.string(),
+  createdAt: z.string(),
+});
+
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+});
+
+export type Tier = z.infer<typeof tierSchema>;
+export type User = z.infer<typeof userSchema>;
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { pointSchema } from '../geo/point';
+import { monthClimateSchema, placeIdSchema, placeSchema } from '../places/place';
+import { sightSchema } from '../places/venue';
+import { typedText } from '../text';
+import { calendarDateSchema } from '../time/dates';
+import type { Endpoints } from './endpoint';
+
+const placeParamsSchema = z.object({ id: placeIdSchema });
+
+export const placeEndpoints = {
+  searchPlaces: {
+    summary: 'Find a destination as people type it, best first',
+    method: 'GET',
+    path: '/places',
+    access: 'guest',
+    query: z.object({ q: typedText(200) }),
+    reply: z.object({ places: z.array(placeSchema) }),
+  },
+  getPlace: {
+    summary: 'One place',
+    method: 'GET',
+    path: '/places/:id',
+    access: 'guest',
+    params: placeParamsSchema,
+    reply: placeSchema.extend({
+      climate: z.array(monthClimateSchema).optional(),
+      areas: z.array(
+        pointSchema.extend({
+          id: z.string(),
+          name: z.string(),
+          about: z.string(),
+          isGoodBase: z.boolean(),
+        }),
+      ),
+      /** For a place with no guide, those with one that are within a day trip's reach. */
+      nearbyGuides: z.array(placeSchema),
+    }),
+  },
+  listSights: {
+    summary: "A place's own sights, best first, with their hours on a date",
+    method: 'GET',
+    path: '/places/:id/sights',
+    access: 'guest',
+    params: placeParamsSchema,
+    query: z.object({ date: calendarDateSchema.optional() }),
+    reply: z.object({
+      sights: z.array(
+        sightSchema.extend({ open: z.array(z.tuple([z.string(), z.string()])).optional() }),
+      ),
+    }),
+  },
+  listDestinations: {
+    summary: 'Every place with a guide',
+    method: 'GET',
+    path: '/destinations',
+    access: 'guest',
+    reply: z.object({ destinations: z.array(placeSchema) }),
+  },
+} as const satisfies Endpoints;
