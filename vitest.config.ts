@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { projects: ['core', 'atlas', 'planner', 'server', 'dev'] },
+  test: { projects: ['core', 'atlas', 'planner', 'assistant', 'server', 'dev'] },
 });

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import { bookingInputSchema } from '../bookings/transport';
+import { travelModeSchema } from '../geo/travel';
+import { venueSchema } from '../places/venue';
+import { planChangeSchema } from '../plan/proposal';
+import { picksSchema, unplacedSchema } from '../trips/picks';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+
+/** What the Assistant took a message to be about. `other` is out of scope. */
+export const topicSchema = z.enum([
+  'edit',
+  'booking',
+  'plan',
+  'weather',
+  'packing',
+  'visa',
+  'safety',
+  'health',
+  'plugs',
+  'money',
+  'phrases',
+  'time-zone',
+  'customs',
+  'luggage',
+  'getting-around',
+  'booking-status',
+  'find-food',
+  'find-sights',
+  'find-hotels',
+  'choose-destination',
+  'small-talk',
+  'other',
+]);
+
+export const proposalSchema = z.discriminatedUnion('kind', [
+  planChangeSchema.extend({
+    kind: z.literal('edit'),
+    /** From Pick what to see: what the trip's picks become on Apply. */
+    picks: picksSchema.extend({ unplaced: z.array(unplacedSchema) }).optional(),
+  }),
+  z.object({
+    kind: z.literal('booking'),
+    booking: bookingInputSchema,
+    isArrivalEstimated: z.boolean(),
+  }),
+]);
+
+export const placeCardSchema = z.object({
+  name: z.string(),
+  venue: venueSchema,
+  /** The date whose hours the card shows. */
+  date: z.iso.date(),
+  distance: z
+    .object({ from: z.string(), mode: travelModeSchema, minutes: z.number(), km: z.number() })
+    .optional(),
+});
+
+/** What the Assistant says. The text answers the question without the cards. */
+export const replySchema = z.object({
+  text: z.string(),
+  topic: topicSchema,
+  proposal: proposalSchema.optional(),
+  places: z.array(placeCardSchema).optional(),
+  /** Buttons. Tapping one sends its words as the next message. */
+  choices: z.array(z.string()).optional(),
+  /** Where to look for what Daymark cannot know. */
+  links: z.array(z.object({ label: z.string(), url: z.url({ protocol: /^https$/ }) })).optional(),
+  /** A screen that the reply offers to open. */
+  opens: z.enum(['picker', 'paywall-picks', 'paywall-paste', 'add-booking', 'explore']).optional(),
+});
+
+export const chatMessageSchema = replySchema.partial({ topic: true }).extend({
+  id: z.uuid(),
+  tripId: z.uuid(),
+  role: z.enum(['user', 'assistant']),
+  proposalState: z.enum(['none', 'pending', 'applied', 'discarded']),
+  createdAt: z.string(),
+});
+
+export type Topic = z.infer<typeof topicSchema>;
+export type Proposal = z.infer<typeof proposalSchema>;
+export type PlaceCard = z.infer<typeof placeCardSchema>;
+export type Reply = z.infer<typeof replySchema>;
+export type ChatMessage = z.infer<typeof chatMessageSchema>;
