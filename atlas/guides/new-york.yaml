@@ -722,6 +722,14 @@ eateries:
       cuisine: [bakery], price: 1, serves: [snack], diets: [vegetarian],
       hours: "08:00-20:00; Nov 22-Nov 28 Th off; Dec 25 off", kids: great,
       why: Warm cookies the size of a fist }
+  - { name: Tavern on the Green, area: Central Park, at: [40.7723, -73.9778],
+      cuisine: [american], price: 3, serves: [lunch, dinner], diets: [vegetarian],
+      hours: "11:00-22:00", book: advised,
+      why: A glass dining room in the old sheepfold }
+  - { name: Crown Café, area: Liberty Island, at: [40.6903, -74.0448],
+      cuisine: [american, cafe], price: 2, serves: [lunch, snack], diets: [vegetarian],
+      hours: "10:00-16:00; Nov 22-Nov 28 Th off; Dec 25 off",
+      why: Burgers and salads between ferries }
   - { name: J.G. Melon, aka: [JG Melon], area: Upper East Side, at: [40.7711, -73.9594],
       cuisine: [burgers, american], price: 2, serves: [lunch, dinner],
       hours: "11:30-24:00; Nov 22-Nov 28 Th off; Dec 25 off",

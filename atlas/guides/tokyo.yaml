@@ -942,8 +942,13 @@ dayTrips:
     about: Two Disney parks on the bay, each a full day. DisneySea exists nowhere else, while Disneyland suits small children better.
     sights:
       - { name: Tokyo DisneySea, aka: [DisneySea, Disney Sea, Tokyo Disney, 東京ディズニーシー],
-          is: theme-park, at: [35.6267, 139.8851], fame: 3, minutes: 480, tags: [adventure], setting: mixed, price: 3,
+          is: theme-park, at: [35.6267, 139.8851], fame: 3, minutes: 360, tags: [adventure], setting: mixed, price: 3,
           hours: "09:00-21:00", kids: great, book: required,
           why: The Disney park found only in Japan,
           about: "Themed harbours ring a volcano, with rides from Jules Verne to Frozen.",
           tip: "Tickets are dated and sold online. Install the park's app first, as ride passes go soon after opening." }
+    eateries:
+      - { name: Zambini Brothers' Ristorante, at: [35.6272, 139.8863],
+          cuisine: [italian], price: 1, serves: [lunch, dinner],
+          hours: "10:30-20:30", kids: great,
+          why: Quick pizza and pasta inside DisneySea }
