@@ -99,7 +99,7 @@ transport:
     - [Estrela, Avenida da Liberdade, taxi, 15]
     - [Estrela, Avenidas Novas, taxi, 15]
     - [Estrela, Parque das Nações, taxi, 30]
-    - [Estrela, Príncipe Real, bus, 20]
+    - [Estrela, Príncipe Real, walk, 15]
     - [Graça, Baixa, tram, 25]
     - [Graça, Chiado, tram, 30]
     - [Graça, Bairro Alto, tram, 35]
@@ -308,12 +308,6 @@ sights:
       hours: "24/7", best: sunset,
       why: The classic view across to the castle,
       about: "A two-level garden terrace with a fountain, a kiosk and a tiled panel that names the skyline." }
-  - { name: National Tile Museum, aka: [Museu Nacional do Azulejo, National Azulejo Museum, Tile Museum, Madre de Deus Convent],
-      is: museum, area: Marvila, at: [38.7247, -9.1139], fame: 3, minutes: 90, tags: [art, history, architecture], setting: indoor, price: 2,
-      hours: "Tu-Su 10:00-18:00; May 1,Jun 13 off",
-      why: Five centuries of tiles in a gilded convent,
-      about: "The story of the azulejo, ending in a 23-metre panorama of Lisbon before the earthquake.",
-      tip: "It shut for building work in late 2025, so confirm on its website what is open before you set out." }
   - { name: São Roque Church, aka: [Igreja de São Roque, Church of St Roch, São Roque],
       is: church, area: Bairro Alto, at: [38.7136, -9.1435], fame: 3, minutes: 35, tags: [religion, art], setting: indoor, price: 1,
       hours: "Tu-Sa 10:00-18:00; Mo,Su 13:30-18:00", kids: dull,
@@ -723,6 +717,9 @@ eateries:
   - { name: D'Bacalhau, area: Parque das Nações, at: [38.7722, -9.0925], cuisine: [portuguese], price: 2,
       serves: [lunch, dinner], hours: "12:00-16:00,19:00-23:00",
       why: Four salt-cod classics on one platter }
+  - { name: A Casa do Bacalhau, area: Marvila, at: [38.7310, -9.1065], cuisine: [portuguese], price: 3,
+      serves: [lunch, dinner], hours: "Mo-Sa 12:00-15:00,19:30-23:00",
+      why: Salt cod under a palace's brick vaults }
   - { name: Ponto Final, area: Almada, at: [38.6851, -9.1575], cuisine: [portuguese, seafood], price: 3,
       serves: [lunch, dinner], hours: "We-Mo 12:30-16:00,19:00-22:30", book: required,
       why: Yellow tables on a jetty facing Lisbon,

@@ -527,7 +527,7 @@ sights:
       about: "A walk-through show of moving images and music, with separate programmes for children." }
   - { name: Eiffel Tower lights, aka: [Eiffel Tower at night, Eiffel Tower sparkle, Champ de Mars at night],
       is: viewpoint, area: Champ de Mars, at: [48.8560, 2.2980], fame: 3, minutes: 45, tags: [views], setting: outdoor, price: 0,
-      hours: "18:00-23:15; Mar,Oct 20:00-23:15; Apr,Sep 21:00-23:15; May-Aug 22:00-23:15", best: evening, kids: great, everyDay: true,
+      hours: "18:00-23:15; Mar,Oct 20:00-23:15; Apr,Sep 21:00-23:15; May-Aug 22:00-23:15; May 20-Jul 22:30-23:15", best: evening, kids: great, everyDay: true,
       why: "Five minutes of sparkle, on the hour",
       about: "From the lawns of the Champ de Mars, the floodlit tower glitters with 20,000 bulbs each hour after dark." }
   - { name: Moulin Rouge, aka: [Bal du Moulin Rouge, Moulin Rouge show, Cabaret],
@@ -710,6 +710,9 @@ eateries:
   - { name: Au Bœuf Couronné, aka: [Au Boeuf Couronné], area: La Villette, at: [48.8883, 2.3912], cuisine: [french, steak], price: 3,
       serves: [lunch, dinner], hours: "12:00-15:00,19:00-23:00",
       why: The last of the meat traders' steak houses }
+  - { name: La Rotonde de la Muette, area: Bois de Boulogne, at: [48.8583, 2.2735], cuisine: [french, brasserie], price: 3,
+      serves: [breakfast, lunch, dinner], hours: "07:30-23:30",
+      why: An all-day brasserie near the Marmottan }
   - { name: Berthillon, area: Île de la Cité, at: [48.8517, 2.3567], cuisine: [ice-cream], price: 1,
       serves: [snack], diets: [vegetarian], hours: "We-Su 10:00-20:00; Jul 25-Aug off", kids: great,
       why: Wild strawberry sorbet on the island }
