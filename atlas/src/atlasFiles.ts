@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { deserialize } from 'node:v8';
+
+import type { Place } from '@daymark/core/places/place';
+
+import type { HolidayRegions } from './countries/holidays';
+import type { Guide } from './guides/guide';
+import type { Land } from './places/land';
+import type { PlaceTable } from './places/placeTable';
+import type { SearchIndex } from './search/searchIndex';
+import type { ListedTerminal } from './travel/terminals';
+
+/** The files of a built atlas. They are in V8's own format, which loads typed arrays unparsed. */
+export type AtlasFiles = {
+  destinations: Place[];
+  places: PlaceTable;
+  search: SearchIndex;
+  terminals: ListedTerminal[];
+  airlines: Map<string, string>;
+  land: Land;
+  holidayRegions: HolidayRegions;
+  [guide: `guides/${string}`]: Guide;
+};
+
+export function atlasFilePath(dir: string, name: keyof AtlasFiles): string {
+  return join(dir, `${name}.bin`);
+}
+
+export function readAtlasFile<Name extends keyof AtlasFiles>(
+  dir: string,
+  name: Name,
+): AtlasFiles[Name] {
+  return deserialize(readFileSync(atlasFilePath(dir, name)));
+}

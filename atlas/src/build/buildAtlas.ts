@@ -1,0 +1,95 @@
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { serialize } from 'node:v8';
+
+import { type Destination, destinationSchema } from '@daymark/core/places/destination';
+
+import { atlasFilePath, type AtlasFiles } from '../atlasFiles';
+import { holidayRegionKey, type HolidayRegions } from '../countries/holidays';
+import type { Guide } from '../guides/guide';
+import { readGuide } from '../guides/readGuide';
+import { shippedGuideFiles } from '../guides/shippedGuideFiles';
+import { listCountries, listRegions } from './areas';
+import { buildLand } from './buildLand';
+import { buildPlaceTable } from './buildPlaceTable';
+import { buildSearchIndex } from './buildSearchIndex';
+import { createGrid } from './grid';
+import { listTerminals } from './listTerminals';
+import { markSuburbs } from './markSuburbs';
+import { placeGuide } from './placeGuide';
+import { readAirlines } from './readAirlines';
+import { placesByCode, readAirports } from './readAirports';
+import { readGeoNames } from './readGeoNames';
+import { readRegions, type Region } from './regions';
+import { markWellKnownTowns, readLandmarks } from './wellKnown';
+
+const TOP_SIGHTS = 6;
+
+export type BuildOptions = {
+  /** The folder that `openAtlas` will read. */
+  outDir: string;
+  /** Where the summaries that the app bundles go. */
+  destinationsFile: string;
+  /** The guides to compile, if not those in atlas/guides. */
+  guideFiles?: string[];
+};
+
+/** Compiles the guides and indexes the world's places. A fault in any data file stops it before it writes. */
+export async function buildAtlas({
+  outDir,
+  destinationsFile,
+  guideFiles = shippedGuideFiles(),
+}: BuildOptions): Promise<void> {
+  const writtenGuides = guideFiles.map(readGuide);
+  const regions = readRegions();
+  const towns = readGeoNames(regions);
+  markWellKnownTowns(towns);
+  const entries = towns.concat(readLandmarks(createGrid(towns)));
+  const grid = createGrid(entries);
+  const guides = writtenGuides.map((guide) => placeGuide(guide, entries, grid));
+  markSuburbs(entries, grid);
+  const airports = await readAirports(grid);
+  const airlines = readAirlines();
+  const areas = [...listCountries(entries), ...listRegions(entries, regions)];
+
+  const write = <Name extends keyof AtlasFiles>(
+    name: Name,
+    contents: AtlasFiles[Name],
+  ): Promise<void> => writeAtomically(atlasFilePath(outDir, name), serialize(contents));
+  for (const guide of guides) await write(`guides/${guide.place.id}`, guide);
+  await Promise.all([
+    write('search', buildSearchIndex(entries, areas, placesByCode(airports, entries))),
+    write('places', buildPlaceTable(entries)),
+    write('terminals', listTerminals(airports, guides)),
+    write('airlines', airlines),
+    write('land', buildLand()),
+    write('holidayRegions', toHolidayRegions(regions)),
+  ]);
+  // An atlas opens by this file, so it comes after all that it refers to.
+  await write(
+    'destinations',
+    guides.map(({ place }) => place),
+  );
+  const summaries = guides.filter(({ place }) => place.guide === 'full').map(toDestination);
+  await writeAtomically(destinationsFile, JSON.stringify(summaries));
+}
+
+function toDestination(guide: Guide): Destination {
+  const topSights = guide.sights.slice(0, TOP_SIGHTS);
+  return destinationSchema.parse({ ...guide, ...guide.place, topSights });
+}
+
+function toHolidayRegions(regions: Region[]): HolidayRegions {
+  return new Map(
+    regions.flatMap(({ country, name, code }) =>
+      code ? [[holidayRegionKey(country, name), code] as const] : [],
+    ),
+  );
+}
+
+async function writeAtomically(path: string, contents: string | Buffer): Promise<void> {
+  const draft = `${path}.${process.pid}.tmp`;
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(draft, contents);
+  await rename(draft, path);
+}

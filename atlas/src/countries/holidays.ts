@@ -1,0 +1,46 @@
+import { createRequire } from 'node:module';
+
+import { addDays, type CalendarDate } from '@daymark/core/time/dates';
+import type Holidays from 'date-holidays';
+import { LRUCache } from 'lru-cache';
+
+import type { Atlas } from '../atlas';
+
+const MS_A_DAY = 86_400_000;
+const YEARS_KEPT_IN_MEMORY = 500;
+
+/** The code by which date-holidays knows a region, under its `holidayRegionKey`. */
+export type HolidayRegions = Map<string, string>;
+
+export function holidayRegionKey(country: string, regionName: string | null): string {
+  return `${country} ${regionName}`;
+}
+
+export function createHolidayCalendar(regions: HolidayRegions): Atlas['holidayOn'] {
+  // Loading the rules of every country is slow, so it waits for the first question.
+  const Rules: typeof Holidays = createRequire(import.meta.url)('date-holidays');
+  const years = new LRUCache<string, Map<CalendarDate, string>>({ max: YEARS_KEPT_IN_MEMORY });
+
+  return ({ country, regionName }, date) => {
+    const state = regions.get(holidayRegionKey(country, regionName));
+    const year = Number(date.slice(0, 4));
+    const key = [country, state, year].join();
+    const names = years.get(key) ?? listHolidays(new Rules({ country, state }), year);
+    years.set(key, names);
+    return names.get(date);
+  };
+}
+
+function listHolidays(rules: Holidays, year: number): Map<CalendarDate, string> {
+  // A holiday of several days may have begun in the year before.
+  const holidays = [year - 1, year].flatMap((each) => rules.getHolidays(each, 'en'));
+  return new Map(
+    holidays
+      .filter(({ type }) => type === 'public')
+      .flatMap(({ date, start, end, name }) => {
+        // `date` is the local calendar's. `start` and `end` are instants, good only for the length.
+        const length = Math.max(1, Math.round((end.getTime() - start.getTime()) / MS_A_DAY));
+        return Array.from({ length }, (_, day) => [addDays(date.slice(0, 10), day), name] as const);
+      }),
+  );
+}

@@ -1,0 +1,89 @@
+import { distanceKm } from '@daymark/core/geo/point';
+
+import { localeAt, pointAt } from '../places/placeTable';
+import { findBegun, findMisspelt, findWhole } from './keyList';
+import { type Leniency, matchName } from './matchName';
+import { keysOf } from './nameKeys';
+import { type Match, PROMINENCE, type Searchable } from './searchIndex';
+
+const QUALIFIER_PENALTY = 0.5;
+/** How far "Ubud" may be from the middle of "Bali". */
+const NEIGHBOURHOOD_KM = 150;
+const SHORTEST_NAME = 3;
+
+type RowTest = (row: number) => boolean;
+
+/** Reads the words as a name and where it is: "Paris Texas", "Portland OR USA", "Italy Florence". */
+export function matchQualified(atlas: Searchable, words: string[], leniency: Leniency): Match[] {
+  const matchWithin = (name: string[], isThere: RowTest | undefined, how: Leniency): Match[] =>
+    isThere ? matchName(atlas.index, name, how).filter(({ row }) => isThere(row)) : [];
+
+  return splitsOf(words)
+    .flatMap(([head, tail]) => [
+      ...matchWithin(
+        head,
+        readWhereabouts(atlas, tail, leniency),
+        isName(head) ? leniency : 'whole',
+      ),
+      ...(isName(head) ? matchWithin(tail, readArea(atlas, head, 'whole'), 'whole') : []),
+    ])
+    .map(({ row, score }) => ({ row, score: score - QUALIFIER_PENALTY }));
+}
+
+function readWhereabouts(
+  atlas: Searchable,
+  words: string[],
+  leniency: Leniency,
+): RowTest | undefined {
+  const pairs = splitsOf(words).map(([head, tail]): RowTest | undefined => {
+    const isInRegion = anyOf([readArea(atlas, head, 'whole'), readNeighbour(atlas, head)]);
+    const isInCountry = isInRegion && readArea(atlas, tail, leniency);
+    return isInCountry && ((row) => isInRegion(row) && isInCountry(row));
+  });
+  return anyOf([readArea(atlas, words, leniency), readNeighbour(atlas, words), ...pairs]);
+}
+
+/** A country or region, by name or by code. */
+function readArea(
+  { index, table }: Searchable,
+  words: string[],
+  leniency: Leniency,
+): RowTest | undefined {
+  const keys = keysOf(words);
+  let positions = keys.flatMap((key) => findWhole(index.qualifiers, key));
+  if (positions.length === 0 && leniency !== 'whole')
+    positions = keys.flatMap((key) => findBegun(index.qualifiers, key));
+  if (positions.length === 0 && leniency === 'misspelt')
+    positions = keys.flatMap((key) => findMisspelt(index.qualifiers, key)).map((it) => it.position);
+  if (positions.length === 0) return undefined;
+
+  const ids = new Set(positions.map((position) => index.qualifierIds[position]));
+  return (row) => {
+    const { country, regionId } = localeAt(table, row);
+    return ids.has(country) || ids.has(regionId);
+  };
+}
+
+/** A better-known place close by, such as the island or the city. */
+function readNeighbour({ index, table }: Searchable, words: string[]): RowTest | undefined {
+  if (!isName(words)) return undefined;
+  const points = matchName(index, words, 'whole')
+    .filter(({ score }) => score >= PROMINENCE.notable)
+    .map(({ row }) => pointAt(table, row));
+  if (points.length === 0) return undefined;
+  return (row) =>
+    points.some((point) => distanceKm(point, pointAt(table, row)) <= NEIGHBOURHOOD_KM);
+}
+
+function anyOf(readings: (RowTest | undefined)[]): RowTest | undefined {
+  const tests = readings.filter((test) => test !== undefined);
+  return tests.length === 0 ? undefined : (row) => tests.some((test) => test(row));
+}
+
+function isName(words: string[]): boolean {
+  return words.join('').length >= SHORTEST_NAME;
+}
+
+function splitsOf(words: string[]): [head: string[], tail: string[]][] {
+  return words.slice(1).map((_, last) => [words.slice(0, last + 1), words.slice(last + 1)]);
+}
