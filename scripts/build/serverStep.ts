@@ -1,0 +1,26 @@
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { build } from 'esbuild';
+
+import { ROOT } from '../paths';
+import { BUNDLING } from './bundling';
+import type { Step } from './step';
+
+const MIGRATIONS = 'server/migrations';
+
+const entryPoints = {
+  daymark: './server/src/cli/main.ts',
+  worker: './server/src/features/generation/worker.ts',
+};
+
+export const serverStep: Step = {
+  name: 'server',
+  label: 'Server',
+  code: ['./scripts/build/serverStep.ts', ...Object.values(entryPoints)],
+  files: [MIGRATIONS],
+  async build(outDir) {
+    await build({ ...BUNDLING, entryPoints, outdir: outDir });
+    await cp(join(ROOT, MIGRATIONS), join(outDir, 'migrations'), { recursive: true });
+  },
+};

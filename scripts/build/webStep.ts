@@ -1,0 +1,37 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+import { glob } from 'tinyglobby';
+
+import { runExpo } from '../commands';
+import type { Step } from './step';
+
+const COMPRESSIBLE = '**/*.{html,js,css,json,svg,ttf,otf,ico}';
+
+/** The two highest levels take many times as long, and `npm start` waits for this. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+export const webStep: Step = {
+  name: 'web',
+  label: 'Web app',
+  code: ['./scripts/build/webStep.ts'],
+  files: ['app', 'core/src'],
+  async build(outDir) {
+    await runExpo(['export', '--platform', 'web', '--output-dir', outDir], {
+      // This export talks to the server that serves it, whatever address the shell has set.
+      env: { CI: '1', EXPO_PUBLIC_API_URL: undefined },
+    });
+    const files = await glob(COMPRESSIBLE, { cwd: outDir, absolute: true, dot: true });
+    await Promise.all(files.map(precompress));
+  },
+};
+
+async function precompress(file: string): Promise<void> {
+  const contents = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(contents, BROTLI));
+  await writeFile(
+    `${file}.gz`,
+    await promisify(gzip)(contents, { level: constants.Z_BEST_COMPRESSION }),
+  );
+}

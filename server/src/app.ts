@@ -1,0 +1,61 @@
+import type { Atlas } from '@daymark/atlas/atlas';
+import type { FastifyInstance } from 'fastify';
+
+import type { Database } from './db/database';
+import type { Planner } from './features/generation/plannerPool';
+import { generationRoutes } from './features/generation/routes';
+import { startRunner } from './features/generation/runner';
+import { createGenerationService } from './features/generation/service';
+import { healthRoutes } from './features/health/routes';
+import { placeRoutes } from './features/places/routes';
+import { planRoutes } from './features/plans/routes';
+import { createPlanService } from './features/plans/service';
+import { quotaRoutes } from './features/quota/routes';
+import { sessionRoutes } from './features/sessions/routes';
+import { createSessionService, type SessionService } from './features/sessions/service';
+import { tripRoutes } from './features/trips/routes';
+import { createTripService } from './features/trips/service';
+import { userRoutes } from './features/users/routes';
+import { createHttpServer, type HttpOptions } from './http/httpServer';
+import { createRouter, type Router } from './http/router';
+
+export type AppParts = HttpOptions & { db: Database; atlas: Atlas; planner: Planner };
+
+export type App = {
+  http: FastifyInstance;
+  route: Router;
+  sessions: SessionService;
+  /** Finishes the requests and jobs in hand. The parts are closed by whoever opened them. */
+  close(): Promise<void>;
+};
+
+/** Puts the features together. A new one adds its service to the first list and its routes to the second. */
+export async function createApp({ db, atlas, planner, ...options }: AppParts): Promise<App> {
+  const http = await createHttpServer(options);
+
+  const sessions = createSessionService(db);
+  const trips = createTripService(db, atlas);
+  const plans = createPlanService(db, trips);
+  const runner = startRunner({ db, trips, planner, log: options.log });
+  const generation = createGenerationService({ db, atlas, trips, runner });
+
+  const route = createRouter(http, sessions.authenticate);
+  healthRoutes(route, db);
+  sessionRoutes(route, sessions);
+  userRoutes(route);
+  quotaRoutes(route, db);
+  placeRoutes(route, atlas);
+  tripRoutes(route, trips);
+  planRoutes(route, plans);
+  generationRoutes(route, generation);
+
+  return {
+    http,
+    route,
+    sessions,
+    async close() {
+      await http.close();
+      await runner.stop();
+    },
+  };
+}

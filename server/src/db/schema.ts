@@ -1,0 +1,28 @@
+import { relations } from 'drizzle-orm';
+
+import { bookings } from '../features/bookings/tables';
+import { plans } from '../features/plans/tables';
+import { stays } from '../features/stays/tables';
+import { trips } from '../features/trips/tables';
+
+/** The tables that are read together with a trip, in one query. */
+export const schema = {
+  trips,
+  plans,
+  bookings,
+  stays,
+  tripRelations: relations(trips, ({ one, many }) => ({
+    plan: one(plans),
+    bookings: many(bookings),
+    stays: many(stays),
+  })),
+  planRelations: relations(plans, ({ one }) => ({
+    trip: one(trips, { fields: [plans.tripId], references: [trips.id] }),
+  })),
+  bookingRelations: relations(bookings, ({ one }) => ({
+    trip: one(trips, { fields: [bookings.tripId], references: [trips.id] }),
+  })),
+  stayRelations: relations(stays, ({ one }) => ({
+    trip: one(trips, { fields: [stays.tripId], references: [trips.id] }),
+  })),
+};

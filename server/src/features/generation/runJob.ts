@@ -1,0 +1,89 @@
+import type { Stage, TripDetail } from '@daymark/core/trips/trip';
+import type { Brief } from '@daymark/planner/brief';
+
+import type { Database } from '../../db/database';
+import type { Log } from '../../log';
+import { hasPlan, replacePlan } from '../plans/store';
+import { releasePlan } from '../quota/store';
+import type { TripService } from '../trips/service';
+import { reviseTrip } from '../trips/store';
+import type { Planner, PlanTask } from './plannerPool';
+import { endJob, type Job, LEASE_MS, renewLease, writeForJob } from './store';
+
+/** Only a crash or a database fault earns another try: the planner would fail the same way again. */
+export const MAX_TRIES = 3;
+const RENEWALS_A_LEASE = 4;
+
+export type JobTools = {
+  db: Database;
+  trips: Pick<TripService, 'read'>;
+  planner: Planner;
+  log: Log;
+};
+
+/** Takes a claimed job to its end. If this throws, the lease runs out and the job is claimed again. */
+export async function runJob(tools: JobTools, job: Job): Promise<void> {
+  const { db } = tools;
+  const log = tools.log.child({ tripId: job.tripId });
+  if (job.tries > MAX_TRIES) {
+    log.error(`A generation was cut short ${MAX_TRIES} times`);
+    return giveUp(db, job);
+  }
+  const heartbeat = setInterval(() => {
+    renewLease(db, job).catch((err: unknown) => log.warn({ err }, 'A lease was not renewed'));
+  }, LEASE_MS / RENEWALS_A_LEASE);
+  try {
+    await generate({ ...tools, log }, job);
+  } finally {
+    clearInterval(heartbeat);
+  }
+}
+
+async function generate({ db, trips, planner, log }: JobTools, job: Job): Promise<void> {
+  const trip = await trips.read({ id: job.tripId, ownerId: job.userId });
+
+  let stagesSaved = Promise.resolve();
+  const saveStage = (stage: Stage): void => {
+    stagesSaved = stagesSaved
+      .then(() => writeForJob(db, job, (tx) => reviseTrip(tx, trip.id, { stage })))
+      .catch((err: unknown) => log.warn({ err }, 'A stage was not saved'));
+  };
+  const planned = await planner
+    .plan(toTask(trip), saveStage)
+    .catch((err: unknown) => log.error({ err }, 'A trip could not be planned'));
+  await stagesSaved;
+  if (!planned) return giveUp(db, job);
+
+  await writeForJob(db, job, async (tx) => {
+    await replacePlan(tx, trip, planned);
+    await reviseTrip(tx, trip.id, { status: 'ready', stage: null });
+    await endJob(tx, job);
+  });
+}
+
+function giveUp(db: Database, job: Job): Promise<void> {
+  return writeForJob(db, job, async (tx) => {
+    const status = (await hasPlan(tx, job.tripId)) ? 'ready' : 'failed';
+    await reviseTrip(tx, job.tripId, { status, stage: null, generationFailed: true });
+    await endJob(tx, job);
+    await releasePlan(tx, job);
+  });
+}
+
+function toTask(trip: TripDetail): PlanTask {
+  const brief: Brief = {
+    id: trip.id,
+    startDate: trip.startDate,
+    endDate: trip.endDate,
+    adults: trip.adults,
+    children: trip.children,
+    stops: trip.stops,
+    preferences: trip.preferences,
+    pickedSights: trip.pickedSights,
+    ownSights: trip.ownSights,
+    bookings: trip.bookings,
+    stays: trip.stays,
+  };
+  const { days, departure } = trip;
+  return { brief, previous: days.length > 0 ? { days, departure } : undefined };
+}

@@ -1,0 +1,40 @@
+import type { Atlas } from '@daymark/atlas/atlas';
+import type { ReplyOf } from '@daymark/core/api/endpoint';
+import type { endpoints } from '@daymark/core/api/endpoints';
+import { openSpansOn } from '@daymark/core/places/hours';
+import type { Place } from '@daymark/core/places/place';
+import { type ClockTime, MINUTES_A_DAY, type Span, toClockTime } from '@daymark/core/time/clock';
+import type { CalendarDate } from '@daymark/core/time/dates';
+
+import { notFound } from '../../http/apiError';
+
+export function describePlace(atlas: Atlas, placeId: string): ReplyOf<typeof endpoints.getPlace> {
+  const place = requirePlace(atlas, placeId);
+  const guide = atlas.findGuide(place.id);
+  if (!guide) return { ...place, areas: [], nearbyGuides: atlas.guidesNear(place) };
+  const areas = guide.areas.map(({ aliases, ...area }) => area);
+  return { ...place, climate: guide.climate, areas, nearbyGuides: [] };
+}
+
+export function listSights(
+  atlas: Atlas,
+  placeId: string,
+  date?: CalendarDate,
+): ReplyOf<typeof endpoints.listSights>['sights'] {
+  const sights = atlas.findGuide(requirePlace(atlas, placeId).id)?.sights ?? [];
+  if (!date) return sights;
+  return sights.map((sight) => ({
+    ...sight,
+    open: openSpansOn(sight.hours, date).map(onTheClock),
+  }));
+}
+
+function requirePlace(atlas: Atlas, placeId: string): Place {
+  const place = atlas.findPlace(placeId);
+  if (!place) throw notFound('place');
+  return place;
+}
+
+function onTheClock([from, to]: Span): [ClockTime, ClockTime] {
+  return [toClockTime(from), to >= MINUTES_A_DAY ? '24:00' : toClockTime(to)];
+}

@@ -1,0 +1,71 @@
+import type { Trip, TripDetail } from '@daymark/core/trips/trip';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Database, Transaction } from '../../db/database';
+import { notFound } from '../../http/apiError';
+import { bookings } from '../bookings/tables';
+import { stays } from '../stays/tables';
+import { isTrip, type TripKey } from './store';
+import type { Guides } from './surroundings';
+import { trips } from './tables';
+import { toTrip, toTripDetail, type TripWithParts } from './views';
+
+export type TripService = {
+  list(ownerId: string): Promise<Trip[]>;
+  read(key: TripKey, tx?: Transaction): Promise<TripDetail>;
+  /** Reads a trip that nothing else can then change until the transaction ends. */
+  lock(key: TripKey, tx: Transaction): Promise<TripDetail>;
+  remove(key: TripKey): Promise<void>;
+};
+
+type TripQuery = { execute(key: TripKey): Promise<TripWithParts | undefined> };
+
+export function createTripService(db: Database, guides: Guides): TripService {
+  const tripQuery = prepareTripQuery(db);
+
+  async function read(key: TripKey, tx?: Transaction): Promise<TripDetail> {
+    const row = await (tx ? prepareTripQuery(tx) : tripQuery).execute(key);
+    if (!row) throw notFound('trip');
+    return toTripDetail(guides, row);
+  }
+
+  return {
+    read,
+
+    async list(ownerId) {
+      const rows = await db
+        .select()
+        .from(trips)
+        .where(eq(trips.ownerId, ownerId))
+        .orderBy(trips.startDate, trips.createdAt);
+      return rows.map(toTrip);
+    },
+
+    async lock(key, tx) {
+      // A statement that waits for a lock still sees the other tables as they were, so read afterwards.
+      await tx.select({ id: trips.id }).from(trips).where(isTrip(key)).for('update');
+      return read(key, tx);
+    },
+
+    async remove(key) {
+      const removed = await db.delete(trips).where(isTrip(key)).returning({ id: trips.id });
+      if (removed.length === 0) throw notFound('trip');
+    },
+  };
+}
+
+function prepareTripQuery(db: Database): TripQuery {
+  return db.query.trips
+    .findFirst({
+      where: and(
+        eq(trips.id, sql.placeholder('id')),
+        eq(trips.ownerId, sql.placeholder('ownerId')),
+      ),
+      with: {
+        plan: { columns: { days: true, unplaced: true } },
+        bookings: { orderBy: [bookings.departAt, bookings.id] },
+        stays: { orderBy: [stays.checkIn, stays.id] },
+      },
+    })
+    .prepare('read_trip');
+}

@@ -1,0 +1,30 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+
+import { onlyRow, type Transaction } from '../../db/database';
+import { trips } from './tables';
+
+export type TripRow = typeof trips.$inferSelect;
+export type NewTrip = typeof trips.$inferInsert;
+
+/** A request names a trip together with its owner, so another's trip is simply not found. */
+export type TripKey = { id: string; ownerId: string };
+
+export function isTrip({ id, ownerId }: TripKey): SQL | undefined {
+  return and(eq(trips.id, id), eq(trips.ownerId, ownerId));
+}
+
+export async function insertTrip(tx: Transaction, trip: NewTrip): Promise<TripRow> {
+  return onlyRow(await tx.insert(trips).values(trip).returning());
+}
+
+/** Every change to a trip, or to anything that is read with it, passes here so that `revision` rises. */
+export async function reviseTrip(
+  tx: Transaction,
+  tripId: string,
+  changes: Partial<NewTrip> = {},
+): Promise<void> {
+  await tx
+    .update(trips)
+    .set({ ...changes, revision: sql`${trips.revision} + 1`, updatedAt: sql`clock_timestamp()` })
+    .where(eq(trips.id, tripId));
+}

@@ -1,0 +1,39 @@
+import { fastify, type FastifyInstance, LogController } from 'fastify';
+
+import type { Log } from '../log';
+import { notFound } from './apiError';
+import { setBrowserRules } from './browserRules';
+import { replyWithError } from './errorReplies';
+import { BODY_LIMIT_MB, checkInput } from './input';
+import { serveOpenApi } from './openApi';
+import { serveWebApp } from './webApp';
+
+const REQUEST_TIMEOUT_MS = 60_000;
+
+export type HttpOptions = { log: Log; corsOrigins: string[]; webDir: string };
+
+/** Fastify with all that does not depend on a feature. */
+export async function createHttpServer(options: HttpOptions): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: options.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_MB * 2 ** 20,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: replyWithError,
+    // The database outlasts the last request, so those that arrive during shutdown are answered too.
+    return503OnClosing: false,
+  });
+
+  // A URL can hold a token or what someone typed, so only the route's pattern is logged.
+  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+    log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) => replyWithError(notFound('address'), request, reply));
+  checkInput(app);
+
+  await setBrowserRules(app, options.corsOrigins);
+  await serveOpenApi(app);
+  await serveWebApp(app, options.webDir);
+  return app;
+}

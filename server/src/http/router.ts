@@ -1,0 +1,57 @@
+import type { Endpoint, ParsedRequestOf, ReplyOf } from '@daymark/core/api/endpoint';
+import { errorReplySchema } from '@daymark/core/api/errors';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { type Authenticate, type Caller, requireAccess } from './access';
+import { ApiError } from './apiError';
+
+type Call<Route extends Endpoint> = ParsedRequestOf<Route> &
+  (Route['access'] extends 'public' ? unknown : Caller);
+
+type Handler<Route extends Endpoint> = (
+  call: Call<Route>,
+) => ReplyOf<Route> | Promise<ReplyOf<Route>>;
+
+/** Serves an endpoint. Its handler runs only for a caller with access, and with input that is valid. */
+export type Router = <Route extends Endpoint>(endpoint: Route, handler: Handler<Route>) => void;
+
+export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
+  app.decorateRequest('caller', null);
+
+  async function admit(request: FastifyRequest, access: Endpoint['access']): Promise<void> {
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const caller = token && (await authenticate(token));
+    if (!caller) throw new ApiError('unauthorized', 'Your session is missing or has expired');
+    requireAccess(caller.user, access);
+    request.setDecorator('caller', caller);
+  }
+
+  return <Route extends Endpoint>(endpoint: Route, handler: Handler<Route>) => {
+    const { method, path, summary, access, params, query, body } = endpoint;
+    app.route({
+      method,
+      url: path,
+      schema: {
+        summary,
+        security: access === 'public' ? [] : [{ session: [] }],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { 200: endpoint.reply, default: errorReplySchema },
+      },
+      // The compiler and the tests hold replies to their schemas, which spares each read a second parse.
+      serializerCompiler: () => JSON.stringify,
+      onRequest: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        if (access !== 'public') await admit(request, access);
+      },
+      handler: async (request) =>
+        handler({
+          params: request.params,
+          query: request.query,
+          body: request.body,
+          ...request.getDecorator<Caller | null>('caller'),
+        } as Call<Route>),
+    });
+  };
+}

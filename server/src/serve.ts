@@ -1,0 +1,87 @@
+import { join } from 'node:path';
+
+import { openAtlas } from '@daymark/atlas/openAtlas';
+import closeWithGrace from 'close-with-grace';
+
+import { type App, createApp } from './app';
+import { openEmbedded } from './db/embedded';
+import { openPostgres } from './db/postgres';
+import { startPlannerPool } from './features/generation/plannerPool';
+import { createLog } from './log';
+import { readSettings, type Settings } from './settings';
+import { StartupError } from './startupError';
+
+const SHUTDOWN_LIMIT_MS = 10_000;
+
+/** Misspelt, so that every part of the search is loaded. */
+const WARM_UP_SEARCH = 'Lisbno';
+
+export type ServeOptions = {
+  /** What `npm run build` made. */
+  distDir: string;
+  env: NodeJS.ProcessEnv;
+  /** Adds to the app before it listens. */
+  extend?: (app: App) => void;
+};
+
+/** Runs Daymark as this process's job, until a signal stops it. */
+export async function serve(options: ServeOptions): Promise<void> {
+  try {
+    console.log(`Daymark is ready at ${await start(options)}`);
+  } catch (error) {
+    console.error(error instanceof StartupError ? error.message : error);
+    process.exit(1);
+  }
+}
+
+async function start({ distDir, env, extend }: ServeOptions): Promise<string> {
+  const settings = readSettings(env);
+  const log = createLog(settings.LOG_LEVEL);
+  const atlasDir = join(distDir, 'atlas');
+  const atlas = openAtlas(atlasDir);
+
+  // Started first, so that its threads warm up while the database opens.
+  const workerFile = join(distDir, 'server', 'worker.js');
+  const planner = startPlannerPool({
+    workerFile,
+    atlasDir,
+    threads: settings.PLANNER_THREADS,
+    log,
+  });
+
+  const migrations = join(distDir, 'server', 'migrations');
+  const connection = settings.DATABASE_URL
+    ? await openPostgres(settings.DATABASE_URL, migrations, log)
+    : await openEmbedded(settings.DATA_DIR, migrations, log);
+
+  const app = await createApp({
+    db: connection.db,
+    atlas,
+    planner,
+    log,
+    corsOrigins: settings.CORS_ORIGINS,
+    webDir: join(distDir, 'web'),
+  });
+  extend?.(app);
+  atlas.searchPlaces(WARM_UP_SEARCH);
+
+  const close = async (): Promise<void> => {
+    await app.close();
+    await Promise.all([planner.close(), connection.close()]);
+  };
+  closeWithGrace({ delay: SHUTDOWN_LIMIT_MS, logger: log }, async ({ err }) => {
+    if (err) log.fatal({ err }, 'Stopping after an unexpected error');
+    await close();
+  });
+  return listen(app, settings).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
+}
+
+async function listen({ http }: App, { HOST, PORT }: Settings): Promise<string> {
+  await http.ready();
+  return http.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
+    throw new StartupError(`Cannot listen there: check PORT and HOST. ${String(error)}`);
+  });
+}

@@ -1,0 +1,53 @@
+import { availableParallelism } from 'node:os';
+
+import { z } from 'zod';
+
+import { StartupError } from './startupError';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+function wholeNumber(least: number, most: number): z.ZodCoercedNumber {
+  return z.coerce
+    .number(`must be a whole number from ${least} to ${most}`)
+    .int()
+    .min(least)
+    .max(most);
+}
+
+function isOrigin(text: string): boolean {
+  return URL.canParse(text) && new URL(text).origin === text;
+}
+
+const settingsSchema = z.object({
+  HOST: z
+    .string()
+    .regex(/^[\w.:-]+$/, 'must be an address such as 127.0.0.1')
+    .default('127.0.0.1'),
+  PORT: wholeNumber(0, 65_535).default(3000),
+  DATA_DIR: z.string().default('.data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must begin with postgres://')
+    .optional(),
+  CORS_ORIGINS: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine((origins) => origins.every(isOrigin), 'must list origins such as https://example.com')
+    .default([]),
+  PLANNER_THREADS: wholeNumber(1, 64).default(availableParallelism() > 2 ? 2 : 1),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A blank setting counts as unset. A fault names the setting but not its value, which may be secret. */
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (data) return data;
+  throw new StartupError(
+    error.issues
+      .map(({ path, message }) => `The setting ${String(path[0])} ${message}.`)
+      .join('\n'),
+  );
+}
