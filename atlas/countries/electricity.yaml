@@ -1,0 +1,67 @@
+# Model-written: the plugs (by IEC letter) that the usual sockets take, and the mains voltage.
+- { plugs: [A, B], volts: [100], in: JP }
+- { plugs: [A, B], volts: [110], in: AI CO HT JM TW VG VI GU MP }
+- { plugs: [A, B], volts: [115], in: BB TT }
+- { plugs: [A, B], volts: [120], in: BM BS CA CR DO EC FM GT HN KY MH NI PA PR PW SV SX TC UM US VE }
+- { plugs: [A, B], volts: [127], in: CW MX }
+- { plugs: [A, B], volts: [230], in: AG MS }
+- { plugs: [A, B, C], volts: [127], in: BQ }
+- { plugs: [A, B, C], volts: [220], in: PE PH }
+- { plugs: [A, B, C, E, F], volts: [230], in: LA }
+- { plugs: [A, B, C, F], volts: [120, 220], in: LR }
+- { plugs: [A, B, C, F], volts: [127, 220], in: SR }
+- { plugs: [A, B, C, L], volts: [110, 220], in: CU }
+- { plugs: [A, B, C, O], volts: [230], in: TH }
+- { plugs: [A, B, D, G], volts: [120, 240], in: GY }
+- { plugs: [A, B, D, G], volts: [230], in: KN }
+- { plugs: [A, B, F], volts: [127], in: AW }
+- { plugs: [A, B, F, I], volts: [120], in: AS }
+- { plugs: [A, B, G], volts: [110, 220], in: BZ }
+- { plugs: [A, B, G], volts: [230], in: VC }
+- { plugs: [A, C], volts: [115, 230], in: BO }
+- { plugs: [A, C], volts: [220], in: VN }
+- { plugs: [A, C, G], volts: [230], in: KH }
+- { plugs: [A, C, I], volts: [220], in: CN }
+- { plugs: [A, D, G], volts: [230], in: YE }
+- { plugs: [C], volts: [220], in: AO GA GW MR PY SO TG }
+- { plugs: [C, D], volts: [230], in: PK SD SS }
+- { plugs: [C, D, E], volts: [220], in: CD }
+- { plugs: [C, D, E, F], volts: [220], in: NE TD }
+- { plugs: [C, D, E, K], volts: [230], in: SN }
+- { plugs: [C, D, F, G], volts: [230], in: JO MM }
+- { plugs: [C, D, G], volts: [220], in: BD LB }
+- { plugs: [C, D, G], volts: [230], in: BT IQ MV ZM }
+- { plugs: [C, D, M], volts: [230], in: IN NP }
+- { plugs: [C, E], volts: [220], in: BF BI BJ CF CM DJ GQ KM MA MG ML MN NC PF WF }
+- { plugs: [C, E], volts: [230], in: BE BL CG CI CZ FR GF GP MF MQ PL PM RE SK TN YT }
+- { plugs: [C, E, F], volts: [230], in: MC }
+- { plugs: [C, E, F, I], volts: [220], in: TL }
+- { plugs: [C, E, F, K], volts: [230], in: DK FO GL }
+- { plugs: [C, E, L], volts: [220], in: SY }
+- { plugs: [C, F], volts: [220], in: AF AZ BY CV EG EH GE KG KP KR KZ RU ST TJ TM UZ }
+- { plugs: [C, F], volts: [230], in: AD AL AM AT AX BA BG DE DZ EE ES FI GR HR HU ID IR IS LT LU LV MD ME MK NL NO PT RO RS SE SI SJ TR UA XK }
+- { plugs: [C, F, K], volts: [220], in: GN }
+- { plugs: [C, F, L], volts: [230], in: IT SM UY VA }
+- { plugs: [C, F, M], volts: [220], in: MZ }
+- { plugs: [C, G], volts: [230], in: MU }
+- { plugs: [C, H], volts: [230], in: IL PS }
+- { plugs: [C, I], volts: [220], in: AR }
+- { plugs: [C, J], volts: [230], in: CH LI RW }
+- { plugs: [C, L], volts: [220], in: CL }
+- { plugs: [C, L], volts: [230], in: ER LY }
+- { plugs: [C, F, L], volts: [220], in: ET }
+- { plugs: [C, M, N], volts: [230], in: ZA }
+- { plugs: [C, N], volts: [127, 220], in: BR }
+- { plugs: [D, G], volts: [230], in: DM GH LK NG SL TZ ZW }
+- { plugs: [D, G], volts: [240], in: QA }
+- { plugs: [D, G, M], volts: [220], in: MO }
+- { plugs: [D, G, M], volts: [230], in: BW }
+- { plugs: [D, M], volts: [220], in: NA }
+- { plugs: [G], volts: [220], in: HK }
+- { plugs: [G], volts: [230], in: AC AE BH CY GB GD GG GM IE IM JE MT MW SA SG SH TA }
+- { plugs: [G], volts: [240], in: BN FK GI KE KW LC MY OM SC UG }
+- { plugs: [G, I], volts: [230], in: SB }
+- { plugs: [I], volts: [230], in: AU CC CX NF NU NZ TK TV VU WS }
+- { plugs: [I], volts: [240], in: CK FJ KI NR PG PN TO }
+- { plugs: [M], volts: [220], in: LS }
+- { plugs: [M], volts: [230], in: SZ }
