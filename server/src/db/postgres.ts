@@ -25,7 +25,18 @@ export async function openPostgres(
   // With no listener, a connection that breaks, idle or in use, would end the process.
   const report = (err: Error): void => log.warn({ err }, 'A database connection was lost');
   pool.on('error', report).on('connect', (client) => client.on('error', report));
-  return { db: drizzle(pool, DRIZZLE_OPTIONS), close: () => pool.end() };
+
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle 0.45 never gives back a connection on which BEGIN fails, so outages would empty the pool.
+  db.transaction = async (work, options) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(work, options);
+    } finally {
+      client.release();
+    }
+  };
+  return { db, close: () => pool.end() };
 }
 
 /** Servers that start together take turns. The lock ends with the connection. */

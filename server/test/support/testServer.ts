@@ -1,0 +1,74 @@
+import { join } from 'node:path';
+
+import { openAtlas } from '@daymark/atlas/openAtlas';
+import type { Tier } from '@daymark/core/accounts/user';
+import { afterAll, afterEach, vi } from 'vitest';
+
+import { createApp } from '../../src/app';
+import { onlyRow } from '../../src/db/database';
+import { sessions } from '../../src/features/sessions/tables';
+import { issueTokens } from '../../src/features/sessions/tokens';
+import type { NewUser } from '../../src/features/users/store';
+import type { HttpOptions } from '../../src/http/httpServer';
+import { createLog } from '../../src/log';
+import { createClient, type Send, signedIn, type Traveller } from './client';
+import { DIST } from './paths';
+import { createScriptedPlanner } from './scriptedPlanner';
+import { createStorage, scratchFolder } from './storage';
+
+export const atlas = openAtlas(join(DIST, 'atlas'));
+
+/** The whole app on a database of its own, for the tests of one file. No port is opened. */
+export async function useTestServer(options: Partial<HttpOptions> = {}) {
+  const storage = await createStorage();
+  const planner = createScriptedPlanner(atlas);
+  const logged: string[] = [];
+  const log = createLog('info', { write: (line) => logged.push(line) });
+  const parts = { atlas, planner, log, corsOrigins: [], webDir: await scratchFolder(), ...options };
+
+  async function open() {
+    const connection = await storage.connect(log);
+    const app = await createApp({ ...parts, db: connection.db });
+    return { app, db: connection.db, close: () => app.close().then(connection.close) };
+  }
+  let running = await open();
+  const send: Send = (request) => running.app.http.inject(request);
+
+  afterEach(() => {
+    vi.useRealTimers();
+    Object.assign(planner, { fails: false, gate: Promise.resolve(), tasks: [] });
+  });
+  afterAll(() => running.close().then(storage.drop));
+
+  return {
+    planner,
+    logged,
+    send,
+    /** Another server on the same database. */
+    openTwin: open,
+    stranger: createClient(send),
+    get app() {
+      return running.app;
+    },
+    get db() {
+      return running.db;
+    },
+    async restart() {
+      await running.close();
+      running = await open();
+    },
+    async login(tier: Tier, user?: Partial<NewUser>) {
+      const premiumUntil = tier === 'premium' ? new Date('2099-01-01') : null;
+      const fields = { isGuest: tier === 'guest', homeTimeZone: 'UTC', premiumUntil, ...user };
+      return signedIn(send, await running.app.sessions.startForNewUser(fields));
+    },
+    async refresh({ refreshSession, refreshToken }: Traveller) {
+      return signedIn(send, await refreshSession({ body: { refreshToken } }));
+    },
+    secondPhoneOf: ({ user }: Traveller) =>
+      running.db.transaction(async (tx) => {
+        const { id } = onlyRow(await tx.insert(sessions).values({ userId: user.id }).returning());
+        return signedIn(send, { ...(await issueTokens(tx, { sessionId: id, rotation: 0 })), user });
+      }),
+  };
+}
