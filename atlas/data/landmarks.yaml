@@ -1,5 +1,6 @@
 # Model-written: well-known islands, regions and wonders that GeoNames' list of towns lacks.
 # Each country has its best first, as name: [latitude, longitude, other names].
+# Its region is the nearest town's, unless "@ region" or "@ several" follows the name.
 # Stored trips keep an id made from the name, so add another name rather than changing it.
 
 # Europe
@@ -7,12 +8,12 @@ AL:
   Albanian Riviera: [40.1, 19.75]
 AT:
   Tyrol: [47.25, 11.4, Tirol, Austrian Alps]
-  Salzkammergut: [47.71, 13.62]
+  Salzkammergut @ several: [47.71, 13.62]
   Wachau: [48.36, 15.42, Wachau Valley]
 BE:
   Ardennes: [50.18, 5.58]
 CH:
-  Swiss Alps: [46.62, 8.03, Alps, Bernese Oberland]
+  Swiss Alps @ several: [46.62, 8.03, Alps, Bernese Oberland]
   Matterhorn: [46, 7.72]
   Jungfrau: [46.58, 7.96, Jungfraujoch]
   Lake Geneva: [46.49, 6.73, Lac Léman]
@@ -44,7 +45,7 @@ ES:
   Costa del Sol: [36.55, -4.7]
   Costa Blanca: [38.54, -0.15]
   Basque Country: [43.15, -2.55, Euskadi, País Vasco]
-  Picos de Europa: [43.19, -4.83]
+  Picos de Europa @ several: [43.19, -4.83]
   Alhambra: [37.18, -3.59]
 FI:
   Lapland: [67.4, 26.2, Finnish Lapland, Lappi]
@@ -60,7 +61,7 @@ FR:
   Dordogne: [44.95, 1.05, Périgord]
   Burgundy: [47.05, 4.7, Bourgogne]
   Champagne: [49.04, 3.96]
-  French Alps: [45.5, 6.6]
+  French Alps @ several: [45.5, 6.6]
   Mont Blanc: [45.88, 6.87]
   Disneyland Paris: [48.87, 2.78]
   Verdon Gorge: [43.77, 6.35, Gorges du Verdon]
@@ -111,10 +112,10 @@ GR:
 HR:
   Plitvice Lakes: [44.88, 15.62, Plitvice]
   Istria: [45.2, 13.87]
-  Dalmatia: [43.55, 16.5, Dalmatian Coast]
+  Dalmatia @ several: [43.55, 16.5, Dalmatian Coast]
   Brač: [43.32, 16.64]
 HU:
-  Lake Balaton: [46.92, 17.87, Balaton]
+  Lake Balaton @ several: [46.92, 17.87, Balaton]
 IE:
   Ring of Kerry: [51.9, -9.9]
   Cliffs of Moher: [52.97, -9.42]
@@ -132,10 +133,10 @@ IT:
   Cinque Terre: [44.13, 9.71]
   Lake Como: [45.99, 9.26, Lago di Como]
   Sardinia: [40.1, 9.05, Sardegna]
-  Dolomites: [46.5, 11.85, Dolomiti]
+  Dolomites @ several: [46.5, 11.85, Dolomiti]
   Puglia: [40.8, 17.1, Apulia]
-  Lake Garda: [45.6, 10.68, Lago di Garda, Gardasee]
-  Lake Maggiore: [45.92, 8.55, Lago Maggiore]
+  Lake Garda @ several: [45.6, 10.68, Lago di Garda, Gardasee]
+  Lake Maggiore @ several: [45.92, 8.55, Lago Maggiore]
   Capri: [40.55, 14.23]
   Ischia: [40.73, 13.9]
   Umbria: [42.97, 12.5]
@@ -144,10 +145,10 @@ IT:
   Mount Etna: [37.72, 15, Etna]
   Aeolian Islands: [38.48, 14.95]
 ME:
-  Bay of Kotor: [42.48, 18.69]
+  Bay of Kotor @ several: [42.48, 18.69]
 NO:
   Lofoten: [68.18, 13.85, Lofoten Islands]
-  Norwegian Fjords: [61.1, 6.85, Sognefjord, Fjords]
+  Norwegian Fjords @ several: [61.1, 6.85, Sognefjord, Fjords]
   Geirangerfjord: [62.1, 7.2, Geiranger]
   Flåm: [60.86, 7.11]
   North Cape: [71.16, 25.78, Nordkapp]
@@ -158,10 +159,10 @@ PT:
   Algarve: [37.15, -8.2]
   Madeira: [32.74, -16.97]
   Azores: [37.78, -25.5, Açores]
-  Douro Valley: [41.17, -7.6, Douro]
-  Alentejo: [38.4, -7.9]
+  Douro Valley @ several: [41.17, -7.6, Douro]
+  Alentejo @ several: [38.4, -7.9]
 RO:
-  Transylvania: [46.2, 24.6]
+  Transylvania @ several: [46.2, 24.6]
 RU:
   Lake Baikal: [51.87, 104.85, Baikal]
 SE:
@@ -176,11 +177,11 @@ TR:
   Cappadocia: [38.65, 34.85, Kapadokya]
   Pamukkale: [37.92, 29.12]
   Ephesus: [37.94, 27.34, Efes]
-  Turquoise Coast: [36.4, 29.5, Turkish Riviera]
+  Turquoise Coast @ several: [36.4, 29.5, Turkish Riviera]
 
 # Asia and the Middle East
 CN:
-  Great Wall of China: [40.43, 116.56, Great Wall]
+  Great Wall of China @ several: [40.43, 116.56, Great Wall]
   Yunnan: [25.3, 101.5]
   Tibet: [29.66, 91.1]
   Hainan: [18.9, 109.7]
@@ -192,8 +193,8 @@ ID:
   Komodo: [-8.57, 119.5]
   Gili Islands: [-8.35, 116.05, Gili Trawangan]
   Borobudur: [-7.61, 110.2]
-  Java: [-7.45, 110.2]
-  Sumatra: [0, 101]
+  Java @ several: [-7.45, 110.2]
+  Sumatra @ several: [0, 101]
   Nusa Penida: [-8.73, 115.54]
   Raja Ampat: [-0.42, 130.8]
   Mount Bromo: [-7.93, 112.96, Bromo]
@@ -239,13 +240,13 @@ MM:
 MY:
   Penang: [5.39, 100.27, Penang Island]
   Langkawi: [6.36, 99.78]
-  Borneo: [5.6, 116.6]
+  Borneo @ several: [5.6, 116.6]
   Cameron Highlands: [4.48, 101.38]
   Perhentian Islands: [5.91, 102.74]
 NP:
   Everest Base Camp: [28, 86.85, Mount Everest, Everest]
   Annapurna: [28.45, 83.85]
-  Himalayas: [28.1, 85.4, Himalaya]
+  Himalayas @ several: [28.1, 85.4, Himalaya]
   Chitwan: [27.57, 84.49]
 PH:
   Palawan: [9.85, 118.7]
@@ -269,7 +270,7 @@ TW:
 VN:
   Ha Long Bay: [20.93, 107.1]
   Phu Quoc: [10.25, 103.98]
-  Mekong Delta: [10.1, 105.85]
+  Mekong Delta @ several: [10.1, 105.85]
 
 # Africa
 BW:
@@ -286,8 +287,8 @@ KE:
   Amboseli: [-2.65, 37.26]
   Diani Beach: [-4.3, 39.58]
 MA:
-  Sahara: [31.1, -4, Sahara Desert, Merzouga]
-  Atlas Mountains: [31.14, -7.92, High Atlas]
+  Sahara @ several: [31.1, -4, Sahara Desert, Merzouga]
+  Atlas Mountains @ several: [31.14, -7.92, High Atlas]
 MG:
   Nosy Be: [-13.33, 48.26]
 NA:
@@ -297,20 +298,20 @@ TN:
   Djerba: [33.8, 10.88]
 TZ:
   Zanzibar: [-6.15, 39.3]
-  Serengeti: [-2.35, 34.83]
+  Serengeti @ several: [-2.35, 34.83]
   Kilimanjaro: [-3.1, 37.36, Mount Kilimanjaro]
   Ngorongoro Crater: [-3.2, 35.55, Ngorongoro]
 UG:
   Bwindi: [-1.03, 29.68]
 ZA:
-  Kruger National Park: [-24.4, 31.55, Kruger]
+  Kruger National Park @ several: [-24.4, 31.55, Kruger]
   Garden Route: [-33.98, 22.9]
   Cape Winelands: [-33.88, 19]
   Drakensberg: [-29, 29.42]
 
 # The Americas
 AR:
-  Patagonia: [-49.5, -72.4]
+  Patagonia @ several: [-49.5, -72.4]
   Iguazu Falls: [-25.68, -54.45, Iguazu, Iguassu]
   Perito Moreno Glacier: [-50.47, -73.03]
   El Chaltén: [-49.33, -72.89]
@@ -318,9 +319,8 @@ AR:
 BO:
   Salar de Uyuni: [-20.25, -67.3, Uyuni Salt Flats]
 BR:
-  Amazon: [-3, -60.4, Amazon Rainforest]
-  Pantanal: [-17, -56.8]
-  Fernando de Noronha: [-3.85, -32.42]
+  Amazon @ several: [-3, -60.4, Amazon Rainforest]
+  Pantanal @ several: [-17, -56.8]
   Ilha Grande: [-23.14, -44.2]
   Lençóis Maranhenses: [-2.6, -43]
 BS:
@@ -329,7 +329,7 @@ BZ:
   Caye Caulker: [17.74, -88.03]
   Ambergris Caye: [17.95, -87.95]
 CA:
-  Canadian Rockies: [51.6, -116.3, Rockies]
+  Canadian Rockies @ several: [51.6, -116.3, Rockies]
   Lake Louise: [51.42, -116.19]
   Jasper National Park: [52.87, -118.08, Jasper]
   Vancouver Island: [49.4, -125]
@@ -372,7 +372,7 @@ US:
   Grand Canyon: [36.06, -112.12]
   Hawaii: [21, -157.2]
   Maui: [20.8, -156.35]
-  Yellowstone: [44.55, -110.55]
+  Yellowstone @ Wyoming: [44.55, -110.55]
   Yosemite: [37.75, -119.59]
   Oahu: [21.45, -157.97]
   Kauai: [22.05, -159.5]
@@ -382,7 +382,7 @@ US:
   Bryce Canyon: [37.62, -112.17]
   Arches National Park: [38.7, -109.57]
   Monument Valley: [36.99, -110.1]
-  Death Valley: [36.46, -116.87]
+  Death Valley @ California: [36.46, -116.87]
   Joshua Tree: [34.05, -116.2]
   Glacier National Park: [48.65, -113.8]
   Grand Teton: [43.75, -110.72]
@@ -401,7 +401,7 @@ US:
   Martha's Vineyard: [41.4, -70.62]
   The Hamptons: [40.93, -72.3]
   Outer Banks: [35.95, -75.63, OBX]
-  New England: [43.2, -71.6]
+  New England @ several: [43.2, -71.6]
   Walt Disney World: [28.38, -81.56, Disney World]
   Disneyland: [33.81, -117.92]
   Mount Rushmore: [43.88, -103.46]
@@ -423,8 +423,8 @@ AU:
   Daintree: [-16.2, 145.4]
 NZ:
   Milford Sound: [-44.67, 167.93, Fiordland]
-  South Island: [-43.9, 170.5]
-  North Island: [-38.6, 175.9]
+  South Island @ several: [-43.9, 170.5]
+  North Island @ several: [-38.6, 175.9]
   Bay of Islands: [-35.27, 174.1]
   Mount Cook: [-43.73, 170.1, Aoraki]
   Hobbiton: [-37.87, 175.68]

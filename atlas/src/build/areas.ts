@@ -1,4 +1,4 @@
-import { getCountryData, type TCountryCode } from 'countries-list';
+import { continents, getCountryData, type TCountryCode } from 'countries-list';
 import { z } from 'zod';
 
 import { keysOfName } from '../search/nameKeys';
@@ -13,10 +13,12 @@ const LANGUAGES =
   'ar cs da de el es fi fr he hi id it ja ko nl no pl pt ru sv th tr uk vi zh zh-Hant';
 /** Above any town of the same name, such as Holland in Michigan. */
 const COUNTRY_SCORE = 10;
-/** A region's name counts for a little less than the name of its largest town. */
-const REGION_PENALTY = 0.5;
+/** The countries whose states and provinces are known the world over. */
+const KNOWN_REGIONS = { countries: ['AU', 'CA', 'GB', 'US'], score: 8 };
+/** Any other region's name counts for this much less than its largest town's. */
+const REGION_PENALTY = 1.5;
 
-/** A country or a region: something that qualifies a name, and whose own name offers its best places. */
+/** A continent, country or region. Its name offers its best places, and tells namesakes apart. */
 export type Area = {
   id: string;
   mainKeys: string[];
@@ -27,7 +29,27 @@ export type Area = {
   best: Entry[];
 };
 
-export function listCountries(entries: Entry[]): Area[] {
+export function listAreas(entries: Entry[], regions: Region[]): Area[] {
+  const countries = listCountries(entries);
+  return [...listContinents(countries), ...countries, ...listRegions(entries, regions)];
+}
+
+function listContinents(countries: Area[]): Area[] {
+  const byContinent = groupBy(countries, ({ id }) => getCountryData(id as TCountryCode).continent);
+  return [...byContinent].map(([code, members]) => ({
+    id: continents[code],
+    mainKeys: keysOfName(continents[code]),
+    otherKeys: [],
+    codeKeys: [],
+    score: KNOWN_REGIONS.score,
+    best: members
+      .flatMap(({ best }) => best.slice(0, 1))
+      .sort((one, other) => other.prominence - one.prominence)
+      .slice(0, MOST_RESULTS),
+  }));
+}
+
+function listCountries(entries: Entry[]): Area[] {
   const written = readDataFile('countries.yaml', z.record(z.string(), nameListSchema));
   const namersOf = (languages: string): Intl.DisplayNames[] =>
     languages.split(' ').map((language) => new Intl.DisplayNames(language, { type: 'region' }));
@@ -39,8 +61,8 @@ export function listCountries(entries: Entry[]): Area[] {
       namers.map((namer) => namer.of(id) ?? name);
     return {
       id,
-      mainKeys: [name, ...namesBy(english), ...alias, ...(written[id] ?? [])].flatMap(keysOfName),
-      otherKeys: [native, ...namesBy(foreign)].flatMap(keysOfName),
+      mainKeys: [name, ...namesBy(english), ...(written[id] ?? [])].flatMap(keysOfName),
+      otherKeys: [native, ...alias, ...namesBy(foreign)].flatMap(keysOfName),
       codeKeys: [id, iso3].flatMap(keysOfName),
       score: COUNTRY_SCORE,
       best: bestOf(places),
@@ -48,42 +70,45 @@ export function listCountries(entries: Entry[]): Area[] {
   });
 }
 
-export function listRegions(entries: Entry[], regions: Region[]): Area[] {
+function listRegions(entries: Entry[], regions: Region[]): Area[] {
   const byRegion = groupBy(entries, ({ locale }) => locale.regionId);
-  return regions.map(({ id, name, otherNames, code = '' }) => {
+  return regions.map(({ id, country, name, otherNames, code = '' }) => {
     const places = byRegion.get(id) ?? [];
     const mainKeys = [name, ...otherNames].flatMap(keysOfName);
+    const largest = places.reduce((most, { isTown, size }) => Math.max(most, isTown ? size : 0), 0);
+    const score = KNOWN_REGIONS.countries.includes(country)
+      ? KNOWN_REGIONS.score
+      : Math.max(0, Math.min(largest - REGION_PENALTY, KNOWN_REGIONS.score));
     // Someone who types Leiria means the town, and not the best beach in its district.
     const isNamedAfterPlace = places.some(
-      (place) => place.prominence >= PROMINENCE.notable - 1 && sharesKey(mainKeys, place.mainKeys),
+      (place) => place.prominence >= PROMINENCE.town && sharesKey(mainKeys, place.mainKeys),
     );
-    const largest = places.reduce((size, place) => Math.max(size, place.size), 0);
     return {
       id,
       mainKeys,
       otherKeys: [],
       codeKeys: /^[A-Z]{2,}$/.test(code) ? keysOfName(code) : [],
-      score: Math.min(largest, PROMINENCE.famous) - REGION_PENALTY,
+      score,
       best: isNamedAfterPlace ? [] : bestOf(places),
     };
   });
 }
 
-/** Guides, then the well-known towns and landmarks by turns in their written order, then the largest towns. */
+/** Guides first, and then towns and landmarks by turns: the well-known as listed, and others by size. */
 function bestOf(entries: Entry[]): Entry[] {
-  const unlisted = Number.MAX_SAFE_INTEGER;
-  return entries
+  const rankOf = ({ listing }: Entry): number => listing ?? Number.MAX_SAFE_INTEGER;
+  const ranked = entries
     .filter(({ isTown, listing, guide }) => isTown || listing !== undefined || guide)
-    .sort(
-      (one, other) =>
-        depthOf(other) - depthOf(one) ||
-        (one.listing ?? unlisted) - (other.listing ?? unlisted) ||
-        Number(other.isTown) - Number(one.isTown) ||
-        other.prominence - one.prominence,
-    )
-    .slice(0, MOST_RESULTS);
-}
-
-function depthOf({ guide }: Entry): number {
-  return [undefined, 'short', 'full'].indexOf(guide?.guide ?? undefined);
+    .sort((one, other) => rankOf(one) - rankOf(other) || other.prominence - one.prominence);
+  const towns = ranked.filter(({ landmarkId }) => !landmarkId).slice(0, MOST_RESULTS);
+  const landmarks = ranked.filter(({ landmarkId }) => landmarkId);
+  const best = new Set([
+    ...ranked.filter(({ guide }) => guide?.guide === 'full'),
+    ...ranked.filter(({ guide }) => guide),
+    ...towns.flatMap((town, rank) => [town, ...landmarks.slice(rank, rank + 1)]),
+    ...landmarks,
+    // A small island nation may have only villages.
+    ...entries.slice(0, MOST_RESULTS),
+  ]);
+  return [...best].slice(0, MOST_RESULTS);
 }

@@ -9,7 +9,7 @@ import { holidayRegionKey, type HolidayRegions } from '../countries/holidays';
 import type { Guide } from '../guides/guide';
 import { readGuide } from '../guides/readGuide';
 import { shippedGuideFiles } from '../guides/shippedGuideFiles';
-import { listCountries, listRegions } from './areas';
+import { listAreas } from './areas';
 import { buildLand } from './buildLand';
 import { buildPlaceTable } from './buildPlaceTable';
 import { buildSearchIndex } from './buildSearchIndex';
@@ -18,7 +18,7 @@ import { listTerminals } from './listTerminals';
 import { markSuburbs } from './markSuburbs';
 import { placeGuide } from './placeGuide';
 import { readAirlines } from './readAirlines';
-import { placesByCode, readAirports } from './readAirports';
+import { readAirports } from './readAirports';
 import { readGeoNames } from './readGeoNames';
 import { readRegions, type Region } from './regions';
 import { markWellKnownTowns, readLandmarks } from './wellKnown';
@@ -50,7 +50,7 @@ export async function buildAtlas({
   markSuburbs(entries, grid);
   const airports = await readAirports(grid);
   const airlines = readAirlines();
-  const areas = [...listCountries(entries), ...listRegions(entries, regions)];
+  const areas = listAreas(entries, regions);
 
   const write = <Name extends keyof AtlasFiles>(
     name: Name,
@@ -58,7 +58,7 @@ export async function buildAtlas({
   ): Promise<void> => writeAtomically(atlasFilePath(outDir, name), serialize(contents));
   for (const guide of guides) await write(`guides/${guide.place.id}`, guide);
   await Promise.all([
-    write('search', buildSearchIndex(entries, areas, placesByCode(airports, entries))),
+    write('search', buildSearchIndex(entries, areas, airports)),
     write('places', buildPlaceTable(entries)),
     write('terminals', listTerminals(airports, guides)),
     write('airlines', airlines),

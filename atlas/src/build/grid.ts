@@ -31,10 +31,19 @@ export function createGrid(entries: Entry[]): Grid {
   };
 }
 
-export function nearestInCountry(grid: Grid, point: Point, country: string): Entry | undefined {
+/** The nearest place in a country, or in one region of it. */
+export function nearestIn(
+  grid: Grid,
+  point: Point,
+  country: string,
+  regionName?: string,
+): Entry | undefined {
   for (const km of WIDENING_KM) {
-    const compatriots = grid(point, km).filter(({ locale }) => locale.country === country);
-    if (compatriots.length > 0) return nearestTo(point, compatriots);
+    const found = grid(point, km).filter(
+      ({ locale }) =>
+        locale.country === country && (!regionName || locale.regionName === regionName),
+    );
+    if (found.length > 0) return nearestTo(point, found);
   }
   return undefined;
 }

@@ -5,7 +5,7 @@ import { DataFileError } from '../readYamlFile';
 import { keysOfName } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { type Entry, mostProminent, sharesKey } from './entry';
-import { type Grid, nearestInCountry } from './grid';
+import { type Grid, nearestIn } from './grid';
 
 const TWIN_KM = { town: 30, landmark: 300 };
 const GUIDE_POINTS = { full: 2, short: 1.5 };
@@ -49,7 +49,7 @@ function findTwins({ place, aliases }: Guide, grid: Grid): Entry[] {
 }
 
 function newEntry({ place }: Guide, grid: Grid): Entry {
-  const neighbour = nearestInCountry(grid, place, place.country);
+  const neighbour = nearestIn(grid, place, place.country);
   if (!neighbour) throw new DataFileError([`${place.id}.yaml: at: it is not in ${place.country}`]);
   return {
     name: place.name,

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { keysOfName } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { type Entry, mostProminent, sharesKey } from './entry';
-import { type Grid, nearestInCountry } from './grid';
+import { type Grid, nearestIn } from './grid';
 
 const SIZE_POINTS: Record<string, number> = { large_airport: 3, medium_airport: 1.5 };
 const RUNWAY = { feetAPoint: 5000, longestThatCounts: 13_000 };
@@ -34,6 +34,7 @@ export type Airport = Point & {
   name: string;
   otherNames: string[];
   timeZone: string;
+  isLarge: boolean;
   importance: number;
   serves: Entry;
 };
@@ -58,6 +59,7 @@ export async function readAirports(grid: Grid): Promise<Airport[]> {
       name: row.airport,
       otherNames: [name, city],
       timeZone: validZones.has(row.time) ? row.time : serves.locale.timeZone,
+      isLarge: row.type === 'large_airport',
       importance:
         (SIZE_POINTS[row.type] ?? 0) +
         Math.min(row.runway_length, RUNWAY.longestThatCounts) / RUNWAY.feetAPoint,
@@ -82,7 +84,7 @@ function findServed(grid: Grid, point: Point, country: string, cities: string): 
   return (
     findNamed(grid(point, FURTHEST_SERVED_KM), cities) ??
     mostProminent(grid(point, NEXT_DOOR_KM).filter(isCompatriot)) ??
-    nearestInCountry(grid, point, country)
+    nearestIn(grid, point, country)
   );
 }
 

@@ -30,6 +30,8 @@ const FEATURE_POINTS: Record<string, number> = { PPLC: 0.6, PPLA: 0.2, PPLX: -0.
 /** The population given to a place for which GeoNames has none. */
 const LEAST_POPULATION = 400;
 const AIRPORT_CODE = /^[A-Z]{3}$/;
+/** GeoNames spells out other scripts in lower case, as nobody types them: Paris is "ba li". */
+const MACHINE_ROMANISED = /^[a-z][^A-Z]*$/;
 /** Marks of scholarly transliteration, as in Hyderābād, which English does without. */
 const TRANSLITERATED = /[āēīōūḩḥţşḑẕẓḏṯ‘\u0304\u0327\u0331]/i;
 
@@ -64,7 +66,7 @@ export function readGeoNames(regions: Region[]): Entry[] {
         ? withoutMarks(cell('name'))
         : cell('name'),
       mainKeys: [...new Set([cell('name'), cell('asciiName')])].flatMap(keysOfName),
-      otherKeys: otherNames.flatMap(keysOfName),
+      otherKeys: otherNames.filter((name) => !MACHINE_ROMANISED.test(name)).flatMap(keysOfName),
       lat: Number(cell('lat')),
       lng: Number(cell('lng')),
       locale: localeOf(cell('country'), cell('region'), cell('timeZone')),

@@ -5,7 +5,7 @@ import { DataFileError } from '../readYamlFile';
 import { keysOfName, wordsOf } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { type Entry, mostProminent, sharesKey } from './entry';
-import { type Grid, nearestInCountry } from './grid';
+import { type Grid, nearestIn } from './grid';
 import { groupBy } from './groupBy';
 import { nameListSchema, readDataFile } from './readDataFile';
 
@@ -14,6 +14,7 @@ const FAME_POINTS = 1;
 const TIE_BREAK = 0.01;
 /** An island comes before its chief town of the same name. */
 const LANDMARK_PROMINENCE = PROMINENCE.famous + 0.3;
+const SEVERAL_REGIONS = 'several';
 
 const landmarksSchema = z.record(
   z.string(),
@@ -52,9 +53,11 @@ export function markWellKnownTowns(entries: Entry[]): void {
 export function readLandmarks(towns: Grid): Entry[] {
   const written = readDataFile('landmarks.yaml', landmarksSchema);
   return Object.entries(written).flatMap(([country, landmarks]) =>
-    Object.entries(landmarks).map(([name, [lat, lng, ...otherNames]], listing) => {
-      const neighbour = nearestInCountry(towns, { lat, lng }, country);
-      if (!neighbour) throw new DataFileError([`landmarks.yaml: ${name} is not in ${country}`]);
+    Object.entries(landmarks).map(([label, [lat, lng, ...otherNames]], listing) => {
+      const [name = '', regionName] = label.split(' @ ');
+      const isWide = regionName === SEVERAL_REGIONS;
+      const neighbour = nearestIn(towns, { lat, lng }, country, isWide ? undefined : regionName);
+      if (!neighbour) throw new DataFileError([`landmarks.yaml: ${label} is not in ${country}`]);
       return {
         landmarkId: ['area', ...wordsOf(`${country} ${name}`)].join('-'),
         name,
@@ -62,11 +65,11 @@ export function readLandmarks(towns: Grid): Entry[] {
         otherKeys: [],
         lat,
         lng,
-        locale: neighbour.locale,
+        locale: isWide ? { ...neighbour.locale, regionId: '', regionName: null } : neighbour.locale,
         population: 0,
         isTown: false,
         size: PROMINENCE.famous,
-        prominence: LANDMARK_PROMINENCE - (listing * TIE_BREAK) / 2,
+        prominence: LANDMARK_PROMINENCE,
         listing,
       };
     }),

@@ -1,5 +1,5 @@
 import { type PackedStrings, stringAt } from '../places/packedStrings';
-import { typoCost } from './typoCost';
+import { letterSetOf, typoCost } from './typoCost';
 
 /** The longer a name, the more of it may be mistyped: [letters typed, greatest cost]. */
 const TYPO_LIMITS = [
@@ -10,7 +10,6 @@ const TYPO_LIMITS = [
   [4, 0.75],
 ] as const;
 const MOST_LETTERS_CHANGED = 2;
-const MOST_LETTERS_DIFFERENT = 3;
 const LATIN_KEY = /^[a-z]+$/;
 
 /** Sorted keys, which may repeat. A match is a position in this list. */
@@ -36,19 +35,21 @@ export function findMisspelt({ keys, spellings }: KeyList, typed: string): Missp
   if (limit === undefined || !canBeMisspelt(typed)) return [];
   const typedLetters = letterSetOf(typed);
   const changes = limit > 1 ? MOST_LETTERS_CHANGED : 1;
+  const mostLettersDifferent = changes + 1;
   const found: Misspelling[] = [];
 
   for (let length = typed.length - changes; length <= typed.length + changes; length++) {
-    const { positions, letterSets } = spellings.get(length) ?? {};
-    letterSets?.forEach((letters, candidate) => {
+    const group = spellings.get(length);
+    for (let member = 0; group && member < group.positions.length; member++) {
       // Comparing the sets of letters rules out nearly every key at almost no cost.
-      if (countBits(letters ^ typedLetters) > Math.min(2 * changes, MOST_LETTERS_DIFFERENT)) return;
-      const position = positions?.[candidate] ?? 0;
+      const differentLetters = (group.letterSets[member] ?? 0) ^ typedLetters;
+      if (hasMoreBitsThan(mostLettersDifferent, differentLetters)) continue;
+      const position = group.positions[member] ?? 0;
       const key = stringAt(keys, position);
-      if (key[0] !== typed[0] && key.at(-1) !== typed.at(-1)) return;
+      if (key[0] !== typed[0] && key.at(-1) !== typed.at(-1)) continue;
       const cost = typoCost(typed, key, limit);
       if (cost <= limit) found.push({ position, cost });
-    });
+    }
   }
   return found;
 }
@@ -57,22 +58,18 @@ export function canBeMisspelt(key: string): boolean {
   return LATIN_KEY.test(key);
 }
 
-/** One bit for each letter from a to z that the key has. */
-export function letterSetOf(key: string): number {
-  let letters = 0;
-  for (const letter of key) letters |= 1 << (letter.charCodeAt(0) - 'a'.charCodeAt(0));
-  return letters;
-}
-
-function countBits(bits: number): number {
-  let count = 0;
-  for (let rest = bits; rest !== 0; rest &= rest - 1) count++;
-  return count;
+function hasMoreBitsThan(count: number, bits: number): boolean {
+  let rest = bits;
+  for (let cleared = 0; cleared < count; cleared++) rest &= rest - 1;
+  return rest !== 0;
 }
 
 function positionsBetween(keys: PackedStrings, from: string, before: string): number[] {
-  const first = firstNotBefore(keys, from);
-  return Array.from({ length: firstNotBefore(keys, before) - first }, (_, step) => first + step);
+  const end = firstNotBefore(keys, before);
+  const positions: number[] = [];
+  for (let position = firstNotBefore(keys, from); position < end; position++)
+    positions.push(position);
+  return positions;
 }
 
 function firstNotBefore(keys: PackedStrings, key: string): number {

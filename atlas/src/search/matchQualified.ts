@@ -2,32 +2,37 @@ import { distanceKm } from '@daymark/core/geo/point';
 
 import { localeAt, pointAt } from '../places/placeTable';
 import { findBegun, findMisspelt, findWhole } from './keyList';
-import { type Leniency, matchName } from './matchName';
-import { keysOf } from './nameKeys';
+import { type Leniency, matchName, type NameMatch } from './matchName';
+import { isNameLength, keysOf } from './nameKeys';
 import { type Match, PROMINENCE, type Searchable } from './searchIndex';
 
-const QUALIFIER_PENALTY = 0.5;
+/** What is qualified is more often a town than a region, as "Georgia USA" is. */
+const PENALTY = { place: 0.5, area: 2.5 };
 /** How far "Ubud" may be from the middle of "Bali". */
 const NEIGHBOURHOOD_KM = 150;
-const SHORTEST_NAME = 3;
 
 type RowTest = (row: number) => boolean;
 
 /** Reads the words as a name and where it is: "Paris Texas", "Portland OR USA", "Italy Florence". */
 export function matchQualified(atlas: Searchable, words: string[], leniency: Leniency): Match[] {
-  const matchWithin = (name: string[], isThere: RowTest | undefined, how: Leniency): Match[] =>
+  const matchWithin = (name: string[], isThere: RowTest | undefined, how: Leniency): NameMatch[] =>
     isThere ? matchName(atlas.index, name, how).filter(({ row }) => isThere(row)) : [];
 
   return splitsOf(words)
-    .flatMap(([head, tail]) => [
-      ...matchWithin(
-        head,
-        readWhereabouts(atlas, tail, leniency),
-        isName(head) ? leniency : 'whole',
-      ),
-      ...(isName(head) ? matchWithin(tail, readArea(atlas, head, 'whole'), 'whole') : []),
-    ])
-    .map(({ row, score }) => ({ row, score: score - QUALIFIER_PENALTY }));
+    .flatMap(([head, tail]) => {
+      const whereabouts = readWhereabouts(atlas, tail, leniency);
+      // A short first word, as in "La Paz" or "Al Ain", is neither a state nor half a name.
+      if (!isNameLength(head)) return matchWithin(head, whereabouts, 'whole');
+      const areaFirst = matchWithin(tail, readArea(atlas, head, 'whole'), 'whole');
+      return [
+        ...matchWithin(head, whereabouts, leniency),
+        ...areaFirst.filter(({ isAreaName }) => !isAreaName),
+      ];
+    })
+    .map(({ row, score, isAreaName }) => ({
+      row,
+      score: score - PENALTY[isAreaName ? 'area' : 'place'],
+    }));
 }
 
 function readWhereabouts(
@@ -53,8 +58,10 @@ function readArea(
   let positions = keys.flatMap((key) => findWhole(index.qualifiers, key));
   if (positions.length === 0 && leniency !== 'whole')
     positions = keys.flatMap((key) => findBegun(index.qualifiers, key));
-  if (positions.length === 0 && leniency === 'misspelt')
-    positions = keys.flatMap((key) => findMisspelt(index.qualifiers, key)).map((it) => it.position);
+  if (positions.length === 0 && leniency === 'misspelt') {
+    const misspellings = keys.flatMap((key) => findMisspelt(index.qualifiers, key));
+    positions = misspellings.map(({ position }) => position);
+  }
   if (positions.length === 0) return undefined;
 
   const ids = new Set(positions.map((position) => index.qualifierIds[position]));
@@ -64,11 +71,11 @@ function readArea(
   };
 }
 
-/** A better-known place close by, such as the island or the city. */
+/** A famous place close by, such as the island or the city. */
 function readNeighbour({ index, table }: Searchable, words: string[]): RowTest | undefined {
-  if (!isName(words)) return undefined;
+  if (!isNameLength(words)) return undefined;
   const points = matchName(index, words, 'whole')
-    .filter(({ score }) => score >= PROMINENCE.notable)
+    .filter(({ score, isAreaName }) => score >= PROMINENCE.famous && !isAreaName)
     .map(({ row }) => pointAt(table, row));
   if (points.length === 0) return undefined;
   return (row) =>
@@ -78,10 +85,6 @@ function readNeighbour({ index, table }: Searchable, words: string[]): RowTest |
 function anyOf(readings: (RowTest | undefined)[]): RowTest | undefined {
   const tests = readings.filter((test) => test !== undefined);
   return tests.length === 0 ? undefined : (row) => tests.some((test) => test(row));
-}
-
-function isName(words: string[]): boolean {
-  return words.join('').length >= SHORTEST_NAME;
 }
 
 function splitsOf(words: string[]): [head: string[], tail: string[]][] {

@@ -12,8 +12,17 @@ const SHORT_FORMS = new Map([
   ['and', ''],
 ]);
 
+/** Hebrew and Arabic vowel marks and the hamza, which are written or left out at will. */
+const OPTIONAL_MARKS = /[\u0591-\u05c7\u064b-\u065f]/g;
+const SHORTEST_NAME_BYTES = 3;
+
 export function wordsOf(text: string): string[] {
-  return foldText(text).split(' ').filter(Boolean);
+  return foldText(text).replace(OPTIONAL_MARKS, '').split(' ').filter(Boolean);
+}
+
+/** Three Latin letters can be a name, as can one Chinese character. */
+export function isNameLength(words: string[]): boolean {
+  return Buffer.byteLength(words.join('')) >= SHORTEST_NAME_BYTES;
 }
 
 /** The forms under which a name is filed and looked up: unspaced, in full and with "St" for "Saint". */

@@ -3,9 +3,9 @@ import type { KeyList } from './keyList';
 
 /**
  * A place's prominence is roughly the digits of its population, plus more for fame: a hamlet has 3,
- * a county town 6, and Paris 12. Every score in a search is on this scale.
+ * a market town 5, and Paris 12. Every score in a search is on this scale.
  */
-export const PROMINENCE = { notable: 6, famous: 8.5 };
+export const PROMINENCE = { town: 5, notable: 6, famous: 8.5 };
 
 /** Scores are stored as whole numbers of these steps. */
 export const STEPS_A_POINT = 1000;
@@ -14,6 +14,7 @@ export type SearchIndex = {
   /** Every name of every place. A country or region is filed as a name of each of its best places. */
   names: KeyList;
   rows: Uint32Array;
+  isAreaName: Uint8Array;
   /** For each name, its score when it is typed in full, and when it is only begun or mistyped. */
   wholeScores: Uint16Array;
   partScores: Uint16Array;

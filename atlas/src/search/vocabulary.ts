@@ -2,6 +2,9 @@ function setOf(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
+/** Words that ask for a kind of place, as in "somewhere nice". */
+export const VAGUE_WORDS = setOf('anything anywhere place someplace something somewhere wherever');
+
 /** What people type around the name of a place, or in its stead. */
 const FILLER = setOf(`
   a about an and any around at by during for from i id im in into is it its lets me my near next
@@ -16,17 +19,18 @@ const FILLER = setOf(`
   january february march april may june july august september october november december
   spring summer autumn fall winter christmas easter
   area beach center centre city coast country downtown island islands mountains old region town
-  cheap cold hot romantic sunny warm
-  anything anywhere do dont dunno hello help here hey hi home idea idk know lol maybe no none not
-  nothing nowhere null ok okay perhaps place please pls probably something somewhere sure surprise
-  tbc tbd test thanks there undecided undefined unknown what whatever where yes yet you
+  airport east eastern north northern south southern west western
+  beautiful cheap cold fun good hot quiet romantic sunny warm weather
+  am are be but could decided do dont dunno hello help here hey hi home idea idk just know lol
+  maybe no none not nothing nowhere null ok okay perhaps please pls probably really should sure
+  surprise tbc tbd test thanks there think undecided undefined unknown what whatever where yes yet you
 `);
 
 /** Names of real places that, in the middle of a sentence, are more likely just words. */
 export const EVERYDAY_NAMES = setOf(`
-  airport bar best buy can central delta deal east enterprise gap hit independence liberty
-  lion male man metro mission mobile most much nice normal north orange paradise reading sale
-  same sea south split sun sunrise time union university van west
+  bar best buy can central deal delta enterprise gap hit independence liberty lion male man metro
+  mission mobile most much nice normal orange paradise reading sale same sea split sun sunrise
+  time union university van
 `);
 
 /** What a stop's name has beside the name of its town. */
@@ -37,5 +41,5 @@ export const STOP_WORDS = setOf(`
 `);
 
 export function isFiller(word: string): boolean {
-  return FILLER.has(word) || /^\d/.test(word);
+  return FILLER.has(word) || VAGUE_WORDS.has(word) || /^\d/.test(word);
 }

@@ -1,0 +1,94 @@
+import { wordsOf } from '../search/nameKeys';
+import { PROMINENCE } from '../search/searchIndex';
+import { EVERYDAY_NAMES, isFiller, STOP_WORDS } from '../search/vocabulary';
+import type { Area } from './areas';
+import type { Entry } from './entry';
+import { groupBy } from './groupBy';
+import type { Airport } from './readAirports';
+
+/** The shares of a score that each kind of name earns when it is typed in full, and in part. */
+const SHARES = {
+  mainName: { whole: 1, part: 1 },
+  areaName: { whole: 1, part: 0.84 },
+  otherName: { whole: 0.84, part: 0.75 },
+  looseName: { whole: 0.65, part: 0.6 },
+};
+const SHORTEST_LOOSE_NAME = 4;
+/** These keep an area's best places in order, and stop them filling the list while a name is only begun. */
+const RANK_STEP = { whole: 0.01, part: 0.5 };
+const JUST_BELOW = 0.95;
+
+/** One name of one place, with its scores when typed in full and in part. */
+export type Filing = { key: string; entry: Entry; whole: number; part: number; isAreaName?: true };
+
+export function filePlaceNames(entries: Entry[], airports: Airport[]): Filing[] {
+  const airportsByPlace = groupBy(
+    airports.filter(({ isLarge }) => isLarge),
+    ({ serves }) => serves,
+  );
+  return [...groupBy(entries, ({ locale }) => locale.country).values()].flatMap((compatriots) => {
+    const owners = new Map(
+      compatriots
+        .toSorted((one, other) => one.prominence - other.prominence)
+        .flatMap(({ mainKeys, prominence }) => mainKeys.map((key) => [key, prominence] as const)),
+    );
+    return compatriots.flatMap((entry) =>
+      filePlace(entry, airportsByPlace.get(entry) ?? [], owners),
+    );
+  });
+}
+
+export function fileAreaNames({ mainKeys, otherKeys, score, best }: Area): Filing[] {
+  return [...new Set([...mainKeys, ...otherKeys])].flatMap((key) => {
+    const shares = mainKeys.includes(key) ? SHARES.areaName : SHARES.otherName;
+    return best.map((entry, rank) => ({
+      key,
+      entry,
+      whole: Math.max(0, score * shares.whole - rank * RANK_STEP.whole),
+      part: Math.max(0, score * shares.part - rank * RANK_STEP.part),
+      isAreaName: true,
+    }));
+  });
+}
+
+/** `owners` has the prominence of the country's greatest town of each name. */
+function filePlace(entry: Entry, airports: Airport[], owners: Map<string, number>): Filing[] {
+  const filings = new Map<string, Filing>();
+  // Washington was once called Columbia, but the name belongs to the towns that bear it now.
+  // Only a famous place keeps such a name from a village.
+  const ceilingOf = (key: string): number => {
+    const owner = owners.get(key);
+    if (owner === undefined || entry.mainKeys.includes(key)) return Infinity;
+    return owner < PROMINENCE.town && entry.prominence >= PROMINENCE.famous
+      ? Infinity
+      : owner * JUST_BELOW;
+  };
+  const file = (keys: string[], score: number, shares: typeof SHARES.mainName): void => {
+    for (const key of keys.filter((each) => !filings.has(each))) {
+      const most = ceilingOf(key);
+      const whole = Math.min(score * shares.whole, most);
+      filings.set(key, { key, entry, whole, part: Math.min(score * shares.part, most) });
+    }
+  };
+  // Fame lifts a small town's other names too, but no great city's forgotten ones.
+  const standing = Math.max(entry.size, Math.min(entry.prominence, PROMINENCE.famous));
+  file(entry.mainKeys, entry.prominence, SHARES.mainName);
+  file(entry.otherKeys, standing, SHARES.otherName);
+  if (entry.prominence >= PROMINENCE.notable)
+    file(looseKeysOf(entry, airports), standing, SHARES.looseName);
+  return [...filings.values()];
+}
+
+/** The ends of a name ("Krumlov", but not "City") and the names of a town's airports ("Gatwick"). */
+function looseKeysOf({ name, mainKeys }: Entry, airports: Airport[]): string[] {
+  const words = wordsOf(name);
+  const isTelling = (word: string): boolean =>
+    !words.includes(word) && !mainKeys.includes(word) && !STOP_WORDS.has(word);
+  return [
+    ...words.map((_, start) => words.slice(start)),
+    ...airports.map((airport) => wordsOf(airport.name).filter(isTelling)),
+  ]
+    .filter((phrase) => !phrase.every((word) => isFiller(word) || EVERYDAY_NAMES.has(word)))
+    .map((phrase) => phrase.join(''))
+    .filter((key) => key.length >= SHORTEST_LOOSE_NAME);
+}
