@@ -1,0 +1,47 @@
+import { type ReactNode, useContext, useEffect, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { InSheetContext } from '@/components/sheets/Sheet';
+import { useColors } from '@/hooks/useColors';
+import { layout, motion, typography } from '@/lib/theme';
+
+import { SheetTextInput } from './SheetTextInput';
+
+const { fontFamily, fontSize } = typography.body;
+
+type Props = TextInputProps & { label: string };
+
+/** A bare text input that works both on a screen and in a sheet. */
+export function Input({ label, autoFocus, style, ...props }: Props): ReactNode {
+  const colors = useColors();
+  const Field = useContext(InSheetContext) ? SheetTextInput : TextInput;
+  const [input, setInput] = useState<{ focus: () => void } | null | undefined>();
+
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    // Focus during the slide would make the sheet jump.
+    const timer = setTimeout(() => input?.focus(), motion.sheetMs + motion.quickMs);
+    return () => clearTimeout(timer);
+  }, [autoFocus, input]);
+
+  return (
+    <Field
+      {...props}
+      ref={setInput}
+      aria-label={label}
+      placeholderTextColor={colors.secondary}
+      style={[
+        {
+          fontFamily,
+          fontSize,
+          color: colors.label,
+          minHeight: layout.touchTarget,
+          paddingHorizontal: 0,
+          outlineWidth: 0,
+          outlineStyle: 'solid',
+        },
+        style,
+      ]}
+    />
+  );
+}

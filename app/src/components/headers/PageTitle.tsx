@@ -1,0 +1,24 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/text/Text';
+
+type Props = PropsWithChildren<{ title: string; subtitle?: string }>;
+
+export function PageTitle({ title, subtitle, children }: Props): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text variant="largeTitle" role="heading">
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="subtitle" tone="secondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

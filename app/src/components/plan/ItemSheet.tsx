@@ -1,0 +1,127 @@
+import { isLocated } from '@daymark/core/geo/point';
+import { type Day, everyDay } from '@daymark/core/plan/day';
+import { isFixed, type PlanItem, spanOf } from '@daymark/core/plan/item';
+import { venueOf } from '@daymark/core/plan/surroundings';
+import type { TripDetail } from '@daymark/core/trips/trip';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { ActionBar } from '@/components/buttons/ActionBar';
+import { Sheet } from '@/components/sheets/Sheet';
+import { Remark } from '@/components/text/Remark';
+import { DirectionsButton } from '@/components/venues/DirectionsButton';
+import { VenueSheet } from '@/components/venues/VenueSheet';
+import { Card } from '@/components/views/Card';
+import { Notice } from '@/components/views/Notice';
+import { useFormat } from '@/hooks/useFormat';
+import type { PlanEditor } from '@/hooks/usePlanEditor';
+import { planRowsOf } from '@/lib/planRows';
+import { dotted, spoken } from '@/words/grammar';
+import { planWords } from '@/words/plan';
+import { venueWords } from '@/words/venue';
+
+type Props = {
+  trip: TripDetail;
+  day: Day;
+  item: PlanItem;
+  editor: PlanEditor;
+  onEdit: () => void;
+  onMove: () => void;
+  onClose: () => void;
+};
+
+export function ItemSheet(props: Props): ReactNode {
+  const { trip, day, item, onClose } = props;
+  const format = useFormat();
+  const venue = venueOf(item, trip);
+  const when = dotted(format.dateWithWeekday(day.date), format.span(spanOf(item)));
+  const warnings = planRowsOf(trip, day, format).find((row) => row.item === item)?.warnings ?? [];
+
+  const planDetails = (
+    <>
+      <ItemActions {...props} />
+      {warnings.map((warning, index) => (
+        <Notice key={index} isError icon={TriangleAlert} message={warning} />
+      ))}
+      {!!item.notes && (
+        <Card>
+          <Remark icon={NotebookPen} label={planWords.form.notes} text={item.notes} />
+        </Card>
+      )}
+    </>
+  );
+
+  if (venue)
+    return (
+      <VenueSheet venue={venue} date={day.date} subtitle={when} onClose={onClose}>
+        {planDetails}
+      </VenueSheet>
+    );
+
+  const destination = isLocated(item)
+    ? item
+    : item.placeName && spoken(item.placeName, day.placeName);
+  return (
+    <Sheet title={item.title} subtitle={when} onClose={onClose}>
+      {planDetails}
+      {!!(item.placeName || item.hint) && (
+        <Card className="gap-3">
+          <Remark icon={MapPin} label={planWords.form.place} text={item.placeName} />
+          <Remark icon={Lightbulb} label={venueWords.tip} text={item.hint} />
+        </Card>
+      )}
+      {!!destination && <DirectionsButton to={destination} />}
+    </Sheet>
+  );
+}
+
+function ItemActions({ trip, day, item, editor, onEdit, onMove, onClose }: Props): ReactNode {
+  const words = planWords.actions;
+  const index = day.items.indexOf(item);
+  const isPinned = isFixed(item);
+  const closingAfter = (act: () => unknown) => (): void => {
+    onClose();
+    act();
+  };
+
+  return (
+    <ActionBar
+      actions={[
+        { label: words.edit, icon: Pencil, onPress: onEdit },
+        {
+          label: words.earlier,
+          icon: ArrowUp,
+          isDisabled: isPinned || index === 0,
+          onPress: closingAfter(() => editor.reorder(item, index - 1)),
+        },
+        {
+          label: words.later,
+          icon: ArrowDown,
+          isDisabled: isPinned || item === day.items.at(-1),
+          onPress: closingAfter(() => editor.reorder(item, index + 1)),
+        },
+        {
+          label: words.toDay,
+          icon: CalendarDays,
+          isDisabled: isPinned || everyDay(trip).length === 1,
+          onPress: onMove,
+        },
+        {
+          label: words.delete,
+          icon: Trash,
+          isDestructive: true,
+          isDisabled: item.kind === 'booking',
+          onPress: closingAfter(() => editor.remove(item)),
+        },
+      ]}
+    />
+  );
+}

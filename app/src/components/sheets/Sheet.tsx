@@ -1,0 +1,118 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+
+import type { Action } from '@/components/buttons/Tappable';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+import { layout, motion } from '@/lib/theme';
+
+import { DiscardPrompt } from './DiscardPrompt';
+import { ClosingBackdrop, FixedBackdrop, SheetBackground, SheetGrip } from './SheetChrome';
+import { SheetHeader } from './SheetHeader';
+import { useDialogFocus } from './useDialogFocus';
+import { useDismissKey } from './useDismissKey';
+import { useSheetStack } from './useSheetStack';
+
+const FULL_HEIGHT = ['100%'];
+const ANIMATION = { duration: motion.sheetMs };
+
+export const InSheetContext = createContext(false);
+
+type Props = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  /** The round tick button. */
+  confirm?: Action;
+  /** Fills the screen, for content with a `SheetList`. Otherwise the sheet fits its content, and scrolls. */
+  isTall?: boolean;
+  /** Closing asks first. */
+  hasUnsavedInput?: boolean;
+  onClose: () => void;
+}>;
+
+/** Open for as long as it is rendered. It steps aside while another screen covers its own. */
+export function Sheet(props: Props): ReactNode {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
+  title,
+  subtitle,
+  confirm,
+  isTall,
+  hasUnsavedInput,
+  onClose,
+  children,
+}: Props): ReactNode {
+  const { top, bottom } = useScreenEdges();
+  const { width } = useWindowDimensions();
+  const modal = useRef<BottomSheetModal>(null);
+  const [isAsking, setIsAsking] = useState(false);
+
+  const handleClose = (): void => (hasUnsavedInput ? setIsAsking(true) : onClose());
+  const isTopmost = useSheetStack();
+  useDismissKey(isTopmost, handleClose);
+  const dialogRef = useDialogFocus();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modal.current?.present();
+  }, []);
+
+  const dialog = (
+    <View
+      ref={dialogRef}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      aria-hidden={!isTopmost}
+      tabIndex={-1}
+      onAccessibilityEscape={handleClose}
+      className={`gap-3 px-4 outline-none ${isTall ? 'flex-1' : ''}`}
+      style={!isTall && { paddingBottom: bottom }}
+    >
+      <SheetHeader title={title} subtitle={subtitle} confirm={confirm} onClose={handleClose} />
+      {isAsking && <DiscardPrompt onKeep={() => setIsAsking(false)} onDiscard={onClose} />}
+      <InSheetContext value>{children}</InSheetContext>
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      // By default the whole sheet is announced as one slider, which hides what is in it.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={top + layout.gap}
+      snapPoints={isTall ? FULL_HEIGHT : undefined}
+      enableDynamicSizing={!isTall}
+      enablePanDownToClose={!hasUnsavedInput}
+      // In a browser, that gesture would take touches from the content's own scrolling.
+      enableContentPanningGesture={Platform.OS !== 'web'}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION}
+      style={{ marginHorizontal: Math.max(0, (width - layout.columnWidth) / 2) }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetGrip}
+      backdropComponent={hasUnsavedInput ? FixedBackdrop : ClosingBackdrop}
+      // It also fires for a sheet that has left the tree, by when its owner may be showing another.
+      onDismiss={() => modal.current && onClose()}
+    >
+      {isTall ? (
+        dialog
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{dialog}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,30 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GroupedRow } from '@/components/views/RowGroup';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+
+type Props<Item> = { items: Item[]; header?: ReactNode; renderRow: (item: Item) => ReactNode };
+
+/** The virtualised card of rows in a tall sheet. */
+export function SheetList<Item extends { id: string }>({
+  items,
+  header,
+  renderRow,
+}: Props<Item>): ReactNode {
+  const { bottom } = useScreenEdges();
+  return (
+    <BottomSheetFlatList<Item>
+      data={items}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottom }}
+      ListHeaderComponent={<View className="gap-3 pb-2">{header}</View>}
+      renderItem={({ item, index }) => (
+        <GroupedRow index={index} count={items.length}>
+          {renderRow(item)}
+        </GroupedRow>
+      )}
+    />
+  );
+}

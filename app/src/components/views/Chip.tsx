@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/text/Text';
+
+import { Icon } from './Icon';
+
+const OUTLINES = {
+  secondary: 'border-separator',
+  accent: 'border-accent',
+  meal: 'border-meal',
+  rest: 'border-rest',
+  danger: 'border-danger',
+  onPoster: 'border-transparent bg-scrim/70',
+};
+
+type Props = { label: string; icon?: LucideIcon; tone?: keyof typeof OUTLINES };
+
+export function Chip({ label, icon, tone = 'secondary' }: Props): ReactNode {
+  return (
+    <View
+      className={`min-h-6 max-w-full flex-row items-center gap-1 rounded-full border px-2.5 ${OUTLINES[tone]}`}
+    >
+      {icon && <Icon icon={icon} tone={tone} size={13} />}
+      <Text variant="small" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { shadows } from '@/lib/theme';
+
+const PILL = { borderRadius: 999 };
+
+/** A floating pill: Liquid Glass where the phone has it, and a raised surface elsewhere. */
+export function Glass({ children }: PropsWithChildren): ReactNode {
+  if (isLiquidGlassAvailable())
+    return (
+      <GlassView isInteractive style={PILL}>
+        {children}
+      </GlassView>
+    );
+  return (
+    <View className="rounded-full bg-raised" style={shadows.control}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/text/Text';
+import { posterFor, type PosterPlace } from '@/lib/posters';
+import { gradients } from '@/lib/theme';
+
+type Props = PropsWithChildren<{
+  place: PosterPlace | undefined;
+  title: string;
+  subtitle?: string;
+  isLarge?: boolean;
+  className: string;
+}>;
+
+/** A place's picture with its name. Children sit along the top. */
+export function Poster({ place, title, subtitle, isLarge, className, children }: Props): ReactNode {
+  return (
+    <View className={`justify-between overflow-hidden rounded-poster bg-scrim ${className}`}>
+      <Image
+        source={posterFor(place)}
+        alt=""
+        accessibilityLabel=""
+        contentFit="cover"
+        style={StyleSheet.absoluteFill}
+      />
+      <View className="flex-row flex-wrap gap-1.5 p-3 pr-14">{children}</View>
+      <LinearGradient colors={gradients.posterShade}>
+        <View className="px-4 pb-3.5 pt-10">
+          <Text variant={isLarge ? 'display' : 'title'} tone="onPoster" numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="subtitle" tone="onPoster">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </LinearGradient>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  addDays,
+  type CalendarDate,
+  listDates,
+  monthOf,
+  weekdayOf,
+} from '@daymark/core/time/dates';
+
+export const DAYS_A_WEEK = 7;
+
+/** Enough for any month, so that the calendar keeps its height. */
+const WEEKS_SHOWN = 6;
+
+/** YYYY-MM. */
+export type MonthKey = string;
+export type DateRange = { first: CalendarDate; last: CalendarDate };
+
+export function monthKeyOf(date: CalendarDate): MonthKey {
+  return date.slice(0, 7);
+}
+
+export function yearOf(date: CalendarDate | MonthKey): number {
+  return Number(date.slice(0, 4));
+}
+
+export function dayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}
+
+export function addMonths(month: MonthKey, count: number): MonthKey {
+  return monthKeyOf(new Date(Date.UTC(yearOf(month), monthOf(month) - 1 + count)).toISOString());
+}
+
+export function listMonths({ first, last }: DateRange): MonthKey[] {
+  const length = (yearOf(last) - yearOf(first)) * 12 + monthOf(last) - monthOf(first) + 1;
+  return Array.from({ length }, (_, offset) => addMonths(monthKeyOf(first), offset));
+}
+
+export function isWithin(date: CalendarDate, { first, last }: DateRange): boolean {
+  return first <= date && date <= last;
+}
+
+export function weekAround(date: CalendarDate, firstWeekday: number): CalendarDate[] {
+  const start = addDays(date, -((weekdayOf(date) - firstWeekday + DAYS_A_WEEK) % DAYS_A_WEEK));
+  return listDates(start, addDays(start, DAYS_A_WEEK - 1));
+}
+
+/** A month's page, filled out with days of the months on either side. */
+export function weeksOf(month: MonthKey, firstWeekday: number): CalendarDate[][] {
+  return Array.from({ length: WEEKS_SHOWN }, (_, week) =>
+    weekAround(addDays(`${month}-01`, week * DAYS_A_WEEK), firstWeekday),
+  );
+}

@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+
+export function hasMouse(): boolean {
+  return Platform.OS === 'web' && window.matchMedia('(pointer: fine)').matches;
+}

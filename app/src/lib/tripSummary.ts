@@ -1,0 +1,31 @@
+import { daysUntil, isPast } from '@daymark/core/trips/timeline';
+import type { Trip } from '@daymark/core/trips/trip';
+
+import { dotted } from '@/words/grammar';
+import { measureWords } from '@/words/measures';
+import { tripsWords } from '@/words/trips';
+
+import { yearOf } from './calendar';
+import type { Formatter } from './format';
+
+/** "10–14 May · 2 adults", with the year when it is not this one. */
+export function describeTrip(
+  { startDate, endDate, adults, children }: Trip,
+  format: Formatter,
+  now: Date,
+): string {
+  const dates = format.dateRange(startDate, endDate);
+  return dotted(
+    yearOf(endDate) === now.getFullYear() ? dates : `${dates}, ${yearOf(endDate)}`,
+    tripsWords.party(adults, children),
+  );
+}
+
+/** How a trip stands, in a few words. A past trip needs none. */
+export function describeStanding(trip: Trip, now: Date): string | undefined {
+  if (trip.status === 'generating') return tripsWords.building;
+  if (trip.status === 'failed') return tripsWords.failed;
+  if (isPast(trip, now)) return undefined;
+  const days = daysUntil({ date: trip.startDate, timeZone: trip.timeZone }, now);
+  return days > 0 ? measureWords.daysAway(days) : tripsWords.underWay;
+}

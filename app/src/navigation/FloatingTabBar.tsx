@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tappable } from '@/components/buttons/Tappable';
+import { Text } from '@/components/text/Text';
+import { Glass } from '@/components/views/Glass';
+import { useColors } from '@/hooks/useColors';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+import { layout } from '@/lib/theme';
+
+/** Screens leave room for a bar of a known height. */
+const MAX_TEXT_SCALE = 1.3;
+const ICON_SIZE = 22;
+
+export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
+  const colors = useColors();
+  const { bottom } = useScreenEdges();
+  return (
+    <View role="navigation" className="absolute self-center" style={{ bottom }}>
+      <Glass>
+        <View role="tablist" className="flex-row p-1" style={{ height: layout.tabBarHeight }}>
+          {state.routes.map(({ key, name }, index) => {
+            const { title = name, tabBarIcon } = descriptors[key]?.options ?? {};
+            const focused = index === state.index;
+            const tone = focused ? 'accent' : 'secondary';
+            return (
+              <Tappable
+                key={key}
+                label={title}
+                role="tab"
+                aria-selected={focused}
+                className={`w-[92px] items-center justify-center gap-0.5 rounded-full ${focused ? 'bg-accent/15' : 'bg-accent/0'}`}
+                onPress={() => {
+                  navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                  if (!focused) navigation.navigate(name);
+                }}
+              >
+                {tabBarIcon?.({ focused, color: colors[tone], size: ICON_SIZE })}
+                <Text variant="small" tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                  {title}
+                </Text>
+              </Tappable>
+            );
+          })}
+        </View>
+      </Glass>
+    </View>
+  );
+}

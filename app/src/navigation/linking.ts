@@ -1,0 +1,20 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import type { StackRoutes } from './routes';
+
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: [createURL('/')],
+  config: {
+    // The API owns the rest of the server's paths.
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Explore: 'explore', Trips: 'trips', Account: 'account' } },
+      Destination: 'explore/:destinationId',
+      Builder: 'plan',
+      Trip: 'trips/:tripId',
+      Credits: 'credits',
+    },
+  },
+};

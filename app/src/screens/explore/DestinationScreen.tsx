@@ -1,0 +1,51 @@
+import Compass from 'lucide-react-native/icons/compass';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/buttons/Button';
+import { DestinationGuide } from '@/components/explore/DestinationGuide';
+import { TopBar } from '@/components/headers/TopBar';
+import { EmptyState } from '@/components/views/EmptyState';
+import { Screen } from '@/components/views/Screen';
+import { usePlanTripTo } from '@/hooks/usePlanTripTo';
+import { findDestination } from '@/lib/destinations';
+import type { ScreenProps } from '@/navigation/routes';
+import { useScreenTitle } from '@/navigation/useScreenTitle';
+import { destinationWords } from '@/words/explore';
+
+export function DestinationScreen({ route, navigation }: ScreenProps<'Destination'>): ReactNode {
+  const planTripTo = usePlanTripTo();
+  const destination = findDestination(route.params.destinationId);
+  useScreenTitle(destination?.name);
+
+  if (!destination) {
+    const { missing } = destinationWords;
+    return (
+      <Screen header={<TopBar />}>
+        <EmptyState
+          {...missing}
+          icon={Compass}
+          action={{
+            label: missing.action,
+            onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={<TopBar title={destination.name} />}
+      footer={
+        <Button
+          label={destinationWords.planHere}
+          icon={Sparkles}
+          onPress={() => planTripTo(destination)}
+        />
+      }
+    >
+      <DestinationGuide destination={destination} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { SectionList, View } from 'react-native';
+
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { PageTitle } from '@/components/headers/PageTitle';
+import { SectionHeading } from '@/components/text/SectionHeading';
+import { TripCard } from '@/components/trips/TripCard';
+import { ConnectionNotice } from '@/components/views/ConnectionNotice';
+import { EmptyState } from '@/components/views/EmptyState';
+import { Screen, useContentStyle } from '@/components/views/Screen';
+import { Skeleton } from '@/components/views/Skeleton';
+import { tripsWords } from '@/words/trips';
+
+import { useTrips } from './useTrips';
+
+const CARD_HEIGHTS = [176, 176];
+
+export function TripsScreen(): ReactNode {
+  const { sections, now, isLoading, error, handleRefresh, handleOpen, handlePlan } = useTrips();
+  const contentStyle = useContentStyle();
+  const { empty } = tripsWords;
+
+  return (
+    <Screen hasOwnScroll>
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={
+          <View className="gap-3">
+            <PageTitle title={tripsWords.title} subtitle={tripsWords.subtitle}>
+              <RoundButton label={tripsWords.newTrip} icon={Plus} isPrimary onPress={handlePlan} />
+            </PageTitle>
+            <ConnectionNotice
+              offlineAdvice={tripsWords.offlineAdvice}
+              error={error}
+              onRetry={handleRefresh}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          isLoading ? (
+            <Skeleton heights={CARD_HEIGHTS} />
+          ) : (
+            <EmptyState
+              {...empty}
+              icon={Luggage}
+              action={{ label: empty.action, onPress: handlePlan }}
+            />
+          )
+        }
+        renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}
+        renderItem={({ item }) => (
+          <TripCard trip={item} now={now} onPress={() => handleOpen(item)} />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { TripDetail } from '@daymark/core/trips/trip';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ComponentType, type ReactNode, useState } from 'react';
+
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { SegmentedControl } from '@/components/buttons/SegmentedControl';
+import { TopBar } from '@/components/headers/TopBar';
+import { TripOptionsSheet } from '@/components/trips/TripOptionsSheet';
+import { Screen } from '@/components/views/Screen';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import type { Option } from '@/lib/options';
+import { describeTrip } from '@/lib/tripSummary';
+import { useShowTrips } from '@/navigation/useShowTrips';
+import { planWords } from '@/words/plan';
+import { tripsWords } from '@/words/trips';
+
+import { PlanTab } from './PlanTab';
+import { useTripParams } from './useTripParams';
+
+export type TripTabProps = { trip: TripDetail };
+
+type TripTab = Option<string> & { Content: ComponentType<TripTabProps> };
+
+/** Each tab fills the space under the header and brings its own scrolling. */
+const TABS: [TripTab, ...TripTab[]] = [{ value: 'plan', label: planWords.tab, Content: PlanTab }];
+
+export function TripTabs({ trip }: TripTabProps): ReactNode {
+  const [params, setParams] = useTripParams();
+  const summary = describeTrip(trip, useFormat(), useNow());
+  const [hasOptionsOpen, setHasOptionsOpen] = useState(false);
+  const showTrips = useShowTrips();
+  const { value, Content } = TABS.find((tab) => tab.value === params.tab) ?? TABS[0];
+
+  return (
+    <Screen
+      hasOwnScroll
+      header={
+        <>
+          <TopBar title={trip.title} subtitle={summary}>
+            <RoundButton
+              label={tripsWords.options(trip.title)}
+              icon={Ellipsis}
+              onPress={() => setHasOptionsOpen(true)}
+            />
+          </TopBar>
+          {TABS.length > 1 && (
+            <SegmentedControl
+              isTabs
+              label={tripsWords.sections}
+              options={TABS}
+              value={value}
+              onChange={(tab) => setParams({ tab })}
+            />
+          )}
+        </>
+      }
+    >
+      <Content trip={trip} />
+      {hasOptionsOpen && (
+        <TripOptionsSheet
+          trip={trip}
+          onDeleted={showTrips}
+          onClose={() => setHasOptionsOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

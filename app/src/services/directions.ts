@@ -1,0 +1,16 @@
+import type { Point } from '@daymark/core/geo/point';
+import { Linking, Platform } from 'react-native';
+
+import { venueWords } from '@/words/venue';
+
+import { showErrorToast } from './toasts';
+
+/** Hands over to the phone's maps app, with a position or else the name of a place. */
+export function openDirections(to: Point | string): void {
+  const destination = encodeURIComponent(typeof to === 'string' ? to : `${to.lat},${to.lng}`);
+  const url =
+    Platform.OS === 'ios'
+      ? `https://maps.apple.com/?daddr=${destination}`
+      : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
+  Linking.openURL(url).catch(() => showErrorToast(venueWords.noMaps));
+}

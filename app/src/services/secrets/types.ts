@@ -1,0 +1,4 @@
+export type Secrets = {
+  read: (name: string) => string | null;
+  write: (name: string, value: string) => void;
+};

@@ -1,0 +1,22 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import type { Action } from '@/components/buttons/Tappable';
+import { commonWords } from '@/words/common';
+
+export const TOAST_MS = 6000;
+
+export type ToastDetails = { action?: Action; isError?: boolean };
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  show(message, { action: { label: commonWords.undo, onPress: onUndo } });
+}
+
+export function showErrorToast(message: string): void {
+  show(message, { isError: true });
+}
+
+function show(message: string, details: ToastDetails): void {
+  Toast.show({ type: 'notice', text1: message, props: details, visibilityTime: TOAST_MS });
+  AccessibilityInfo.announceForAccessibility(message);
+}

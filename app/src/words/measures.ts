@@ -1,0 +1,39 @@
+import { Info } from 'luxon';
+
+import { counted } from './grammar';
+
+const language = { locale: 'en-US' };
+
+export const measureWords = {
+  months: {
+    long: Info.months('long', language),
+    short: Info.months('short', language),
+    narrow: Info.months('narrow', language),
+  },
+  weekdays: {
+    long: Info.weekdays('long', language),
+    short: Info.weekdays('short', language),
+    narrow: Info.weekdays('narrow', language),
+  },
+  allYear: 'All year',
+  am: 'AM',
+  pm: 'PM',
+  duration: (hours: number, minutes: number) => {
+    if (hours === 0) return `${minutes} min`;
+    return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
+  },
+  nights: (nights: number) => (nights === 0 ? 'One day' : counted(nights, 'night')),
+  daysAway: (days: number) => {
+    if (days === 0) return 'Today';
+    if (Math.abs(days) === 1) return days > 0 ? 'Tomorrow' : 'Yesterday';
+    return days > 0 ? `${days} days away` : `${-days} days ago`;
+  },
+  calendar: {
+    month: 'Month',
+    selected: 'selected',
+    previous: 'Previous month',
+    next: 'Next month',
+    pickFirst: 'Tap your first day',
+    pickLast: 'Now tap your last day',
+  },
+};
