@@ -1,6 +1,6 @@
 # Model-written: well-known islands, regions and wonders that GeoNames' list of towns lacks.
 # Each country has its best first, as name: [latitude, longitude, other names].
-# Its region is the nearest town's, unless "@ region" or "@ several" follows the name.
+# Its region is the nearest town's, unless "@ region" or "@ none" follows the name.
 # Stored trips keep an id made from the name, so add another name rather than changing it.
 
 # Europe
@@ -8,12 +8,12 @@ AL:
   Albanian Riviera: [40.1, 19.75]
 AT:
   Tyrol: [47.25, 11.4, Tirol, Austrian Alps]
-  Salzkammergut @ several: [47.71, 13.62]
+  Salzkammergut @ none: [47.71, 13.62]
   Wachau: [48.36, 15.42, Wachau Valley]
 BE:
   Ardennes: [50.18, 5.58]
 CH:
-  Swiss Alps @ several: [46.62, 8.03, Alps, Bernese Oberland]
+  Swiss Alps @ none: [46.62, 8.03, Alps, Bernese Oberland]
   Matterhorn: [46, 7.72]
   Jungfrau: [46.58, 7.96, Jungfraujoch]
   Lake Geneva: [46.49, 6.73, Lac Léman]
@@ -45,7 +45,7 @@ ES:
   Costa del Sol: [36.55, -4.7]
   Costa Blanca: [38.54, -0.15]
   Basque Country: [43.15, -2.55, Euskadi, País Vasco]
-  Picos de Europa @ several: [43.19, -4.83]
+  Picos de Europa @ none: [43.19, -4.83]
   Alhambra: [37.18, -3.59]
 FI:
   Lapland: [67.4, 26.2, Finnish Lapland, Lappi]
@@ -55,13 +55,13 @@ FR:
   Loire Valley: [47.41, 0.98, Loire]
   Normandy: [49.18, -0.37, Normandie]
   Corsica: [42.15, 9.08, Corse]
-  Mont Saint-Michel: [48.63, -1.51]
+  Mont Saint-Michel @ Normandy: [48.63, -1.51]
   Brittany: [48.2, -2.9, Bretagne]
   Alsace: [48.26, 7.45]
   Dordogne: [44.95, 1.05, Périgord]
   Burgundy: [47.05, 4.7, Bourgogne]
   Champagne: [49.04, 3.96]
-  French Alps @ several: [45.5, 6.6]
+  French Alps @ none: [45.5, 6.6]
   Mont Blanc: [45.88, 6.87]
   Disneyland Paris: [48.87, 2.78]
   Verdon Gorge: [43.77, 6.35, Gorges du Verdon]
@@ -110,12 +110,12 @@ GR:
   Halkidiki: [40.3, 23.5]
   Cyclades: [37.08, 25.15, Greek Islands]
 HR:
-  Plitvice Lakes: [44.88, 15.62, Plitvice]
+  Plitvice Lakes @ none: [44.88, 15.62, Plitvice]
   Istria: [45.2, 13.87]
-  Dalmatia @ several: [43.55, 16.5, Dalmatian Coast]
+  Dalmatia @ none: [43.55, 16.5, Dalmatian Coast]
   Brač: [43.32, 16.64]
 HU:
-  Lake Balaton @ several: [46.92, 17.87, Balaton]
+  Lake Balaton @ none: [46.92, 17.87, Balaton]
 IE:
   Ring of Kerry: [51.9, -9.9]
   Cliffs of Moher: [52.97, -9.42]
@@ -133,10 +133,10 @@ IT:
   Cinque Terre: [44.13, 9.71]
   Lake Como: [45.99, 9.26, Lago di Como]
   Sardinia: [40.1, 9.05, Sardegna]
-  Dolomites @ several: [46.5, 11.85, Dolomiti]
+  Dolomites @ none: [46.5, 11.85, Dolomiti]
   Puglia: [40.8, 17.1, Apulia]
-  Lake Garda @ several: [45.6, 10.68, Lago di Garda, Gardasee]
-  Lake Maggiore @ several: [45.92, 8.55, Lago Maggiore]
+  Lake Garda @ none: [45.6, 10.68, Lago di Garda, Gardasee]
+  Lake Maggiore @ none: [45.92, 8.55, Lago Maggiore]
   Capri: [40.55, 14.23]
   Ischia: [40.73, 13.9]
   Umbria: [42.97, 12.5]
@@ -145,10 +145,10 @@ IT:
   Mount Etna: [37.72, 15, Etna]
   Aeolian Islands: [38.48, 14.95]
 ME:
-  Bay of Kotor @ several: [42.48, 18.69]
+  Bay of Kotor @ none: [42.48, 18.69]
 NO:
   Lofoten: [68.18, 13.85, Lofoten Islands]
-  Norwegian Fjords @ several: [61.1, 6.85, Sognefjord, Fjords]
+  Norwegian Fjords @ none: [61.1, 6.85, Sognefjord, Fjords]
   Geirangerfjord: [62.1, 7.2, Geiranger]
   Flåm: [60.86, 7.11]
   North Cape: [71.16, 25.78, Nordkapp]
@@ -159,10 +159,10 @@ PT:
   Algarve: [37.15, -8.2]
   Madeira: [32.74, -16.97]
   Azores: [37.78, -25.5, Açores]
-  Douro Valley @ several: [41.17, -7.6, Douro]
-  Alentejo @ several: [38.4, -7.9]
+  Douro Valley @ none: [41.17, -7.6, Douro]
+  Alentejo @ none: [38.4, -7.9]
 RO:
-  Transylvania @ several: [46.2, 24.6]
+  Transylvania @ none: [46.2, 24.6]
 RU:
   Lake Baikal: [51.87, 104.85, Baikal]
 SE:
@@ -172,16 +172,16 @@ SE:
 SI:
   Lake Bled: [46.36, 14.09]
 MT:
-  Gozo: [36.04, 14.25]
+  Gozo @ none: [36.04, 14.25]
 TR:
-  Cappadocia: [38.65, 34.85, Kapadokya]
+  Cappadocia @ none: [38.65, 34.85, Kapadokya]
   Pamukkale: [37.92, 29.12]
   Ephesus: [37.94, 27.34, Efes]
-  Turquoise Coast @ several: [36.4, 29.5, Turkish Riviera]
+  Turquoise Coast @ none: [36.4, 29.5, Turkish Riviera]
 
 # Asia and the Middle East
 CN:
-  Great Wall of China @ several: [40.43, 116.56, Great Wall]
+  Great Wall of China @ none: [40.43, 116.56, Great Wall]
   Yunnan: [25.3, 101.5]
   Tibet: [29.66, 91.1]
   Hainan: [18.9, 109.7]
@@ -193,8 +193,8 @@ ID:
   Komodo: [-8.57, 119.5]
   Gili Islands: [-8.35, 116.05, Gili Trawangan]
   Borobudur: [-7.61, 110.2]
-  Java @ several: [-7.45, 110.2]
-  Sumatra @ several: [0, 101]
+  Java @ none: [-7.45, 110.2]
+  Sumatra @ none: [0, 101]
   Nusa Penida: [-8.73, 115.54]
   Raja Ampat: [-0.42, 130.8]
   Mount Bromo: [-7.93, 112.96, Bromo]
@@ -214,15 +214,15 @@ IN:
 JO:
   Petra: [30.33, 35.45]
   Wadi Rum: [29.58, 35.42]
-  Dead Sea: [31.7, 35.59]
+  Dead Sea @ none: [31.7, 35.59]
 JP:
   Mount Fuji: [35.42, 138.75, Fujisan, 富士山]
   Hokkaido: [43.3, 142.5, 北海道]
   Okinawa: [26.4, 127.82, 沖縄]
   Miyajima: [34.29, 132.32]
-  Naoshima: [34.46, 133.99]
+  Naoshima @ Kagawa: [34.46, 133.99]
   Shirakawa-go: [36.26, 136.91]
-  Kyushu: [32.7, 130.9]
+  Kyushu @ none: [32.7, 130.9]
   Niseko: [42.86, 140.7]
 KH:
   Angkor Wat: [13.41, 103.87, Angkor]
@@ -233,20 +233,20 @@ LK:
   Sigiriya: [7.96, 80.76]
   Ella: [6.87, 81.05]
   Mirissa: [5.95, 80.46]
-  Yala National Park: [6.37, 81.45]
+  Yala National Park @ none: [6.37, 81.45]
 MM:
-  Bagan: [21.17, 94.87]
-  Inle Lake: [20.58, 96.92]
+  Bagan @ none: [21.17, 94.87]
+  Inle Lake @ none: [20.58, 96.92]
 MY:
   Penang: [5.39, 100.27, Penang Island]
   Langkawi: [6.36, 99.78]
-  Borneo @ several: [5.6, 116.6]
+  Borneo @ none: [5.6, 116.6]
   Cameron Highlands: [4.48, 101.38]
   Perhentian Islands: [5.91, 102.74]
 NP:
   Everest Base Camp: [28, 86.85, Mount Everest, Everest]
   Annapurna: [28.45, 83.85]
-  Himalayas @ several: [28.1, 85.4, Himalaya]
+  Himalayas @ none: [28.1, 85.4, Himalaya]
   Chitwan: [27.57, 84.49]
 PH:
   Palawan: [9.85, 118.7]
@@ -261,16 +261,16 @@ TH:
   Koh Tao: [10.09, 99.84]
   Koh Lanta: [7.58, 99.06]
   Koh Chang: [12.06, 102.32]
-  Khao Sok: [8.91, 98.53]
+  Khao Sok @ Surat Thani: [8.91, 98.53]
   Khao Lak: [8.65, 98.25]
   Railay: [8.01, 98.84]
 TW:
-  Taroko Gorge: [24.17, 121.56, Taroko]
-  Sun Moon Lake: [23.86, 120.91]
+  Taroko Gorge @ none: [24.17, 121.56, Taroko]
+  Sun Moon Lake @ none: [23.86, 120.91]
 VN:
   Ha Long Bay: [20.93, 107.1]
   Phu Quoc: [10.25, 103.98]
-  Mekong Delta @ several: [10.1, 105.85]
+  Mekong Delta @ none: [10.1, 105.85]
 
 # Africa
 BW:
@@ -283,35 +283,35 @@ EG:
   Abu Simbel: [22.35, 31.62]
   Valley of the Kings: [25.74, 32.6]
 KE:
-  Maasai Mara: [-1.49, 35.14, Masai Mara]
-  Amboseli: [-2.65, 37.26]
+  Maasai Mara @ none: [-1.49, 35.14, Masai Mara]
+  Amboseli @ none: [-2.65, 37.26]
   Diani Beach: [-4.3, 39.58]
 MA:
-  Sahara @ several: [31.1, -4, Sahara Desert, Merzouga]
-  Atlas Mountains @ several: [31.14, -7.92, High Atlas]
+  Sahara @ none: [31.1, -4, Sahara Desert, Merzouga]
+  Atlas Mountains @ none: [31.14, -7.92, High Atlas]
 MG:
   Nosy Be: [-13.33, 48.26]
 NA:
   Sossusvlei: [-24.6, 15.6, Namib Desert]
-  Etosha: [-19.03, 16.3]
+  Etosha @ none: [-19.03, 16.3]
 TN:
   Djerba: [33.8, 10.88]
 TZ:
   Zanzibar: [-6.15, 39.3]
-  Serengeti @ several: [-2.35, 34.83]
+  Serengeti @ none: [-2.35, 34.83]
   Kilimanjaro: [-3.1, 37.36, Mount Kilimanjaro]
   Ngorongoro Crater: [-3.2, 35.55, Ngorongoro]
 UG:
   Bwindi: [-1.03, 29.68]
 ZA:
-  Kruger National Park @ several: [-24.4, 31.55, Kruger]
+  Kruger National Park @ none: [-24.4, 31.55, Kruger]
   Garden Route: [-33.98, 22.9]
   Cape Winelands: [-33.88, 19]
   Drakensberg: [-29, 29.42]
 
 # The Americas
 AR:
-  Patagonia @ several: [-49.5, -72.4]
+  Patagonia @ none: [-49.5, -72.4]
   Iguazu Falls: [-25.68, -54.45, Iguazu, Iguassu]
   Perito Moreno Glacier: [-50.47, -73.03]
   El Chaltén: [-49.33, -72.89]
@@ -319,8 +319,8 @@ AR:
 BO:
   Salar de Uyuni: [-20.25, -67.3, Uyuni Salt Flats]
 BR:
-  Amazon @ several: [-3, -60.4, Amazon Rainforest]
-  Pantanal @ several: [-17, -56.8]
+  Amazon @ none: [-3, -60.4, Amazon Rainforest]
+  Pantanal @ none: [-17, -56.8]
   Ilha Grande: [-23.14, -44.2]
   Lençóis Maranhenses: [-2.6, -43]
 BS:
@@ -329,7 +329,7 @@ BZ:
   Caye Caulker: [17.74, -88.03]
   Ambergris Caye: [17.95, -87.95]
 CA:
-  Canadian Rockies @ several: [51.6, -116.3, Rockies]
+  Canadian Rockies @ none: [51.6, -116.3, Rockies]
   Lake Louise: [51.42, -116.19]
   Jasper National Park: [52.87, -118.08, Jasper]
   Vancouver Island: [49.4, -125]
@@ -342,7 +342,7 @@ CO:
   Tayrona: [11.3, -74]
 CR:
   Arenal: [10.47, -84.7, Arenal Volcano]
-  Monteverde: [10.31, -84.82]
+  Monteverde @ none: [10.31, -84.82]
   Manuel Antonio: [9.4, -84.15]
   Tortuguero: [10.54, -83.5]
 EC:
@@ -351,7 +351,7 @@ GT:
   Lake Atitlán: [14.72, -91.18, Atitlán]
   Tikal: [17.22, -89.62]
 KY:
-  Grand Cayman: [19.32, -81.3]
+  Grand Cayman @ none: [19.32, -81.3]
 MX:
   Riviera Maya: [20.5, -87.23]
   Yucatán: [20.7, -88.9]
@@ -401,7 +401,7 @@ US:
   Martha's Vineyard: [41.4, -70.62]
   The Hamptons: [40.93, -72.3]
   Outer Banks: [35.95, -75.63, OBX]
-  New England @ several: [43.2, -71.6]
+  New England @ none: [43.2, -71.6]
   Walt Disney World: [28.38, -81.56, Disney World]
   Disneyland: [33.81, -117.92]
   Mount Rushmore: [43.88, -103.46]
@@ -422,13 +422,13 @@ AU:
   Barossa Valley: [-34.53, 138.96]
   Daintree: [-16.2, 145.4]
 NZ:
-  Milford Sound: [-44.67, 167.93, Fiordland]
-  South Island @ several: [-43.9, 170.5]
-  North Island @ several: [-38.6, 175.9]
+  Milford Sound @ Southland: [-44.67, 167.93, Fiordland]
+  South Island @ none: [-43.9, 170.5]
+  North Island @ none: [-38.6, 175.9]
   Bay of Islands: [-35.27, 174.1]
-  Mount Cook: [-43.73, 170.1, Aoraki]
+  Mount Cook @ Canterbury: [-43.73, 170.1, Aoraki]
   Hobbiton: [-37.87, 175.68]
-  Tongariro: [-39.2, 175.55]
+  Tongariro @ none: [-39.2, 175.55]
   Abel Tasman: [-40.95, 173]
 PF:
   Bora Bora: [-16.5, -151.74]

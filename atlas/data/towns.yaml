@@ -85,7 +85,7 @@ ZW: Victoria Falls/Vic Falls, Harare
 
 # The Americas
 AR: Buenos Aires/BA/BsAs/Baires, Mendoza, Bariloche/San Carlos de Bariloche, El Calafate, Ushuaia, Salta
-BO: La Paz, Sucre, Uyuni
+BO: La Paz, Sucre, Uyuni, Santa Cruz de la Sierra/Santa Cruz
 BR: Rio de Janeiro/Rio, São Paulo/Sampa, Salvador, Florianópolis/Floripa, Paraty, Foz do Iguaçu, Manaus, Búzios/Armação dos Búzios
 BZ: San Pedro, Belize City, San Ignacio, Placencia
 CA: Toronto, Vancouver, Montreal, Quebec City/Québec, Banff, Victoria, Ottawa, Whistler, Calgary, Halifax, Niagara Falls, Tofino
@@ -98,6 +98,7 @@ EC: Quito, Cuenca, Baños
 GT: Antigua Guatemala, Guatemala City, Flores
 JM: Montego Bay/MoBay, Negril, Ocho Rios, Kingston
 MX: Mexico City/CDMX/DF, Cancún, Oaxaca, Tulum, Playa del Carmen, Puerto Vallarta, Cabo San Lucas/Cabo, San Miguel de Allende, Mérida, Guadalajara, Guanajuato, Acapulco/Acapulco de Juárez, Puerto Escondido, Sayulita, Querétaro/Santiago de Querétaro
+PA: Panama City/Panamá, Bocas del Toro
 PE: Cusco/Cuzco, Lima, Arequipa, Puno
 PR: San Juan
 US: >-

@@ -18,15 +18,15 @@ export function buildLand(): Land {
   );
 
   const land: Land = new Map();
-  coasts.forEach((coast, landmass) => {
+  for (const coast of coasts) {
     for (const [line, crossings] of groupBy(crossingsOf(coast), ({ line }) => line)) {
       const lngs = crossings.map(({ lng }) => lng).sort((one, other) => one - other);
       const stretches = lngs.flatMap((west, position): Stretch[] =>
-        position % 2 === 0 ? [[west, lngs[position + 1] ?? west, landmass]] : [],
+        position % 2 === 0 ? [[west, lngs[position + 1] ?? west]] : [],
       );
       land.set(line, [...(land.get(line) ?? []), ...stretches]);
     }
-  });
+  }
   return land;
 }
 

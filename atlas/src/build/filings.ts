@@ -1,4 +1,4 @@
-import { wordsOf } from '../search/nameKeys';
+import { keysOfName, wordsOf } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { EVERYDAY_NAMES, isFiller, STOP_WORDS } from '../search/vocabulary';
 import type { Area } from './areas';
@@ -9,13 +9,14 @@ import type { Airport } from './readAirports';
 /** The shares of a score that each kind of name earns when it is typed in full, and in part. */
 const SHARES = {
   mainName: { whole: 1, part: 1 },
+  nickname: { whole: 1, part: 0.9 },
   areaName: { whole: 1, part: 0.84 },
   otherName: { whole: 0.84, part: 0.75 },
   looseName: { whole: 0.65, part: 0.6 },
 };
 const SHORTEST_LOOSE_NAME = 4;
-/** These keep an area's best places in order, and stop them filling the list while a name is only begun. */
-const RANK_STEP = { whole: 0.01, part: 0.5 };
+/** An area's later places fall away, which leaves room in the list for namesakes. */
+const RANK_STEP = { whole: 0.08, part: 0.3 };
 const JUST_BELOW = 0.95;
 
 /** One name of one place, with its scores when typed in full and in part. */
@@ -44,8 +45,8 @@ export function fileAreaNames({ mainKeys, otherKeys, score, best }: Area): Filin
     return best.map((entry, rank) => ({
       key,
       entry,
-      whole: Math.max(0, score * shares.whole - rank * RANK_STEP.whole),
-      part: Math.max(0, score * shares.part - rank * RANK_STEP.part),
+      whole: Math.max(0, score * shares.whole - rank ** 2 * RANK_STEP.whole),
+      part: Math.max(0, score * shares.part - rank ** 2 * RANK_STEP.part),
       isAreaName: true,
     }));
   });
@@ -72,7 +73,8 @@ function filePlace(entry: Entry, airports: Airport[], owners: Map<string, number
   };
   // Fame lifts a small town's other names too, but no great city's forgotten ones.
   const standing = Math.max(entry.size, Math.min(entry.prominence, PROMINENCE.famous));
-  file(entry.mainKeys, entry.prominence, SHARES.mainName);
+  file(keysOfName(entry.name), entry.prominence, SHARES.mainName);
+  file(entry.mainKeys, entry.prominence, SHARES.nickname);
   file(entry.otherKeys, standing, SHARES.otherName);
   if (entry.prominence >= PROMINENCE.notable)
     file(looseKeysOf(entry, airports), standing, SHARES.looseName);

@@ -8,18 +8,23 @@ import { keysOfName } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { type Entry, mostProminent, sharesKey } from './entry';
 import { type Grid, nearestIn } from './grid';
+import { nameListSchema, readDataFile } from './readDataFile';
 
 const SIZE_POINTS: Record<string, number> = { large_airport: 3, medium_airport: 1.5 };
+const MAIN_AIRPORT_POINTS = 1.5;
 const RUNWAY = { feetAPoint: 5000, longestThatCounts: 13_000 };
 const FURTHEST_SERVED_KM = 120;
 const NEXT_DOOR_KM = 25;
 /** How aircodes names a code such as LON, which stands for all of a city's airports. */
 const CITY_CODE_NAME = /^metropolitan area/i;
 
-/** The package's typings say that every field is text, but most numbers come as numbers. */
+const correctionsSchema = z.strictObject({ main: nameListSchema, unscheduled: nameListSchema });
+
+/** A row that is a real airport with flights. The data also lists heliports and stations as airports. */
 const airportSchema = z.object({
   iata: z.string().regex(/^[A-Z]{3}$/),
-  airport: z.string(),
+  icao: z.string().regex(/^[A-Z]{4}$/),
+  airport: z.string().refine((name) => !/heli(port|pad)|\b(bus|rail\w*|train) station/i.test(name)),
   country_code: z.string(),
   time: z.string(),
   latitude: z.coerce.number().pipe(latitudeSchema),
@@ -41,6 +46,7 @@ export type Airport = Point & {
 
 /** Every airport with scheduled flights, and the place that it serves. */
 export async function readAirports(grid: Grid): Promise<Airport[]> {
+  const { main, unscheduled } = readDataFile('airports.yaml', correctionsSchema);
   const listings = new Map(aircodes.findAirport('').map((listing) => [listing.iata, listing]));
   const rows = (await airportData.findAirports()).flatMap(
     (row) => airportSchema.safeParse(row).data ?? [],
@@ -52,7 +58,7 @@ export async function readAirports(grid: Grid): Promise<Airport[]> {
     const { name = '', city = '' } = listings.get(row.iata) ?? {};
     const point = { lat: row.latitude, lng: row.longitude };
     const serves = findServed(grid, point, row.country_code, city);
-    if (!serves || CITY_CODE_NAME.test(name)) return [];
+    if (!serves || CITY_CODE_NAME.test(name) || unscheduled.includes(row.iata)) return [];
     return {
       ...point,
       code: row.iata,
@@ -61,6 +67,7 @@ export async function readAirports(grid: Grid): Promise<Airport[]> {
       timeZone: validZones.has(row.time) ? row.time : serves.locale.timeZone,
       isLarge: row.type === 'large_airport',
       importance:
+        (main.includes(row.iata) ? MAIN_AIRPORT_POINTS : 0) +
         (SIZE_POINTS[row.type] ?? 0) +
         Math.min(row.runway_length, RUNWAY.longestThatCounts) / RUNWAY.feetAPoint,
       serves,

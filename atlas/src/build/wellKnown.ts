@@ -10,11 +10,11 @@ import { groupBy } from './groupBy';
 import { nameListSchema, readDataFile } from './readDataFile';
 
 const FAME_POINTS = 1;
-/** Keeps the famous in order of size when fame has lifted them to the same level. */
-const TIE_BREAK = 0.01;
+/** A country's best towns rise a little further, however small they are. */
+const LISTING_POINTS = { first: 0.6, shareOfPrevious: 0.85 };
 /** An island comes before its chief town of the same name. */
 const LANDMARK_PROMINENCE = PROMINENCE.famous + 0.3;
-const SEVERAL_REGIONS = 'several';
+const NO_REGION = 'none';
 
 const landmarksSchema = z.record(
   z.string(),
@@ -42,7 +42,7 @@ export function markWellKnownTowns(entries: Entry[]): void {
       entry.listing = listing;
       entry.prominence = Math.max(
         entry.size + FAME_POINTS,
-        PROMINENCE.famous + entry.size * TIE_BREAK,
+        PROMINENCE.famous + LISTING_POINTS.first * LISTING_POINTS.shareOfPrevious ** listing,
       );
     });
   }
@@ -55,8 +55,13 @@ export function readLandmarks(towns: Grid): Entry[] {
   return Object.entries(written).flatMap(([country, landmarks]) =>
     Object.entries(landmarks).map(([label, [lat, lng, ...otherNames]], listing) => {
       const [name = '', regionName] = label.split(' @ ');
-      const isWide = regionName === SEVERAL_REGIONS;
-      const neighbour = nearestIn(towns, { lat, lng }, country, isWide ? undefined : regionName);
+      const hasNoRegion = regionName === NO_REGION;
+      const neighbour = nearestIn(
+        towns,
+        { lat, lng },
+        country,
+        hasNoRegion ? undefined : regionName,
+      );
       if (!neighbour) throw new DataFileError([`landmarks.yaml: ${label} is not in ${country}`]);
       return {
         landmarkId: ['area', ...wordsOf(`${country} ${name}`)].join('-'),
@@ -65,7 +70,9 @@ export function readLandmarks(towns: Grid): Entry[] {
         otherKeys: [],
         lat,
         lng,
-        locale: isWide ? { ...neighbour.locale, regionId: '', regionName: null } : neighbour.locale,
+        locale: hasNoRegion
+          ? { ...neighbour.locale, regionId: '', regionName: null }
+          : neighbour.locale,
         population: 0,
         isTown: false,
         size: PROMINENCE.famous,

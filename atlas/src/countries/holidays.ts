@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
 
 import { addDays, type CalendarDate } from '@daymark/core/time/dates';
 import type Holidays from 'date-holidays';
@@ -17,8 +18,7 @@ export function holidayRegionKey(country: string, regionName: string | null): st
 }
 
 export function createHolidayCalendar(regions: HolidayRegions): Atlas['holidayOn'] {
-  // Loading the rules of every country is slow, so it waits for the first question.
-  const Rules: typeof Holidays = createRequire(import.meta.url)('date-holidays');
+  const Rules = loadRules();
   const years = new LRUCache<string, Map<CalendarDate, string>>({ max: YEARS_KEPT_IN_MEMORY });
 
   return ({ country, regionName }, date) => {
@@ -29,6 +29,15 @@ export function createHolidayCalendar(regions: HolidayRegions): Atlas['holidayOn
     years.set(key, names);
     return names.get(date);
   };
+}
+
+/**
+ * The rules of every country take 150 ms and 30 MB, so they wait for the first question. This asks
+ * for the package's ES module, since its CommonJS build throws on the Chinese calendar.
+ */
+function loadRules(): typeof Holidays {
+  const path = fileURLToPath(import.meta.resolve('date-holidays'));
+  return createRequire(import.meta.url)(path).default;
 }
 
 function listHolidays(rules: Holidays, year: number): Map<CalendarDate, string> {

@@ -2,45 +2,50 @@ import { distanceKm, type Point } from '@daymark/core/geo/point';
 
 export const LINES_A_DEGREE = 20;
 
-/** The outline is coarse, so a harbour town may seem to lie a little out to sea. */
-const COAST_MARGIN_DEGREES = 0.1;
-const LINES_TO_TRY = [0, -1, 1, -2, 2];
 /** A bridge or a short ferry crosses this much. */
 const WIDEST_STRAIT_KM = 25;
 const SAMPLE_KM = 2;
+/** How far a route may swing aside to go round a bay, as shares of the straight distance. */
+const DETOURS = [0, 0.2, -0.2, 0.45, -0.45];
 
-export type Stretch = [west: number, east: number, landmass: number];
+export type Stretch = [west: number, east: number];
 
 /** The stretches of land along each line of latitude. */
 export type Land = Map<number, Stretch[]>;
 
-/** Whether two points are on different landmasses with more than a strait between them. */
+/** Whether every fairly direct way between two points crosses more than a strait. */
 export function isAcrossOpenSea(land: Land, from: Point, to: Point): boolean {
-  const landmass = landmassNear(land, from);
-  if (landmass !== undefined && landmass === landmassNear(land, to)) return false;
+  const squeeze = Math.cos((from.lat * Math.PI) / 180);
+  const north = to.lat - from.lat;
+  const east = degreesEast(from, to) * squeeze;
+  return DETOURS.every((detour) => {
+    const via = {
+      lat: from.lat + north / 2 + east * detour,
+      lng: from.lng + (east / 2 - north * detour) / squeeze,
+    };
+    return meetsOpenSea(land, [...pointsAlong(from, via), ...pointsAlong(via, to)]);
+  });
+}
 
-  const samples = Math.ceil(distanceKm(from, to) / SAMPLE_KM);
-  const degreesEast = ((to.lng - from.lng + 540) % 360) - 180;
+function meetsOpenSea(land: Land, route: Point[]): boolean {
   let waterKm = 0;
-  for (let sample = 1; sample < samples && waterKm <= WIDEST_STRAIT_KM; sample++) {
-    const lat = from.lat + ((to.lat - from.lat) * sample) / samples;
-    const lng = from.lng + (degreesEast * sample) / samples;
-    waterKm = landmassOn(land, lineOf(lat), lng, 0) === undefined ? waterKm + SAMPLE_KM : 0;
-  }
-  return waterKm > WIDEST_STRAIT_KM;
+  return route.some(({ lat, lng }) => {
+    const stretches = land.get(Math.round(lat * LINES_A_DEGREE)) ?? [];
+    const isLand = stretches.some(([west, east]) => west <= lng && lng <= east);
+    waterKm = isLand ? 0 : waterKm + SAMPLE_KM;
+    return waterKm > WIDEST_STRAIT_KM;
+  });
 }
 
-function landmassNear(land: Land, { lat, lng }: Point): number | undefined {
-  return [
-    landmassOn(land, lineOf(lat), lng, 0),
-    ...LINES_TO_TRY.map((step) => landmassOn(land, lineOf(lat) + step, lng, COAST_MARGIN_DEGREES)),
-  ].find((landmass) => landmass !== undefined);
+function pointsAlong(from: Point, to: Point): Point[] {
+  const length = Math.ceil(distanceKm(from, to) / SAMPLE_KM);
+  return Array.from({ length }, (_, step) => ({
+    lat: from.lat + ((to.lat - from.lat) * step) / length,
+    lng: from.lng + (degreesEast(from, to) * step) / length,
+  }));
 }
 
-function landmassOn(land: Land, line: number, lng: number, margin: number): number | undefined {
-  return land.get(line)?.find(([west, east]) => west - margin <= lng && lng <= east + margin)?.[2];
-}
-
-function lineOf(lat: number): number {
-  return Math.round(lat * LINES_A_DEGREE);
+/** The short way round, which may be over the date line. */
+function degreesEast(from: Point, to: Point): number {
+  return ((to.lng - from.lng + 540) % 360) - 180;
 }

@@ -37,7 +37,7 @@ export const EVERYDAY_NAMES = setOf(`
 export const STOP_WORDS = setOf(`
   aeroport aeroporto aeropuerto airport flughafen international intl
   bahnhof centraal central centrale estacao estacion gare hauptbahnhof hbf railway station stazione
-  train bus coach cruise ferry harbor harbour pier port terminal
+  shin ville train bus coach cruise ferry harbor harbour pier port terminal
 `);
 
 export function isFiller(word: string): boolean {

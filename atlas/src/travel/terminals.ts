@@ -10,11 +10,12 @@ import { STOP_WORDS } from '../search/vocabulary';
 /** Each such distance counts against an airport as much as one point of importance. */
 const KM_A_POINT = 40;
 const OWN_TOWN_KM = 20;
-const OWN_AIRPORT_POINTS = 2;
+const OWN_AIRPORT_POINTS = 2.5;
 const TOWN_AIRPORTS_KM = 80;
-const MOST_TOWN_AIRPORTS = 3;
+const MOST_ALTERNATIVES = 3;
 /** So that a long list of terminals leaves room for the town itself. */
 const MOST_NAMED_TERMINALS = MOST_RESULTS - 2;
+const TERMINAL_NUMBER = /^t?\d/;
 
 const KIND_FOR: Record<TransportType, Terminal['kind']> = {
   flight: 'airport',
@@ -31,7 +32,7 @@ export type ListedTerminal = {
   words: string;
   /** The middle of the place that it serves. */
   serves: Point;
-  /** From 0 for an airstrip to about 8 for a great city's main airport. */
+  /** From 0 for an airstrip to about 9 for a great city's main airport. */
   importance: number;
 };
 
@@ -42,10 +43,10 @@ export function findAirport(listed: ListedTerminal[], typedCode: string): Termin
 }
 
 export function airportsNear(listed: ListedTerminal[], point: Point, km: number): Terminal[] {
-  const likelihood = ({ terminal, serves, importance }: ListedTerminal): number =>
-    importance -
-    distanceKm(point, terminal) / KM_A_POINT +
-    (distanceKm(point, serves) <= OWN_TOWN_KM ? OWN_AIRPORT_POINTS : 0);
+  const likelihood = (airport: ListedTerminal): number =>
+    airport.importance -
+    distanceKm(point, airport.terminal) / KM_A_POINT +
+    (servesPoint(airport, point) ? OWN_AIRPORT_POINTS : 0);
   return listed
     .filter(({ terminal }) => terminal.kind === 'airport' && distanceKm(point, terminal) <= km)
     .sort((one, other) => likelihood(other) - likelihood(one))
@@ -60,33 +61,44 @@ export function searchTerminals(
   type: TransportType,
 ): Terminal[] {
   const [town] = towns;
-  const named = findNamed(listed, text, town);
-  const suits = ({ kind }: Terminal): boolean => kind === KIND_FOR[type];
+  const typed = wordsOf(text).filter(
+    (word) => !STOP_WORDS.has(word) && !TERMINAL_NUMBER.test(word),
+  );
+  const named = findNamed(listed, typed);
+  const suited = named.filter(({ terminal }) => terminal.kind === KIND_FOR[type]);
+  // "Lyon" is the town and not the Gare de Lyon, but "Gatwick" is that airport before any other.
+  const namesTown = town !== undefined && wordsOf(town.name).join('').startsWith(typed.join(''));
+  const likeliest = namesTown ? suited.filter((each) => servesPoint(each, town)) : suited;
+  const airport = type === 'flight' ? findAirport(listed, codeIn(text, namesTown)) : undefined;
   const townAirports =
     town && type === 'flight' ? airportsNear(listed, town, TOWN_AIRPORTS_KM) : [];
+
   const terminals = new Set([
-    ...named.filter(suits).slice(0, MOST_NAMED_TERMINALS),
-    ...townAirports.slice(0, MOST_TOWN_AIRPORTS),
+    ...(airport ? [airport] : []),
+    ...likeliest.slice(0, MOST_NAMED_TERMINALS).map(({ terminal }) => terminal),
+    ...townAirports.slice(0, MOST_ALTERNATIVES),
     ...towns.slice(0, 1).map(toTerminal),
-    ...named.slice(0, MOST_TOWN_AIRPORTS),
+    ...[...suited, ...named].slice(0, MOST_ALTERNATIVES).map(({ terminal }) => terminal),
     ...towns.slice(1).map(toTerminal),
   ]);
   return [...terminals].slice(0, MOST_RESULTS);
 }
 
-/** The terminals that have every typed word: the one with that code, then the town's own, then the rest. */
-function findNamed(listed: ListedTerminal[], text: string, town: Place | undefined): Terminal[] {
-  const typed = wordsOf(text).filter((word) => !STOP_WORDS.has(word) && !/^t?\d/.test(word));
-  if (typed.length === 0) return [];
-  const starts = typed.map((word) => ` ${word}`);
-  const hasCode = ({ terminal: { code } }: ListedTerminal): number =>
-    Number(code !== null && (typed.join() === code.toLowerCase() || text.includes(`(${code})`)));
-  const servesTown = ({ serves }: ListedTerminal): number =>
-    Number(town !== undefined && distanceKm(town, serves) <= OWN_TOWN_KM);
-  return listed
-    .filter(({ words }) => starts.every((start) => words.includes(start)))
-    .sort((one, other) => hasCode(other) - hasCode(one) || servesTown(other) - servesTown(one))
-    .map(({ terminal }) => terminal);
+/** The terminals in whose names every typed word begins a word. */
+function findNamed(listed: ListedTerminal[], typed: string[]): ListedTerminal[] {
+  const starts = [...new Set(typed)].map((word) => ` ${word}`);
+  if (starts.length === 0) return [];
+  return listed.filter(({ words }) => starts.every((start) => words.includes(start)));
+}
+
+/** "GOA" and "Genoa (GOA)" hold a code, but "Goa" is a place. */
+function codeIn(text: string, namesTown: boolean): string {
+  const bracketed = /\(([A-Z]{3})\)/.exec(text)?.[1];
+  return bracketed ?? (namesTown && text !== text.toUpperCase() ? '' : text);
+}
+
+function servesPoint({ serves }: ListedTerminal, point: Point): boolean {
+  return distanceKm(point, serves) <= OWN_TOWN_KM;
 }
 
 function toTerminal({ name, countryName, lat, lng, timeZone }: Place): Terminal {
