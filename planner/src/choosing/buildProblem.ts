@@ -1,0 +1,81 @@
+import type { Spot } from '@daymark/core/geo/point';
+
+import type { Stretch } from '../frames/frame';
+import { isWholeDay } from '../frames/stretches';
+import type { Setting } from '../setting/setting';
+import { ANYWHERE, type Problem, type Route, type Stop } from '../solver/problem';
+import { COST, DAY, SEARCH } from '../tuning';
+import type { Candidate, Window } from './candidate';
+
+/** A candidate as one search sees it. It has a list of windows for each stretch. */
+export type Entrant = {
+  candidate: Candidate;
+  windows: Window[][];
+  loads: number[];
+  isRequired: boolean;
+  bonus: number;
+};
+
+/** The solver's stops and routes have the same indexes as the entrants and stretches. */
+export function buildProblem(
+  setting: Setting,
+  stretches: Stretch[],
+  capacities: number[][],
+  entrants: Entrant[],
+  hopMinutes: number,
+): Problem {
+  const spots: Spot[] = [];
+  const ends = new Map<string, number>();
+  const endAt = (spot: Spot, label: string): number => {
+    const key = `${label} ${spot.lat} ${spot.lng}`;
+    const location = ends.get(key) ?? spots.push(spot) - 1;
+    ends.set(key, location);
+    return location;
+  };
+
+  const mustNotIdle: Route[] = [];
+  const routes = stretches.map((stretch, index): Route => {
+    const isWhole = isWholeDay(stretch) && stretch.span[1] === DAY.endsAt;
+    const route = {
+      from: endAt(stretch.from, `from ${isWhole}`),
+      to: endAt(stretch.to, 'to'),
+      startsAt: stretch.span[0],
+      endsBy: stretch.span[1],
+      capacities: capacities[index] ?? [],
+    };
+    if (isWhole) mustNotIdle.push(route);
+    return route;
+  });
+  const stops = entrants.map((entrant) => {
+    const { spot } = entrant.candidate;
+    return toStop(entrant, spot ? spots.push(spot) - 1 : ANYWHERE);
+  });
+
+  const travelTimes = new Int32Array(spots.length ** 2);
+  spots.forEach((from, row) => {
+    spots.forEach((to, column) => {
+      const minutes = setting.travelMinutes(from, to);
+      const isHop =
+        Math.min(row, column) >= ends.size &&
+        minutes > DAY.nearbyMinutes &&
+        from.areaId !== to.areaId;
+      travelTimes[row * spots.length + column] = minutes + (isHop ? hopMinutes : 0);
+    });
+  });
+  for (const { from, to } of mustNotIdle) travelTimes[from * spots.length + to] = COST.idleDay;
+  const travelCost = SEARCH.pointsAMinute;
+  return { locationCount: spots.length, travelTimes, travelCost, routes, stops };
+}
+
+function toStop({ candidate, windows, loads, isRequired, bonus }: Entrant, location: number): Stop {
+  const { minutes, leadMinutes } = candidate;
+  const slots = windows.flatMap((some, route) =>
+    some.map(({ earliest, latest, worth }) => ({
+      route,
+      earliest: earliest - leadMinutes,
+      latest: latest - leadMinutes,
+      score: Math.round((worth + bonus) * SEARCH.pointsAMinute),
+    })),
+  );
+  return { location, duration: leadMinutes + minutes, loads, slots, isRequired };
+}

@@ -1,0 +1,94 @@
+import { sumOf } from '../collections';
+import type { Stretch } from '../frames/frame';
+import type { Setting } from '../setting/setting';
+import { solve, WORK_PER_MILLISECOND } from '../solver/solve';
+import { COST, LONG_STAY, SEARCH, SHARE, WORTH } from '../tuning';
+import { buildProblem, type Entrant } from './buildProblem';
+import type { Candidate, Step } from './candidate';
+import { capacitiesOf, loadsOf } from './loads';
+import type { Ration } from './ration';
+
+type Choice = { steps: Step[][]; leftOut: Entrant[] };
+
+/** Shares candidates between the stretches of one ground, in an order that can be done. */
+export function chooseSteps(
+  setting: Setting,
+  stretches: Stretch[],
+  candidates: Candidate[],
+  ration: Ration,
+): Step[][] {
+  const entrants = candidates
+    .map((candidate): Entrant => ({
+      candidate,
+      windows: stretches.map((each) => candidate.windowsIn(each).filter(({ worth }) => worth > 0)),
+      loads: loadsOf(candidate, ration.minutesADay),
+      isRequired: candidate.need !== 'optional',
+      bonus: 0,
+    }))
+    .filter(({ windows }) => windows.some(({ length }) => length > 0));
+  const capacities = stretches.map((stretch) => {
+    const minutes = Math.min(stretch.sightMinutes, ration.minutesADay);
+    // A day that the traveller has made fuller than their pace keeps what it has.
+    const standing = entrants.filter(({ candidate }) => candidate.entry.dayId === stretch.day.id);
+    return capacitiesOf(setting, stretch, { minutes, highlights: ration.highlightsADay }).map(
+      (most, kind) =>
+        Math.max(
+          most,
+          sumOf(standing, ({ loads }) => loads[kind] ?? 0),
+        ),
+    );
+  });
+
+  // A hop is charged as time, which a day that stands or is crowded with picks may not have.
+  const isRepair = entrants.some(({ candidate }) => candidate.entry.id);
+  const choice = search(setting, stretches, capacities, entrants, isRepair ? 0 : COST.hop);
+  if (!choice.leftOut.some(({ isRequired }) => isRequired)) return choice.steps;
+  const room = roomBesidePicks(capacities, entrants);
+  return search(setting, stretches, room, entrants.map(crowded), 0).steps;
+}
+
+/** When picks overflow the pace, only the clock limits them, and meals come before them. */
+function crowded(entrant: Entrant): Entrant {
+  if (entrant.candidate.need !== 'picked') return entrant;
+  const loads = entrant.loads.map(() => 0);
+  return { ...entrant, loads, isRequired: false, bonus: WORTH.crowdedPick };
+}
+
+/** The capacities that are left, on average, once the picks have had their share. */
+function roomBesidePicks(capacities: number[][], entrants: Entrant[]): number[][] {
+  const picks = entrants.filter(({ candidate }) => candidate.need === 'picked');
+  return capacities.map((own) =>
+    own.map((most, kind) => {
+      const taken = sumOf(picks, ({ loads }) => loads[kind] ?? 0) * SHARE.spread;
+      const total = sumOf(capacities, (each) => each[kind] ?? 0);
+      return Math.max(0, Math.floor(most * (1 - taken / Math.max(1, total))));
+    }),
+  );
+}
+
+function search(
+  setting: Setting,
+  stretches: Stretch[],
+  capacities: number[][],
+  entrants: Entrant[],
+  hopMinutes: number,
+): Choice {
+  const isLong = setting.dates.length > LONG_STAY.nights + 1;
+  const milliseconds = isLong ? SEARCH.longTripMillisecondsADay : SEARCH.millisecondsADay;
+  const { routes } = solve(buildProblem(setting, stretches, capacities, entrants, hopMinutes), {
+    seed: setting.variation + 1,
+    workBudget:
+      Math.min(stretches.length * milliseconds, entrants.length ** 2 * SEARCH.millisecondsAPair) *
+      WORK_PER_MILLISECOND,
+  });
+  const placed = new Set(routes.flat().map(({ stop }) => stop));
+  return {
+    steps: routes.map((visits, route) =>
+      visits.flatMap(({ stop }) => {
+        const entrant = entrants[stop];
+        return entrant ? { ...entrant.candidate, windows: entrant.windows[route] ?? [] } : [];
+      }),
+    ),
+    leftOut: entrants.filter((_, index) => !placed.has(index)),
+  };
+}

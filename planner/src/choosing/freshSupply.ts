@@ -1,0 +1,17 @@
+import type { Supply } from '../fillDays';
+import type { Setting } from '../setting/setting';
+import { ideaCandidates } from './ideas';
+import { mealStep } from './meals';
+import { sightCandidates } from './sights';
+
+/** All that a place offers. One with no guide, and so no neighbourhoods, gets an outline. */
+export function freshSupply(setting: Setting): Supply {
+  return {
+    candidates: (ground, stretches, { eagerness }) => [
+      ...sightCandidates(setting, ground, eagerness),
+      ...(ground.areas.length === 0 ? ideaCandidates(setting, stretches) : []),
+    ],
+    meal: (stretch, meal) => mealStep(setting, stretch, meal),
+    takenEateries: new Set(),
+  };
+}

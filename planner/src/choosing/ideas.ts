@@ -1,0 +1,79 @@
+import { type Span, toMinutes } from '@daymark/core/time/clock';
+
+import { inTurn } from '../collections';
+import { positionOf } from '../draft';
+import type { Stretch } from '../frames/frame';
+import type { Setting } from '../setting/setting';
+import { sunsetOf } from '../setting/sun';
+import { DAY, WORTH } from '../tuning';
+import { AFTERNOONS, AWAY, EXTRAS, type Idea, MORNINGS, SKIES } from '../wording/ideas';
+import type { Candidate } from './candidate';
+import { plainActivity, visitWindows } from './windows';
+
+const MORNING: Span = [toMinutes('09:30'), toMinutes('13:00')];
+const AFTERNOON: Span = [toMinutes('12:30'), toMinutes('18:30')];
+const TEATIME: Span = [DAY.midAfternoon, AFTERNOON[1]];
+const ANY_TIME: Span = [0, DAY.endsAt];
+const LATE_EVENING: Span = [toMinutes('22:00'), DAY.endsAt];
+const POLAR_TWILIGHT_MINUTES = 90;
+
+/** For a place with no guide: kinds of things to do, different each day, that name nothing unknown. */
+export function ideaCandidates(setting: Setting, stretches: Stretch[]): Candidate[] {
+  return stretches
+    .filter(({ sightMinutes, hours }) => sightMinutes > 0 && hours[0] < DAY.eveningStarts)
+    .flatMap((stretch, turn) =>
+      ideasFor(stretch, turn === 0 ? 0 : turn + (setting.variation % MORNINGS.length)).flatMap(
+        ([idea, hours]) => (idea ? toCandidate(setting, stretch, idea, hours) : []),
+      ),
+    );
+}
+
+function ideasFor(stretch: Stretch, turn: number): [Idea | undefined, Span][] {
+  const { ground, locale, daylight, hours } = stretch;
+  const daytime: Span = [MORNING[0], AFTERNOON[1]];
+  if (ground !== locale.town) {
+    return [
+      [AWAY.centre, hours[0] < DAY.lateMorning ? MORNING : daytime],
+      [AWAY.bestKnown, AFTERNOON],
+    ];
+  }
+  const [sunrise, sunset] = daylight;
+  const isLitAt = (time: number): boolean => sunrise <= time && time <= sunset;
+  const fitting = (ideas: Idea[], [from, to]: Span): Idea[] =>
+    ideas.filter(({ needsDaylight }) => !needsDaylight || isLitAt((from + to) / 2));
+  const morning = inTurn(fitting(MORNINGS, [MORNING[0], MORNING[0] + 60]), turn);
+  return [
+    [morning, hours[0] < DAY.lateMorning ? MORNING : daytime],
+    [inTurn(fitting(AFTERNOONS, AFTERNOON), turn), AFTERNOON],
+    turn % 2 === 0 ? skyIdea(daylight, turn / 2) : [inTurn(EXTRAS, (turn - 1) / 2), TEATIME],
+  ];
+}
+
+function skyIdea(daylight: Span, turn: number): [Idea | undefined, Span] {
+  if (sunsetOf(daylight) !== undefined) return [inTurn(SKIES.sunsets, turn), ANY_TIME];
+  const [sunrise, sunset] = daylight;
+  return sunrise === sunset
+    ? [SKIES.polarNight, [sunrise - POLAR_TWILIGHT_MINUTES, sunset + POLAR_TWILIGHT_MINUTES]]
+    : [SKIES.midnightSun, LATE_EVENING];
+}
+
+function toCandidate(setting: Setting, stretch: Stretch, idea: Idea, hours: Span): Candidate {
+  const { ground, locale } = stretch;
+  const { minutes, bestTime, needsDaylight = false } = idea;
+  const activity = { ...plainActivity(minutes, hours), bestTime, needsDaylight };
+  const wanted = { activity, worth: WORTH.idea * (minutes / 60), isPicked: false };
+  const windows = visitWindows(setting, stretch, wanted, minutes);
+  return {
+    entry: {
+      kind: 'sight',
+      title: idea.title.replace('{town}', ground.name),
+      placeName: ground.name,
+      hint: idea.hint,
+      ...positionOf(ground === locale.town ? undefined : ground.centre),
+    },
+    minutes,
+    leadMinutes: DAY.nearbyMinutes,
+    need: 'optional',
+    windowsIn: (other) => (other === stretch ? windows : []),
+  };
+}

@@ -1,0 +1,35 @@
+import { sightLoad } from '@daymark/core/trips/capacity';
+
+import { sumOf } from '../collections';
+import type { Stretch } from '../frames/frame';
+import type { Ground } from '../setting/locale';
+import type { Setting } from '../setting/setting';
+import { LONG_STAY, SHARE, VARIETY } from '../tuning';
+import { isHighlight, worthOf } from './worth';
+
+/** How a ground's sights are rationed, so that a long stay is as good at its end as at its start. */
+export type Ration = {
+  minutesADay: number;
+  highlightsADay: number;
+  /** Multiplies each sight's worth, and so how far people will go for it. */
+  eagerness: number;
+};
+
+export function rationOf(setting: Setting, ground: Ground, stretches: Stretch[]): Ration {
+  const fullDay = Math.max(1, ...stretches.map(({ sightMinutes }) => sightMinutes));
+  const days = Math.max(1, sumOf(stretches, ({ sightMinutes }) => sightMinutes) / fullDay);
+  const sights = ground.sights.filter((sight) => worthOf(setting, ground, sight) > 0);
+  const evenShare = (sumOf(sights, (sight) => sightLoad(sight, fullDay)) / days) * SHARE.spread;
+  const isScarce = ground.areas.length > 0 && evenShare < fullDay;
+  const isOuting = stretches.every(({ locale }) => locale.town !== ground);
+  return {
+    minutesADay: isScarce
+      ? Math.min(fullDay, Math.round(Math.max(LONG_STAY.leastSightMinutes, evenShare)))
+      : fullDay,
+    highlightsADay: Math.max(
+      VARIETY.leastHighlights,
+      Math.ceil(sights.filter(isHighlight).length / days) + 1,
+    ),
+    eagerness: isScarce || isOuting ? LONG_STAY.worthFactor : 1,
+  };
+}

@@ -1,0 +1,89 @@
+import type { Sight } from '@daymark/core/places/venue';
+import type { OwnSight } from '@daymark/core/trips/picks';
+
+import { positionOf } from '../draft';
+import type { Stretch } from '../frames/frame';
+import { type Ground, spotIn } from '../setting/locale';
+import type { Setting } from '../setting/setting';
+import { COST, DAY, OWN_SIGHTS, WORTH } from '../tuning';
+import { hasDoor } from '../wording/hints';
+import type { Candidate } from './candidate';
+import { plainActivity, sittingMinutes, visitWindows } from './windows';
+import { isEssential, worthOf } from './worth';
+
+/** A ground's sights, and those of the traveller's own that belong there. */
+export function sightCandidates(setting: Setting, ground: Ground, eagerness: number): Candidate[] {
+  return [
+    ...ground.sights.map((sight) => guidedCandidate(setting, ground, sight, eagerness)),
+    ...ownSightsIn(setting, ground).map((own) => ownCandidate(setting, ground, own)),
+  ];
+}
+
+export function ownSightsIn({ brief, stops }: Setting, ground: Ground): OwnSight[] {
+  return brief.ownSights.filter(({ placeId, areaId }) => {
+    const { locale } = stops.find((stop) => stop.locale.place.id === placeId) ?? {};
+    return (locale?.outings.find(({ id }) => id === areaId) ?? locale?.town) === ground;
+  });
+}
+
+function guidedCandidate(
+  setting: Setting,
+  ground: Ground,
+  sight: Sight,
+  eagerness: number,
+): Candidate {
+  const isPicked = setting.brief.pickedSights.includes(sight.id);
+  const usualWorth = worthOf(setting, ground, sight) * eagerness + (isPicked ? WORTH.pick : 0);
+  const isUrgent = isEssential(sight, ground);
+  const minutes = sittingMinutes(sight);
+  const costOn = ({ day, dayIndex }: Stretch): number =>
+    (isUrgent ? dayIndex * COST.essentialDelay : 0) +
+    (setting.lastPlan.get(sight.id) === day.date ? COST.sameDayAsLastPlan : 0) +
+    (day.holiday && hasDoor(sight) ? COST.holidayDoor : 0);
+  return {
+    entry: {
+      kind: 'sight',
+      title: sight.name,
+      placeName: sight.name,
+      sightId: sight.id,
+      ...positionOf(sight),
+    },
+    spot: sight,
+    sight,
+    minutes,
+    leadMinutes: 0,
+    need: isPicked ? 'picked' : 'optional',
+    windowsIn: (stretch) => {
+      const worth = usualWorth * (isUnsure(stretch) ? WORTH.unsureMorning : 1) - costOn(stretch);
+      const wanted = { activity: sight, spot: sight, worth, isPicked };
+      return worth > 0 ? visitWindows(setting, stretch, wanted, minutes) : [];
+    },
+  };
+}
+
+function ownCandidate(setting: Setting, ground: Ground, own: OwnSight): Candidate {
+  const area = ground.areas.find(({ id }) => id === own.areaId);
+  const spot = area && spotIn([area], area);
+  const activity = plainActivity(own.minutes, [OWN_SIGHTS.opens, OWN_SIGHTS.closes]);
+  const minutes = sittingMinutes(activity);
+  const wanted = { activity, spot, worth: WORTH.pick, isPicked: true };
+  return {
+    entry: {
+      kind: 'sight',
+      title: own.name,
+      placeName: own.name,
+      sightId: own.id,
+      hint: 'Your pick · Check the hours',
+      ...positionOf(spot),
+    },
+    spot,
+    minutes,
+    leadMinutes: spot ? OWN_SIGHTS.findingInArea : OWN_SIGHTS.findingInTown,
+    need: 'picked',
+    windowsIn: (stretch) => visitWindows(setting, stretch, wanted, minutes),
+  };
+}
+
+function isUnsure({ hours, span }: Stretch): boolean {
+  return hours[1] < Math.min(span[1], DAY.bedtime.adult);
+}

@@ -1,0 +1,145 @@
+import type { Spot } from '@daymark/core/geo/point';
+import { type Hours, isAllDay, openSpansOn } from '@daymark/core/places/hours';
+import type { Sight } from '@daymark/core/places/venue';
+import { usableLight } from '@daymark/core/plan/conflicts';
+import { roundDownToFive, roundUpToFive, type Span } from '@daymark/core/time/clock';
+
+import type { Stretch } from '../frames/frame';
+import type { Setting } from '../setting/setting';
+import { sunsetOf } from '../setting/sun';
+import { ALL_DAY, COST, DAY, HEAT, MEALS, SUNSET } from '../tuning';
+import type { Window } from './candidate';
+
+/** What decides when something can be done, and when it is best. */
+export type Activity = Pick<
+  Sight,
+  'hours' | 'minutes' | 'bestTime' | 'setting' | 'needsDaylight' | 'category'
+>;
+
+export type Wanted = { activity: Activity; spot?: Spot; worth: number; isPicked: boolean };
+
+/** An activity of which only the length and a sensible time of day are known. */
+export function plainActivity(minutes: number, open: Span): Activity {
+  return {
+    hours: [{ spans: [open] }],
+    minutes,
+    setting: 'mixed',
+    needsDaylight: false,
+    category: 'activity',
+  };
+}
+
+/** The part of a visit that is planned in one piece. */
+export function sittingMinutes({ minutes, bestTime }: Activity): number {
+  const breaksForLunch = minutes > ALL_DAY.minutes && (bestTime ?? 'morning') === 'morning';
+  return breaksForLunch ? ALL_DAY.beforeLunch : minutes;
+}
+
+/** When a visit may start in a stretch. Its worth is less at a poor time of day. */
+export function visitWindows(
+  setting: Setting,
+  stretch: Stretch,
+  wanted: Wanted,
+  minutes: number,
+): Window[] {
+  const { activity, worth } = wanted;
+  const bounds = [outAndAbout(setting, stretch, wanted), partOfDay(setting, stretch, wanted)];
+  if (activity.needsDaylight) bounds.push(usableLight(stretch), usableLight(stretch.day));
+  if (minutes < activity.minutes && !wanted.isPicked) bounds.push([0, ALL_DAY.startsBy + minutes]);
+  const allowed = bounds.reduce(
+    (windows, [from, to]) => within(windows, [[from, to - minutes]]),
+    within(
+      [{ earliest: 0, latest: DAY.endsAt, worth }],
+      openStarts(activity.hours, stretch, minutes),
+    ),
+  );
+  return preferencesOf(stretch, activity, minutes).reduce(favour, allowed);
+}
+
+/** The spans in which a visit can start and still end before closing. */
+export function openStarts(hours: Hours, { day }: Stretch, minutes: number): Span[] {
+  return openSpansOn(hours, day.date).map((open) =>
+    isAllDay(open) ? [0, DAY.endsAt] : [open[0], open[1] - minutes],
+  );
+}
+
+/** The parts of the windows that lie in any of the spans, on five-minute marks. */
+export function within(windows: Window[], starts: Span[]): Window[] {
+  const parts: Window[] = [];
+  for (const window of windows) {
+    for (const [from, to] of starts) {
+      const earliest = roundUpToFive(Math.max(window.earliest, from));
+      const latest = roundDownToFive(Math.min(window.latest, to));
+      if (earliest <= latest) parts.push({ earliest, latest, worth: window.worth });
+    }
+  }
+  return parts;
+}
+
+export function isHot({ day }: Stretch): boolean {
+  return (day.climate?.highC ?? 0) >= HEAT.highC;
+}
+
+/** A far sight cannot be reached the moment that the day begins. */
+function outAndAbout({ travelMinutes }: Setting, stretch: Stretch, { spot }: Wanted): Span {
+  const { hours, from, to } = stretch;
+  const beyondReach = (minutes: number): number => Math.max(0, minutes - DAY.nearbyMinutes);
+  if (!spot) return hours;
+  return [
+    hours[0] + beyondReach(travelMinutes(from, spot)),
+    hours[1] - (hours[1] < DAY.bedtime.adult ? beyondReach(travelMinutes(spot, to)) : 0),
+  ];
+}
+
+function partOfDay({ party }: Setting, stretch: Stretch, { activity, isPicked }: Wanted): Span {
+  const bedtime = DAY.bedtime[isPicked ? 'adult' : party.youngest];
+  const [firstDinner] = stretch.locale.mealTimes.dinner;
+  if (activity.bestTime === 'sunset') return [0, bedtime];
+  if (activity.bestTime !== 'evening') {
+    const enough = party.hasYoungChildren ? DAY.childrenStop : DAY.latestSightseeing;
+    return [0, isPicked ? bedtime : Math.min(enough, firstDinner + MEALS.ideal.dinner.after)];
+  }
+  if (!isPicked && !stretch.hasNightOut) return [0, 0];
+  const afterDinner = firstDinner + MEALS.minutes.dinner - MEALS.beforeShowMinutes;
+  const afterDark =
+    activity.setting === 'indoor' ? 0 : Math.min(stretch.daylight[1], DAY.latestDusk);
+  const soonest = Math.max(afterDinner, afterDark);
+  const isOnLater = openStarts(activity.hours, stretch, activity.minutes).some(
+    ([, latest]) => latest >= soonest,
+  );
+  return [isOnLater || !isPicked ? soonest : DAY.eveningStarts, bedtime];
+}
+
+type Preference = { starts: Span[]; cost: number };
+
+function preferencesOf(stretch: Stretch, activity: Activity, minutes: number): Preference[] {
+  const { bestTime, category, setting } = activity;
+  const preferences: Preference[] = [];
+  const prefer = (cost: number, ...starts: Span[]): number => preferences.push({ starts, cost });
+  const sunset = sunsetOf(stretch.daylight);
+  if (bestTime === 'morning') {
+    const cost = category === 'market' ? COST.marketAfterMorning : COST.offBestTime.morning;
+    prefer(cost, [0, DAY.lateMorning]);
+  }
+  if (bestTime === 'afternoon') prefer(COST.offBestTime.afternoon, [DAY.noon, DAY.endsAt]);
+  if (bestTime === 'sunset' && sunset !== undefined) {
+    const soonest = sunset + SUNSET.stayAfter - minutes;
+    prefer(COST.offBestTime.sunset, [soonest, Math.max(soonest + 5, sunset - minutes / 2)]);
+  }
+  if (setting === 'outdoor' && bestTime !== 'evening') {
+    prefer(COST.outdoorsInDark, [0, usableLight(stretch)[1] - minutes / 2]);
+    if (isHot(stretch) && category !== 'beach')
+      prefer(COST.outdoorsInHeat, [0, HEAT.from - minutes], [HEAT.to, DAY.endsAt]);
+  }
+  return preferences;
+}
+
+function favour(windows: Window[], { starts, cost }: Preference): Window[] {
+  return windows.flatMap((window) => {
+    const best = within([window], starts);
+    const isAllBest = best.some(
+      ({ earliest, latest }) => earliest === window.earliest && latest === window.latest,
+    );
+    return isAllBest ? [window] : [...best, { ...window, worth: window.worth - cost }];
+  });
+}

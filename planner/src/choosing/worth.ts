@@ -1,0 +1,53 @@
+import type { Sight, SightCategory } from '@daymark/core/places/venue';
+
+import type { Ground } from '../setting/locale';
+import type { Setting } from '../setting/setting';
+import { WORTH } from '../tuning';
+
+const CHILDISH: SightCategory[] = ['zoo', 'aquarium', 'theme-park'];
+const TOP_FAME = 5;
+const HIGHLIGHT_FAME = 4;
+
+export function isHighlight({ fame }: Sight): boolean {
+  return fame >= HIGHLIGHT_FAME;
+}
+
+export function isEssential(sight: Sight, { sights }: Ground): boolean {
+  return (
+    sight.fame === TOP_FAME || (isHighlight(sight) && sights.indexOf(sight) < WORTH.essentials)
+  );
+}
+
+/** What a sight is worth to anyone. */
+export function renownOf({ fame, minutes }: Sight): number {
+  return (WORTH.byFame[fame - 1] ?? 0) * (minutes / 60) ** WORTH.lengthExponent;
+}
+
+/** What a sight is worth to these travellers: 0 if it does not suit them at all. */
+export function worthOf(setting: Setting, ground: Ground, sight: Sight): number {
+  const suitability = partyFactor(setting, sight) * tasteFactor(setting, sight);
+  if (!isEssential(sight, ground)) {
+    return (
+      renownOf(sight) * suitability * (setting.lastPlan.has(sight.id) ? WORTH.seenInLastPlan : 1)
+    );
+  }
+  // People make an exception for what a place is known for.
+  const share = sight.fame === TOP_FAME ? 1 : WORTH.lesserEssential;
+  return renownOf({ ...sight, fame: TOP_FAME }) * share * Math.sqrt(suitability);
+}
+
+function partyFactor({ party: { youngest } }: Setting, sight: Sight): number {
+  if (youngest === 'adult') return CHILDISH.includes(sight.category) ? WORTH.childishForAdults : 1;
+  if (sight.category === 'nightlife' && sight.children !== 'great') return 0;
+  if (youngest === 'toddler' && sight.effort === 'hard') return 0;
+  return (youngest === 'teenager' ? WORTH.teenagers : WORTH.children)[sight.children];
+}
+
+function tasteFactor({ brief }: Setting, { tags, price, effort }: Sight): number {
+  const { interests, budget, lessWalking } = brief.preferences;
+  return (
+    (tags.some((tag) => interests.includes(tag)) ? WORTH.interest : 1) *
+    (WORTH.budget[budget][price] ?? 1) *
+    (lessWalking ? WORTH.lessWalking[effort] : 1)
+  );
+}

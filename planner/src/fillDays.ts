@@ -1,0 +1,101 @@
+import { type Meal, mealSchema } from '@daymark/core/plan/item';
+import type { Stage } from '@daymark/core/trips/trip';
+
+import type { Candidate, Step } from './choosing/candidate';
+import { chooseSteps } from './choosing/chooseSteps';
+import { stretchForMeal } from './choosing/meals';
+import { type Ration, rationOf } from './choosing/ration';
+import { groupBy } from './collections';
+import type { Draft } from './draft';
+import type { Frame, Stretch } from './frames/frame';
+import type { OutingDays } from './outings/chooseOutings';
+import { journeysAround, splitForOuting, startingAt } from './outings/dayOut';
+import type { Ground } from './setting/locale';
+import type { Setting } from './setting/setting';
+import { arrange } from './timetable/arrange';
+import { seatAtEateries } from './timetable/dining';
+import { resumeAfterLunch, withAfternoonBreak } from './timetable/extraSteps';
+import { placeOpenMeals } from './timetable/openMeals';
+import type { Timetable } from './timetable/timeSteps';
+import { writeOut } from './timetable/writeOut';
+
+/** What the days are filled from: the guide alone for a new plan, or also a plan that stands. */
+export type Supply = {
+  candidates: (ground: Ground, stretches: Stretch[], ration: Ration) => Candidate[];
+  meal: (stretch: Stretch, meal: Meal) => Step | undefined;
+  /** Places to eat that are in the plan already. */
+  takenEateries: ReadonlySet<string>;
+};
+
+type Job = { stretch: Stretch; meals: Meal[] };
+
+/** What fills the free time of each frame, by the day's id. */
+export function fillDays(
+  setting: Setting,
+  frames: Frame[],
+  outings: OutingDays,
+  supply: Supply,
+  onStage?: (stage: Stage) => void,
+): Map<string, Draft[]> {
+  const filled = new Map(frames.map(({ day }): [string, Draft[]] => [day.id, []]));
+  // Day trips go first, since the time of each return decides what is left of that day in town.
+  const jobs = frames.flatMap(({ day, stretches }) => {
+    const [outing, town] = [outings.get(day.id), stretches[0]];
+    if (!outing || !town) return withMeals(setting, stretches);
+    const dayOut = splitForOuting(setting, town, outing);
+    const [away, evening] = withMeals(setting, [dayOut.away, dayOut.evening]);
+    const timetables = dine(setting, route(setting, away ? [away] : [], supply), supply);
+    const drafts = timetables.flatMap((timetable) => writeOut(setting, timetable));
+    const journeys = journeysAround(setting, dayOut, drafts);
+    if (!journeys || !evening) return withMeals(setting, stretches);
+    filled.get(day.id)?.push(...journeys, ...drafts);
+    return { ...evening, stretch: startingAt(evening.stretch, journeys[1].span[1]) };
+  });
+
+  onStage?.('routing');
+  const routed = [...groupBy(jobs, ({ stretch }) => stretch.ground.id).values()].map((some) =>
+    route(setting, some, supply),
+  );
+  onStage?.('dining');
+  for (const timetable of routed.flatMap((timetables) => dine(setting, timetables, supply)))
+    filled.get(timetable.stretch.day.id)?.push(...writeOut(setting, timetable));
+  return filled;
+}
+
+function withMeals(setting: Setting, stretches: Stretch[]): Job[] {
+  return stretches.map((stretch) => ({
+    stretch,
+    meals: mealSchema.options.filter(
+      (meal) => stretchForMeal(setting, stretches, meal) === stretch,
+    ),
+  }));
+}
+
+/** Chooses and orders the steps of stretches that all lie in one ground. */
+function route(setting: Setting, jobs: Job[], supply: Supply): Timetable[] {
+  const stretches = jobs.map(({ stretch }) => stretch);
+  const ground = stretches[0]?.ground;
+  if (!ground) return [];
+  const meals = jobs.flatMap(({ stretch, meals: names }) =>
+    names
+      .flatMap((name) => supply.meal(stretch, name) ?? [])
+      .map((step): Candidate => ({
+        ...step,
+        need: 'required',
+        windowsIn: (other) => (other === stretch ? step.windows : []),
+      })),
+  );
+  const ration = rationOf(setting, ground, stretches);
+  const candidates = [...meals, ...supply.candidates(ground, stretches, ration)];
+  const chosen = chooseSteps(setting, stretches, candidates, ration);
+  return stretches.map((stretch, index) =>
+    resumeAfterLunch(setting, arrange(setting, stretch, chosen[index] ?? [])),
+  );
+}
+
+/** Meals are seated before breaks are added, so that a coffee never costs a good lunch. */
+function dine(setting: Setting, timetables: Timetable[], { takenEateries }: Supply): Timetable[] {
+  const fed = placeOpenMeals(setting, seatAtEateries(setting, timetables, takenEateries));
+  const rested = fed.map((timetable) => withAfternoonBreak(setting, timetable));
+  return seatAtEateries(setting, rested, takenEateries);
+}

@@ -1,0 +1,110 @@
+import type { Span } from '@daymark/core/time/clock';
+
+import type { Locale, Outing } from '../setting/locale';
+import { type Lodging, lodgingFor } from '../setting/lodging';
+import { type Setting, stopOn } from '../setting/setting';
+import { daylightAt } from '../setting/sun';
+import { midnightOf } from '../travel/tripClock';
+import { DAY, LODGING, LONG_STAY, NIGHTS_OUT, OUTINGS, SHARE } from '../tuning';
+import { nightsOf } from './errands';
+import type { Frame, Stretch } from './frame';
+import type { Spell } from './spells';
+
+/** The part of a spell's free time that falls on one day, with how much that day should hold. */
+export function townStretch(
+  setting: Setting,
+  spell: Spell & { free: Span },
+  { day, opening }: Frame,
+  dayIndex: number,
+): Stretch | undefined {
+  const { locale, free } = spell;
+  const [since, until] = [free[0] - midnightOf(dayIndex), free[1] - midnightOf(dayIndex)];
+  const [firstNight, lastNight] = nightsOf(setting, spell);
+  const hasRoom = firstNight <= dayIndex && dayIndex <= lastNight;
+  const isEasyMorning = until === Infinity && dayIndex > 0 && !hasRoom;
+  const wakesAt = since < DAY.smallHoursEnd ? since + DAY.sleepMinutes : since;
+  const packing = opening.some(({ role }) => role === 'check-out') ? LODGING.packingMinutes : 0;
+  const hours: Span = [
+    Math.max(usualStart(setting, locale) + packing, spell.arrival?.to ? wakesAt : since),
+    Math.min(until, isEasyMorning ? DAY.easyMorningEnds : DAY.bedtime.adult),
+  ];
+  const span: Span = [Math.max(0, since), Math.min(DAY.endsAt, until)];
+  if (span[0] >= Math.min(span[1], DAY.bedtime.adult)) return undefined;
+
+  const lodgingOn = (night: number): Lodging =>
+    lodgingFor(setting, locale, Math.max(firstNight, Math.min(night, lastNight)));
+  const tonight = lodgingOn(dayIndex);
+  const isWeary = spell.arrival?.isLongFlight === true && dayIndex <= spell.arrival.arrivalDay + 1;
+  const canStayOut = hasRoom && until >= DAY.bedtime.adult + DAY.sleepMinutes;
+  const wholeDay =
+    setting.party.sightMinutes *
+    SHARE.rhythm[locale.guide?.rhythm ?? 'city'] *
+    (isWeary ? SHARE.afterLongFlight : 1) *
+    (isFreeHalfDay(setting, dayIndex) ? SHARE.freeHalfDay : 1);
+  const outMinutes = Math.max(0, hours[1] - hours[0]);
+  return {
+    dayIndex,
+    day,
+    locale,
+    ground: locale.town,
+    from: (tonight.stay ? tonight : lodgingOn(dayIndex - 1)).spot,
+    to: tonight.spot,
+    room: hasRoom ? tonight : undefined,
+    span,
+    hours,
+    daylight: day.placeId === locale.place.id ? day.daylight : daylightAt(locale.place, day.date),
+    sightMinutes: Math.round(Math.min(wholeDay, outMinutes * SHARE.partDay)),
+    canStayOut,
+    isWeary,
+    hasNightOut: canStayOut && !isWeary && isNightOut(setting, dayIndex),
+  };
+}
+
+/** Time at a day trip's destination, between the journeys out and back. */
+export function outingStretch(
+  { party }: Setting,
+  { day, dayIndex, locale }: Pick<Stretch, 'day' | 'dayIndex' | 'locale'>,
+  outing: Outing,
+  span: Span,
+): Stretch {
+  return {
+    dayIndex,
+    day,
+    locale,
+    ground: outing,
+    from: outing.centre,
+    to: outing.centre,
+    span,
+    hours: span,
+    daylight: day.daylight,
+    sightMinutes: Math.round(party.sightMinutes * OUTINGS.sightShare),
+    canStayOut: false,
+    hasNightOut: false,
+  };
+}
+
+export function usualStart({ brief }: Setting, { guide }: Locale): number {
+  return DAY.startsAt[brief.preferences.pace] + DAY.rhythmShift[guide?.rhythm ?? 'city'];
+}
+
+/** Free from the morning to the night, with no travel. */
+export function isWholeDay({ hours }: Stretch): boolean {
+  return hours[0] <= DAY.latestStart && hours[1] >= DAY.bedtime.adult;
+}
+
+function isFreeHalfDay(setting: Setting, dayIndex: number): boolean {
+  const { firstDay, nights } = stopOn(setting, dayIndex);
+  const dayOfStay = dayIndex - firstDay;
+  const isMidStay = dayOfStay > 0 && dayOfStay < nights - 1;
+  return nights >= LONG_STAY.nights && isMidStay && dayOfStay % LONG_STAY.freeHalfDayEvery === 0;
+}
+
+function isNightOut(setting: Setting, dayIndex: number): boolean {
+  const { pace, interests } = setting.brief.preferences;
+  const { firstDay, nights } = stopOn(setting, dayIndex);
+  if (interests.includes('nightlife') || nights === 1) return true;
+  const every = setting.party.hasYoungChildren
+    ? NIGHTS_OUT.withChildren
+    : NIGHTS_OUT.everyNthEvening[pace];
+  return (dayIndex - firstDay) % every === 1;
+}

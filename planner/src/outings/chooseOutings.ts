@@ -1,0 +1,183 @@
+import { openSpansOn } from '@daymark/core/places/hours';
+import type { Sight } from '@daymark/core/places/venue';
+import { weekdayOf } from '@daymark/core/time/dates';
+import { sightLoad } from '@daymark/core/trips/capacity';
+
+import { ownSightsIn } from '../choosing/sights';
+import { worthOf } from '../choosing/worth';
+import { bestOf, groupBy, sumOf } from '../collections';
+import type { Frame, Stretch } from '../frames/frame';
+import { isWholeDay } from '../frames/stretches';
+import { type Ground, isSamePlace, type Locale, type Outing } from '../setting/locale';
+import type { Setting } from '../setting/setting';
+import { OUTINGS, SHARE, WORTH } from '../tuning';
+
+const SATURDAY = 6;
+
+/** The day trip that each day is given over to, by the day's id. */
+export type OutingDays = Map<string, Outing>;
+
+/** Day trips for the picks that need one, and then as many more as the length of each stay invites. */
+export function chooseOutings(setting: Setting, frames: Frame[]): OutingDays {
+  const chosen = outingsForPicks(setting, frames, new Map());
+  if (!setting.brief.preferences.dayTrips) return chosen;
+  for (const [locale, days] of townDays(frames)) {
+    const taken = days.filter(({ day }) => chosen.has(day.id)).length;
+    const count =
+      Math.min(outingsInvited(setting, locale, days), spareDays(setting, locale, days)) - taken;
+    // The first day is for the town itself.
+    const free = days
+      .slice(1)
+      .filter((each) => isFree(frames, each) && each.canStayOut && !each.isWeary);
+    let made = 0;
+    for (const outing of rankOutings(setting, locale)) {
+      if (made >= count || isVisited(setting, frames, chosen, outing)) continue;
+      const target = free[Math.floor((free.length * (made + 0.5)) / count)]?.dayIndex ?? 0;
+      const day = bestDay(setting, outing, free, chosen, target)?.day;
+      if (!day) continue;
+      chosen.set(day.id, outing);
+      made += 1;
+    }
+  }
+  return chosen;
+}
+
+/** Adds to the day trips that stand one for each place in which something is picked. */
+export function outingsForPicks(
+  setting: Setting,
+  frames: Frame[],
+  standing: OutingDays,
+): OutingDays {
+  const chosen = new Map(standing);
+  for (const [locale, days] of townDays(frames)) {
+    const free = days.filter((each) => isFree(frames, each));
+    const target = free[Math.floor(free.length / 2)]?.dayIndex ?? 0;
+    const countPicks = (ground: Ground): number => picksIn(setting, ground).length;
+    const wanted = locale.outings
+      .filter((outing) => countPicks(outing) > 0)
+      .sort((one, other) => countPicks(other) - countPicks(one));
+    for (const outing of wanted) {
+      const taken = days.filter(({ day }) => chosen.has(day.id)).length;
+      const isPlanned = groundsOf(frames, chosen).some(({ id }) => id === outing.id);
+      const crowdsTown =
+        taken >= spareDays(setting, locale, days) && countPicks(outing) < countPicks(locale.town);
+      const day =
+        isPlanned || crowdsTown ? undefined : bestDay(setting, outing, free, chosen, target)?.day;
+      if (day) chosen.set(day.id, outing);
+    }
+  }
+  return chosen;
+}
+
+function townDays(frames: Frame[]): Map<Locale, Stretch[]> {
+  const stretches = frames
+    .flatMap((frame) => frame.stretches)
+    .filter(
+      ({ ground, locale, sightMinutes }) =>
+        ground === locale.town && sightMinutes >= OUTINGS.leastSightMinutes,
+    );
+  return groupBy(stretches, ({ locale }) => locale);
+}
+
+function isFree(frames: Frame[], stretch: Stretch): boolean {
+  const isAlone = frames.some(
+    ({ stretches }) => stretches.length === 1 && stretches[0] === stretch,
+  );
+  return (
+    isAlone &&
+    isWholeDay(stretch) &&
+    !stretch.day.items.some(({ origin }) => origin === 'traveller')
+  );
+}
+
+function picksIn(setting: Setting, ground: Ground): Pick<Sight, 'minutes' | 'bestTime'>[] {
+  const picked = ground.sights.filter(({ id }) => setting.brief.pickedSights.includes(id));
+  return [...picked, ...ownSightsIn(setting, ground)];
+}
+
+/** The whole days that the picks in town do not need. */
+function spareDays(setting: Setting, { town }: Locale, days: Stretch[]): number {
+  const fullDay = Math.max(...days.map(({ sightMinutes }) => sightMinutes));
+  const needed = sumOf(picksIn(setting, town), (pick) => sightLoad(pick, fullDay)) / SHARE.spread;
+  return Math.floor((sumOf(days, ({ sightMinutes }) => sightMinutes) - needed) / fullDay);
+}
+
+function outingsInvited({ party }: Setting, { guide, town }: Locale, days: Stretch[]): number {
+  const nights = days.filter(({ room }) => room).length;
+  if (!guide) return Math.floor(nights / OUTINGS.nightsForEach);
+  const daysOfSights = Math.ceil(sumOf(town.sights, ({ minutes }) => minutes) / party.sightMinutes);
+  return Math.max(
+    Math.ceil(
+      (nights - Math.max(guide.nights[0], OUTINGS.leastNightsInTown)) / OUTINGS.nightsForEach,
+    ),
+    Math.min(nights - daysOfSights, Math.floor(nights / OUTINGS.nightsForEach)),
+  );
+}
+
+function rankOutings(setting: Setting, { outings }: Locale): Outing[] {
+  const { party, lastPlan } = setting;
+  const isOld = ({ sights }: Outing): number => Number(sights.some(({ id }) => lastPlan.has(id)));
+  const suits = (outing: Outing): boolean => {
+    const sights = outing.sights.filter((sight) => worthOf(setting, outing, sight) > 0);
+    const isThin =
+      outing.sights.length > 0 &&
+      sumOf(sights, ({ minutes }) => minutes) < OUTINGS.leastSightMinutes;
+    return (
+      !isThin && !(party.hasYoungChildren && outing.journey.minutes > OUTINGS.longestWithChildren)
+    );
+  };
+  return outings.filter(suits).sort((one, other) => isOld(one) - isOld(other));
+}
+
+function groundsOf(frames: Frame[], chosen: OutingDays): Ground[] {
+  return [
+    ...frames.flatMap(({ stretches }) => stretches.map(({ ground }) => ground)),
+    ...chosen.values(),
+  ];
+}
+
+/** One guide's day trip may be another's, or a stop of the trip. */
+function isVisited(
+  { stops }: Setting,
+  frames: Frame[],
+  chosen: OutingDays,
+  outing: Outing,
+): boolean {
+  const home = stops.find(({ locale }) => locale.outings.includes(outing))?.locale.town;
+  return groundsOf(frames, chosen).some(
+    (ground) => ground !== home && isSamePlace(ground.centre, outing.centre),
+  );
+}
+
+/** A day near the target on which the outing's doors are open, and ideally the town's are shut. */
+function bestDay(
+  setting: Setting,
+  outing: Outing,
+  days: Stretch[],
+  chosen: OutingDays,
+  target: number,
+): Stretch | undefined {
+  const free = days.filter(({ day }) => !chosen.has(day.id));
+  const leastOpen =
+    picksIn(setting, outing).length > 0 ? OUTINGS.leastOpenShare / 2 : OUTINGS.leastOpenShare;
+  return bestOf(free, ({ day, dayIndex, locale }) => {
+    const open = openShare(setting, outing, day.date);
+    if (open < leastOpen) return -Infinity;
+    const isCrowded = day.holiday !== null || weekdayOf(day.date) >= SATURDAY;
+    return (
+      open -
+      openShare(setting, locale.town, day.date) * OUTINGS.townClosures -
+      Math.abs(dayIndex - target) * OUTINGS.dayOffTarget -
+      (isCrowded ? OUTINGS.crowds : 0)
+    );
+  });
+}
+
+function openShare(setting: Setting, ground: Ground, date: string): number {
+  const worth = (sight: Sight): number =>
+    worthOf(setting, ground, sight) +
+    (setting.brief.pickedSights.includes(sight.id) ? WORTH.crowdedPick * ground.sights.length : 0);
+  const open = ground.sights.filter(({ hours }) => openSpansOn(hours, date).length > 0);
+  const total = sumOf(ground.sights, worth);
+  return total > 0 ? sumOf(open, worth) / total : 1;
+}

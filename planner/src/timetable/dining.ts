@@ -1,0 +1,118 @@
+import type { Spot } from '@daymark/core/geo/point';
+import { type Diet, dietSchema, type Eatery } from '@daymark/core/places/venue';
+import type { Meal } from '@daymark/core/plan/item';
+
+import type { Step } from '../choosing/candidate';
+import { openStarts, within } from '../choosing/windows';
+import type { Setting } from '../setting/setting';
+import { DINING } from '../tuning';
+import { eateryEntry } from '../wording/meals';
+import { stepsOf, timeSteps, type Timetable } from './timeSteps';
+
+type Serving = Meal | 'snack';
+
+/** One place for one meal: the meal is step `position` of timetable `table`. */
+type Option = { table: number; position: number; eatery: Eatery; gain: number; fit: number };
+
+/**
+ * Names a place for each meal and break that has a good one nearby. The best matches of the whole
+ * stay are settled first, so that no place is spent on a day that had a better one.
+ */
+export function seatAtEateries(
+  setting: Setting,
+  timetables: Timetable[],
+  taken: ReadonlySet<string>,
+): Timetable[] {
+  const seated = [...timetables];
+  const used = timetables
+    .flatMap(stepsOf)
+    .flatMap(({ entry, isSeated }) => (isSeated && entry.eateryId ? (entry.placeName ?? []) : []));
+  const options = timetables
+    .flatMap((timetable, table) => optionsIn(setting, timetable, table, taken))
+    .sort((one, other) => other.gain - one.gain);
+
+  for (const { table, position, eatery, fit } of options) {
+    const current = seated[table];
+    const meal = current?.timed[position]?.step;
+    if (!current || !meal || meal.isSeated) continue;
+    if (used.some((name) => isSameHouse(name, eatery.name))) continue;
+    const step: Step = {
+      ...meal,
+      entry: { ...meal.entry, ...eateryEntry(setting, current.stretch, meal.entry, eatery) },
+      spot: eatery,
+      leadMinutes: 0,
+      windows: within(meal.windows, openStarts(eatery.hours, current.stretch, meal.minutes)),
+      isSeated: true,
+    };
+    const next = timeSteps(setting, current.stretch, stepsOf(current).with(position, step));
+    if (!next || next.cost - current.cost > fit) continue;
+    seated[table] = next;
+    used.push(eatery.name);
+  }
+  return seated;
+}
+
+export function suitsDiets(offered: Diet[], needed: Diet[]): boolean {
+  return needed.every(
+    (diet) => offered.includes(diet) || (diet === 'vegetarian' && offered.includes('vegan')),
+  );
+}
+
+/** Where they are before a step, and where they go after it. */
+export function neighboursOf({ stretch, timed }: Timetable, position: number): [Spot, Spot] {
+  const spots = timed.map(({ step }) => step.spot);
+  return [
+    spots.slice(0, position).findLast(Boolean) ?? stretch.from,
+    spots.slice(position + 1).find(Boolean) ?? stretch.to,
+  ];
+}
+
+function optionsIn(
+  setting: Setting,
+  timetable: Timetable,
+  table: number,
+  taken: ReadonlySet<string>,
+): Option[] {
+  const { travelMinutes } = setting;
+  return timetable.timed.flatMap(({ step: { entry, isSeated } }, position) => {
+    const serving = entry.meal ?? (entry.role === 'break' ? 'snack' : undefined);
+    if (!serving || isSeated) return [];
+    const [before, after] = neighboursOf(timetable, position);
+    return timetable.stretch.ground.eateries.flatMap((eatery): Option | [] => {
+      const isStanding = eatery.id === entry.eateryId;
+      if (!eatery.serves.includes(serving) || (taken.has(eatery.id) && !isStanding)) return [];
+      const [there, onward] = [travelMinutes(before, eatery), travelMinutes(eatery, after)];
+      const distance = serving === 'snack' ? there : Math.min(there, onward);
+      if (distance > DINING.furthestMinutes[serving] && !isStanding) return [];
+      const fit =
+        DINING.namedPlace[serving] +
+        (isStanding ? DINING.standingBonus : 0) -
+        misfitOf(setting, eatery, serving);
+      const gain = fit - (there + onward - travelMinutes(before, after));
+      return gain > 0 ? { table, position, eatery, gain, fit } : [];
+    });
+  });
+}
+
+function misfitOf({ brief, party, lastPlan }: Setting, eatery: Eatery, serving: Serving): number {
+  const { budget, diets } = brief.preferences;
+  const { price, children, id } = eatery;
+  if (!suitsDiets(eatery.diets, diets)) return Infinity;
+  const mindsChildren = party.hasYoungChildren || (brief.children > 0 && children === 'no');
+  const isSpecialist = dietSchema.options.some((diet) => eatery.cuisines.includes(diet));
+  const isCheap = price <= 1;
+  return (
+    (serving === 'snack' && price <= 2 ? 0 : (DINING.priceCost[budget][price] ?? 0)) +
+    (serving === 'lunch' && price >= 3 ? DINING.dearLunchCost : 0) +
+    (serving === 'dinner' && isCheap && budget !== 'low' ? DINING.cheapDinnerCost : 0) +
+    (mindsChildren ? DINING.childCost[children] : 0) +
+    (lastPlan.has(id) ? DINING.lastPlanCost : 0) +
+    (isSpecialist && diets.length === 0 ? DINING.specialistCost : 0) -
+    (diets.length > 0 ? DINING.dietBonus : 0)
+  );
+}
+
+/** Two branches of one restaurant are one meal twice. */
+function isSameHouse(one: string, other: string): boolean {
+  return `${one} `.startsWith(`${other} `) || other.startsWith(`${one} `);
+}

@@ -1,0 +1,140 @@
+import type { Spot } from '@daymark/core/geo/point';
+import { isOpenThroughout, openSpansOn } from '@daymark/core/places/hours';
+import { roundDownToFive, roundUpToFive, type Span } from '@daymark/core/time/clock';
+
+import { bestOf } from '../collections';
+import { type Draft, positionOf, spotOf } from '../draft';
+import type { Stretch } from '../frames/frame';
+import { areaNameAt } from '../setting/locale';
+import type { Setting } from '../setting/setting';
+import { DAY, HEAT, PAUSES } from '../tuning';
+import {
+  beachEntry,
+  breakEntry,
+  freeTimeEntry,
+  restEntry,
+  slowMorningEntry,
+  strollEntry,
+} from '../wording/pauses';
+import { finishOf, type TimedStep, type Timetable } from './timeSteps';
+
+/** The time between two steps, the way from one to the other included. */
+type Gap = { span: Span; travel: number; from: Spot; to: Spot; last?: TimedStep; next?: TimedStep };
+
+/** A break, a rest or free time for each gap that is long enough to notice. */
+export function pausesOf(setting: Setting, timetable: Timetable): Draft[] {
+  const { stretch } = timetable;
+  return gapsIn(setting, timetable).flatMap((gap) => {
+    const [start, end] = gap.span;
+    const spare = end - start - gap.travel;
+    if (!gap.last && stretch.span[0] < DAY.smallHoursEnd) return slowMorning(stretch, gap);
+    if (spare < PAUSES.leastBreak) return [];
+    if (spare < PAUSES.leastFreeTime) return shortPause(setting, stretch, gap);
+    return (
+      beachTime(setting, stretch, gap) ??
+      restInRoom(setting, stretch, gap) ??
+      freeTime(stretch, gap)
+    );
+  });
+}
+
+function gapsIn({ travelMinutes }: Setting, { stretch, timed }: Timetable): Gap[] {
+  const gaps: Gap[] = [];
+  let from = stretch.from;
+  let last: TimedStep | undefined;
+  const freeAt = (): number => roundUpToFive(last ? finishOf(last) : stretch.hours[0]);
+  for (const next of timed) {
+    const to = next.step.spot ?? from;
+    gaps.push({
+      span: [freeAt(), roundDownToFive(next.start)],
+      travel: next.travel,
+      from,
+      to,
+      last,
+      next,
+    });
+    [from, last] = [to, next];
+  }
+  const { to, hours, span } = stretch;
+  if (hours[1] === span[1] || (!last && hours[1] < DAY.bedtime.adult))
+    gaps.push({ span: [freeAt(), hours[1]], travel: travelMinutes(from, to), from, to, last });
+  // The journeys of a day trip that is not booked close up to its first and last steps.
+  return stretch.isElastic ? gaps.filter((gap) => gap.last && gap.next) : gaps;
+}
+
+function slowMorning({ hours }: Stretch, { span: [, end], travel, next }: Gap): Draft[] {
+  const start = Math.min(
+    hours[0],
+    DAY.latestStart,
+    next ? end - travel - PAUSES.leastBreak : Infinity,
+  );
+  const isNeeded = next ? end > DAY.latestStart : end - travel - start >= PAUSES.leastBreak;
+  return isNeeded ? [{ entry: slowMorningEntry(), span: [start, end - travel] }] : [];
+}
+
+function shortPause(setting: Setting, stretch: Stretch, gap: Gap): Draft {
+  const [start, end] = gap.span;
+  const isBesideFood =
+    (gap.last && gap.last.step.entry.kind !== 'sight') ||
+    gap.next?.step.entry.meal === 'lunch' ||
+    (gap.next?.step.entry.meal && setting.party.hasYoungChildren);
+  const entry = isBesideFood
+    ? strollEntry(areaNameAt(stretch.ground, gap.from), start)
+    : breakEntry(setting, stretch, start);
+  return { entry, span: [start, end - gap.travel] };
+}
+
+function beachTime(setting: Setting, stretch: Stretch, gap: Gap): Draft[] | undefined {
+  const { locale, ground, day, daylight } = stretch;
+  if (locale.guide?.rhythm !== 'beach' || (day.climate?.highC ?? 0) < HEAT.beachLeastC)
+    return undefined;
+  const beach = bestOf(
+    ground.sights.filter(({ category }) => category === 'beach'),
+    (each) => -detourBy(setting, gap, each),
+  );
+  if (!beach || detourBy(setting, gap, beach) > PAUSES.longestDetour) return undefined;
+  const [start, latest] = timeAt(setting, gap, beach);
+  const span: Span = [start, Math.min(latest, roundDownToFive(daylight[1]))];
+  const isWorthIt = span[1] - start >= PAUSES.leastRest;
+  if (!isWorthIt || !isOpenThroughout(openSpansOn(beach.hours, day.date), span)) return undefined;
+
+  const after: Gap = {
+    ...gap,
+    from: beach,
+    span: [span[1], gap.span[1]],
+    travel: gap.span[1] - latest,
+  };
+  const evening =
+    latest - span[1] < PAUSES.leastRest
+      ? []
+      : [restInRoom(setting, stretch, after) ?? freeTime(stretch, after)];
+  return [{ entry: beachEntry(beach), span }, ...evening];
+}
+
+function restInRoom(setting: Setting, stretch: Stretch, gap: Gap): Draft | undefined {
+  const { room } = stretch;
+  if (!room?.isPlaced || detourBy(setting, gap, room.spot) > PAUSES.longestDetour) return undefined;
+  const span = timeAt(setting, gap, room.spot);
+  const minutes = span[1] - span[0];
+  const isRest = span[0] >= DAY.noon && minutes >= PAUSES.leastRest && minutes < PAUSES.halfDay;
+  return isRest ? { entry: restEntry(stretch, room, span), span } : undefined;
+}
+
+/** Before the evening, free time is better spent where the evening is than where the day ended. */
+function freeTime(stretch: Stretch, { span: [start, end], travel, from, next }: Gap): Draft {
+  const ahead = next && end > DAY.eveningStarts ? spotOf(next.step.entry) : undefined;
+  const movesOn = next && ahead && ahead.areaId !== from.areaId;
+  const lead = next?.step.leadMinutes ?? 0;
+  const span: Span = movesOn ? [start + travel - lead, end - lead] : [start, end - travel];
+  const entry = freeTimeEntry(stretch, areaNameAt(stretch.ground, movesOn ? ahead : from), span);
+  return { entry: { ...entry, ...positionOf(movesOn ? ahead : undefined) }, span };
+}
+
+function detourBy({ travelMinutes }: Setting, { from, to }: Gap, spot: Spot): number {
+  return travelMinutes(from, spot) + travelMinutes(spot, to) - travelMinutes(from, to);
+}
+
+function timeAt({ travelMinutes }: Setting, { span, from, to, next }: Gap, spot: Spot): Span {
+  const lead = next?.step.leadMinutes ?? 0;
+  return [span[0] + travelMinutes(from, spot), span[1] - travelMinutes(spot, to) - lead];
+}

@@ -1,0 +1,135 @@
+import type { Hub } from '@daymark/atlas/guides/guide';
+import type { TransportType } from '@daymark/core/bookings/transport';
+import { distanceKm, type Point, type Spot } from '@daymark/core/geo/point';
+import { estimateLeg, TAXI_TRANSPORT } from '@daymark/core/geo/travel';
+import type { Terminal } from '@daymark/core/places/terminal';
+import { foldText } from '@daymark/core/text';
+import { roundUpToFive } from '@daymark/core/time/clock';
+
+import { bestOf } from '../collections';
+import type { Locale } from '../setting/locale';
+import type { Setting } from '../setting/setting';
+import { TERMINALS } from '../tuning';
+
+const HUB_KINDS: Record<TransportType, Hub['kind']> = {
+  flight: 'airport',
+  train: 'station',
+  bus: 'coach',
+  ferry: 'port',
+  cruise: 'port',
+};
+
+const UNNAMED: Record<Hub['kind'], string> = {
+  airport: 'the airport',
+  station: 'the station',
+  coach: 'the bus station',
+  port: 'the port',
+};
+
+const LEAST_TRANSFER_MINUTES = 10;
+
+/** The airport, station or port by which a booking meets one of the trip's stops. */
+export type Gateway = {
+  locale: Locale;
+  name: string;
+  point?: Point;
+  /** From the centre of town. */
+  minutes: number;
+  journey?: Hub['journey'];
+};
+
+export type BookingEnd = { type: TransportType; name: string; code: string };
+
+/** Undefined when that end of the booking is at none of the stops. */
+export function findGateway(setting: Setting, end: BookingEnd): Gateway | undefined {
+  const locales = setting.stops.map(({ locale }) => locale);
+  for (const locale of locales) {
+    const hub = hubsOf(locale, end).find((each) => isExactly(each, end));
+    if (hub) return throughHub(locale, hub);
+  }
+  const named = bestOf(
+    locales,
+    ({ town }) => longestMention([town.name, ...town.aliases], end.name) || -Infinity,
+  );
+  const terminal = findTerminal(setting, end);
+  const locale =
+    named ??
+    bestOf(locales, ({ place }) =>
+      terminal && serves(terminal, place) ? -distanceKm(terminal, place) : -Infinity,
+    );
+  return locale && gatewayOf(setting, locale, end, terminal);
+}
+
+/** The guide's time is from the centre, so a lodging that is further off or nearer changes it. */
+export function transferMinutes(setting: Setting, gateway: Gateway, lodging: Spot): number {
+  const { point, locale, minutes } = gateway;
+  const { travelMinutes } = setting;
+  const further = point
+    ? travelMinutes(point, lodging) - travelMinutes(point, locale.town.centre)
+    : 0;
+  return roundUpToFive(Math.max(LEAST_TRANSFER_MINUTES, minutes + further));
+}
+
+function gatewayOf(
+  { atlas }: Setting,
+  locale: Locale,
+  end: BookingEnd,
+  found: Terminal | undefined,
+): Gateway {
+  const { place, town } = locale;
+  const hubs = hubsOf(locale, end);
+  const isTownOnly = [town.name, ...town.aliases].map(foldText).includes(foldText(end.name));
+  const terminal =
+    found && found.kind !== 'town' && serves(found, place) && (end.code || !isTownOnly)
+      ? found
+      : undefined;
+  const hub =
+    bestOf(hubs, (each) => longestMention(namesOf(each), end.name) || -Infinity) ??
+    (terminal
+      ? hubs.find((each) => isExactly(each, { name: terminal.name, code: terminal.code ?? '' }))
+      : hubs[0]);
+  if (hub) return throughHub(locale, hub);
+
+  const [airport] =
+    end.type === 'flight' ? atlas.airportsNear(place, TERMINALS.airportWithinKm) : [];
+  const point = terminal ?? airport;
+  if (!point)
+    return { locale, name: UNNAMED[HUB_KINDS[end.type]], minutes: TERMINALS.transfer[end.type] };
+  const { minutes } = estimateLeg(point, place, { transport: TAXI_TRANSPORT, lessWalking: true });
+  return { locale, name: point.name, point, minutes };
+}
+
+function throughHub(locale: Locale, hub: Hub): Gateway {
+  return { locale, name: hub.name, point: hub, minutes: hub.journey.minutes, journey: hub.journey };
+}
+
+function hubsOf({ guide }: Locale, { type }: BookingEnd): Hub[] {
+  return guide?.hubs.filter(({ kind }) => kind === HUB_KINDS[type]) ?? [];
+}
+
+function namesOf({ name, aliases, code }: Hub): string[] {
+  return code ? [name, ...aliases, code] : [name, ...aliases];
+}
+
+function isExactly(hub: Hub, { name, code }: Omit<BookingEnd, 'type'>): boolean {
+  if (code && hub.code) return code.toUpperCase() === hub.code;
+  return namesOf(hub).some((each) => foldText(each) === foldText(name));
+}
+
+/** The length of the longest name that the text holds as whole words, or 0. */
+export function longestMention(names: string[], text: string): number {
+  const words = ` ${foldText(text)} `;
+  const mentioned = names.filter((name) => words.includes(` ${foldText(name)} `));
+  return Math.max(0, ...mentioned.map(({ length }) => length));
+}
+
+function findTerminal({ atlas }: Setting, { type, name, code }: BookingEnd): Terminal | undefined {
+  const airport = type === 'flight' ? atlas.findAirport((code || name).toUpperCase()) : undefined;
+  return airport ?? atlas.searchTerminals(name, type)[0];
+}
+
+function serves(terminal: Terminal, place: Point): boolean {
+  const { airportWithinKm, stationWithinKm } = TERMINALS;
+  const reach = terminal.kind === 'airport' ? airportWithinKm : stationWithinKm;
+  return distanceKm(terminal, place) <= reach;
+}

@@ -1,0 +1,265 @@
+/**
+ * The numbers that shape a plan. Times of day are minutes since midnight. Worths and costs are in
+ * minutes of travel: a sight worth 55 repays a detour of up to 55 minutes.
+ */
+import { toMinutes as at } from '@daymark/core/time/clock';
+
+export const DAY = {
+  startsAt: { relaxed: at('09:45'), balanced: at('09:00'), full: at('08:30') },
+  /** A day that starts after this is given a slow morning, so that it never seems to begin late. */
+  latestStart: at('10:30'),
+  bedtime: { toddler: at('20:30'), child: at('21:30'), teenager: at('23:00'), adult: at('23:59') },
+  /** Nothing belongs to a day after four the next morning. */
+  endsAt: at('28:00'),
+  smallHoursEnd: at('05:00'),
+  sleepMinutes: 510,
+  easyMorningEnds: at('12:00'),
+  noon: at('12:00'),
+  morningEnds: at('13:00'),
+  midAfternoon: at('15:00'),
+  /** Between these, public transport cannot be counted on. */
+  lastRide: at('23:30'),
+  firstRide: at('06:00'),
+  eveningStarts: at('17:00'),
+  latestSightseeing: at('19:30'),
+  childrenStop: at('18:15'),
+  lateMorning: at('11:00'),
+  latestDusk: at('21:30'),
+  /** A way this short is not counted against the hours of the day. */
+  nearbyMinutes: 15,
+  /** Walkers start earlier, and beach-goers later. */
+  rhythmShift: { city: 0, beach: 30, nature: -30 },
+};
+
+/** Shares of the sight minutes in a whole day at the trip's pace. */
+export const SHARE = {
+  rhythm: { city: 1, beach: 0.7, nature: 1 },
+  afterLongFlight: 0.65,
+  freeHalfDay: 0.5,
+  /** Of the free time on a day of travel. */
+  partDay: 0.75,
+  /** Of an even split, when there are too few sights to fill every day. */
+  spread: 1.15,
+};
+
+export const LONG_STAY = {
+  nights: 7,
+  freeHalfDayEvery: 5,
+  leastSightMinutes: 150,
+  /** With days to spare, even a minor sight repays a ride across town. */
+  worthFactor: 2.5,
+};
+
+export const NIGHTS_OUT = {
+  everyNthEvening: { relaxed: 3, balanced: 2, full: 2 },
+  withChildren: 3,
+};
+
+export const WORTH = {
+  /** Of an hour's visit, by fame from 1 to 5. */
+  byFame: [18, 26, 38, 70, 180],
+  /** A longer visit is worth more, though not in proportion. */
+  lengthExponent: 0.7,
+  /** So many of a guide's first sights are those that a visitor would regret missing. */
+  essentials: 8,
+  lesserEssential: 0.75,
+  interest: 2.1,
+  children: { great: 2, fine: 1, dull: 0.45, no: 0 },
+  teenagers: { great: 1.35, fine: 1, dull: 0.7, no: 0 },
+  childishForAdults: 0.6,
+  /** By price band, from free to a splurge. */
+  budget: { low: [1.3, 1.1, 0.75, 0.4, 0.1], medium: [1, 1, 1, 1, 0.8], high: [1, 1, 1, 1.4, 1.7] },
+  lessWalking: { easy: 1.1, moderate: 0.5, hard: 0 },
+  /** On a last morning that an early start may yet take away. */
+  unsureMorning: 0.6,
+  seenInLastPlan: 0.45,
+  idea: 30,
+  pick: 250,
+  /** What a pick gains when there are too many for all to be required. */
+  crowdedPick: 1200,
+  inPlan: 250,
+  withNotes: 500,
+  sameDay: 200,
+  sameTime: 25,
+  meal: 160,
+};
+
+export const COST = {
+  offBestTime: { morning: 14, afternoon: 12, sunset: 45 },
+  marketAfterMorning: 70,
+  outdoorsInHeat: 90,
+  outdoorsInDark: 40,
+  /** For each day that an essential sight is put off. */
+  essentialDelay: 2,
+  sameDayAsLastPlan: 25,
+  holidayDoor: 12,
+  /** A day with no sight costs as much as a ride out and back, or short rides would empty it. */
+  idleDay: 70,
+  meal: { usual: 12, childrenFactor: 4, beforeShow: 45, stretched: 150 },
+  /** Each idle minute. Time off is welcome late in the day, and a waste early in it. */
+  waiting: { morning: 0.35, afternoon: 0.12, evening: 0.02 },
+  /** Beyond its time, for leaving one part of town for another between two sights. */
+  hop: 18,
+  twoOfAKind: 6,
+  kilometre: 4,
+};
+
+export const HEAT = { highC: 30, from: at('12:30'), to: at('16:00'), beachLeastC: 21 };
+
+export const SUNSET = { stayAfter: 5 };
+
+/** A visit longer than this has lunch in the middle of it. */
+export const ALL_DAY = { minutes: 270, beforeLunch: 180, startsBy: at('11:00'), trimMinutes: 30 };
+
+export const MEALS = {
+  minutes: { lunch: 60, dinner: 75 },
+  bigGroupExtra: 15,
+  quickMinutes: 45,
+  /** Set aside for reaching a table, before it is known which. */
+  detour: 15,
+  findingATable: 5,
+  /** The limits when travel or a picked show rules out the country's hours. */
+  stretched: {
+    lunch: { earliest: at('11:30'), latest: at('15:15') },
+    dinner: { earliest: at('17:15'), latest: at('22:15') },
+  },
+  /** Counted from the country's earliest time. */
+  ideal: { lunch: { after: 15, within: 60 }, dinner: { after: 30, within: 45 } },
+  childrenDineBy: at('19:30'),
+  beforeShowMinutes: 45,
+};
+
+export const DINING = {
+  /** From the stop before or the stop after. */
+  furthestMinutes: { lunch: 15, dinner: 20, snack: 10 },
+  /** What a named place is worth, beside leaving them to find one. */
+  namedPlace: { lunch: 32, dinner: 45, snack: 16 },
+  /** By price band, from free to a splurge. */
+  priceCost: {
+    low: [0, 0, 10, Infinity, Infinity],
+    medium: [3, 3, 0, 8, Infinity],
+    high: [22, 22, 12, 0, 0],
+  },
+  dearLunchCost: 10,
+  cheapDinnerCost: 6,
+  childCost: { great: -10, fine: 0, dull: 25, no: Infinity },
+  dietBonus: 12,
+  /** For sending people with no diet to a place that cooks for nothing else. */
+  specialistCost: 14,
+  lastPlanCost: 14,
+  standingBonus: 60,
+};
+
+export const PAUSES = {
+  leastBreak: 30,
+  breakMinutes: 25,
+  earliestBreak: at('14:45'),
+  /** A run of sights this long gets a break, though not too soon after its start. */
+  longestRun: 170,
+  leastRunBefore: 75,
+  halfDay: 200,
+  latestLieIn: at('10:00'),
+  leastFreeTime: 80,
+  leastRest: 60,
+  longestDetour: 45,
+};
+
+/** Slack on every ride, and on every leg of a big group. */
+export const SLACK = { ride: 3, bigGroup: 5 };
+
+export const OUTINGS = {
+  /** One for so many nights beyond the fewest that the town itself needs. */
+  nightsForEach: 3,
+  leastNightsInTown: 3,
+  leavesEarlier: 30,
+  sightShare: 1.05,
+  /** Longer than this each way wears out young children. */
+  longestWithChildren: 100,
+  leastSightMinutes: 100,
+  /** Places closer together than this are the same place. */
+  samePlaceKm: 10,
+  townsWithinKm: 70,
+  mostTowns: 6,
+  backBeforeLastDinner: 45,
+  backBy: at('20:00'),
+  lateReturn: at('24:30'),
+  /** In choosing its date, as shares of the outing's whole worth. */
+  dayOffTarget: 0.04,
+  crowds: 0.06,
+  townClosures: 0.5,
+  leastOpenShare: 0.6,
+};
+
+export const TERMINALS = {
+  arriveEarly: { flight: 120, train: 20, bus: 20, ferry: 45, cruise: 120 },
+  /** For a long flight, and for a train or ferry that changes zone and so may cross a border. */
+  arriveEarlier: { flight: 180, train: 75, bus: 30, ferry: 75, cruise: 120 },
+  getOut: { flight: 40, train: 10, bus: 5, ferry: 20, cruise: 45 },
+  passportControl: 25,
+  leastInTown: 60,
+  /** The way into town, where the terminal is not known. */
+  transfer: { flight: 50, train: 20, bus: 20, ferry: 25, cruise: 30 },
+  longFlightMinutes: 360,
+  airportWithinKm: 90,
+  stationWithinKm: 10,
+  longestDayOutLeg: 240,
+};
+
+export const LODGING = {
+  roomsReady: at('14:00'),
+  checkOutBy: at('11:00'),
+  settleInMinutes: 20,
+  bagsMinutes: 10,
+  packingMinutes: 30,
+  fromRoughArrival: 30,
+  withinKm: 80,
+};
+
+export const SEARCH = {
+  /** Milliseconds of a server core for each day, which the solver's own rate turns into steps. */
+  millisecondsADay: 6,
+  longTripMillisecondsADay: 12,
+  /** A handful of candidates needs little search, however many days there are. */
+  millisecondsAPair: 0.02,
+  pointsAMinute: 10,
+};
+
+/** Moves between stops that are not booked yet. */
+export const JOURNEYS = {
+  afterBreakfast: at('09:30'),
+  afterLunch: at('14:30'),
+  longestAfterLunch: 240,
+  tiringMinutes: 600,
+};
+
+/** The hours of a traveller's own sight are unknown, so it is kept to those that most places share. */
+export const OWN_SIGHTS = {
+  opens: at('10:00'),
+  closes: at('18:00'),
+  findingInArea: 5,
+  findingInTown: 30,
+};
+
+/** The most of each kind of sight in one day. */
+export const VARIETY = {
+  visits: { relaxed: 4, balanced: 6, full: 8 },
+  museums: 2,
+  worship: 3,
+  views: 2,
+  greenery: 2,
+  shopping: 2,
+  exertions: 1,
+  amusements: 1,
+  leastHighlights: 2,
+};
+
+/** "Pick dates for me", counted in days on which one of the main sights is closed. */
+export const DATES = {
+  mainSights: 15,
+  closure: 1,
+  weekend: 3,
+  holiday: 6,
+  missedPick: 50,
+  noticeDays: 2,
+  shortNotice: 8,
+};

@@ -1,0 +1,29 @@
+import { isAllDay } from '@daymark/core/places/hours';
+import type { Sight, Venue } from '@daymark/core/places/venue';
+import type { Day } from '@daymark/core/plan/day';
+import type { Span } from '@daymark/core/time/clock';
+
+import type { Stretch } from '../frames/frame';
+import { sunsetOf } from '../setting/sun';
+import { joinHints } from './phrases';
+
+export const HOLIDAY_HINT = 'Holiday: check the hours';
+
+export function hasDoor({ hours }: Venue): boolean {
+  return !hours.every(({ spans }) => spans.some(isAllDay));
+}
+
+/** What to do about a place comes before why to go, since a row may cut off the end. */
+export function venueHint(venue: Venue, { holiday }: Day, remark?: string | false): string {
+  const warnings = joinHints(
+    holiday !== null && hasDoor(venue) && HOLIDAY_HINT,
+    venue.bookAhead !== 'no' && 'Book ahead',
+  );
+  return joinHints(warnings || remark, venue.why);
+}
+
+export function sightHint(sight: Sight, { day, daylight }: Stretch, [start, end]: Span): string {
+  const sunset = sunsetOf(daylight) ?? -1;
+  const isAtSunset = sight.bestTime === 'sunset' && start <= sunset && sunset <= end;
+  return venueHint(sight, day, isAtSunset && !/sunset/i.test(sight.why) && 'For sunset');
+}

@@ -1,0 +1,82 @@
+import type { Sight } from '@daymark/core/places/venue';
+import type { Span } from '@daymark/core/time/clock';
+
+import { isHot } from '../choosing/windows';
+import { inTurn } from '../collections';
+import { type Entry, positionOf } from '../draft';
+import type { Stretch } from '../frames/frame';
+import { atLodging, type Lodging } from '../setting/lodging';
+import type { Setting } from '../setting/setting';
+import { DAY, HEAT, PAUSES } from '../tuning';
+import { inArea, midSentence } from './phrases';
+
+const FREE_HALF_DAYS = [
+  'Go back to a favourite place',
+  'Shop, read, or do nothing at all',
+  'Pick a street and follow it',
+  'Time for a class, a match or a swim',
+  'Find a café and watch the day go by',
+];
+
+export function breakEntry({ party }: Setting, stretch: Stretch, start: number): Entry {
+  const title = party.hasYoungChildren
+    ? 'A snack and a run about'
+    : isHot(stretch)
+      ? 'A cold drink in the shade'
+      : start >= DAY.eveningStarts
+        ? 'A drink and a sit-down'
+        : 'Coffee break';
+  return { kind: 'rest', role: 'break', title };
+}
+
+export function strollEntry(area: string, start: number): Entry {
+  const stroll = start >= DAY.eveningStarts ? 'An evening stroll' : 'A stroll';
+  return { kind: 'rest', role: 'break', title: `${stroll} ${inArea(area)}` };
+}
+
+export function slowMorningEntry(): Entry {
+  return {
+    kind: 'rest',
+    role: 'free',
+    title: 'A slow morning',
+    hint: 'Take your time over breakfast',
+  };
+}
+
+export function freeTimeEntry(stretch: Stretch, area: string, span: Span): Entry {
+  const [start, end] = span;
+  const shared = { kind: 'rest', role: 'free' } as const;
+  if (isInHeat(stretch, span) && end - start < PAUSES.halfDay)
+    return { ...shared, title: 'Sit out the heat', hint: 'Find shade or air conditioning' };
+  if (end - start >= PAUSES.halfDay && start >= DAY.noon && start < DAY.midAfternoon)
+    return { ...shared, title: 'A free afternoon', hint: inTurn(FREE_HALF_DAYS, stretch.dayIndex) };
+  const mayRest = stretch.room && end > DAY.eveningStarts;
+  return {
+    ...shared,
+    title: `Free time ${inArea(area)}`,
+    hint: mayRest ? 'Wander, or put your feet up' : '',
+  };
+}
+
+export function restEntry(stretch: Stretch, room: Lodging, span: Span): Entry {
+  const hint = isInHeat(stretch, span) ? 'Out of the worst of the heat' : '';
+  return {
+    ...atLodging(room, { role: 'free', title: `Rest at ${room.name}`, hint }),
+    servesId: null,
+  };
+}
+
+export function beachEntry(beach: Sight): Entry {
+  return {
+    kind: 'rest',
+    role: 'free',
+    title: 'Time on the beach',
+    placeName: beach.name,
+    hint: `Nearest is ${midSentence(beach.name)}`,
+    ...positionOf(beach),
+  };
+}
+
+function isInHeat(stretch: Stretch, [start, end]: Span): boolean {
+  return isHot(stretch) && Math.min(end, HEAT.to) - Math.max(start, HEAT.from) >= PAUSES.leastRest;
+}

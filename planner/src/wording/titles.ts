@@ -1,0 +1,96 @@
+import type { Sight } from '@daymark/core/places/venue';
+import type { Day } from '@daymark/core/plan/day';
+import { durationOf, type PlanItem } from '@daymark/core/plan/item';
+import { foldText } from '@daymark/core/text';
+
+import { renownOf } from '../choosing/worth';
+import { bestOf, groupBy, sumOf } from '../collections';
+import { findSight, type Setting } from '../setting/setting';
+import { themeOf } from './ideas';
+import { capitalise, midSentence } from './phrases';
+
+const LONGEST_TITLE = 48;
+
+/** What a day is, in a few words. It is read from the items, so it stays true after a repair. */
+export function titleOf(setting: Setting, day: Day): string {
+  const { items, placeName } = day;
+  const outing = items.find(({ role }) => role === 'outing');
+  if (outing) return `Day trip to ${midSentence(outing.placeName)}`;
+
+  const [lead, other] = subjectsOf(setting, day);
+  const travel = travelTitle(setting, day);
+  if (travel) return shortOf(lead && travel.with(midSentence(lead)), travel.alone);
+  if (lead) return capitalise(shortOf(other && pair(lead, midSentence(other)), lead));
+  const [fixture] = items.filter(
+    ({ kind, role, servesId }) => kind === 'booking' || (role === 'free' && servesId),
+  );
+  return fixture?.title ?? (items.length > 0 ? `A free day in ${placeName}` : 'On the way');
+}
+
+export function sequelTitle(title: string): string {
+  return `${title}, continued`;
+}
+
+type TravelTitle = { alone: string; with: (subject: string) => string };
+
+function travelTitle({ brief }: Setting, day: Day): TravelTitle | undefined {
+  const { items, placeName, date } = day;
+  const travel = items.findLastIndex(({ kind, role }) => kind === 'booking' || role === 'journey');
+  const checkIn = items.findLastIndex(({ role }) => role === 'check-in');
+  const checksOut = items.some(({ role }) => role === 'check-out');
+  if (travel >= 0 && checkIn > travel) {
+    const alone = `${checksOut ? 'On to' : 'Arrive in'} ${placeName}`;
+    const seesFirst = items.findIndex(({ kind }) => kind === 'sight') < travel;
+    return {
+      alone,
+      with: (subject) =>
+        seesFirst ? `${capitalise(subject)}, then on to ${placeName}` : `${alone}, then ${subject}`,
+    };
+  }
+  if (date !== brief.endDate || date === brief.startDate) return undefined;
+  return {
+    alone: `Leaving ${placeName}`,
+    with: (subject) => `${capitalise(subject)}, then home`,
+  };
+}
+
+/** The day's best sight, and then the neighbourhood or sight that says most about the rest. */
+function subjectsOf(setting: Setting, { items, placeName }: Day): string[] {
+  const move = items.findIndex(({ kind, role }) => kind === 'booking' || role === 'journey');
+  const isVisit = ({ kind }: PlanItem): boolean => kind === 'sight';
+  const before = items.slice(0, Math.max(0, move)).filter(isVisit);
+  const visits = before.length > 0 ? before : items.filter(isVisit);
+  const sights = visits.flatMap(({ sightId }) => findSight(setting, sightId) ?? []);
+  const daytime = sights.filter(({ bestTime }) => bestTime !== 'evening');
+  const lead = bestOf(daytime.length > 0 ? daytime : sights, renownOf);
+  if (!lead) {
+    const longest = visits
+      .toSorted((one, other) => durationOf(other) - durationOf(one))
+      .slice(0, 2);
+    return visits
+      .filter((item) => longest.includes(item))
+      .map(({ title }) => themeOf(title, placeName) ?? title);
+  }
+  const others = sights.filter((sight) => sight !== lead);
+  const areas = [...groupBy(others, ({ areaName }) => areaName).values()];
+  const area = bestOf(areas, (some) => sumOf(some, renownOf)) ?? [];
+  const second = secondSubject(lead, area);
+  return second ? [lead.name, second] : [lead.name];
+}
+
+function secondSubject(lead: Sight, area: Sight[]): string | undefined {
+  const best = bestOf(area, renownOf);
+  if (!best) return undefined;
+  const isNamedAlready = foldText(lead.name).includes(foldText(best.areaName).replace(/^the /, ''));
+  const isShort = lead.name.length + best.name.length + ' and '.length <= LONGEST_TITLE;
+  const standsAlone = (area.length === 1 || best.fame >= lead.fame) && isShort;
+  return isNamedAlready || standsAlone ? best.name : best.areaName;
+}
+
+function pair(one: string, other: string): string {
+  return `${one}${` ${one} ${other} `.includes(' and ') ? ', plus' : ' and'} ${other}`;
+}
+
+function shortOf(full: string | undefined, brief: string): string {
+  return full && full.length <= LONGEST_TITLE ? full : brief;
+}
