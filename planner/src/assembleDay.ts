@@ -1,5 +1,6 @@
 import type { Day } from '@daymark/core/plan/day';
 import { applyEdits } from '@daymark/core/plan/edits';
+import type { PlanItem } from '@daymark/core/plan/item';
 import { roundDownToFive, roundUpToFive } from '@daymark/core/time/clock';
 
 import { type Draft, type Entry, spotOf, toItem } from './draft';
@@ -16,7 +17,15 @@ export function assembleDay(setting: Setting, frame: Frame, filling: Draft[]): D
     ...timed,
     ...timeClosing(setting, frame, timed),
   ];
-  const edits = drafts.map((draft) => ({ op: 'add', item: toItem(draft, day.id) }) as const);
+  return withItems(
+    day,
+    drafts.map((draft) => toItem(draft, day.id)),
+  );
+}
+
+/** The day with just these items, in the order that every later edit will keep them in. */
+export function withItems(day: Day, items: PlanItem[]): Day {
+  const edits = items.map((item) => ({ op: 'add', item }) as const);
   const empty: Day = { ...day, items: [] };
   return applyEdits({ days: [empty] }, edits).plan.days[0] ?? empty;
 }

@@ -77,10 +77,6 @@ export const WORTH = {
   pick: 250,
   /** What a pick gains when there are too many for all to be required. */
   crowdedPick: 1200,
-  inPlan: 250,
-  withNotes: 500,
-  sameDay: 200,
-  sameTime: 25,
   meal: 160,
 };
 
@@ -262,4 +258,17 @@ export const DATES = {
   missedPick: 50,
   noticeDays: 2,
   shortNotice: 8,
+};
+
+/** Changing a plan that stands. The first few are what an item is worth beyond its renown. */
+export const REPAIR = {
+  inPlan: 200,
+  withNotes: 400,
+  held: 900,
+  sameDay: 150,
+  sameTime: 25,
+  eveningShift: 90,
+  leeway: 1.35,
+  /** A day of travel that holds less than this share of what it could is filled up. */
+  sparseShare: 0.6,
 };

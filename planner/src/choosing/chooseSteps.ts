@@ -49,9 +49,12 @@ export function chooseSteps(
 
 /** When picks overflow the pace, only the clock limits them, and meals come before them. */
 function crowded(entrant: Entrant): Entrant {
-  if (entrant.candidate.need !== 'picked') return entrant;
+  const { need } = entrant.candidate;
+  if (need === 'optional') return entrant;
   const loads = entrant.loads.map(() => 0);
-  return { ...entrant, loads, isRequired: false, bonus: WORTH.crowdedPick };
+  return need === 'picked'
+    ? { ...entrant, loads, isRequired: false, bonus: WORTH.crowdedPick }
+    : { ...entrant, loads };
 }
 
 /** The capacities that are left, on average, once the picks have had their share. */

@@ -54,11 +54,12 @@ export function capacitiesOf(
   stretch: Stretch,
   { minutes, highlights }: { minutes: number; highlights: number },
 ): number[] {
+  const stretched = (most: number): number => Math.round(most * (stretch.leeway ?? 1));
   return [
-    minutes,
-    VARIETY.visits[brief.preferences.pace],
+    stretched(minutes),
+    stretched(VARIETY.visits[brief.preferences.pace]),
     Number(stretch.canStayOut),
-    highlights,
+    stretched(highlights),
     ...KINDS.map(({ most }) => most),
   ];
 }

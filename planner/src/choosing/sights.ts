@@ -1,5 +1,5 @@
 import type { Sight } from '@daymark/core/places/venue';
-import type { OwnSight } from '@daymark/core/trips/picks';
+import type { OwnSight, Picks } from '@daymark/core/trips/picks';
 
 import { positionOf } from '../draft';
 import type { Stretch } from '../frames/frame';
@@ -17,6 +17,10 @@ export function sightCandidates(setting: Setting, ground: Ground, eagerness: num
     ...ground.sights.map((sight) => guidedCandidate(setting, ground, sight, eagerness)),
     ...ownSightsIn(setting, ground).map((own) => ownCandidate(setting, ground, own)),
   ];
+}
+
+export function pickIdsOf({ pickedSights, ownSights }: Picks): string[] {
+  return [...pickedSights, ...ownSights.map(({ id }) => id)];
 }
 
 export function ownSightsIn({ brief, stops }: Setting, ground: Ground): OwnSight[] {

@@ -23,6 +23,8 @@ export type Stretch = {
   /** Sunrise and sunset here, which on the day of a move are not the day's. */
   daylight: Span;
   sightMinutes: number;
+  /** Multiplies how much it may hold, in a repair. */
+  leeway?: number;
   /** Whether they can stay out late: they sleep here, and need not be up early. */
   canStayOut: boolean;
   hasNightOut: boolean;

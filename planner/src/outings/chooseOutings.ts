@@ -3,7 +3,7 @@ import type { Sight } from '@daymark/core/places/venue';
 import { weekdayOf } from '@daymark/core/time/dates';
 import { sightLoad } from '@daymark/core/trips/capacity';
 
-import { ownSightsIn } from '../choosing/sights';
+import { ownSightsIn, pickIdsOf } from '../choosing/sights';
 import { worthOf } from '../choosing/worth';
 import { bestOf, groupBy, sumOf } from '../collections';
 import type { Frame, Stretch } from '../frames/frame';
@@ -19,7 +19,7 @@ export type OutingDays = Map<string, Outing>;
 
 /** Day trips for the picks that need one, and then as many more as the length of each stay invites. */
 export function chooseOutings(setting: Setting, frames: Frame[]): OutingDays {
-  const chosen = outingsForPicks(setting, frames, new Map());
+  const chosen = outingsForPicks(setting, frames, pickIdsOf(setting.brief), new Map());
   if (!setting.brief.preferences.dayTrips) return chosen;
   for (const [locale, days] of townDays(frames)) {
     const taken = days.filter(({ day }) => chosen.has(day.id)).length;
@@ -46,6 +46,7 @@ export function chooseOutings(setting: Setting, frames: Frame[]): OutingDays {
 export function outingsForPicks(
   setting: Setting,
   frames: Frame[],
+  pickIds: string[],
   standing: OutingDays,
 ): OutingDays {
   const chosen = new Map(standing);
@@ -54,7 +55,7 @@ export function outingsForPicks(
     const target = free[Math.floor(free.length / 2)]?.dayIndex ?? 0;
     const countPicks = (ground: Ground): number => picksIn(setting, ground).length;
     const wanted = locale.outings
-      .filter((outing) => countPicks(outing) > 0)
+      .filter((outing) => picksIn(setting, outing).some(({ id }) => pickIds.includes(id)))
       .sort((one, other) => countPicks(other) - countPicks(one));
     for (const outing of wanted) {
       const taken = days.filter(({ day }) => chosen.has(day.id)).length;
@@ -67,6 +68,19 @@ export function outingsForPicks(
     }
   }
   return chosen;
+}
+
+/** The day trips of a plan that stands, where their days are still free for them. */
+export function standingOutings(frames: Frame[]): OutingDays {
+  const standing: OutingDays = new Map();
+  for (const { day, stretches } of frames) {
+    const [stretch] = stretches;
+    const wayOut = day.items.find(({ role }) => role === 'outing');
+    const outing = stretch?.locale.outings.find(({ name }) => name === wayOut?.placeName);
+    if (!stretch || !outing || stretches.length > 1 || !isWholeDay(stretch)) continue;
+    if (!groundsOf(frames, standing).includes(outing)) standing.set(day.id, outing);
+  }
+  return standing;
 }
 
 function townDays(frames: Frame[]): Map<Locale, Stretch[]> {
@@ -90,7 +104,7 @@ function isFree(frames: Frame[], stretch: Stretch): boolean {
   );
 }
 
-function picksIn(setting: Setting, ground: Ground): Pick<Sight, 'minutes' | 'bestTime'>[] {
+function picksIn(setting: Setting, ground: Ground): Pick<Sight, 'id' | 'minutes' | 'bestTime'>[] {
   const picked = ground.sights.filter(({ id }) => setting.brief.pickedSights.includes(id));
   return [...picked, ...ownSightsIn(setting, ground)];
 }

@@ -37,18 +37,22 @@ export function resumeAfterLunch(setting: Setting, timetable: Timetable): Timeta
       leadMinutes: 0,
       windows: sight ? within(lit, openStarts(sight.hours, stretch, minutes)) : lit,
     };
-    const onSite = lunch.map((meal): Step => ({
-      ...meal,
-      entry: {
-        ...meal.entry,
-        title: 'Lunch on the spot',
-        hint: 'Eat there, or bring a picnic',
-        placeName: entry.placeName,
-        ...positionOf(spotOf(entry)),
-      },
-      isSeated: true,
-      leadMinutes: 0,
-    }));
+    const onSite = lunch.map((meal): Step =>
+      meal.isSeated
+        ? meal
+        : {
+            ...meal,
+            entry: {
+              ...meal.entry,
+              title: 'Lunch on the spot',
+              hint: 'Eat there, or bring a picnic',
+              placeName: entry.placeName,
+              ...positionOf(spotOf(entry)),
+            },
+            isSeated: true,
+            leadMinutes: 0,
+          },
+    );
     const order = [...steps.slice(0, index + 1), ...onSite, sequel, ...later];
     const resumed = timeSteps(setting, stretch, order);
     if (resumed) return resumed;

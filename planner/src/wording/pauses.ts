@@ -10,6 +10,8 @@ import type { Setting } from '../setting/setting';
 import { DAY, HEAT, PAUSES } from '../tuning';
 import { inArea, midSentence } from './phrases';
 
+const REST_AT = 'Rest at ';
+
 const FREE_HALF_DAYS = [
   'Go back to a favourite place',
   'Shop, read, or do nothing at all',
@@ -61,9 +63,14 @@ export function freeTimeEntry(stretch: Stretch, area: string, span: Span): Entry
 export function restEntry(stretch: Stretch, room: Lodging, span: Span): Entry {
   const hint = isInHeat(stretch, span) ? 'Out of the worst of the heat' : '';
   return {
-    ...atLodging(room, { role: 'free', title: `Rest at ${room.name}`, hint }),
+    ...atLodging(room, { role: 'free', title: REST_AT + room.name, hint }),
     servesId: null,
   };
+}
+
+/** Whether an item is a rest at a lodging that is no longer theirs. */
+export function isRestElsewhere({ role, title }: Entry, room: Lodging | undefined): boolean {
+  return role === 'free' && title.startsWith(REST_AT) && title !== REST_AT + (room?.name ?? '');
 }
 
 export function beachEntry(beach: Sight): Entry {

@@ -1,0 +1,122 @@
+import { findConflicts } from '@daymark/core/plan/conflicts';
+import type { Day } from '@daymark/core/plan/day';
+import { endOf, type PlanItem, startOf } from '@daymark/core/plan/item';
+
+import { assembleDay, withItems } from '../assembleDay';
+import type { Frame, Stretch } from '../frames/frame';
+import { findSight, type Setting } from '../setting/setting';
+import { isRestElsewhere } from '../wording/pauses';
+import { isFrameItem, toDraft } from './itemKinds';
+
+export type Reframed = {
+  /** Its `day` is the day as it stood. */
+  frame: Frame;
+  /** That day with its travel and lodging brought up to date, and nothing else moved. */
+  day: Day;
+  /** Whether the rest of the day can stay as it is. */
+  fits: boolean;
+  hasNewTravel: boolean;
+};
+
+/** Lays the days that stand over the frames that the bookings and stays now give. */
+export function reframe(setting: Setting, frames: Frame[]): Reframed[] {
+  const drafted = frames.map((frame) => {
+    const rest = frame.day.items.filter((item) => !isFrameItem(item));
+    return {
+      frame,
+      day: keepIdentities(frame.day, assembleDay(setting, frame, rest.map(toDraft))),
+    };
+  });
+  const changed = differences(
+    frames.flatMap(({ day }) => day.items),
+    drafted.flatMap(({ day }) => day.items),
+  );
+  const bookingIds = new Set(changed.flatMap(({ bookingId }) => bookingId ?? []));
+  const isForChangedBooking = ({ bookingId, servesId }: PlanItem): boolean =>
+    bookingIds.has(bookingId ?? servesId ?? '');
+
+  return drafted.map(({ frame, day: fresh }) => {
+    const old = frame.day;
+    const changes = changed.filter(({ dayId }) => dayId === old.id);
+    const hasNewTravel =
+      changes.some(({ role }) => role === 'journey') ||
+      [...old.items, ...fresh.items].some(isForChangedBooking) ||
+      (bookingIds.size > 0 && old.items.length === 0);
+    // Where nothing has changed, a transfer that the traveller re-timed stays as they left it.
+    const day = hasNewTravel || changes.length > 0 ? fresh : old;
+    return { frame, day, hasNewTravel, fits: fitsFrame(setting, frame, day) };
+  });
+}
+
+/** Gives each newly written item the id and notes of the one that it replaces. */
+export function keepIdentities(old: Day, day: Day): Day {
+  const isIn = ({ items }: Day, item: PlanItem): boolean => items.some(({ id }) => id === item.id);
+  const unclaimed = new Set(old.items.filter((item) => !isIn(day, item)));
+  const items = day.items.map((item) => {
+    if (isIn(old, item) || item.sightId || item.meal) return item;
+    const match = [...unclaimed].find((other) => isSameErrand(item, other));
+    if (!match) return item;
+    unclaimed.delete(match);
+    return { ...item, id: match.id, notes: match.notes };
+  });
+  return withItems(day, items);
+}
+
+function isSameErrand(item: PlanItem, other: PlanItem): boolean {
+  if (item.role !== other.role || item.bookingId !== other.bookingId) return false;
+  if (!isFrameItem(item) || !isFrameItem(other)) return item.title === other.title;
+  return item.role !== 'transfer' || item.servesId === other.servesId;
+}
+
+/** The frame items on either side that have no equal on the other. */
+function differences(before: PlanItem[], after: PlanItem[]): PlanItem[] {
+  const signature = (item: PlanItem): string => {
+    const { dayId, role, servesId, placeName, lat, lng } = item;
+    if (item.bookingId)
+      return [
+        dayId,
+        item.bookingId,
+        item.title,
+        item.hint,
+        placeName,
+        item.startTime,
+        item.endTime,
+      ].join();
+    return (
+      role === 'journey' ? [dayId, role] : [dayId, role, servesId, placeName, lat, lng]
+    ).join();
+  };
+  const onlyIn = (some: PlanItem[], others: PlanItem[]): PlanItem[] => {
+    const known = new Set(others.filter(isFrameItem).map(signature));
+    return some.filter((item) => isFrameItem(item) && !known.has(signature(item)));
+  };
+  return [...onlyIn(before, after), ...onlyIn(after, before)];
+}
+
+function fitsFrame(setting: Setting, frame: Frame, day: Day): boolean {
+  const known = new Set(findConflicts(frame.day, setting.surroundings).map(({ itemId }) => itemId));
+  const rest = day.items.filter((item) => !isFrameItem(item));
+  const isBooking = (itemId: string): boolean =>
+    day.items.some(({ id, bookingId }) => id === itemId && bookingId);
+  return (
+    findConflicts(day, setting.surroundings).every(
+      ({ itemId }) => known.has(itemId) || isBooking(itemId),
+    ) && rest.every((item) => frame.stretches.some((stretch) => belongsIn(setting, stretch, item)))
+  );
+}
+
+function belongsIn(
+  setting: Setting,
+  { span, locale, ground, room }: Stretch,
+  item: PlanItem,
+): boolean {
+  if (startOf(item) < span[0] || endOf(item) > span[1]) return false;
+  if (item.origin === 'traveller') return true;
+  const grounds = ground === locale.town ? [ground, ...locale.outings] : [ground];
+  const sight = findSight(setting, item.sightId);
+  if (sight) return grounds.some(({ sights }) => sights.includes(sight));
+  const isAtOtherStop = setting.stops.some(
+    (stop) => stop.locale !== locale && stop.locale.place.name === item.placeName,
+  );
+  return !isAtOtherStop && !isRestElsewhere(item, room);
+}

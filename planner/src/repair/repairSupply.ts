@@ -1,0 +1,84 @@
+import type { Day } from '@daymark/core/plan/day';
+import { type PlanItem, startOf } from '@daymark/core/plan/item';
+
+import type { Candidate } from '../choosing/candidate';
+import { freshSupply } from '../choosing/freshSupply';
+import type { Supply } from '../fillDays';
+import type { Stretch } from '../frames/frame';
+import type { OutingDays } from '../outings/chooseOutings';
+import type { Ground } from '../setting/locale';
+import { findSight, type Setting } from '../setting/setting';
+import { isSubstance } from './itemKinds';
+import type { Reframed } from './reframe';
+import type { DayRequest, ReplanRequest } from './request';
+import { standingCandidate, standingMeal } from './standingSteps';
+
+export type OpenDay = Reframed & DayRequest;
+
+/** The items of the days under repair, and of the guide's others only those that were asked for. */
+export function repairSupply(
+  setting: Setting,
+  plan: Day[],
+  openDays: OpenDay[],
+  outings: OutingDays,
+  { mustSee = [], leaveOut = [] }: ReplanRequest,
+): Supply {
+  const fresh = freshSupply(setting);
+  const items = plan.flatMap((day) => day.items);
+  const taken = new Set([...leaveOut, ...items.map(({ sightId, title }) => sightId ?? title)]);
+
+  const takesNewSights = ({ day }: Stretch): boolean =>
+    outings.has(day.id) !== day.items.some(({ role }) => role === 'outing') ||
+    openDays.some((each) => each.dayId === day.id && each.takesNewSights);
+  const whereWanted = (candidate: Candidate): Candidate =>
+    mustSee.includes(candidate.entry.sightId ?? '')
+      ? candidate
+      : {
+          ...candidate,
+          windowsIn: (stretch) => (takesNewSights(stretch) ? candidate.windowsIn(stretch) : []),
+        };
+
+  const standingIn = (ground: Ground, stretches: Stretch[]): Candidate[] =>
+    openDays.flatMap((open) =>
+      open.day.items
+        .filter((item) => isSubstance(item) && !(item.meal && item.origin === 'planner'))
+        .filter((item) => !leaveOut.includes(item.sightId ?? ''))
+        .filter((item) => liesIn(setting, ground, item, open, outings))
+        .map((item) => standingCandidate(setting, item, stretches, open.keepsItsSights === true)),
+    );
+
+  return {
+    candidates: (ground, stretches, ration) => [
+      ...standingIn(ground, stretches),
+      ...fresh
+        .candidates(ground, stretches, ration)
+        .filter(({ entry }) => !taken.has(entry.sightId ?? entry.title))
+        .map(whereWanted),
+    ],
+    meal: (stretch, meal) => standingMeal(setting, stretch, meal),
+    takenEateries: new Set(items.flatMap(({ eateryId }) => eateryId ?? [])),
+  };
+}
+
+/** A sight lies where its guide says. Anything else lies wherever the travellers were at its time. */
+function liesIn(
+  setting: Setting,
+  ground: Ground,
+  item: PlanItem,
+  { day, frame }: OpenDay,
+  outings: OutingDays,
+): boolean {
+  const sight = findSight(setting, item.sightId);
+  if (sight && item.origin === 'planner') return ground.sights.includes(sight);
+  const start = startOf(item);
+  const journeysBegun = day.items.filter(
+    (each) => each.role === 'outing' && startOf(each) <= start,
+  );
+  const outing = journeysBegun.length === 1 ? outings.get(day.id) : undefined;
+  if (outing) return outing === ground;
+  const own = setting.brief.ownSights.find(({ id }) => id === item.sightId);
+  if (own) return own.placeId === ground.id;
+  if (item.origin === 'planner') return item.placeName === ground.name;
+  const stretch = frame.stretches.find(({ span }) => start < span[1]) ?? frame.stretches.at(-1);
+  return (stretch?.ground.id ?? day.placeId) === ground.id;
+}
