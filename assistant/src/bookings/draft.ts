@@ -1,0 +1,46 @@
+import type { LegField } from '@daymark/core/bookings/parsedLeg';
+import type { TransportType } from '@daymark/core/bookings/transport';
+import type { Point } from '@daymark/core/geo/point';
+import { toClockTime } from '@daymark/core/time/clock';
+import { addDays, type CalendarDate } from '@daymark/core/time/dates';
+import { instantAt } from '@daymark/core/time/zones';
+
+export const MS_A_MINUTE = 60_000;
+/** Across the date line, a flight lands on the day before it leaves or two days after. */
+const DAYS_TO_ARRIVAL = [-1, 0, 1, 2];
+
+export type End = { name?: string; code?: string; zone?: string; point?: Point; isGuess?: boolean };
+
+/** A wall-clock reading, or what is known of one. */
+export type Moment = { date?: CalendarDate; minutes?: number };
+
+/** A leg as the text gives it, before its times become instants. */
+export type Draft = {
+  type?: TransportType;
+  carrier?: string;
+  number?: string;
+  reference?: string;
+  from: End;
+  to: End;
+  depart: Moment;
+  arrive: Moment;
+  /** The day of leaving with its day and month exchanged, when the text does not rule that out. */
+  otherDate?: CalendarDate;
+  doubtful: LegField[];
+};
+
+export function instantOf(date: CalendarDate, minutes: number, zone: string): string {
+  return instantAt({ date, time: toClockTime(minutes) }, zone);
+}
+
+/** The first instant after a departure at which the clocks at the other end read so. */
+export function firstInstantAfter(departAt: string, minutes: number, zone: string): string {
+  const instants = DAYS_TO_ARRIVAL.map((days) =>
+    instantOf(addDays(departAt.slice(0, 10), days), minutes, zone),
+  );
+  return instants.find((instant) => minutesBetween(departAt, instant) > 0) ?? departAt;
+}
+
+export function minutesBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_A_MINUTE;
+}

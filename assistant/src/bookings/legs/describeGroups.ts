@@ -1,0 +1,95 @@
+import type { LegField } from '@daymark/core/bookings/parsedLeg';
+import { type TransportType, transportTypeSchema } from '@daymark/core/bookings/transport';
+
+import { around, cheapest } from '../nearness';
+import { UNLABELLED_RANK } from '../tokens/findReferences';
+import type { Reference, Service, Token } from '../tokens/token';
+import type { Carrier } from '../words/lexicon';
+import type { Group } from './scoreGroup';
+import { shareOut } from './shareOut';
+
+const REACH_WORDS = { service: 60, unsureService: 25, carrier: 14, reference: 60 };
+
+export type Description = {
+  carrier?: Carrier;
+  number?: string;
+  reference?: string;
+  doubtful: LegField[];
+};
+
+/** Finds each leg's carrier, number and reference. */
+export function describeGroups(groups: Group[], tokens: Token[]): Description[] {
+  const sure = byType(
+    tokens,
+    ({ service }, type) => service?.isSure && (service.type ?? type) === type,
+  );
+  const any = byType(tokens, ({ service }, type) => service && (service.type ?? type) === type);
+  const carriers = byType(tokens, ({ carrier }, type) => carrier?.type === type);
+  const references = bestReferences(tokens);
+
+  const sureServices = shareOut(groups, sure, REACH_WORDS.service);
+  const anyServices = shareOut(groups, any, REACH_WORDS.unsureService);
+  const services = sureServices.every(Boolean)
+    ? sureServices
+    : anyServices.map((token, index) => token ?? sureServices[index]);
+  const nearCarriers = shareOut(groups, carriers, REACH_WORDS.carrier);
+  const nearReferences = shareOut(groups, () => references, REACH_WORDS.reference);
+
+  return groups.map((group, index) => {
+    const service = (services[index] ?? (groups.length === 1 ? sure(group)[0] : undefined))
+      ?.service;
+    const carrier =
+      service?.carrier ?? (nearCarriers[index] ?? latest(carriers(group), group.start))?.carrier;
+    const own = references.find(
+      ({ reference }) => carrier && reference?.carrier?.name === carrier.name,
+    );
+    const near = nearReferences[index] ?? latest(references, group.start);
+    const isOthers = near?.reference?.carrier?.name !== carrier?.name;
+    return describe(group.type, service, carrier, ((isOthers && own) || near)?.reference);
+  });
+}
+
+/** For a text that is about one leg only. */
+export function describeWhole(type: TransportType, tokens: Token[]): Description {
+  const services = tokens.flatMap(({ service }) =>
+    service && (service.type ?? type) === type ? service : [],
+  );
+  const service = services.find(({ isSure }) => isSure) ?? services[0];
+  const carrier = service?.carrier ?? tokens.find((token) => token.carrier?.type === type)?.carrier;
+  return describe(type, service, carrier, bestReferences(tokens)[0]?.reference);
+}
+
+function describe(
+  type: TransportType,
+  service?: Service,
+  carrier?: Carrier,
+  reference?: Reference,
+): Description {
+  const lacksCode = type === 'flight' && /^\d+$/.test(service?.number ?? '');
+  const doubtful: LegField[] = [];
+  if (lacksCode && !carrier?.code) doubtful.push('number');
+  if (reference?.rank === UNLABELLED_RANK) doubtful.push('reference');
+  const number = lacksCode ? `${carrier?.code ?? ''}${Number(service?.number)}` : service?.number;
+  return { carrier, number, reference: reference?.code, doubtful };
+}
+
+function bestReferences(tokens: Token[]): Token[] {
+  const all = tokens.filter(({ reference }) => reference);
+  const best = cheapest(all, ({ reference }) => -(reference?.rank ?? 0));
+  return all.filter(({ reference }) => reference?.rank === best?.reference?.rank);
+}
+
+function byType(
+  tokens: Token[],
+  suits: (token: Token, type: TransportType) => boolean | undefined,
+): (group: Group) => Token[] {
+  const lists = new Map(
+    transportTypeSchema.options.map((type) => [type, tokens.filter((token) => suits(token, type))]),
+  );
+  return ({ type }) => lists.get(type) ?? [];
+}
+
+/** The last before a position, or failing that the first after it. */
+function latest(tokens: Token[], at: number): Token | undefined {
+  return around(tokens, at, 1)[0];
+}

@@ -1,0 +1,56 @@
+import { around, cheapest } from '../nearness';
+import type { Stop } from '../places/findStops';
+import { FIT } from '../places/locate';
+import { chooseRoute } from '../places/route';
+import type { Side } from '../tokens/findPhrases';
+import { gapBetween, type TimeToken } from '../tokens/token';
+import { REACH_WORDS } from './groupLegs';
+import type { Group } from './scoreGroup';
+
+const WORDS_WORTH = { sameLine: 20, label: 8, comingFirst: 3 };
+const STOPS_EACH_SIDE = 3;
+const PORT_WITHIN_WORDS = 16;
+
+/** A cruise is one leg, from the first of its ports' times to the last. */
+export function groupCruise(times: TimeToken[], stops: Stop[]): Group[] {
+  const ports = stops.filter(({ readings, side }) => (readings[0]?.fit ?? 0) >= FIT.sure || side);
+  const portOf = (time: TimeToken, side: Side): Stop | undefined =>
+    cheapest(
+      around(ports, time.at, STOPS_EACH_SIDE).filter(
+        (port) => gapBetween(port, time) <= PORT_WITHIN_WORDS,
+      ),
+      (port) =>
+        gapBetween(port, time) -
+        Number(port.line === time.line) * WORDS_WORTH.sameLine -
+        Number(port.side === side) * WORDS_WORTH.label -
+        Number(port.at < time.at) * WORDS_WORTH.comingFirst,
+    );
+
+  const calls = times.filter((time) => time.role !== 'unlikely' && portOf(time, 'from'));
+  const depart = calls.find(({ role }) => role !== 'arrive');
+  if (!depart) return [];
+  const later = calls.filter(({ at }) => at > depart.at);
+  const breakAt = later.findIndex(
+    (time, index) => gapBetween(time, later[index - 1] ?? depart) > REACH_WORDS,
+  );
+  const arrive = later
+    .slice(0, breakAt < 0 ? undefined : breakAt)
+    .findLast(({ role }) => role !== 'depart');
+  const from = portOf(depart, 'from');
+  const to = arrive ? portOf(arrive, 'to') : ports.find(({ side }) => side === 'to');
+  if (!from || !to) return [];
+  const route = chooseRoute('cruise', from.readings, to.readings);
+  return [
+    {
+      type: 'cruise',
+      from,
+      to,
+      depart,
+      arrive,
+      route,
+      score: route.fit,
+      start: depart.at,
+      end: (arrive ?? depart).at,
+    },
+  ];
+}

@@ -1,0 +1,67 @@
+import type { TransportType } from '@daymark/core/bookings/transport';
+
+import { around, cheapest, indexFrom } from '../nearness';
+import type { Stop } from '../places/findStops';
+import { gapBetween, type TimeToken } from '../tokens/token';
+import type { Group, Scorer } from './scoreGroup';
+
+export const REACH_WORDS = 70;
+const STOPS_EACH_SIDE = 5;
+/** A stray time, such as a duration, may stand between a leg's two. */
+const ARRIVALS_TRIED = 2;
+
+/**
+ * Makes legs of the times and stops, whatever the layout. Every likely grouping of two stops with
+ * one or two times is scored, and the best set of groups that do not overlap is kept.
+ */
+export function groupLegs(
+  times: TimeToken[],
+  stops: Stop[],
+  transportAt: (at: number) => TransportType | undefined,
+  score: Scorer,
+): Group[] {
+  const stopsNear = (time: TimeToken): Stop[] =>
+    around(stops, time.at, STOPS_EACH_SIDE).filter((stop) => gapBetween(stop, time) <= REACH_WORDS);
+
+  const groups = times.flatMap((depart, index) => {
+    const type = transportAt(depart.at);
+    if (!type) return [];
+    const arrivals = times
+      .slice(index + 1, index + 1 + ARRIVALS_TRIED)
+      .filter((time) => gapBetween(time, depart) <= REACH_WORDS);
+    return [...arrivals, undefined].flatMap((arrive) => {
+      const tos = stopsNear(arrive ?? depart);
+      return stopsNear(depart).flatMap((from) =>
+        tos.flatMap((to) => score({ type, from, to, depart, arrive }) ?? []),
+      );
+    });
+  });
+  return bestDisjoint(groups);
+}
+
+type Chain = { at: number; total: number; group?: Group; rest?: Chain };
+
+/** Weighted interval scheduling. One leg may start at the very stop where the last one ends. */
+function bestDisjoint(groups: Group[]): Group[] {
+  const chains: Chain[] = [{ at: -1, total: 0 }];
+  for (const group of groups.sort((one, other) => one.end - other.end)) {
+    const index = indexFrom(chains, group.start);
+    const touching = chains[index];
+    const canShare =
+      touching?.at === group.start &&
+      touching.group?.to === group.from &&
+      group.from.line === group.depart.line;
+    const rest = cheapest(
+      chains.slice(index - 1, canShare ? index + 1 : index),
+      ({ total }) => -total,
+    );
+    const chain = { at: group.end, total: (rest?.total ?? 0) + group.score, group, rest };
+    const last = chains.at(-1);
+    if (last && chain.total <= last.total) continue;
+    if (last?.at === chain.at) chains.pop();
+    chains.push(chain);
+  }
+  const chosen: Group[] = [];
+  for (let chain = chains.at(-1); chain?.group; chain = chain.rest) chosen.push(chain.group);
+  return chosen.reverse();
+}

@@ -1,0 +1,60 @@
+import type { TransportType } from '@daymark/core/bookings/transport';
+import { distanceKm } from '@daymark/core/geo/point';
+import { foldText } from '@daymark/core/text';
+
+import type { End } from '../draft';
+import { around, cheapest } from '../nearness';
+import { SAME_CITY_KM, type Stop } from '../places/findStops';
+import { FIT, type Reading } from '../places/locate';
+import { toEnd } from '../places/route';
+import { gapBetween } from '../tokens/token';
+
+const STOPS_EACH_SIDE = 8;
+const BESIDE_WORDS = 8;
+
+/** A ticket names an airport in pieces, such as "MDW" here and "Chicago" there. This joins them. */
+export function nameEnd(type: TransportType, stop: Stop, reading: Reading, stops: Stop[]): End {
+  const { terminal } = reading;
+  if (type !== 'flight' || !terminal) {
+    const coded = around(stops, stop.at, STOPS_EACH_SIDE).find(
+      ({ name, code }) => code && foldText(name) === foldText(stop.name),
+    );
+    return toEnd(type, { name: stop.name, code: stop.code ?? coded?.code }, reading);
+  }
+
+  const sameCity = around(stops, stop.at, STOPS_EACH_SIDE).filter(
+    ({ readings: [best] }) => best?.terminal && distanceKm(best.terminal, terminal) < SAME_CITY_KM,
+  );
+  const nearest = (some: Stop[]): Stop | undefined =>
+    cheapest(some, (each) => gapBetween(each, stop));
+  const printedCode = nearest(
+    sameCity.filter((each) => isCode(each) && gapBetween(each, stop) <= BESIDE_WORDS),
+  );
+  const exact =
+    printedCode ??
+    (reading.isExact
+      ? undefined
+      : nearest(sameCity.filter(({ readings }) => readings[0]?.isExact)));
+  const airport = exact?.readings[0] ?? reading;
+
+  const names = sameCity.filter((each) => {
+    const [best] = each.readings;
+    return (
+      !isCode(each) &&
+      best &&
+      best.fit >= FIT.partly &&
+      (!best.isExact || best.terminal?.code === airport.terminal?.code)
+    );
+  });
+  const town = foldText(airport.terminal?.townName ?? '');
+  const named =
+    nearest(names.filter(({ name }) => foldText(name).includes(town))) ??
+    nearest(names.filter(({ readings }) => !readings[0]?.isExact)) ??
+    nearest(names) ??
+    stop;
+  return toEnd(type, named, { ...airport, fit: Math.max(airport.fit, reading.fit) });
+}
+
+function isCode({ name, readings }: Stop): boolean {
+  return name.toUpperCase() === readings[0]?.terminal?.code;
+}

@@ -1,0 +1,135 @@
+import type { TransportType } from '@daymark/core/bookings/transport';
+import { MINUTES_A_DAY } from '@daymark/core/time/clock';
+import type { CalendarDate } from '@daymark/core/time/dates';
+import { IANAZone } from 'luxon';
+
+import type { Stop } from '../places/findStops';
+import { chooseRoute, type Route } from '../places/route';
+import { isBelievable } from '../timeAboard';
+import type { Side } from '../tokens/findPhrases';
+import { gapBetween, means, type Role, type TimeToken } from '../tokens/token';
+
+const POINTS = {
+  anyGroup: -2,
+  bothTimes: 3.5,
+  rightSide: 1.2,
+  wrongSide: -2.5,
+  rightRole: 1.5,
+  wrongRole: -4,
+  unlikelyTime: -2.5,
+  unlikeStyles: -3.5,
+  believable: 1.5,
+  unbelievable: -4,
+  /** Each stop stands in the same relation to its time. */
+  parallel: 1.2,
+  sameLines: 1,
+  stopWord: 0.5,
+  dashed: 0.6,
+  aWordApart: -0.07,
+};
+/** So that one leg with two times beats two legs with one each. */
+const SHARE_WITH_ONE_TIME = 0.35;
+
+type Parts = { type: TransportType; from: Stop; to: Stop; depart: TimeToken; arrive?: TimeToken };
+
+export type Group = Parts & { route: Route; score: number; start: number; end: number };
+
+/** Undefined when the parts make no leg. */
+export type Scorer = (parts: Parts) => Group | undefined;
+
+export function createScorer(today: CalendarDate): Scorer {
+  const offsets = new Map<string, number[]>();
+  /** The date is not known yet, so both winter's and summer's. */
+  const offsetsOf = (zone: string): number[] => {
+    const known =
+      offsets.get(zone) ??
+      ['01', '07'].map((month) =>
+        IANAZone.create(zone).offset(Date.parse(`${today.slice(0, 4)}-${month}`)),
+      );
+    offsets.set(zone, known);
+    return known;
+  };
+
+  const routes = new Map<string, Route>();
+  const routeOf = (type: TransportType, from: Stop, to: Stop): Route => {
+    const key = `${type} ${from.at} ${from.name} ${to.at} ${to.name}`;
+    const route = routes.get(key) ?? chooseRoute(type, from.readings, to.readings);
+    routes.set(key, route);
+    return route;
+  };
+
+  const pointsForDuration = ({ type, depart, arrive }: Parts, { from, to, km }: Route): number => {
+    if (!arrive || !from.terminal || !to.terminal || km === undefined) return 0;
+    const [here, there] = [offsetsOf(from.terminal.timeZone), offsetsOf(to.terminal.timeZone)];
+    const fits = here.some((offset, season) => {
+      const apart = arrive.time.minutes - depart.time.minutes + offset - (there[season] ?? 0);
+      const minutes = (apart + 2 * MINUTES_A_DAY) % MINUTES_A_DAY;
+      return isBelievable(type, km, minutes) || isBelievable(type, km, minutes + MINUTES_A_DAY);
+    });
+    return fits ? POINTS.believable : POINTS.unbelievable;
+  };
+
+  return (parts) => {
+    const { type, from, to, depart, arrive } = parts;
+    const isInOrder = from.at < to.at || (from.side === 'from' && to.side === 'to');
+    if (!isInOrder || from.name === to.name) return undefined;
+    const route = routeOf(type, from, to);
+    const points =
+      POINTS.anyGroup +
+      route.fit +
+      pointsForLabels(parts) +
+      pointsForLayout(parts) +
+      pointsForDuration(parts, route);
+    if (points <= 0) return undefined;
+    const [start, end] = [
+      Math.min(from.at, to.at, depart.at),
+      Math.max(from.at, to.at, (arrive ?? depart).at),
+    ];
+    return {
+      type,
+      from,
+      to,
+      depart,
+      arrive,
+      route,
+      start,
+      end,
+      score: points * (arrive ? 1 : SHARE_WITH_ONE_TIME),
+    };
+  };
+}
+
+function pointsForLabels({ from, to, depart, arrive }: Parts): number {
+  const forStop = ({ side, phrase }: Stop, wanted: Side): number =>
+    (side ? (side === wanted ? POINTS.rightSide : POINTS.wrongSide) : 0) +
+    (phrase.words.some((word) => means(word, 'stop')) ? POINTS.stopWord : 0);
+  const forTime = (role: Role | undefined, wanted: Role): number => {
+    if (role === 'unlikely') return POINTS.unlikelyTime;
+    return role ? (role === wanted ? POINTS.rightRole : POINTS.wrongRole) : 0;
+  };
+  return (
+    forStop(from, 'from') +
+    forStop(to, 'to') +
+    forTime(depart.role, 'depart') +
+    forTime(arrive?.role, 'arrive')
+  );
+}
+
+function pointsForLayout({ from, to, depart, arrive }: Parts): number {
+  const isDashed =
+    from.line === to.line && (from.phrase === to.phrase || to.phrase.words[0]?.lead.includes('-'));
+  const points =
+    (gapBetween(from, depart) + gapBetween(to, arrive ?? depart)) * POINTS.aWordApart +
+    (isDashed ? POINTS.dashed : 0);
+  if (!arrive) return points;
+  const isParallel =
+    from.line - depart.line === to.line - arrive.line && from.at < depart.at === to.at < arrive.at;
+  return (
+    points +
+    POINTS.bothTimes +
+    (gapBetween(depart, arrive) * POINTS.aWordApart) / 2 +
+    (depart.time.style === arrive.time.style ? 0 : POINTS.unlikeStyles) +
+    (isParallel ? POINTS.parallel : 0) +
+    (from.line === depart.line && to.line === arrive.line ? POINTS.sameLines : 0)
+  );
+}

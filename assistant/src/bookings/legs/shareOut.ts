@@ -1,0 +1,47 @@
+import { between, cheapest } from '../nearness';
+import type { Token } from '../tokens/token';
+import type { Group } from './scoreGroup';
+
+/**
+ * Gives each leg the token that belongs to it, such as its flight number. One inside the leg or on
+ * its lines is its own. The rest stand either all before their legs or all after, whichever is nearer.
+ */
+export function shareOut(
+  groups: Group[],
+  tokensFor: (group: Group) => Token[],
+  reach: number,
+): (Token | undefined)[] {
+  const lineSpans = groups.map(({ from, to, depart, arrive = depart }) => {
+    const lines = [from, to, depart, arrive].map(({ line }) => line);
+    return { first: Math.min(...lines), last: Math.max(...lines) };
+  });
+  const choices = groups.map((group, index) => {
+    const { start, end } = group;
+    const near = between(
+      tokensFor(group),
+      Math.max(groups[index - 1]?.end ?? 0, start - reach),
+      Math.min(groups[index + 1]?.start ?? Infinity, end + reach),
+    );
+    const isOnLinesOf = ({ line }: Token, leg: number): boolean =>
+      line >= (lineSpans[leg]?.first ?? Infinity) && line <= (lineSpans[leg]?.last ?? -1);
+    const isShared = (token: Token): boolean =>
+      isOnLinesOf(token, index - 1) || isOnLinesOf(token, index + 1);
+    const own =
+      near.find(({ at }) => at > start && at < end) ??
+      near.find((token) => isOnLinesOf(token, index) && !isShared(token));
+    const free = near.filter((token) => isOnLinesOf(token, index) || !isShared(token));
+    const measured = (token: Token | undefined): { token?: Token; gap: number } => ({
+      token,
+      gap: token ? Math.max(0, start - token.at, token.at - end) : 2 * reach,
+    });
+    return {
+      before: measured(own ?? free.findLast(({ at }) => at < start)),
+      after: measured(own ?? free.find(({ at }) => at > end)),
+    };
+  });
+  const side =
+    cheapest(['before', 'after'] as const, (each) =>
+      choices.reduce((sum, choice) => sum + choice[each].gap, 0),
+    ) ?? 'before';
+  return choices.map((choice) => choice[side].token);
+}

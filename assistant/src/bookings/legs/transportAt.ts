@@ -1,0 +1,60 @@
+import type { Atlas } from '@daymark/atlas/atlas';
+import { type TransportType, transportTypeSchema } from '@daymark/core/bookings/transport';
+
+import { around, cheapest } from '../nearness';
+import { typeMeant } from '../tokens/findServices';
+import { means, type Token } from '../tokens/token';
+
+const WEIGHTS = { service: 6, carrier: 4, word: 1.5, airportCode: 1.5, hint: 0.4 };
+/** A sign this many words away counts for half. */
+const HALVING_WORDS = 12;
+const SIGNS_EACH_SIDE = 12;
+/** What the whole text's signs count for, shared among the types. */
+const WHOLE_TEXT_WEIGHT = 2;
+
+type Sign = { at: number; type: TransportType; weight: number };
+
+/** Says what kind of vehicle the text is about at any point, by the signs round it and in the whole. */
+export function createTransportFinder(
+  atlas: Atlas,
+  tokens: Token[],
+): (at: number) => TransportType | undefined {
+  const signs = tokens.flatMap((token) => signOf(atlas, token) ?? []);
+  const weightOf = (some: Sign[]): number => some.reduce((sum, { weight }) => sum + weight, 0);
+  const shares = transportTypeSchema.options
+    .map((type) => ({
+      type,
+      share: weightOf(signs.filter((sign) => sign.type === type)) / weightOf(signs),
+    }))
+    .filter(({ share }) => share > 0);
+
+  return (at) => {
+    const near = around(signs, at, SIGNS_EACH_SIDE).map((sign) => ({
+      ...sign,
+      weight: sign.weight / (1 + ((sign.at - at) / HALVING_WORDS) ** 2),
+    }));
+    return cheapest(
+      shares,
+      ({ type, share }) =>
+        -share * WHOLE_TEXT_WEIGHT - weightOf(near.filter((sign) => sign.type === type)),
+    )?.type;
+  };
+}
+
+function signOf(atlas: Atlas, token: Token): Sign | undefined {
+  const { at, service, carrier, brand, meanings, key, lead } = token;
+  if (service?.type)
+    return { at, type: service.type, weight: service.isSure ? WEIGHTS.service : WEIGHTS.word };
+  if (carrier ?? brand) return { at, type: carrier?.type ?? 'train', weight: WEIGHTS.carrier };
+  const type = typeMeant(meanings);
+  // A coach is also part of a train, and a class on a plane.
+  if (type)
+    return {
+      at,
+      type,
+      weight: type === 'bus' && means(token, 'detail') ? WEIGHTS.hint : WEIGHTS.word,
+    };
+  if (meanings.length > 0 || key.length !== 3 || !/[(→>-] ?$/.test(lead) || !atlas.findAirport(key))
+    return undefined;
+  return { at, type: 'flight', weight: WEIGHTS.airportCode };
+}

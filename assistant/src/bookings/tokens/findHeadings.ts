@@ -1,0 +1,82 @@
+import type { Meaning } from '../words/language';
+import { isTime, linesOf, means, type Token } from './token';
+
+const LONGEST_HEADING_WORDS = 4;
+const MOST_ROWS_APART = 6;
+const FEWEST_STACKED_HEADINGS = 3;
+
+/** Gives each token in a table the meanings of its column's heading. */
+export function findHeadings(tokens: Token[]): void {
+  const lines = linesOf(tokens);
+  findRowHeadings(lines);
+  findStackedHeadings(lines);
+}
+
+function findRowHeadings(lines: Token[][]): void {
+  let [header, lastUsed]: [Token[], number] = [[], 0];
+  lines.forEach((line, index) => {
+    if (line.length > 1 && isLabels(line) && (cellCount(line) > 1 || timeLabels(line).length > 1)) {
+      [header, lastUsed] = [line, index];
+    } else if (index - lastUsed <= MOST_ROWS_APART && applyHeader(header, line)) {
+      lastUsed = index;
+    }
+  });
+}
+
+/** By cell where the row has the header's shape, or else by matching its times to the labels of times. */
+function applyHeader(header: Token[], row: Token[]): boolean {
+  if (cellCount(header) > 1 && cellCount(header) === cellCount(row)) {
+    const byCell: Meaning[][] = [];
+    for (const { cell, meanings } of header) (byCell[cell] ??= []).push(...meanings);
+    for (const token of row) token.heading = byCell[token.cell] ?? [];
+    return true;
+  }
+  const [labels, times] = [timeLabels(header), row.filter(isTime)];
+  if (times.length < 2 || times.length !== labels.length) return false;
+  times.forEach((time, index) => (time.heading = labels[index]?.meanings ?? []));
+  return true;
+}
+
+/** A table copied from a page often comes as one cell a line: all the headings, then the values. */
+function findStackedHeadings(lines: Token[][]): void {
+  let stack: Token[][] = [];
+  lines.forEach((line, index) => {
+    if (cellCount(line) === 1 && line.length <= LONGEST_HEADING_WORDS && line.every(isLabel)) {
+      stack.push(line);
+      return;
+    }
+    if (stack.length >= FEWEST_STACKED_HEADINGS) {
+      stack.forEach((heading, offset) => {
+        const [value, ...rest] = lines[index + offset] ?? [];
+        if (value && rest.length === 0) value.heading = heading.flatMap(({ meanings }) => meanings);
+      });
+    }
+    stack = [];
+  });
+}
+
+function isLabel({ meanings }: Token): boolean {
+  return meanings.length > 0;
+}
+
+function isLabels(line: Token[]): boolean {
+  const columns = Math.max(cellCount(line), timeLabels(line).length);
+  return (
+    line.length <= columns * LONGEST_HEADING_WORDS &&
+    !line.some(({ key }) => /\d/.test(key)) &&
+    line.filter(isLabel).length * 2 > line.length
+  );
+}
+
+/** "Gate closes" and "check-in closes" are each one label. */
+function timeLabels(line: Token[]): Token[] {
+  return line.filter(
+    (token, index) =>
+      means(token, 'depart', 'arrive') ||
+      (means(token, 'aside') && !(token.lead === ' ' && means(line[index - 1], 'aside'))),
+  );
+}
+
+function cellCount(line: Token[]): number {
+  return (line.at(-1)?.cell ?? -1) + 1;
+}

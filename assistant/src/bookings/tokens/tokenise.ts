@@ -1,0 +1,97 @@
+import { foldText } from '@daymark/core/text';
+
+import type { Language } from '../words/language';
+import type { Entry } from '../words/lexicon';
+import { findDates } from './findDates';
+import { findTimes } from './findTimes';
+import { createSheet } from './sheet';
+import { type Find, isFree, type Token } from './token';
+
+const WORDS_A_LINE_BREAK = 2;
+const LONGEST_CUE_WORDS = 4;
+
+const CURRENCY = String.raw`(?:[€£$¥₹]|\b(?:eur|euros?|usd|gbp|chf|cad|aud|nzd|jpy|inr|sek|nok|dkk|pln|czk|mxn|rs)\b)`;
+const AMOUNT = String.raw`\d{1,7}(?:[.,]\d{2,3}){0,3}`;
+
+/** Things with figures or names in them that must not be read as times, services or places. */
+const CLUTTER = [
+  /\b(?:https?:\/\/|www\.)\S+/g,
+  /(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}/g,
+  new RegExp(String.raw`${CURRENCY} ?${AMOUNT}(?![\d:/]|\.\d)`, 'g'),
+  new RegExp(String.raw`(?<![\w:./])${AMOUNT} ?(?:${CURRENCY}|(?:kgs?|cm|km|lbs?|pcs?)\b|%)`, 'g'),
+  /(?<![\w:.])\d\d? ?(?:h|hrs?|hours?|std|stunden?|heures?|horas?|or[ae])\.?,? ?\d\d? ?(?:m|mn|mins?|minut[a-z]{1,2})\b/g,
+  /(?<![\w:.])\d{1,3} ?(?:mins?|minut[a-z]{1,2})\b/g,
+  /\b(?:gmt|utc) ?[+-]\d\d?(?::?\d\d)?/g,
+];
+const WORD = /[\p{L}\p{N}]+(?:'\p{L}+)?/gu;
+
+/** Splits plain text into dates, times and words, with the words of a known phrase as one token. */
+export function tokenise(
+  text: string,
+  languages: Language[],
+  lookUp: (phrase: string) => Entry | undefined,
+  thisYear: number,
+): Token[] {
+  const sheet = createSheet(text);
+  for (const pattern of CLUTTER) sheet.take(pattern, () => ({ isClutter: true }));
+  findDates(sheet, languages, thisYear);
+  findTimes(sheet, languages);
+  sheet.take(WORD, () => ({}));
+  const finds = sheet.finds.sort((one, other) => one.start - other.start);
+  return joinKnownPhrases(text, layOut(text, finds), lookUp);
+}
+
+function layOut(text: string, finds: Find[]): Token[] {
+  let [line, cell, at] = [0, 0, 0];
+  return finds.map(({ start, end, date, time, isClutter }, index) => {
+    const lead = text.slice(finds[index - 1]?.end ?? 0, start);
+    if (lead.includes('\n')) [line, cell, at] = [line + 1, 0, at + WORDS_A_LINE_BREAK];
+    else if (lead.includes('\t')) cell += 1;
+    at += 1;
+    const written = text.slice(start, end);
+    const key = foldText(written);
+    return {
+      start,
+      end,
+      date,
+      time,
+      isClutter,
+      isSpent: isClutter,
+      text: written,
+      key,
+      lead,
+      line,
+      cell,
+      at,
+      meanings: [],
+      heading: [],
+    };
+  });
+}
+
+function joinKnownPhrases(
+  text: string,
+  words: Token[],
+  lookUp: (phrase: string) => Entry | undefined,
+): Token[] {
+  const tokens: Token[] = [];
+  words.forEach((first, index) => {
+    if (first.start < (tokens.at(-1)?.end ?? 0)) return;
+    let [longest, key] = [first, ''];
+    for (const word of words.slice(index, index + LONGEST_CUE_WORDS)) {
+      if (!isFree(word) || (word !== first && !/^(?:[ &-]|\. | [&-] )$/.test(word.lead))) break;
+      key = key ? `${key} ${word.key}` : word.key;
+      const entry = lookUp(key);
+      if (entry)
+        longest = {
+          ...first,
+          ...entry,
+          key,
+          end: word.end,
+          text: text.slice(first.start, word.end),
+        };
+    }
+    tokens.push(longest);
+  });
+  return tokens;
+}
