@@ -1,5 +1,6 @@
 import type { TransportType } from '@daymark/core/bookings/transport';
 import type { Point } from '@daymark/core/geo/point';
+import type { Country } from '@daymark/core/places/country';
 import type { Place } from '@daymark/core/places/place';
 import type { Terminal } from '@daymark/core/places/terminal';
 import type { Span } from '@daymark/core/time/clock';
@@ -29,6 +30,8 @@ export type Atlas = {
   /** Airports with scheduled flights within a distance, the likeliest first. */
   airportsNear(point: Point, km: number): Terminal[];
   findAirlineName(code: string): string | undefined;
+  findCountry(code: string): Country | undefined;
+  listCountries(): Country[];
   mealTimesIn(country: string): MealTimes;
   /** The English name of a public holiday there on that date. */
   holidayOn(place: Place, date: CalendarDate): string | undefined;

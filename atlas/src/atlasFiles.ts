@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deserialize } from 'node:v8';
 
+import type { Country } from '@daymark/core/places/country';
 import type { Place } from '@daymark/core/places/place';
 
 import type { HolidayRegions } from './countries/holidays';
@@ -18,6 +19,7 @@ export type AtlasFiles = {
   search: SearchIndex;
   terminals: ListedTerminal[];
   airlines: Map<string, string>;
+  countries: Map<string, Country>;
   land: Land;
   holidayRegions: HolidayRegions;
   [guide: `guides/${string}`]: Guide;

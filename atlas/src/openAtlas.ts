@@ -21,6 +21,7 @@ export function openAtlas(dir: string): Atlas {
   const search = onFirstUse('search');
   const terminals = onFirstUse('terminals');
   const airlines = onFirstUse('airlines');
+  const countries = onFirstUse('countries');
   const land = onFirstUse('land');
   const holidays = lazy(() => createHolidayCalendar(readAtlasFile(dir, 'holidayRegions')));
 
@@ -54,6 +55,8 @@ export function openAtlas(dir: string): Atlas {
     findAirport: (code) => findAirport(terminals(), code),
     airportsNear: (point, km) => airportsNear(terminals(), point, km),
     findAirlineName: (code) => airlines().get(code.trim().toUpperCase()),
+    findCountry: (code) => countries().get(code),
+    listCountries: () => [...countries().values()],
     mealTimesIn,
     holidayOn: (place, date) => holidays()(place, date),
   };

@@ -1,3 +1,4 @@
+in: JP
 source: { name: Ministry of Foreign Affairs of Japan, url: "https://www.mofa.go.jp/j_info/visit/visa/short/novisa.html", asOf: 2026-02 }
 rules:
   - entry: visa-free

@@ -1,3 +1,4 @@
+in: GB
 source: { name: GOV.UK, url: "https://www.gov.uk/check-uk-visa", asOf: 2026-02 }
 rules:
   - entry: visa-free

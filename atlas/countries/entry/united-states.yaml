@@ -1,3 +1,4 @@
+in: US
 source: { name: US Department of State, url: "https://travel.state.gov/content/travel/en/us-visas/tourism-visit.html", asOf: 2026-02 }
 rules:
   - entry: visa-free

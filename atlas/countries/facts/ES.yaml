@@ -1,4 +1,3 @@
-entry: schengen
 language: spanish
 english: English is common in hotels and at sights, and patchy elsewhere. Catalonia, the Basque Country and Galicia have their own languages as well as Spanish.
 weekend: [6, 7]

@@ -1,4 +1,3 @@
-entry: schengen
 language: french
 english: Most people who work with visitors speak some English, and use it more gladly if you open with bonjour.
 weekend: [6, 7]

@@ -1,4 +1,3 @@
-entry: united-kingdom
 english: English is spoken everywhere.
 weekend: [6, 7]
 money:

@@ -1,4 +1,3 @@
-entry: schengen
 language: italian
 english: English gets you by in hotels, restaurants and sights in the cities, and less so in small towns.
 weekend: [6, 7]

@@ -1,4 +1,3 @@
-entry: japan
 language: japanese
 english: Stations and sights have signs in English, but few people speak it with ease, so a translation app helps.
 weekend: [6, 7]

@@ -1,4 +1,3 @@
-entry: schengen
 language: portuguese
 english: English is widely spoken in the cities and the Algarve, and goes down better than Spanish.
 weekend: [6, 7]

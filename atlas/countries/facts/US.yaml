@@ -1,4 +1,3 @@
-entry: united-states
 english: English is spoken everywhere, and Spanish widely.
 weekend: [6, 7]
 money:

@@ -6,6 +6,7 @@ import { type Destination, destinationSchema } from '@daymark/core/places/destin
 
 import { atlasFilePath, type AtlasFiles } from '../atlasFiles';
 import { holidayRegionKey, type HolidayRegions } from '../countries/holidays';
+import { readCountries } from '../facts/readCountries';
 import type { Guide } from '../guides/guide';
 import { readGuide } from '../guides/readGuide';
 import { shippedGuideFiles } from '../guides/shippedGuideFiles';
@@ -41,6 +42,7 @@ export async function buildAtlas({
   guideFiles = shippedGuideFiles(),
 }: BuildOptions): Promise<void> {
   const writtenGuides = guideFiles.map(readGuide);
+  const countries = readCountries();
   const regions = readRegions();
   const towns = readGeoNames(regions);
   markWellKnownTowns(towns);
@@ -62,6 +64,7 @@ export async function buildAtlas({
     write('places', buildPlaceTable(entries)),
     write('terminals', listTerminals(airports, guides)),
     write('airlines', airlines),
+    write('countries', new Map(countries.map((country) => [country.code, country]))),
     write('land', buildLand()),
     write('holidayRegions', toHolidayRegions(regions)),
   ]);

@@ -13,6 +13,9 @@ import { z } from 'zod';
 /** Named sets of passports, such as `eu`. */
 export type PassportGroups = Record<string, string[]>;
 
+/** One policy, and the countries in which it holds. */
+export type EntryFile = Omit<EntryPolicy, 'country'> & { in: string[] };
+
 const writtenSourceSchema = z.strictObject({ ...sourceSchema.shape, asOf: monthKeySchema });
 
 /** Country codes and group names with spaces between, which become a list of codes. */
@@ -52,7 +55,7 @@ export const electricityFileSchema = z
     ),
   );
 
-export function entryFileSchema(groups: PassportGroups): z.ZodType<Omit<EntryPolicy, 'country'>> {
+export function entryFileSchema(groups: PassportGroups): z.ZodType<EntryFile> {
   const ruleSchema = z.strictObject({
     entry: entryKindSchema.exclude(['unknown']),
     days: z.int().positive().nullable().default(null),
@@ -60,6 +63,7 @@ export function entryFileSchema(groups: PassportGroups): z.ZodType<Omit<EntryPol
     passports: countryListSchema(groups),
   });
   return z.strictObject({
+    in: countryListSchema(groups),
     source: writtenSourceSchema,
     rules: z.array(ruleSchema).superRefine((rules, context) =>
       refuseRepeats(
@@ -81,8 +85,7 @@ const { money, emergency, health, customs, advisory, transport } = countryFactsS
 /** Parts with optional fields are strict, so that a misspelt one is a fault rather than left out. */
 export const factsFileSchema = z.strictObject({
   ...countryFactsSchema.shape,
-  /** The names of a file in entry/ and one in languages/. */
-  entry: z.string().optional(),
+  /** The name of a file in languages/. */
   language: z.string().optional(),
   money: money.strict(),
   emergency: emergency.strict(),

@@ -28,17 +28,23 @@ export function readCountries(
   const phrasebooks = readFolder(join(dir, 'languages'), readPhrasebook);
   const files = readFolder(join(dir, 'facts'), (path) => readYamlFile(path, factsFileSchema));
 
-  const faults = [...files].flatMap(([code, { entry, language }]) =>
-    [
-      !Object.hasOwn(countries, code) && 'its name is not a country code',
-      entry && !policies.has(entry) && `there is no entry/${entry}.yaml`,
-      language && !phrasebooks.has(language) && `there is no languages/${language}.yaml`,
-    ].flatMap((fault) => (fault ? `${code}.yaml: ${fault}` : [])),
-  );
+  const covered = [...policies.values()].flatMap((policy) => policy.in);
+  const faults = [
+    ...covered.map(
+      (code, index) => covered.indexOf(code) !== index && `entry: ${code} is in two policies`,
+    ),
+    ...[...files].flatMap(([code, { language }]) => [
+      !Object.hasOwn(countries, code) && `${code}.yaml: its name is not a country code`,
+      language &&
+        !phrasebooks.has(language) &&
+        `${code}.yaml: there is no languages/${language}.yaml`,
+    ]),
+  ].flatMap((fault) => fault || []);
   if (faults.length > 0) throw new DataFileError(faults);
 
   return getCountryDataList().map(({ iso2: code, name, currency, languages: spoken }) => {
     const file = files.get(code);
+    const policy = [...policies.values()].find((each) => each.in.includes(code));
     const supply = supplies.find((row) => row.in.includes(code));
     return {
       code,
@@ -46,7 +52,7 @@ export function readCountries(
       currency: currency[0] ? describeCurrency(currency[0]) : null,
       languages: spoken.map((language) => languages[language].name),
       electricity: supply ? { plugs: supply.plugs, volts: supply.volts } : null,
-      entryPolicy: { country: code, rules: [], source: null, ...policies.get(file?.entry ?? '') },
+      entryPolicy: { country: code, rules: policy?.rules ?? [], source: policy?.source ?? null },
       phrasebook: phrasebooks.get(file?.language ?? '') ?? null,
       facts: file ? countryFactsSchema.parse(file) : null,
     };
