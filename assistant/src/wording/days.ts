@@ -1,14 +1,15 @@
-import type { CalendarDate } from '@daymark/core/time/dates';
+import { type CalendarDate, monthOf, weekdayOf } from '@daymark/core/time/dates';
+import { Info } from 'luxon';
 
-const WEEKDAY = new Intl.DateTimeFormat('en-GB', { weekday: 'long', timeZone: 'UTC' });
-const MONTH = new Intl.DateTimeFormat('en-GB', { month: 'long', timeZone: 'UTC' });
+export const WEEKDAY_NAMES = Info.weekdays('long', { locale: 'en' });
+export const MONTH_NAMES = Info.months('long', { locale: 'en' });
 
 export function sayWeekday(date: CalendarDate): string {
-  return WEEKDAY.format(new Date(date));
+  return WEEKDAY_NAMES[weekdayOf(date) - 1] ?? '';
 }
 
 export function sayMonth(date: CalendarDate): string {
-  return MONTH.format(new Date(date));
+  return MONTH_NAMES[monthOf(date) - 1] ?? '';
 }
 
 /** "Tuesday 11 May". */

@@ -1,14 +1,12 @@
-const LISTS = {
-  and: new Intl.ListFormat('en-GB', { type: 'conjunction' }),
-  or: new Intl.ListFormat('en-GB', { type: 'disjunction' }),
-};
-
 /** Words, or nothing where a condition left them out. */
 export type Part = string | false | null | undefined;
 
 /** "Alfama, Belém and Chiado". */
-export function sayList(things: string[], joiner: keyof typeof LISTS = 'and'): string {
-  return LISTS[joiner].format(things);
+export function sayList(things: string[], joiner: 'and' | 'or' = 'and'): string {
+  if (things.length < 2) return things.join('');
+  // A comma keeps "Trianon and the Queen's Hamlet" from reading as two things.
+  const comma = things.slice(-2).some((thing) => / (and|or) /.test(thing)) ? ',' : '';
+  return `${things.slice(0, -1).join(', ')}${comma} ${joiner} ${things.at(-1)}`;
 }
 
 /** "1 night", "5 nights" or, with its own plural, "2 children". */
