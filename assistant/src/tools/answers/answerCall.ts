@@ -94,6 +94,8 @@ export const answerCallSchema = z.discriminatedUnion('tool', [
     question: z.string(),
     /** A place other than the trip's own. */
     placeId: z.string().optional(),
+    /** The code of a country other than the trip's own, when no place in it is named. */
+    country: z.string().optional(),
     /** The country of a passport, plug or home that the question names. */
     fromCountry: z.string().optional(),
     date,
@@ -114,3 +116,4 @@ export const answerCallSchema = z.discriminatedUnion('tool', [
 ]);
 
 export type AnswerCall = z.infer<typeof answerCallSchema>;
+export type CallOf<Tool extends AnswerCall['tool']> = Extract<AnswerCall, { tool: Tool }>;

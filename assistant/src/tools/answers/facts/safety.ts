@@ -1,0 +1,88 @@
+import { ADVISORY_LEVELS, type Country, type CountryFacts } from '@daymark/core/places/country';
+
+import { sayEmergencyNumbers } from '../../../info/sayEmergencyNumbers';
+import { sayCountry } from '../../../wording/countries';
+import { sayMonthAndYear } from '../../../wording/days';
+import { sentences } from '../../../wording/sentences';
+import type { Link, Said } from '../answer';
+import { fromFacts, type Question } from './question';
+import { emergencyFacet, notesAbout, waterFacet } from './sharedFacets';
+
+const ALL_ADVISORIES: Link = {
+  label: 'Current travel advisories',
+  url: 'https://travel.gc.ca/travelling/advisories',
+};
+
+export function safety(question: Question): Said {
+  const { mentions } = question;
+  if (
+    mentions(
+      'was stolen, been stolen, got stolen, been robbed, got robbed, was robbed, stole, lost my, lost our',
+    )
+  )
+    return afterLoss(question);
+  const shared = emergencyFacet(question) ?? waterFacet(question);
+  if (shared) return shared;
+  if (
+    mentions(
+      'advisor*, alert*, warning*, terror*, war, unrest, government, foreign office, state department',
+    )
+  ) {
+    return fromFacts(
+      question,
+      'travel advisories',
+      ({ advisory }, country) => [
+        sayAdvisory(advisory, country),
+        advisory.reason,
+        "I can't see new alerts, so check the current advice",
+      ],
+      advisoryLinks(question),
+    );
+  }
+  if (mentions('night*, dark, late, evening*, alone, solo'))
+    return fromFacts(question, 'safety at night', (facts) => [
+      facts.safety.night,
+      facts.safety.overview,
+    ]);
+
+  const wantsTips = mentions(
+    'watch out, look out, careful, avoid, beware, aware, scam*, tips, pickpocket*',
+  );
+  return fromFacts(
+    question,
+    'safety',
+    ({ safety: { overview, night, tips }, advisory }, country) => {
+      const pointed = notesAbout(question, [overview, ...tips, night]);
+      if (pointed.length > 0 && !wantsTips) return pointed;
+      return wantsTips
+        ? [overview, ...tips.slice(0, 2)]
+        : [overview, sayAdvisory(advisory, country), advisory.reason];
+    },
+    advisoryLinks(question),
+  );
+}
+
+export function afterLoss({ mentions, countries }: Question): Said {
+  const emergency = countries.length === 1 ? countries[0]?.facts?.emergency : undefined;
+  return {
+    text: sentences(
+      mentions('passport*')
+        ? 'Contact your embassy or consulate, which can issue an emergency travel document'
+        : 'Block any missing cards or phone first',
+      'Report it at a police station and keep the report, since your insurer will ask for it',
+      emergency && sayEmergencyNumbers(emergency, 'police'),
+    ),
+  };
+}
+
+function sayAdvisory({ score, source }: CountryFacts['advisory'], country: Country): string {
+  const meaning = ADVISORY_LEVELS[score - 1]?.toLowerCase();
+  return `In ${sayMonthAndYear(source.asOf)} the ${source.name} put ${sayCountry(country)} at level ${score} of ${ADVISORY_LEVELS.length} (${meaning})`;
+}
+
+function advisoryLinks({ countries }: Question): Link[] {
+  const links = countries.map(({ name, facts }) =>
+    facts ? { label: `Current advice: ${name}`, url: facts.advisory.source.url } : ALL_ADVISORIES,
+  );
+  return [...new Set(links)];
+}
