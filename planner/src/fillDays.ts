@@ -5,6 +5,7 @@ import type { Candidate, Step } from './choosing/candidate';
 import { chooseSteps } from './choosing/chooseSteps';
 import { stretchForMeal } from './choosing/meals';
 import { type Ration, rationOf } from './choosing/ration';
+import { worthOf } from './choosing/worth';
 import { groupBy } from './collections';
 import type { Draft } from './draft';
 import type { Frame, Stretch } from './frames/frame';
@@ -16,15 +17,15 @@ import { arrange } from './timetable/arrange';
 import { seatAtEateries } from './timetable/dining';
 import { resumeAfterLunch, withAfternoonBreak } from './timetable/extraSteps';
 import { placeOpenMeals } from './timetable/openMeals';
-import type { Timetable } from './timetable/timeSteps';
+import { stepsOf, type Timetable } from './timetable/timeSteps';
 import { writeOut } from './timetable/writeOut';
 
 /** What the days are filled from: the guide alone for a new plan, or also a plan that stands. */
 export type Supply = {
   candidates: (ground: Ground, stretches: Stretch[], ration: Ration) => Candidate[];
   meal: (stretch: Stretch, meal: Meal) => Step | undefined;
-  /** Places to eat that are in the plan already. */
-  takenEateries: ReadonlySet<string>;
+  /** The sights and places to eat that are in the plan already. */
+  taken: ReadonlySet<string>;
 };
 
 type Job = { stretch: Stretch; meals: Meal[] };
@@ -44,8 +45,8 @@ export function fillDays(
     if (!outing || !town) return withMeals(setting, stretches);
     const dayOut = splitForOuting(setting, town, outing);
     const [away, evening] = withMeals(setting, [dayOut.away, dayOut.evening]);
-    const timetables = dine(setting, route(setting, away ? [away] : [], supply), supply);
-    const drafts = timetables.flatMap((timetable) => writeOut(setting, timetable));
+    const routed = route(setting, away ? [away] : [], supply);
+    const drafts = finish(setting, routed, supply).flatMap(([, some]) => some);
     const journeys = journeysAround(setting, dayOut, drafts);
     if (!journeys || !evening) return withMeals(setting, stretches);
     filled.get(day.id)?.push(...journeys, ...drafts);
@@ -57,8 +58,8 @@ export function fillDays(
     route(setting, some, supply),
   );
   onStage?.('dining');
-  for (const timetable of routed.flatMap((timetables) => dine(setting, timetables, supply)))
-    filled.get(timetable.stretch.day.id)?.push(...writeOut(setting, timetable));
+  for (const [{ day }, drafts] of routed.flatMap((some) => finish(setting, some, supply)))
+    filled.get(day.id)?.push(...drafts);
   return filled;
 }
 
@@ -93,9 +94,24 @@ function route(setting: Setting, jobs: Job[], supply: Supply): Timetable[] {
   );
 }
 
-/** Meals are seated before breaks are added, so that a coffee never costs a good lunch. */
-function dine(setting: Setting, timetables: Timetable[], { takenEateries }: Supply): Timetable[] {
-  const fed = placeOpenMeals(setting, seatAtEateries(setting, timetables, takenEateries));
+/** Finds tables and breaks for the timetables of one ground, and writes each out. */
+function finish(setting: Setting, routed: Timetable[], { taken }: Supply): [Stretch, Draft[]][] {
+  // Meals are seated before breaks are added, so that a coffee never costs a good lunch.
+  const fed = placeOpenMeals(setting, seatAtEateries(setting, routed, taken));
   const rested = fed.map((timetable) => withAfternoonBreak(setting, timetable));
-  return seatAtEateries(setting, rested, takenEateries);
+  const ground = routed[0]?.stretch.ground;
+  const planned = new Set(routed.flatMap(stepsOf).map(({ sight }) => sight));
+  const spares = new Set(
+    ground?.sights.filter(
+      (sight) =>
+        !planned.has(sight) &&
+        !taken.has(sight.id) &&
+        sight.bookAhead === 'no' &&
+        worthOf(setting, ground, sight) > 0,
+    ),
+  );
+  return seatAtEateries(setting, rested, taken).map((timetable) => [
+    timetable.stretch,
+    writeOut(setting, timetable, spares),
+  ]);
 }

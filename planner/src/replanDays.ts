@@ -10,7 +10,7 @@ import { fillDays } from './fillDays';
 import type { Frame } from './frames/frame';
 import { frameDays } from './frames/frameDays';
 import { type OutingDays, outingsForPicks, standingOutings } from './outings/chooseOutings';
-import { isFiller, isSubstance } from './repair/itemKinds';
+import { isSubstance } from './repair/itemKinds';
 import { keepIdentities, reframe } from './repair/reframe';
 import { type OpenDay, repairSupply } from './repair/repairSupply';
 import type { ReplanRequest } from './repair/request';
@@ -87,20 +87,19 @@ function solveDays(
     repairSupply(setting, standing, openDays, outings, request),
   );
 
-  return openDays.map(({ frame, day, fits, hasNewTravel, takesNewSights }) => {
+  return openDays.map(({ frame, day, fits, hasNewTravel }) => {
     const solved = keepIdentities(day, assembleDay(setting, frame, filled.get(day.id) ?? []));
-    const canStand =
-      fits && !(hasNewTravel && takesNewSights) && sightsOn(solved) === sightsOn(day);
-    return canStand ? day : solved;
+    // A meal that the traveller deleted comes back only if travel has changed its day.
+    const matters = (item: PlanItem): boolean =>
+      isSubstance(item) && (item.kind === 'sight' || hasNewTravel);
+    const contents = ({ items }: Day): string =>
+      items
+        .filter(matters)
+        .map(({ id }) => id)
+        .sort()
+        .join();
+    return fits && contents(solved) === contents(day) ? day : solved;
   });
-}
-
-function sightsOn({ items }: Day): string {
-  return items
-    .filter((item) => item.kind === 'sight' && !isFiller(item))
-    .map(({ id }) => id)
-    .sort()
-    .join();
 }
 
 /** What the traveller added and nothing has room for stays where it was, and shows as a conflict. */

@@ -13,10 +13,14 @@ export const DAY = {
   endsAt: at('28:00'),
   smallHoursEnd: at('05:00'),
   sleepMinutes: 510,
-  easyMorningEnds: at('12:00'),
+  wearyBedtime: at('20:30'),
+  /** Where dinner starts after this, the morning starts later by half as much. */
+  usualDinner: at('19:15'),
+  lastEntryMinutes: 60,
+  easyMorningMinutes: 150,
   noon: at('12:00'),
   morningEnds: at('13:00'),
-  midAfternoon: at('15:00'),
+  midAfternoon: at('15:30'),
   /** Between these, public transport cannot be counted on. */
   lastRide: at('23:30'),
   firstRide: at('06:00'),
@@ -37,9 +41,11 @@ export const SHARE = {
   afterLongFlight: 0.65,
   freeHalfDay: 0.5,
   /** Of the free time on a day of travel. */
-  partDay: 0.75,
+  partDay: 0.85,
+  /** When there are more essential sights than the days would hold. */
+  shortVisit: 1.14,
   /** Of an even split, when there are too few sights to fill every day. */
-  spread: 1.15,
+  spread: 1.1,
 };
 
 export const LONG_STAY = {
@@ -48,6 +54,12 @@ export const LONG_STAY = {
   leastSightMinutes: 150,
   /** With days to spare, even a minor sight repays a ride across town. */
   worthFactor: 2.5,
+  /** A sight under way at one of these times earns a bonus, so that no day is left bare to save a ride. */
+  heartsOfDay: [
+    { time: at('10:30'), worth: 80 },
+    { time: at('15:00'), worth: 30 },
+  ],
+  leastHeartMinutes: 40,
 };
 
 export const NIGHTS_OUT = {
@@ -63,15 +75,16 @@ export const WORTH = {
   /** So many of a guide's first sights are those that a visitor would regret missing. */
   essentials: 8,
   lesserEssential: 0.75,
-  interest: 2.1,
-  children: { great: 2, fine: 1, dull: 0.45, no: 0 },
+  /** The very first come before the rest, when a trip is too short for them all. */
+  byRank: [2, 1.5, 1.25, 1.1],
+  interest: 2.7,
+  children: { great: 2, fine: 0.85, dull: 0.45, no: 0 },
   teenagers: { great: 1.35, fine: 1, dull: 0.7, no: 0 },
-  childishForAdults: 0.6,
+  /** Zoos, aquariums and theme parks. */
+  amusements: { toddler: 1.7, child: 1.7, teenager: 1.2, adult: 0.6 },
   /** By price band, from free to a splurge. */
   budget: { low: [1.3, 1.1, 0.75, 0.4, 0.1], medium: [1, 1, 1, 1, 0.8], high: [1, 1, 1, 1.4, 1.7] },
   lessWalking: { easy: 1.1, moderate: 0.5, hard: 0 },
-  /** On a last morning that an early start may yet take away. */
-  unsureMorning: 0.6,
   seenInLastPlan: 0.45,
   idea: 30,
   pick: 250,
@@ -87,11 +100,12 @@ export const COST = {
   outdoorsInDark: 40,
   /** For each day that an essential sight is put off. */
   essentialDelay: 2,
+  /** For leaving a highlight to a last morning that an early start may yet take away. */
+  unsureMorning: 35,
   sameDayAsLastPlan: 25,
   holidayDoor: 12,
-  /** A day with no sight costs as much as a ride out and back, or short rides would empty it. */
-  idleDay: 70,
-  meal: { usual: 12, childrenFactor: 4, beforeShow: 45, stretched: 150 },
+  nearLastEntry: 25,
+  meal: { usual: 12, childrenFactor: 4, beforeShow: 45, nearlyUsual: 90, stretched: 150 },
   /** Each idle minute. Time off is welcome late in the day, and a waste early in it. */
   waiting: { morning: 0.35, afternoon: 0.12, evening: 0.02 },
   /** Beyond its time, for leaving one part of town for another between two sights. */
@@ -122,7 +136,7 @@ export const MEALS = {
   /** Counted from the country's earliest time. */
   ideal: { lunch: { after: 15, within: 60 }, dinner: { after: 30, within: 45 } },
   childrenDineBy: at('19:30'),
-  beforeShowMinutes: 45,
+  leewayMinutes: 45,
 };
 
 export const DINING = {
@@ -166,7 +180,7 @@ export const SLACK = { ride: 3, bigGroup: 5 };
 export const OUTINGS = {
   /** One for so many nights beyond the fewest that the town itself needs. */
   nightsForEach: 3,
-  leastNightsInTown: 3,
+  leastNightsInTown: { toddler: 5, child: 3, teenager: 3, adult: 3 },
   leavesEarlier: 30,
   sightShare: 1.05,
   /** Longer than this each way wears out young children. */
@@ -182,6 +196,7 @@ export const OUTINGS = {
   /** In choosing its date, as shares of the outing's whole worth. */
   dayOffTarget: 0.04,
   crowds: 0.06,
+  backToBack: 0.3,
   townClosures: 0.5,
   leastOpenShare: 0.6,
 };
@@ -217,6 +232,7 @@ export const SEARCH = {
   longTripMillisecondsADay: 12,
   /** A handful of candidates needs little search, however many days there are. */
   millisecondsAPair: 0.02,
+  exchangePasses: 2,
   pointsAMinute: 10,
 };
 

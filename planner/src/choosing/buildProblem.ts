@@ -1,11 +1,10 @@
 import type { Spot } from '@daymark/core/geo/point';
 
 import type { Stretch } from '../frames/frame';
-import { isWholeDay } from '../frames/stretches';
 import type { Setting } from '../setting/setting';
 import { ANYWHERE, type Problem, type Route, type Stop } from '../solver/problem';
-import { COST, DAY, SEARCH } from '../tuning';
-import type { Candidate, Window } from './candidate';
+import { DAY, SEARCH } from '../tuning';
+import type { Candidate, Step, Window } from './candidate';
 
 /** A candidate as one search sees it. It has a list of windows for each stretch. */
 export type Entrant = {
@@ -26,26 +25,20 @@ export function buildProblem(
 ): Problem {
   const spots: Spot[] = [];
   const ends = new Map<string, number>();
-  const endAt = (spot: Spot, label: string): number => {
-    const key = `${label} ${spot.lat} ${spot.lng}`;
+  const endAt = (spot: Spot): number => {
+    const key = `${spot.lat} ${spot.lng}`;
     const location = ends.get(key) ?? spots.push(spot) - 1;
     ends.set(key, location);
     return location;
   };
 
-  const mustNotIdle: Route[] = [];
-  const routes = stretches.map((stretch, index): Route => {
-    const isWhole = isWholeDay(stretch) && stretch.span[1] === DAY.endsAt;
-    const route = {
-      from: endAt(stretch.from, `from ${isWhole}`),
-      to: endAt(stretch.to, 'to'),
-      startsAt: stretch.span[0],
-      endsBy: stretch.span[1],
-      capacities: capacities[index] ?? [],
-    };
-    if (isWhole) mustNotIdle.push(route);
-    return route;
-  });
+  const routes = stretches.map(({ from, to, span }, index): Route => ({
+    from: endAt(from),
+    to: endAt(to),
+    startsAt: span[0],
+    endsBy: span[1],
+    capacities: capacities[index] ?? [],
+  }));
   const stops = entrants.map((entrant) => {
     const { spot } = entrant.candidate;
     return toStop(entrant, spot ? spots.push(spot) - 1 : ANYWHERE);
@@ -62,9 +55,12 @@ export function buildProblem(
       travelTimes[row * spots.length + column] = minutes + (isHop ? hopMinutes : 0);
     });
   });
-  for (const { from, to } of mustNotIdle) travelTimes[from * spots.length + to] = COST.idleDay;
   const travelCost = SEARCH.pointsAMinute;
   return { locationCount: spots.length, travelTimes, travelCost, routes, stops };
+}
+
+export function stepIn({ candidate, windows }: Entrant, route: number): Step {
+  return { ...candidate, windows: windows[route] ?? [] };
 }
 
 function toStop({ candidate, windows, loads, isRequired, bonus }: Entrant, location: number): Stop {

@@ -3,12 +3,13 @@ import type { Stretch } from '../frames/frame';
 import type { Setting } from '../setting/setting';
 import { solve, WORK_PER_MILLISECOND } from '../solver/solve';
 import { COST, LONG_STAY, SEARCH, SHARE, WORTH } from '../tuning';
-import { buildProblem, type Entrant } from './buildProblem';
+import { buildProblem, type Entrant, stepIn } from './buildProblem';
 import type { Candidate, Step } from './candidate';
+import { exchangeDays } from './exchangeDays';
 import { capacitiesOf, loadsOf } from './loads';
 import type { Ration } from './ration';
 
-type Choice = { steps: Step[][]; leftOut: Entrant[] };
+type Choice = { steps: Step[][]; isComplete: boolean };
 
 /** Shares candidates between the stretches of one ground, in an order that can be done. */
 export function chooseSteps(
@@ -42,7 +43,7 @@ export function chooseSteps(
   // A hop is charged as time, which a day that stands or is crowded with picks may not have.
   const isRepair = entrants.some(({ candidate }) => candidate.entry.id);
   const choice = search(setting, stretches, capacities, entrants, isRepair ? 0 : COST.hop);
-  if (!choice.leftOut.some(({ isRequired }) => isRequired)) return choice.steps;
+  if (choice.isComplete) return choice.steps;
   const room = roomBesidePicks(capacities, entrants);
   return search(setting, stretches, room, entrants.map(crowded), 0).steps;
 }
@@ -84,14 +85,12 @@ function search(
       Math.min(stretches.length * milliseconds, entrants.length ** 2 * SEARCH.millisecondsAPair) *
       WORK_PER_MILLISECOND,
   });
-  const placed = new Set(routes.flat().map(({ stop }) => stop));
+  const solved = routes.map((visits) => visits.flatMap(({ stop }) => entrants[stop] ?? []));
+  const placed = new Set(solved.flat());
   return {
-    steps: routes.map((visits, route) =>
-      visits.flatMap(({ stop }) => {
-        const entrant = entrants[stop];
-        return entrant ? { ...entrant.candidate, windows: entrant.windows[route] ?? [] } : [];
-      }),
+    steps: exchangeDays(setting, stretches, capacities, solved).map((route, index) =>
+      route.map((entrant) => stepIn(entrant, index)),
     ),
-    leftOut: entrants.filter((_, index) => !placed.has(index)),
+    isComplete: entrants.every((entrant) => placed.has(entrant) || !entrant.isRequired),
   };
 }

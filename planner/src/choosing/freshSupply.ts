@@ -7,11 +7,11 @@ import { sightCandidates } from './sights';
 /** All that a place offers. One with no guide, and so no neighbourhoods, gets an outline. */
 export function freshSupply(setting: Setting): Supply {
   return {
-    candidates: (ground, stretches, { eagerness }) => [
-      ...sightCandidates(setting, ground, eagerness),
+    candidates: (ground, stretches, ration) => [
+      ...sightCandidates(setting, ground, ration),
       ...(ground.areas.length === 0 ? ideaCandidates(setting, stretches) : []),
     ],
     meal: (stretch, meal) => mealStep(setting, stretch, meal),
-    takenEateries: new Set(),
+    taken: new Set(),
   };
 }

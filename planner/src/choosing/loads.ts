@@ -6,7 +6,7 @@ import type { Setting } from '../setting/setting';
 import { VARIETY } from '../tuning';
 import type { Candidate } from './candidate';
 import { sittingMinutes } from './windows';
-import { isHighlight } from './worth';
+import { AMUSEMENTS, isHighlight } from './worth';
 
 type Kind = { most: number; includes: (sight: Sight) => boolean };
 
@@ -20,7 +20,7 @@ const KINDS: Kind[] = [
   categories(VARIETY.views, 'viewpoint'),
   categories(VARIETY.greenery, 'park', 'garden', 'beach'),
   categories(VARIETY.shopping, 'market', 'shop'),
-  categories(VARIETY.amusements, 'zoo', 'aquarium', 'theme-park'),
+  categories(VARIETY.amusements, ...AMUSEMENTS),
   {
     most: VARIETY.exertions,
     includes: ({ category, effort }) => category === 'hike' || effort === 'hard',

@@ -11,6 +11,7 @@ import { within } from './windows';
 
 /** A meal that has its hours but no place yet. Undefined if the stretch has no room for it. */
 export function mealStep(setting: Setting, stretch: Stretch, meal: Meal): Step | undefined {
+  if (stretch.isUnsure) return undefined;
   const usual = MEALS.minutes[meal] + (setting.party.isBigGroup ? MEALS.bigGroupExtra : 0);
   const [from, until] = stretch.hours;
   for (const minutes of [usual, MEALS.quickMinutes]) {
@@ -50,7 +51,10 @@ function mealWindows(setting: Setting, stretch: Stretch, meal: Meal, free: Span)
     ...costing(0, ideal, Math.min(last, ideal + MEALS.ideal[meal].within)),
     ...usual,
     ...(isDinner && stretch.hasNightOut
-      ? costing(COST.meal.beforeShow, first - MEALS.beforeShowMinutes, first)
+      ? costing(COST.meal.beforeShow, first - MEALS.leewayMinutes, first)
+      : []),
+    ...(mayStretch
+      ? costing(COST.meal.nearlyUsual, first - MEALS.leewayMinutes, last + MEALS.leewayMinutes)
       : []),
     ...(mayStretch ? costing(COST.meal.stretched, limits.earliest, limits.latest) : []),
   ];

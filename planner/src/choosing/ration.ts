@@ -13,6 +13,7 @@ export type Ration = {
   highlightsADay: number;
   /** Multiplies each sight's worth, and so how far people will go for it. */
   eagerness: number;
+  isScarce: boolean;
 };
 
 export function rationOf(setting: Setting, ground: Ground, stretches: Stretch[]): Ration {
@@ -30,6 +31,7 @@ export function rationOf(setting: Setting, ground: Ground, stretches: Stretch[])
       VARIETY.leastHighlights,
       Math.ceil(sights.filter(isHighlight).length / days) + 1,
     ),
+    isScarce: isScarce && !isOuting,
     eagerness: isScarce || isOuting ? LONG_STAY.worthFactor : 1,
   };
 }

@@ -1,20 +1,22 @@
 import type { Sight } from '@daymark/core/places/venue';
 import type { OwnSight, Picks } from '@daymark/core/trips/picks';
 
+import { bestOf } from '../collections';
 import { positionOf } from '../draft';
 import type { Stretch } from '../frames/frame';
 import { type Ground, spotIn } from '../setting/locale';
 import type { Setting } from '../setting/setting';
-import { COST, DAY, OWN_SIGHTS, WORTH } from '../tuning';
+import { COST, LONG_STAY, OWN_SIGHTS, WORTH } from '../tuning';
 import { hasDoor } from '../wording/hints';
-import type { Candidate } from './candidate';
-import { plainActivity, sittingMinutes, visitWindows } from './windows';
-import { isEssential, worthOf } from './worth';
+import type { Candidate, Window } from './candidate';
+import type { Ration } from './ration';
+import { plainActivity, sittingMinutes, visitWindows, within } from './windows';
+import { isEssential, isHighlight, worthOf } from './worth';
 
 /** A ground's sights, and those of the traveller's own that belong there. */
-export function sightCandidates(setting: Setting, ground: Ground, eagerness: number): Candidate[] {
+export function sightCandidates(setting: Setting, ground: Ground, ration: Ration): Candidate[] {
   return [
-    ...ground.sights.map((sight) => guidedCandidate(setting, ground, sight, eagerness)),
+    ...ground.sights.map((sight) => guidedCandidate(setting, ground, sight, ration)),
     ...ownSightsIn(setting, ground).map((own) => ownCandidate(setting, ground, own)),
   ];
 }
@@ -34,13 +36,14 @@ function guidedCandidate(
   setting: Setting,
   ground: Ground,
   sight: Sight,
-  eagerness: number,
+  { eagerness, isScarce }: Ration,
 ): Candidate {
   const isPicked = setting.brief.pickedSights.includes(sight.id);
   const usualWorth = worthOf(setting, ground, sight) * eagerness + (isPicked ? WORTH.pick : 0);
   const isUrgent = isEssential(sight, ground);
   const minutes = sittingMinutes(sight);
-  const costOn = ({ day, dayIndex }: Stretch): number =>
+  const costOn = ({ day, dayIndex, isUnsure }: Stretch): number =>
+    (isUnsure && isHighlight(sight) ? COST.unsureMorning : 0) +
     (isUrgent ? dayIndex * COST.essentialDelay : 0) +
     (setting.lastPlan.get(sight.id) === day.date ? COST.sameDayAsLastPlan : 0) +
     (day.holiday && hasDoor(sight) ? COST.holidayDoor : 0);
@@ -58,9 +61,10 @@ function guidedCandidate(
     leadMinutes: 0,
     need: isPicked ? 'picked' : 'optional',
     windowsIn: (stretch) => {
-      const worth = usualWorth * (isUnsure(stretch) ? WORTH.unsureMorning : 1) - costOn(stretch);
+      const worth = usualWorth - costOn(stretch);
       const wanted = { activity: sight, spot: sight, worth, isPicked };
-      return worth > 0 ? visitWindows(setting, stretch, wanted, minutes) : [];
+      const windows = worth > 0 ? visitWindows(setting, stretch, wanted, minutes) : [];
+      return isScarce ? [...windows, ...atHeartOfDay(windows, minutes)] : windows;
     },
   };
 }
@@ -88,6 +92,11 @@ function ownCandidate(setting: Setting, ground: Ground, own: OwnSight): Candidat
   };
 }
 
-function isUnsure({ hours, span }: Stretch): boolean {
-  return hours[1] < Math.min(span[1], DAY.bedtime.adult);
+/** Only one sight can be under way at a given time, so each day can earn each bonus once. */
+function atHeartOfDay(windows: Window[], minutes: number): Window[] {
+  if (minutes < LONG_STAY.leastHeartMinutes) return [];
+  return LONG_STAY.heartsOfDay.flatMap(({ time, worth }) => {
+    const best = bestOf(within(windows, [[time - minutes + 1, time]]), (window) => window.worth);
+    return best ? { ...best, worth: best.worth + worth } : [];
+  });
 }

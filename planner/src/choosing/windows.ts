@@ -92,7 +92,8 @@ function outAndAbout({ travelMinutes }: Setting, stretch: Stretch, { spot }: Wan
 }
 
 function partOfDay({ party }: Setting, stretch: Stretch, { activity, isPicked }: Wanted): Span {
-  const bedtime = DAY.bedtime[isPicked ? 'adult' : party.youngest];
+  const usualBedtime = stretch.isWeary ? DAY.wearyBedtime : DAY.bedtime[party.youngest];
+  const bedtime = isPicked ? DAY.bedtime.adult : usualBedtime;
   const [firstDinner] = stretch.locale.mealTimes.dinner;
   if (activity.bestTime === 'sunset') return [0, bedtime];
   if (activity.bestTime !== 'evening') {
@@ -100,7 +101,7 @@ function partOfDay({ party }: Setting, stretch: Stretch, { activity, isPicked }:
     return [0, isPicked ? bedtime : Math.min(enough, firstDinner + MEALS.ideal.dinner.after)];
   }
   if (!isPicked && !stretch.hasNightOut) return [0, 0];
-  const afterDinner = firstDinner + MEALS.minutes.dinner - MEALS.beforeShowMinutes;
+  const afterDinner = firstDinner + MEALS.minutes.dinner - MEALS.leewayMinutes;
   const afterDark =
     activity.setting === 'indoor' ? 0 : Math.min(stretch.daylight[1], DAY.latestDusk);
   const soonest = Math.max(afterDinner, afterDark);
@@ -121,6 +122,8 @@ function preferencesOf(stretch: Stretch, activity: Activity, minutes: number): P
     const cost = category === 'market' ? COST.marketAfterMorning : COST.offBestTime.morning;
     prefer(cost, [0, DAY.lateMorning]);
   }
+  if (setting !== 'outdoor' && minutes < DAY.lastEntryMinutes)
+    prefer(COST.nearLastEntry, ...openStarts(activity.hours, stretch, DAY.lastEntryMinutes));
   if (bestTime === 'afternoon') prefer(COST.offBestTime.afternoon, [DAY.noon, DAY.endsAt]);
   if (bestTime === 'sunset' && sunset !== undefined) {
     const soonest = sunset + SUNSET.stayAfter - minutes;

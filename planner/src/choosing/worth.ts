@@ -4,7 +4,7 @@ import type { Ground } from '../setting/locale';
 import type { Setting } from '../setting/setting';
 import { WORTH } from '../tuning';
 
-const CHILDISH: SightCategory[] = ['zoo', 'aquarium', 'theme-park'];
+export const AMUSEMENTS: SightCategory[] = ['zoo', 'aquarium', 'theme-park'];
 const TOP_FAME = 5;
 const HIGHLIGHT_FAME = 4;
 
@@ -33,14 +33,16 @@ export function worthOf(setting: Setting, ground: Ground, sight: Sight): number 
   }
   // People make an exception for what a place is known for.
   const share = sight.fame === TOP_FAME ? 1 : WORTH.lesserEssential;
-  return renownOf({ ...sight, fame: TOP_FAME }) * share * Math.sqrt(suitability);
+  const standing = WORTH.byRank[ground.sights.indexOf(sight)] ?? 1;
+  return renownOf({ ...sight, fame: TOP_FAME }) * share * standing * Math.sqrt(suitability);
 }
 
 function partyFactor({ party: { youngest } }: Setting, sight: Sight): number {
-  if (youngest === 'adult') return CHILDISH.includes(sight.category) ? WORTH.childishForAdults : 1;
+  const appeal = AMUSEMENTS.includes(sight.category) ? WORTH.amusements[youngest] : 1;
+  if (youngest === 'adult') return appeal;
   if (sight.category === 'nightlife' && sight.children !== 'great') return 0;
   if (youngest === 'toddler' && sight.effort === 'hard') return 0;
-  return (youngest === 'teenager' ? WORTH.teenagers : WORTH.children)[sight.children];
+  return appeal * (youngest === 'teenager' ? WORTH.teenagers : WORTH.children)[sight.children];
 }
 
 function tasteFactor({ brief }: Setting, { tags, price, effort }: Sight): number {

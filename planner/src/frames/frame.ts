@@ -30,6 +30,8 @@ export type Stretch = {
   hasNightOut: boolean;
   /** They are not yet over a long flight. */
   isWeary?: boolean;
+  /** The last morning of a trip whose time of leaving is not known. */
+  isUnsure?: boolean;
   /** Its span is only a limit: the journeys at its ends are timed to suit what it holds. */
   isElastic?: boolean;
 };

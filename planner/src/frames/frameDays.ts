@@ -4,7 +4,6 @@ import type { Day } from '@daymark/core/plan/day';
 import type { Span } from '@daymark/core/time/clock';
 import { type CalendarDate, monthOf } from '@daymark/core/time/dates';
 
-import type { Draft } from '../draft';
 import { type Setting, stopOn } from '../setting/setting';
 import { daylightAt } from '../setting/sun';
 import { longestMention } from '../travel/gateways';
@@ -12,6 +11,7 @@ import { listMoves } from '../travel/listMoves';
 import { midnightOf } from '../travel/tripClock';
 import { DAY, PAUSES } from '../tuning';
 import { awayEntry } from '../wording/travel';
+import { withoutClashes } from './clashes';
 import { errandsOf } from './errands';
 import type { Frame } from './frame';
 import { type Spell, traceWhereabouts, type Whereabouts } from './spells';
@@ -35,7 +35,7 @@ export function frameDays(setting: Setting, standing: Day[] = []): Frame[] {
     frames[draft.dayIndex]?.fixed.push(draft);
   for (const spell of spells) addSpell(setting, frames, spell);
   for (const absence of absences) addAbsence(setting, frames, absence);
-  return frames.map((frame) => ({ ...frame, fixed: withoutClashes(frame.fixed) }));
+  return frames.map(withoutClashes);
 }
 
 function blankDay(setting: Setting, spells: Spell[], date: CalendarDate, dayIndex: number): Day {
@@ -85,14 +85,4 @@ function addAbsence(
     if (outing) stretches.push(outingStretch(setting, { day, dayIndex, locale }, outing, span));
     else fixed.push({ entry: awayEntry(after), span });
   });
-}
-
-/** Bookings that clash leave no room for the transfers and errands around them, so those give way. */
-function withoutClashes(fixed: Draft[]): Draft[] {
-  const kept = fixed.filter(({ entry }) => entry.kind === 'booking');
-  for (const draft of fixed) {
-    const clashes = kept.some(({ span }) => span[0] < draft.span[1] && draft.span[0] < span[1]);
-    if (draft.entry.kind !== 'booking' && !clashes) kept.push(draft);
-  }
-  return kept.sort((one, other) => one.span[0] - other.span[0]);
 }

@@ -1,11 +1,12 @@
-import type { Span } from '@daymark/core/time/clock';
+import { roundUpToFive, type Span } from '@daymark/core/time/clock';
 
+import { sumOf } from '../collections';
 import type { Locale, Outing } from '../setting/locale';
 import { type Lodging, lodgingFor } from '../setting/lodging';
 import { type Setting, stopOn } from '../setting/setting';
 import { daylightAt } from '../setting/sun';
 import { midnightOf } from '../travel/tripClock';
-import { DAY, LODGING, LONG_STAY, NIGHTS_OUT, OUTINGS, SHARE } from '../tuning';
+import { DAY, LODGING, LONG_STAY, NIGHTS_OUT, OUTINGS, PAUSES, SHARE, WORTH } from '../tuning';
 import { nightsOf } from './errands';
 import type { Frame, Stretch } from './frame';
 import type { Spell } from './spells';
@@ -21,12 +22,16 @@ export function townStretch(
   const [since, until] = [free[0] - midnightOf(dayIndex), free[1] - midnightOf(dayIndex)];
   const [firstNight, lastNight] = nightsOf(setting, spell);
   const hasRoom = firstNight <= dayIndex && dayIndex <= lastNight;
-  const isEasyMorning = until === Infinity && dayIndex > 0 && !hasRoom;
+  const isUnsure = until === Infinity && dayIndex > 0 && !hasRoom && since < DAY.noon;
   const wakesAt = since < DAY.smallHoursEnd ? since + DAY.sleepMinutes : since;
   const packing = opening.some(({ role }) => role === 'check-out') ? LODGING.packingMinutes : 0;
+  const start = Math.max(
+    usualStart(setting, locale) + packing,
+    spell.arrival?.to ? wakesAt : since,
+  );
   const hours: Span = [
-    Math.max(usualStart(setting, locale) + packing, spell.arrival?.to ? wakesAt : since),
-    Math.min(until, isEasyMorning ? DAY.easyMorningEnds : DAY.bedtime.adult),
+    start,
+    isUnsure ? start + DAY.easyMorningMinutes : Math.min(until, DAY.bedtime.adult),
   ];
   const span: Span = [Math.max(0, since), Math.min(DAY.endsAt, until)];
   if (span[0] >= Math.min(span[1], DAY.bedtime.adult)) return undefined;
@@ -40,6 +45,7 @@ export function townStretch(
     setting.party.sightMinutes *
     SHARE.rhythm[locale.guide?.rhythm ?? 'city'] *
     (isWeary ? SHARE.afterLongFlight : 1) *
+    (isShortVisit(setting, locale) ? SHARE.shortVisit : 1) *
     (isFreeHalfDay(setting, dayIndex) ? SHARE.freeHalfDay : 1);
   const outMinutes = Math.max(0, hours[1] - hours[0]);
   return {
@@ -56,6 +62,7 @@ export function townStretch(
     sightMinutes: Math.round(Math.min(wholeDay, outMinutes * SHARE.partDay)),
     canStayOut,
     isWeary,
+    isUnsure,
     hasNightOut: canStayOut && !isWeary && isNightOut(setting, dayIndex),
   };
 }
@@ -83,13 +90,21 @@ export function outingStretch(
   };
 }
 
-export function usualStart({ brief }: Setting, { guide }: Locale): number {
-  return DAY.startsAt[brief.preferences.pace] + DAY.rhythmShift[guide?.rhythm ?? 'city'];
+export function usualStart({ brief }: Setting, { guide, mealTimes }: Locale): number {
+  const lateHabits = roundUpToFive(Math.max(0, mealTimes.dinner[0] - DAY.usualDinner) / 2);
+  const shift = lateHabits + DAY.rhythmShift[guide?.rhythm ?? 'city'];
+  return Math.min(DAY.startsAt[brief.preferences.pace] + shift, PAUSES.latestLieIn);
 }
 
 /** Free from the morning to the night, with no travel. */
 export function isWholeDay({ hours }: Stretch): boolean {
   return hours[0] <= DAY.latestStart && hours[1] >= DAY.bedtime.adult;
+}
+
+function isShortVisit({ stops, party }: Setting, locale: Locale): boolean {
+  const nights = sumOf(stops, (stop) => (stop.locale === locale ? stop.nights : 0));
+  const essentials = locale.town.sights.slice(0, WORTH.essentials);
+  return sumOf(essentials, ({ minutes }) => minutes) > nights * party.sightMinutes && nights <= 2;
 }
 
 function isFreeHalfDay(setting: Setting, dayIndex: number): boolean {

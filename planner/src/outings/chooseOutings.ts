@@ -23,14 +23,19 @@ export function chooseOutings(setting: Setting, frames: Frame[]): OutingDays {
   if (!setting.brief.preferences.dayTrips) return chosen;
   for (const [locale, days] of townDays(frames)) {
     const taken = days.filter(({ day }) => chosen.has(day.id)).length;
+    const ranked = rankOutings(setting, locale);
     const count =
-      Math.min(outingsInvited(setting, locale, days), spareDays(setting, locale, days)) - taken;
+      Math.min(
+        ranked.length,
+        outingsInvited(setting, locale, days),
+        spareDays(setting, locale, days),
+      ) - taken;
     // The first day is for the town itself.
     const free = days
       .slice(1)
       .filter((each) => isFree(frames, each) && each.canStayOut && !each.isWeary);
     let made = 0;
-    for (const outing of rankOutings(setting, locale)) {
+    for (const outing of ranked) {
       if (made >= count || isVisited(setting, frames, chosen, outing)) continue;
       const target = free[Math.floor((free.length * (made + 0.5)) / count)]?.dayIndex ?? 0;
       const day = bestDay(setting, outing, free, chosen, target)?.day;
@@ -122,7 +127,8 @@ function outingsInvited({ party }: Setting, { guide, town }: Locale, days: Stret
   const daysOfSights = Math.ceil(sumOf(town.sights, ({ minutes }) => minutes) / party.sightMinutes);
   return Math.max(
     Math.ceil(
-      (nights - Math.max(guide.nights[0], OUTINGS.leastNightsInTown)) / OUTINGS.nightsForEach,
+      (nights - Math.max(guide.nights[0], OUTINGS.leastNightsInTown[party.youngest])) /
+        OUTINGS.nightsForEach,
     ),
     Math.min(nights - daysOfSights, Math.floor(nights / OUTINGS.nightsForEach)),
   );
@@ -177,12 +183,16 @@ function bestDay(
   return bestOf(free, ({ day, dayIndex, locale }) => {
     const open = openShare(setting, outing, day.date);
     if (open < leastOpen) return -Infinity;
+    const isBesideAnother = days.some(
+      (other) => chosen.has(other.day.id) && Math.abs(other.dayIndex - dayIndex) === 1,
+    );
     const isCrowded = day.holiday !== null || weekdayOf(day.date) >= SATURDAY;
     return (
       open -
       openShare(setting, locale.town, day.date) * OUTINGS.townClosures -
       Math.abs(dayIndex - target) * OUTINGS.dayOffTarget -
-      (isCrowded ? OUTINGS.crowds : 0)
+      (isCrowded ? OUTINGS.crowds : 0) -
+      (isBesideAnother ? OUTINGS.backToBack : 0)
     );
   });
 }

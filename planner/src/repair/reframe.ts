@@ -27,11 +27,14 @@ export function reframe(setting: Setting, frames: Frame[]): Reframed[] {
       day: keepIdentities(frame.day, assembleDay(setting, frame, rest.map(toDraft))),
     };
   });
-  const changed = differences(
-    frames.flatMap(({ day }) => day.items),
-    drafted.flatMap(({ day }) => day.items),
-  );
-  const bookingIds = new Set(changed.flatMap(({ bookingId }) => bookingId ?? []));
+  const before = frames.flatMap(({ day }) => day.items);
+  const after = drafted.flatMap(({ day }) => day.items);
+  const shown = new Set([...before, ...after].map(({ bookingId }) => bookingId));
+  // A booking just outside the dates shows only as its transfer.
+  const bookingOf = ({ bookingId, role, servesId }: PlanItem): string | null =>
+    bookingId ?? (role === 'transfer' && !shown.has(servesId) ? servesId : null);
+  const changed = differences(before, after, bookingOf);
+  const bookingIds = new Set(changed.flatMap((item) => bookingOf(item) ?? []));
   const isForChangedBooking = ({ bookingId, servesId }: PlanItem): boolean =>
     bookingIds.has(bookingId ?? servesId ?? '');
 
@@ -69,13 +72,17 @@ function isSameErrand(item: PlanItem, other: PlanItem): boolean {
 }
 
 /** The frame items on either side that have no equal on the other. */
-function differences(before: PlanItem[], after: PlanItem[]): PlanItem[] {
+function differences(
+  before: PlanItem[],
+  after: PlanItem[],
+  bookingOf: (item: PlanItem) => string | null,
+): PlanItem[] {
   const signature = (item: PlanItem): string => {
     const { dayId, role, servesId, placeName, lat, lng } = item;
-    if (item.bookingId)
+    if (bookingOf(item))
       return [
         dayId,
-        item.bookingId,
+        bookingOf(item),
         item.title,
         item.hint,
         placeName,

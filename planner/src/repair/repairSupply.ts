@@ -1,5 +1,5 @@
 import type { Day } from '@daymark/core/plan/day';
-import { type PlanItem, startOf } from '@daymark/core/plan/item';
+import { type PlanItem, startOf, venueIdOf } from '@daymark/core/plan/item';
 
 import type { Candidate } from '../choosing/candidate';
 import { freshSupply } from '../choosing/freshSupply';
@@ -25,7 +25,7 @@ export function repairSupply(
 ): Supply {
   const fresh = freshSupply(setting);
   const items = plan.flatMap((day) => day.items);
-  const taken = new Set([...leaveOut, ...items.map(({ sightId, title }) => sightId ?? title)]);
+  const taken = new Set([...leaveOut, ...items.map((item) => venueIdOf(item) ?? item.title)]);
 
   const takesNewSights = ({ day }: Stretch): boolean =>
     outings.has(day.id) !== day.items.some(({ role }) => role === 'outing') ||
@@ -56,7 +56,7 @@ export function repairSupply(
         .map(whereWanted),
     ],
     meal: (stretch, meal) => standingMeal(setting, stretch, meal),
-    takenEateries: new Set(items.flatMap(({ eateryId }) => eateryId ?? [])),
+    taken,
   };
 }
 

@@ -1,7 +1,9 @@
 import type { Spot } from '@daymark/core/geo/point';
 import { isOpenThroughout, openSpansOn } from '@daymark/core/places/hours';
+import type { Sight } from '@daymark/core/places/venue';
 import { roundDownToFive, roundUpToFive, type Span } from '@daymark/core/time/clock';
 
+import { visitWindows, within } from '../choosing/windows';
 import { bestOf } from '../collections';
 import { type Draft, positionOf, spotOf } from '../draft';
 import type { Stretch } from '../frames/frame';
@@ -21,10 +23,12 @@ import { finishOf, type TimedStep, type Timetable } from './timeSteps';
 /** The time between two steps, the way from one to the other included. */
 type Gap = { span: Span; travel: number; from: Spot; to: Spot; last?: TimedStep; next?: TimedStep };
 
-/** A break, a rest or free time for each gap that is long enough to notice. */
-export function pausesOf(setting: Setting, timetable: Timetable): Draft[] {
+/** A break, a rest or free time for each gap. Free time suggests a sight, and takes it out of `spares`. */
+export function pausesOf(setting: Setting, timetable: Timetable, spares: Set<Sight>): Draft[] {
   const { stretch } = timetable;
-  return gapsIn(setting, timetable).flatMap((gap) => {
+  const gaps = gapsIn(setting, timetable);
+  const longest = bestOf(gaps, ({ span, travel }) => span[1] - span[0] - travel);
+  return gaps.flatMap((gap) => {
     const [start, end] = gap.span;
     const spare = end - start - gap.travel;
     if (!gap.last && stretch.span[0] < DAY.smallHoursEnd) return slowMorning(stretch, gap);
@@ -32,8 +36,8 @@ export function pausesOf(setting: Setting, timetable: Timetable): Draft[] {
     if (spare < PAUSES.leastFreeTime) return shortPause(setting, stretch, gap);
     return (
       beachTime(setting, stretch, gap) ??
-      restInRoom(setting, stretch, gap) ??
-      freeTime(stretch, gap)
+      (gap === longest ? restInRoom(setting, stretch, gap) : undefined) ??
+      freeTime(setting, stretch, gap, spares)
     );
   });
 }
@@ -56,7 +60,7 @@ function gapsIn({ travelMinutes }: Setting, { stretch, timed }: Timetable): Gap[
     [from, last] = [to, next];
   }
   const { to, hours, span } = stretch;
-  if (hours[1] === span[1] || (!last && hours[1] < DAY.bedtime.adult))
+  if (hours[1] === span[1] || (!last && stretch.isUnsure))
     gaps.push({ span: [freeAt(), hours[1]], travel: travelMinutes(from, to), from, to, last });
   // The journeys of a day trip that is not booked close up to its first and last steps.
   return stretch.isElastic ? gaps.filter((gap) => gap.last && gap.next) : gaps;
@@ -107,7 +111,7 @@ function beachTime(setting: Setting, stretch: Stretch, gap: Gap): Draft[] | unde
   const evening =
     latest - span[1] < PAUSES.leastRest
       ? []
-      : [restInRoom(setting, stretch, after) ?? freeTime(stretch, after)];
+      : [restInRoom(setting, stretch, after) ?? freeTime(setting, stretch, after, new Set())];
   return [{ entry: beachEntry(beach), span }, ...evening];
 }
 
@@ -121,13 +125,32 @@ function restInRoom(setting: Setting, stretch: Stretch, gap: Gap): Draft | undef
 }
 
 /** Before the evening, free time is better spent where the evening is than where the day ended. */
-function freeTime(stretch: Stretch, { span: [start, end], travel, from, next }: Gap): Draft {
+function freeTime(setting: Setting, stretch: Stretch, gap: Gap, spares: Set<Sight>): Draft {
+  const { travel, from, next } = gap;
+  const [start, end] = gap.span;
   const ahead = next && end > DAY.eveningStarts ? spotOf(next.step.entry) : undefined;
   const movesOn = next && ahead && ahead.areaId !== from.areaId;
   const lead = next?.step.leadMinutes ?? 0;
   const span: Span = movesOn ? [start + travel - lead, end - lead] : [start, end - travel];
-  const entry = freeTimeEntry(stretch, areaNameAt(stretch.ground, movesOn ? ahead : from), span);
+  const spot = movesOn ? ahead : from;
+  const extra = [...spares].find((sight) => isWithinReach(setting, stretch, sight, spot, span));
+  if (extra) spares.delete(extra);
+  const entry = freeTimeEntry(stretch, areaNameAt(stretch.ground, spot), span, extra);
   return { entry: { ...entry, ...positionOf(movesOn ? ahead : undefined) }, span };
+}
+
+function isWithinReach(
+  setting: Setting,
+  stretch: Stretch,
+  sight: Sight,
+  from: Spot,
+  [start, end]: Span,
+): boolean {
+  const way = setting.travelMinutes(from, sight);
+  if (way > DAY.nearbyMinutes) return false;
+  const wanted = { activity: sight, worth: 0, isPicked: false };
+  const windows = visitWindows(setting, stretch, wanted, sight.minutes);
+  return within(windows, [[start + way, end - way - sight.minutes]]).length > 0;
 }
 
 function detourBy({ travelMinutes }: Setting, { from, to }: Gap, spot: Spot): number {

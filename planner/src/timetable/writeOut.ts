@@ -1,3 +1,5 @@
+import type { Sight } from '@daymark/core/places/venue';
+
 import type { Draft } from '../draft';
 import type { Setting } from '../setting/setting';
 import { DAY, PAUSES } from '../tuning';
@@ -6,7 +8,7 @@ import { pausesOf } from './pauses';
 import { finishOf, type Timetable } from './timeSteps';
 
 /** A timetable as the traveller reads it: each step with its hint, and every gap accounted for. */
-export function writeOut(setting: Setting, timetable: Timetable): Draft[] {
+export function writeOut(setting: Setting, timetable: Timetable, spares: Set<Sight>): Draft[] {
   const settled = withLieIn(timetable);
   const { stretch } = settled;
   const drafts = settled.timed.map((timed): Draft => {
@@ -17,7 +19,7 @@ export function writeOut(setting: Setting, timetable: Timetable): Draft[] {
       : draft;
   });
   const dayTrip = stretch.ground !== stretch.locale.town;
-  return [...drafts, ...pausesOf(setting, settled)]
+  return [...drafts, ...pausesOf(setting, settled, spares)]
     .map(({ entry, span }) => ({ entry: { ...entry, dayTrip }, span }))
     .sort((one, other) => one.span[0] - other.span[0]);
 }

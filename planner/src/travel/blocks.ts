@@ -29,7 +29,19 @@ export function blocksOf(setting: Setting, passage: Passage, zone: string): Span
   const [departs, arrives] = endsOf(setting, passage);
   const [firstDay, lastDay] = [dayIndexOf(departs), dayIndexOf(arrives)];
   const [midnight, nextMidnight] = [midnightOf(firstDay), midnightOf(firstDay + 1)];
-  if (firstDay !== lastDay) {
+  if (lastDay < firstDay) {
+    // It lands the day before it leaves. On the date that is spent elsewhere, it is only marked.
+    return passage.arriveTz === zone
+      ? [
+          [midnightOf(lastDay), arrives],
+          [midnight, midnight],
+        ]
+      : [
+          [midnight - 1, midnight - 1],
+          [departs, nextMidnight],
+        ];
+  }
+  if (firstDay < lastDay) {
     const aboard = setting.dates.flatMap((_, day): Span[] =>
       firstDay < day && day < lastDay ? [[midnightOf(day), midnightOf(day + 1)]] : [],
     );

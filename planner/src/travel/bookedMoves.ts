@@ -2,9 +2,8 @@ import type { TransportBooking } from '@daymark/core/bookings/transport';
 import { MINUTES_A_DAY, roundDownToFive, roundUpToFive, type Span } from '@daymark/core/time/clock';
 
 import { sumOf } from '../collections';
-import { positionOf } from '../draft';
 import { lodgingFor } from '../setting/lodging';
-import { type Setting, stopOn } from '../setting/setting';
+import type { Setting } from '../setting/setting';
 import { TERMINALS } from '../tuning';
 import { bookingEntry, wayInEntry, wayOutEntry } from '../wording/travel';
 import { blocksOf, endsOf, repeatsTheDate } from './blocks';
@@ -48,18 +47,22 @@ function chainsOf(legs: Leg[]): Chain[] {
 function continues({ first, last }: Chain, leg: Leg): boolean {
   const wait = minutesBetween(last.booking.arriveAt, leg.booking.departAt);
   if (!last.to && !leg.from) return first.from !== undefined || wait < MINUTES_A_DAY;
-  if (!last.to || last.to.locale !== leg.from?.locale) return false;
-  // Changing at one of the stops, with no time to go into town.
-  const intoTown = getOutMinutes(last.booking) + last.to.minutes;
-  return wait < intoTown + leg.from.minutes + earlyMinutes(leg.booking) + TERMINALS.leastInTown;
+  // A change with no time to go into town, or two bookings that clash.
+  const intoTown = getOutMinutes(last.booking) + (last.to?.minutes ?? 0);
+  const outAgain = (leg.from?.minutes ?? 0) + earlyMinutes(leg.booking);
+  return wait < intoTown + TERMINALS.leastInTown + outAgain;
 }
 
 function toMove(setting: Setting, chain: Chain): Move {
   const { legs, first, last } = chain;
   const [departs, arrives] = [first.ends[0], last.ends[1]];
   const [departureDay, arrivalDay] = [dayIndexOf(departs), dayIndexOf(arrives)];
-  const blocks = legs.flatMap((leg) => blockDrafts(setting, chain, leg));
-  const offAt = Math.max(arrives, midnightOf(arrivalDay) + (blocks.at(-1)?.span[1] ?? 0));
+  const blocks = withoutOverlaps(legs.flatMap((leg) => blockDrafts(setting, chain, leg)));
+  const aboard = blocks.filter(({ span }) => span[1] > span[0]);
+  const offAt = Math.max(
+    arrives,
+    ...aboard.map(({ dayIndex, span }) => midnightOf(dayIndex) + span[1]),
+  );
   // A date that is lived twice is shown as it is lived the second time.
   const isRelived = last.to !== undefined && repeatsTheDate([departs, arrives]);
   const wayOut = isRelived ? undefined : wayToTerminal(setting, first);
@@ -74,7 +77,7 @@ function toMove(setting: Setting, chain: Chain): Move {
     arrivesAt: wayIn
       ? midnightOf(wayIn.dayIndex) + wayIn.span[1]
       : roundUpToFive(offAt + getOutMinutes(last.booking)),
-    departureDay,
+    departureDay: isRelived ? arrivalDay : departureDay,
     arrivalDay,
     isLongFlight: minutesOf(flights) >= TERMINALS.longFlightMinutes,
     drafts: [wayOut ?? [], blocks, wayIn ?? []].flat(),
@@ -85,16 +88,25 @@ function toMove(setting: Setting, chain: Chain): Move {
 }
 
 function blockDrafts(setting: Setting, { first, last }: Chain, leg: Leg): DatedDraft[] {
-  const { booking, ends, to } = leg;
-  const isReadOnArrival = last.to && (!first.from || repeatsTheDate(ends));
-  const leavingZone = first.from
-    ? first.booking.departTz
-    : stopOn(setting, dayIndexOf(ends[0])).locale.place.timeZone;
-  const zone = isReadOnArrival ? last.booking.arriveTz : leavingZone;
-  const spans = blocksOf(setting, booking, zone);
-  return spans.map((span) => {
-    const position = positionOf(span === spans.at(-1) ? to?.point : undefined);
-    return dated({ ...bookingEntry(booking), ...position }, span);
+  const { booking, ends } = leg;
+  const isOnDateOf = (time: number): boolean => dayIndexOf(time) === dayIndexOf(ends[0]);
+  const isLeaving = first.from && isOnDateOf(first.ends[0]);
+  const isArriving = last.to && (isOnDateOf(last.ends[1]) || repeatsTheDate(ends));
+  const zone =
+    isArriving && (!isLeaving || repeatsTheDate([first.ends[0], last.ends[1]]))
+      ? last.booking.arriveTz
+      : (isLeaving ? first : leg).booking.departTz;
+  return blocksOf(setting, booking, zone).map((span) => dated(bookingEntry(booking), span));
+}
+
+/** Connecting legs that are read on different clocks would otherwise seem to overlap. */
+function withoutOverlaps(blocks: DatedDraft[]): DatedDraft[] {
+  return blocks.map((block, index) => {
+    const next = blocks[index + 1];
+    const [start, end] = block.span;
+    const overlaps =
+      next?.dayIndex === block.dayIndex && start < next.span[0] && next.span[0] < end;
+    return overlaps ? { ...block, span: [start, next.span[0]] } : block;
   });
 }
 

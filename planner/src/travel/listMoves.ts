@@ -18,8 +18,9 @@ export function listMoves(setting: Setting): Move[] {
   const lastDay = setting.dates.length - 1;
   // An arrival on the eve of the trip still tires, and an early start the day after still cuts it short.
   const moves = bookedMoves(setting).filter(
-    ({ to, arrivalDay, leavesAt }) =>
-      arrivalDay >= (to ? -1 : 0) && dayIndexOf(leavesAt) <= lastDay,
+    ({ to, arrivalDay, drafts }) =>
+      (to && arrivalDay === -1) ||
+      drafts.some(({ dayIndex }) => dayIndex >= 0 && dayIndex <= lastDay),
   );
   moves.push(...roughArrival(setting, moves));
   setting.stops.forEach((stop, index) => {
@@ -62,7 +63,7 @@ function estimatedMove(setting: Setting, stop: Stop, next: Stop, others: Move[])
   ]);
   const arrivesAt = roundUpToFive(Math.max(arrives, ...spans.map(([, end]) => end)));
   const entry = {
-    ...journeyEntry(journey, from, to),
+    ...journeyEntry(journey, to, arrives - leavesAt - journey.minutes),
     ...positionOf(lodgingFor(setting, next.locale, dayIndexOf(arrivesAt)).spot),
   };
   return {

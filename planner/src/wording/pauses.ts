@@ -21,13 +21,11 @@ const FREE_HALF_DAYS = [
 ];
 
 export function breakEntry({ party }: Setting, stretch: Stretch, start: number): Entry {
-  const title = party.hasYoungChildren
-    ? 'A snack and a run about'
-    : isHot(stretch)
-      ? 'A cold drink in the shade'
-      : start >= DAY.eveningStarts
-        ? 'A drink and a sit-down'
-        : 'Coffee break';
+  const forAdults = start >= DAY.eveningStarts ? 'A drink and a sit-down' : 'Coffee break';
+  const [usual, inHeat] = party.hasYoungChildren
+    ? ['A snack and a run about', 'Ice cream in the shade']
+    : [forAdults, 'A cold drink in the shade'];
+  const title = isHot(stretch) ? inHeat : usual;
   return { kind: 'rest', role: 'break', title };
 }
 
@@ -45,18 +43,23 @@ export function slowMorningEntry(): Entry {
   };
 }
 
-export function freeTimeEntry(stretch: Stretch, area: string, span: Span): Entry {
+export function freeTimeEntry(stretch: Stretch, area: string, span: Span, extra?: Sight): Entry {
   const [start, end] = span;
   const shared = { kind: 'rest', role: 'free' } as const;
+  const suggestion = extra && `If you have the energy: ${midSentence(extra.name)}`;
   if (isInHeat(stretch, span) && end - start < PAUSES.halfDay)
     return { ...shared, title: 'Sit out the heat', hint: 'Find shade or air conditioning' };
   if (end - start >= PAUSES.halfDay && start >= DAY.noon && start < DAY.midAfternoon)
-    return { ...shared, title: 'A free afternoon', hint: inTurn(FREE_HALF_DAYS, stretch.dayIndex) };
+    return {
+      ...shared,
+      title: 'A free afternoon',
+      hint: suggestion ?? inTurn(FREE_HALF_DAYS, stretch.dayIndex),
+    };
   const mayRest = stretch.room && end > DAY.eveningStarts;
   return {
     ...shared,
     title: `Free time ${inArea(area)}`,
-    hint: mayRest ? 'Wander, or put your feet up' : '',
+    hint: suggestion ?? (mayRest ? 'Wander, or put your feet up' : ''),
   };
 }
 

@@ -3,13 +3,17 @@ import type { Day } from '@daymark/core/plan/day';
 import { durationOf, type PlanItem } from '@daymark/core/plan/item';
 import { foldText } from '@daymark/core/text';
 
-import { renownOf } from '../choosing/worth';
+import { isHighlight, renownOf } from '../choosing/worth';
 import { bestOf, groupBy, sumOf } from '../collections';
 import { findSight, type Setting } from '../setting/setting';
 import { themeOf } from './ideas';
 import { capitalise, midSentence } from './phrases';
 
 const LONGEST_TITLE = 48;
+const MOST_OF_A_DAY = 270;
+
+/** The lead sight already says much about its own neighbourhood. */
+const OWN_AREA_WEIGHT = 0.5;
 
 /** What a day is, in a few words. It is read from the items, so it stays true after a repair. */
 export function titleOf(setting: Setting, day: Day): string {
@@ -17,13 +21,13 @@ export function titleOf(setting: Setting, day: Day): string {
   const outing = items.find(({ role }) => role === 'outing');
   if (outing) return `Day trip to ${midSentence(outing.placeName)}`;
 
+  const away = items.find(({ role, servesId }) => role === 'free' && servesId);
   const [lead, other] = subjectsOf(setting, day);
+  if (away && durationOf(away) >= MOST_OF_A_DAY) return `A day in ${away.placeName}`;
   const travel = travelTitle(setting, day);
   if (travel) return shortOf(lead && travel.with(midSentence(lead)), travel.alone);
   if (lead) return capitalise(shortOf(other && pair(lead, midSentence(other)), lead));
-  const [fixture] = items.filter(
-    ({ kind, role, servesId }) => kind === 'booking' || (role === 'free' && servesId),
-  );
+  const fixture = items.findLast(({ kind, role }) => kind === 'booking' || role === 'journey');
   return fixture?.title ?? (items.length > 0 ? `A free day in ${placeName}` : 'On the way');
 }
 
@@ -47,11 +51,11 @@ function travelTitle({ brief }: Setting, day: Day): TravelTitle | undefined {
         seesFirst ? `${capitalise(subject)}, then on to ${placeName}` : `${alone}, then ${subject}`,
     };
   }
-  if (date !== brief.endDate || date === brief.startDate) return undefined;
-  return {
-    alone: `Leaving ${placeName}`,
-    with: (subject) => `${capitalise(subject)}, then home`,
-  };
+  if (!checksOut || checkIn >= 0) return undefined;
+  const ending = date === brief.endDate ? 'then home' : 'then onward';
+  if (date !== brief.endDate && travel < 0) return undefined;
+  const alone = (date !== brief.endDate && items[travel]?.title) || `Leaving ${placeName}`;
+  return { alone, with: (subject) => `${capitalise(subject)}, ${ending}` };
 }
 
 /** The day's best sight, and then the neighbourhood or sight that says most about the rest. */
@@ -71,9 +75,15 @@ function subjectsOf(setting: Setting, { items, placeName }: Day): string[] {
       .filter((item) => longest.includes(item))
       .map(({ title }) => themeOf(title, placeName) ?? title);
   }
-  const others = sights.filter((sight) => sight !== lead);
+  const others = sights.filter(
+    (sight) => sight !== lead && (daytime.includes(sight) || isHighlight(sight)),
+  );
   const areas = [...groupBy(others, ({ areaName }) => areaName).values()];
-  const area = bestOf(areas, (some) => sumOf(some, renownOf)) ?? [];
+  const area =
+    bestOf(
+      areas,
+      (some) => sumOf(some, renownOf) * (some[0]?.areaId === lead.areaId ? OWN_AREA_WEIGHT : 1),
+    ) ?? [];
   const second = secondSubject(lead, area);
   return second ? [lead.name, second] : [lead.name];
 }

@@ -66,7 +66,11 @@ export function wayInEntry(
   };
 }
 
-export function journeyEntry({ mode, minutes }: EstimatedJourney, from: Place, to: Place): Entry {
+export function journeyEntry(
+  { mode, minutes }: EstimatedJourney,
+  to: Place,
+  clockChange: number,
+): Entry {
   return {
     kind: 'transit',
     role: 'journey',
@@ -74,7 +78,8 @@ export function journeyEntry({ mode, minutes }: EstimatedJourney, from: Place, t
     placeName: to.name,
     hint: joinHints(
       `Estimate: ${lengthInWords(minutes)} door to door`,
-      from.timeZone !== to.timeZone && 'Check the time zone',
+      clockChange !== 0 &&
+        `Clocks go ${clockChange > 0 ? 'forward' : 'back'} ${lengthInWords(Math.abs(clockChange))}`,
     ),
   };
 }
