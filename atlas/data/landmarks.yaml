@@ -10,6 +10,7 @@ AT:
   Tyrol: [47.25, 11.4, Tirol, Austrian Alps]
   Salzkammergut @ none: [47.71, 13.62]
   Wachau: [48.36, 15.42, Wachau Valley]
+  Wörthersee: [46.62, 14.15]
 BE:
   Ardennes: [50.18, 5.58]
 CH:
@@ -17,6 +18,10 @@ CH:
   Matterhorn: [46, 7.72]
   Jungfrau: [46.58, 7.96, Jungfraujoch]
   Lake Geneva: [46.49, 6.73, Lac Léman]
+  Lake Lucerne: [47.02, 8.45]
+  Wengen: [46.61, 7.92]
+  Mürren: [46.56, 7.89]
+  Engadine: [46.55, 9.9, Engadin]
 CZ:
   Bohemian Switzerland: [50.87, 14.3]
 DE:
@@ -28,9 +33,15 @@ DE:
   Rügen: [54.42, 13.43]
   Sylt: [54.91, 8.32]
   Saxon Switzerland: [50.92, 14.15]
+  Bavarian Alps: [47.55, 11.2]
+  Romantic Road: [49.07, 10.32]
+  Harz @ none: [51.75, 10.63, Harz Mountains]
+  Usedom: [53.97, 14.05]
+DK:
+  Bornholm: [55.13, 14.92]
 ES:
-  Mallorca: [39.62, 2.98, Majorca]
-  Tenerife: [28.29, -16.62, Teneriffa]
+  Mallorca: [39.62, 2.98, Majorca, Majorque, Майорка]
+  Tenerife: [28.29, -16.62, Teneriffa, Тенерифе]
   Ibiza: [38.98, 1.43, Eivissa]
   Canary Islands: [28.1, -15.6, Canaries, Canarias]
   Gran Canaria: [27.96, -15.59]
@@ -47,6 +58,11 @@ ES:
   Basque Country: [43.15, -2.55, Euskadi, País Vasco]
   Picos de Europa @ none: [43.19, -4.83]
   Alhambra: [37.18, -3.59]
+  Pyrenees @ none: [42.62, 0.55, Pirineos]
+  Rioja: [42.45, -2.7]
+  Costa Dorada: [41.08, 1.15]
+  Costa de la Luz: [36.3, -6.08]
+  Camino de Santiago @ none: [42.78, -7.41]
 FI:
   Lapland: [67.4, 26.2, Finnish Lapland, Lappi]
 FR:
@@ -54,7 +70,7 @@ FR:
   French Riviera: [43.6, 7.05, Côte d'Azur, South of France]
   Loire Valley: [47.41, 0.98, Loire]
   Normandy: [49.18, -0.37, Normandie]
-  Corsica: [42.15, 9.08, Corse]
+  Corsica: [42.15, 9.08, Corse, Korsika, Córcega]
   Mont Saint-Michel @ Normandy: [48.63, -1.51]
   Brittany: [48.2, -2.9, Bretagne]
   Alsace: [48.26, 7.45]
@@ -67,6 +83,11 @@ FR:
   Verdon Gorge: [43.77, 6.35, Gorges du Verdon]
   Camargue: [43.53, 4.5]
   Île de Ré: [46.2, -1.38]
+  Luberon: [43.83, 5.25]
+  Languedoc: [43.45, 3.2]
+  Gordes: [43.91, 5.2]
+  Courchevel: [45.41, 6.63]
+  Val Thorens: [45.3, 6.58]
 GB:
   Lake District: [54.47, -3.08, Lakes]
   Scottish Highlands: [57.15, -4.75, Highlands]
@@ -90,12 +111,28 @@ GB:
   New Forest: [50.86, -1.6]
   Brecon Beacons: [51.88, -3.44]
   Cairngorms: [57.1, -3.65]
+  Isle of Mull: [56.47, -5.98, Mull]
+  Isle of Arran: [55.58, -5.2, Arran]
+  Islay: [55.76, -6.25]
+  Loch Lomond: [56.1, -4.63]
+  Glencoe: [56.68, -5.1]
+  Ben Nevis: [56.8, -5]
+  Isles of Scilly: [49.92, -6.3, Scilly]
+  Anglesey: [53.27, -4.35]
+  Gower: [51.59, -4.15]
+  Dartmoor: [50.57, -3.92]
+  Exmoor: [51.14, -3.65]
+  North York Moors: [54.38, -0.9]
+  Norfolk Broads: [52.71, 1.52]
+  Hadrian's Wall: [55.01, -2.33]
+  Bibury: [51.76, -1.83]
+  Castle Combe: [51.49, -2.23]
 GR:
-  Santorini: [36.41, 25.44, Thira]
-  Crete: [35.24, 24.85, Kriti, Kreta]
-  Mykonos: [37.45, 25.35]
+  Santorini: [36.41, 25.44, Thira, Σαντορίνη, Santorin, Санторини, 圣托里尼]
+  Crete: [35.24, 24.85, Kriti, Kreta, Creta, Κρήτη, Крит]
+  Mykonos: [37.45, 25.35, Μύκονος]
   Rhodes: [36.3, 28.1, Rodos]
-  Corfu: [39.62, 19.85, Kerkyra]
+  Corfu: [39.62, 19.85, Kerkyra, Korfu, Κέρκυρα]
   Naxos: [37.07, 25.45]
   Paros: [37.06, 25.19]
   Milos: [36.72, 24.45]
@@ -109,11 +146,26 @@ GR:
   Peloponnese: [37.4, 22.35]
   Halkidiki: [40.3, 23.5]
   Cyclades: [37.08, 25.15, Greek Islands]
+  Karpathos: [35.55, 27.17]
+  Samos: [37.73, 26.83]
+  Lesbos: [39.2, 26.3, Lesvos]
+  Thassos: [40.7, 24.66]
+  Skopelos: [39.12, 23.71]
+  Ios: [36.72, 25.3]
+  Sifnos: [36.97, 24.71]
+  Folegandros: [36.63, 24.92]
+  Amorgos: [36.83, 25.9]
+  Symi: [36.6, 27.84]
+  Patmos: [37.32, 26.55]
+  Mount Olympus: [40.09, 22.42]
 HR:
   Plitvice Lakes @ none: [44.88, 15.62, Plitvice]
   Istria: [45.2, 13.87]
   Dalmatia @ none: [43.55, 16.5, Dalmatian Coast]
   Brač: [43.32, 16.64]
+  Vis: [43.05, 16.16]
+  Krka National Park: [43.81, 15.97, Krka]
+  Mljet: [42.75, 17.53]
 HU:
   Lake Balaton @ none: [46.92, 17.87, Balaton]
 IE:
@@ -121,18 +173,23 @@ IE:
   Cliffs of Moher: [52.97, -9.42]
   Connemara: [53.48, -9.75]
   Aran Islands: [53.12, -9.7]
+  Wild Atlantic Way @ none: [53.12, -9.2]
+  Wicklow Mountains: [53.01, -6.33, Glendalough]
 IS:
   Golden Circle: [64.26, -20.6]
   Blue Lagoon: [63.88, -22.45]
   Vík: [63.42, -19.01]
   Snæfellsnes: [64.87, -23.3]
+  Westfjords: [65.95, -22.9]
+  Jökulsárlón: [64.05, -16.18]
+  Mývatn: [65.62, -16.95]
 IT:
-  Tuscany: [43.42, 11.15, Toscana, Toskana]
+  Tuscany: [43.42, 11.15, Toscana, Toskana, Toscane]
   Amalfi Coast: [40.64, 14.58, Costiera Amalfitana]
-  Sicily: [37.58, 14.15, Sicilia]
+  Sicily: [37.58, 14.15, Sicilia, Sizilien, Sicile, Сицилия]
   Cinque Terre: [44.13, 9.71]
   Lake Como: [45.99, 9.26, Lago di Como]
-  Sardinia: [40.1, 9.05, Sardegna]
+  Sardinia: [40.1, 9.05, Sardegna, Sardinien, Sardaigne, Cerdeña]
   Dolomites @ none: [46.5, 11.85, Dolomiti]
   Puglia: [40.8, 17.1, Apulia]
   Lake Garda @ none: [45.6, 10.68, Lago di Garda, Gardasee]
@@ -144,33 +201,55 @@ IT:
   Elba: [42.78, 10.28]
   Mount Etna: [37.72, 15, Etna]
   Aeolian Islands: [38.48, 14.95]
+  Val d'Orcia: [43.05, 11.62]
+  South Tyrol: [46.62, 11.4, Südtirol, Alto Adige]
+  Italian Riviera: [44.33, 9.2]
+  Italian Lakes @ none: [45.9, 9.1]
+  Langhe: [44.61, 8]
+  Costa Smeralda: [41.1, 9.52]
+  Mount Vesuvius: [40.82, 14.43, Vesuvius]
+  Manarola: [44.11, 9.73]
+LT:
+  Curonian Spit: [55.35, 21.03]
 ME:
   Bay of Kotor @ none: [42.48, 18.69]
+NL:
+  Keukenhof: [52.27, 4.55]
+  Zaanse Schans: [52.47, 4.82]
+  Texel: [53.06, 4.8]
 NO:
   Lofoten: [68.18, 13.85, Lofoten Islands]
   Norwegian Fjords @ none: [61.1, 6.85, Sognefjord, Fjords]
   Geirangerfjord: [62.1, 7.2, Geiranger]
   Flåm: [60.86, 7.11]
   North Cape: [71.16, 25.78, Nordkapp]
+  Trolltunga: [60.12, 6.7]
+  Preikestolen: [58.99, 6.17, Pulpit Rock]
+  Senja: [69.3, 17.5]
 PL:
   Tatra Mountains: [49.26, 19.98, Tatras]
   Auschwitz: [50.03, 19.2]
+  Masuria: [53.85, 21.6, Masurian Lakes]
 PT:
   Algarve: [37.15, -8.2]
   Madeira: [32.74, -16.97]
   Azores: [37.78, -25.5, Açores]
   Douro Valley @ none: [41.17, -7.6, Douro]
   Alentejo @ none: [38.4, -7.9]
+  São Miguel: [37.77, -25.48]
+  Porto Santo: [33.06, -16.34]
 RO:
   Transylvania @ none: [46.2, 24.6]
 RU:
-  Lake Baikal: [51.87, 104.85, Baikal]
+  Lake Baikal: [51.87, 104.85, Baikal, Байкал]
 SE:
   Gotland: [57.5, 18.5]
   Swedish Lapland: [67.85, 20.3]
   Abisko: [68.35, 18.83]
 SI:
   Lake Bled: [46.36, 14.09]
+  Lake Bohinj: [46.28, 13.87, Bohinj]
+  Julian Alps @ none: [46.38, 13.75, Triglav]
 MT:
   Gozo @ none: [36.04, 14.25]
 TR:
@@ -178,15 +257,21 @@ TR:
   Pamukkale: [37.92, 29.12]
   Ephesus: [37.94, 27.34, Efes]
   Turquoise Coast @ none: [36.4, 29.5, Turkish Riviera]
+  Ölüdeniz: [36.55, 29.12]
+  Gallipoli Peninsula: [40.22, 26.33]
 
 # Asia and the Middle East
 CN:
-  Great Wall of China @ none: [40.43, 116.56, Great Wall]
-  Yunnan: [25.3, 101.5]
-  Tibet: [29.66, 91.1]
-  Hainan: [18.9, 109.7]
+  Great Wall of China @ none: [40.43, 116.56, Great Wall, 长城]
+  Yunnan: [25.3, 101.5, 云南]
+  Tibet: [29.66, 91.1, 西藏]
+  Hainan: [18.9, 109.7, 海南]
   Huangshan: [30.13, 118.17, Yellow Mountain]
   Jiuzhaigou: [33.25, 103.91]
+  Terracotta Army: [34.38, 109.27]
+GE:
+  Kazbegi: [42.66, 44.64]
+  Svaneti: [43.04, 42.72]
 ID:
   Bali: [-8.45, 115.2, バリ島, 巴厘岛, 발리, Бали]
   Lombok: [-8.62, 116.3]
@@ -202,8 +287,17 @@ ID:
   Seminyak: [-8.69, 115.16]
   Uluwatu: [-8.82, 115.1]
   Lake Toba: [2.66, 98.85]
+  Flores Island: [-8.65, 121.1]
+  Sulawesi @ none: [-2.9, 119.9]
+  Nusa Lembongan: [-8.68, 115.45]
+  Nusa Dua: [-8.8, 115.23]
+  Sanur: [-8.69, 115.26]
+  Bintan: [1.1, 104.5]
+IL:
+  Masada: [31.32, 35.35]
+  Sea of Galilee: [32.8, 35.54, Galilee]
 IN:
-  Goa: [15.45, 73.9]
+  Goa: [15.45, 73.9, Гоа]
   Kerala: [9.9, 76.5]
   Rajasthan: [26.5, 74.2]
   Taj Mahal: [27.17, 78.04]
@@ -211,8 +305,9 @@ IN:
   Kashmir: [34.08, 74.85]
   Andaman Islands: [11.67, 92.73, Andamans]
   Ranthambore: [26.02, 76.45]
+  Spiti Valley: [32.22, 78.07, Spiti]
 JO:
-  Petra: [30.33, 35.45]
+  Petra: [30.33, 35.45, البتراء]
   Wadi Rum: [29.58, 35.42]
   Dead Sea @ none: [31.7, 35.59]
 JP:
@@ -224,8 +319,12 @@ JP:
   Shirakawa-go: [36.26, 136.91]
   Kyushu @ none: [32.7, 130.9]
   Niseko: [42.86, 140.7]
+  Japanese Alps @ none: [36.25, 137.64]
+  Koyasan: [34.21, 135.59, Mount Koya]
+  Yakushima: [30.35, 130.53]
+  Shikoku @ none: [33.8, 133.5]
 KH:
-  Angkor Wat: [13.41, 103.87, Angkor]
+  Angkor Wat: [13.41, 103.87, Angkor, 吴哥窟]
   Koh Rong: [10.7, 103.25]
 KR:
   Jeju: [33.42, 126.55, Jeju Island, Jejudo, 제주도]
@@ -234,20 +333,28 @@ LK:
   Ella: [6.87, 81.05]
   Mirissa: [5.95, 80.46]
   Yala National Park @ none: [6.37, 81.45]
+  Arugam Bay: [6.84, 81.83]
 MM:
   Bagan @ none: [21.17, 94.87]
   Inle Lake @ none: [20.58, 96.92]
+MN:
+  Gobi Desert: [43.6, 104, Gobi]
 MY:
   Penang: [5.39, 100.27, Penang Island]
   Langkawi: [6.36, 99.78]
   Borneo @ none: [5.6, 116.6]
   Cameron Highlands: [4.48, 101.38]
   Perhentian Islands: [5.91, 102.74]
+  Tioman: [2.8, 104.17]
+  Mount Kinabalu: [6.03, 116.55]
 NP:
   Everest Base Camp: [28, 86.85, Mount Everest, Everest]
   Annapurna: [28.45, 83.85]
   Himalayas @ none: [28.1, 85.4, Himalaya]
   Chitwan: [27.57, 84.49]
+OM:
+  Musandam: [26.15, 56.25]
+  Wahiba Sands: [22.3, 58.75]
 PH:
   Palawan: [9.85, 118.7]
   Boracay: [11.97, 121.92]
@@ -255,7 +362,7 @@ PH:
   Siargao: [9.85, 126.06]
 TH:
   Phuket: [7.92, 98.34]
-  Koh Samui: [9.51, 100, Samui]
+  Koh Samui: [9.51, 100, Samui, เกาะสมุย, Самуи]
   Phi Phi Islands: [7.74, 98.77, Koh Phi Phi, Phi Phi]
   Koh Phangan: [9.74, 100.02]
   Koh Tao: [10.09, 99.84]
@@ -264,13 +371,20 @@ TH:
   Khao Sok @ Surat Thani: [8.91, 98.53]
   Khao Lak: [8.65, 98.25]
   Railay: [8.01, 98.84]
+  Koh Lipe: [6.49, 99.3]
+  Koh Samet: [12.56, 101.45]
+  Koh Kood: [11.66, 102.56]
+  Khao Yai @ none: [14.44, 101.37]
 TW:
   Taroko Gorge @ none: [24.17, 121.56, Taroko]
   Sun Moon Lake @ none: [23.86, 120.91]
 VN:
-  Ha Long Bay: [20.93, 107.1]
+  Ha Long Bay: [20.93, 107.1, Vịnh Hạ Long]
   Phu Quoc: [10.25, 103.98]
   Mekong Delta @ none: [10.1, 105.85]
+  Cat Ba: [20.75, 107.03]
+  Phong Nha: [17.6, 106.3]
+  Mui Ne: [10.95, 108.25]
 
 # Africa
 BW:
@@ -282,6 +396,8 @@ EG:
   Pyramids of Giza: [29.98, 31.13, Pyramids]
   Abu Simbel: [22.35, 31.62]
   Valley of the Kings: [25.74, 32.6]
+  Red Sea: [27.1, 33.82]
+  Sinai: [28.56, 33.95]
 KE:
   Maasai Mara @ none: [-1.49, 35.14, Masai Mara]
   Amboseli @ none: [-2.65, 37.26]
@@ -289,6 +405,7 @@ KE:
 MA:
   Sahara @ none: [31.1, -4, Sahara Desert, Merzouga]
   Atlas Mountains @ none: [31.14, -7.92, High Atlas]
+  Aït Benhaddou: [31.05, -7.13]
 MG:
   Nosy Be: [-13.33, 48.26]
 NA:
@@ -308,6 +425,7 @@ ZA:
   Garden Route: [-33.98, 22.9]
   Cape Winelands: [-33.88, 19]
   Drakensberg: [-29, 29.42]
+  Table Mountain: [-33.96, 18.41]
 
 # The Americas
 AR:
@@ -323,6 +441,8 @@ BR:
   Pantanal @ none: [-17, -56.8]
   Ilha Grande: [-23.14, -44.2]
   Lençóis Maranhenses: [-2.6, -43]
+  Chapada Diamantina: [-12.6, -41.42]
+  Jericoacoara: [-2.8, -40.51]
 BS:
   Exuma: [23.55, -75.85, Exumas]
 BZ:
@@ -334,6 +454,8 @@ CA:
   Jasper National Park: [52.87, -118.08, Jasper]
   Vancouver Island: [49.4, -125]
   Cape Breton: [46.2, -60.8]
+  Okanagan Valley: [49.8, -119.55, Okanagan]
+  Algonquin Park: [45.58, -78.4]
 CL:
   Atacama Desert: [-23, -68.25, Atacama]
   Torres del Paine: [-51.05, -72.98]
@@ -360,6 +482,8 @@ MX:
   Los Cabos: [22.98, -109.8]
   Holbox: [21.52, -87.38, Isla Holbox]
   Teotihuacan: [19.69, -98.84]
+  Baja California @ none: [28.5, -113.9, Baja]
+  Copper Canyon: [27.52, -107.76]
 PA:
   San Blas Islands: [9.55, -78.9]
 PE:
@@ -368,9 +492,12 @@ PE:
   Lake Titicaca: [-15.82, -69.95, Titicaca]
   Colca Canyon: [-15.62, -71.85]
   Nazca Lines: [-14.72, -75.1]
+  Aguas Calientes: [-13.15, -72.52]
+  Inca Trail: [-13.23, -72.45]
+  Rainbow Mountain: [-13.87, -71.3]
 US:
   Grand Canyon: [36.06, -112.12]
-  Hawaii: [21, -157.2]
+  Hawaii: [21, -157.2, ハワイ, 夏威夷, 하와이]
   Maui: [20.8, -156.35]
   Yellowstone @ Wyoming: [44.55, -110.55]
   Yosemite: [37.75, -119.59]
@@ -407,6 +534,29 @@ US:
   Mount Rushmore: [43.88, -103.46]
   Bay Area: [37.75, -122.25]
   Long Island: [40.8, -73.2]
+  Big Bend National Park: [29.3, -103.28, Big Bend]
+  Olympic National Park: [47.9, -123.55]
+  Mount Rainier: [46.79, -121.74]
+  Crater Lake: [42.92, -122.12]
+  Redwood National Park: [41.3, -124.03, Redwoods]
+  Badlands: [43.8, -102.1]
+  Canyonlands: [38.4, -109.85]
+  Antelope Canyon: [36.87, -111.38]
+  Shenandoah National Park: [38.53, -78.43]
+  Blue Ridge Mountains @ none: [36.1, -81.8]
+  Finger Lakes: [42.68, -76.85]
+  Adirondacks: [44.1, -74.2]
+  Catskills: [42.08, -74.35]
+  Hudson Valley: [41.75, -73.93]
+  Berkshires: [42.37, -73.25]
+  Poconos: [41.1, -75.35]
+  Ozarks @ none: [36.65, -93.2]
+  Jersey Shore: [39.95, -74.1]
+  Sonoma County: [38.45, -122.75]
+  Texas Hill Country: [30.25, -98.8]
+  Mackinac Island: [45.86, -84.62]
+VE:
+  Angel Falls: [6, -62.55]
 
 # Oceania
 AU:
@@ -421,6 +571,17 @@ AU:
   K'gari: [-25.3, 153.13, Fraser Island]
   Barossa Valley: [-34.53, 138.96]
   Daintree: [-16.2, 145.4]
+  Sunshine Coast: [-26.65, 153.05]
+  Hunter Valley: [-32.78, 151.3]
+  Yarra Valley: [-37.68, 145.45]
+  Phillip Island: [-38.48, 145.23]
+  Rottnest Island: [-32, 115.53]
+  Ningaloo Reef: [-22, 113.95, Ningaloo]
+  Outback @ none: [-23.9, 133.6]
+  Hamilton Island: [-20.35, 148.95]
+CK:
+  Rarotonga: [-21.23, -159.78]
+  Aitutaki @ none: [-18.86, -159.79]
 NZ:
   Milford Sound @ Southland: [-44.67, 167.93, Fiordland]
   South Island @ none: [-43.9, 170.5]
@@ -430,6 +591,10 @@ NZ:
   Hobbiton: [-37.87, 175.68]
   Tongariro @ none: [-39.2, 175.55]
   Abel Tasman: [-40.95, 173]
+  Coromandel: [-36.85, 175.65]
+  Waiheke Island: [-36.8, 175.08, Waiheke]
+  Lake Tekapo: [-44, 170.48, Tekapo]
+  Franz Josef Glacier: [-43.39, 170.18, Franz Josef]
 PF:
   Bora Bora: [-16.5, -151.74]
   Tahiti: [-17.62, -149.48]

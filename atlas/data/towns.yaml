@@ -17,7 +17,7 @@ DK: Copenhagen, Aarhus/Århus, Odense, Skagen, Billund
 EE: Tallinn, Tartu, Pärnu
 ES: Barcelona, Madrid, Seville/Sevilla, Granada, Valencia, San Sebastián/Donostia, Málaga, Bilbao, Córdoba, Palma/Palma de Mallorca, Toledo, Santiago de Compostela, Salamanca, Ronda, Cádiz, Segovia, Girona, Marbella, Alicante, Benidorm, Sitges, Nerja, Tarifa, Pamplona, Santander, Jerez de la Frontera/Jerez
 FI: Helsinki, Rovaniemi, Turku, Tampere, Porvoo
-FR: Paris/City of Light, Nice, Lyon, Bordeaux, Marseille, Strasbourg, Avignon, Annecy, Colmar, Cannes, Chamonix/Chamonix-Mont-Blanc, Aix-en-Provence/Aix, Toulouse, Carcassonne, Biarritz, Saint-Tropez, Saint-Malo, Versailles, Arles, Reims, Lille, Dijon, Antibes, Honfleur, Lourdes, Tours, Montpellier, Dunkirk, Giverny, Val-d'Isère
+FR: Paris/City of Light, Nice, Lyon, Bordeaux, Marseille, Strasbourg, Avignon, Annecy, Colmar, Cannes, Chamonix/Chamonix-Mont-Blanc, Aix-en-Provence/Aix, Toulouse, Carcassonne, Biarritz, Saint-Tropez, Saint-Malo, Versailles, Arles, Reims, Lille, Dijon, Antibes, Honfleur, Lourdes, Tours, Montpellier, Dunkirk, Giverny, Èze, Val-d'Isère
 GB: London, Edinburgh, Bath, York, Oxford, Cambridge, Manchester, Liverpool, Glasgow, Belfast, Brighton, Bristol, Cardiff, Inverness, Stratford-upon-Avon, Canterbury, St Andrews, Birmingham/Brum, Newcastle upon Tyne/Newcastle, Kingston upon Hull/Hull, Chester, Windermere, Oban, Fort William, Derry, Reading
 GR: Athens, Thessaloniki, Chania, Heraklion/Irakleion, Nafplio, Oia, Fira, Delphi, Rethymno, Patras/Pátra
 HR: Dubrovnik, Split, Zagreb, Hvar, Rovinj, Zadar, Pula, Trogir, Korčula
@@ -102,7 +102,7 @@ PA: Panama City/Panamá, Bocas del Toro
 PE: Cusco/Cuzco, Lima, Arequipa, Puno
 PR: San Juan
 US: >-
-  New York/New York City/NYC/NY/Big Apple/纽约, San Francisco/SF/San Fran, Los Angeles/LA, Las Vegas/Vegas/Sin City, Chicago/Windy City/Chi-town, Washington/Washington DC/DC, New Orleans/NOLA/Big Easy, Miami, Orlando, Boston/Beantown, Honolulu, San Diego, Seattle, Nashville, Austin/ATX, Philadelphia/Philly, Charleston @ South Carolina, Savannah, Santa Fe, Key West, Portland, Denver, Sedona, Palm Springs, Aspen, Moab, Napa, Santa Barbara, Monterey, Asheville, Salt Lake City, Oklahoma City, Kansas City/KC, Detroit/Motor City, Memphis, Anchorage, Vail, Park City, Carmel-by-the-Sea, Hollywood @ California
+  New York/New York City/NYC/NY/Big Apple/纽约, San Francisco/SF/San Fran, Los Angeles/LA, Las Vegas/Vegas/Sin City, Chicago/Windy City/Chi-town, Washington/Washington DC/DC, New Orleans/NOLA/Big Easy, Miami, Orlando, Boston/Beantown, Honolulu, San Diego, Seattle, Nashville, Austin/ATX, Philadelphia/Philly, Charleston @ South Carolina, Savannah, Santa Fe, Key West, Portland, Denver, Sedona, Palm Springs, Aspen, Moab, Napa, Santa Barbara, Monterey, Asheville, Salt Lake City, Oklahoma City, Kansas City/KC, Detroit/Motor City, Memphis, Baltimore/Bmore, Anchorage, Vail, Park City, Carmel-by-the-Sea, Hollywood @ California
 UY: Montevideo, Punta del Este, Colonia del Sacramento
 
 # Oceania

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
@@ -16,8 +17,13 @@ export function readYamlFile<Schema extends z.ZodType>(
   path: string,
   schema: Schema,
 ): z.output<Schema> {
+  const bytes = readFileSync(path);
+  if (!isUtf8(bytes)) throw new DataFileError([`${basename(path)}: save it as UTF-8`]);
   const lineCounter = new LineCounter();
-  const document = parseDocument(readFileSync(path, 'utf8'), { lineCounter, prettyErrors: false });
+  const document = parseDocument(bytes.toString().normalize(), {
+    lineCounter,
+    prettyErrors: false,
+  });
   const describe = (offset: number, fault: string): string =>
     `${basename(path)}:${lineCounter.linePos(offset).line}: ${fault}`;
   const offsetOf = (field: PropertyKey[]): number => {
@@ -29,6 +35,7 @@ export function readYamlFile<Schema extends z.ZodType>(
   if (document.errors.length > 0) {
     throw new DataFileError(document.errors.map(({ pos, message }) => describe(pos[0], message)));
   }
+  if (!document.contents) throw new DataFileError([`${basename(path)}: it is empty`]);
   const result = schema.safeParse(document.toJS());
   if (result.success) return result.data;
   throw new DataFileError(

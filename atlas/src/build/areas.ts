@@ -7,7 +7,7 @@ import { MOST_RESULTS } from '../search/searchPlaces';
 import { type Entry, sharesKey } from './entry';
 import { groupBy } from './groupBy';
 import { nameListSchema, readDataFile } from './readDataFile';
-import type { Region } from './regions';
+import { readCounties, type Region } from './regions';
 
 const LANGUAGES =
   'ar cs da de el es fi fr he hi id it ja ko nl no pl pt ru sv th tr uk vi zh zh-Hant';
@@ -31,7 +31,18 @@ export type Area = {
 
 export function listAreas(entries: Entry[], regions: Region[]): Area[] {
   const countries = listCountries(entries);
-  return [...listContinents(countries), ...countries, ...listRegions(entries, regions)];
+  return [
+    ...listContinents(countries),
+    ...countries,
+    ...listRegions(
+      regions,
+      groupBy(entries, ({ locale }) => locale.regionId),
+    ),
+    ...listRegions(
+      readCounties(),
+      groupBy(entries, ({ locale }) => locale.countyId ?? ''),
+    ),
+  ];
 }
 
 function listContinents(countries: Area[]): Area[] {
@@ -70,8 +81,7 @@ function listCountries(entries: Entry[]): Area[] {
   });
 }
 
-function listRegions(entries: Entry[], regions: Region[]): Area[] {
-  const byRegion = groupBy(entries, ({ locale }) => locale.regionId);
+function listRegions(regions: Region[], byRegion: Map<string, Entry[]>): Area[] {
   return regions.map(({ id, country, name, otherNames, code = '' }) => {
     const places = byRegion.get(id) ?? [];
     const mainKeys = [name, ...otherNames].flatMap(keysOfName);

@@ -1,7 +1,7 @@
 import { packStrings } from '../places/packedStrings';
 import { canBeMisspelt, type KeyList } from '../search/keyList';
-import { letterSetOf } from '../search/typoCost';
 import { type SearchIndex, STEPS_A_POINT } from '../search/searchIndex';
+import { letterSetOf } from '../search/typoCost';
 import type { Area } from './areas';
 import type { Entry } from './entry';
 import { fileAreaNames, filePlaceNames } from './filings';

@@ -22,16 +22,20 @@ const JUST_BELOW = 0.95;
 /** One name of one place, with its scores when typed in full and in part. */
 export type Filing = { key: string; entry: Entry; whole: number; part: number; isAreaName?: true };
 
+/** The places in one country that mainly go by each name. */
+type Owners = Map<string, { prominence: number }[]>;
+
 export function filePlaceNames(entries: Entry[], airports: Airport[]): Filing[] {
   const airportsByPlace = groupBy(
     airports.filter(({ isLarge }) => isLarge),
     ({ serves }) => serves,
   );
   return [...groupBy(entries, ({ locale }) => locale.country).values()].flatMap((compatriots) => {
-    const owners = new Map(
-      compatriots
-        .toSorted((one, other) => one.prominence - other.prominence)
-        .flatMap(({ mainKeys, prominence }) => mainKeys.map((key) => [key, prominence] as const)),
+    const owners = groupBy(
+      compatriots.flatMap(({ mainKeys, prominence }) =>
+        mainKeys.map((key) => ({ key, prominence })),
+      ),
+      ({ key }) => key,
     );
     return compatriots.flatMap((entry) =>
       filePlace(entry, airportsByPlace.get(entry) ?? [], owners),
@@ -52,21 +56,11 @@ export function fileAreaNames({ mainKeys, otherKeys, score, best }: Area): Filin
   });
 }
 
-/** `owners` has the prominence of the country's greatest town of each name. */
-function filePlace(entry: Entry, airports: Airport[], owners: Map<string, number>): Filing[] {
+function filePlace(entry: Entry, airports: Airport[], owners: Owners): Filing[] {
   const filings = new Map<string, Filing>();
-  // Washington was once called Columbia, but the name belongs to the towns that bear it now.
-  // Only a famous place keeps such a name from a village.
-  const ceilingOf = (key: string): number => {
-    const owner = owners.get(key);
-    if (owner === undefined || entry.mainKeys.includes(key)) return Infinity;
-    return owner < PROMINENCE.town && entry.prominence >= PROMINENCE.famous
-      ? Infinity
-      : owner * JUST_BELOW;
-  };
   const file = (keys: string[], score: number, shares: typeof SHARES.mainName): void => {
     for (const key of keys.filter((each) => !filings.has(each))) {
-      const most = ceilingOf(key);
+      const most = ceilingOf(entry, key, owners);
       const whole = Math.min(score * shares.whole, most);
       filings.set(key, { key, entry, whole, part: Math.min(score * shares.part, most) });
     }
@@ -79,6 +73,16 @@ function filePlace(entry: Entry, airports: Airport[], owners: Map<string, number
   if (entry.prominence >= PROMINENCE.notable)
     file(looseKeysOf(entry, airports), standing, SHARES.looseName);
   return [...filings.values()];
+}
+
+/** Dayton was once called Venice, but a name belongs first to the places that bear it now. */
+function ceilingOf(entry: Entry, key: string, owners: Owners): number {
+  const rivals = owners.get(key)?.map(({ prominence }) => prominence);
+  if (!rivals || entry.mainKeys.includes(key)) return Infinity;
+  if (entry.prominence < PROMINENCE.famous) return Math.min(...rivals) * JUST_BELOW;
+  // A famous place gives way to a town, but not to a village.
+  const greatest = Math.max(...rivals);
+  return greatest >= PROMINENCE.town ? greatest * JUST_BELOW : Infinity;
 }
 
 /** The ends of a name ("Krumlov", but not "City") and the names of a town's airports ("Gatwick"). */

@@ -11,7 +11,7 @@ import { type Grid, nearestIn } from './grid';
 import { nameListSchema, readDataFile } from './readDataFile';
 
 const SIZE_POINTS: Record<string, number> = { large_airport: 3, medium_airport: 1.5 };
-const MAIN_AIRPORT_POINTS = 1.5;
+const MAIN_AIRPORT_IMPORTANCE = 7.2;
 const RUNWAY = { feetAPoint: 5000, longestThatCounts: 13_000 };
 const FURTHEST_SERVED_KM = 120;
 const NEXT_DOOR_KM = 25;
@@ -66,10 +66,7 @@ export async function readAirports(grid: Grid): Promise<Airport[]> {
       otherNames: [name, city],
       timeZone: validZones.has(row.time) ? row.time : serves.locale.timeZone,
       isLarge: row.type === 'large_airport',
-      importance:
-        (main.includes(row.iata) ? MAIN_AIRPORT_POINTS : 0) +
-        (SIZE_POINTS[row.type] ?? 0) +
-        Math.min(row.runway_length, RUNWAY.longestThatCounts) / RUNWAY.feetAPoint,
+      importance: main.includes(row.iata) ? MAIN_AIRPORT_IMPORTANCE : importanceBySize(row),
       serves,
     };
   });
@@ -84,6 +81,11 @@ export function placesByCode(airports: Airport[], entries: Entry[]): Map<string,
     if (place) places.set(iata, place);
   }
   return places;
+}
+
+function importanceBySize({ type, runway_length }: z.output<typeof airportSchema>): number {
+  const feet = Math.min(runway_length, RUNWAY.longestThatCounts);
+  return (SIZE_POINTS[type] ?? 0) + feet / RUNWAY.feetAPoint;
 }
 
 function findServed(grid: Grid, point: Point, country: string, cities: string): Entry | undefined {

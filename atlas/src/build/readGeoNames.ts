@@ -7,7 +7,7 @@ import { getCountryData, type TCountryCode } from 'countries-list';
 import type { Locale } from '../places/placeTable';
 import { keysOfName } from '../search/nameKeys';
 import type { Entry } from './entry';
-import type { Region } from './regions';
+import { hasKnownCounties, type Region } from './regions';
 
 /** Positions in a row of a GeoNames dump. */
 const COLUMNS = {
@@ -20,6 +20,7 @@ const COLUMNS = {
   feature: 7,
   country: 8,
   region: 10,
+  county: 11,
   population: 14,
   timeZone: 17,
 };
@@ -33,28 +34,34 @@ const AIRPORT_CODE = /^[A-Z]{3}$/;
 /** GeoNames spells out other scripts in lower case, as nobody types them: Paris is "ba li". */
 const MACHINE_ROMANISED = /^[a-z][^A-Z]*$/;
 /** Marks of scholarly transliteration, as in Hyderābād, which English does without. */
-const TRANSLITERATED = /[āēīōūḩḥţşḑẕẓḏṯ‘\u0304\u0327\u0331]/i;
+const TRANSLITERATED = /[āēīōūḩḥţşḑẕẓḏṯ‘]|\p{M}/iu;
+
+type Row = (column: keyof typeof COLUMNS) => string;
 
 /** Every place of 500 people or more. */
 export function readGeoNames(regions: Region[]): Entry[] {
   const regionNames = new Map(regions.map(({ id, name }) => [id, name]));
   const locales = new Map<string, Locale>();
-  const localeOf = (country: string, region: string, timeZone: string): Locale => {
-    const regionId = `${country}.${region}`;
-    const locale = locales.get(regionId + timeZone) ?? {
+  const localeOf = (cell: Row): Locale => {
+    const [country, timeZone] = [cell('country'), cell('timeZone')];
+    const regionId = `${country}.${cell('region')}`;
+    const countyId = hasKnownCounties(country) ? `${regionId}.${cell('county')}` : undefined;
+    const key = (countyId ?? regionId) + timeZone;
+    const locale = locales.get(key) ?? {
       regionId,
+      countyId,
       regionName: regionNames.get(regionId) ?? null,
       country,
       countryName: getCountryData(country as TCountryCode).name,
       timeZone,
     };
-    locales.set(regionId + timeZone, locale);
+    locales.set(key, locale);
     return locale;
   };
 
   return readDump().map((line) => {
     const cells = line.split('\t');
-    const cell = (column: keyof typeof COLUMNS): string => cells[COLUMNS[column]] ?? '';
+    const cell: Row = (column) => cells[COLUMNS[column]] ?? '';
     const otherNames = cell('otherNames')
       .split(',')
       .filter((name) => name && !AIRPORT_CODE.test(name));
@@ -69,7 +76,7 @@ export function readGeoNames(regions: Region[]): Entry[] {
       otherKeys: otherNames.filter((name) => !MACHINE_ROMANISED.test(name)).flatMap(keysOfName),
       lat: Number(cell('lat')),
       lng: Number(cell('lng')),
-      locale: localeOf(cell('country'), cell('region'), cell('timeZone')),
+      locale: localeOf(cell),
       population,
       isTown: !NOT_TOWNS.has(cell('feature')),
       size,

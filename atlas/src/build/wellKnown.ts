@@ -70,9 +70,7 @@ export function readLandmarks(towns: Grid): Entry[] {
         otherKeys: [],
         lat,
         lng,
-        locale: hasNoRegion
-          ? { ...neighbour.locale, regionId: '', regionName: null }
-          : neighbour.locale,
+        locale: hasNoRegion ? { ...neighbour.locale, regionName: null } : neighbour.locale,
         population: 0,
         isTown: false,
         size: PROMINENCE.famous,

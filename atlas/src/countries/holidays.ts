@@ -1,8 +1,6 @@
-import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
-
 import { addDays, type CalendarDate } from '@daymark/core/time/dates';
-import type Holidays from 'date-holidays';
+// This cannot be put off with `require`: the CommonJS build throws on the Chinese calendar.
+import Holidays from 'date-holidays';
 import { LRUCache } from 'lru-cache';
 
 import type { Atlas } from '../atlas';
@@ -18,26 +16,16 @@ export function holidayRegionKey(country: string, regionName: string | null): st
 }
 
 export function createHolidayCalendar(regions: HolidayRegions): Atlas['holidayOn'] {
-  const Rules = loadRules();
   const years = new LRUCache<string, Map<CalendarDate, string>>({ max: YEARS_KEPT_IN_MEMORY });
 
   return ({ country, regionName }, date) => {
     const state = regions.get(holidayRegionKey(country, regionName));
     const year = Number(date.slice(0, 4));
     const key = [country, state, year].join();
-    const names = years.get(key) ?? listHolidays(new Rules({ country, state }), year);
+    const names = years.get(key) ?? listHolidays(new Holidays({ country, state }), year);
     years.set(key, names);
     return names.get(date);
   };
-}
-
-/**
- * The rules of every country take 150 ms and 30 MB, so they wait for the first question. This asks
- * for the package's ES module, since its CommonJS build throws on the Chinese calendar.
- */
-function loadRules(): typeof Holidays {
-  const path = fileURLToPath(import.meta.resolve('date-holidays'));
-  return createRequire(import.meta.url)(path).default;
 }
 
 function listHolidays(rules: Holidays, year: number): Map<CalendarDate, string> {

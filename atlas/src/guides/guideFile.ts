@@ -15,6 +15,7 @@ import {
   tagSchema,
 } from '@daymark/core/places/venue';
 import { timeZoneSchema } from '@daymark/core/time/zones';
+import { countries } from 'countries-list';
 import { z } from 'zod';
 
 import { parseHours } from './parseHours';
@@ -79,7 +80,9 @@ export const guideFileSchema = z.strictObject({
   name,
   aka: aliases,
   depth: guideDepthSchema,
-  country: z.string().regex(/^[A-Z]{2}$/),
+  country: z
+    .string()
+    .refine((code) => Object.hasOwn(countries, code), 'Use an ISO country code such as GB'),
   region: regionSchema,
   timeZone: timeZoneSchema,
   at: point,

@@ -13,6 +13,8 @@ const GEONAMES_ID = /^geo-([1-9]\d*)$/;
 export type Locale = Pick<Place, 'country' | 'countryName' | 'regionName' | 'timeZone'> & {
   /** GeoNames' code for the state or province, such as US.TX. */
   regionId: string;
+  /** Its code for the county, in the countries where people go by counties. */
+  countyId?: string;
 };
 
 /** Every place in the world, a column for each field. */
@@ -42,7 +44,7 @@ export function localeAt({ locales, localeNumbers }: PlaceTable, row: number): L
 }
 
 export function placeAt(table: PlaceTable, row: number): Place {
-  const { regionId, ...locale } = localeAt(table, row);
+  const { regionId, countyId, ...locale } = localeAt(table, row);
   return (
     table.guides.get(row) ?? {
       id: table.landmarkIds.get(row) ?? `geo-${table.geonameIds[row]}`,

@@ -66,8 +66,8 @@ function readArea(
 
   const ids = new Set(positions.map((position) => index.qualifierIds[position]));
   return (row) => {
-    const { country, regionId } = localeAt(table, row);
-    return ids.has(country) || ids.has(regionId);
+    const { country, regionId, countyId } = localeAt(table, row);
+    return ids.has(country) || ids.has(regionId) || ids.has(countyId);
   };
 }
 

@@ -55,8 +55,10 @@ export function matchText(atlas: Searchable, wholeText: string, reading: Reading
 
 /** Tries the core of the text alone, and with the spare words beside it, which may belong to a name. */
 function matchAround(atlas: Searchable, words: string[], core: Range, leniency: Leniency): Match[] {
-  const match = (phrase: string[], how: Leniency): Match[] =>
-    matchName(atlas.index, phrase, how).concat(matchQualified(atlas, phrase, how));
+  const match = (phrase: string[], how: Leniency): Match[] => [
+    ...matchName(atlas.index, phrase, how),
+    ...matchQualified(atlas, phrase, how),
+  ];
   const asTyped = match(words, leniency);
   const coreWords = words.slice(...core);
   if (coreWords.length === words.length) return asTyped;

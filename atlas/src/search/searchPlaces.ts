@@ -9,6 +9,9 @@ import { isFiller, STOP_WORDS } from './vocabulary';
 export const MOST_RESULTS = 8;
 const SAME_PLACE_KM = 40;
 
+/** `isNotable` tells whether the first is well enough known to be what was meant. */
+export type TownsOfStop = { towns: Place[]; isNotable: boolean };
+
 /** The places that someone may mean by what they typed, the likeliest first. */
 export function searchPlaces(atlas: Searchable, text: string): Place[] {
   const reading = { isSpare: isFiller, leastMentionScore: PROMINENCE.notable };
@@ -16,9 +19,11 @@ export function searchPlaces(atlas: Searchable, text: string): Place[] {
 }
 
 /** The towns in which a stop may be. A stop's name is likely to hold a town's, however small. */
-export function searchTownOfStop(atlas: Searchable, text: string): Place[] {
+export function searchTownOfStop(atlas: Searchable, text: string): TownsOfStop {
   const isSpare = (word: string): boolean => isFiller(word) || STOP_WORDS.has(word);
-  return bestPlaces(atlas.table, matchText(atlas, text, { isSpare, leastMentionScore: 0 }));
+  const matches = matchText(atlas, text, { isSpare, leastMentionScore: 0 });
+  const isNotable = matches.some(({ score }) => score >= PROMINENCE.notable);
+  return { towns: bestPlaces(atlas.table, matches), isNotable };
 }
 
 function bestPlaces(table: PlaceTable, matches: Match[]): Place[] {

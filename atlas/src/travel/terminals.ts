@@ -4,7 +4,7 @@ import type { Place } from '@daymark/core/places/place';
 import type { Terminal } from '@daymark/core/places/terminal';
 
 import { wordsOf } from '../search/nameKeys';
-import { MOST_RESULTS } from '../search/searchPlaces';
+import { MOST_RESULTS, type TownsOfStop } from '../search/searchPlaces';
 import { STOP_WORDS } from '../search/vocabulary';
 
 /** Each such distance counts against an airport as much as one point of importance. */
@@ -56,7 +56,7 @@ export function airportsNear(listed: ListedTerminal[], point: Point, km: number)
 /** `towns` are the places that the same text may mean, the likeliest first. */
 export function searchTerminals(
   listed: ListedTerminal[],
-  towns: Place[],
+  { towns, isNotable }: TownsOfStop,
   text: string,
   type: TransportType,
 ): Terminal[] {
@@ -68,7 +68,11 @@ export function searchTerminals(
   const suited = named.filter(({ terminal }) => terminal.kind === KIND_FOR[type]);
   // "Lyon" is the town and not the Gare de Lyon, but "Gatwick" is that airport before any other.
   const namesTown = town !== undefined && wordsOf(town.name).join('').startsWith(typed.join(''));
-  const likeliest = namesTown ? suited.filter((each) => servesPoint(each, town)) : suited;
+  const outshinesTown = ({ words }: ListedTerminal): boolean =>
+    !isNotable && typed.every((word) => `${words} `.includes(` ${word} `));
+  const likeliest = suited.filter(
+    (each) => !namesTown || servesPoint(each, town) || outshinesTown(each),
+  );
   const airport = type === 'flight' ? findAirport(listed, codeIn(text, namesTown)) : undefined;
   const townAirports =
     town && type === 'flight' ? airportsNear(listed, town, TOWN_AIRPORTS_KM) : [];
