@@ -45,7 +45,7 @@ describe('findFood', () => {
 
   it('admits that nothing matches before it offers something else', () => {
     const { text, links } = food(paris, { words: 'uzbek', near });
-    expect(text).toMatch(/^My Paris guide names nowhere for uzbek/);
+    expect(text).toMatch(/^My Paris guide has no match for uzbek/);
     expect(new URL(links![0]!.url).searchParams.get('query')).toMatch(/^uzbek near 48\./);
   });
 

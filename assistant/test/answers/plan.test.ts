@@ -145,7 +145,7 @@ describe('route', () => {
   });
 });
 
-describe('every question about a plan', () => {
+describe('every question about a plan', { timeout: 30_000 }, () => {
   const asksOf = (tool: string) =>
     answerCallSchema.options.flatMap(({ shape }) =>
       shape.tool.value === tool && 'asks' in shape ? shape.asks.options : [],

@@ -40,6 +40,14 @@ export function customs(question: Question): Said {
       ),
     };
   }
+  if (mentions('photo*, filming, drone*, haggl*, bargain*, gift*')) {
+    return {
+      text: "My notes don't cover that. Look for signs, and ask if in doubt.",
+      links: question.countries.map(({ name }) =>
+        webSearchLink(`Look it up for ${name}`, `${question.text} ${name}`),
+      ),
+    };
+  }
   return fromFacts(question, 'local customs', (facts) => {
     const { manners, ...habits } = facts.customs;
     const asked = FACETS.map(([cues, say]) => mentions(cues) && say(facts));

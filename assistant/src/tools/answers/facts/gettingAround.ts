@@ -7,11 +7,19 @@ import { lines, sentences } from '../../../wording/sentences';
 import type { Said } from '../answer';
 import { AIRPORT_REACH_KM } from '../context/locate';
 import { webSearchLink } from '../links';
+import { sayWalking } from '../plan/effort';
 import { fromFacts, type Question } from './question';
-import { tippingFacet } from './sharedFacets';
+import { notesAbout, tippingFacet } from './sharedFacets';
 
 const MOST_AIRPORTS_NAMED = 2;
 const TAXIS = 'taxi*, cab, cabs, uber*, lyft, bolt, rideshare, a ride';
+const AIRPORTS = 'airport*, we land, i land, into town, into the city';
+const UNCOVERED = 'bike*, bicycle*, cycl*, scooter*, wheelchair*, step free, accessib*';
+const INTERCITY =
+  'rail*, intercity, between cities, bullet, shinkansen, high speed, train ticket*, jr pass';
+const FARES = 'how much, cost*, fare*, price*';
+const TIMETABLES =
+  'when, time, times, timetable*, schedule*, next, last, traffic, running, strike*';
 
 export function gettingAround(question: Question): Said {
   const { mentions, places } = question;
@@ -19,50 +27,49 @@ export function gettingAround(question: Question): Said {
   if (tipping) return tipping;
   const cannotBook =
     mentions('book, order, call, reserve, get me, send') && "I can't book that for you";
+  const airports = mentions(AIRPORTS)
+    ? places.flatMap((place) => sayAirports(question, place))
+    : [];
   if (mentions(TAXIS)) {
-    const noFares = mentions('how much, cost*, fare*, price*') && "I don't have fares";
-    return fromFacts(question, 'taxis', ({ transport }) => [cannotBook, noFares, transport.taxis]);
+    const noFares = mentions(FARES) && "I don't have fares";
+    const said = fromFacts(question, 'taxis', ({ transport }) => [
+      cannotBook,
+      noFares,
+      transport.taxis,
+    ]);
+    return { ...said, text: lines(said.text, ...airports) };
   }
-  if (mentions('airport*'))
-    return { text: lines(...places.flatMap((place) => sayAirports(question, place))) };
+  if (airports.length > 0) return { text: lines(...airports) };
   if (mentions('car, cars, drive, driving, parking, licence, license, suv')) {
     return fromFacts(question, 'driving', ({ transport }) => [cannotBook, transport.driving]);
   }
-  const isUnknowable = mentions(
-    'when, time, times, timetable*, schedule*, next, last, traffic, running, strike*, how much, fare*, cost*',
-  );
-  const links = places.map(({ name }) =>
-    webSearchLink(
-      `Transport in ${name}`,
-      `${name} public transport ${isUnknowable ? question.text : 'for visitors'}`,
-    ),
-  );
-  if (mentions('bike*, bicycle*, cycl*, scooter*, wheelchair*, step free, accessib*')) {
-    return {
-      text: "My guide doesn't cover that way of getting about, so it's best looked up.",
-      links: places.map(({ name }) =>
-        webSearchLink(`Look it up for ${name}`, `${name} ${question.text}`),
-      ),
-    };
-  }
-  if (
-    mentions(
-      'rail*, intercity, between cities, bullet, shinkansen, high speed, train ticket*, jr pass',
-    )
-  ) {
+  if (mentions(INTERCITY)) {
     return fromFacts(question, 'trains', ({ transport }) => [
       cannotBook,
       transport.trains ?? 'I have no notes on trains there',
     ]);
   }
+  return aroundTown(question);
+}
+
+function aroundTown(question: Question): Said {
+  const { mentions, places, situation, text } = question;
+  const links = places.map(({ name }) => webSearchLink(`Transport in ${name}`, `${name} ${text}`));
+  if (mentions(UNCOVERED))
+    return {
+      text: "My guide doesn't cover that way of getting about, so it's best looked up.",
+      links,
+    };
   const advice = places.map((place) => sayLocalTransport(question, place));
+  if (mentions(FARES) || mentions(TIMETABLES)) {
+    const unknown =
+      "I don't have timetables, fares or live details, so check those with the operator";
+    return { text: sentences(unknown, ...notesAbout(question, advice)), links };
+  }
+  const isOfOwnWalking = mentions('walk*, on foot') && !question.placeId && !question.country;
   return {
-    text: lines(
-      isUnknowable &&
-        "I don't have timetables, fares or live details, so check those with the operator.",
-      ...(isUnknowable ? notesAbout(question, advice) : advice),
-    ),
-    links: isUnknowable || places.some(({ guide }) => !guide) ? links : undefined,
+    text: lines(isOfOwnWalking && sayWalking(situation), ...advice),
+    links: places.some(({ guide }) => !guide) ? links : undefined,
   };
 }
 

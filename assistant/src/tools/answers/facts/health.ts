@@ -18,6 +18,15 @@ export function health(question: Question): Said {
       HEALTH_ADVICE,
     ]);
   }
+  if (mentions('allerg*, epipen*')) {
+    return fromFacts(question, 'allergies', (_, { phrasebook }) => {
+      const phrase = phrasebook?.phrases.find(({ id }) => id === 'allergy');
+      return [
+        "I can't vouch for any kitchen, so tell the staff every time, ideally in writing, and carry your medicine",
+        phrase && `“${phrase.english}” is “${phrase.local}”, said “${phrase.sounds}”`,
+      ];
+    });
+  }
   if (mentions('malaria, dengue, zika, mosquito*, covid, outbreak*, altitude, pregnan*, rabies')) {
     return { text: `I have no current advice on that. ${ASK_A_CLINIC}.`, links: [HEALTH_ADVICE] };
   }

@@ -4,12 +4,14 @@ import { webSearchLink } from '../links';
 import type { Question } from './question';
 
 const LOST =
-  'lost, lose, missing, delayed, damaged, misplaced, locate, track*, never, didnt, hasnt, cant find, where is, wheres, where are, gone';
+  'lost, lose, missing, delayed, damaged, misplaced, locate, track*, never came, never arrived, never turned, didnt, hasnt, cant find, where is, wheres, where are, gone';
+const RESTRICTED =
+  'liquid*, toiletries, shampoo, perfume, wine, bottle*, batter*, power bank*, powerbank*, knife, scissors, vape*';
 const STORED =
   'store, storage, storing, locker*, leave, left luggage, drop, stash, keep, check out, checkout';
 
 export function luggage({ situation: { trip }, mentions, countries, text }: Question): Said {
-  if (mentions(STORED) && !mentions('lost, missing')) {
+  if (mentions(STORED) && !mentions(`lost, missing, ${RESTRICTED}`)) {
     return {
       text: sentences(
         'Most hotels will hold bags for nothing before check-in and after check-out',
@@ -31,11 +33,7 @@ export function luggage({ situation: { trip }, mentions, countries, text }: Ques
           webSearchLink(`${airline} bag rules`, `${airline} baggage allowance`),
         )
       : [webSearchLink('Look up the rules', text)];
-  if (
-    mentions(
-      'liquid*, toiletries, shampoo, perfume, wine, bottle*, batter*, power bank*, powerbank*, knife, scissors, vape*',
-    )
-  ) {
+  if (mentions(RESTRICTED)) {
     return {
       text: 'At most airports, liquids in hand luggage must be in containers of 100 ml or less. Spare batteries, power banks and vapes go in the cabin, and blades in the hold. Airports and airlines differ, so check yours.',
       links,

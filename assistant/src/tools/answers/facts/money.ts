@@ -14,6 +14,9 @@ const CURRENCIES =
   'dollar*, pound*, sterling, euro, euros, yen, yens, peso*, rupee*, franc, francs, yuan, usd, gbp, eur, jpy, cad, aud';
 const CARDS =
   'card, cards, contactless, amex, american express, mastercard, visa, apple pay, google pay, credit, debit';
+const ENTRY = 'entrance, entry, admission';
+const RATES = 'rate, rates, forex, convert*, conversion, worth, equal*';
+const SPENDING = 'take, accept*, use*, pay, bring, carry, need';
 const CASH = 'cash*, atm*, withdraw*, coins';
 
 export function money(question: Question): Said {
@@ -25,16 +28,14 @@ export function money(question: Question): Said {
       facts.money.taxes ?? 'I have no notes on taxes there',
     ]);
   }
-  if (mentions('fee, fees, surcharge*, charge, charges, charged, commission, transaction*')) {
+  if (mentions('fee, fees, surcharge*, charge*, commission, transaction*') && !mentions(ENTRY)) {
     return {
       text: "That depends on your bank, so check your card's terms: many add up to 3% abroad, and some add nothing. If a till or cash machine offers to charge you in your own currency, refuse, because its rate is worse.",
     };
   }
-  const isAboutUse = mentions('take, accept*, use, pay, bring, change them, need');
-  if (
-    mentions('rate, rates, forex, convert*, conversion, worth, equal*') ||
-    (mentions(CURRENCIES) && !isAboutUse)
-  ) {
+  const isSum =
+    /\d/.test(question.text) || mentions('how many, how much is, to the, against, in, per, vs');
+  if (mentions(RATES) || (mentions(CURRENCIES) && isSum && !mentions(SPENDING))) {
     return {
       text: sentences(
         "I can't see exchange rates, so check today's below or in your bank's app",
@@ -51,7 +52,7 @@ export function money(question: Question): Said {
     );
   }
   if (
-    mentions('expensive, budget*, spending, pricey, afford*, how much') &&
+    mentions(`${ENTRY}, expensive, budget*, spending, pricey, afford*, how much`) &&
     !question.placeId &&
     !question.country
   ) {
@@ -65,8 +66,8 @@ export function money(question: Question): Said {
           sayMoneyOf(country),
           wantsToChange &&
             country.facts &&
-            "Expect to pay in that. A bank's cash machine usually beats an exchange desk",
-          country.facts?.money.cards,
+            "Plan on paying in that. There's no need to change much beforehand, as a bank's cash machine there usually beats an exchange desk",
+          !wantsToChange && country.facts?.money.cards,
         ),
       ),
     ),

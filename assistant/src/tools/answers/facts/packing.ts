@@ -38,8 +38,12 @@ export function packing(question: Question): Said {
     return { text: sentences('I only make a packing list for this trip', ...climates) };
   }
 
-  const items = buildTripInfo(atlas, trip, traveller, now).packingGroups.flatMap(
-    (group) => group.items,
+  const isOfClothes = mentions(
+    'what should i wear, what should we wear, what to wear, what clothes',
+  );
+  const { packingGroups } = buildTripInfo(atlas, trip, traveller, now);
+  const items = packingGroups.flatMap((group) =>
+    isOfClothes && group.id !== 'clothes' ? [] : group.items,
   );
   const ids = ASKED_ITEMS.find(([cues]) => mentions(cues))?.[1];
   if (ids) {

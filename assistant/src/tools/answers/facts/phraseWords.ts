@@ -43,7 +43,7 @@ const GLUE = new Set(
 /** Each captures the words to be translated, once the language has been cut out. */
 const REQUESTS = [
   /\b(?:word|phrase|term|expression|translation) (?:for|of) (.+)/,
-  /\b(?:say|saying|translate|pronounce|spell|ask for|ask|order|tell (?:them|someone|the waiter)) (.+)/,
+  /\b(?:say|saying|translate|pronounce|spell|ask for|ask|order|tell (?:them|someone|the waiter)) (?!when |if )(.+)/,
   /^(?:what is|whats|how is) (?:the )?(?:for )?(.+)/,
 ];
 

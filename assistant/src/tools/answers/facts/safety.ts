@@ -13,6 +13,8 @@ const ALL_ADVISORIES: Link = {
   url: 'https://travel.gc.ca/travelling/advisories',
 };
 
+const HAZARDS = 'swim*, shark*, snake*, earthquake*, volcan*, flood*, hurricane*, wildfire*, hik*';
+
 export function safety(question: Question): Said {
   const { mentions } = question;
   if (
@@ -39,21 +41,26 @@ export function safety(question: Question): Said {
       advisoryLinks(question),
     );
   }
-  if (mentions('night*, dark, late, evening*, alone, solo'))
+  if (mentions('gay, lesbian, lgbt*, queer, trans, same sex, racis*, black, jewish, muslim')) {
+    return {
+      text: "My notes don't cover that, and laws and attitudes vary, so read the official advice.",
+      links: advisoryLinks(question),
+    };
+  }
+  if (mentions('night*, dark, late, evening*, alone, solo, area*, neighbo*, district*'))
     return fromFacts(question, 'safety at night', (facts) => [
       facts.safety.night,
       facts.safety.overview,
     ]);
 
-  const wantsTips = mentions(
-    'watch out, look out, careful, avoid, beware, aware, scam*, tips, pickpocket*',
-  );
+  const wantsTips = mentions('watch out, look out, careful, avoid, beware, aware, scam*, tips');
   return fromFacts(
     question,
     'safety',
     ({ safety: { overview, night, tips }, advisory }, country) => {
       const pointed = notesAbout(question, [overview, ...tips, night]);
       if (pointed.length > 0 && !wantsTips) return pointed;
+      if (mentions(HAZARDS)) return ['I have no notes on that, so follow local signs and warnings'];
       return wantsTips
         ? [overview, ...tips.slice(0, 2)]
         : [overview, sayAdvisory(advisory, country), advisory.reason];

@@ -37,7 +37,11 @@ function homeOf({ situation: { atlas, traveller }, fromCountry }: Question): Hom
   return atlas.searchPlaces(country.name).find((place) => place.country === country.code) ?? own;
 }
 
-function sayClock({ situation, places, mentions }: Question, place: Place, home: Home): string {
+function sayClock(
+  { situation, places, mentions, text }: Question,
+  place: Place,
+  home: Home,
+): string {
   const { now, traveller, trip } = situation;
   const zone = place.timeZone;
   const names = sayList(places.map(({ name }) => name));
@@ -52,6 +56,14 @@ function sayClock({ situation, places, mentions }: Question, place: Place, home:
   const change =
     gapThen !== gapNow &&
     `The clocks change before your trip, when it will be ${sayGap(gapThen, home)}`;
+  const asked = minuteNamedIn(text);
+  if (asked !== undefined && gapThen !== 0) {
+    const [named, there, atHome] = [0, gapThen, -gapThen].map((shift) =>
+      sayTime(asked + shift, traveller),
+    );
+    const prefix = isToCome ? 'During your trip, ' : '';
+    return `${prefix}${named} in ${home.name} is ${there} in ${names}, and ${named} there is ${atHome} in ${home.name}.`;
+  }
   if (mentions('jet lag*, jetlag*'))
     return sentences(
       `On your dates, the time in ${names} is ${sayGap(gapThen, home)}`,
@@ -69,6 +81,15 @@ function sayClock({ situation, places, mentions }: Question, place: Place, home:
       change,
     );
   return sentences(`It's ${reading} in ${names}, ${sayGap(gapNow, home)}`, change);
+}
+
+/** "9am" or "17:30", in minutes since midnight. */
+function minuteNamedIn(text: string): number | undefined {
+  const [, hour, minute = 0, half] =
+    /\b([01]?\d|2[0-3])(?=[:.]\d\d| ?[ap]m)(?:[:.]([0-5]\d))? ?([ap]m)?\b/i.exec(text) ?? [];
+  if (hour === undefined) return undefined;
+  const hours = half ? (Number(hour) % 12) + (half.toLowerCase() === 'pm' ? 12 : 0) : Number(hour);
+  return hours * 60 + Number(minute);
 }
 
 function sayGap(minutes: number, { name }: Home): string {

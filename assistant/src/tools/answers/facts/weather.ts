@@ -56,7 +56,9 @@ export function sayClimate(question: Question, place: Place): string {
       `Snow and frost are ${climate.lowC <= WARMEST_SNOWY_NIGHT_C ? 'possible' : 'unlikely'} in ${here}, at ${range}`,
     );
   }
-  if (mentions('wind, windy, humid*, uv, pollen, fog*, sea')) {
+  if (
+    mentions('wind, windy, humid*, uv, pollen, fog*, sea, typhoon*, hurricane*, blossom*, foliage')
+  ) {
     return sentences(
       `I only have temperature and rain: ${here} is ${range}, and it rains ${sayRainOdds(climate)}`,
     );

@@ -7,23 +7,13 @@ import type { Said } from '../answer';
 import type { CallOf } from '../answerCall';
 import { mentionsIn } from '../cues';
 import { dishNamed, foodFit, foodWordsIn } from './foodWords';
+import { sayFood } from './sayFood';
 import { frameSearch, type Search, searchOnMap } from './search';
 import { type Brief, shortlist } from './shortlist';
 
 type Call = CallOf<'findFood'>;
 
 const PRICE_BANDS = { cheap: [1, 2], special: [3, 4] };
-const SERVINGS = {
-  breakfast: 'breakfast',
-  lunch: 'lunch',
-  dinner: 'dinner',
-  snack: 'snacks',
-  drinks: 'drinks',
-};
-
-/** Endings that need "a" or "an". */
-const COUNTED =
-  /\b(meal|breakfast|lunch|dinner|restaurant|place|caf[eé]|bakery|pub|bar|bistro|trattoria|pizzeria|croissant|burger|sandwich|bagel|kebab|pint|cocktail)$/i;
 
 /** In minutes that it is worth going further. */
 const MERIT = {
@@ -42,7 +32,7 @@ export function findFood(situation: Situation, call: Call): Said {
     call,
     serving === 'lunch' || serving === 'dinner' ? serving : undefined,
   );
-  const wanted = sayWanted(call);
+  const wanted = sayFood(call);
   // A diet is never widened: a near miss is no use to someone who cannot eat there.
   const suitable = search.ground.eateries.filter(
     (eatery) => eatery.id !== search.origin.venue?.id && caters(eatery, diets),
@@ -75,15 +65,16 @@ function wishesOf(call: Call, { ground }: Search): Brief<Eatery>['wishes'] {
   const { serving, price, exceptVenueIds } = call;
   const words = foodWordsIn(call.words);
   const isEither = mentionsIn(call.words)('or');
-  const nowhere = exceptVenueIds?.length ? 'nowhere else' : 'nowhere';
+  const none = exceptVenueIds?.length ? 'no other match' : 'no match';
   return [
     words.length > 0 && {
       holds: (eatery) => words[isEither ? 'some' : 'every']((word) => foodFit(eatery, word) > 0),
-      otherwise: `My ${ground.name} guide names ${nowhere} for ${sayWanted({ ...call, price: undefined })}`,
+      otherwise: `My ${ground.name} guide has ${none} for ${sayFood({ ...call, price: undefined })}`,
     },
+    { holds: (eatery) => words.some((word) => foodFit(eatery, word) > 0) },
     serving && {
       holds: ({ serves }) => serves.includes(serving),
-      otherwise: `None that I know is listed for ${SERVINGS[serving]}`,
+      otherwise: `None that I know is listed for ${serving === 'snack' ? 'snacks' : serving}`,
     },
     price && {
       holds: (eatery) => PRICE_BANDS[price].includes(eatery.price),
@@ -131,17 +122,8 @@ function caters(eatery: Pick<Eatery, 'diets'>, diets: Diet[]): boolean {
   );
 }
 
-/** "cheap vegan ramen", "a special dinner" or "a meal". */
-function sayWanted({ words, serving, diets, price }: Call): string {
-  const named = foodWordsIn(words).length > 0 && words.trim();
-  const food = named || (serving && SERVINGS[serving]) || 'meal';
-  const phrase = [price, ...diets, food].filter(Boolean).join(' ');
-  const isCounted = COUNTED.test(phrase) && phrase !== serving && !/^(an?|the|some) /i.test(food);
-  return isCounted ? `${/^[aeiou]/i.test(phrase) ? 'an' : 'a'} ${phrase}` : phrase;
-}
-
 function mapQueryOf({ words, serving, diets }: Call): string {
-  return [...diets, words.trim() || (serving ? SERVINGS[serving] : 'restaurants')].join(' ');
+  return [...diets, words.trim() || serving || 'restaurants'].join(' ');
 }
 
 function dietWarning(diets: Diet[]): Part {

@@ -22,7 +22,7 @@ const SHUT_PENALTY = 30;
 const ACROSS_TOWN_WEIGHT = 0.3;
 
 /** Something asked for, and what to admit if nowhere has it. */
-export type Wish<Kind extends Venue> = { holds: (venue: Kind) => boolean; otherwise: string };
+export type Wish<Kind extends Venue> = { holds: (venue: Kind) => boolean; otherwise?: string };
 
 export type Brief<Kind extends Venue> = {
   venues: Kind[];
@@ -94,7 +94,7 @@ function narrow<Kind extends Venue>(
   let venues = all;
   for (const { holds, otherwise } of wishes.flatMap((wish) => wish || [])) {
     if (venues.some(holds)) venues = venues.filter(holds);
-    else admissions.push(otherwise);
+    else if (otherwise) admissions.push(otherwise);
   }
   return { venues, admissions };
 }
