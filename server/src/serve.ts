@@ -46,7 +46,6 @@ async function start({ distDir, env, extend }: ServeOptions): Promise<string> {
     workerFile,
     atlasDir,
     threads: settings.PLANNER_THREADS,
-    log,
   });
 
   const migrations = join(distDir, 'server', 'migrations');

@@ -5,7 +5,6 @@ import type { Brief } from '@daymark/planner/brief';
 import { afterAll, expect, test } from 'vitest';
 
 import { startPlannerPool } from '../src/features/generation/plannerPool';
-import { createLog } from '../src/log';
 import { scratchFolder } from './support/storage';
 
 const workerFile = join(await scratchFolder(), 'worker.mjs');
@@ -19,8 +18,7 @@ await writeFile(
     return { days: [], unplaced: [] };
   };`,
 );
-const log = createLog('silent');
-const pool = startPlannerPool({ workerFile, atlasDir: '', threads: 1, log, timeLimitMs: 3000 });
+const pool = startPlannerPool({ workerFile, atlasDir: '', threads: 1, timeLimitMs: 3000 });
 afterAll(() => pool.close());
 
 test.each(['throws', 'dies', 'spins'])('a plan that %s fails alone', async (id) => {

@@ -61,7 +61,7 @@ export function createClient(send: Send, accessToken?: string) {
       name,
       (parts: Parts) => call(endpoint, parts),
     ]),
-  ) as ApiClient;
+  ) as unknown as ApiClient;
 
   const read = ({ id }: { id: string }) => api.getTrip({ params: { id } });
   const start = (fields?: TripFields) => api.generateTrip({ body: { ...LISBON_TRIP, ...fields } });

@@ -5,8 +5,6 @@ import type { Stage } from '@daymark/core/trips/trip';
 import type { Brief, PlannedTrip } from '@daymark/planner/brief';
 import { Piscina } from 'piscina';
 
-import type { Log } from '../../log';
-
 const TIME_LIMIT_MS = 30_000;
 
 export type PlanTask = { brief: Brief; previous?: Plan };
@@ -23,13 +21,12 @@ export type Planner = {
 type PoolOptions = WorkerSetup & {
   workerFile: string;
   threads: number;
-  log: Log;
   timeLimitMs?: number;
 };
 
 /** Plans in worker threads, so that requests are answered meanwhile. A thread that overruns is replaced. */
 export function startPlannerPool(options: PoolOptions): Planner {
-  const { workerFile, atlasDir, threads, log, timeLimitMs = TIME_LIMIT_MS } = options;
+  const { workerFile, atlasDir, threads, timeLimitMs = TIME_LIMIT_MS } = options;
   const pool = new Piscina<WorkerTask, PlannedTrip>({
     filename: workerFile,
     workerData: { atlasDir } satisfies WorkerSetup,
@@ -38,7 +35,10 @@ export function startPlannerPool(options: PoolOptions): Planner {
     // The worker is a bundle, and needs no loader that this process was started with.
     execArgv: [],
   });
-  pool.on('error', (err) => log.error({ err }, 'A planner thread failed'));
+  // A fault during a plan fails only that plan. This is one in loading, after which none could be made.
+  pool.on('error', (error) => {
+    throw new Error(`A planner thread could not load ${workerFile}. ${String(error)}`);
+  });
 
   return {
     threads,
