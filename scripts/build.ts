@@ -1,11 +1,12 @@
 // Builds the steps that are named as arguments, or all of them.
+import { assistantStep } from './build/assistantStep';
 import { atlasStep } from './build/atlasStep';
 import { serverStep } from './build/serverStep';
 import { runStep } from './build/step';
 import { webStep } from './build/webStep';
 import { ToolError } from './commands';
 
-const STEPS = [atlasStep, serverStep, webStep];
+const STEPS = [atlasStep, assistantStep, serverStep, webStep];
 
 const known = STEPS.map(({ name }) => name);
 const wanted = process.argv.length > 2 ? process.argv.slice(2) : known;
