@@ -8,6 +8,8 @@ export const userSchema = z.object({
   tier: tierSchema,
   trialEndsAt: z.string().nullable(),
   homeTimeZone: z.string(),
+  /** The country that issued it, once the traveller has said. */
+  passport: z.string().nullable(),
   createdAt: z.string(),
 });
 

@@ -11,9 +11,20 @@ export async function insertUser(tx: Transaction, user: NewUser): Promise<User> 
   return toUser(onlyRow(await tx.insert(users).values(user).returning()));
 }
 
+export async function updateUser(
+  tx: Transaction,
+  userId: string,
+  changes: Partial<NewUser>,
+): Promise<User> {
+  return toUser(
+    onlyRow(await tx.update(users).set(changes).where(eq(users.id, userId)).returning()),
+  );
+}
+
 /** Makes a user's simultaneous requests take turns until the transaction ends. */
-export async function lockUser(tx: Transaction, userId: string): Promise<void> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+export async function lockUser(tx: Transaction, userId: string): Promise<User | undefined> {
+  const [row] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  return row && toUser(row);
 }
 
 export function toUser(row: UserRow): User {
@@ -23,6 +34,7 @@ export function toUser(row: UserRow): User {
     tier: tierOf(row),
     trialEndsAt: row.trialEndsAt?.toISOString() ?? null,
     homeTimeZone: row.homeTimeZone,
+    passport: row.passport,
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -10,5 +10,6 @@ export const users = pgTable('users', {
   premiumUntil: timestamp(WITH_ZONE),
   trialEndsAt: timestamp(WITH_ZONE),
   homeTimeZone: text().notNull(),
+  passport: text(),
   ...creationTime,
 });
