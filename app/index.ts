@@ -1,4 +1,5 @@
 import './global.css';
+import './src/lib/configureZod';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

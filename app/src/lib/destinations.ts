@@ -1,7 +1,7 @@
 import { type Destination, destinationSchema } from '@daymark/core/places/destination';
 import { z } from 'zod';
 
-import bundled from '@/generated/destinations.json';
+import bundled from '../generated/destinations.json';
 
 export const destinations: Destination[] = z.array(destinationSchema).parse(bundled);
 

@@ -30,7 +30,7 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
                 label={title}
                 role="tab"
                 aria-selected={focused}
-                className={`w-[92px] items-center justify-center gap-0.5 rounded-full ${focused ? 'bg-accent/15' : 'bg-accent/0'}`}
+                className={`w-[92px] items-center justify-center gap-0.5 rounded-full ${focused ? 'bg-accent/[.13]' : 'bg-accent/0'}`}
                 onPress={() => {
                   navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
                   if (!focused) navigation.navigate(name);

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Compass from 'lucide-react-native/icons/compass';
 import Luggage from 'lucide-react-native/icons/luggage';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
+import { Coverable } from '@/components/views/Coverable';
 import { AccountScreen } from '@/screens/tabs/AccountScreen';
 import { ExploreScreen } from '@/screens/tabs/ExploreScreen';
 import { TripsScreen } from '@/screens/tabs/TripsScreen';
@@ -26,6 +28,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
@@ -42,4 +45,8 @@ export function TabNavigator(): ReactNode {
       ))}
     </Tabs.Navigator>
   );
+}
+
+function TabScene({ children }: PropsWithChildren): ReactNode {
+  return <Coverable isCovered={!useIsFocused()}>{children}</Coverable>;
 }

@@ -16,6 +16,10 @@ export function showErrorToast(message: string): void {
   show(message, { isError: true });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function show(message: string, details: ToastDetails): void {
   Toast.show({ type: 'notice', text1: message, props: details, visibilityTime: TOAST_MS });
   AccessibilityInfo.announceForAccessibility(message);

@@ -41,7 +41,8 @@ export const progressWords = {
     checking: 'Checking every day can be done',
   } satisfies Record<Stage, string>,
   states: { done: 'done', current: 'in progress', waiting: 'to come' },
-  canLeave: 'You can leave this screen. The trip will be waiting in Trips.',
+  offlineAdvice: "The trip is still being built, and will open when you're back online.",
+  canLeave: 'You can leave. It will be waiting in Trips.',
   failed: {
     title: "This trip couldn't be built",
     message: "It cost you nothing: a plan that fails isn't counted.",

@@ -16,6 +16,7 @@ export const measureWords = {
     narrow: Info.weekdays('narrow', language),
   },
   allYear: 'All year',
+  timeParts: { hour: 'Hour', minute: 'Minute', period: 'AM or PM' },
   am: 'AM',
   pm: 'PM',
   duration: (hours: number, minutes: number) => {

@@ -18,7 +18,7 @@ export const planWords = {
   averages: (high: string, low: string) => `average high ${high}, low ${low}`,
   emptyDay: 'Nothing planned yet. Add a sight, or something of your own.',
   dragHint: 'Hold an item and drag it to reorder the day',
-  offlineAdvice: 'Changes are saved here and sent later.',
+  offlineAdvice: 'Changes will be sent later.',
   picked: 'One of your picks',
   onward: (leg: string) => `then ${leg}`,
   modes: {
@@ -46,8 +46,8 @@ export const planWords = {
   },
   actions: {
     edit: 'Edit',
-    earlier: 'Move earlier',
-    later: 'Move later',
+    earlier: 'Earlier',
+    later: 'Later',
     toDay: 'Change day',
     delete: 'Delete',
   },

@@ -2,7 +2,7 @@ import { counted, spoken } from './grammar';
 
 export const tripsWords = {
   title: 'Trips',
-  subtitle: 'Where you are going, and where you have been',
+  subtitle: 'Coming up and looking back',
   newTrip: 'New trip',
   upcoming: 'Upcoming',
   past: 'Past',

@@ -35,7 +35,7 @@ export function DayHeader({ trip, day, now }: Props): ReactNode {
   const hasSunset = sunrise < sunset && sunset - sunrise < MINUTES_A_DAY;
 
   return (
-    <View className="gap-2 px-3.5 pb-2">
+    <View className="gap-2 px-3.5 pb-3">
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="title" role="heading" aria-level={2}>
@@ -47,7 +47,7 @@ export function DayHeader({ trip, day, now }: Props): ReactNode {
           {dotted(nameOfDay(trip, day), day.summary)}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap gap-1">
         <Chip
           tone={daysAway >= 0 ? 'accent' : 'secondary'}
           label={measureWords.daysAway(daysAway)}

@@ -54,7 +54,7 @@ export function ItemRow({ row, isLast, onPressIn, onPress }: Props): ReactNode {
         <IconBadge {...emblem} />
         {!isLast && <DottedLine />}
       </View>
-      <View className="min-h-12 flex-1 pb-2 pl-0.5">
+      <View className="min-h-12 flex-1 pb-2.5 pl-0.5">
         <View className="min-h-10 justify-center">
           <Text variant="rowTitle" numberOfLines={3}>
             {item.title}
@@ -86,7 +86,7 @@ type AsideProps = { icon: LucideIcon; tone: Tone; text: string };
 
 function Aside({ icon, tone, text }: AsideProps): ReactNode {
   return (
-    <View className="flex-row gap-1.5 pt-1.5">
+    <View className="flex-row gap-1.5 pt-2">
       <View className="pt-0.5">
         <Icon icon={icon} tone={tone} size={13} />
       </View>

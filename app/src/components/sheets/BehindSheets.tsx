@@ -1,14 +1,10 @@
 import { useAtomValue } from 'jotai';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+
+import { Coverable } from '@/components/views/Coverable';
 
 import { isSheetOpenAtom } from './useSheetStack';
 
-/** Keeps screen readers out of the screens while a sheet covers them. */
 export function BehindSheets({ children }: PropsWithChildren): ReactNode {
-  return (
-    <View collapsable={false} aria-hidden={useAtomValue(isSheetOpenAtom)} className="flex-1">
-      {children}
-    </View>
-  );
+  return <Coverable isCovered={useAtomValue(isSheetOpenAtom)}>{children}</Coverable>;
 }

@@ -13,6 +13,7 @@ import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import type { Action } from '@/components/buttons/Tappable';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import { layout, motion } from '@/lib/theme';
+import { hideToast } from '@/services/toasts';
 
 import { DiscardPrompt } from './DiscardPrompt';
 import { ClosingBackdrop, FixedBackdrop, SheetBackground, SheetGrip } from './SheetChrome';
@@ -63,7 +64,9 @@ function OpenSheet({
   const dialogRef = useDialogFocus();
 
   useEffect(() => {
+    // Either would cover the sheet's lowest controls.
     Keyboard.dismiss();
+    hideToast();
     modal.current?.present();
   }, []);
 
@@ -76,7 +79,7 @@ function OpenSheet({
       aria-hidden={!isTopmost}
       tabIndex={-1}
       onAccessibilityEscape={handleClose}
-      className={`gap-3 px-4 outline-none ${isTall ? 'flex-1' : ''}`}
+      className={`gap-3 px-4 web:outline-none ${isTall ? 'flex-1' : ''}`}
       style={!isTall && { paddingBottom: bottom }}
     >
       <SheetHeader title={title} subtitle={subtitle} confirm={confirm} onClose={handleClose} />
@@ -99,6 +102,9 @@ function OpenSheet({
       enablePanDownToClose={!hasUnsavedInput}
       // In a browser, that gesture would take touches from the content's own scrolling.
       enableContentPanningGesture={Platform.OS !== 'web'}
+      // Room to stretch hangs below the window, where a browser can scroll to it and stay.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION}
       style={{ marginHorizontal: Math.max(0, (width - layout.columnWidth) / 2) }}

@@ -8,6 +8,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Footnote } from '@/components/text/Footnote';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
+import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { Icon } from '@/components/views/Icon';
 import { Meter } from '@/components/views/Meter';
 import { Poster } from '@/components/views/Poster';
@@ -50,6 +51,7 @@ export function BuildProgress({ place, title, stage }: Props): ReactNode {
           );
         })}
       </Card>
+      <ConnectionNotice offlineAdvice={progressWords.offlineAdvice} />
       {stage !== 'done' && <Footnote>{progressWords.canLeave}</Footnote>}
     </>
   );

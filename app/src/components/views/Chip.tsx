@@ -20,7 +20,7 @@ type Props = { label: string; icon?: LucideIcon; tone?: keyof typeof OUTLINES };
 export function Chip({ label, icon, tone = 'secondary' }: Props): ReactNode {
   return (
     <View
-      className={`min-h-6 max-w-full flex-row items-center gap-1 rounded-full border px-2.5 ${OUTLINES[tone]}`}
+      className={`min-h-6 max-w-full flex-row items-center gap-1 rounded-full border px-2 ${OUTLINES[tone]}`}
     >
       {icon && <Icon icon={icon} tone={tone} size={13} />}
       <Text variant="small" tone={tone} className="shrink">

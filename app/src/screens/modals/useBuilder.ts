@@ -60,8 +60,7 @@ export function useBuilder(): Builder {
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values, type }) =>
-          type === 'change' && setDraft({ ...values, requestKey: undefined }),
+        callback: ({ values, name }) => name && setDraft({ ...values, requestKey: undefined }),
       }),
     [subscribe, setDraft],
   );

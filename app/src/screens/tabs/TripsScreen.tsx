@@ -43,7 +43,7 @@ export function TripsScreen(): ReactNode {
         ListEmptyComponent={
           isLoading ? (
             <Skeleton heights={CARD_HEIGHTS} />
-          ) : (
+          ) : error ? null : (
             <EmptyState
               {...empty}
               icon={Luggage}

@@ -1,0 +1,20 @@
+import { createFakeApi } from '../../dev/app/fakeApi';
+
+const freshPhone = () => ({
+  api: createFakeApi(),
+  /** MMKV's files, by id. They outlive a restart of the app. */
+  disk: new Map<string, Map<string, string>>(),
+  isDiskFull: false,
+  keychain: new Map<string, string>(),
+  isConnected: true,
+  connectionListeners: new Set<(state: { isConnected: boolean }) => void>(),
+  locale: { languageTag: 'en-GB', temperatureUnit: 'celsius' },
+  calendar: { uses24hourClock: true, firstWeekday: 2, timeZone: 'Europe/London' },
+});
+
+/** The device and the server that the mocked native modules read. Each test gets new ones. */
+export const phone = freshPhone();
+
+export function resetPhone() {
+  Object.assign(phone, freshPhone());
+}

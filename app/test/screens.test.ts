@@ -1,0 +1,6 @@
+// Loading the app costs seconds for each test file, so the suites of all screens share this one.
+import './screens/account';
+import './screens/builder';
+import './screens/explore';
+import './screens/plan';
+import './screens/trips';

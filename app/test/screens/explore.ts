@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+
+import { launch, tap } from '../driver';
+import { phone } from '../phone';
+
+describe('Explore', () => {
+  it("leads with this month's best, and needs no server", async () => {
+    await launch();
+    expect(screen.getByText('At their best in May')).toBeOnTheScreen();
+    expect(screen.getByText('Portugal · 22° · Hills, tiles and river light')).toBeOnTheScreen();
+    expect(phone.api.calls).toEqual([]);
+  });
+
+  it('filters by category and region, and offers a way out of no matches', async () => {
+    await launch();
+    await tap('Beach', 'checkbox');
+    expect(screen.queryByText('Kyoto')).toBeNull();
+    await tap('All regions');
+    await tap('Asia', 'radio');
+    expect(screen.getByText('Nothing matches')).toBeOnTheScreen();
+    await tap('Show everywhere');
+    expect(screen.getByText('Kyoto')).toBeOnTheScreen();
+  });
+});
+
+describe('Destination', () => {
+  it('shows the guide, and says who wrote it', async () => {
+    await launch();
+    await tap('Lisbon, Portugal');
+    for (const text of ['3–5 nights', 'Apr–Jun, Sep', 'Fado after dark in Alfama', /model-written/])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('May, high 22°, low 14°, 7 days with rain, one of the best months'),
+    ).toBeOnTheScreen();
+  });
+
+  it("opens a sight, whose Directions go to the phone's own maps", async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await launch('explore/lisbon');
+    await tap(/^Fado Museum/);
+    for (const text of ['Mon', 'Closed', 'Tue – Sun', '10:00 – 18:00'])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    await tap('Directions');
+    expect(openURL).toHaveBeenLastCalledWith(
+      expect.stringMatching(Platform.OS === 'ios' ? /apple.*38\.7111/ : /google.*38\.7111/),
+    );
+  });
+
+  it('explains a link to a place with no guide', async () => {
+    await launch('explore/atlantis');
+    await tap('Explore');
+    expect(screen.getByText('Where to next?')).toBeOnTheScreen();
+  });
+});

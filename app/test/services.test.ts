@@ -1,0 +1,7 @@
+// One test file, for the same reason as screens.test.ts.
+import './services/editQueue';
+import './services/format';
+import './services/http';
+import './services/session';
+import './services/store';
+import './services/tripLibrary';

@@ -1,0 +1,65 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { onlineManager } from '@tanstack/react-query';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+
+import { phone as mockPhone, resetPhone } from './phone';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
+jest.mock('expo-linking', () => ({ createURL: () => 'daymark://' }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [mockPhone.locale],
+  getCalendars: () => [mockPhone.calendar],
+}));
+jest.mock('expo-secure-store', () => ({
+  getItem: (name: string) => mockPhone.keychain.get(name) ?? null,
+  setItem: (name: string, value: string) => mockPhone.keychain.set(name, value),
+}));
+jest.mock('@react-native-community/netinfo', () => ({
+  addEventListener: (listener: (state: { isConnected: boolean }) => void) => {
+    mockPhone.connectionListeners.add(listener);
+    listener(mockPhone);
+    return () => mockPhone.connectionListeners.delete(listener);
+  },
+}));
+jest.mock('react-native-mmkv', () => ({
+  createMMKV: ({ id }: { id: string }) => {
+    const file = () => mockPhone.disk.get(id) ?? mockPhone.disk.set(id, new Map()).get(id)!;
+    return {
+      getString: (key: string) => file().get(key),
+      getAllKeys: () => [...file().keys()],
+      remove: (key: string) => file().delete(key),
+      set: (key: string, value: string) => {
+        if (mockPhone.isDiskFull) throw new Error('No space left');
+        file().set(key, value);
+      },
+    };
+  },
+}));
+
+jest.mock('@/services/api/backend', () => ({
+  connect: (token?: string) => mockPhone.api.connect(token),
+}));
+jest.mock('@/lib/posterFiles', () => ({ findPosterFile: () => undefined }));
+jest.mock(
+  '../src/generated/destinations.json',
+  () => require('../../dev/app/sampleGuide').sampleDestinations,
+  { virtual: true },
+);
+
+// It warns that scroll views have no native node, which none has in Jest.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-05-01T09:00:00Z') });
+  resetPhone();
+  onlineManager.setOnline(true);
+});
