@@ -4,9 +4,12 @@ import { bookingInputSchema } from '../bookings/transport';
 import { travelModeSchema } from '../geo/travel';
 import { venueSchema } from '../places/venue';
 import { planChangeSchema } from '../plan/proposal';
+import { typedText } from '../text';
 import { picksSchema, unplacedSchema } from '../trips/picks';
 
 export const MAX_MESSAGE_LENGTH = 2000;
+
+export const messageTextSchema = typedText(MAX_MESSAGE_LENGTH).min(1, 'Type a message first');
 
 /** What the Assistant took a message to be about. `other` is out of scope. */
 export const topicSchema = z.enum([
@@ -74,9 +77,18 @@ export const replySchema = z.object({
 export const chatMessageSchema = replySchema.partial({ topic: true }).extend({
   id: z.uuid(),
   tripId: z.uuid(),
+  /** Its place in the trip's chat, from 1. A reply comes straight after its question. */
+  position: z.int(),
   role: z.enum(['user', 'assistant']),
   proposalState: z.enum(['none', 'pending', 'applied', 'discarded']),
+  /** Its proposal was applied and taken back, and now counts as discarded. */
+  isUndone: z.boolean(),
   createdAt: z.string(),
+});
+
+export const answerSchema = chatMessageSchema.extend({
+  /** The earlier message that a typed "yes", "no" or "undo that" acted on, as it now stands. */
+  actedOn: chatMessageSchema.optional(),
 });
 
 export type Topic = z.infer<typeof topicSchema>;
@@ -84,3 +96,4 @@ export type Proposal = z.infer<typeof proposalSchema>;
 export type PlaceCard = z.infer<typeof placeCardSchema>;
 export type Reply = z.infer<typeof replySchema>;
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
+export type Answer = z.infer<typeof answerSchema>;

@@ -32,8 +32,17 @@ export function proposeEdits(
   return { edits, before: touchedIn(plan), after: touchedIn(applyEdits(plan, edits).plan), venues };
 }
 
-/** False once a touched item was deleted or changed, or the edits would spoil a day. */
-export function stillHolds(trip: Plan & Surroundings, change: PlanChange): boolean {
+export type ConflictKey = Pick<Conflict, 'itemId' | 'kind'>;
+
+/**
+ * False once a touched item was deleted or changed, or the edits would spoil a day. An undo may
+ * bring back the `tolerated` conflicts, which the plan had before.
+ */
+export function stillHolds(
+  trip: Plan & Surroundings,
+  change: PlanChange,
+  tolerated: ConflictKey[] = [],
+): boolean {
   const current = change.before.flatMap(({ id }) => findItem(trip, id) ?? []);
   if (diffItems(change.before, current).length > 0) return false;
   try {
@@ -42,7 +51,7 @@ export function stillHolds(trip: Plan & Surroundings, change: PlanChange): boole
       change.edits,
     );
     return (
-      conflictsAdded(trip, plan).length === 0 &&
+      conflictsAdded(trip, plan).every((conflict) => isAmong(tolerated, conflict)) &&
       countRepeatedSights(plan) <= countRepeatedSights(trip)
     );
   } catch (error) {
@@ -59,9 +68,11 @@ export function conflictsAdded(
   const conflictsOf = (trip: Plan & Surroundings): Conflict[] =>
     everyDay(trip).flatMap((day) => findConflicts(day, trip));
   const known = conflictsOf(before);
-  return conflictsOf(after).filter(
-    ({ itemId, kind }) => !known.some((old) => old.itemId === itemId && old.kind === kind),
-  );
+  return conflictsOf(after).filter((conflict) => !isAmong(known, conflict));
+}
+
+function isAmong(conflicts: ConflictKey[], { itemId, kind }: ConflictKey): boolean {
+  return conflicts.some((other) => other.itemId === itemId && other.kind === kind);
 }
 
 function countRepeatedSights(plan: Plan): number {
