@@ -16,6 +16,7 @@ import { commonWords } from '@/words/common';
 import { dotted } from '@/words/grammar';
 
 import { linking } from './linking';
+import { navigatorRef } from './navigator';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer
+      ref={navigatorRef}
       theme={theme}
       linking={linking}
       documentTitle={{ formatter: (options) => dotted(options?.title, commonWords.appName) }}

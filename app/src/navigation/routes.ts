@@ -2,6 +2,8 @@ import type { CalendarDate } from '@daymark/core/time/dates';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { Gate } from '@/lib/gates';
+
 export type TabRoutes = { Explore: undefined; Trips: undefined; Account: undefined };
 
 export type StackRoutes = {
@@ -10,6 +12,8 @@ export type StackRoutes = {
   Builder: undefined;
   Trip: { tripId: string; tab?: string; day?: CalendarDate };
   Credits: undefined;
+  SignIn: Pick<Gate, 'reason'> | undefined;
+  Paywall: Pick<Gate, 'reason'> | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

@@ -9,7 +9,7 @@ export const userSchema = z.object({
   trialEndsAt: z.string().nullable(),
   homeTimeZone: z.string(),
   /** The country that issued it, once the traveller has said. */
-  passport: z.string().nullable(),
+  passport: z.string().nullable().default(null),
   createdAt: z.string(),
 });
 

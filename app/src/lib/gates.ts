@@ -1,0 +1,20 @@
+import type { Tier } from '@daymark/core/accounts/user';
+
+/** What the traveller was doing, which leads the screen that opens. */
+export type GateReason =
+  | 'second-trip'
+  | 'quota'
+  | 'picks'
+  | 'paste'
+  | 'assistant'
+  | 'add-booking'
+  | 'share'
+  | 'book-hotel'
+  | 'premium'
+  | 'session-ended';
+
+export type Gate = { needs: 'member' | 'premium'; reason?: GateReason };
+
+export function isEnough(tier: Tier, needs: Gate['needs']): boolean {
+  return needs === 'premium' ? tier === 'premium' : tier !== 'guest';
+}
