@@ -1,0 +1,68 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { TransportBooking } from '@daymark/core/bookings/transport';
+import { everyDay, everyItem, findDay } from '@daymark/core/plan/day';
+import { diffItems, type PlanEdit } from '@daymark/core/plan/edits';
+import {
+  type ConflictKey,
+  conflictsAdded,
+  type PlanChange,
+  proposeEdits,
+  stillHolds,
+} from '@daymark/core/plan/proposal';
+import { venueOf } from '@daymark/core/plan/surroundings';
+import type { TripDetail } from '@daymark/core/trips/trip';
+
+export type PickState = Pick<TripDetail, 'pickedSights' | 'ownSights' | 'unplaced'>;
+
+type Changed<Value> = { was: Value; became: Value };
+
+/** How to take back an applied proposal, and what must be as it left it for that to be safe. */
+export type Reversal = {
+  change: PlanChange;
+  /** The conflicts that the proposal ended, and that taking it back may therefore restore. */
+  tolerated: ConflictKey[];
+  titles: (Changed<string> & { dayId: string })[];
+  picks?: Changed<PickState>;
+  addedBooking?: TransportBooking;
+};
+
+export function reversalOf(before: TripDetail, after: TripDetail): Reversal {
+  const change = proposeEdits(after, diffItems(everyItem(after), everyItem(before)), {});
+  const venues = change.after.flatMap((item) => venueOf(item, before) ?? []);
+  const picks = { was: pickStateOf(before), became: pickStateOf(after) };
+  return {
+    change: { ...change, venues: Object.fromEntries(venues.map((venue) => [venue.id, venue])) },
+    tolerated: conflictsAdded(after, before).map(({ itemId, kind }) => ({ itemId, kind })),
+    titles: everyDay(before).flatMap(({ id, summary }) => {
+      const became = findDay(after, id)?.summary ?? summary;
+      return became === summary ? [] : { dayId: id, was: summary, became };
+    }),
+    picks: isDeepStrictEqual(picks.was, picks.became) ? undefined : picks,
+    addedBooking: after.bookings.find(({ id }) => !before.bookings.some((old) => old.id === id)),
+  };
+}
+
+export function canReverse(
+  trip: TripDetail,
+  { change, tolerated, picks, addedBooking }: Reversal,
+): boolean {
+  const chosen = ({ pickedSights, ownSights }: PickState): unknown => [pickedSights, ownSights];
+  return (
+    (!picks || isDeepStrictEqual(chosen(trip), chosen(picks.became))) &&
+    (!addedBooking || trip.bookings.some((booking) => isDeepStrictEqual(booking, addedBooking))) &&
+    stillHolds(trip, change, tolerated)
+  );
+}
+
+/** A day that has been given another title since keeps that one. */
+export function reversingEdits(trip: TripDetail, { change, titles }: Reversal): PlanEdit[] {
+  const retitles = titles
+    .filter(({ dayId, became }) => findDay(trip, dayId)?.summary === became)
+    .map(({ dayId, was }): PlanEdit => ({ op: 'retitle', dayId, summary: was }));
+  return [...change.edits, ...retitles];
+}
+
+function pickStateOf({ pickedSights, ownSights, unplaced }: TripDetail): PickState {
+  return { pickedSights, ownSights, unplaced };
+}
