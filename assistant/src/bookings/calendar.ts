@@ -23,7 +23,11 @@ export type Calendar = (token: DateToken) => Dated | undefined;
 export function createCalendar(scanned: Scan, today: CalendarDate, isInAmerica: boolean): Calendar {
   const dates = scanned.tokens.filter(isDate);
   const withYears = dates.filter(
-    ({ date, role }) => date.year && role !== 'aside' && role !== 'unlikely',
+    ({ date, role }) =>
+      date.year &&
+      Math.abs(date.year - Number(today.slice(0, 4))) <= 2 &&
+      role !== 'aside' &&
+      role !== 'unlikely',
   );
   const lead = monthFirstLead(scanned, dates, today, isInAmerica);
   const inOrder = (date: WrittenDate): WrittenDate =>

@@ -13,7 +13,8 @@ import { FIT, locate, type Reading } from '../places/locate';
 import { chooseRoute, toEnd } from '../places/route';
 import type { Side } from '../tokens/findPhrases';
 import type { Scan } from '../tokens/scan';
-import { means } from '../tokens/token';
+import { means, type Token } from '../tokens/token';
+import { isCorrection } from './findMoments';
 import { asTerminal, readOnTrip } from './tripStops';
 
 const POINTS = {
@@ -38,7 +39,7 @@ export function findEnds(
   type: TransportType,
   date: CalendarDate | undefined,
 ): Ends {
-  const stops = findStops(situation, scanned, type);
+  const stops = withoutCorrected(findStops(situation, scanned, type), scanned.tokens);
   const pairs = stops.flatMap((from) =>
     stops.flatMap((to) => {
       if (from.name === to.name || from.name.includes(to.name) || to.name.includes(from.name))
@@ -87,7 +88,7 @@ function findStops(situation: Situation, { phrases }: Scan, type: TransportType)
     .map((stop) => ({
       ...stop,
       code: undefined,
-      readings: readOnTrip(situation, type, stop.name, stop.readings),
+      readings: readOnTrip(situation, type, stop),
     }))
     .filter(({ name, readings, side, phrase }) => {
       const isLabelled = side ?? means(phrase.next, 'to');
@@ -95,10 +96,20 @@ function findStops(situation: Situation, { phrases }: Scan, type: TransportType)
       return (
         fit >= FIT.town ||
         (isLabelled &&
-          (fit >= FIT.partly || (name === phrase.text && side && /^\p{Lu}/u.test(name))))
+          name === phrase.text &&
+          (fit >= FIT.partly || (side && (/^\p{Lu}/u.test(name) || means(phrase.next, 'to')))))
       );
     })
     .sort((one, other) => one.at - other.at);
+}
+
+/** In "to Faro, sorry, to Porto", Faro is taken back. */
+function withoutCorrected(stops: Stop[], tokens: Token[]): Stop[] {
+  const turn = tokens.findLast(isCorrection)?.at ?? Infinity;
+  return stops.filter(
+    ({ at, side }) =>
+      at > turn || !side || !stops.some((later) => later.at > turn && later.side === side),
+  );
 }
 
 function toSpeltEnd(type: TransportType, stop: Stop, reading: Reading, stops: Stop[]): End {

@@ -24,18 +24,18 @@ export type Said = { date?: DateToken; minutes: number[] };
 /** When a message says that its journey leaves and arrives. A correction replaces what came before it. */
 export function findMoments(allTokens: Token[]): { depart: Said; arrive: Said } {
   const tokens = withoutWayBack(allTokens);
-  const isMeant = (token: Token, index: number): boolean =>
-    (token.role !== 'aside' || tokens[index - 1]?.key === 'by') && tokens[index - 1]?.key !== 'not';
-  const times = tokens.filter(isMeant).filter(isTime);
-  const [dates, clock] = [
-    split(tokens.filter(isMeant).filter(isDate), tokens),
-    split(times, tokens),
-  ];
+  const meant = tokens.filter((_, index) => tokens[index - 1]?.key !== 'not');
+  const times = toThePoint(meant.filter(isTime));
+  const [dates, clock] = [split(toThePoint(meant.filter(isDate)), tokens), split(times, tokens)];
   const said = (end: 'depart' | 'arrive'): Said => ({
     date: dates[end],
     minutes: clock[end] ? readingsOf(clock[end], times, tokens) : [],
   });
   return { depart: said('depart'), arrive: said('arrive') };
+}
+
+export function isCorrection({ key }: Token): boolean {
+  return CORRECTION.test(key);
 }
 
 /** "Out at 9, back at 6" is two journeys, and the offer is of the first. */
@@ -67,7 +67,7 @@ function split<Value extends Token>(
     const since = tokens.filter(({ at }) => at > (last?.at ?? 0) && at < value.at);
     const label = since.findLast((token) => means(token, 'depart', 'arrive'));
     const labelled = label && (means(label, 'arrive') ? 'arrive' : 'depart');
-    const corrected = since.some(({ key }) => CORRECTION.test(key)) ? last?.end : undefined;
+    const corrected = since.some(isCorrection) ? last?.end : undefined;
     last = { end: labelled ?? corrected ?? (found.depart ? 'arrive' : 'depart'), at: value.at };
     found[last.end] = value;
   }
@@ -92,4 +92,10 @@ function readingsOf(token: TimeToken, times: TimeToken[], tokens: Token[]): numb
         : late,
     ];
   return early < EARLIEST_USUAL_MINUTES ? [late, early] : [early, late];
+}
+
+/** "Booked on the 9:15" reads like an aside, and is one only if the message has another time. */
+function toThePoint<Value extends Token>(values: Value[]): Value[] {
+  const kept = values.filter(({ role }) => role !== 'aside');
+  return kept.length > 0 ? kept : values;
 }

@@ -24,7 +24,7 @@ const KEY_WORDS =
   tuesday, wednesday, thursday, friday, saturday, sunday, reference, confirmation`);
 
 const VERB_BEFORE_HOUR =
-  /\b(?:leav(?:es?|ing)|depart(?:s|ing)|arriv(?:es?|ing)|land(?:s|ing)|gets (?:in|there))(?= \d\d?(?:$|,| (?:and|on|gets|arr|lands)))/gim;
+  /\b((?:leav(?:es?|ing)|depart(?:s|ing)|arriv(?:es?|ing)|land(?:s|ing)|gets (?:in|there)))(?: at)? (\d\d?)(?=$|,| (?:and|on|gets|arr|lands))/gim;
 
 export type Rewritten = {
   text: string;
@@ -34,7 +34,9 @@ export type Rewritten = {
 
 /** Puts a chat message as a ticket would: "day 3" as a date, "quarter past nine" as 9:15, "fligth" mended. */
 export function rewriteMessage(typed: string, calendar: Calendar): Rewritten {
-  const message = typed.replace(/\b[a-z]{4,12}\b/gi, mended).replace(VERB_BEFORE_HOUR, '$& at');
+  const message = typed
+    .replace(/\b[a-z]{4,12}\b/gi, mended)
+    .replace(VERB_BEFORE_HOUR, '$1 at $2:00');
   const tokens = tokenise(message);
   const weekdays: Rewritten['weekdays'] = new Map();
   let [text, done] = ['', 0];
@@ -108,7 +110,7 @@ function datesOn(weekday: number, { all, today }: Calendar): CalendarDate[] {
 function readTime(cursor: Cursor): string | undefined {
   // Four figures may be a train's number, and "for 2" is a party.
   if (
-    /^\d{4}$/.test(cursor.peek()) ||
+    (/^\d{4}$/.test(cursor.peek()) && cursor.peek(-1) !== 'the') ||
     (cursor.peek(-1) === 'for' && /^[1-6]$/.test(cursor.peek()) && !/^[ap]m$/.test(cursor.peek(1)))
   )
     return undefined;

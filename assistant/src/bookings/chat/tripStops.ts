@@ -7,6 +7,7 @@ import type { Terminal } from '@daymark/core/places/terminal';
 import { foldText } from '@daymark/core/text';
 
 import type { Situation } from '../../situation';
+import type { Stop } from '../places/findStops';
 import { FIT, isMisspelling, type Reading, tellingWords } from '../places/locate';
 
 const NEAR_TRIP_KM = 400;
@@ -33,16 +34,26 @@ export function kmFromTrip({ trip }: Situation, point: Point): number {
 export function readOnTrip(
   situation: Situation,
   type: TransportType,
-  name: string,
-  inAtlas: Reading[],
+  { name, phrase, readings: inAtlas }: Stop,
 ): Reading[] {
-  const isTownsName = inAtlas.some(
-    ({ terminal, fit }) => terminal?.kind === 'town' && fit >= FIT.town,
-  );
+  const town = inAtlas.find(
+    ({ terminal, fit }) => terminal?.kind === 'town' && fit >= FIT.sure,
+  )?.terminal;
   const inGuides = knownPlaces(situation).flatMap(({ terminal, names }): Reading[] => {
     const suits = terminal.kind === HUB_KINDS[type];
-    const fit = Math.max(...names.map((each) => fitOfName(name, each, terminal, isTownsName)));
-    if (fit === 0 || (type === 'flight' && !suits)) return [];
+    const fit = Math.max(
+      ...names.map((each) =>
+        fitOfName(
+          name,
+          each,
+          terminal,
+          town !== undefined &&
+            (terminal.kind === 'town' || town.countryName === terminal.countryName),
+        ),
+      ),
+    );
+    const isStrayWord = name !== phrase.text && terminal.kind === 'town' && fit < FIT.terminal;
+    if (fit === 0 || isStrayWord || (type === 'flight' && !suits)) return [];
     return [
       {
         terminal,

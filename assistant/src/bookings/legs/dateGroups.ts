@@ -1,12 +1,13 @@
 import { addDays, type CalendarDate, daysBetween } from '@daymark/core/time/dates';
 
 import type { Calendar, Dated } from '../calendar';
+import { firstInstantAfter, instantOf } from '../draft';
 import { between, cheapest } from '../nearness';
 import {
-  type DateToken,
   gapBetween,
-  means,
+  isDate,
   type Role,
+  sectionHeadings,
   type TimeToken,
   type Token,
 } from '../tokens/token';
@@ -19,133 +20,125 @@ const COST = {
   wrongLabel: 40,
   rightLabel: -8,
   unlikely: 25,
-  past: 30,
+  untimely: 30,
   notParallel: 6,
-  inherited: 22,
+  arrivalsOwn: 22,
 };
 const SIDE_BY_SIDE_WORDS = 4;
-const SAME_LINE_WORDS = 12;
+const BESIDE_WORDS = 12;
 const DATES_TRIED = 4;
 const LONGEST_LEG_DAYS = 3;
+const FURTHEST_BOOKING_DAYS = 1000;
 
-type Day = Dated & Pick<Token, 'at' | 'line' | 'role'>;
+/** `isUntimely` is a date that has gone by or is years off, in a text with others that are not. */
+type Day = Dated & Pick<Token, 'at' | 'line' | 'role'> & { isUntimely: boolean };
 
-export type GroupDates = Partial<Dated> & { arriveDate?: CalendarDate; isInherited?: boolean };
+/** `wordsAway` is how far the date stands from the time, and is missing when it came from the leg before. */
+export type GroupDates = Partial<Dated> & { arriveDate?: CalendarDate; wordsAway?: number };
 
 /** Finds each leg's days. A date may head several legs, stand beside each time, or follow them. */
 export function dateGroups(
   groups: Group[],
   tokens: Token[],
-  dates: DateToken[],
   calendar: Calendar,
   today: CalendarDate,
 ): GroupDates[] {
-  const all = dates.flatMap((token): Day[] => {
-    const dated = calendar(token);
-    return dated ? [{ ...dated, at: token.at, line: token.line, role: token.role }] : [];
-  });
-  const days = all.filter(({ role }) => role !== 'aside');
-  const sections = tokens.filter(
-    (token) => means(token, 'return', 'outward') && /[\n\t]/.test(token.lead),
-  );
-  const earliest = days.some(({ date }) => date > today) ? addDays(today, 1) : '';
-
+  const days = listDays(tokens, calendar, today);
+  const sections = sectionHeadings(tokens);
   const results: GroupDates[] = [];
   let usedUpTo = 0;
-  let doDatesFollow = false;
-  groups.forEach((group, index) => {
-    const { depart, arrive } = group;
-    const [next, previous, earlier] = [groups[index + 1], groups[index - 1], results.at(-1)];
-    const limit =
-      between(sections, (arrive ?? depart).at, next?.depart.at ?? group.end)[0]?.at ??
-      next?.depart.at ??
-      Infinity;
-    const before = between(days, usedUpTo, depart.at).slice(-DATES_TRIED);
-    // Once dates are seen to head their legs, one on a later line is the next leg's.
-    const after = between(days, depart.at, limit).filter(
-      (day) =>
-        !earlier?.date ||
-        doDatesFollow ||
-        day.at < group.end ||
-        day.line === (arrive ?? depart).line,
-    );
-    const day = chooseDay(
-      group,
-      before,
-      after,
-      earliest,
-      earlier?.date ? COST.inherited : Infinity,
-    );
-    const arriveDay =
-      arrive &&
-      cheapest(
-        [...before, ...after].filter(({ at }) => at > (day?.at ?? 0)),
-        (each) => costOf(each, arrive, 'arrive', earliest),
-      );
-    const isArrivals =
-      arriveDay &&
-      (arriveDay.at < arrive.at || arriveDay.line === arrive.line || (day && day.at > depart.at)) &&
-      daysBetween(day?.date ?? arriveDay.date, arriveDay.date) <=
-        (group.type === 'cruise' ? Infinity : LONGEST_LEG_DAYS) &&
-      (arriveDay.at < arrive.at || gapBetween(arriveDay, arrive) <= SAME_LINE_WORDS) &&
-      arriveDay.role !== 'depart';
+  let mayFollow = true;
 
+  groups.forEach((group, index) => {
+    const { depart, arrive = depart, end } = group;
+    const [previous, next, earlier] = [groups[index - 1], groups[index + 1], results.at(-1)];
+    const limit = next
+      ? (between(sections, arrive.at, next.depart.at)[0] ?? next.depart).at
+      : Infinity;
+    const near = [
+      ...between(days, usedUpTo, depart.at).slice(-DATES_TRIED),
+      // Once dates are seen to head their legs, one on a later line is the next leg's.
+      ...between(days, depart.at, limit)
+        .filter((day, rank) => rank < DATES_TRIED || gapBetween(day, arrive) <= BESIDE_WORDS)
+        .filter(({ at, line }) => mayFollow || at < end || line === arrive.line),
+    ];
+    const day = chooseDay(group, near, earlier?.date !== undefined);
+    const arriveDay = chooseArrivalDay(group, near, day);
     const dated = day
-      ? withDaysLater(day, depart)
+      ? ownDates(day, depart)
       : previous && earlier && inherit(group, previous, earlier);
-    results.push({
-      ...dated,
-      arriveDate: isArrivals ? arriveDay.date : markedArrival(group, dated?.date),
-    });
-    if (day) doDatesFollow = day.at > depart.at;
-    usedUpTo = Math.max((arrive ?? depart).at, day?.at ?? 0, isArrivals ? arriveDay.at : 0);
+    results.push({ ...dated, arriveDate: arriveDay?.date ?? markedArrival(group, dated?.date) });
+    if (day) mayFollow = day.at > depart.at;
+    usedUpTo = Math.max(arrive.at, day?.at ?? 0, arriveDay?.at ?? 0);
   });
   return results;
 }
 
-/** `mostFollowing` is the highest cost at which a date after the time is better than none. */
-function chooseDay(
-  { depart, arrive }: Group,
-  before: Day[],
-  after: Day[],
-  earliest: CalendarDate,
-  mostFollowing: number,
-): Day | undefined {
-  const days = [...before, ...after.slice(0, DATES_TRIED)];
-  const cost = (day: Day): number => {
-    const twin = days[days.indexOf(day) + 1];
-    const isParallel =
-      arrive &&
-      twin &&
-      twin.line - arrive.line === day.line - depart.line &&
-      twin.at < arrive.at === day.at < depart.at;
-    const isArrivalsOwn =
-      arrive &&
-      day.at > depart.at &&
-      day.line !== depart.line &&
-      gapBetween(day, arrive) < gapBetween(day, depart);
-    const total =
-      costOf(day, depart, 'depart', earliest) +
-      (isParallel ? 0 : COST.notParallel + (isArrivalsOwn ? COST.inherited : 0));
-    return day.at > depart.at &&
-      total > mostFollowing &&
-      (!arrive || day.at < arrive.at) &&
-      !isParallel
-      ? Infinity
-      : total;
-  };
-  const day = cheapest(days, cost);
-  const left = day && days[days.indexOf(day) - 1];
-  const isSecondOfPair =
-    left &&
-    day.at < depart.at &&
-    gapBetween(left, day) <= SIDE_BY_SIDE_WORDS &&
-    left.date >= earliest &&
-    [0, 1, 2].includes(daysBetween(left.date, day.date));
-  return isSecondOfPair && (day.line !== depart.line || left.line === day.line) ? left : day;
+function listDays(tokens: Token[], calendar: Calendar, today: CalendarDate): Day[] {
+  const days = tokens.filter(isDate).flatMap((token) => {
+    const dated = token.role === 'aside' ? undefined : calendar(token);
+    return dated ? { ...dated, at: token.at, line: token.line, role: token.role } : [];
+  });
+  const isTimely = ({ date }: Dated): boolean =>
+    date > today && daysBetween(today, date) < FURTHEST_BOOKING_DAYS;
+  const hasTimely = days.some(isTimely);
+  return days.map((day) => ({ ...day, isUntimely: hasTimely && !isTimely(day) }));
 }
 
-function costOf(day: Day, time: TimeToken, wanted: Role, earliest: CalendarDate): number {
+function chooseDay({ depart, arrive }: Group, days: Day[], canInherit: boolean): Day | undefined {
+  const day = cheapest(days, (each) => {
+    const twin = days[days.indexOf(each) + 1];
+    const cost = costOf(each, depart, 'depart');
+    if (!arrive) return cost;
+    const isParallel =
+      twin &&
+      twin.line - arrive.line === each.line - depart.line &&
+      twin.at < arrive.at === each.at < depart.at;
+    const isArrivalsOwn =
+      each.at > depart.at &&
+      each.at < arrive.at &&
+      each.line !== depart.line &&
+      gapBetween(each, arrive) < gapBetween(each, depart);
+    if (isParallel) return cost;
+    return (
+      cost + COST.notParallel + (isArrivalsOwn ? (canInherit ? Infinity : COST.arrivalsOwn) : 0)
+    );
+  });
+  // Of two dates side by side above two times, the first is the departure's.
+  const left = day && days[days.indexOf(day) - 1];
+  if (!left || left.isUntimely || day.at > depart.at || gapBetween(left, day) > SIDE_BY_SIDE_WORDS)
+    return day;
+  return isWithinLeg(left, day) && (day.line !== depart.line || left.line === day.line)
+    ? left
+    : day;
+}
+
+function chooseArrivalDay(
+  { type, depart, arrive }: Group,
+  days: Day[],
+  leaving: Day | undefined,
+): Day | undefined {
+  if (!arrive) return undefined;
+  const doDatesFollow = leaving !== undefined && leaving.at > depart.at;
+  const possible = days.filter((day) => {
+    if (day.role === 'depart' || day.at <= (leaving?.at ?? 0)) return false;
+    if (leaving && type !== 'cruise' && !isWithinLeg(leaving, day)) return false;
+    return (
+      day.at < arrive.at ||
+      (gapBetween(day, arrive) <= BESIDE_WORDS &&
+        (doDatesFollow ||
+          (day.line === arrive.line && gapBetween(day, arrive) <= SIDE_BY_SIDE_WORDS)))
+    );
+  });
+  return cheapest(possible, (day) => costOf(day, arrive, 'arrive'));
+}
+
+function isWithinLeg(leaving: Day, arriving: Day): boolean {
+  const days = daysBetween(leaving.date, arriving.date);
+  return days >= 0 && days <= LONGEST_LEG_DAYS;
+}
+
+function costOf(day: Day, time: TimeToken, wanted: Role): number {
   const gap = gapBetween(day, time);
   const label =
     day.role === 'unlikely'
@@ -153,48 +146,51 @@ function costOf(day: Day, time: TimeToken, wanted: Role, earliest: CalendarDate)
       : day.role === wanted
         ? COST.rightLabel
         : COST.wrongLabel;
-  const place =
-    day.line === time.line && gap <= SAME_LINE_WORDS
-      ? 0
-      : COST.otherLine + (day.at > time.at ? COST.following : 0);
+  const isBeside = day.line === time.line && gap <= BESIDE_WORDS;
+  const place = isBeside ? 0 : COST.otherLine + (day.at > time.at ? COST.following : 0);
   // A heading stays in force for a long way.
   return (
     (day.at < time.at ? gap / 2 : gap) +
     place +
     (day.role ? label : 0) +
-    (day.date < earliest ? COST.past : 0)
+    (day.isUntimely && !isBeside ? COST.untimely : 0)
   );
 }
 
-/** "09:40 +1" under the heading of the journey's first day. */
-function withDaysLater({ date, otherDate, line }: Day, depart: TimeToken): Dated {
-  const days = line === depart.line ? 0 : (depart.time.daysLater ?? 0);
-  return { date: addDays(date, days), otherDate: otherDate && addDays(otherDate, days) };
+/** "09:40 +1" may stand under the heading of the journey's first day. */
+function ownDates(day: Day, depart: TimeToken): GroupDates {
+  return {
+    ...shifted(day, day.line === depart.line ? 0 : (depart.time.daysLater ?? 0)),
+    wordsAway: gapBetween(day, depart),
+  };
 }
 
 /** A leg with no date of its own leaves after the one before it has arrived. */
-function inherit(
-  { depart }: Group,
-  previous: Group,
-  { date, otherDate, arriveDate }: GroupDates,
-): GroupDates {
-  if (!date) return {};
+function inherit({ depart: { time } }: Group, previous: Group, dates: GroupDates): GroupDates {
   const [left, arrived] = [previous.depart.time, (previous.arrive ?? previous.depart).time];
-  const isWestward =
-    (previous.route.to.terminal?.lng ?? 0) < (previous.route.from.terminal?.lng ?? 0);
-  const isOvernight =
-    arrived.minutes < left.minutes - (isWestward && previous.type === 'flight' ? 180 : 0);
-  const daysAboard = arriveDate ? daysBetween(date, arriveDate) : Number(isOvernight);
-  const days = depart.time.daysLater
-    ? depart.time.daysLater - (left.daysLater ?? 0)
-    : daysAboard +
-      Number(depart.time.minutes < arrived.minutes && depart.time.minutes !== left.minutes);
-  const shift = depart.time.minutes === left.minutes ? 0 : days;
-  return {
-    date: addDays(date, shift),
-    otherDate: otherDate && addDays(otherDate, shift),
-    isInherited: true,
-  };
+  if (!dates.date || time.minutes === left.minutes) return shifted(dates, 0);
+  if (time.daysLater) return shifted(dates, time.daysLater - (left.daysLater ?? 0));
+  const isOvernight = arrived.minutes < left.minutes;
+  const daysAboard = dates.arriveDate
+    ? daysBetween(dates.date, dates.arriveDate)
+    : (daysByZones(previous, dates.date) ?? Number(isOvernight));
+  return shifted(dates, daysAboard + Number(time.minutes < arrived.minutes));
+}
+
+function daysByZones(
+  { depart, arrive, route: { from, to } }: Group,
+  date: CalendarDate,
+): number | undefined {
+  if (!arrive || !from.terminal || !to.terminal) return undefined;
+  const departAt = instantOf(date, depart.time.minutes, from.terminal.timeZone);
+  return daysBetween(
+    date,
+    firstInstantAfter(departAt, arrive.time.minutes, to.terminal.timeZone).slice(0, 10),
+  );
+}
+
+function shifted({ date, otherDate }: Partial<Dated>, days: number): Partial<Dated> {
+  return { date: date && addDays(date, days), otherDate: otherDate && addDays(otherDate, days) };
 }
 
 function markedArrival(

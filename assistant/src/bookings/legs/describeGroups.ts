@@ -7,6 +7,7 @@ import type { Reference, Service, Token } from '../tokens/token';
 import type { Carrier } from '../words/lexicon';
 import type { Group } from './scoreGroup';
 import { shareOut } from './shareOut';
+import type { TransportAt } from './transportAt';
 
 const REACH_WORDS = { service: 60, unsureService: 25, carrier: 14, reference: 60 };
 
@@ -18,14 +19,21 @@ export type Description = {
 };
 
 /** Finds each leg's carrier, number and reference. */
-export function describeGroups(groups: Group[], tokens: Token[]): Description[] {
+export function describeGroups(
+  groups: Group[],
+  tokens: Token[],
+  transportAt: TransportAt,
+): Description[] {
   const sure = byType(
     tokens,
     ({ service }, type) => service?.isSure && (service.type ?? type) === type,
   );
   const any = byType(tokens, ({ service }, type) => service && (service.type ?? type) === type);
-  const carriers = byType(tokens, ({ carrier }, type) => carrier?.type === type);
-  const references = bestReferences(tokens);
+  const carriers = byType(
+    tokens,
+    ({ carrier }, type) => carrier && (carrier.type ? carrier.type === type : type !== 'flight'),
+  );
+  const references = referencesByType(groups, tokens, transportAt);
 
   const sureServices = shareOut(groups, sure, REACH_WORDS.service);
   const anyServices = shareOut(groups, any, REACH_WORDS.unsureService);
@@ -33,17 +41,17 @@ export function describeGroups(groups: Group[], tokens: Token[]): Description[] 
     ? sureServices
     : anyServices.map((token, index) => token ?? sureServices[index]);
   const nearCarriers = shareOut(groups, carriers, REACH_WORDS.carrier);
-  const nearReferences = shareOut(groups, () => references, REACH_WORDS.reference);
+  const nearReferences = shareOut(groups, references, REACH_WORDS.reference);
 
   return groups.map((group, index) => {
     const service = (services[index] ?? (groups.length === 1 ? sure(group)[0] : undefined))
       ?.service;
     const carrier =
       service?.carrier ?? (nearCarriers[index] ?? latest(carriers(group), group.start))?.carrier;
-    const own = references.find(
+    const own = references(group).find(
       ({ reference }) => carrier && reference?.carrier?.name === carrier.name,
     );
-    const near = nearReferences[index] ?? latest(references, group.start);
+    const near = nearReferences[index] ?? latest(references(group), group.start);
     const isOthers = near?.reference?.carrier?.name !== carrier?.name;
     return describe(group.type, service, carrier, ((isOthers && own) || near)?.reference);
   });
@@ -71,6 +79,25 @@ function describe(
   if (reference?.rank === UNLABELLED_RANK) doubtful.push('reference');
   const number = lacksCode ? `${carrier?.code ?? ''}${Number(service?.number)}` : service?.number;
   return { carrier, number, reference: reference?.code, doubtful };
+}
+
+/** In an itinerary of flights and trains, each kind has references of its own. */
+function referencesByType(
+  groups: Group[],
+  tokens: Token[],
+  transportAt: TransportAt,
+): (group: Group) => Token[] {
+  const types = [...new Set(groups.map(({ type }) => type))];
+  const overall = bestReferences(tokens);
+  const lists = new Map(
+    types.map((type) => {
+      const own = tokens.filter(
+        ({ reference, at }) => types.length > 1 && reference?.rank && transportAt(at) === type,
+      );
+      return [type, own.length > 0 ? bestReferences(own) : overall];
+    }),
+  );
+  return ({ type }) => lists.get(type) ?? [];
 }
 
 function bestReferences(tokens: Token[]): Token[] {

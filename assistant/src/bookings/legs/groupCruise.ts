@@ -7,13 +7,14 @@ import { gapBetween, type TimeToken } from '../tokens/token';
 import { REACH_WORDS } from './groupLegs';
 import type { Group } from './scoreGroup';
 
-const WORDS_WORTH = { sameLine: 20, label: 8, comingFirst: 3 };
+const WORDS_WORTH = { sameLine: 20, label: 8, sure: 5, comingFirst: 3 };
 const STOPS_EACH_SIDE = 3;
 const PORT_WITHIN_WORDS = 16;
 
 /** A cruise is one leg, from the first of its ports' times to the last. */
 export function groupCruise(times: TimeToken[], stops: Stop[]): Group[] {
-  const ports = stops.filter(({ readings, side }) => (readings[0]?.fit ?? 0) >= FIT.sure || side);
+  const isSure = ({ readings }: Stop): boolean => (readings[0]?.fit ?? 0) >= FIT.sure;
+  const ports = stops.filter((stop) => isSure(stop) || (stop.side ?? stop.phrase.previous?.date));
   const portOf = (time: TimeToken, side: Side): Stop | undefined =>
     cheapest(
       around(ports, time.at, STOPS_EACH_SIDE).filter(
@@ -22,11 +23,16 @@ export function groupCruise(times: TimeToken[], stops: Stop[]): Group[] {
       (port) =>
         gapBetween(port, time) -
         Number(port.line === time.line) * WORDS_WORTH.sameLine -
+        Number(isSure(port)) * WORDS_WORTH.sure -
         Number(port.side === side) * WORDS_WORTH.label -
         Number(port.at < time.at) * WORDS_WORTH.comingFirst,
     );
 
-  const calls = times.filter((time) => time.role !== 'unlikely' && portOf(time, 'from'));
+  const atPorts = times.filter(
+    (time) => time.role !== 'unlikely' && (time.role ?? !time.isInProse) && portOf(time, 'from'),
+  );
+  const inRows = atPorts.filter((time) => portOf(time, 'from')?.line === time.line);
+  const calls = inRows.length > 2 ? inRows : atPorts;
   const depart = calls.find(({ role }) => role !== 'arrive');
   if (!depart) return [];
   const later = calls.filter(({ at }) => at > depart.at);
@@ -49,6 +55,7 @@ export function groupCruise(times: TimeToken[], stops: Stop[]): Group[] {
       arrive,
       route,
       score: route.fit,
+      isUnbelievable: false,
       start: depart.at,
       end: (arrive ?? depart).at,
     },

@@ -6,7 +6,7 @@ import { gapBetween, type TimeToken } from '../tokens/token';
 import type { Group, Scorer } from './scoreGroup';
 
 export const REACH_WORDS = 70;
-const STOPS_EACH_SIDE = 5;
+const STOPS_EACH_SIDE = 7;
 /** A stray time, such as a duration, may stand between a leg's two. */
 const ARRIVALS_TRIED = 2;
 

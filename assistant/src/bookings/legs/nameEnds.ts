@@ -19,12 +19,18 @@ export function nameEnd(type: TransportType, stop: Stop, reading: Reading, stops
     const coded = around(stops, stop.at, STOPS_EACH_SIDE).find(
       ({ name, code }) => code && foldText(name) === foldText(stop.name),
     );
-    return toEnd(type, { name: stop.name, code: stop.code ?? coded?.code }, reading);
+    return toEnd(
+      type,
+      { name: withTown(stop, reading, stops), code: stop.code ?? coded?.code },
+      reading,
+    );
   }
 
-  const sameCity = around(stops, stop.at, STOPS_EACH_SIDE).filter(
-    ({ readings: [best] }) => best?.terminal && distanceKm(best.terminal, terminal) < SAME_CITY_KM,
-  );
+  const sameCity = around(stops, stop.at, STOPS_EACH_SIDE).filter((each) => {
+    const other = each.readings[0]?.terminal;
+    const isAkin = other?.townName === terminal.townName || gapBetween(each, stop) <= BESIDE_WORDS;
+    return other && isAkin && distanceKm(other, terminal) < SAME_CITY_KM;
+  });
   const nearest = (some: Stop[]): Stop | undefined =>
     cheapest(some, (each) => gapBetween(each, stop));
   const printedCode = nearest(
@@ -52,9 +58,30 @@ export function nameEnd(type: TransportType, stop: Stop, reading: Reading, stops
     nearest(names.filter(({ readings }) => !readings[0]?.isExact)) ??
     nearest(names) ??
     stop;
-  return toEnd(type, named, { ...airport, fit: Math.max(airport.fit, reading.fit) });
+  const code = stop.code ?? named.code;
+  return toEnd(
+    type,
+    { name: named.name, code },
+    {
+      ...airport,
+      isExact: code?.length === 3 && !printedCode ? false : airport.isExact,
+      fit: Math.max(airport.fit, reading.fit),
+    },
+  );
 }
 
 function isCode({ name, readings }: Stop): boolean {
   return name.toUpperCase() === readings[0]?.terminal?.code;
+}
+
+/** The whole of "Paris - Bercy Seine". */
+function withTown(stop: Stop, { terminal }: Reading, stops: Stop[]): string {
+  const [before] = around(stops, stop.at, 1);
+  const isItsTown =
+    before?.line === stop.line &&
+    before.phrase !== stop.phrase &&
+    before.readings[0]?.terminal?.townName === terminal?.townName;
+  return terminal && isItsTown && stop.phrase.words[0]?.lead === ' - '
+    ? `${before.name} ${stop.name}`
+    : stop.name;
 }

@@ -1,5 +1,4 @@
 import type { Atlas } from '@daymark/atlas/atlas';
-import type { TransportType } from '@daymark/core/bookings/transport';
 
 import type { Calendar } from '../calendar';
 import type { Draft } from '../draft';
@@ -8,23 +7,26 @@ import { createStopFinder } from '../places/findStops';
 import { FIT } from '../places/locate';
 import { chooseRoute } from '../places/route';
 import type { Scan } from '../tokens/scan';
-import { gapBetween, isDate } from '../tokens/token';
+import { gapBetween, isDate, type Token } from '../tokens/token';
 import { describeWhole } from './describeGroups';
 import { nameEnd } from './nameEnds';
+import type { TransportAt } from './transportAt';
 
 const MOST_PHRASES_READ = 25;
+const CARRIER_WITHIN_WORDS = 50;
 
 /** An open ticket or a receipt has a reference and a route, but no times. */
 export function readUntimed(
   atlas: Atlas,
   { tokens, phrases, isCased }: Scan,
-  transportAt: (at: number) => TransportType | undefined,
+  transportAt: TransportAt,
   calendar: Calendar,
 ): Draft[] {
   const type = transportAt(0);
   if (!type) return [];
   const description = describeWhole(type, tokens);
-  if (!description.reference || description.doubtful.includes('reference')) return [];
+  const { reference, carrier, number, doubtful } = description;
+  if (!reference || doubtful.includes('reference') || !(carrier ?? number)) return [];
 
   const finder = createStopFinder(atlas, phrases, isCased);
   const stops = phrases
@@ -38,7 +40,10 @@ export function readUntimed(
     return to?.line === from.line && to.phrase.words[0]?.lead.endsWith(' - ');
   });
   const [from, to] = [stops[index], stops[index + 1]];
-  if (!from || !to) return [];
+  const isNear = (token: Token): boolean =>
+    from !== undefined && gapBetween(token, from) <= CARRIER_WITHIN_WORDS;
+  if (!from || !to || !tokens.some((token) => (token.carrier ?? token.service) && isNear(token)))
+    return [];
 
   const route = chooseRoute(type, from.readings, to.readings);
   const dates = tokens.filter(isDate).filter(({ role }) => !role || role === 'depart');

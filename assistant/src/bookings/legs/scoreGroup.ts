@@ -3,14 +3,15 @@ import { MINUTES_A_DAY } from '@daymark/core/time/clock';
 import type { CalendarDate } from '@daymark/core/time/dates';
 import { IANAZone } from 'luxon';
 
+import { between } from '../nearness';
 import type { Stop } from '../places/findStops';
 import { chooseRoute, type Route } from '../places/route';
 import { isBelievable } from '../timeAboard';
 import type { Side } from '../tokens/findPhrases';
-import { gapBetween, means, type Role, type TimeToken } from '../tokens/token';
+import { gapBetween, means, type Role, type TimeToken, type Token } from '../tokens/token';
 
 const POINTS = {
-  anyGroup: -2,
+  anyGroup: -0.5,
   bothTimes: 3.5,
   rightSide: 1.2,
   wrongSide: -2.5,
@@ -23,8 +24,13 @@ const POINTS = {
   /** Each stop stands in the same relation to its time. */
   parallel: 1.2,
   sameLines: 1,
+  /** A route more often heads its times than follows them. */
+  stopsLast: -1.2,
+  acrossSections: -2.5,
   stopWord: 0.5,
+  inLaterProse: -3,
   dashed: 0.6,
+  routeBroken: -2.5,
   aWordApart: -0.07,
 };
 /** So that one leg with two times beats two legs with one each. */
@@ -32,12 +38,18 @@ const SHARE_WITH_ONE_TIME = 0.35;
 
 type Parts = { type: TransportType; from: Stop; to: Stop; depart: TimeToken; arrive?: TimeToken };
 
-export type Group = Parts & { route: Route; score: number; start: number; end: number };
+export type Group = Parts & {
+  route: Route;
+  score: number;
+  start: number;
+  end: number;
+  isUnbelievable: boolean;
+};
 
 /** Undefined when the parts make no leg. */
 export type Scorer = (parts: Parts) => Group | undefined;
 
-export function createScorer(today: CalendarDate): Scorer {
+export function createScorer(today: CalendarDate, sections: Token[]): Scorer {
   const offsets = new Map<string, number[]>();
   /** The date is not known yet, so both winter's and summer's. */
   const offsetsOf = (zone: string): number[] => {
@@ -64,7 +76,10 @@ export function createScorer(today: CalendarDate): Scorer {
     const fits = here.some((offset, season) => {
       const apart = arrive.time.minutes - depart.time.minutes + offset - (there[season] ?? 0);
       const minutes = (apart + 2 * MINUTES_A_DAY) % MINUTES_A_DAY;
-      return isBelievable(type, km, minutes) || isBelievable(type, km, minutes + MINUTES_A_DAY);
+      return (
+        isBelievable(type, km, minutes) ||
+        (minutes > 0 && isBelievable(type, km, minutes + MINUTES_A_DAY))
+      );
     });
     return fits ? POINTS.believable : POINTS.unbelievable;
   };
@@ -72,19 +87,21 @@ export function createScorer(today: CalendarDate): Scorer {
   return (parts) => {
     const { type, from, to, depart, arrive } = parts;
     const isInOrder = from.at < to.at || (from.side === 'from' && to.side === 'to');
-    if (!isInOrder || from.name === to.name) return undefined;
+    if (!isInOrder || from.name === to.name || isStray(parts)) return undefined;
     const route = routeOf(type, from, to);
+    const start = Math.min(from.at, to.at, depart.at);
+    const end = Math.max(from.at, to.at, (arrive ?? depart).at);
+    const forDuration = pointsForDuration(parts, route);
+    const forSections = between(sections, start, end).length > 0 ? POINTS.acrossSections : 0;
     const points =
       POINTS.anyGroup +
       route.fit +
       pointsForLabels(parts) +
       pointsForLayout(parts) +
-      pointsForDuration(parts, route);
+      forDuration +
+      forSections;
     if (points <= 0) return undefined;
-    const [start, end] = [
-      Math.min(from.at, to.at, depart.at),
-      Math.max(from.at, to.at, (arrive ?? depart).at),
-    ];
+    const score = points * (arrive ? 1 : SHARE_WITH_ONE_TIME);
     return {
       type,
       from,
@@ -94,14 +111,33 @@ export function createScorer(today: CalendarDate): Scorer {
       route,
       start,
       end,
-      score: points * (arrive ? 1 : SHARE_WITH_ONE_TIME),
+      score,
+      isUnbelievable: forDuration < 0,
     };
   };
 }
 
+/** An unlabelled time in running text belongs to no stop outside its own sentence. */
+function isStray({ from, to, depart, arrive }: Parts): boolean {
+  const sentences = [from, to].map(({ phrase }) => phrase.words[0]?.sentence);
+  return [depart, arrive].some(
+    (time) =>
+      time?.isInProse &&
+      time.role !== 'depart' &&
+      time.role !== 'arrive' &&
+      (!sentences.includes(time.sentence) || !depart.isInProse),
+  );
+}
+
 function pointsForLabels({ from, to, depart, arrive }: Parts): number {
-  const forStop = ({ side, phrase }: Stop, wanted: Side): number =>
+  const forStop = ({ side, impliedSide, phrase }: Stop, wanted: Side): number =>
+    (side || (impliedSide ?? wanted) === wanted ? 0 : POINTS.wrongSide) +
     (side ? (side === wanted ? POINTS.rightSide : POINTS.wrongSide) : 0) +
+    (phrase.words.some(
+      ({ isInProse }) => isInProse && !depart.isInProse && phrase.line > (arrive ?? depart).line,
+    )
+      ? POINTS.inLaterProse
+      : 0) +
     (phrase.words.some((word) => means(word, 'stop')) ? POINTS.stopWord : 0);
   const forTime = (role: Role | undefined, wanted: Role): number => {
     if (role === 'unlikely') return POINTS.unlikelyTime;
@@ -116,11 +152,21 @@ function pointsForLabels({ from, to, depart, arrive }: Parts): number {
 }
 
 function pointsForLayout({ from, to, depart, arrive }: Parts): number {
+  // In "York to Leeds", Leeds pairs with the name on its own line.
+  const isRouteBroken =
+    !from.side &&
+    from.line !== to.line &&
+    means(to.phrase.previous, 'to') &&
+    to.phrase.previous?.lead === ' ';
   const isDashed =
-    from.line === to.line && (from.phrase === to.phrase || to.phrase.words[0]?.lead.includes('-'));
+    from.line === to.line &&
+    (from.phrase === to.phrase ||
+      from.phrase.next === to.phrase.previous ||
+      to.phrase.words[0]?.lead.includes('-'));
   const points =
     (gapBetween(from, depart) + gapBetween(to, arrive ?? depart)) * POINTS.aWordApart +
-    (isDashed ? POINTS.dashed : 0);
+    (isDashed ? POINTS.dashed : 0) +
+    (isRouteBroken ? POINTS.routeBroken : 0);
   if (!arrive) return points;
   const isParallel =
     from.line - depart.line === to.line - arrive.line && from.at < depart.at === to.at < arrive.at;
@@ -130,6 +176,7 @@ function pointsForLayout({ from, to, depart, arrive }: Parts): number {
     (gapBetween(depart, arrive) * POINTS.aWordApart) / 2 +
     (depart.time.style === arrive.time.style ? 0 : POINTS.unlikeStyles) +
     (isParallel ? POINTS.parallel : 0) +
+    (from.line > arrive.line ? POINTS.stopsLast : 0) +
     (from.line === depart.line && to.line === arrive.line ? POINTS.sameLines : 0)
   );
 }

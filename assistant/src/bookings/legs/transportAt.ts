@@ -12,13 +12,12 @@ const SIGNS_EACH_SIDE = 12;
 /** What the whole text's signs count for, shared among the types. */
 const WHOLE_TEXT_WEIGHT = 2;
 
+export type TransportAt = (at: number) => TransportType | undefined;
+
 type Sign = { at: number; type: TransportType; weight: number };
 
 /** Says what kind of vehicle the text is about at any point, by the signs round it and in the whole. */
-export function createTransportFinder(
-  atlas: Atlas,
-  tokens: Token[],
-): (at: number) => TransportType | undefined {
+export function createTransportFinder(atlas: Atlas, tokens: Token[]): TransportAt {
   const signs = tokens.flatMap((token) => signOf(atlas, token) ?? []);
   const weightOf = (some: Sign[]): number => some.reduce((sum, { weight }) => sum + weight, 0);
   const shares = transportTypeSchema.options
@@ -45,7 +44,8 @@ function signOf(atlas: Atlas, token: Token): Sign | undefined {
   const { at, service, carrier, brand, meanings, key, lead } = token;
   if (service?.type)
     return { at, type: service.type, weight: service.isSure ? WEIGHTS.service : WEIGHTS.word };
-  if (carrier ?? brand) return { at, type: carrier?.type ?? 'train', weight: WEIGHTS.carrier };
+  if (carrier?.type ?? brand)
+    return { at, type: carrier?.type ?? 'train', weight: WEIGHTS.carrier };
   const type = typeMeant(meanings);
   // A coach is also part of a train, and a class on a plane.
   if (type)

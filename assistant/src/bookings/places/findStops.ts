@@ -19,6 +19,8 @@ export type Stop = {
   at: number;
   line: number;
   side?: Side;
+  /** From its position in a route such as "Paris - Lyon". */
+  impliedSide?: Side;
   phrase: Phrase;
   readings: Reading[];
 };
@@ -98,7 +100,7 @@ export function createStopFinder(atlas: Atlas, phrases: Phrase[], isCased: boole
         : undefined;
     const where = region ?? (code ? undefined : qualifier?.text);
     const qualified = where ? read(type, phrase.text, where) : [];
-    const readings = (qualified[0]?.fit ?? 0) >= FIT.sure ? qualified : read(type, phrase.text);
+    const readings = (qualified[0]?.fit ?? 0) >= FIT.partly ? qualified : read(type, phrase.text);
     const cost = qualifying.has(phrase) ? COST.qualifier : 0;
     const stop = toStop(
       phrase,
@@ -150,7 +152,10 @@ export function createStopFinder(atlas: Atlas, phrases: Phrase[], isCased: boole
       }
       return best.map((stop) => ({
         ...stop,
-        readings: stop.readings.map((it) => ({ ...it, fit: it.fit - COST.half })),
+        readings: stop.readings.map((it) => ({
+          ...it,
+          fit: it.fit - (words.length === 2 && words[1]?.lead === '-' ? 0 : COST.half),
+        })),
       }));
     },
   };
@@ -176,7 +181,7 @@ function findQualifiers(phrases: Phrase[]): Map<Phrase, Phrase> {
       const isNext =
         following &&
         following.words[0] === phrase.next &&
-        /^(?:, | ?\()$/.test(phrase.next?.lead ?? '');
+        /^(?:, | \/ | ?\()$/.test(phrase.next?.lead ?? '');
       return isNext ? [[phrase, following] as const] : [];
     }),
   );

@@ -13,6 +13,7 @@ export const FIT = { terminal: 3.5, town: 3, sure: 2.3, misspelt: 2, partly: 1.5
 const COST = { spareWord: 0.2, laterNamesake: 0.6, neighboursAirport: 0.6, noAirport: 2 };
 const AIRPORT_WITHIN_KM = 60;
 const MOST_READINGS = 5;
+const SHORTEST_SURE_NAME = 4;
 const SHORTEST_MISSPELLING = 5;
 const SMALL_WORDS = new Set(
   'de del di du des la le el of the am upon union city int hb apt'.split(' '),
@@ -29,64 +30,65 @@ export type Reading = {
 
 /** The places that a name may mean, the best first. `qualifier` is what follows its comma or bracket. */
 export function locate(atlas: Atlas, type: TransportType, name: string, qualifier = ''): Reading[] {
-  const written = wordsOf(name);
-  const english = inEnglish(written);
+  const english = inEnglish(wordsOf(name));
+  if (tellingWords(english).length === 0) return [];
   const found = atlas.searchTerminals(
     [english.join(' '), qualifier].filter(Boolean).join(', '),
     type,
   );
-  const towns = found.filter(({ kind }) => kind === 'town');
-  const fitAsTown = (terminal: Terminal): number =>
-    Math.max(townFit(english, terminal), townFit(written, terminal));
-  const isTownsName = towns[0] !== undefined && fitAsTown(towns[0]) === FIT.town;
-  const hasOwnAirport = found.some(
-    (terminal) =>
-      terminal.kind === 'airport' &&
-      terminal.countryName === towns[0]?.countryName &&
-      fitAsTown(terminal) >= FIT.sure,
-  );
-
-  const readings = found.map((terminal, rank): Reading => {
-    const asTown = fitAsTown(terminal);
-    const isFullName =
-      [name, qualifier].some((text) => foldText(text) === foldText(terminal.name)) &&
-      terminal.kind !== 'town' &&
-      tellingWords(written).length > 0;
-    if (isFullName || namesTerminal([...english, ...wordsOf(qualifier)], terminal, asTown > 0)) {
-      // "Lyon" is the city, and only "Gare de Lyon" is in Paris.
-      const isEclipsed =
-        asTown === 0 &&
-        (type === 'flight' ? hasOwnAirport && tellingWords(english).length === 1 : isTownsName) &&
-        !isFullName;
-      const suits = (terminal.kind === 'airport') === (type === 'flight');
-      return { terminal, fit: isEclipsed || !suits ? FIT.partly : FIT.terminal, isExact: true };
-    }
-    const isFirstTown =
-      terminal.kind === 'town'
-        ? terminal === towns[0]
-        : terminal.countryName === towns[0]?.countryName;
-    const fit = asTown || (rank === 0 || terminal === towns[0] ? FIT.loose : 0);
-    return {
-      terminal,
-      fit: fit - (isFirstTown ? 0 : COST.laterNamesake),
-      isMisspelt: asTown === FIT.misspelt,
-    };
-  });
-
-  return readings
-    .filter(
-      ({ terminal, isExact }) =>
+  const readings = weigh(found, type, name, qualifier).filter(
+    ({ terminal, isExact }) =>
+      isExact ??
+      (terminal === found[0] ||
         terminal?.kind === 'town' ||
-        isExact ||
-        (type === 'flight' && terminal?.kind === 'airport') ||
-        terminal === found[0],
-    )
-    .map((reading) =>
-      type === 'flight' && reading.fit >= FIT.partly ? byAir(atlas, reading) : reading,
-    )
+        (type === 'flight' && terminal?.kind === 'airport')),
+  );
+  return (type === 'flight' ? byAir(atlas, readings) : readings)
     .filter(({ fit }) => fit > 0)
     .sort((one, other) => other.fit - one.fit)
     .slice(0, MOST_READINGS);
+}
+
+function weigh(found: Terminal[], type: TransportType, name: string, qualifier: string): Reading[] {
+  const written = wordsOf(name);
+  const english = inEnglish(written);
+  const fitAsTown = (terminal: Terminal): number =>
+    Math.max(townFit(english, terminal), townFit(written, terminal));
+  const town = found.find(({ kind }) => kind === 'town');
+  const isFirst = (terminal: Terminal): boolean =>
+    terminal.kind === 'town' ? terminal === town : terminal.countryName === town?.countryName;
+  // "Lyon" is the city, and only "Gare de Lyon" is in Paris.
+  const isTownsName =
+    type === 'flight'
+      ? tellingWords(english).length === 1 &&
+        found.some(
+          (each) => each.kind === 'airport' && isFirst(each) && fitAsTown(each) >= FIT.sure,
+        )
+      : town !== undefined && fitAsTown(town) === FIT.town;
+  // "Regional" is in the names of many airports, and means none of them.
+  const isCommonWord =
+    new Set(
+      found.filter((each) => namesTerminal(english, each, false)).map(({ townName }) => townName),
+    ).size > 2;
+
+  return found.map((terminal, rank) => {
+    const asTown = fitAsTown(terminal);
+    const isFullName =
+      terminal.kind !== 'town' &&
+      [name, qualifier].some((text) => foldText(text) === foldText(terminal.name));
+    if (
+      isFullName ||
+      ((asTown > 0 || !isCommonWord) &&
+        namesTerminal([...english, ...wordsOf(qualifier)], terminal, asTown > 0))
+    ) {
+      const isEclipsed = asTown === 0 && isTownsName && !isFullName;
+      const suits = (terminal.kind === 'airport') === (type === 'flight');
+      return { terminal, fit: isEclipsed || !suits ? FIT.partly : FIT.terminal, isExact: true };
+    }
+    const fit = asTown || (rank === 0 || terminal === town ? FIT.loose : 0);
+    const cost = isFirst(terminal) ? 0 : COST.laterNamesake * (qualifier ? 2 : 1);
+    return { terminal, fit: fit - cost, isMisspelt: asTown === FIT.misspelt };
+  });
 }
 
 export function tellingWords(words: string[]): string[] {
@@ -112,9 +114,14 @@ function townFit(written: string[], { townName }: Terminal): number {
   const spare = words.filter((word) => !town.includes(word)).length * COST.spareWord;
   const begins = (whole: string[], part: string[]): boolean =>
     part.length > 0 && part.every((word, index) => whole[index] === word);
+  // Somewhere, nearly any short word is a village's name.
+  if (spare > 0 && town.join('').length < SHORTEST_SURE_NAME)
+    return begins(words, town) ? FIT.partly : 0;
   if (begins(words, town) || words.join('') === town.join('')) return FIT.town - spare;
   if (begins(town, words)) return FIT.town - COST.spareWord;
-  if (town.length > 0 && town.every((word) => words.includes(word))) return FIT.partly;
+  const holds = (whole: string[], part: string[]): boolean =>
+    part.length > 0 && part.every((word) => whole.includes(word));
+  if (holds(words, town) || holds(town, words)) return FIT.partly;
   return isMisspelling(words.join(''), town.join('')) ? FIT.misspelt : 0;
 }
 
@@ -125,16 +132,29 @@ function namesTerminal(written: string[], terminal: Terminal, isTownNamed: boole
   const own = tellingWords(wordsOf(`${terminal.name} ${terminal.code ?? ''}`));
   const words = tellingWords(written).filter((word) => !town.includes(word));
   const matched = words.filter(
-    (word) => own.includes(word) && (isTownNamed || word !== terminal.code?.toLowerCase()),
+    (word) =>
+      own.some(
+        (each) =>
+          each === word || (isTownNamed && word.length > SHORTEST_SURE_NAME && each.endsWith(word)),
+      ) &&
+      (isTownNamed || word !== terminal.code?.toLowerCase()),
   );
   return matched.length > 0 && (isTownNamed || matched.length === words.length);
 }
 
-function byAir(atlas: Atlas, reading: Reading): Reading {
-  const { terminal, fit } = reading;
-  if (!terminal || terminal.kind === 'airport') return reading;
-  const [airport] = atlas.airportsNear(terminal, AIRPORT_WITHIN_KM);
-  return airport
-    ? { terminal: airport, fit: fit - COST.neighboursAirport }
-    : { terminal, fit: fit - COST.noAirport };
+/** A town stands for the airport that serves it, unless one was found by that name. */
+function byAir(atlas: Atlas, readings: Reading[]): Reading[] {
+  const airports = readings.filter(({ terminal }) => terminal?.kind === 'airport');
+  const town = readings.find(({ terminal, fit }) => terminal?.kind === 'town' && fit >= FIT.partly);
+  if (!town?.terminal || airports.some(({ fit }) => fit >= town.fit - COST.neighboursAirport))
+    return airports;
+  const [airport] = atlas.airportsNear(town.terminal, AIRPORT_WITHIN_KM);
+  return [
+    ...airports,
+    {
+      ...town,
+      terminal: airport ?? town.terminal,
+      fit: town.fit - (airport ? COST.neighboursAirport : COST.noAirport),
+    },
+  ];
 }

@@ -3,6 +3,7 @@ import { distanceKm } from '@daymark/core/geo/point';
 import { foldText } from '@daymark/core/text';
 
 import type { End } from '../draft';
+import { tidyName } from '../text/tidyName';
 import { MANY_AIRPORT_CITIES } from '../words/townNames';
 import { SAME_CITY_KM } from './findStops';
 import { FIT, type Reading } from './locate';
@@ -35,7 +36,10 @@ export function chooseRoute(type: TransportType, froms: Reading[], tos: Reading[
       if (fit > best.fit) best = { from, to, fit, km };
     }
   }
-  return best;
+  // "Madrid (MAD)" is one place, though there is a Madrid in Colombia.
+  const isOneAirport =
+    type === 'flight' && froms[0]?.terminal && froms[0].terminal.code === tos[0]?.terminal?.code;
+  return isOneAirport ? { ...best, fit: best.fit - COST.sameCity } : best;
 }
 
 /** An end keeps the name that the ticket prints, which is the one on the signs. */
@@ -51,7 +55,11 @@ export function toEnd(
       code: written.code,
     };
   const isGuess = fit < FIT.partly;
-  const isCodeSure = isExact ?? (!isGuess && !MANY_AIRPORT_CITIES.has(foldText(terminal.townName)));
+  const isCodeSure =
+    isExact ??
+    (!isGuess &&
+      written.code?.length !== 3 &&
+      !MANY_AIRPORT_CITIES.has(foldText(terminal.townName)));
   return {
     name: written.name.toUpperCase() === terminal.code ? terminal.townName : name,
     code: type === 'flight' && isCodeSure ? (terminal.code ?? undefined) : written.code,
@@ -59,15 +67,6 @@ export function toEnd(
     point: { lat: terminal.lat, lng: terminal.lng },
     isGuess,
   };
-}
-
-export function tidyName(name: string): string {
-  if (/\p{Lu}/u.test(name) && /\p{Ll}/u.test(name)) return name;
-  return name
-    .toLowerCase()
-    .replace(/(?<![\p{L}'])(?!(?<=.)(?:de|del|di|du|am|of|upon)\b)\p{L}/gu, (letter) =>
-      letter.toUpperCase(),
-    );
 }
 
 /** A name that fits in full is that place. One that fits in part may be somewhere that the atlas lacks. */

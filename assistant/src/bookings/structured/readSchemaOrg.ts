@@ -6,7 +6,8 @@ import { z } from 'zod';
 
 import type { Draft, End, Moment } from '../draft';
 import { FIT, locate, type Reading } from '../places/locate';
-import { chooseRoute, tidyName, toEnd } from '../places/route';
+import { chooseRoute, toEnd } from '../places/route';
+import { tidyName } from '../text/tidyName';
 
 /** Each kind of reservation, and how its properties are named. Keys are compared in lower case. */
 const KINDS = new Map<string, { type: TransportType; stop: string; number: string }>([

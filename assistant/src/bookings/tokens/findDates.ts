@@ -17,7 +17,7 @@ export function findDates(sheet: Sheet, languages: Language[], thisYear: number)
   const weekdays = numbered(languages.map((language) => language.weekdays));
   const weekday = String.raw`(?<weekday>${anyOf(weekdays)})\.?,?[ \t]?(?:[-·] |the |den |der )?`;
   const month = String.raw`(?<month>${anyOf(months)})(?![a-z])`;
-  const dayMonth = String.raw`${DAY}\.?(?:[ \t/-]| de | of )?${month}`;
+  const dayMonth = String.raw`${DAY}\.?(?:[ \t/-]| de | of | / )?${month}`;
   const monthDay = String.raw`(?<month>${anyOf(numbered([ENGLISH.months]))})\.?[ /-]?(?:the )?${DAY}`;
   const nearYears = [-1, 0, 1].map((offset) => (thisYear + offset) % 100).join('|');
 
@@ -36,7 +36,7 @@ export function findDates(sheet: Sheet, languages: Language[], thisYear: number)
   take(String.raw`(?<day>\d\d?)\. (?<month>\d\d?)\. ${FULL_YEAR}`);
   take(String.raw`(?<day>\d\d?)(?<mark>[/.-])(?<month>\d\d?)\k<mark>${ANY_YEAR}`, true);
   take(String.raw`${monthDay}(?:,\s?|[ /-])${FULL_YEAR}`);
-  take(String.raw`${dayMonth}[/-]?${ANY_YEAR}`);
+  take(String.raw`${dayMonth}(?:[/-]| / )?${ANY_YEAR}`);
   take(String.raw`${dayMonth}\.?,?[ \t]'?(?<year>(?:20)?(?:${nearYears}))${NOT_A_TIME}(?![a-z])`);
   // After "15MAY", 2035 is a time.
   take(String.raw`${DAY}${month}`);

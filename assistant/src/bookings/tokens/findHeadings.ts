@@ -1,5 +1,5 @@
 import type { Meaning } from '../words/language';
-import { isTime, linesOf, means, type Token } from './token';
+import { isTime, means, splitBy, type Token } from './token';
 
 const LONGEST_HEADING_WORDS = 4;
 const MOST_ROWS_APART = 6;
@@ -7,7 +7,7 @@ const FEWEST_STACKED_HEADINGS = 3;
 
 /** Gives each token in a table the meanings of its column's heading. */
 export function findHeadings(tokens: Token[]): void {
-  const lines = linesOf(tokens);
+  const lines = splitBy('line', tokens);
   findRowHeadings(lines);
   findStackedHeadings(lines);
 }
@@ -15,6 +15,13 @@ export function findHeadings(tokens: Token[]): void {
 function findRowHeadings(lines: Token[][]): void {
   let [header, lastUsed]: [Token[], number] = [[], 0];
   lines.forEach((line, index) => {
+    if (
+      line.some(
+        ({ lead, cell }, position) =>
+          position > 0 && (lead === ': ' || (lead === ':\t' && cell === 1 && !isLabels(line))),
+      )
+    )
+      return;
     if (line.length > 1 && isLabels(line) && (cellCount(line) > 1 || timeLabels(line).length > 1)) {
       [header, lastUsed] = [line, index];
     } else if (index - lastUsed <= MOST_ROWS_APART && applyHeader(header, line)) {
@@ -25,7 +32,11 @@ function findRowHeadings(lines: Token[][]): void {
 
 /** By cell where the row has the header's shape, or else by matching its times to the labels of times. */
 function applyHeader(header: Token[], row: Token[]): boolean {
-  if (cellCount(header) > 1 && cellCount(header) === cellCount(row)) {
+  const spareCells = cellCount(row) - cellCount(header);
+  if (
+    cellCount(header) > 1 &&
+    (spareCells === 0 || (spareCells === 1 && !/\d/.test(row.at(-1)?.key ?? '')))
+  ) {
     const byCell: Meaning[][] = [];
     for (const { cell, meanings } of header) (byCell[cell] ??= []).push(...meanings);
     for (const token of row) token.heading = byCell[token.cell] ?? [];

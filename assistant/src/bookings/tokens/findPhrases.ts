@@ -4,7 +4,8 @@ import { isFree, means, type Token } from './token';
 const LONGEST_NAME_WORDS = 9;
 const LABEL_REACH_WORDS = 4;
 const LONGEST_ABBREVIATION = 3;
-const ARROW = /→|>|✈/;
+const NEVER_FIRST = /^(?:of|am|im|bei|di|du|des|do|sur|della|an der)$/;
+const ARROW = /→|>/;
 
 export type Side = 'from' | 'to';
 
@@ -18,6 +19,7 @@ export type Phrase = {
   side?: Side;
   previous?: Token;
   next?: Token;
+  isPriced: boolean;
 };
 
 /** Whatever no other stage has claimed, in runs. In text with capitals and small letters, a name has a capital. */
@@ -63,22 +65,14 @@ function isJoined(previous: Token | undefined, { lead }: Token): boolean {
 
 function toPhrase(tokens: Token[], from: number, to: number): Phrase | undefined {
   let [start, end] = [from, to];
-  const isLoose = (token: Token | undefined): boolean => means(token, 'joiner');
-  const opensName = (token: Token | undefined): boolean =>
-    /^(?:st|s|la|le|les|las|los|el)$/.test(token?.key ?? '');
-  const isCode = to - from === 1 && tokens[from]?.key.length === 3;
-  while (
-    start < end &&
-    isLoose(tokens[start]) &&
-    !opensName(tokens[start]) &&
-    tokens[start]?.key !== 'del'
-  )
-    start += 1;
+  // "Da Nang" and "La Spezia" open with a joiner, and DEL and LAS are airports.
+  const isLabel = (token: Token | undefined): boolean =>
+    means(token, 'joiner') && (means(token, 'from', 'plain') || NEVER_FIRST.test(token?.key ?? ''));
+  while (start < end && isLabel(tokens[start])) start += 1;
   while (
     end > start &&
-    isLoose(tokens[end - 1]) &&
-    !isCode &&
-    !/^(?:DEL|LAS|LOS)$/.test(tokens[end - 1]?.text ?? '')
+    means(tokens[end - 1], 'joiner') &&
+    !/^(?:del|las|los)$/.test(tokens[end - 1]?.key ?? '')
   )
     end -= 1;
   const words = tokens.slice(start, end);
@@ -86,8 +80,11 @@ function toPhrase(tokens: Token[], from: number, to: number): Phrase | undefined
   if (!first || words.length > LONGEST_NAME_WORDS || textOf(words).length < 2) return undefined;
 
   const previous = tokens[start - 1];
-  if (means(previous, 'name') && previous?.line === first.line && !first.lead.includes(','))
-    return undefined;
+  const isLabelled =
+    previous?.line === first.line
+      ? !first.lead.includes(',')
+      : previous?.lead.includes('\n') && first.heading.length === 0;
+  if (means(previous, 'name') && isLabelled) return undefined;
   const before = tokens.slice(Math.max(0, start - LABEL_REACH_WORDS), start).reverse();
   return {
     words,
@@ -97,6 +94,7 @@ function toPhrase(tokens: Token[], from: number, to: number): Phrase | undefined
     side: sideOf(first, before),
     previous,
     next: tokens[end],
+    isPriced: means(tokens[end], 'from') && Boolean(tokens[end + 1]?.isSpent),
   };
 }
 

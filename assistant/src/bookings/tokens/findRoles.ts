@@ -1,20 +1,20 @@
 import type { Meaning } from '../words/language';
-import { linesOf, means, type Role, type Token } from './token';
+import { isFree, isTime, means, type Role, splitBy, type TimeToken, type Token } from './token';
 
 const LABEL_REACH_WORDS = 10;
 const LONGEST_LABEL_LINE = 4;
 /** A date and a time this close are one moment, as in "on 4 May at 18:00". */
 const SAME_MOMENT_WORDS = 3;
-const SHORTEST_WHOLE_WORD = 5;
+const FEWEST_PROSE_WORDS = 6;
 
 /** Says of each date and time whether it is a departure, an arrival or beside the point. */
 export function findRoles(tokens: Token[]): void {
   let carried: Role | undefined;
-  for (const line of linesOf(tokens)) {
+  for (const line of splitBy('line', tokens)) {
     let unused: Role | undefined;
-    for (const sentence of sentencesOf(line)) unused = labelSentence(sentence);
+    for (const sentence of splitBy('sentence', line)) unused = labelSentence(sentence);
     for (const [index, token] of line.entries()) {
-      if (!token.date && !token.time) continue;
+      if ((!token.date && !token.time) || token.isInProse) continue;
       const above =
         token.heading.length > 0 ? roleOf(token.heading) : index < 2 ? carried : undefined;
       token.role ??= above === 'aside' ? 'unlikely' : above;
@@ -24,9 +24,10 @@ export function findRoles(tokens: Token[]): void {
     if (!isLoneDate) carried = isLoneLabel ? unused : undefined;
   }
   setAsideFormerTimes(tokens);
+  setAsideAmounts(tokens.filter(isTime));
 }
 
-export function roleOf(meanings: Meaning[]): Role | undefined {
+function roleOf(meanings: Meaning[]): Role | undefined {
   return (['aside', 'depart', 'arrive'] as const).find((role) => meanings.includes(role));
 }
 
@@ -34,14 +35,16 @@ export function roleOf(meanings: Meaning[]): Role | undefined {
 function labelSentence(sentence: Token[]): Role | undefined {
   let label: Token | undefined;
   let value: Token | undefined;
+  const isInProse = isProse(sentence);
   for (const [index, token] of sentence.entries()) {
+    token.isInProse = isInProse;
     if (token.date ?? token.time) {
       const isInReach = label && token.at - label.at <= LABEL_REACH_WORDS;
       // "16:45 (4:45 PM)" is one time.
       const isEcho =
         token.time &&
         token.time.minutes === sentence[index - 1]?.time?.minutes &&
-        token.lead.includes('(');
+        /[(/]/.test(token.lead);
       if (isEcho || means(sentence[index - 1], 'limit')) token.role = 'aside';
       else if (label && isInReach) token.role = roleOf(label.meanings);
       else if (value && continues(value, token)) token.role = value.role;
@@ -54,7 +57,7 @@ function labelSentence(sentence: Token[]): Role | undefined {
         label = token;
     } else if (
       means(label, 'aside') &&
-      (token.service ?? (token.isClutter || means(token, 'outward', 'return')))
+      (token.service ?? (token.isDuration || means(token, 'outward', 'return')))
     ) {
       label = undefined;
     }
@@ -63,7 +66,8 @@ function labelSentence(sentence: Token[]): Role | undefined {
     label && value?.time && label.at - value.at <= 2 && label.cell - value.cell <= 1;
   if (value && isLabelledAfter && means(label, 'aside') && sentence[0] === value)
     value.role ??= 'aside';
-  return label && !value ? roleOf(label.meanings) : undefined;
+  const hasOwnValue = means(label, 'aside') && sentence.some(({ isSpent }) => isSpent);
+  return label && !value && !hasOwnValue ? roleOf(label.meanings) : undefined;
 }
 
 /** The other half of a moment, or the end of a range such as "open 09:00-17:30". */
@@ -75,16 +79,20 @@ function continues(value: Token, next: Token): boolean {
   );
 }
 
-function sentencesOf(line: Token[]): Token[][] {
-  const sentences: Token[][] = [[]];
-  line.forEach((token, index) => {
-    const previous = line[index - 1];
-    const isAbbreviation = previous && !previous.time && previous.key.length < SHORTEST_WHOLE_WORD;
-    if (/[!?;]/.test(token.lead) || (/^\)?\. $/.test(token.lead) && !isAbbreviation))
-      sentences.push([]);
-    sentences.at(-1)?.push(token);
-  });
-  return sentences;
+function isProse(sentence: Token[]): boolean {
+  const words = sentence.filter((token) => isFree(token) || means(token, 'plain', 'from', 'to'));
+  return (
+    sentence[0]?.cell === sentence.at(-1)?.cell &&
+    words.length >= FEWEST_PROSE_WORDS &&
+    words.filter((word) => !isFree(word)).length > 2
+  );
+}
+
+/** Where the times have colons, "6.50" is a price. */
+function setAsideAmounts(times: TimeToken[]): void {
+  if (times.filter(({ time, role }) => time.style !== '.' && role !== 'aside').length < 2) return;
+  for (const token of times)
+    if (/^\d+\.\d+$/.test(token.text) && !token.text.startsWith('0')) token.role ??= 'unlikely';
 }
 
 /** In a notice of change, the one or two times after "previous" are no longer the leg's. */

@@ -4,7 +4,10 @@ import { type TransportType, transportTypeSchema } from '@daymark/core/bookings/
 import type { Meaning } from '../words/language';
 import { isFree, means, type Service, type Token } from './token';
 
-const FLIGHT_NUMBER = /^(?<code>[a-z][a-z\d]|\d[a-z])(?<digits>\d{1,4})$/;
+const LABEL_REACH_WORDS = 3;
+/** A booking's number has room for no longer a name before its figures. */
+const LONGEST_PREFIX = 14;
+const FLIGHT_NUMBER = /^(?<code>[a-z][a-z\d]|\d[a-z]) ?(?<digits>\d{1,4})$/;
 const AIRCRAFT = /^(?:a3[0-8]\d|a22\d|b7[0-8]\d|e1[79]\d|e29\d|q400|at7\d|co2)$/;
 const SERVICE_NUMBER = /^[a-z]{0,3}\d{1,5}[a-z]?$/;
 const DETAIL_VALUE = /^(?:[a-z]?\d{1,5}[a-z]?|[a-z])$/;
@@ -15,6 +18,25 @@ export function findServices(atlas: Atlas, tokens: Token[], isCased: boolean): v
     tokens.flatMap(({ carrier }) => (carrier ? [carrier.name, carrier.code] : [])),
   );
 
+  /** "At 9" and "de 14" are not flights, but "DE 1414" is. */
+  const believed = (
+    flight: Omit<Service, 'isSure'>,
+    token: Token,
+    label: Token | undefined,
+  ): Service | undefined => {
+    const { carrier, number } = flight;
+    const isLabelled = typeOfLabel(label) === 'flight' || token.heading.includes('flight');
+    const isNamed = carrier !== undefined && (named.has(carrier.code) || named.has(carrier.name));
+    const isWord =
+      !isFree(token) && !isNamed && !(isCased && carrier && /^[A-Z]+$/.test(token.text));
+    const isSeatLike = /^(?:[A-Z]\d|\d[A-Z])\d\d?$/.test(number);
+    if (isWord || token.brand || means(token, 'number')) return undefined;
+    const isSure = isLabelled || isNamed;
+    return isSure || (carrier && !isSeatLike && token.lead !== '/')
+      ? { ...flight, isSure }
+      : undefined;
+  };
+
   tokens.forEach((token, index) => {
     if (token.date ?? token.time ?? token.reference ?? token.isSpent) return;
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
@@ -23,43 +45,24 @@ export function findServices(atlas: Atlas, tokens: Token[], isCased: boolean): v
       return;
     }
 
+    const label = tokens
+      .slice(Math.max(0, index - LABEL_REACH_WORDS), index)
+      .findLast((it) => !means(it, 'number') && it.key !== 'name');
+    const isGround = label?.line === token.line && (typeOfLabel(label) ?? 'flight') !== 'flight';
     const isSplit =
-      token.key.length <= 3 &&
       next &&
       isFree(next) &&
       /^[ \t-]$/.test(next.lead) &&
-      /^\d{1,5}$/.test(next.key);
-    const label = tokens
-      .slice(Math.max(0, index - 3), index)
-      .findLast((it) => !means(it, 'number'));
-    const isGroundLabel =
-      label?.line === token.line && (typeOfLabel(label) ?? 'flight') !== 'flight';
-    const flight =
-      token.brand || token.carrier || isGroundLabel
-        ? undefined
-        : readFlight(atlas, token.key + (isSplit ? next.key : ''));
-
-    if (flight && (!isSplit || token.key.length === 2) && !means(token, 'number')) {
-      const isLabelled = typeOfLabel(label) === 'flight' || token.heading.includes('flight');
-      const isNamed = named.has(flight.carrier?.code) || named.has(flight.carrier?.name);
-      // "at 9" and "de 14" are not flights, but "DE 1414" is.
-      const isWord =
-        token.meanings.length > 0 && !isNamed && !(isCased && /^[A-Z]+$/.test(token.text));
-      const isShort =
-        flight.number.length < 4 || (/\d/.test(token.key.slice(0, 2)) && flight.number.length < 5);
-      if (isWord || (isShort && !isLabelled && !isNamed && !/^[a-z]{2}\d/.test(token.key))) return;
-      Object.assign(token, { service: { ...flight, isSure: isLabelled || isNamed }, meanings: [] });
-      if (isSplit) next.isSpent = true;
-    } else if (isFree(token)) {
-      const hasPrefix = isSplit && isGroundLabel && /^[a-z]+$/.test(token.key);
-      token.service = readLabelled(
-        token,
-        hasPrefix ? `${token.key} ${next.key}` : token.key,
-        label,
-        next,
-      );
-      if (token.service && hasPrefix) next.isSpent = true;
-    }
+      /^\d{1,5}$/.test(next.key) &&
+      /^(?!\d+$)\w{1,3}$/.test(token.key);
+    const written = isSplit ? `${token.key} ${next.key}` : token.key;
+    const flight = isGround ? undefined : readFlight(atlas, written);
+    const service =
+      (flight && believed(flight, token, label)) ??
+      (isFree(token) ? readLabelled(token, written, label, next) : undefined);
+    if (!service) return;
+    Object.assign(token, { service, meanings: [] });
+    if (isSplit) next.isSpent = true;
   });
 }
 
@@ -73,10 +76,10 @@ function typeOfLabel(label: Token | undefined): TransportType | undefined {
 
 function readFlight(atlas: Atlas, written: string): Omit<Service, 'isSure'> | undefined {
   const { code = '', digits } = FLIGHT_NUMBER.exec(written)?.groups ?? {};
-  const name = code && !AIRCRAFT.test(written) && atlas.findAirlineName(code);
-  if (!name) return undefined;
-  const carrier = { name, type: 'flight', code: code.toUpperCase() } as const;
-  return { number: carrier.code + Number(digits), type: 'flight', carrier };
+  if (!code || AIRCRAFT.test(written)) return undefined;
+  const name = atlas.findAirlineName(code);
+  const carrier = name ? ({ name, type: 'flight', code: code.toUpperCase() } as const) : undefined;
+  return { number: code.toUpperCase() + Number(digits), type: 'flight', carrier };
 }
 
 /** A number after "train", "ICE" or a carrier's name, or under such a heading. */
@@ -104,7 +107,8 @@ function readLabelled(
       return undefined;
     if (means(label, 'detail') || AIRCRAFT.test(written)) return undefined;
     return {
-      number: label.brand ? `${label.brand} ${number}` : number,
+      number:
+        label.brand && label.brand.length <= LONGEST_PREFIX ? `${label.brand} ${number}` : number,
       type,
       carrier: label.carrier,
       isSure: true,

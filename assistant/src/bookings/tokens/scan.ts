@@ -3,6 +3,7 @@ import { foldText } from '@daymark/core/text';
 import type { CalendarDate } from '@daymark/core/time/dates';
 
 import { createLexicon, detectLanguages } from '../words/lexicon';
+import { findCarriers } from './findCarriers';
 import { findHeadings } from './findHeadings';
 import { findPhrases, type Phrase } from './findPhrases';
 import { findReferences } from './findReferences';
@@ -33,6 +34,7 @@ export function scan(atlas: Atlas, text: string, today: CalendarDate, isCased: b
     Number(today.slice(0, 4)),
   );
   findHeadings(tokens);
+  findCarriers(tokens, isCased);
   findReferences(tokens, isCased);
   findServices(atlas, tokens, isCased);
   findCompactTimes(tokens);

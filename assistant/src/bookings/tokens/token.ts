@@ -48,6 +48,8 @@ export type Token = Entry & {
   /** What stands between the token before and this one. */
   lead: string;
   line: number;
+  /** Rises at each full stop and each line end. */
+  sentence: number;
   /** Which of the line's tab-separated cells it is in. */
   cell: number;
   /** How far into the text it is, in words, with a line break counting as a few. */
@@ -55,17 +57,18 @@ export type Token = Entry & {
   /** What the heading of its column means. */
   heading: Meaning[];
   role?: Role;
+  /** In a sentence of running text, as opposed to a field or a table. */
+  isInProse?: boolean;
   date?: WrittenDate;
   time?: WrittenTime;
   service?: Service;
   reference?: Reference;
-  /** A price, a duration or an address. */
-  isClutter?: boolean;
-  /** Of no further use: clutter, a seat, the second half of a flight number. */
+  isDuration?: boolean;
+  /** Of no further use: a price, a seat, the second half of a flight number. */
   isSpent?: boolean;
 };
 
-export type Find = Pick<Token, 'start' | 'end' | 'date' | 'time' | 'isClutter'>;
+export type Find = Pick<Token, 'start' | 'end' | 'date' | 'time' | 'isDuration' | 'isSpent'>;
 export type DateToken = Token & { date: WrittenDate };
 export type TimeToken = Token & { time: WrittenTime };
 
@@ -93,12 +96,21 @@ export function gapBetween(one: { at: number }, other: { at: number }): number {
   return Math.abs(one.at - other.at);
 }
 
-export function linesOf(tokens: Token[]): Token[][] {
-  const lines: Token[][] = [];
+export function splitBy(unit: 'line' | 'sentence', tokens: Token[]): Token[][] {
+  const runs: Token[][] = [];
   for (const token of tokens) {
-    const last = lines.at(-1);
-    if (last?.[0]?.line === token.line) last.push(token);
-    else lines.push([token]);
+    const last = runs.at(-1);
+    if (last?.[0]?.[unit] === token[unit]) last.push(token);
+    else runs.push([token]);
   }
-  return lines;
+  return runs;
+}
+
+/** Such as "Outbound" and "Coming back". */
+export function sectionHeadings(tokens: Token[]): Token[] {
+  const opensCell = (token: Token | undefined): boolean => /[\n\t]/.test(token?.lead ?? '');
+  return tokens.filter(
+    (token, index) =>
+      means(token, 'return', 'outward') && (opensCell(token) || opensCell(tokens[index - 1])),
+  );
 }

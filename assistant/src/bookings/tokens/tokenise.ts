@@ -19,9 +19,13 @@ const CLUTTER = [
   /(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}/g,
   new RegExp(String.raw`${CURRENCY} ?${AMOUNT}(?![\d:/]|\.\d)`, 'g'),
   new RegExp(String.raw`(?<![\w:./])${AMOUNT} ?(?:${CURRENCY}|(?:kgs?|cm|km|lbs?|pcs?)\b|%)`, 'g'),
+  // The number of a law, as in "EC 261/2004".
+  /(?<![\d/])\d{3,4}\/(?:19|20)\d\d\b/g,
+  /\b(?:gmt|utc) ?[+-]\d\d?(?::?\d\d)?/g,
+];
+const DURATIONS = [
   /(?<![\w:.])\d\d? ?(?:h|hrs?|hours?|std|stunden?|heures?|horas?|or[ae])\.?,? ?\d\d? ?(?:m|mn|mins?|minut[a-z]{1,2})\b/g,
   /(?<![\w:.])\d{1,3} ?(?:mins?|minut[a-z]{1,2})\b/g,
-  /\b(?:gmt|utc) ?[+-]\d\d?(?::?\d\d)?/g,
 ];
 const WORD = /[\p{L}\p{N}]+(?:'\p{L}+)?/gu;
 
@@ -33,7 +37,8 @@ export function tokenise(
   thisYear: number,
 ): Token[] {
   const sheet = createSheet(text);
-  for (const pattern of CLUTTER) sheet.take(pattern, () => ({ isClutter: true }));
+  for (const pattern of CLUTTER) sheet.take(pattern, () => ({ isSpent: true }));
+  for (const pattern of DURATIONS) sheet.take(pattern, () => ({ isSpent: true, isDuration: true }));
   findDates(sheet, languages, thisYear);
   findTimes(sheet, languages);
   sheet.take(WORD, () => ({}));
@@ -42,31 +47,34 @@ export function tokenise(
 }
 
 function layOut(text: string, finds: Find[]): Token[] {
-  let [line, cell, at] = [0, 0, 0];
-  return finds.map(({ start, end, date, time, isClutter }, index) => {
-    const lead = text.slice(finds[index - 1]?.end ?? 0, start);
+  let [line, sentence, cell, at] = [0, 0, 0, 0];
+  return finds.map(({ start, end, date, time, isDuration, isSpent }, index) => {
+    const previous = finds[index - 1];
+    const lead = text.slice(previous?.end ?? 0, start);
     if (lead.includes('\n')) [line, cell, at] = [line + 1, 0, at + WORDS_A_LINE_BREAK];
     else if (lead.includes('\t')) cell += 1;
+    if (previous && endsSentence(text.slice(previous.start, previous.end), lead)) sentence += 1;
     at += 1;
     const written = text.slice(start, end);
-    const key = foldText(written);
+    const place = { start, end, line, sentence, cell, at };
     return {
-      start,
-      end,
+      text: written,
+      key: foldText(written),
+      lead,
+      ...place,
       date,
       time,
-      isClutter,
-      isSpent: isClutter,
-      text: written,
-      key,
-      lead,
-      line,
-      cell,
-      at,
+      isDuration,
+      isSpent,
       meanings: [],
       heading: [],
     };
   });
+}
+
+function endsSentence(word: string, after: string): boolean {
+  const isAbbreviation = /^\p{L}{1,4}$/u.test(word);
+  return /[\n!?;]/.test(after) || (/^\)?\. $/.test(after) && !isAbbreviation);
 }
 
 function joinKnownPhrases(

@@ -13,7 +13,7 @@ export const FRENCH: Language = {
     cruise: 'croisiere, en mer',
     depart: 'depart, part, partira, decollage, decolle',
     arrive: 'arrivee, darrivee, arrive, arrivera, atterrissage, debarquement',
-    from: 'de, depuis, origine, provenance',
+    from: 'de, depuis, origine, provenance, port dembarquement',
     to: 'a, vers, pour, destination, a destination de',
     aside: `enregistrement, lenregistrement, denregistrement, embarquement, lembarquement, dembarquement,
       fermeture, ferme, limite, duree, emis, demission, achat, dachat, achete, regle, paiement, paye, envoye,

@@ -18,12 +18,18 @@ const FEWEST_TELLING_WORDS = 2;
 /** A second language counts when it has this share of the first one's words. */
 const SECOND_LANGUAGE_SHARE = 0.6;
 
-export type Carrier = { name: string; type: TransportType; code?: string; zone?: string };
+export type Carrier = { name: string; type?: TransportType; code?: string; zone?: string };
 
 export type Entry = { meanings: Meaning[]; carrier?: Carrier; brand?: string };
 
 const CUES = new Map(
   [ENGLISH, GERMAN, FRENCH, SPANISH, ITALIAN].map((language) => [language, indexCues(language)]),
+);
+const MONTHS = new Map(
+  [...CUES.keys()].map((language) => [
+    language,
+    new Set(entriesOf(language.months).map((names) => names.split(' ')[0])),
+  ]),
 );
 const BRANDS = new Map(entriesOf(TRAIN_BRANDS).map((brand) => [foldText(brand), brand]));
 const carriersByAtlas = new WeakMap<Atlas, Map<string, Carrier>>();
@@ -36,8 +42,11 @@ export function detectLanguages(words: string[]): Language[] {
   const counts = [...CUES].map(([language, cues]) => ({
     language,
     // An English ticket names foreign stations too.
-    count: telling.filter((word) => cues.get(word)?.some((it) => it !== 'stop' && it !== 'joiner'))
-      .length,
+    count: telling.filter(
+      (word) =>
+        isOwnMonth(language, word) ||
+        cues.get(word)?.some((it) => it !== 'stop' && it !== 'joiner'),
+    ).length,
   }));
   const least = Math.max(
     FEWEST_TELLING_WORDS,
@@ -68,6 +77,10 @@ export function hasMeaning(word: string, meaning: Meaning): boolean {
 
 export function isKnownWord(word: string): boolean {
   return [...CUES.values()].some((cues) => cues.has(word));
+}
+
+function isOwnMonth(language: Language, word: string): boolean {
+  return Boolean(MONTHS.get(language)?.has(word)) && !MONTHS.get(ENGLISH)?.has(word);
 }
 
 function indexCues({ cues }: Language): Map<string, Meaning[]> {

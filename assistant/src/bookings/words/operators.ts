@@ -81,7 +81,7 @@ export const AIRLINE_SHORT_NAMES = `Delta DL, United UA, American AA, Southwest 
 
 /** Kinds of train whose name comes before the number. */
 export const TRAIN_BRANDS = `ICE, IC, EC, ECE, RE, RB, IR, RJ, RJX, NJ, TGV, TGV INOUI, INOUI, TGV Lyria, TER,
-  Intercités, AVE, Avlo, Alvia, Euromed, Frecciarossa, Frecciargento, Frecciabianca, Freccia, Regionale,
+  Intercités, AVE, Avlo, Alvia, Avant, Vistadome, Shatabdi, Pendolino, Snabbtåg, Euromed, Frecciarossa, Frecciargento, Frecciabianca, Freccia, Regionale,
   Regionale Veloce, Intercity, Intercity Notte, EuroCity, EuroNight, Railjet, Nightjet, Alfa Pendular,
   Intercidades, EIP, EIC, Acela, Northeast Regional, Nozomi, Hikari, Kodama, Hayabusa, Sakura, Mizuho, Kagayaki,
-  Romancecar, KTX`;
+  Romancecar, Narita Express, Skyliner, Haruka, Leonardo Express, Glacier Express, Bernina Express, RER, KTX`;

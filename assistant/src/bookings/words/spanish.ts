@@ -14,7 +14,7 @@ export const SPANISH: Language = {
     cruise: 'crucero, navegacion',
     depart: 'salida, sale, saldra, despegue, zarpa',
     arrive: 'llegada, llega, llegara, aterriza, desembarque',
-    from: 'de, desde, origen',
+    from: 'de, desde, origen, puerto de embarque',
     to: 'a, hacia, destino',
     aside: `embarque, facturacion, cierre, cierra, abre, duracion, emitido, emision, compra, comprado, pago,
       pagaste, pagado, enviado, escala, cancelacion, fecha de reserva, presentarse, presentate, presentacion,
