@@ -1,0 +1,94 @@
+import { type Day, everyDay, findDay, type Plan } from '@daymark/core/plan/day';
+import { durationOf, type PlanItem, startOf } from '@daymark/core/plan/item';
+import type { PlanChange } from '@daymark/core/plan/proposal';
+import { weekdayOf } from '@daymark/core/time/dates';
+
+import { changeWords } from '@/words/changes';
+import { dotted, spoken } from '@/words/grammar';
+
+import { formatDuration, type Formatter, weekdayName } from './format';
+import { nameOfDay } from './planRows';
+
+export type ChangeKind = 'removed' | 'moved-away' | 'added' | 'moved-here' | 'retimed' | 'reworded';
+
+export type ChangeRow = { kind: ChangeKind; item: PlanItem; detail: string };
+
+/** `day` is missing where the trip's dates do not hold it. */
+export type ChangedDay = { id: string; day: Day | undefined; title: string; rows: ChangeRow[] };
+
+export type ItemChange = Pick<PlanChange, 'before' | 'after'>;
+
+export function isLeaving({ kind }: ChangeRow): boolean {
+  return kind === 'removed' || kind === 'moved-away';
+}
+
+/** All that a traveller would notice of a change, by day and then by time. */
+export function changedDaysOf(plan: Plan, change: ItemChange, format: Formatter): ChangedDay[] {
+  const rows = rowsOf(plan, change, format).sort(
+    (one, other) =>
+      startOf(one.item) - startOf(other.item) || Number(isLeaving(other)) - Number(isLeaving(one)),
+  );
+  const dayIds = new Set([
+    ...everyDay(plan).map(({ id }) => id),
+    ...rows.map(({ item }) => item.dayId),
+  ]);
+  return [...dayIds].flatMap((id) => {
+    const day = findDay(plan, id);
+    const title = day
+      ? dotted(weekdayName(weekdayOf(day.date)), nameOfDay(plan, day))
+      : changeWords.otherDay;
+    const own = rows.filter(({ item }) => item.dayId === id);
+    return own.length > 0 ? { id, day, title, rows: own } : [];
+  });
+}
+
+function rowsOf(plan: Plan, { before, after }: ItemChange, format: Formatter): ChangeRow[] {
+  const whenOf = ({ dayId, startTime }: PlanItem): string => {
+    const day = findDay(plan, dayId);
+    return spoken(day && format.dateWithWeekday(day.date), format.time(startTime));
+  };
+  const removed = before
+    .filter(({ id }) => !after.some((item) => item.id === id))
+    .map((item): ChangeRow => ({ kind: 'removed', item, detail: changeWords.removed }));
+  const others = after.flatMap((item): ChangeRow[] => {
+    const old = before.find(({ id }) => id === item.id);
+    if (!old)
+      return [
+        { kind: 'added', item, detail: dotted(changeWords.added, lengthOf(item), item.hint) },
+      ];
+    if (old.dayId !== item.dayId) {
+      return [
+        { kind: 'moved-away', item: old, detail: changeWords.movedTo(whenOf(item)) },
+        {
+          kind: 'moved-here',
+          item,
+          detail: dotted(changeWords.movedFrom(whenOf(old)), describeRest(old, item)),
+        },
+      ];
+    }
+    const hasShifted = startOf(old) !== startOf(item);
+    const detail = dotted(
+      hasShifted && changeWords.was(format.time(old.startTime)),
+      describeRest(old, item),
+    );
+    const kind = hasShifted || durationOf(old) !== durationOf(item) ? 'retimed' : 'reworded';
+    return detail ? [{ kind, item, detail }] : [];
+  });
+  return [...removed, ...others];
+}
+
+/** How an item differs, its day and start aside. */
+function describeRest(old: PlanItem, item: PlanItem): string {
+  const isRenamed = old.title !== item.title;
+  return dotted(
+    isRenamed ? changeWords.was(old.title) : old.placeName !== item.placeName && item.placeName,
+    durationOf(old) !== durationOf(item) &&
+      changeWords.insteadOf(formatDuration(durationOf(item)), formatDuration(durationOf(old))),
+    old.notes !== item.notes &&
+      (item.notes ? changeWords.note(item.notes) : changeWords.noteRemoved),
+  );
+}
+
+function lengthOf(item: PlanItem): string | false {
+  return durationOf(item) > 0 && formatDuration(durationOf(item));
+}

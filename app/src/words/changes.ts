@@ -1,0 +1,14 @@
+import { counted } from './grammar';
+
+export const changeWords = {
+  added: 'Added',
+  removed: 'Removed',
+  movedTo: (when: string) => `Moves to ${when}`,
+  movedFrom: (when: string) => `From ${when}`,
+  was: (before: string) => `Was ${before}`,
+  insteadOf: (now: string, before: string) => `${now} instead of ${before}`,
+  note: (text: string) => `Note: ${text}`,
+  noteRemoved: 'Note removed',
+  otherDay: 'Another day',
+  moreDays: (days: number) => `Show ${counted(days, 'more day')}`,
+};
