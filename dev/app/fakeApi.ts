@@ -6,6 +6,8 @@ import { callByName, clientFrom, type Connect } from '@/services/api/client';
 import { ApiError } from '@/services/api/problem';
 
 import { fakeAccounts } from './fakeAccounts';
+import { fakeChat } from './fakeChat';
+import { fakeCountries } from './fakeCountries';
 import { fakePlaces } from './fakePlaces';
 import { fakePlan } from './fakePlan';
 import { fakeTrips } from './fakeTrips';
@@ -30,6 +32,8 @@ export function createFakeApi(): FakeApi {
     ...fakePlaces,
     ...fakeTrips(world),
     ...fakePlan(world),
+    ...fakeChat(world),
+    ...fakeCountries,
   };
 
   const connect: Connect = (accessToken) =>

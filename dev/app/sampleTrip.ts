@@ -11,6 +11,7 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 import { randomUUID } from 'expo-crypto';
 
 import { castle, cathedral, tavern, viewpoint } from './sampleGuide';
+import { sampleInfo } from './sampleInfo';
 
 /** A trip as it is before its plan is built. */
 export function queuedTrip(request: TripRequest, place: Place, ownerId: string): TripDetail {
@@ -57,6 +58,7 @@ export function withSamplePlan(trip: TripDetail): TripDetail {
     status: 'ready',
     stage: null,
     generationFailed: false,
+    info: sampleInfo(trip),
     venues: Object.fromEntries(
       [castle, viewpoint, tavern, cathedral].map((venue) => [venue.id, venue]),
     ),

@@ -1,12 +1,16 @@
+import type { Assistant } from '@daymark/assistant/assistant';
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { FastifyInstance } from 'fastify';
 
 import type { Database } from './db/database';
+import { chatRoutes } from './features/chat/routes';
+import { createChatService } from './features/chat/service';
 import type { Planner } from './features/generation/plannerPool';
 import { generationRoutes } from './features/generation/routes';
 import { startRunner } from './features/generation/runner';
 import { createGenerationService } from './features/generation/service';
 import { healthRoutes } from './features/health/routes';
+import { countryRoutes } from './features/info/routes';
 import { placeRoutes } from './features/places/routes';
 import { planRoutes } from './features/plans/routes';
 import { createPlanService } from './features/plans/service';
@@ -19,7 +23,12 @@ import { userRoutes } from './features/users/routes';
 import { createHttpServer, type HttpOptions } from './http/httpServer';
 import { createRouter, type Router } from './http/router';
 
-export type AppParts = HttpOptions & { db: Database; atlas: Atlas; planner: Planner };
+export type AppParts = HttpOptions & {
+  db: Database;
+  atlas: Atlas;
+  planner: Planner;
+  assistant?: Assistant;
+};
 
 export type App = {
   http: FastifyInstance;
@@ -30,7 +39,13 @@ export type App = {
 };
 
 /** Puts the features together. A new one adds its service to the first list and its routes to the second. */
-export async function createApp({ db, atlas, planner, ...options }: AppParts): Promise<App> {
+export async function createApp({
+  db,
+  atlas,
+  planner,
+  assistant,
+  ...options
+}: AppParts): Promise<App> {
   const http = await createHttpServer(options);
 
   const sessions = createSessionService(db);
@@ -45,9 +60,11 @@ export async function createApp({ db, atlas, planner, ...options }: AppParts): P
   userRoutes(route);
   quotaRoutes(route, db);
   placeRoutes(route, atlas);
+  countryRoutes(route, atlas);
   tripRoutes(route, trips);
   planRoutes(route, plans);
   generationRoutes(route, generation);
+  if (assistant) chatRoutes(route, createChatService({ db, atlas, assistant, trips }));
 
   return {
     http,

@@ -1,4 +1,6 @@
 import { accountEndpoints } from './accounts';
+import { chatEndpoints } from './chat';
+import { countryEndpoints } from './countries';
 import type { ReplyOf, RequestOf } from './endpoint';
 import { placeEndpoints } from './places';
 import { planEndpoints } from './plan';
@@ -9,6 +11,8 @@ export const endpoints = {
   ...placeEndpoints,
   ...tripEndpoints,
   ...planEndpoints,
+  ...chatEndpoints,
+  ...countryEndpoints,
 };
 
 export type EndpointName = keyof typeof endpoints;

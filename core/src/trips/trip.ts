@@ -6,6 +6,7 @@ import { transportSchema } from '../geo/travel';
 import { placeSchema } from '../places/place';
 import { venueSchema } from '../places/venue';
 import { daySchema } from '../plan/day';
+import { tripInfoSchema } from './info';
 import { ownSightSchema, unplacedSchema } from './picks';
 import { preferencesSchema } from './preferences';
 
@@ -58,6 +59,8 @@ export const tripDetailSchema = tripSchema.extend({
   bookings: z.array(transportBookingSchema),
   stays: z.array(staySchema),
   unplaced: z.array(unplacedSchema),
+  /** It comes with the first plan. */
+  info: tripInfoSchema.optional(),
   /** The guide's entry for each sight and place to eat in the plan, by id. */
   venues: z.record(z.string(), venueSchema),
 });

@@ -1,6 +1,7 @@
 import { relations } from 'drizzle-orm';
 
 import { bookings } from '../features/bookings/tables';
+import { tripInfos } from '../features/info/tables';
 import { plans } from '../features/plans/tables';
 import { stays } from '../features/stays/tables';
 import { trips } from '../features/trips/tables';
@@ -9,15 +10,20 @@ import { trips } from '../features/trips/tables';
 export const schema = {
   trips,
   plans,
+  tripInfos,
   bookings,
   stays,
   tripRelations: relations(trips, ({ one, many }) => ({
     plan: one(plans),
+    info: one(tripInfos),
     bookings: many(bookings),
     stays: many(stays),
   })),
   planRelations: relations(plans, ({ one }) => ({
     trip: one(trips, { fields: [plans.tripId], references: [trips.id] }),
+  })),
+  infoRelations: relations(tripInfos, ({ one }) => ({
+    trip: one(trips, { fields: [tripInfos.tripId], references: [trips.id] }),
   })),
   bookingRelations: relations(bookings, ({ one }) => ({
     trip: one(trips, { fields: [bookings.tripId], references: [trips.id] }),

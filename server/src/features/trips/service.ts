@@ -63,6 +63,7 @@ function prepareTripQuery(db: Database): TripQuery {
       ),
       with: {
         plan: { columns: { days: true, unplaced: true } },
+        info: { columns: { contents: true } },
         bookings: { orderBy: [bookings.departAt, bookings.id] },
         stays: { orderBy: [stays.checkIn, stays.id] },
       },

@@ -1,4 +1,5 @@
 import { toPlan } from '@daymark/core/plan/day';
+import type { TripInfo } from '@daymark/core/trips/info';
 import type { Trip, TripDetail } from '@daymark/core/trips/trip';
 
 import { type BookingRow, toBooking } from '../bookings/store';
@@ -7,6 +8,7 @@ import { type Guides, venuesIn, withTransport } from './surroundings';
 
 export type TripWithParts = TripRow & {
   plan: Pick<TripDetail, 'days' | 'unplaced'> | null;
+  info: { contents: TripInfo } | null;
   bookings: BookingRow[];
   stays: TripDetail['stays'];
 };
@@ -27,7 +29,7 @@ export function toTrip({ stops, preferences, ownSights, ...row }: TripRow): Trip
 
 export function toTripDetail(
   guides: Guides,
-  { plan: stored, bookings, stays, ...row }: TripWithParts,
+  { plan: stored, info, bookings, stays, ...row }: TripWithParts,
 ): TripDetail {
   const plan = toPlan(stored?.days ?? []);
   return {
@@ -39,6 +41,7 @@ export function toTripDetail(
     bookings: bookings.map(toBooking),
     stays,
     unplaced: stored?.unplaced ?? [],
+    info: info?.contents,
     venues: venuesIn(guides, plan),
   };
 }

@@ -1,0 +1,135 @@
+import type { Atlas } from '@daymark/atlas/atlas';
+import type { ParsedRequestOf } from '@daymark/core/api/endpoint';
+import type { endpoints } from '@daymark/core/api/endpoints';
+import { bookingInputSchema } from '@daymark/core/bookings/transport';
+import type { Proposal } from '@daymark/core/chat/message';
+import { stillHolds } from '@daymark/core/plan/proposal';
+import type { TripDetail } from '@daymark/core/trips/trip';
+import { fitTravel } from '@daymark/planner/fitTravel';
+import { eq } from 'drizzle-orm';
+
+import type { Transaction } from '../../db/database';
+import { ApiError, fieldError } from '../../http/apiError';
+import { insertBookings } from '../bookings/store';
+import { bookings } from '../bookings/tables';
+import { checkBookings } from '../generation/requestChecks';
+import { refreshTripInfo } from '../info/store';
+import { editPlan } from '../plans/editPlan';
+import type { Stamp } from '../plans/lastWriteWins';
+import { plans } from '../plans/tables';
+import type { TripService } from '../trips/service';
+import { reviseTrip } from '../trips/store';
+import { canReverse, type PickState, reversalOf, reversingEdits } from './reversal';
+import { type MessageRow, updateMessage } from './store';
+
+export type ApplyOptions = ParsedRequestOf<typeof endpoints.applyProposal>['body'];
+
+/** A locked trip, and what it takes to change it. */
+export type Desk = {
+  tx: Transaction;
+  atlas: Atlas;
+  trips: Pick<TripService, 'read'>;
+  trip: TripDetail;
+  stamp: Stamp;
+};
+
+type ProposalOf<Kind extends Proposal['kind']> = Extract<Proposal, { kind: Kind }>;
+
+/** What can be done with a proposal. Each gives its message as it then stands, and does nothing twice. */
+export const ACTS = { apply, discard, undo };
+
+export type Act = keyof typeof ACTS;
+
+async function apply(desk: Desk, row: MessageRow, options: ApplyOptions = {}): Promise<MessageRow> {
+  const { tx, atlas, trips, trip } = desk;
+  const proposal = corrected(proposalOf(row), options);
+  if (row.proposalState === 'applied') return row;
+  if (row.proposalState === 'discarded') {
+    throw new ApiError(
+      'conflict',
+      `That change was ${row.isUndone ? 'undone' : 'discarded'}; ask again`,
+    );
+  }
+  if (trip.status === 'generating') throw planChanged();
+
+  await (proposal.kind === 'edit' ? applyEdit(desk, proposal) : applyBooking(desk, proposal));
+  const changed = await trips.read(trip, tx);
+  await refreshTripInfo(tx, atlas, changed);
+  return updateMessage(tx, row.id, {
+    content: { ...row.content, proposal },
+    proposalState: 'applied',
+    activeSince: new Date(),
+    reversal: reversalOf(trip, changed),
+  });
+}
+
+async function discard({ tx }: Desk, row: MessageRow): Promise<MessageRow> {
+  proposalOf(row);
+  if (row.proposalState === 'applied') {
+    throw new ApiError('conflict', 'That change is already in your trip. Undo it instead');
+  }
+  return updateMessage(tx, row.id, { proposalState: 'discarded', activeSince: null });
+}
+
+async function undo(desk: Desk, row: MessageRow): Promise<MessageRow> {
+  const { tx, atlas, trips, trip, stamp } = desk;
+  const { reversal } = row;
+  if (row.isUndone) return row;
+  if (!reversal) throw new ApiError('conflict', "That wasn't applied, so there is nothing to undo");
+  if (trip.status === 'generating' || !canReverse(trip, reversal)) {
+    throw new ApiError(
+      'plan_changed',
+      "That can't be undone without spoiling a later change. Ask for what you want instead",
+    );
+  }
+
+  await editPlan(tx, trip, reversingEdits(trip, reversal), stamp);
+  if (reversal.picks) await savePicks(desk, reversal.picks.was);
+  if (reversal.addedBooking)
+    await tx.delete(bookings).where(eq(bookings.id, reversal.addedBooking.id));
+  await refreshTripInfo(tx, atlas, await trips.read(trip, tx));
+  return updateMessage(tx, row.id, {
+    proposalState: 'discarded',
+    isUndone: true,
+    activeSince: null,
+    reversal: null,
+  });
+}
+
+async function applyEdit(desk: Desk, proposal: ProposalOf<'edit'>): Promise<void> {
+  const { tx, trip, stamp } = desk;
+  if (!stillHolds(trip, proposal)) throw planChanged();
+  await editPlan(tx, trip, proposal.edits, stamp);
+  if (proposal.picks) await savePicks(desk, proposal.picks);
+}
+
+async function applyBooking(
+  { tx, atlas, trips, trip, stamp }: Desk,
+  { booking }: ProposalOf<'booking'>,
+): Promise<void> {
+  checkBookings([booking], trip);
+  const input = { ...booking, source: 'assistant' };
+  await insertBookings(tx, trip.id, [input]);
+  await editPlan(tx, trip, fitTravel(atlas, await trips.read(trip, tx)).edits, stamp);
+}
+
+async function savePicks({ tx, trip }: Desk, { unplaced, ...picks }: PickState): Promise<void> {
+  await reviseTrip(tx, trip.id, picks);
+  await tx.update(plans).set({ unplaced }).where(eq(plans.tripId, trip.id));
+}
+
+function proposalOf({ content }: MessageRow): Proposal {
+  if (!content.proposal) throw new ApiError('conflict', 'That message proposes no change');
+  return content.proposal;
+}
+
+function corrected(proposal: Proposal, { arriveAt }: ApplyOptions): Proposal {
+  if (proposal.kind !== 'booking' || !arriveAt) return proposal;
+  const { data: booking, error } = bookingInputSchema.safeParse({ ...proposal.booking, arriveAt });
+  if (error) throw fieldError('arriveAt', error.issues.map(({ message }) => message).join('. '));
+  return { ...proposal, booking, isArrivalEstimated: false };
+}
+
+function planChanged(): ApiError {
+  return new ApiError('plan_changed', 'Plan changed; ask again');
+}
