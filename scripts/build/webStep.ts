@@ -19,8 +19,8 @@ export const webStep: Step = {
   files: ['app', 'core/src'],
   async build(outDir) {
     await runExpo(['export', '--platform', 'web', '--output-dir', outDir], {
-      // This export talks to the server that serves it, whatever address the shell has set.
-      env: { CI: '1', EXPO_PUBLIC_API_URL: undefined },
+      // This export talks to the server that serves it, whatever the shell has set.
+      env: { CI: '1', EXPO_PUBLIC_API_URL: undefined, DAYMARK_STAND_INS: undefined },
     });
     const files = await glob(COMPRESSIBLE, { cwd: outDir, absolute: true, dot: true });
     await Promise.all(files.map(precompress));

@@ -12,8 +12,15 @@ type Handler<Route extends Endpoint> = (
   call: Call<Route>,
 ) => ReplyOf<Route> | Promise<ReplyOf<Route>>;
 
+/** A quicker way to a reply's JSON, for a route that is read often. */
+type Encoder<Route extends Endpoint> = (reply: ReplyOf<Route>) => Buffer | string;
+
 /** Serves an endpoint. Its handler runs only for a caller with access, and with input that is valid. */
-export type Router = <Route extends Endpoint>(endpoint: Route, handler: Handler<Route>) => void;
+export type Router = <Route extends Endpoint>(
+  endpoint: Route,
+  handler: Handler<Route>,
+  encode?: Encoder<Route>,
+) => void;
 
 export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
   app.decorateRequest('caller', null);
@@ -26,7 +33,11 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
     request.setDecorator('caller', caller);
   }
 
-  return <Route extends Endpoint>(endpoint: Route, handler: Handler<Route>) => {
+  return <Route extends Endpoint>(
+    endpoint: Route,
+    handler: Handler<Route>,
+    encode: Encoder<Route> = JSON.stringify,
+  ) => {
     const { method, path, summary, access, params, query, body } = endpoint;
     app.route({
       method,
@@ -45,13 +56,16 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
         reply.header('cache-control', 'no-store');
         if (access !== 'public') await admit(request, access);
       },
-      handler: async (request) =>
-        handler({
+      handler: async (request, reply) => {
+        const result = await handler({
           params: request.params,
           query: request.query,
           body: request.body,
           ...request.getDecorator<Caller | null>('caller'),
-        } as Call<Route>),
+        } as Call<Route>);
+        reply.type('application/json; charset=utf-8');
+        return encode(result);
+      },
     });
   };
 }

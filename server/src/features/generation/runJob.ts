@@ -8,7 +8,7 @@ import { releasePlan } from '../quota/store';
 import type { TripService } from '../trips/service';
 import { reviseTrip } from '../trips/store';
 import type { Planner, PlanTask } from './plannerPool';
-import { endJob, type Job, LEASE_MS, renewLease, writeForJob } from './store';
+import { endJob, type Job, LEASE_MS, renewLease, saveStage } from './store';
 
 /** Only a crash or a database fault earns another try: the planner would fail the same way again. */
 export const MAX_TRIES = 3;
@@ -43,29 +43,31 @@ async function generate({ db, trips, planner, log }: JobTools, job: Job): Promis
   const trip = await trips.read({ id: job.tripId, ownerId: job.userId });
 
   let stagesSaved = Promise.resolve();
-  const saveStage = (stage: Stage): void => {
+  let currentStage: Stage | undefined;
+  const onStage = (stage: Stage): void => {
+    currentStage = stage;
+    // In order, but leaving out a stage that was over before its turn came.
     stagesSaved = stagesSaved
-      .then(() => writeForJob(db, job, (tx) => reviseTrip(tx, trip.id, { stage })))
+      .then(() => (stage === currentStage ? saveStage(db, job, stage) : undefined))
       .catch((err: unknown) => log.warn({ err }, 'A stage was not saved'));
   };
   const planned = await planner
-    .plan(toTask(trip), saveStage)
+    .plan(toTask(trip), onStage)
     .catch((err: unknown) => log.error({ err }, 'A trip could not be planned'));
+  currentStage = undefined;
   await stagesSaved;
   if (!planned) return giveUp(db, job);
 
-  await writeForJob(db, job, async (tx) => {
+  await endJob(db, job, async (tx) => {
     await replacePlan(tx, trip, planned);
     await reviseTrip(tx, trip.id, { status: 'ready', stage: null });
-    await endJob(tx, job);
   });
 }
 
 function giveUp(db: Database, job: Job): Promise<void> {
-  return writeForJob(db, job, async (tx) => {
+  return endJob(db, job, async (tx) => {
     const status = (await hasPlan(tx, job.tripId)) ? 'ready' : 'failed';
     await reviseTrip(tx, job.tripId, { status, stage: null, generationFailed: true });
-    await endJob(tx, job);
     await releasePlan(tx, job);
   });
 }

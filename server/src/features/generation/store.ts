@@ -1,7 +1,8 @@
-import type { Trip } from '@daymark/core/trips/trip';
-import { and, eq, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import type { Stage, Trip } from '@daymark/core/trips/trip';
+import { and, eq, exists, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/database';
+import { reviseTrip } from '../trips/store';
 import { trips } from '../trips/tables';
 import { generationJobs as jobs } from './tables';
 
@@ -49,35 +50,33 @@ export async function claimJob(db: Database): Promise<Job | undefined> {
   return job;
 }
 
-/** False if the job has ended, passed to another server, or gone with its trip. */
-export async function renewLease(db: Database, job: Job): Promise<boolean> {
-  const held = await db
-    .update(jobs)
-    .set({ leasedUntil: leaseEnd })
-    .where(isHeld(job))
-    .returning({ id: jobs.id });
-  return held.length > 0;
+export async function renewLease(db: Database, job: Job): Promise<void> {
+  await db.update(jobs).set({ leasedUntil: leaseEnd }).where(isHeld(job));
 }
 
-/** Writes with the job's trip locked, and only if the job is still this server's. */
-export async function writeForJob(
+export function saveStage(db: Database, job: Job, stage: Stage): Promise<void> {
+  const isOurs = exists(db.select({ id: jobs.id }).from(jobs).where(isHeld(job)));
+  return reviseTrip(db, job.tripId, { stage }, and(eq(trips.status, 'generating'), isOurs));
+}
+
+/** Ends a job and writes its outcome together, unless the job is no longer this server's. */
+export async function endJob(
   db: Database,
   job: Job,
   write: (tx: Transaction) => Promise<void>,
 ): Promise<void> {
   await db.transaction(async (tx) => {
     await tx.select({ id: trips.id }).from(trips).where(eq(trips.id, job.tripId)).for('update');
-    if (await renewLease(tx, job)) await write(tx);
+    const ended = await tx
+      .update(jobs)
+      .set({ endedAt: sql`now()` })
+      .where(isHeld(job))
+      .returning({ id: jobs.id });
+    if (ended.length > 0) await write(tx);
   });
 }
 
-export async function endJob(tx: Transaction, job: Job): Promise<void> {
-  await tx
-    .update(jobs)
-    .set({ endedAt: sql`now()` })
-    .where(isHeld(job));
-}
-
+/** False once the job has ended or passed to another server. */
 function isHeld({ id, tries }: Job): SQL | undefined {
   return and(eq(jobs.id, id), eq(jobs.tries, tries), isNull(jobs.endedAt));
 }

@@ -14,6 +14,10 @@ const MAX_UNUSED_PAIRS = 20;
 
 type Lineage = { sessionId: string; rotation: number };
 
+export function randomToken(): string {
+  return randomBytes(TOKEN_BYTES).toString('base64url');
+}
+
 /** Tokens are random and long, so a fast hash with no key is enough. */
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
@@ -23,8 +27,8 @@ export async function issueTokens(
   tx: Transaction,
   lineage: Lineage,
 ): Promise<Omit<Session, 'user'>> {
-  const accessToken = randomBytes(TOKEN_BYTES).toString('base64url');
-  const refreshToken = randomBytes(TOKEN_BYTES).toString('base64url');
+  const accessToken = randomToken();
+  const refreshToken = randomToken();
   await tx.insert(tokenPairs).values({
     ...lineage,
     accessHash: hashToken(accessToken),

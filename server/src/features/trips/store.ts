@@ -1,6 +1,6 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
-import { onlyRow, type Transaction } from '../../db/database';
+import { type Database, onlyRow, type Transaction } from '../../db/database';
 import { trips } from './tables';
 
 export type TripRow = typeof trips.$inferSelect;
@@ -19,12 +19,13 @@ export async function insertTrip(tx: Transaction, trip: NewTrip): Promise<TripRo
 
 /** Every change to a trip, or to anything that is read with it, passes here so that `revision` rises. */
 export async function reviseTrip(
-  tx: Transaction,
+  db: Database,
   tripId: string,
   changes: Partial<NewTrip> = {},
+  onlyIf?: SQL,
 ): Promise<void> {
-  await tx
+  await db
     .update(trips)
     .set({ ...changes, revision: sql`${trips.revision} + 1`, updatedAt: sql`clock_timestamp()` })
-    .where(eq(trips.id, tripId));
+    .where(and(eq(trips.id, tripId), onlyIf));
 }

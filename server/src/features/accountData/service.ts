@@ -1,0 +1,55 @@
+import type { AccountExport } from '@daymark/core/accounts/accountExport';
+import type { User } from '@daymark/core/accounts/user';
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../../db/database';
+import type { Log } from '../../log';
+import { listSubscriptions } from '../billing/store';
+import { MAX_MESSAGES_KEPT, readMessages, toMessage } from '../chat/store';
+import { readQuota } from '../quota/store';
+import type { OpenIdProviders } from '../signIn/openId';
+import { identities } from '../signIn/tables';
+import type { TripService } from '../trips/service';
+import { users } from '../users/tables';
+
+export type AccountDataService = {
+  gather(user: User): Promise<AccountExport>;
+  erase(userId: string): Promise<void>;
+};
+
+type Tools = { db: Database; trips: Pick<TripService, 'list' | 'read'>; providers: OpenIdProviders; log: Log };
+
+export function createAccountDataService({ db, trips, providers, log }: Tools): AccountDataService {
+  const identitiesOf = (userId: string): Promise<(typeof identities.$inferSelect)[]> =>
+    db.select().from(identities).where(eq(identities.userId, userId));
+
+  async function tripsOf(ownerId: string): Promise<AccountExport['trips']> {
+    const whole = [];
+    for (const { id } of await trips.list(ownerId)) {
+      const latestFirst = await readMessages(db, id, { limit: MAX_MESSAGES_KEPT });
+      whole.push({ ...(await trips.read({ id, ownerId })), messages: latestFirst.map(toMessage).reverse() });
+    }
+    return whole;
+  }
+
+  return {
+    gather: async (user) => ({
+      exportedAt: new Date().toISOString(),
+      user,
+      quota: await readQuota(db, user),
+      signIns: (await identitiesOf(user.id)).map(({ provider, subject }) => ({ provider, subject })),
+      subscriptions: await listSubscriptions(db, user.id),
+      trips: await tripsOf(user.id),
+    }),
+
+    async erase(userId) {
+      const held = await identitiesOf(userId);
+      await db.delete(users).where(eq(users.id, userId));
+      // A provider's outage is no reason to keep someone's data.
+      for (const { provider, refreshToken } of held) {
+        if (!refreshToken) continue;
+        await providers[provider]?.revoke(refreshToken).catch((err: unknown) => log.warn({ err, provider }, 'A token was not revoked'));
+      }
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { lte, sql } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+
+import { type Database, onlyRow } from '../../db/database';
+import { RateLimitError } from '../../http/apiError';
+import { hashToken } from '../sessions/tokens';
+import { rateWindows } from './tables';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const SWEEP_EVERY_MS = 10 * MINUTE_MS;
+
+/** Those counted by network leave room for a hotel or a phone network that shares one address. */
+export const RATES = {
+  'new-guest': { most: 60, inMs: HOUR_MS },
+  'sign-in': { most: 60, inMs: 15 * MINUTE_MS },
+  'mail-burst': { most: 5, inMs: 15 * MINUTE_MS },
+  'mail-day': { most: 15, inMs: 24 * HOUR_MS },
+  costly: { most: 60, inMs: MINUTE_MS },
+  export: { most: 10, inMs: HOUR_MS },
+  webhook: { most: 600, inMs: MINUTE_MS },
+};
+
+/** Counts one use, and refuses if it is one too many. */
+export type Limiter = (rate: keyof typeof RATES, who: string) => Promise<void>;
+
+/** The counts are in the database, so every server shares them. */
+export function createLimiter(db: Database, scale: number): Limiter {
+  let sweptAtMs = 0;
+
+  async function sweep(now: Date): Promise<void> {
+    if (now.getTime() - sweptAtMs < SWEEP_EVERY_MS) return;
+    sweptAtMs = now.getTime();
+    await db.delete(rateWindows).where(lte(rateWindows.expiresAt, now));
+  }
+
+  return async (rate, who) => {
+    const { most, inMs } = RATES[rate];
+    const now = new Date();
+    await sweep(now);
+    const { count, expiresAt } = await countUse(db, hashToken(`${rate} ${who}`), now, inMs);
+    if (count <= most * scale) return;
+    const wait = DateTime.fromJSDate(expiresAt).toRelative({ locale: 'en', rounding: 'expand' });
+    throw new RateLimitError(`That is too many tries. Try again ${wait}`, expiresAt);
+  };
+}
+
+async function countUse(
+  db: Database,
+  key: string,
+  now: Date,
+  windowMs: number,
+): Promise<typeof rateWindows.$inferSelect> {
+  const hasLapsed = lte(rateWindows.expiresAt, now);
+  return onlyRow(
+    await db
+      .insert(rateWindows)
+      .values({ key, count: 1, expiresAt: new Date(now.getTime() + windowMs) })
+      .onConflictDoUpdate({
+        target: rateWindows.key,
+        set: {
+          count: sql`case when ${hasLapsed} then 1 else ${rateWindows.count} + 1 end`,
+          expiresAt: sql`case when ${hasLapsed} then excluded.expires_at else ${rateWindows.expiresAt} end`,
+        },
+      })
+      .returning(),
+  );
+}
