@@ -5,11 +5,11 @@ import type { Candidate, Step } from './choosing/candidate';
 import { chooseSteps } from './choosing/chooseSteps';
 import { stretchForMeal } from './choosing/meals';
 import { type Ration, rationOf } from './choosing/ration';
-import { worthOf } from './choosing/worth';
+import { suitabilityOf } from './choosing/worth';
 import { groupBy } from './collections';
 import type { Draft } from './draft';
 import type { Frame, Stretch } from './frames/frame';
-import type { OutingDays } from './outings/chooseOutings';
+import type { OutingDays } from './outings/outingDays';
 import { journeysAround, splitForOuting, startingAt } from './outings/dayOut';
 import type { Ground } from './setting/locale';
 import type { Setting } from './setting/setting';
@@ -19,6 +19,7 @@ import { resumeAfterLunch, withAfternoonBreak } from './timetable/extraSteps';
 import { placeOpenMeals } from './timetable/openMeals';
 import { stepsOf, type Timetable } from './timetable/timeSteps';
 import { writeOut } from './timetable/writeOut';
+import { PAUSES } from './tuning';
 
 /** What the days are filled from: the guide alone for a new plan, or also a plan that stands. */
 export type Supply = {
@@ -107,7 +108,7 @@ function finish(setting: Setting, routed: Timetable[], { taken }: Supply): [Stre
         !planned.has(sight) &&
         !taken.has(sight.id) &&
         sight.bookAhead === 'no' &&
-        worthOf(setting, ground, sight) > 0,
+        suitabilityOf(setting, sight) >= PAUSES.leastSuitability,
     ),
   );
   return seatAtEateries(setting, rested, taken).map((timetable) => [

@@ -4,7 +4,7 @@ import type { Picks } from '@daymark/core/trips/picks';
 import type { TripDetail } from '@daymark/core/trips/trip';
 
 import type { Replan } from './brief';
-import { pickIdsOf } from './choosing/sights';
+import { pickIdsOf } from './choosing/picks';
 import { replanDays } from './replanDays';
 
 /**

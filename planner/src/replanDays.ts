@@ -9,7 +9,8 @@ import type { Replan } from './brief';
 import { fillDays } from './fillDays';
 import type { Frame } from './frames/frame';
 import { frameDays } from './frames/frameDays';
-import { type OutingDays, outingsForPicks, standingOutings } from './outings/chooseOutings';
+import { outingsForPicks } from './outings/chooseOutings';
+import { standingOutings } from './outings/outingDays';
 import { isSubstance } from './repair/itemKinds';
 import { keepIdentities, reframe } from './repair/reframe';
 import { type OpenDay, repairSupply } from './repair/repairSupply';
@@ -64,7 +65,9 @@ function needsSolving(
 ): boolean {
   return (
     mustSee.length + leaveOut.length > 0 ||
-    openDays.some(({ fits, takesNewSights }) => !fits || takesNewSights)
+    openDays.some(
+      ({ fits, hasNewTravel, takesNewSights }) => !fits || hasNewTravel || takesNewSights,
+    )
   );
 }
 
@@ -79,7 +82,7 @@ function solveDays(
     stretches: frame.stretches.map((stretch) => ({ ...stretch, leeway })),
   }));
   const kept = standingOutings(frames);
-  const outings: OutingDays = outingsForPicks(setting, frames, request.mustSee ?? [], kept);
+  const outings = outingsForPicks(setting, frames, request.mustSee ?? [], kept);
   const filled = fillDays(
     setting,
     frames,

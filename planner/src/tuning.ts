@@ -13,6 +13,8 @@ export const DAY = {
   endsAt: at('28:00'),
   smallHoursEnd: at('05:00'),
   sleepMinutes: 510,
+  lastView: at('22:45'),
+  leastMinutesOut: 60,
   wearyBedtime: at('20:30'),
   /** Where dinner starts after this, the morning starts later by half as much. */
   usualDinner: at('19:15'),
@@ -42,8 +44,9 @@ export const SHARE = {
   freeHalfDay: 0.5,
   /** Of the free time on a day of travel. */
   partDay: 0.85,
-  /** When there are more essential sights than the days would hold. */
-  shortVisit: 1.14,
+  /** On a visit of so few nights, when the essential sights would not all fit. */
+  shortVisitNights: 2,
+  shortVisit: { relaxed: 1.14, balanced: 1.14, full: 1 },
   /** Of an even split, when there are too few sights to fill every day. */
   spread: 1.1,
 };
@@ -87,6 +90,7 @@ export const WORTH = {
   lessWalking: { easy: 1.1, moderate: 0.5, hard: 0 },
   seenInLastPlan: 0.45,
   idea: 30,
+  ideaBesideSights: 6,
   pick: 250,
   /** What a pick gains when there are too many for all to be required. */
   crowdedPick: 1200,
@@ -109,7 +113,7 @@ export const COST = {
   /** Each idle minute. Time off is welcome late in the day, and a waste early in it. */
   waiting: { morning: 0.35, afternoon: 0.12, evening: 0.02 },
   /** Beyond its time, for leaving one part of town for another between two sights. */
-  hop: 18,
+  hop: { usual: 22, tiring: 35 },
   twoOfAKind: 6,
   kilometre: 4,
 };
@@ -164,10 +168,13 @@ export const PAUSES = {
   leastBreak: 30,
   breakMinutes: 25,
   earliestBreak: at('14:45'),
+  latestBreak: at('17:30'),
   /** A run of sights this long gets a break, though not too soon after its start. */
   longestRun: 170,
   leastRunBefore: 75,
   halfDay: 200,
+  /** Of a sight that is suggested for free time. */
+  leastSuitability: 0.8,
   latestLieIn: at('10:00'),
   leastFreeTime: 80,
   leastRest: 60,
@@ -188,7 +195,12 @@ export const OUTINGS = {
   leastSightMinutes: 100,
   /** Places closer together than this are the same place. */
   samePlaceKm: 10,
+  townsBeyondKm: 20,
   townsWithinKm: 70,
+  leastDaylight: 240,
+  /** Each day trip in a guide is worth this share of the one before it. */
+  rankDecay: 0.8,
+  unguidedAppeal: 0.4,
   mostTowns: 6,
   backBeforeLastDinner: 45,
   backBy: at('20:00'),
@@ -197,6 +209,8 @@ export const OUTINGS = {
   dayOffTarget: 0.04,
   crowds: 0.06,
   backToBack: 0.3,
+  /** For each hour of essential sights that it would push off a day that stands. */
+  displacedEssential: 0.1,
   townClosures: 0.5,
   leastOpenShare: 0.6,
 };
@@ -276,12 +290,12 @@ export const DATES = {
   shortNotice: 8,
 };
 
-/** Changing a plan that stands. The first few are what an item is worth beyond its renown. */
+/** Changing a plan that stands. The first few are what an item is worth beyond its usual worth. */
 export const REPAIR = {
-  inPlan: 200,
+  inPlan: 60,
   withNotes: 400,
   held: 900,
-  sameDay: 150,
+  sameDay: 70,
   sameTime: 25,
   eveningShift: 90,
   leeway: 1.35,

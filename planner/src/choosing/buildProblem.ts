@@ -39,20 +39,23 @@ export function buildProblem(
     endsBy: span[1],
     capacities: capacities[index] ?? [],
   }));
+  const standsOn: (string | undefined)[] = [];
   const stops = entrants.map((entrant) => {
-    const { spot } = entrant.candidate;
-    return toStop(entrant, spot ? spots.push(spot) - 1 : ANYWHERE);
+    const { spot, entry } = entrant.candidate;
+    if (!spot) return toStop(entrant, ANYWHERE);
+    standsOn[spots.length] = entry.dayId;
+    return toStop(entrant, spots.push(spot) - 1);
   });
 
   const travelTimes = new Int32Array(spots.length ** 2);
   spots.forEach((from, row) => {
     spots.forEach((to, column) => {
       const minutes = setting.travelMinutes(from, to);
-      const isHop =
-        Math.min(row, column) >= ends.size &&
-        minutes > DAY.nearbyMinutes &&
-        from.areaId !== to.areaId;
-      travelTimes[row * spots.length + column] = minutes + (isHop ? hopMinutes : 0);
+      const isHop = minutes > DAY.nearbyMinutes && from.areaId !== to.areaId;
+      // The ways out and home are no hops, and nor is one that the plan already makes.
+      const isFree =
+        Math.min(row, column) < ends.size || (standsOn[row] && standsOn[row] === standsOn[column]);
+      travelTimes[row * spots.length + column] = minutes + (isHop && !isFree ? hopMinutes : 0);
     });
   });
   const travelCost = SEARCH.pointsAMinute;

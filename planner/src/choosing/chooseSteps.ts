@@ -40,12 +40,16 @@ export function chooseSteps(
     );
   });
 
-  // A hop is charged as time, which a day that stands or is crowded with picks may not have.
-  const isRepair = entrants.some(({ candidate }) => candidate.entry.id);
-  const choice = search(setting, stretches, capacities, entrants, isRepair ? 0 : COST.hop);
+  const choice = search(setting, stretches, capacities, entrants, hopCost(setting));
   if (choice.isComplete) return choice.steps;
+  // A hop is charged as time, which days that are crowded with picks cannot spare.
   const room = roomBesidePicks(capacities, entrants);
   return search(setting, stretches, room, entrants.map(crowded), 0).steps;
+}
+
+function hopCost({ brief: { preferences }, party }: Setting): number {
+  const tiresEasily = party.hasYoungChildren || preferences.pace === 'relaxed';
+  return tiresEasily ? COST.hop.tiring : COST.hop.usual;
 }
 
 /** When picks overflow the pace, only the clock limits them, and meals come before them. */

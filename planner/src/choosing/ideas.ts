@@ -14,7 +14,8 @@ const MORNING: Span = [toMinutes('09:30'), toMinutes('13:00')];
 const AFTERNOON: Span = [toMinutes('12:30'), toMinutes('18:30')];
 const TEATIME: Span = [DAY.midAfternoon, AFTERNOON[1]];
 const ANY_TIME: Span = [0, DAY.endsAt];
-const LATE_EVENING: Span = [toMinutes('22:00'), DAY.endsAt];
+const AFTER_DINNER: Span = [toMinutes('20:30'), DAY.endsAt];
+const LATE_EVENING: Span = [toMinutes('21:45'), DAY.endsAt];
 const POLAR_TWILIGHT_MINUTES = 90;
 
 /** For a place with no guide: kinds of things to do, different each day, that name nothing unknown. */
@@ -52,6 +53,7 @@ function ideasFor(stretch: Stretch, turn: number): [Idea | undefined, Span][] {
 function skyIdea(daylight: Span, turn: number): [Idea | undefined, Span] {
   if (sunsetOf(daylight) !== undefined) return [inTurn(SKIES.sunsets, turn), ANY_TIME];
   const [sunrise, sunset] = daylight;
+  if (sunrise === sunset && turn % 2 === 1) return [SKIES.aurora, AFTER_DINNER];
   return sunrise === sunset
     ? [SKIES.polarNight, [sunrise - POLAR_TWILIGHT_MINUTES, sunset + POLAR_TWILIGHT_MINUTES]]
     : [SKIES.midnightSun, LATE_EVENING];
@@ -61,7 +63,8 @@ function toCandidate(setting: Setting, stretch: Stretch, idea: Idea, hours: Span
   const { ground, locale } = stretch;
   const { minutes, bestTime, needsDaylight = false } = idea;
   const activity = { ...plainActivity(minutes, hours), bestTime, needsDaylight };
-  const wanted = { activity, worth: WORTH.idea * (minutes / 60), isPicked: false };
+  const worthAnHour = ground.sights.length > 0 ? WORTH.ideaBesideSights : WORTH.idea;
+  const wanted = { activity, worth: worthAnHour * (minutes / 60), isPicked: false };
   const windows = visitWindows(setting, stretch, wanted, minutes);
   return {
     entry: {

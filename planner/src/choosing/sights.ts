@@ -1,5 +1,5 @@
 import type { Sight } from '@daymark/core/places/venue';
-import type { OwnSight, Picks } from '@daymark/core/trips/picks';
+import type { OwnSight } from '@daymark/core/trips/picks';
 
 import { bestOf } from '../collections';
 import { positionOf } from '../draft';
@@ -9,6 +9,7 @@ import type { Setting } from '../setting/setting';
 import { COST, LONG_STAY, OWN_SIGHTS, WORTH } from '../tuning';
 import { hasDoor } from '../wording/hints';
 import type { Candidate, Window } from './candidate';
+import { ownSightsIn } from './picks';
 import type { Ration } from './ration';
 import { plainActivity, sittingMinutes, visitWindows, within } from './windows';
 import { isEssential, isHighlight, worthOf } from './worth';
@@ -19,17 +20,6 @@ export function sightCandidates(setting: Setting, ground: Ground, ration: Ration
     ...ground.sights.map((sight) => guidedCandidate(setting, ground, sight, ration)),
     ...ownSightsIn(setting, ground).map((own) => ownCandidate(setting, ground, own)),
   ];
-}
-
-export function pickIdsOf({ pickedSights, ownSights }: Picks): string[] {
-  return [...pickedSights, ...ownSights.map(({ id }) => id)];
-}
-
-export function ownSightsIn({ brief, stops }: Setting, ground: Ground): OwnSight[] {
-  return brief.ownSights.filter(({ placeId, areaId }) => {
-    const { locale } = stops.find((stop) => stop.locale.place.id === placeId) ?? {};
-    return (locale?.outings.find(({ id }) => id === areaId) ?? locale?.town) === ground;
-  });
 }
 
 function guidedCandidate(

@@ -95,7 +95,8 @@ function partOfDay({ party }: Setting, stretch: Stretch, { activity, isPicked }:
   const usualBedtime = stretch.isWeary ? DAY.wearyBedtime : DAY.bedtime[party.youngest];
   const bedtime = isPicked ? DAY.bedtime.adult : usualBedtime;
   const [firstDinner] = stretch.locale.mealTimes.dinner;
-  if (activity.bestTime === 'sunset') return [0, bedtime];
+  if (activity.bestTime === 'sunset')
+    return [0, isPicked ? bedtime : Math.min(bedtime, DAY.lastView)];
   if (activity.bestTime !== 'evening') {
     const enough = party.hasYoungChildren ? DAY.childrenStop : DAY.latestSightseeing;
     return [0, isPicked ? bedtime : Math.min(enough, firstDinner + MEALS.ideal.dinner.after)];

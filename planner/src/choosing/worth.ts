@@ -25,7 +25,7 @@ export function renownOf({ fame, minutes }: Sight): number {
 
 /** What a sight is worth to these travellers: 0 if it does not suit them at all. */
 export function worthOf(setting: Setting, ground: Ground, sight: Sight): number {
-  const suitability = partyFactor(setting, sight) * tasteFactor(setting, sight);
+  const suitability = suitabilityOf(setting, sight);
   if (!isEssential(sight, ground)) {
     return (
       renownOf(sight) * suitability * (setting.lastPlan.has(sight.id) ? WORTH.seenInLastPlan : 1)
@@ -35,6 +35,11 @@ export function worthOf(setting: Setting, ground: Ground, sight: Sight): number 
   const share = sight.fame === TOP_FAME ? 1 : WORTH.lesserEssential;
   const standing = WORTH.byRank[ground.sights.indexOf(sight)] ?? 1;
   return renownOf({ ...sight, fame: TOP_FAME }) * share * standing * Math.sqrt(suitability);
+}
+
+/** 1 for a sight that suits them as well as it does anyone. */
+export function suitabilityOf(setting: Setting, sight: Sight): number {
+  return partyFactor(setting, sight) * tasteFactor(setting, sight);
 }
 
 function partyFactor({ party: { youngest } }: Setting, sight: Sight): number {

@@ -35,7 +35,7 @@ export function frameDays(setting: Setting, standing: Day[] = []): Frame[] {
     frames[draft.dayIndex]?.fixed.push(draft);
   for (const spell of spells) addSpell(setting, frames, spell);
   for (const absence of absences) addAbsence(setting, frames, absence);
-  return frames.map(withoutClashes);
+  return frames.map((frame) => withoutClashes(setting, frame));
 }
 
 function blankDay(setting: Setting, spells: Spell[], date: CalendarDate, dayIndex: number): Day {
@@ -59,7 +59,10 @@ function blankDay(setting: Setting, spells: Spell[], date: CalendarDate, dayInde
 function addSpell(setting: Setting, frames: Frame[], spell: Spell): void {
   const { fixed, opening, closing, free } = errandsOf(setting, spell);
   for (const draft of fixed) frames[draft.dayIndex]?.fixed.push(draft);
-  for (const { dayIndex, entry } of opening) frames[dayIndex]?.opening.push(entry);
+  for (const { dayIndex, entry } of opening) {
+    const errands = frames[dayIndex]?.opening;
+    if (!errands?.some(({ role }) => role === entry.role)) errands?.push(entry);
+  }
   for (const { dayIndex, entry } of closing) frames[dayIndex]?.closing.push(entry);
   frames.forEach((frame, dayIndex) => {
     const stretch = townStretch(setting, { ...spell, free }, frame, dayIndex);

@@ -45,15 +45,15 @@ export function townStretch(
     setting.party.sightMinutes *
     SHARE.rhythm[locale.guide?.rhythm ?? 'city'] *
     (isWeary ? SHARE.afterLongFlight : 1) *
-    (isShortVisit(setting, locale) ? SHARE.shortVisit : 1) *
+    (isShortVisit(setting, locale) ? SHARE.shortVisit[setting.brief.preferences.pace] : 1) *
     (isFreeHalfDay(setting, dayIndex) ? SHARE.freeHalfDay : 1);
-  const outMinutes = Math.max(0, hours[1] - hours[0]);
+  const outMinutes = hours[1] - start < DAY.leastMinutesOut ? 0 : hours[1] - start;
   return {
     dayIndex,
     day,
     locale,
     ground: locale.town,
-    from: (tonight.stay ? tonight : lodgingOn(dayIndex - 1)).spot,
+    from: (tonight.stay || since > 0 ? tonight : lodgingOn(dayIndex - 1)).spot,
     to: tonight.spot,
     room: hasRoom ? tonight : undefined,
     span,
@@ -104,7 +104,10 @@ export function isWholeDay({ hours }: Stretch): boolean {
 function isShortVisit({ stops, party }: Setting, locale: Locale): boolean {
   const nights = sumOf(stops, (stop) => (stop.locale === locale ? stop.nights : 0));
   const essentials = locale.town.sights.slice(0, WORTH.essentials);
-  return sumOf(essentials, ({ minutes }) => minutes) > nights * party.sightMinutes && nights <= 2;
+  return (
+    sumOf(essentials, ({ minutes }) => minutes) > nights * party.sightMinutes &&
+    nights <= SHARE.shortVisitNights
+  );
 }
 
 function isFreeHalfDay(setting: Setting, dayIndex: number): boolean {

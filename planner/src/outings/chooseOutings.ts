@@ -1,21 +1,14 @@
-import { openSpansOn } from '@daymark/core/places/hours';
-import type { Sight } from '@daymark/core/places/venue';
-import { weekdayOf } from '@daymark/core/time/dates';
 import { sightLoad } from '@daymark/core/trips/capacity';
 
-import { ownSightsIn, pickIdsOf } from '../choosing/sights';
-import { worthOf } from '../choosing/worth';
-import { bestOf, groupBy, sumOf } from '../collections';
+import { pickIdsOf, picksIn } from '../choosing/picks';
+import { groupBy, sumOf } from '../collections';
 import type { Frame, Stretch } from '../frames/frame';
 import { isWholeDay } from '../frames/stretches';
 import { type Ground, isSamePlace, type Locale, type Outing } from '../setting/locale';
 import type { Setting } from '../setting/setting';
-import { OUTINGS, SHARE, WORTH } from '../tuning';
-
-const SATURDAY = 6;
-
-/** The day trip that each day is given over to, by the day's id. */
-export type OutingDays = Map<string, Outing>;
+import { OUTINGS, SHARE } from '../tuning';
+import { groundsOf, type OutingDays } from './outingDays';
+import { bestDay, rankOutings } from './weighOutings';
 
 /** Day trips for the picks that need one, and then as many more as the length of each stay invites. */
 export function chooseOutings(setting: Setting, frames: Frame[]): OutingDays {
@@ -33,7 +26,13 @@ export function chooseOutings(setting: Setting, frames: Frame[]): OutingDays {
     // The first day is for the town itself.
     const free = days
       .slice(1)
-      .filter((each) => isFree(frames, each) && each.canStayOut && !each.isWeary);
+      .filter(
+        (each) =>
+          isFree(frames, each) &&
+          each.canStayOut &&
+          !each.isWeary &&
+          each.daylight[1] - each.daylight[0] >= OUTINGS.leastDaylight,
+      );
     let made = 0;
     for (const outing of ranked) {
       if (made >= count || isVisited(setting, frames, chosen, outing)) continue;
@@ -75,19 +74,6 @@ export function outingsForPicks(
   return chosen;
 }
 
-/** The day trips of a plan that stands, where their days are still free for them. */
-export function standingOutings(frames: Frame[]): OutingDays {
-  const standing: OutingDays = new Map();
-  for (const { day, stretches } of frames) {
-    const [stretch] = stretches;
-    const wayOut = day.items.find(({ role }) => role === 'outing');
-    const outing = stretch?.locale.outings.find(({ name }) => name === wayOut?.placeName);
-    if (!stretch || !outing || stretches.length > 1 || !isWholeDay(stretch)) continue;
-    if (!groundsOf(frames, standing).includes(outing)) standing.set(day.id, outing);
-  }
-  return standing;
-}
-
 function townDays(frames: Frame[]): Map<Locale, Stretch[]> {
   const stretches = frames
     .flatMap((frame) => frame.stretches)
@@ -107,11 +93,6 @@ function isFree(frames: Frame[], stretch: Stretch): boolean {
     isWholeDay(stretch) &&
     !stretch.day.items.some(({ origin }) => origin === 'traveller')
   );
-}
-
-function picksIn(setting: Setting, ground: Ground): Pick<Sight, 'id' | 'minutes' | 'bestTime'>[] {
-  const picked = ground.sights.filter(({ id }) => setting.brief.pickedSights.includes(id));
-  return [...picked, ...ownSightsIn(setting, ground)];
 }
 
 /** The whole days that the picks in town do not need. */
@@ -134,28 +115,6 @@ function outingsInvited({ party }: Setting, { guide, town }: Locale, days: Stret
   );
 }
 
-function rankOutings(setting: Setting, { outings }: Locale): Outing[] {
-  const { party, lastPlan } = setting;
-  const isOld = ({ sights }: Outing): number => Number(sights.some(({ id }) => lastPlan.has(id)));
-  const suits = (outing: Outing): boolean => {
-    const sights = outing.sights.filter((sight) => worthOf(setting, outing, sight) > 0);
-    const isThin =
-      outing.sights.length > 0 &&
-      sumOf(sights, ({ minutes }) => minutes) < OUTINGS.leastSightMinutes;
-    return (
-      !isThin && !(party.hasYoungChildren && outing.journey.minutes > OUTINGS.longestWithChildren)
-    );
-  };
-  return outings.filter(suits).sort((one, other) => isOld(one) - isOld(other));
-}
-
-function groundsOf(frames: Frame[], chosen: OutingDays): Ground[] {
-  return [
-    ...frames.flatMap(({ stretches }) => stretches.map(({ ground }) => ground)),
-    ...chosen.values(),
-  ];
-}
-
 /** One guide's day trip may be another's, or a stop of the trip. */
 function isVisited(
   { stops }: Setting,
@@ -167,41 +126,4 @@ function isVisited(
   return groundsOf(frames, chosen).some(
     (ground) => ground !== home && isSamePlace(ground.centre, outing.centre),
   );
-}
-
-/** A day near the target on which the outing's doors are open, and ideally the town's are shut. */
-function bestDay(
-  setting: Setting,
-  outing: Outing,
-  days: Stretch[],
-  chosen: OutingDays,
-  target: number,
-): Stretch | undefined {
-  const free = days.filter(({ day }) => !chosen.has(day.id));
-  const leastOpen =
-    picksIn(setting, outing).length > 0 ? OUTINGS.leastOpenShare / 2 : OUTINGS.leastOpenShare;
-  return bestOf(free, ({ day, dayIndex, locale }) => {
-    const open = openShare(setting, outing, day.date);
-    if (open < leastOpen) return -Infinity;
-    const isBesideAnother = days.some(
-      (other) => chosen.has(other.day.id) && Math.abs(other.dayIndex - dayIndex) === 1,
-    );
-    const isCrowded = day.holiday !== null || weekdayOf(day.date) >= SATURDAY;
-    return (
-      open -
-      openShare(setting, locale.town, day.date) * OUTINGS.townClosures -
-      Math.abs(dayIndex - target) * OUTINGS.dayOffTarget -
-      (isCrowded ? OUTINGS.crowds : 0) -
-      (isBesideAnother ? OUTINGS.backToBack : 0)
-    );
-  });
-}
-
-function openShare(setting: Setting, ground: Ground, date: string): number {
-  const worth = (sight: Sight): number =>
-    worthOf(setting, ground, sight) +
-    (setting.brief.pickedSights.includes(sight.id) ? WORTH.crowdedPick * ground.sights.length : 0);
-  const open = ground.sights.filter(({ hours }) => openSpansOn(hours, date).length > 0);
-  const total = sumOf(ground.sights, worth);
-  return total > 0 ? sumOf(open, worth) / total : 1;
 }

@@ -4,6 +4,7 @@ import { endOf, type PlanItem, startOf } from '@daymark/core/plan/item';
 
 import { assembleDay, withItems } from '../assembleDay';
 import type { Frame, Stretch } from '../frames/frame';
+import { standingOutings } from '../outings/outingDays';
 import { findSight, type Setting } from '../setting/setting';
 import { isRestElsewhere } from '../wording/pauses';
 import { isFrameItem, toDraft } from './itemKinds';
@@ -38,6 +39,7 @@ export function reframe(setting: Setting, frames: Frame[]): Reframed[] {
   const isForChangedBooking = ({ bookingId, servesId }: PlanItem): boolean =>
     bookingIds.has(bookingId ?? servesId ?? '');
 
+  const outings = standingOutings(frames);
   return drafted.map(({ frame, day: fresh }) => {
     const old = frame.day;
     const changes = changed.filter(({ dayId }) => dayId === old.id);
@@ -47,7 +49,13 @@ export function reframe(setting: Setting, frames: Frame[]): Reframed[] {
       (bookingIds.size > 0 && old.items.length === 0);
     // Where nothing has changed, a transfer that the traveller re-timed stays as they left it.
     const day = hasNewTravel || changes.length > 0 ? fresh : old;
-    return { frame, day, hasNewTravel, fits: fitsFrame(setting, frame, day) };
+    const losesOuting = !outings.has(old.id) && old.items.some(({ role }) => role === 'outing');
+    return {
+      frame,
+      day,
+      hasNewTravel,
+      fits: !(losesOuting && bookingIds.size > 0) && fitsFrame(setting, frame, day),
+    };
   });
 }
 

@@ -5,7 +5,7 @@ import type { Candidate } from '../choosing/candidate';
 import { freshSupply } from '../choosing/freshSupply';
 import type { Supply } from '../fillDays';
 import type { Stretch } from '../frames/frame';
-import type { OutingDays } from '../outings/chooseOutings';
+import type { OutingDays } from '../outings/outingDays';
 import type { Ground } from '../setting/locale';
 import { findSight, type Setting } from '../setting/setting';
 import { isSubstance } from './itemKinds';

@@ -4,9 +4,9 @@ import type { Span } from '@daymark/core/time/clock';
 
 import type { Candidate, Step, Window } from '../choosing/candidate';
 import { mealStep } from '../choosing/meals';
-import { pickIdsOf } from '../choosing/sights';
+import { pickIdsOf } from '../choosing/picks';
 import { openStarts, plainActivity, visitWindows, within } from '../choosing/windows';
-import { renownOf } from '../choosing/worth';
+import { worthOf } from '../choosing/worth';
 import { spotOf } from '../draft';
 import type { Stretch } from '../frames/frame';
 import { findSight, type Setting } from '../setting/setting';
@@ -22,10 +22,11 @@ export function standingCandidate(
   const [sight, spot, minutes] = [findSight(setting, item.sightId), spotOf(item), durationOf(item)];
   const isTheirs = item.origin === 'traveller';
   const isPicked = pickIdsOf(setting.brief).includes(item.sightId ?? '');
+  const ground = stretches[0]?.ground;
   const isPinned = isTheirs && stretches.some((stretch) => canStayPut(setting, stretch, item));
   const worth =
     REPAIR.inPlan +
-    (sight ? renownOf(sight) : 0) +
+    (sight && ground ? worthOf(setting, ground, sight) : 0) +
     (item.notes ? REPAIR.withNotes : 0) +
     (keepsToDay || isTheirs ? REPAIR.held : 0);
   const activity = sight ?? plainActivity(minutes, likelyHours(item));
@@ -33,11 +34,12 @@ export function standingCandidate(
   const windowsIn = (stretch: Stretch): Window[] => {
     const isOwnDay = stretch.day.id === item.dayId;
     if (!isOwnDay && (keepsToDay || isPinned || item.meal)) return [];
+    const mayRunLate = isPicked || isTheirs || (isOwnDay && startOf(item) >= DAY.latestSightseeing);
     const wanted = {
       activity,
       spot,
       worth: worth + (isOwnDay ? REPAIR.sameDay : 0),
-      isPicked: isPicked || isTheirs || isOwnDay,
+      isPicked: mayRunLate,
     };
     return [
       ...(canStayPut(setting, stretch, item) ? [sameTime(item, wanted.worth)] : []),

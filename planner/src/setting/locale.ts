@@ -5,8 +5,8 @@ import type { Place } from '@daymark/core/places/place';
 import type { Eatery, Sight } from '@daymark/core/places/venue';
 import { foldText } from '@daymark/core/text';
 
-import { type EstimatedJourney, estimateJourney } from '../travel/estimateJourney';
-import { OUTINGS, TERMINALS } from '../tuning';
+import { estimateOuting } from '../travel/estimateJourney';
+import { OUTINGS } from '../tuning';
 
 /** Somewhere that part of a day can be spent: a stop's own town, or a day trip from it. */
 export type Ground = {
@@ -39,13 +39,10 @@ export function createLocale(atlas: Atlas, place: Place): Locale {
     ...(guide?.dayTrips.map(dayTripOuting) ?? []),
     ...nearby.map((other) => ({
       ...guidedGround(other),
-      journey: estimateJourney(atlas, place, other.place),
+      journey: estimateOuting(atlas, place, other.place),
     })),
     ...(guide ? [] : townOutings(atlas, place)),
-  ].filter(
-    (outing): outing is Outing =>
-      outing.journey.mode !== 'flight' && outing.journey.minutes <= TERMINALS.longestDayOutLeg,
-  );
+  ];
   return { place, guide, mealTimes, town, outings };
 }
 
@@ -86,10 +83,15 @@ function dayTripOuting(trip: DayTrip): Outing {
   return { ...trip, centre: spotIn([trip], trip), areas: [trip] };
 }
 
-function townOutings(atlas: Atlas, place: Place): (Ground & { journey: EstimatedJourney })[] {
+function townOutings(atlas: Atlas, place: Place): Outing[] {
   return atlas
     .townsNear(place, OUTINGS.townsWithinKm)
-    .filter((town) => !town.guide && town.country === place.country && !isSamePlace(town, place))
+    .filter(
+      (town) =>
+        !town.guide &&
+        town.country === place.country &&
+        distanceKm(town, place) >= OUTINGS.townsBeyondKm,
+    )
     .slice(0, OUTINGS.mostTowns)
-    .map((town) => ({ ...bareGround(town), journey: estimateJourney(atlas, place, town) }));
+    .map((town) => ({ ...bareGround(town), journey: estimateOuting(atlas, place, town) }));
 }

@@ -10,8 +10,10 @@ import { type Setting, stopOn } from './setting';
 /** Where a night is spent. Until the traveller says where, `spot` is the centre of town. */
 export type Lodging = { name: string; spot: Spot; isPlaced: boolean; stay?: Stay };
 
-export function lodgingFor(setting: Setting, locale: Locale, night: number): Lodging {
-  const { brief } = setting;
+export function lodgingFor(setting: Setting, locale: Locale, dayIndex: number): Lodging {
+  const { brief, dates } = setting;
+  // On the day of leaving, the bags are where the last night was spent.
+  const night = Math.min(dayIndex, dates.length - 2);
   const { areas, centre } = locale.town;
   const isHere = (stay: Stay): boolean =>
     isLocated(stay)

@@ -72,6 +72,7 @@ export function withAfternoonBreak(setting: Setting, timetable: Timetable): Time
       next?.step.entry.kind === 'sight' &&
       next.wait < PAUSES.leastBreak &&
       finishOf(current) >= PAUSES.earliestBreak &&
+      finishOf(current) <= PAUSES.latestBreak &&
       finishOf(current) - restedAt >= PAUSES.leastRunBefore &&
       finishOf(next) - restedAt >= PAUSES.longestRun;
     if (!isDue) continue;

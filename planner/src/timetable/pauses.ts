@@ -33,7 +33,7 @@ export function pausesOf(setting: Setting, timetable: Timetable, spares: Set<Sig
     const spare = end - start - gap.travel;
     if (!gap.last && stretch.span[0] < DAY.smallHoursEnd) return slowMorning(stretch, gap);
     if (spare < PAUSES.leastBreak) return [];
-    if (spare < PAUSES.leastFreeTime) return shortPause(setting, stretch, gap);
+    if (spare < PAUSES.leastFreeTime) return shortPause(setting, timetable, gap);
     return (
       beachTime(setting, stretch, gap) ??
       (gap === longest ? restInRoom(setting, stretch, gap) : undefined) ??
@@ -76,13 +76,14 @@ function slowMorning({ hours }: Stretch, { span: [, end], travel, next }: Gap): 
   return isNeeded ? [{ entry: slowMorningEntry(), span: [start, end - travel] }] : [];
 }
 
-function shortPause(setting: Setting, stretch: Stretch, gap: Gap): Draft {
+function shortPause(setting: Setting, { stretch, timed }: Timetable, gap: Gap): Draft {
   const [start, end] = gap.span;
-  const isBesideFood =
+  const isFedAlready =
+    timed.some(({ step }) => step.entry.role === 'break') ||
     (gap.last && gap.last.step.entry.kind !== 'sight') ||
     gap.next?.step.entry.meal === 'lunch' ||
     (gap.next?.step.entry.meal && setting.party.hasYoungChildren);
-  const entry = isBesideFood
+  const entry = isFedAlready
     ? strollEntry(areaNameAt(stretch.ground, gap.from), start)
     : breakEntry(setting, stretch, start);
   return { entry, span: [start, end - gap.travel] };

@@ -4,11 +4,13 @@ import { distanceKm } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
 import { roundUpToFive } from '@daymark/core/time/clock';
 
+import { bestOf } from '../collections';
 import { OUTINGS } from '../tuning';
 
 /** Door to door: the minutes spent at both ends, and the speed made good along the straight line. */
 const WAYS = {
   fastTrain: { mode: 'train', endMinutes: 65, kmh: 175 },
+  mainLine: { mode: 'train', endMinutes: 55, kmh: 115 },
   train: { mode: 'train', endMinutes: 35, kmh: 80 },
   road: { mode: 'bus', endMinutes: 20, kmh: 58 },
   ferry: { mode: 'ferry', endMinutes: 75, kmh: 38 },
@@ -16,22 +18,16 @@ const WAYS = {
 } as const;
 
 const FAST_RAIL = new Set('BE CN ES FR IT JP KR NL TW'.split(' '));
-const RAIL = new Set([
-  ...FAST_RAIL,
-  ...'AT CH CZ DE DK FI GB HU IE IN LU MA NO PL PT SE SI SK'.split(' '),
-]);
+const MAIN_LINE_RAIL = new Set([...FAST_RAIL, ...'AT DE DK FI GB SE'.split(' ')]);
+const RAIL = new Set([...MAIN_LINE_RAIL, ...'CH CZ HU IE IN LU NO PL PT SI SK'.split(' ')]);
 const CHANNEL_TUNNEL = new Set(['BE', 'FR', 'NL']);
 
 /** People put up with this much longer on the ground to be spared two airports. */
 const GROUND_PREFERENCE_MINUTES = 75;
 
-/** With no town this near to a point on the way, the way crosses a sea or a wilderness. */
-const EMPTY_KM = 30;
-const CROSSING_SAMPLES = [0.2, 0.35, 0.5, 0.65, 0.8];
-const LONGEST_GROUND_KM = 900;
-
-/** Where an empty stretch between two towns is far likelier to be water than desert or mountain. */
-const FERRY_COUNTRIES = new Set('DK EE ES FI GR HR ID IT JP MT PH PT TH'.split(' '));
+/** Lines seldom run straight or fast across a border. */
+const LONGEST_GROUND_KM = { domestic: 750, abroad: 450 };
+const TOWN_NEARBY_KM = 20;
 
 export type EstimatedJourney = Omit<Journey, 'mode'> & { mode: Journey['mode'] | 'flight' };
 
@@ -41,15 +37,33 @@ export function estimateJourney(atlas: Atlas, from: Place, to: Place): Estimated
   if (known) return { ...known, how: '' };
 
   const km = distanceKm(from, to);
-  const by = (way: keyof typeof WAYS): EstimatedJourney => {
-    const { mode, endMinutes, kmh } = WAYS[way];
-    return { mode, minutes: roundUpToFive(endMinutes + (km / kmh) * 60), how: '' };
-  };
+  const by = (way: keyof typeof WAYS): EstimatedJourney => ({
+    mode: WAYS[way].mode,
+    minutes: minutesFor(WAYS[way], km),
+    how: '',
+  });
   const flight = by('flight');
-  const [ground] = (km > LONGEST_GROUND_KM ? [] : groundWays(atlas, from, to))
-    .map(by)
-    .sort((one, other) => one.minutes - other.minutes);
-  return ground && ground.minutes <= flight.minutes + GROUND_PREFERENCE_MINUTES ? ground : flight;
+  const beatsFlying = ({ minutes }: EstimatedJourney): boolean =>
+    km <= LONGEST_GROUND_KM[from.country === to.country ? 'domestic' : 'abroad'] &&
+    minutes <= flight.minutes + GROUND_PREFERENCE_MINUTES;
+  const countries = [from.country, to.country];
+  const hasTunnel = countries.includes('GB') && countries.some((code) => CHANNEL_TUNNEL.has(code));
+  const overland = bestOf(landWays(countries).map(by), ({ minutes }) => -minutes);
+  if (!overland || !beatsFlying(overland)) return flight;
+  if (hasTunnel || !isAcrossSea(atlas, from, to)) return overland;
+  return beatsFlying(by('ferry')) ? by('ferry') : flight;
+}
+
+/** The way to somewhere that is known to be within a day's reach by land. */
+export function estimateOuting(atlas: Atlas, from: Place, to: Place): Journey {
+  const known = guidedJourney(atlas, to, from);
+  if (known) return { ...known, how: '' };
+  const way = WAYS[RAIL.has(from.country) ? 'train' : 'road'];
+  return { mode: way.mode, minutes: minutesFor(way, distanceKm(from, to)), how: '' };
+}
+
+function minutesFor(way: { endMinutes: number; kmh: number }, km: number): number {
+  return roundUpToFive(way.endMinutes + (km / way.kmh) * 60);
 }
 
 function guidedJourney(atlas: Atlas, from: Place, to: Place): Journey | undefined {
@@ -58,27 +72,18 @@ function guidedJourney(atlas: Atlas, from: Place, to: Place): Journey | undefine
     ?.dayTrips.find((trip) => distanceKm(trip, to) < OUTINGS.samePlaceKm)?.journey;
 }
 
-function groundWays(atlas: Atlas, from: Place, to: Place): (keyof typeof WAYS)[] {
-  const countries = [from.country, to.country];
-  const areBothIn = (set: Set<string>): boolean => countries.every((code) => set.has(code));
-  if (countries.includes('GB') && countries.some((code) => CHANNEL_TUNNEL.has(code)))
-    return ['train'];
-  if (crossesEmptiness(atlas, from, to)) {
-    const isOverland = from.country === to.country && !areBothIn(FERRY_COUNTRIES);
-    return [isOverland ? 'road' : 'ferry'];
-  }
-  if (areBothIn(FAST_RAIL)) return ['fastTrain', 'train'];
-  return [areBothIn(RAIL) ? 'train' : 'road'];
+function landWays(countries: string[]): (keyof typeof WAYS)[] {
+  if (countries.every((code) => FAST_RAIL.has(code))) return ['fastTrain', 'train'];
+  if (countries.every((code) => MAIN_LINE_RAIL.has(code))) return ['mainLine', 'train'];
+  return [countries.every((code) => RAIL.has(code)) ? 'train' : 'road'];
 }
 
-function crossesEmptiness(atlas: Atlas, from: Place, to: Place): boolean {
-  if (distanceKm(from, to) < 2 * EMPTY_KM) return false;
-  const isEmpty = (share: number): boolean => {
-    const lat = from.lat + (to.lat - from.lat) * share;
-    const lng = from.lng + (to.lng - from.lng) * share;
-    return atlas.townsNear({ lat, lng }, EMPTY_KM).length === 0;
-  };
-  // A long way along a coast may cut across one bay.
-  const allowed = distanceKm(from, to) < 5 * EMPTY_KM ? 0 : 1;
-  return CROSSING_SAMPLES.filter(isEmpty).length > allowed;
+/** The atlas lists only the towns that can be reached by land, here from half-way. */
+function isAcrossSea(atlas: Atlas, from: Place, to: Place): boolean {
+  const halfWay = { lat: (from.lat + to.lat) / 2, lng: (from.lng + to.lng) / 2 };
+  const reached = atlas.townsNear(halfWay, distanceKm(from, to) / 2 + TOWN_NEARBY_KM);
+  return [from, to].some((end) => {
+    const [town] = atlas.townsNear(end, TOWN_NEARBY_KM / 2);
+    return town !== undefined && !reached.some(({ id }) => id === town.id);
+  });
 }

@@ -87,7 +87,7 @@ function gatewayOf(
     bestOf(hubs, (each) => longestMention(namesOf(each), end.name) || -Infinity) ??
     (terminal
       ? hubs.find((each) => isExactly(each, { name: terminal.name, code: terminal.code ?? '' }))
-      : hubs[0]);
+      : usualHub(hubs));
   if (hub) return throughHub(locale, hub);
 
   const [airport] =
@@ -97,6 +97,11 @@ function gatewayOf(
     return { locale, name: UNNAMED[HUB_KINDS[end.type]], minutes: TERMINALS.transfer[end.type] };
   const { minutes } = estimateLeg(point, place, { transport: TAXI_TRANSPORT, lessWalking: true });
   return { locale, name: point.name, point, minutes };
+}
+
+/** Most flights use a city's main airport, but which station serves depends on where the train goes. */
+function usualHub(hubs: Hub[]): Hub | undefined {
+  return hubs.length === 1 || hubs[0]?.kind === 'airport' ? hubs[0] : undefined;
 }
 
 function throughHub(locale: Locale, hub: Hub): Gateway {

@@ -61,6 +61,7 @@ export const SKIES = {
     'polar twilight',
     'The sun does not rise today',
   ),
+  aurora: atSunset(60, 'Watch for the aurora', 'the night sky', 'It needs a clear sky, and luck'),
   midnightSun: atSunset(
     45,
     'A walk in the midnight sun',
