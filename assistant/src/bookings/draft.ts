@@ -9,6 +9,7 @@ export const MS_A_MINUTE = 60_000;
 /** Across the date line, a flight lands on the day before it leaves or two days after. */
 const DAYS_TO_ARRIVAL = [-1, 0, 1, 2];
 
+/** `isGuess` says that the zone rests on something other than the place's own name. */
 export type End = { name?: string; code?: string; zone?: string; point?: Point; isGuess?: boolean };
 
 /** A wall-clock reading, or what is known of one. */

@@ -8,9 +8,10 @@ import type { Situation } from '../../situation';
 import type { End } from '../draft';
 import { nameEnd } from '../legs/nameEnds';
 import { cheapest } from '../nearness';
-import { createStopFinder, SAME_CITY_KM, type Stop } from '../places/findStops';
+import { createStopFinder } from '../places/findStops';
 import { FIT, locate, type Reading } from '../places/locate';
 import { chooseRoute, toEnd } from '../places/route';
+import { fitOf, SAME_CITY_KM, type Stop } from '../places/stop';
 import type { Side } from '../tokens/findPhrases';
 import type { Scan } from '../tokens/scan';
 import { means, type Token } from '../tokens/token';
@@ -50,7 +51,7 @@ export function findEnds(
   );
   const pair = cheapest(pairs, ({ points }) => -points);
   const pointsAlone = (stop: Stop): number =>
-    (stop.readings[0]?.fit ?? 0) + (stop.side ? POINTS.rightSide : 0) + pointsForPart(stop);
+    fitOf(stop) + (stop.side ? POINTS.rightSide : 0) + pointsForPart(stop);
   const lone = cheapest(stops, (stop) => -pointsAlone(stop));
 
   if (pair && lone && pair.points > pointsAlone(lone))
@@ -92,9 +93,10 @@ function findStops(situation: Situation, { phrases }: Scan, type: TransportType)
     }))
     .filter(({ name, readings, side, phrase }) => {
       const isLabelled = side ?? means(phrase.next, 'to');
-      const fit = readings[0]?.fit ?? 0;
+      const fit = fitOf({ readings });
       return (
         fit >= FIT.town ||
+        name === readings[0]?.terminal?.code ||
         (isLabelled &&
           name === phrase.text &&
           (fit >= FIT.partly || (side && (/^\p{Lu}/u.test(name) || means(phrase.next, 'to')))))

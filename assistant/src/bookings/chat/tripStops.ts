@@ -7,8 +7,8 @@ import type { Terminal } from '@daymark/core/places/terminal';
 import { foldText } from '@daymark/core/text';
 
 import type { Situation } from '../../situation';
-import type { Stop } from '../places/findStops';
 import { FIT, isMisspelling, type Reading, tellingWords } from '../places/locate';
+import type { Stop } from '../places/stop';
 
 const NEAR_TRIP_KM = 400;
 const POINTS = { nearTrip: 1, inGuide: 1.2, otherKind: -0.8 };

@@ -106,7 +106,13 @@ function chooseDay({ depart, arrive }: Group, days: Day[], canInherit: boolean):
   });
   // Of two dates side by side above two times, the first is the departure's.
   const left = day && days[days.indexOf(day) - 1];
-  if (!left || left.isUntimely || day.at > depart.at || gapBetween(left, day) > SIDE_BY_SIDE_WORDS)
+  if (
+    !left ||
+    left.isUntimely ||
+    left.role === 'unlikely' ||
+    day.at > depart.at ||
+    gapBetween(left, day) > SIDE_BY_SIDE_WORDS
+  )
     return day;
   return isWithinLeg(left, day) && (day.line !== depart.line || left.line === day.line)
     ? left

@@ -73,11 +73,13 @@ function describe(
   carrier?: Carrier,
   reference?: Reference,
 ): Description {
-  const lacksCode = type === 'flight' && /^\d+$/.test(service?.number ?? '');
+  // Some airlines print their three-letter code: EZY2241 is U22241.
+  const digits = carrier?.code ? service?.number.replace(/^[A-Z]{3} ?/, '') : service?.number;
+  const lacksCode = type === 'flight' && /^\d+$/.test(digits ?? '');
   const doubtful: LegField[] = [];
   if (lacksCode && !carrier?.code) doubtful.push('number');
   if (reference?.rank === UNLABELLED_RANK) doubtful.push('reference');
-  const number = lacksCode ? `${carrier?.code ?? ''}${Number(service?.number)}` : service?.number;
+  const number = lacksCode ? `${carrier?.code ?? ''}${Number(digits)}` : service?.number;
   return { carrier, number, reference: reference?.code, doubtful };
 }
 

@@ -4,8 +4,9 @@ import { distanceKm } from '@daymark/core/geo/point';
 import type { CalendarDate } from '@daymark/core/time/dates';
 
 import { around, cheapest } from '../nearness';
-import { createStopFinder, SAME_CITY_KM, type Stop } from '../places/findStops';
+import { createStopFinder } from '../places/findStops';
 import { FIT } from '../places/locate';
+import { fitOf, SAME_CITY_KM, type Stop } from '../places/stop';
 import type { Phrase } from '../tokens/findPhrases';
 import type { Scan } from '../tokens/scan';
 import {
@@ -59,9 +60,11 @@ export function findGroups(
   const settled = new Set(
     groups.flatMap((group) => (isSettled(group) ? [group.depart, group.arrive] : [])),
   );
+  const isByDashedPair = (time: Token): boolean =>
+    around(phrases, time.at, 1).some(({ words }) => words.length === 2 && words[1]?.lead === '-');
   const halves = stopsBy(
     'halves',
-    times.filter((time) => !settled.has(time)),
+    times.filter((time) => !settled.has(time) || isByDashedPair(time)),
   );
   if (halves.length === 0) return { groups, stops };
   const allStops = [...stops, ...halves].sort((one, other) => one.at - other.at);
@@ -117,8 +120,12 @@ function phrasesNear(
     .sort((one, other) => one.at - other.at);
 }
 
-function isSettled({ arrive, route }: Group): boolean {
-  return arrive !== undefined && Math.min(route.from.fit, route.to.fit) >= FIT.sure;
+function isSettled({ depart, arrive, from, to, route }: Group): boolean {
+  const reachesIntoProse =
+    !depart.isInProse && [from, to].some(({ phrase }) => phrase.words[0]?.isInProse);
+  return (
+    arrive !== undefined && !reachesIntoProse && Math.min(route.from.fit, route.to.fit) >= FIT.sure
+  );
 }
 
 /** A name that the atlas lacks still counts where only a stop could stand. */
@@ -134,7 +141,7 @@ function isLikelyStop({ readings, side, phrase: { words, previous, next, line } 
     return false;
   if (words.every(({ meanings }) => meanings.length > 0) && !readings[0]?.isExact) return false;
   return (
-    (readings[0]?.fit ?? 0) >= FIT.partly ||
+    fitOf({ readings }) >= FIT.partly ||
     side !== undefined ||
     (means(next, 'to') && next?.line === line) ||
     words.some((word) => means(word, 'stop')) ||

@@ -1,7 +1,7 @@
 import { around, cheapest } from '../nearness';
-import type { Stop } from '../places/findStops';
 import { FIT } from '../places/locate';
 import { chooseRoute } from '../places/route';
+import { fitOf, type Stop } from '../places/stop';
 import type { Side } from '../tokens/findPhrases';
 import { gapBetween, type TimeToken } from '../tokens/token';
 import { REACH_WORDS } from './groupLegs';
@@ -13,7 +13,7 @@ const PORT_WITHIN_WORDS = 16;
 
 /** A cruise is one leg, from the first of its ports' times to the last. */
 export function groupCruise(times: TimeToken[], stops: Stop[]): Group[] {
-  const isSure = ({ readings }: Stop): boolean => (readings[0]?.fit ?? 0) >= FIT.sure;
+  const isSure = (stop: Stop): boolean => fitOf(stop) >= FIT.sure;
   const ports = stops.filter((stop) => isSure(stop) || (stop.side ?? stop.phrase.previous?.date));
   const portOf = (time: TimeToken, side: Side): Stop | undefined =>
     cheapest(

@@ -1,9 +1,8 @@
-import type { TransportType } from '@daymark/core/bookings/transport';
-
 import { around, cheapest, indexFrom } from '../nearness';
-import type { Stop } from '../places/findStops';
+import type { Stop } from '../places/stop';
 import { gapBetween, type TimeToken } from '../tokens/token';
 import type { Group, Scorer } from './scoreGroup';
+import type { TransportAt } from './transportAt';
 
 export const REACH_WORDS = 70;
 const STOPS_EACH_SIDE = 7;
@@ -17,18 +16,31 @@ const ARRIVALS_TRIED = 2;
 export function groupLegs(
   times: TimeToken[],
   stops: Stop[],
-  transportAt: (at: number) => TransportType | undefined,
+  transportAt: TransportAt,
   score: Scorer,
 ): Group[] {
   const stopsNear = (time: TimeToken): Stop[] =>
     around(stops, time.at, STOPS_EACH_SIDE).filter((stop) => gapBetween(stop, time) <= REACH_WORDS);
+
+  // Two lines that each have a whole route are two legs.
+  const routeLines = new Set(
+    stops.flatMap(({ line, side }, index) =>
+      side === 'to' && stops[index - 1]?.line === line ? line : [],
+    ),
+  );
 
   const groups = times.flatMap((depart, index) => {
     const type = transportAt(depart.at);
     if (!type) return [];
     const arrivals = times
       .slice(index + 1, index + 1 + ARRIVALS_TRIED)
-      .filter((time) => gapBetween(time, depart) <= REACH_WORDS);
+      .filter((time) => gapBetween(time, depart) <= REACH_WORDS)
+      .filter(
+        (time) =>
+          time.line === depart.line ||
+          time.role === 'arrive' ||
+          !(routeLines.has(time.line) && routeLines.has(depart.line)),
+      );
     return [...arrivals, undefined].flatMap((arrive) => {
       const tos = stopsNear(arrive ?? depart);
       return stopsNear(depart).flatMap((from) =>

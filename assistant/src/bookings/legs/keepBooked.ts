@@ -1,7 +1,7 @@
 import { distanceKm } from '@daymark/core/geo/point';
 import type { CalendarDate } from '@daymark/core/time/dates';
 
-import { SAME_CITY_KM } from '../places/findStops';
+import { SAME_CITY_KM } from '../places/stop';
 import type { GroupDates } from './dateGroups';
 import type { Description } from './describeGroups';
 import type { Group } from './scoreGroup';

@@ -4,9 +4,9 @@ import { foldText } from '@daymark/core/text';
 
 import type { End } from '../draft';
 import { around, cheapest } from '../nearness';
-import { SAME_CITY_KM, type Stop } from '../places/findStops';
 import { FIT, type Reading } from '../places/locate';
 import { toEnd } from '../places/route';
+import { SAME_CITY_KM, type Stop } from '../places/stop';
 import { gapBetween } from '../tokens/token';
 
 const STOPS_EACH_SIDE = 8;

@@ -4,8 +4,8 @@ import type { CalendarDate } from '@daymark/core/time/dates';
 import { createCalendar } from '../calendar';
 import type { Draft, End } from '../draft';
 import { around } from '../nearness';
-import type { Stop } from '../places/findStops';
 import { FIT } from '../places/locate';
+import { fitOf, type Stop } from '../places/stop';
 import { scan } from '../tokens/scan';
 import { dateGroups } from './dateGroups';
 import { describeGroups } from './describeGroups';
@@ -52,9 +52,7 @@ function toDraft({ group, dates, description }: Candidate, stops: Stop[]): Draft
   // With neither stop known, the carrier or a town named close by says where in the world they are.
   const isAdrift =
     type !== 'flight' && type !== 'cruise' && Math.max(route.from.fit, route.to.fit) < FIT.sure;
-  const town = around(stops, from.at, TOWNS_EACH_SIDE).find(
-    ({ readings }) => (readings[0]?.fit ?? 0) >= FIT.sure,
-  );
+  const town = around(stops, from.at, TOWNS_EACH_SIDE).find((stop) => fitOf(stop) >= FIT.sure);
   const zone = carrier?.zone ?? (isAdrift ? town?.readings[0]?.terminal?.timeZone : undefined);
   const zoned = (end: End): End =>
     isAdrift || (zone && (!end.zone || end.isGuess))
@@ -67,7 +65,9 @@ function toDraft({ group, dates, description }: Candidate, stops: Stop[]): Draft
     from: zoned(nameEnd(type, from, route.from, stops)),
     to: zoned(nameEnd(type, to, route.to, stops)),
     depart: { date, minutes: depart.time.minutes },
-    arrive: { date: arriveDate, minutes: arrive?.time.minutes },
+    // No clock says how many days a cruise lasts.
+    arrive:
+      type === 'cruise' && !arriveDate ? {} : { date: arriveDate, minutes: arrive?.time.minutes },
     otherDate,
   };
 }

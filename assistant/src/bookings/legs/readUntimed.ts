@@ -6,6 +6,7 @@ import { cheapest } from '../nearness';
 import { createStopFinder } from '../places/findStops';
 import { FIT } from '../places/locate';
 import { chooseRoute } from '../places/route';
+import { fitOf } from '../places/stop';
 import type { Scan } from '../tokens/scan';
 import { gapBetween, isDate, type Token } from '../tokens/token';
 import { describeWhole } from './describeGroups';
@@ -32,7 +33,7 @@ export function readUntimed(
   const stops = phrases
     .slice(0, MOST_PHRASES_READ)
     .flatMap((phrase) => finder.whole(phrase, type))
-    .filter(({ readings }) => (readings[0]?.fit ?? 0) >= FIT.sure);
+    .filter((stop) => fitOf(stop) >= FIT.sure);
   const index = stops.findIndex((from, each) => {
     const to = stops[each + 1];
     if (to?.side === 'to')

@@ -4,8 +4,8 @@ import type { CalendarDate } from '@daymark/core/time/dates';
 import { IANAZone } from 'luxon';
 
 import { between } from '../nearness';
-import type { Stop } from '../places/findStops';
 import { chooseRoute, type Route } from '../places/route';
+import type { Stop } from '../places/stop';
 import { isBelievable } from '../timeAboard';
 import type { Side } from '../tokens/findPhrases';
 import { gapBetween, means, type Role, type TimeToken, type Token } from '../tokens/token';
@@ -125,7 +125,7 @@ function isStray({ from, to, depart, arrive }: Parts): boolean {
       time?.isInProse &&
       time.role !== 'depart' &&
       time.role !== 'arrive' &&
-      (!sentences.includes(time.sentence) || !depart.isInProse),
+      !sentences.includes(time.sentence),
   );
 }
 

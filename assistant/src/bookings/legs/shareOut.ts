@@ -1,6 +1,8 @@
-import { between, cheapest } from '../nearness';
+import { between } from '../nearness';
 import type { Token } from '../tokens/token';
 import type { Group } from './scoreGroup';
+
+const REPEAT_WORDS = 15;
 
 /**
  * Gives each leg the token that belongs to it, such as its flight number. One inside the leg or on
@@ -39,9 +41,14 @@ export function shareOut(
       after: measured(own ?? free.find(({ at }) => at > end)),
     };
   });
-  const side =
-    cheapest(['before', 'after'] as const, (each) =>
-      choices.reduce((sum, choice) => sum + choice[each].gap, 0),
-    ) ?? 'before';
+  const costOf = (side: 'before' | 'after'): number => {
+    // Two legs seldom have one number, but a footnote may repeat it.
+    const numbers = choices.flatMap((choice) => choice[side].token?.service?.number ?? []);
+    return choices.reduce(
+      (sum, choice) => sum + choice[side].gap,
+      (numbers.length - new Set(numbers).size) * REPEAT_WORDS,
+    );
+  };
+  const side = costOf('after') < costOf('before') ? 'after' : 'before';
   return choices.map((choice) => choice[side].token);
 }

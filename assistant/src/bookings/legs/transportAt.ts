@@ -4,10 +4,12 @@ import { type TransportType, transportTypeSchema } from '@daymark/core/bookings/
 import { around, cheapest } from '../nearness';
 import { typeMeant } from '../tokens/findServices';
 import { means, type Token } from '../tokens/token';
+import { TYPE_HINTS } from '../words/operators';
 
 const WEIGHTS = { service: 6, carrier: 4, word: 1.5, airportCode: 1.5, hint: 0.4 };
 /** A sign this many words away counts for half. */
 const HALVING_WORDS = 12;
+const SMALL_PRINT_SHARE = 0.4;
 const SIGNS_EACH_SIDE = 12;
 /** What the whole text's signs count for, shared among the types. */
 const WHOLE_TEXT_WEIGHT = 2;
@@ -18,7 +20,14 @@ type Sign = { at: number; type: TransportType; weight: number };
 
 /** Says what kind of vehicle the text is about at any point, by the signs round it and in the whole. */
 export function createTransportFinder(atlas: Atlas, tokens: Token[]): TransportAt {
-  const signs = tokens.flatMap((token) => signOf(atlas, token) ?? []);
+  const dated = new Set(
+    tokens.flatMap(({ date, role, sentence }) => (date && role !== 'aside' ? sentence : [])),
+  );
+  const signs = tokens.flatMap((token) => {
+    const sign = signOf(atlas, token);
+    const isSmallPrint = token.isInProse && !dated.has(token.sentence);
+    return sign ? { ...sign, weight: sign.weight * (isSmallPrint ? SMALL_PRINT_SHARE : 1) } : [];
+  });
   const weightOf = (some: Sign[]): number => some.reduce((sum, { weight }) => sum + weight, 0);
   const shares = transportTypeSchema.options
     .map((type) => ({
@@ -46,6 +55,8 @@ function signOf(atlas: Atlas, token: Token): Sign | undefined {
     return { at, type: service.type, weight: service.isSure ? WEIGHTS.service : WEIGHTS.word };
   if (carrier?.type ?? brand)
     return { at, type: carrier?.type ?? 'train', weight: WEIGHTS.carrier };
+  const hinted = TYPE_HINTS.get(key);
+  if (hinted) return { at, type: hinted, weight: WEIGHTS.hint };
   const type = typeMeant(meanings);
   // A coach is also part of a train, and a class on a plane.
   if (type)

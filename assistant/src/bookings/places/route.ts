@@ -5,8 +5,8 @@ import { foldText } from '@daymark/core/text';
 import type { End } from '../draft';
 import { tidyName } from '../text/tidyName';
 import { MANY_AIRPORT_CITIES } from '../words/townNames';
-import { SAME_CITY_KM } from './findStops';
 import { FIT, type Reading } from './locate';
+import { SAME_CITY_KM } from './stop';
 
 const LONGEST_KM: Record<TransportType, number> = {
   flight: Infinity,
@@ -54,6 +54,7 @@ export function toEnd(
       name: written.name.toUpperCase() === written.code ? written.code : name,
       code: written.code,
     };
+  const printedCode = type === 'flight' && written.code?.length !== 3 ? undefined : written.code;
   const isGuess = fit < FIT.partly;
   const isCodeSure =
     isExact ??
@@ -62,7 +63,7 @@ export function toEnd(
       !MANY_AIRPORT_CITIES.has(foldText(terminal.townName)));
   return {
     name: written.name.toUpperCase() === terminal.code ? terminal.townName : name,
-    code: type === 'flight' && isCodeSure ? (terminal.code ?? undefined) : written.code,
+    code: type === 'flight' && isCodeSure ? (terminal.code ?? undefined) : printedCode,
     zone: terminal.timeZone,
     point: { lat: terminal.lat, lng: terminal.lng },
     isGuess,

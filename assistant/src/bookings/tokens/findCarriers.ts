@@ -26,7 +26,10 @@ export function findCarriers(tokens: Token[], isCased: boolean): void {
     const isNumbered = /^\d/.test(tokens[index + 1]?.key ?? '') && tokens[index + 1]?.lead === ' ';
     const isWord = isCased
       ? /\p{Ll}/u.test(token.text)
-      : EVERYDAY_WORDS.test(token.key) && !isNumbered && tokens[index - 1]?.key !== 'the';
+      : EVERYDAY_WORDS.test(token.key) &&
+        !isNumbered &&
+        !/^(?:the|with|on)$/.test(tokens[index - 1]?.key ?? '') &&
+        !means(tokens[index + 1], 'flight', 'train');
     if (
       token.key.length <= 3 &&
       (isWord || (token.lead === ', ' && token.key.length === 2 && !isNumbered))

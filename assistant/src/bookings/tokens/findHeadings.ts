@@ -22,7 +22,13 @@ function findRowHeadings(lines: Token[][]): void {
       )
     )
       return;
-    if (line.length > 1 && isLabels(line) && (cellCount(line) > 1 || timeLabels(line).length > 1)) {
+    if (
+      line.length > 1 &&
+      isLabels(line) &&
+      (cellCount(line) > 1 ||
+        timeLabels(line).length > 1 ||
+        isWordForWord(line, lines[index + 1] ?? []))
+    ) {
       [header, lastUsed] = [line, index];
     } else if (index - lastUsed <= MOST_ROWS_APART && applyHeader(header, line)) {
       lastUsed = index;
@@ -40,6 +46,10 @@ function applyHeader(header: Token[], row: Token[]): boolean {
     const byCell: Meaning[][] = [];
     for (const { cell, meanings } of header) (byCell[cell] ??= []).push(...meanings);
     for (const token of row) token.heading = byCell[token.cell] ?? [];
+    return true;
+  }
+  if (isWordForWord(header, row)) {
+    row.forEach((token, index) => (token.heading = header[index]?.meanings ?? []));
     return true;
   }
   const [labels, times] = [timeLabels(header), row.filter(isTime)];
@@ -64,6 +74,13 @@ function findStackedHeadings(lines: Token[][]): void {
     }
     stack = [];
   });
+}
+
+/** "Train Coach Seat" above "9114 7 55", with the gaps between the columns lost. */
+function isWordForWord(header: Token[], row: Token[]): boolean {
+  return (
+    header.length === row.length && header.length > 2 && row.every(({ key }) => /\d/.test(key))
+  );
 }
 
 function isLabel({ meanings }: Token): boolean {

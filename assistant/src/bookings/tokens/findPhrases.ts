@@ -84,7 +84,16 @@ function toPhrase(tokens: Token[], from: number, to: number): Phrase | undefined
     previous?.line === first.line
       ? !first.lead.includes(',')
       : previous?.lead.includes('\n') && first.heading.length === 0;
-  if (means(previous, 'name') && isLabelled) return undefined;
+  if (
+    (means(previous, 'name') && isLabelled) ||
+    (previous?.isSpent &&
+      !/\d/.test(previous.key) &&
+      previous.key.length > 1 &&
+      first.lead === ' (')
+  ) {
+    for (const word of words) word.isSpent = true;
+    return undefined;
+  }
   const before = tokens.slice(Math.max(0, start - LABEL_REACH_WORDS), start).reverse();
   return {
     words,

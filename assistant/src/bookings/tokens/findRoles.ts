@@ -1,3 +1,4 @@
+import { between } from '../nearness';
 import type { Meaning } from '../words/language';
 import { isFree, isTime, means, type Role, splitBy, type TimeToken, type Token } from './token';
 
@@ -5,6 +6,7 @@ const LABEL_REACH_WORDS = 10;
 const LONGEST_LABEL_LINE = 4;
 /** A date and a time this close are one moment, as in "on 4 May at 18:00". */
 const SAME_MOMENT_WORDS = 3;
+const NOTICE_WORDS = 60;
 const FEWEST_PROSE_WORDS = 6;
 
 /** Says of each date and time whether it is a departure, an arrival or beside the point. */
@@ -95,22 +97,18 @@ function setAsideAmounts(times: TimeToken[]): void {
     if (/^\d+\.\d+$/.test(token.text) && !token.text.startsWith('0')) token.role ??= 'unlikely';
 }
 
-/** In a notice of change, the one or two times after "previous" are no longer the leg's. */
+/** In a notice of change, all from "previous" to its one or two times is no longer the leg's. */
 function setAsideFormerTimes(tokens: Token[]): void {
-  if (!tokens.some((token) => means(token, 'revised') || token.key === 'new')) return;
-  let former: { at: number; timesLeft: number } | undefined;
-  for (const token of tokens) {
-    if (means(token, 'former')) former = { at: token.at, timesLeft: 2 };
-    else if (means(token, 'revised') || (token.key === 'new' && /[\n\t.]/.test(token.lead)))
-      former = undefined;
-    else if (
-      former &&
-      token.time &&
-      former.timesLeft > 0 &&
-      token.at - former.at <= 2 * LABEL_REACH_WORDS
-    ) {
-      token.role = 'aside';
-      former = { at: token.at, timesLeft: former.timesLeft - 1 };
+  const revisions = tokens.filter((token) => means(token, 'revised'));
+  for (const { at } of tokens.filter((token) => means(token, 'former'))) {
+    if (between(revisions, at - NOTICE_WORDS, at + NOTICE_WORDS).length === 0) continue;
+    const [revision] = between(revisions, at, at + NOTICE_WORDS);
+    const stretch = between(tokens, at, revision?.at ?? at + NOTICE_WORDS / 2);
+    const lastAt = stretch.filter(isTime).slice(0, 2).at(-1)?.at ?? at;
+    for (const token of between(stretch, at, lastAt + 1)) {
+      if (token.time) token.role = 'aside';
+      if (token.date) token.role = 'unlikely';
+      if (token.service) token.service.isSure = false;
     }
   }
 }

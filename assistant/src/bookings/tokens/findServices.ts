@@ -48,7 +48,9 @@ export function findServices(atlas: Atlas, tokens: Token[], isCased: boolean): v
     const label = tokens
       .slice(Math.max(0, index - LABEL_REACH_WORDS), index)
       .findLast((it) => !means(it, 'number') && it.key !== 'name');
-    const isGround = label?.line === token.line && (typeOfLabel(label) ?? 'flight') !== 'flight';
+    const isGround =
+      label?.line === token.line &&
+      ((typeOfLabel(label) ?? 'flight') !== 'flight' || means(label, 'service'));
     const isSplit =
       next &&
       isFree(next) &&
@@ -117,5 +119,7 @@ function readLabelled(
   const headed = typeMeant(token.heading);
   const isHeaded =
     (headed ?? token.heading.includes('service')) && !token.heading.includes('detail');
-  return isHeaded && /[\t\n]/.test(token.lead) ? { number, type: headed, isSure: true } : undefined;
+  return isHeaded && label?.heading !== token.heading
+    ? { number, type: headed, isSure: true }
+    : undefined;
 }

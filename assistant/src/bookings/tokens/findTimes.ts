@@ -62,7 +62,11 @@ function readTime(groups: Groups, style: WrittenTime['style']): WrittenTime | un
   return {
     minutes: hourOfDay * 60 + minute,
     style,
-    isHalfKnown: (style !== ':' && style !== '.') || hour > 12 || /^0/.test(groups.hour ?? ''),
+    isHalfKnown:
+      (style !== ':' && style !== '.') ||
+      hour > 12 ||
+      Boolean(groups.nextDay?.endsWith('morning')) ||
+      /^0/.test(groups.hour ?? ''),
     daysLater: groups.nextDay ? 1 : groups.days ? Number(groups.days) : undefined,
   };
 }

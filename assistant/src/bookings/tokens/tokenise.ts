@@ -20,7 +20,7 @@ const CLUTTER = [
   new RegExp(String.raw`${CURRENCY} ?${AMOUNT}(?![\d:/]|\.\d)`, 'g'),
   new RegExp(String.raw`(?<![\w:./])${AMOUNT} ?(?:${CURRENCY}|(?:kgs?|cm|km|lbs?|pcs?)\b|%)`, 'g'),
   // The number of a law, as in "EC 261/2004".
-  /(?<![\d/])\d{3,4}\/(?:19|20)\d\d\b/g,
+  /(?:\be[cu]\)? ?|(?<![\d/]))\d{3,4}\/(?:19|20)\d\d\b/g,
   /\b(?:gmt|utc) ?[+-]\d\d?(?::?\d\d)?/g,
 ];
 const DURATIONS = [

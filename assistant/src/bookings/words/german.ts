@@ -27,7 +27,7 @@ export const GERMAN: Language = {
     outward: 'hinfahrt, hinflug, hinreise',
     return: 'ruckfahrt, ruckflug, ruckreise',
     former:
-      'bisher, bisherige, bisheriger, ursprunglich, ursprungliche, ursprunglicher, alte, alter',
+      'bisher, bisherige, bisheriger, ursprunglich, ursprungliche, ursprunglicher, alter flug, alte flugzeiten',
     revised: 'neu, neue, neuer, jetzt',
     locator: 'buchungscode, buchungsreferenz, reservierungscode, referenz, bestatigungsnummer',
     order: `buchungsnummer, buchungsnr, buchung, auftragsnummer, auftrag, reservierungsnummer, bestellnummer,

@@ -83,8 +83,11 @@ function isOwnMonth(language: Language, word: string): boolean {
   return Boolean(MONTHS.get(language)?.has(word)) && !MONTHS.get(ENGLISH)?.has(word);
 }
 
-function indexCues({ cues }: Language): Map<string, Meaning[]> {
-  const index = new Map<string, Meaning[]>();
+function indexCues({ cues, weekdays }: Language): Map<string, Meaning[]> {
+  const days = entriesOf(weekdays).flatMap((names) =>
+    names.split(' ').slice(0, cues === ENGLISH.cues ? undefined : 1),
+  );
+  const index = new Map<string, Meaning[]>(days.map((day) => [day, ['plain']]));
   for (const [meaning, list] of Object.entries(cues) as [Meaning, string][]) {
     for (const cue of entriesOf(list)) index.set(cue, [...(index.get(cue) ?? []), meaning]);
   }

@@ -1,5 +1,7 @@
 import type { TransportType } from '@daymark/core/bookings/transport';
 
+import { entriesOf } from './language';
+
 type Operators = {
   type: TransportType;
   /** Where nearly all their stops are, for a stop that the atlas lacks. */
@@ -85,3 +87,21 @@ export const TRAIN_BRANDS = `ICE, IC, EC, ECE, RE, RB, IR, RJ, RJX, NJ, TGV, TGV
   Regionale Veloce, Intercity, Intercity Notte, EuroCity, EuroNight, Railjet, Nightjet, Alfa Pendular,
   Intercidades, EIP, EIC, Acela, Northeast Regional, Nozomi, Hikari, Kodama, Hayabusa, Sakura, Mizuho, Kagayaki,
   Romancecar, Narita Express, Skyliner, Haruka, Leonardo Express, Glacier Express, Bernina Express, RER, KTX`;
+
+const HINTS: [TransportType, string][] = [
+  ['flight', 'airport, flughafen, aeroport, aeropuerto, aeroporto, nonstop'],
+  [
+    'train',
+    'station, platform, carriage, hbf, gleis, wagen, gare, voiture, coche, binario, carrozza, centrale',
+  ],
+  [
+    'bus',
+    'bus station, coach station, bus terminal, bus stop, zob, gare routiere, estacion de autobuses, autostazione',
+  ],
+  ['ferry', 'port, pier, harbour, ferry terminal, ferry port, deck, hafen, gare maritime, molo'],
+];
+
+/** Words that suggest a vehicle when the text names none. */
+export const TYPE_HINTS = new Map(
+  HINTS.flatMap(([type, words]) => entriesOf(words).map((word) => [word, type] as const)),
+);

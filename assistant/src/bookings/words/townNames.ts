@@ -18,7 +18,8 @@ const OTHER_NAMES = `vienna/wien/vienne/viena, munich/munchen/muenchen/monaco di
   piraeus/piraus/pireo, heraklion/iraklio, rhodes/rhodos/rodi, corfu/korfu, bucharest/bucuresti/bukarest,
   belgrade/beograd, cairo/kairo/le caire/el cairo, marrakesh/marrakech/marrakesch, tangier/tanger,
   algiers/alger, new york/nueva york, mexico city/ciudad de mexico, havana/la habana, beijing/peking/pekin,
-  tokyo/tokio, singapore/singapur/singapour, cape town/kapstadt/le cap, istanbul/estambul`;
+  tokyo/tokio, singapore/singapur/singapour, cape town/kapstadt/le cap, istanbul/estambul,
+  minneapolis/mpls`;
 
 export const ENGLISH_TOWN_NAMES = new Map(
   entriesOf(OTHER_NAMES).flatMap((entry) => {
