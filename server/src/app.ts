@@ -51,7 +51,7 @@ export async function createApp({
   const sessions = createSessionService(db);
   const trips = createTripService(db, atlas);
   const plans = createPlanService(db, trips);
-  const runner = startRunner({ db, trips, planner, log: options.log });
+  const runner = startRunner({ db, atlas, trips, planner, log: options.log });
   const generation = createGenerationService({ db, atlas, trips, runner });
 
   const route = createRouter(http, sessions.authenticate);

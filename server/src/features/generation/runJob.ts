@@ -1,8 +1,10 @@
+import type { Atlas } from '@daymark/atlas/atlas';
 import type { Stage, TripDetail } from '@daymark/core/trips/trip';
 import type { Brief } from '@daymark/planner/brief';
 
 import type { Database } from '../../db/database';
 import type { Log } from '../../log';
+import { refreshTripInfo } from '../info/store';
 import { hasPlan, replacePlan } from '../plans/store';
 import { releasePlan } from '../quota/store';
 import type { TripService } from '../trips/service';
@@ -16,6 +18,7 @@ const RENEWALS_A_LEASE = 4;
 
 export type JobTools = {
   db: Database;
+  atlas: Atlas;
   trips: Pick<TripService, 'read'>;
   planner: Planner;
   log: Log;
@@ -39,7 +42,7 @@ export async function runJob(tools: JobTools, job: Job): Promise<void> {
   }
 }
 
-async function generate({ db, trips, planner, log }: JobTools, job: Job): Promise<void> {
+async function generate({ db, atlas, trips, planner, log }: JobTools, job: Job): Promise<void> {
   const trip = await trips.read({ id: job.tripId, ownerId: job.userId });
 
   let stagesSaved = Promise.resolve();
@@ -60,6 +63,7 @@ async function generate({ db, trips, planner, log }: JobTools, job: Job): Promis
 
   await endJob(db, job, async (tx) => {
     await replacePlan(tx, trip, planned);
+    await refreshTripInfo(tx, atlas, await trips.read(trip, tx));
     await reviseTrip(tx, trip.id, { status: 'ready', stage: null });
   });
 }
