@@ -22,6 +22,7 @@ export const commonWords = {
     'signed-out': 'Your session has ended. Sign in again.',
     unexpected: 'Something went wrong. Try again.',
   },
+  notOpened: "That couldn't be opened on this device",
   notSaved: "That couldn't be saved. Free some space on this device and try again.",
   crash: { title: 'Something went wrong', message: 'Your trips are safe.', action: 'Carry on' },
 };

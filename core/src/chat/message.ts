@@ -93,6 +93,7 @@ export const answerSchema = chatMessageSchema.extend({
 
 export type Topic = z.infer<typeof topicSchema>;
 export type Proposal = z.infer<typeof proposalSchema>;
+export type ProposalOf<Kind extends Proposal['kind']> = Extract<Proposal, { kind: Kind }>;
 export type PlaceCard = z.infer<typeof placeCardSchema>;
 export type Reply = z.infer<typeof replySchema>;
 export type ChatMessage = z.infer<typeof chatMessageSchema>;

@@ -1,12 +1,10 @@
-import { useAtomValue } from 'jotai';
 import type { LucideIcon } from 'lucide-react-native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { settingsAtom } from '@/atoms/settings';
 import { Text } from '@/components/text/Text';
 import { TimeText } from '@/components/text/TimeText';
 import { Icon } from '@/components/views/Icon';
@@ -19,16 +17,14 @@ import { spoken } from '@/words/grammar';
 import { planWords } from '@/words/plan';
 
 import { DottedLine } from './DottedLine';
-
-const TIME_WIDTHS = { '12': 62, '24': 46 };
+import { useTimeColumnWidth } from './useTimeColumnWidth';
 
 type Props = { row: PlanRow; isLast: boolean; onPressIn: () => void; onPress: () => void };
 
 export function ItemRow({ row, isLast, onPressIn, onPress }: Props): ReactNode {
   const { item, emblem, detail, warnings, isPicked, onward } = row;
   const format = useFormat();
-  const { clock } = useAtomValue(settingsAtom);
-  const { fontScale } = useWindowDimensions();
+  const timeWidth = useTimeColumnWidth();
 
   return (
     <Pressable
@@ -47,7 +43,7 @@ export function ItemRow({ row, isLast, onPressIn, onPress }: Props): ReactNode {
       onPressIn={onPressIn}
       onPress={onPress}
     >
-      <View className="pt-2.5" style={{ width: TIME_WIDTHS[clock] * fontScale }}>
+      <View className="pt-2.5" style={{ width: timeWidth }}>
         <TimeText time={item.startTime} />
       </View>
       <View className="items-center gap-1 pt-1">

@@ -8,7 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Tappable } from '@/components/buttons/Tappable';
+import { TextButton } from '@/components/buttons/TextButton';
 import { Text } from '@/components/text/Text';
 import type { Emblem } from '@/components/views/IconBadge';
 import { useFormat } from '@/hooks/useFormat';
@@ -42,7 +42,6 @@ export function PlanChanges({ plan, change, badge }: Props): ReactNode {
   const days = useMemo(() => changedDaysOf(plan, change, format), [plan, change, format]);
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? days : days.slice(0, DAYS_SHOWN_AT_FIRST);
-  const more = changeWords.moreDays(days.length - shown.length);
 
   return (
     <View className="gap-4">
@@ -67,15 +66,10 @@ export function PlanChanges({ plan, change, badge }: Props): ReactNode {
         </View>
       ))}
       {shown.length < days.length && (
-        <Tappable
-          label={more}
-          className="-my-2 min-h-11 items-center justify-center"
+        <TextButton
+          label={changeWords.moreDays(days.length - shown.length)}
           onPress={() => setShowsAll(true)}
-        >
-          <Text variant="control" tone="accent">
-            {more}
-          </Text>
-        </Tappable>
+        />
       )}
     </View>
   );

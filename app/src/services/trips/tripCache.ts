@@ -2,6 +2,7 @@ import { type Trip, type TripDetail, tripSchema } from '@daymark/core/trips/trip
 
 import { tripFormat, tripListFormat } from '@/storage/formats';
 import { openStore } from '@/storage/store';
+import { forgetTripExtras } from '@/storage/tripExtras';
 
 export type CachedTrips = {
   list: Record<string, Trip>;
@@ -64,6 +65,7 @@ export function createTripCache(userId: string, onChange: () => void): TripCache
       forgotten.add(tripId);
       if (!list.delete(tripId)) return;
       details.delete(tripId);
+      forgetTripExtras(tripId);
       detailStore.remove(tripId);
       listStore.remove(tripId);
       onChange();

@@ -2,7 +2,7 @@ import type { Atlas } from '@daymark/atlas/atlas';
 import type { ParsedRequestOf } from '@daymark/core/api/endpoint';
 import type { endpoints } from '@daymark/core/api/endpoints';
 import { bookingInputSchema } from '@daymark/core/bookings/transport';
-import type { Proposal } from '@daymark/core/chat/message';
+import type { Proposal, ProposalOf } from '@daymark/core/chat/message';
 import { stillHolds } from '@daymark/core/plan/proposal';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { fitTravel } from '@daymark/planner/fitTravel';
@@ -32,8 +32,6 @@ export type Desk = {
   trip: TripDetail;
   stamp: Stamp;
 };
-
-type ProposalOf<Kind extends Proposal['kind']> = Extract<Proposal, { kind: Kind }>;
 
 /** What can be done with a proposal. Each gives its message as it then stands, and does nothing twice. */
 export const ACTS = { apply, discard, undo };

@@ -1,7 +1,8 @@
 import { sayDay } from '@daymark/assistant/wording/days';
 import { sayList, sentences } from '@daymark/assistant/wording/sentences';
 import type { ChatMessage, Reply } from '@daymark/core/chat/message';
-import { everyDay, type Plan } from '@daymark/core/plan/day';
+import { daysTouchedBy } from '@daymark/core/chat/touchedDays';
+import type { Plan } from '@daymark/core/plan/day';
 
 import { ApiError } from '../../http/apiError';
 import { type Act, ACTS, type Desk } from './proposals';
@@ -46,8 +47,7 @@ function sayResult({ proposal, proposalState, isUndone }: ChatMessage, plan: Pla
       ? `Undone. ${travel} is no longer in your trip`
       : `Done. ${travel} is in your trip`;
   }
-  const dayIds = new Set([...proposal.before, ...proposal.after].map(({ dayId }) => dayId));
-  const dates = everyDay(plan).flatMap(({ id, date }) => (dayIds.has(id) ? sayDay(date) : []));
+  const dates = daysTouchedBy(plan, proposal).map(({ date }) => sayDay(date));
   const days = dates.length > 0 && dates.length <= MOST_DAYS_NAMED ? sayList(dates) : 'your plan';
   return isUndone ? `Undone. I've taken back the change to ${days}` : `Done. I've changed ${days}`;
 }
