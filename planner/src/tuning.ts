@@ -88,6 +88,9 @@ export const WORTH = {
   /** By price band, from free to a splurge. */
   budget: { low: [1.3, 1.1, 0.75, 0.4, 0.1], medium: [1, 1, 1, 1, 0.8], high: [1, 1, 1, 1.4, 1.7] },
   lessWalking: { easy: 1.1, moderate: 0.5, hard: 0 },
+  /** A hike where people come to walk, or a beach where they come to swim. */
+  inRhythm: 1.6,
+  coldBeach: 0.35,
   seenInLastPlan: 0.45,
   idea: 30,
   ideaBesideSights: 6,
@@ -244,8 +247,8 @@ export const SEARCH = {
   /** Milliseconds of a server core for each day, which the solver's own rate turns into steps. */
   millisecondsADay: 6,
   longTripMillisecondsADay: 12,
-  /** A handful of candidates needs little search, however many days there are. */
-  millisecondsAPair: 0.02,
+  /** Few choices need little search, however many days there are. */
+  millisecondsASlot: 0.1,
   exchangePasses: 2,
   pointsAMinute: 10,
 };

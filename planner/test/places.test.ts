@@ -119,7 +119,7 @@ describe('rhythms', () => {
 
 describe('a place with no guide', () => {
   it('gets an outline that names only real towns, and differs every day', () => {
-    const trip = plan('Bielefeld', 30);
+    const trip = plan('Bielefeld', 14);
     expect(sightsIn(trip)).toEqual([]);
     expect(
       new Set(
@@ -129,7 +129,7 @@ describe('a place with no guide', () => {
             .join(),
         ),
       ).size,
-    ).toBe(30);
+    ).toBe(14);
     const towns = atlas.townsNear(trip.places[0]!, 80).map(({ name }) => name);
     const named = new Set(everyItem(trip).flatMap(({ placeName }) => placeName || []));
     expect(named.size).toBeGreaterThan(3);

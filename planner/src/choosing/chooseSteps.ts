@@ -83,10 +83,12 @@ function search(
 ): Choice {
   const isLong = setting.dates.length > LONG_STAY.nights + 1;
   const milliseconds = isLong ? SEARCH.longTripMillisecondsADay : SEARCH.millisecondsADay;
-  const { routes } = solve(buildProblem(setting, stretches, capacities, entrants, hopMinutes), {
+  const problem = buildProblem(setting, stretches, capacities, entrants, hopMinutes);
+  const slots = sumOf(problem.stops, (stop) => stop.slots.length);
+  const { routes } = solve(problem, {
     seed: setting.variation + 1,
     workBudget:
-      Math.min(stretches.length * milliseconds, entrants.length ** 2 * SEARCH.millisecondsAPair) *
+      Math.min(stretches.length * milliseconds, slots * SEARCH.millisecondsASlot) *
       WORK_PER_MILLISECOND,
   });
   const solved = routes.map((visits) => visits.flatMap(({ stop }) => entrants[stop] ?? []));

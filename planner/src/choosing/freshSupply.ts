@@ -9,7 +9,7 @@ export function freshSupply(setting: Setting): Supply {
   return {
     candidates: (ground, stretches, ration) => [
       ...sightCandidates(setting, ground, ration),
-      ...(ground.areas.length === 0 ? ideaCandidates(setting, stretches) : []),
+      ...ideaCandidates(setting, ground.areas.length === 0 ? stretches : ration.ideaDays),
     ],
     meal: (stretch, meal) => mealStep(setting, stretch, meal),
     taken: new Set(),

@@ -1,4 +1,5 @@
 import { type Span, toMinutes } from '@daymark/core/time/clock';
+import { weekdayOf } from '@daymark/core/time/dates';
 
 import { inTurn } from '../collections';
 import { positionOf } from '../draft';
@@ -16,6 +17,7 @@ const TEATIME: Span = [DAY.midAfternoon, AFTERNOON[1]];
 const ANY_TIME: Span = [0, DAY.endsAt];
 const AFTER_DINNER: Span = [toMinutes('20:30'), DAY.endsAt];
 const LATE_EVENING: Span = [toMinutes('21:45'), DAY.endsAt];
+const SUNDAY = 7;
 const POLAR_TWILIGHT_MINUTES = 90;
 
 /** For a place with no guide: kinds of things to do, different each day, that name nothing unknown. */
@@ -40,12 +42,12 @@ function ideasFor(stretch: Stretch, turn: number): [Idea | undefined, Span][] {
   }
   const [sunrise, sunset] = daylight;
   const isLitAt = (time: number): boolean => sunrise <= time && time <= sunset;
-  const fitting = (ideas: Idea[], [from, to]: Span): Idea[] =>
-    ideas.filter(({ needsDaylight }) => !needsDaylight || isLitAt((from + to) / 2));
-  const morning = inTurn(fitting(MORNINGS, [MORNING[0], MORNING[0] + 60]), turn);
+  const fitting = (ideas: Idea[], time: number): Idea[] =>
+    ideas.filter(({ needsDaylight }) => !needsDaylight || isLitAt(time));
+  const morning = inTurn(fitting(MORNINGS, DAY.latestStart), turn);
   return [
     [morning, hours[0] < DAY.lateMorning ? MORNING : daytime],
-    [inTurn(fitting(AFTERNOONS, AFTERNOON), turn), AFTERNOON],
+    [inTurn(fitting(AFTERNOONS, DAY.midAfternoon), turn), AFTERNOON],
     turn % 2 === 0 ? skyIdea(daylight, turn / 2) : [inTurn(EXTRAS, (turn - 1) / 2), TEATIME],
   ];
 }
@@ -59,11 +61,14 @@ function skyIdea(daylight: Span, turn: number): [Idea | undefined, Span] {
     : [SKIES.midnightSun, LATE_EVENING];
 }
 
-function toCandidate(setting: Setting, stretch: Stretch, idea: Idea, hours: Span): Candidate {
-  const { ground, locale } = stretch;
+function toCandidate(setting: Setting, stretch: Stretch, usual: Idea, hours: Span): Candidate {
+  const { ground, locale, day } = stretch;
+  const isDayOff = day.holiday !== null || weekdayOf(day.date) === SUNDAY;
+  const idea = usual.needsShops && isDayOff ? QUIET_DAY : usual;
   const { minutes, bestTime, needsDaylight = false } = idea;
   const activity = { ...plainActivity(minutes, hours), bestTime, needsDaylight };
-  const worthAnHour = ground.sights.length > 0 ? WORTH.ideaBesideSights : WORTH.idea;
+  const worthAnHour =
+    ground.sights.length > 0 && !locale.guide ? WORTH.ideaBesideSights : WORTH.idea;
   const wanted = { activity, worth: worthAnHour * (minutes / 60), isPicked: false };
   const windows = visitWindows(setting, stretch, wanted, minutes);
   return {

@@ -14,6 +14,8 @@ export type Ration = {
   /** Multiplies each sight's worth, and so how far people will go for it. */
   eagerness: number;
   isScarce: boolean;
+  /** When the guide is too thin for the stay, these days get an outline in place of its sights. */
+  ideaDays: Stretch[];
 };
 
 export function rationOf(setting: Setting, ground: Ground, stretches: Stretch[]): Ration {
@@ -32,6 +34,16 @@ export function rationOf(setting: Setting, ground: Ground, stretches: Stretch[])
       Math.ceil(sights.filter(isHighlight).length / days) + 1,
     ),
     isScarce: isScarce && !isOuting,
+    ideaDays:
+      ground.areas.length === 0 || isOuting
+        ? []
+        : everySoOften(stretches, 1 - evenShare / Math.min(fullDay, LONG_STAY.leastSightMinutes)),
     eagerness: isScarce || isOuting ? LONG_STAY.worthFactor : 1,
   };
+}
+
+/** So great a share of the days, evenly spaced, and never the first. */
+function everySoOften(stretches: Stretch[], share: number): Stretch[] {
+  const dueBy = (index: number): number => Math.floor(Math.max(0, index * share));
+  return share > 0 ? stretches.filter((_, index) => dueBy(index) > dueBy(index - 1)) : [];
 }

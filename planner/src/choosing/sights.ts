@@ -26,7 +26,7 @@ function guidedCandidate(
   setting: Setting,
   ground: Ground,
   sight: Sight,
-  { eagerness, isScarce }: Ration,
+  { eagerness, isScarce, ideaDays }: Ration,
 ): Candidate {
   const isPicked = setting.brief.pickedSights.includes(sight.id);
   const usualWorth = worthOf(setting, ground, sight) * eagerness + (isPicked ? WORTH.pick : 0);
@@ -51,7 +51,8 @@ function guidedCandidate(
     leadMinutes: 0,
     need: isPicked ? 'picked' : 'optional',
     windowsIn: (stretch) => {
-      const worth = usualWorth - costOn(stretch);
+      if (ideaDays.includes(stretch) && !isPicked) return [];
+      const worth = usualWorth * seasonFactor(sight, stretch) - costOn(stretch);
       const wanted = { activity: sight, spot: sight, worth, isPicked };
       const windows = worth > 0 ? visitWindows(setting, stretch, wanted, minutes) : [];
       return isScarce ? [...windows, ...atHeartOfDay(windows, minutes)] : windows;

@@ -1,6 +1,6 @@
 import type { Spot } from '@daymark/core/geo/point';
 import { type Hours, isAllDay, openSpansOn } from '@daymark/core/places/hours';
-import type { Sight } from '@daymark/core/places/venue';
+import type { Sight, SightCategory } from '@daymark/core/places/venue';
 import { usableLight } from '@daymark/core/plan/conflicts';
 import { roundDownToFive, roundUpToFive, type Span } from '@daymark/core/time/clock';
 
@@ -15,6 +15,11 @@ export type Activity = Pick<
   Sight,
   'hours' | 'minutes' | 'bestTime' | 'setting' | 'needsDaylight' | 'category'
 >;
+
+const USUAL_BEST_TIMES: Partial<Record<SightCategory, Activity['bestTime']>> = {
+  hike: 'morning',
+  beach: 'afternoon',
+};
 
 export type Wanted = { activity: Activity; spot?: Spot; worth: number; isPicked: boolean };
 
@@ -115,7 +120,7 @@ function partOfDay({ party }: Setting, stretch: Stretch, { activity, isPicked }:
 type Preference = { starts: Span[]; cost: number };
 
 function preferencesOf(stretch: Stretch, activity: Activity, minutes: number): Preference[] {
-  const { bestTime, category, setting } = activity;
+  const { category, setting, bestTime = USUAL_BEST_TIMES[category] } = activity;
   const preferences: Preference[] = [];
   const prefer = (cost: number, ...starts: Span[]): number => preferences.push({ starts, cost });
   const sunset = sunsetOf(stretch.daylight);

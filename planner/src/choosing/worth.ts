@@ -1,10 +1,17 @@
+import type { Guide } from '@daymark/atlas/guides/guide';
 import type { Sight, SightCategory } from '@daymark/core/places/venue';
 
+import type { Stretch } from '../frames/frame';
 import type { Ground } from '../setting/locale';
 import type { Setting } from '../setting/setting';
-import { WORTH } from '../tuning';
+import { HEAT, WORTH } from '../tuning';
 
 export const AMUSEMENTS: SightCategory[] = ['zoo', 'aquarium', 'theme-park'];
+const RHYTHM_SIGHTS: Record<Guide['rhythm'], SightCategory[]> = {
+  city: [],
+  beach: ['beach', 'boat'],
+  nature: ['hike', 'nature'],
+};
 const TOP_FAME = 5;
 const HIGHLIGHT_FAME = 4;
 
@@ -57,4 +64,11 @@ function tasteFactor({ brief }: Setting, { tags, price, effort }: Sight): number
     (WORTH.budget[budget][price] ?? 1) *
     (lessWalking ? WORTH.lessWalking[effort] : 1)
   );
+}
+
+/** Multiplies a sight's worth on one day, for the kind of place and the time of year. */
+export function seasonFactor({ category }: Sight, { day, locale }: Stretch): number {
+  if (category === 'beach' && (day.climate?.highC ?? Infinity) < HEAT.beachLeastC)
+    return WORTH.coldBeach;
+  return RHYTHM_SIGHTS[locale.guide?.rhythm ?? 'city'].includes(category) ? WORTH.inRhythm : 1;
 }

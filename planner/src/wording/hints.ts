@@ -7,7 +7,7 @@ import type { Stretch } from '../frames/frame';
 import { sunsetOf } from '../setting/sun';
 import { joinHints } from './phrases';
 
-export const HOLIDAY_HINT = 'Holiday: check the hours';
+const HOLIDAY_HINT = 'Holiday: check the hours';
 
 export function hasDoor({ hours }: Venue): boolean {
   return !hours.every(({ spans }) => spans.some(isAllDay));

@@ -7,6 +7,7 @@ export type Idea = {
   hint: string;
   minutes: number;
   needsDaylight?: boolean;
+  needsShops?: boolean;
   bestTime?: 'sunset';
 };
 
@@ -18,14 +19,18 @@ function outdoors(...fields: Parameters<typeof idea>): Idea {
   return { ...idea(...fields), needsDaylight: true };
 }
 
+function inShops(...fields: Parameters<typeof idea>): Idea {
+  return { ...idea(...fields), needsShops: true };
+}
+
 function atSunset(...fields: Parameters<typeof idea>): Idea {
   return { ...idea(...fields), bestTime: 'sunset' };
 }
 
-// The two lists differ in length, so that no pairing comes round again within a month.
+// The two lists differ in length, so that they pair up differently each time round.
 export const MORNINGS = [
   idea(120, 'Walk the centre of {town}', 'the centre on foot', 'Get your bearings, and a map'),
-  idea(105, 'Look for a market or food shops', 'local food', 'Ask which day the market is held'),
+  inShops(105, 'Look for a market or food shops', 'local food', 'Ask which day the market is held'),
   outdoors(120, 'A longer walk out of town', 'open country', 'Ask for a marked path'),
   idea(105, 'Seek out the oldest buildings', 'old buildings', 'Start at the main square or street'),
   outdoors(120, 'See {town} by bike or on foot', 'a wider circuit', 'Ask where to hire a bike'),
@@ -38,7 +43,7 @@ export const AFTERNOONS = [
   idea(105, 'A museum or some local history', 'local history', 'Check what is open today'),
   outdoors(105, 'An afternoon in a park or green space', 'green space', 'Bring something to eat'),
   idea(90, 'Look for local art or crafts', 'art and crafts', 'Try galleries and workshops'),
-  idea(90, 'Browse the independent shops', 'small shops', 'Ask what is made nearby'),
+  inShops(90, 'Browse the independent shops', 'small shops', 'Ask what is made nearby'),
   idea(105, 'A swim, a spa or some sport', 'a swim', 'Ask where the locals go'),
   idea(105, 'See what is on in {town}', 'what is on', 'Look for a match, a fair or a concert'),
   idea(120, 'Try a class or a tasting', 'something new', 'These usually need booking'),
@@ -47,8 +52,15 @@ export const AFTERNOONS = [
 export const EXTRAS = [
   idea(60, 'Try a local speciality', 'a local treat', 'Ask a baker or a stallholder'),
   idea(60, 'Explore the side streets', 'side streets', 'Leave the map in your pocket'),
-  idea(60, 'Find a bookshop or the library', 'books', 'Good for local maps and notices'),
+  inShops(60, 'Find a bookshop or the library', 'books', 'Good for local maps and notices'),
 ];
+
+export const QUIET_DAY = idea(
+  90,
+  'See how {town} spends a day off',
+  'a day off',
+  'Shops may be shut today',
+);
 
 export const SKIES = {
   sunsets: [
@@ -77,7 +89,7 @@ export const AWAY = {
 
 /** The theme of the idea that an item's title came from, if it came from one. */
 export function themeOf(title: string, town: string): string | undefined {
-  return [...MORNINGS, ...AFTERNOONS, ...EXTRAS].find(
-    (each) => each.title.replace('{town}', town) === title,
-  )?.theme;
+  return [MORNINGS, AFTERNOONS, EXTRAS, QUIET_DAY, ...Object.values(SKIES)]
+    .flat()
+    .find((each) => each.title.replace('{town}', town) === title)?.theme;
 }
