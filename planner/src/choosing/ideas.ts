@@ -7,7 +7,7 @@ import type { Stretch } from '../frames/frame';
 import type { Setting } from '../setting/setting';
 import { sunsetOf } from '../setting/sun';
 import { DAY, WORTH } from '../tuning';
-import { AFTERNOONS, AWAY, EXTRAS, type Idea, MORNINGS, SKIES } from '../wording/ideas';
+import { AFTERNOONS, AWAY, EXTRAS, type Idea, MORNINGS, QUIET_DAY, SKIES } from '../wording/ideas';
 import type { Candidate } from './candidate';
 import { plainActivity, visitWindows } from './windows';
 

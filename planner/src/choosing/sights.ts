@@ -12,7 +12,7 @@ import type { Candidate, Window } from './candidate';
 import { ownSightsIn } from './picks';
 import type { Ration } from './ration';
 import { plainActivity, sittingMinutes, visitWindows, within } from './windows';
-import { isEssential, isHighlight, worthOf } from './worth';
+import { isEssential, isHighlight, seasonFactor, worthOf } from './worth';
 
 /** A ground's sights, and those of the traveller's own that belong there. */
 export function sightCandidates(setting: Setting, ground: Ground, ration: Ration): Candidate[] {
