@@ -1,12 +1,43 @@
 import { fileURLToPath } from 'node:url';
 
+import type { App } from '@daymark/server/app';
 import { serve } from '@daymark/server/serve';
 
+import { INBOX_PATH, inboxRoutes, startInbox } from './inbox';
 import { loginRoutes } from './loginRoutes';
+import { startOpenIdServer } from './openIdServer';
+import { SANDBOX_SELLER } from './sandboxPurchase';
+import { sandboxSeller, STORE_PATH, storeRoutes } from './sandboxStore';
 
-await serve({
+const [inbox, openId] = await Promise.all([startInbox(), startOpenIdServer()]);
+process.on('exit', openId.close);
+
+const address = await serve({
   distDir: fileURLToPath(new URL('../../dist', import.meta.url)),
-  // Anyone who can reach the test login can have Premium, so no setting opens it to the network.
-  env: { LOG_LEVEL: 'warn', ...process.env, HOST: '127.0.0.1' },
-  extend: loginRoutes,
+  webFolder: 'web',
+  env: {
+    LOG_LEVEL: 'warn',
+    RATE_LIMIT_SCALE: '1000000',
+    ...inbox.settings,
+    ...openId.settings,
+    ...process.env,
+    // Anyone who can reach the test login can have Premium, so no setting opens it to the network.
+    HOST: '127.0.0.1',
+  },
+  extend(app, { db, sellers }) {
+    sellers.set(SANDBOX_SELLER, sandboxSeller);
+    loginRoutes(app);
+    inboxRoutes(app, inbox);
+    storeRoutes(app, db);
+    if (process.env.METRO_URL) sendAppLinksTo(app, process.env.METRO_URL);
+  },
 });
+console.log(`Sign-in e-mails arrive at ${address}${INBOX_PATH}`);
+console.log(`Trials can be ended at ${address}${STORE_PATH}`);
+
+/** Under `npm run dev`, the app is on Expo's development server. */
+function sendAppLinksTo({ http }: App, metroUrl: string): void {
+  http.addHook('onRequest', async ({ url }, reply) =>
+    url.startsWith('/app/') ? reply.redirect(metroUrl + url) : undefined,
+  );
+}

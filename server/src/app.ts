@@ -2,6 +2,8 @@ import type { Assistant } from '@daymark/assistant/assistant';
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { FastifyInstance } from 'fastify';
 
+import { addAccounts } from './accounts/addAccounts';
+import type { AccountParts } from './accounts/parts';
 import type { Database } from './db/database';
 import { chatRoutes } from './features/chat/routes';
 import { createChatService } from './features/chat/service';
@@ -27,6 +29,7 @@ export type AppParts = HttpOptions & {
   db: Database;
   atlas: Atlas;
   planner: Planner;
+  accounts: AccountParts;
   assistant?: Assistant;
 };
 
@@ -43,6 +46,7 @@ export async function createApp({
   db,
   atlas,
   planner,
+  accounts,
   assistant,
   ...options
 }: AppParts): Promise<App> {
@@ -57,7 +61,8 @@ export async function createApp({
   const route = createRouter(http, sessions.authenticate);
   healthRoutes(route, db);
   sessionRoutes(route, sessions);
-  userRoutes(route);
+  userRoutes(route, db, atlas);
+  addAccounts({ ...options, http, route, db, trips }, accounts);
   quotaRoutes(route, db);
   placeRoutes(route, atlas);
   countryRoutes(route, atlas);

@@ -3,9 +3,11 @@ import { join } from 'node:path';
 import { openAtlas } from '@daymark/atlas/openAtlas';
 import closeWithGrace from 'close-with-grace';
 
+import { accountParts } from './accounts/parts';
 import { type App, createApp } from './app';
-import { openEmbedded } from './db/embedded';
-import { openPostgres } from './db/postgres';
+import type { Database } from './db/database';
+import { openDatabase } from './db/openDatabase';
+import type { Sellers } from './features/billing/seller';
 import { startPlannerPool } from './features/generation/plannerPool';
 import { createLog } from './log';
 import { readSettings, type Settings } from './settings';
@@ -20,22 +22,27 @@ export type ServeOptions = {
   /** What `npm run build` made. */
   distDir: string;
   env: NodeJS.ProcessEnv;
-  /** Adds to the app before it listens. */
-  extend?: (app: App) => void;
+  /** The web app's folder in `distDir`. */
+  webFolder: string;
+  /** Adds to the app, and to the stores that it believes, before it listens. */
+  extend?: (app: App, parts: { db: Database; sellers: Sellers }) => void;
 };
 
-/** Runs Daymark as this process's job, until a signal stops it. */
-export async function serve(options: ServeOptions): Promise<void> {
+/** Runs Daymark as this process's job, until a signal stops it. Gives its address once it is ready. */
+export async function serve(options: ServeOptions): Promise<string> {
   try {
-    console.log(`Daymark is ready at ${await start(options)}`);
+    const address = await start(options);
+    console.log(`Daymark is ready at ${address}`);
+    return address;
   } catch (error) {
     console.error(error instanceof StartupError ? error.message : error);
     process.exit(1);
   }
 }
 
-async function start({ distDir, env, extend }: ServeOptions): Promise<string> {
+async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise<string> {
   const settings = readSettings(env);
+  const accounts = accountParts(settings);
   const log = createLog(settings.LOG_LEVEL);
   const atlasDir = join(distDir, 'atlas');
   const atlas = openAtlas(atlasDir);
@@ -48,20 +55,19 @@ async function start({ distDir, env, extend }: ServeOptions): Promise<string> {
     threads: settings.PLANNER_THREADS,
   });
 
-  const migrations = join(distDir, 'server', 'migrations');
-  const connection = settings.DATABASE_URL
-    ? await openPostgres(settings.DATABASE_URL, migrations, log)
-    : await openEmbedded(settings.DATA_DIR, migrations, log);
+  const connection = await openDatabase(settings, distDir, log);
 
   const app = await createApp({
     db: connection.db,
     atlas,
     planner,
+    accounts,
     log,
     corsOrigins: settings.CORS_ORIGINS,
-    webDir: join(distDir, 'web'),
+    proxies: settings.TRUSTED_PROXIES,
+    webDir: join(distDir, webFolder),
   });
-  extend?.(app);
+  extend?.(app, { db: connection.db, sellers: accounts.sellers });
   atlas.searchPlaces(WARM_UP_SEARCH);
 
   const close = async (): Promise<void> => {

@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 
 import { z } from 'zod';
 
+import { accountSettings, listSetting } from './accounts/settings';
 import { StartupError } from './startupError';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
@@ -18,6 +19,10 @@ function isOrigin(text: string): boolean {
   return URL.canParse(text) && new URL(text).origin === text;
 }
 
+function isNetwork(text: string): boolean {
+  return z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(text).success;
+}
+
 const settingsSchema = z.object({
   HOST: z
     .string()
@@ -29,13 +34,16 @@ const settingsSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must begin with postgres://')
     .optional(),
-  CORS_ORIGINS: z
-    .string()
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+  CORS_ORIGINS: listSetting
     .refine((origins) => origins.every(isOrigin), 'must list origins such as https://example.com')
     .default([]),
+  TRUSTED_PROXIES: listSetting
+    .refine((proxies) => proxies.every(isNetwork), 'must list addresses such as 10.0.0.0/8')
+    .default([]),
+  RATE_LIMIT_SCALE: wholeNumber(1, 1_000_000).default(1),
   PLANNER_THREADS: wholeNumber(1, 64).default(availableParallelism() > 2 ? 2 : 1),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+  ...accountSettings,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -3,6 +3,10 @@ import { z } from 'zod';
 export const CODE_LENGTH = 6;
 export const CODE_LIFE_MINUTES = 15;
 
+export const APP_SCHEME = 'daymark';
+/** Where the browser comes back to the app after a visit to Apple or Google. */
+export const RETURN_PATH = 'app/signed-in';
+
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_HINT = 'Enter an e-mail address such as name@example.com';
 

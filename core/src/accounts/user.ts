@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { typedText } from '../text';
+
+export const tokenSchema = typedText(500).min(1);
+
 export const tierSchema = z.enum(['guest', 'free', 'premium']);
 
 export const userSchema = z.object({

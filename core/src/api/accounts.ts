@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { accountExportSchema } from '../accounts/accountExport';
 import { quotaSchema } from '../accounts/quota';
-import { sessionSchema, userSchema } from '../accounts/user';
-import { typedText } from '../text';
+import { sessionSchema, tokenSchema, userSchema } from '../accounts/user';
+import { countryCodeSchema } from '../places/country';
 import { timeZoneSchema } from '../time/zones';
-import type { Endpoints } from './endpoint';
+import { emptySchema, type Endpoints } from './endpoint';
 
 export const accountEndpoints = {
   startGuestSession: {
@@ -12,6 +13,7 @@ export const accountEndpoints = {
     method: 'POST',
     path: '/auth/guest',
     access: 'public',
+    rate: 'new-guest',
     body: z.object({ homeTimeZone: timeZoneSchema.default('UTC') }),
     reply: sessionSchema,
   },
@@ -20,7 +22,7 @@ export const accountEndpoints = {
     method: 'POST',
     path: '/auth/refresh',
     access: 'public',
-    body: z.object({ refreshToken: typedText(500) }),
+    body: z.object({ refreshToken: tokenSchema }),
     reply: sessionSchema,
   },
   getUser: {
@@ -29,6 +31,31 @@ export const accountEndpoints = {
     path: '/me',
     access: 'guest',
     reply: userSchema,
+  },
+  changeProfile: {
+    summary: "Change the caller's passport or home time zone",
+    method: 'PATCH',
+    path: '/me',
+    access: 'guest',
+    body: z
+      .object({ passport: countryCodeSchema.nullable(), homeTimeZone: timeZoneSchema })
+      .partial(),
+    reply: userSchema,
+  },
+  exportAccount: {
+    summary: 'Everything that is kept about the caller',
+    method: 'GET',
+    path: '/me/export',
+    access: 'guest',
+    rate: 'export',
+    reply: accountExportSchema,
+  },
+  deleteAccount: {
+    summary: 'Delete the caller, with their trips and sessions',
+    method: 'DELETE',
+    path: '/me',
+    access: 'guest',
+    reply: emptySchema,
   },
   getQuota: {
     summary: 'Plans used and allowed this month',

@@ -7,6 +7,8 @@ export type Endpoint = {
   path: string;
   /** The least that a caller must be. `guest` is anyone with a session. */
   access: 'public' | 'guest' | 'member' | 'premium';
+  /** The rate limit that its calls count against. */
+  rate?: 'new-guest' | 'sign-in' | 'costly' | 'export' | 'webhook';
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -1,13 +1,17 @@
 import { accountEndpoints } from './accounts';
+import { billingEndpoints } from './billing';
 import { chatEndpoints } from './chat';
 import { countryEndpoints } from './countries';
 import type { ReplyOf, RequestOf } from './endpoint';
 import { placeEndpoints } from './places';
 import { planEndpoints } from './plan';
+import { signInEndpoints } from './signIn';
 import { tripEndpoints } from './trips';
 
 export const endpoints = {
   ...accountEndpoints,
+  ...signInEndpoints,
+  ...billingEndpoints,
   ...placeEndpoints,
   ...tripEndpoints,
   ...planEndpoints,

@@ -11,7 +11,12 @@ import { createLimiter } from '../features/rateLimits/limiter';
 import { limitRoutes } from '../features/rateLimits/limitRoutes';
 import { createEmailSignIn } from '../features/signIn/emailSignIn';
 import { createProviderSignIn } from '../features/signIn/providerSignIn';
-import { emailSignInRoutes, migrationRoutes, providerCallbacks, providerSignInRoutes } from '../features/signIn/routes';
+import {
+  emailSignInRoutes,
+  migrationRoutes,
+  providerCallbacks,
+  providerSignInRoutes,
+} from '../features/signIn/routes';
 import { appLinks } from '../features/site/appLinks';
 import { legalPages, PRIVACY_PATH, TERMS_PATH } from '../features/site/legalPages';
 import type { TripService } from '../features/trips/service';
@@ -19,10 +24,18 @@ import type { HttpOptions } from '../http/httpServer';
 import type { Router } from '../http/router';
 import type { AccountParts } from './parts';
 
-type Tools = Pick<HttpOptions, 'log' | 'corsOrigins'> & { http: FastifyInstance; route: Router; db: Database; trips: TripService };
+type Tools = Pick<HttpOptions, 'log' | 'corsOrigins'> & {
+  http: FastifyInstance;
+  route: Router;
+  db: Database;
+  trips: TripService;
+};
 
 /** Sign-in, Premium, an account's data and the rate limits. */
-export function addAccounts({ http, route, db, trips, log, corsOrigins }: Tools, parts: AccountParts): void {
+export function addAccounts(
+  { http, route, db, trips, log, corsOrigins }: Tools,
+  parts: AccountParts,
+): void {
   const { mailer, providers } = parts;
   // Never a request's Host header, with which anyone could send a sign-in link to a site of theirs.
   const publicUrl = (): string => parts.publicUrl ?? http.listeningOrigin;

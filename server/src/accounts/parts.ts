@@ -27,8 +27,14 @@ export function accountParts(settings: Settings): AccountParts {
     termsUrl: settings.TERMS_URL,
     privacyUrl: settings.PRIVACY_URL,
     rateScale: settings.RATE_LIMIT_SCALE,
-    phoneApp: { id: settings.DAYMARK_APP_ID, appleTeamId: settings.APPLE_TEAM_ID, androidFingerprints: settings.ANDROID_FINGERPRINTS },
-    mailer: SMTP_URL ? createSmtpMailer(SMTP_URL, needed(settings, 'MAIL_FROM', 'SMTP_URL')) : undefined,
+    phoneApp: {
+      id: settings.DAYMARK_APP_ID,
+      appleTeamId: settings.APPLE_TEAM_ID,
+      androidFingerprints: settings.ANDROID_FINGERPRINTS,
+    },
+    mailer: SMTP_URL
+      ? createSmtpMailer(SMTP_URL, needed(settings, 'MAIL_FROM', 'SMTP_URL'))
+      : undefined,
     providers: providersIn(settings),
     sellers: sellersIn(settings),
   };
@@ -59,12 +65,21 @@ function sellersIn(settings: Settings): Sellers {
   const { APP_STORE_ROOT_FILE: root, PLAY_ACCOUNT_FILE: account } = settings;
   const product = { appId: settings.DAYMARK_APP_ID, productIds: settings.PREMIUM_PRODUCT_IDS };
   const sellers: Sellers = new Map();
-  if (root) sellers.set('app-store', appStoreSeller({ ...product, root, allowsSandbox: settings.APP_STORE_SANDBOX }));
-  if (account) sellers.set('play', playSeller({ ...product, account, apiUrl: settings.PLAY_API_URL }));
+  if (root)
+    sellers.set(
+      'app-store',
+      appStoreSeller({ ...product, root, allowsSandbox: settings.APP_STORE_SANDBOX }),
+    );
+  if (account)
+    sellers.set('play', playSeller({ ...product, account, apiUrl: settings.PLAY_API_URL }));
   return sellers;
 }
 
-function needed<Name extends keyof Settings>(settings: Settings, name: Name, by: keyof Settings): NonNullable<Settings[Name]> {
+function needed<Name extends keyof Settings>(
+  settings: Settings,
+  name: Name,
+  by: keyof Settings,
+): NonNullable<Settings[Name]> {
   const value = settings[name];
   if (!value) throw new StartupError(`The setting ${name} must be given with ${by}.`);
   return value;

@@ -5,12 +5,19 @@ import { z } from 'zod';
 
 import { serviceAccountSchema } from '../features/billing/playApi';
 
-const webAddress = z.url({ protocol: /^https?$/, error: 'must be an address such as https://example.com', abort: true });
+const webAddress = z.url({
+  protocol: /^https?$/,
+  error: 'must be an address such as https://example.com',
+  abort: true,
+});
 
 export const listSetting = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
 
 /** The file is read at the start, so that a wrong one is found before any traveller needs it. */
-function fileOf<Contents>(what: string, parse: (bytes: Buffer) => Contents): z.ZodOptional<z.ZodType<Contents>> {
+function fileOf<Contents>(
+  what: string,
+  parse: (bytes: Buffer) => Contents,
+): z.ZodOptional<z.ZodType<Contents>> {
   return z
     .string()
     .transform((path, context) => {
@@ -29,7 +36,9 @@ export const accountSettings = {
     .refine((url) => new URL(url).pathname === '/', 'must have no path')
     .transform((url) => new URL(url).origin)
     .optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must begin with smtp:// or smtps://' }).optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must begin with smtp:// or smtps://' })
+    .optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   TERMS_URL: webAddress.optional(),
   PRIVACY_URL: webAddress.optional(),
@@ -48,6 +57,8 @@ export const accountSettings = {
   PREMIUM_PRODUCT_IDS: listSetting.default(['premium']),
   APP_STORE_ROOT_FILE: fileOf("Apple's root certificate", (bytes) => new X509Certificate(bytes)),
   APP_STORE_SANDBOX: z.stringbool('must be true or false').default(false),
-  PLAY_ACCOUNT_FILE: fileOf("a service account's JSON key", (bytes) => serviceAccountSchema.parse(JSON.parse(bytes.toString()))),
+  PLAY_ACCOUNT_FILE: fileOf("a service account's JSON key", (bytes) =>
+    serviceAccountSchema.parse(JSON.parse(bytes.toString())),
+  ),
   PLAY_API_URL: webAddress.default('https://androidpublisher.googleapis.com'),
 };

@@ -21,10 +21,14 @@ export async function grant(words: string[], distDir: string): Promise<void> {
 
 async function run(words: string[], distDir: string): Promise<string> {
   const { data } = argumentsSchema.safeParse(words);
-  if (!data) throw new StartupError('Give an e-mail address and a date: daymark grant ana@example.com 2031-12-31');
+  if (!data)
+    throw new StartupError(
+      'Give an e-mail address and a date: daymark grant ana@example.com 2031-12-31',
+    );
   const [email, lastDate] = data;
   const { db, close } = await openDatabase(readSettings(process.env), distDir, createLog('error'));
   const member = await grantPremium(db, email, lastDate).finally(close);
-  if (!member) throw new StartupError(`No account has the address ${email}. They must sign in once first.`);
+  if (!member)
+    throw new StartupError(`No account has the address ${email}. They must sign in once first.`);
   return `The grant to ${email} runs to the end of ${lastDate}. Their tier is now ${member.tier}.`;
 }

@@ -11,6 +11,15 @@ export class ApiError extends Error {
   }
 }
 
+export class RateLimitError extends ApiError {
+  constructor(
+    message: string,
+    readonly retryAt: Date,
+  ) {
+    super('rate_limited', message);
+  }
+}
+
 /** What is missing and what is another's get the same answer. */
 export function notFound(thing: string): ApiError {
   return new ApiError('not_found', `That ${thing} was not found`);

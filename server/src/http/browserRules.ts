@@ -7,6 +7,8 @@ const PREFLIGHT_CACHE_SECONDS = 7200;
 /** The headers that tell a browser what the web app may load, and which other sites may call the API. */
 export async function setBrowserRules(app: FastifyInstance, origins: string[]): Promise<void> {
   await app.register(helmet, {
+    // The window in which Apple or Google signs someone in must be able to answer its opener.
+    crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {

@@ -2,7 +2,7 @@ import { ERROR_STATUS, type ErrorReply } from '@daymark/core/api/errors';
 import { PlanEditError } from '@daymark/core/plan/edits';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { ApiError, notFound } from './apiError';
+import { ApiError, notFound, RateLimitError } from './apiError';
 import { BODY_LIMIT_MB } from './input';
 
 type Failure = Error & { code?: string; statusCode?: number };
@@ -11,6 +11,9 @@ export function replyWithError(error: Failure, request: FastifyRequest, reply: F
   const { code, message, fields } = toApiError(error);
   if (code === 'internal') request.log.error({ err: error }, 'A request failed');
   if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
+  if (error instanceof RateLimitError) {
+    reply.header('retry-after', Math.ceil((error.retryAt.getTime() - Date.now()) / 1000));
+  }
   reply.code(ERROR_STATUS[code]).send({ error: { code, message, fields } } satisfies ErrorReply);
 }
 

@@ -10,7 +10,7 @@ import { serveWebApp } from './webApp';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
-export type HttpOptions = { log: Log; corsOrigins: string[]; webDir: string };
+export type HttpOptions = { log: Log; corsOrigins: string[]; proxies: string[]; webDir: string };
 
 /** Fastify with all that does not depend on a feature. */
 export async function createHttpServer(options: HttpOptions): Promise<FastifyInstance> {
@@ -18,6 +18,7 @@ export async function createHttpServer(options: HttpOptions): Promise<FastifyIns
     loggerInstance: options.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_MB * 2 ** 20,
+    trustProxy: options.proxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: replyWithError,
     // The database outlasts the last request, so those that arrive during shutdown are answered too.

@@ -42,6 +42,7 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
     app.route({
       method,
       url: path,
+      config: { rate: endpoint.rate },
       schema: {
         summary,
         security: access === 'public' ? [] : [{ session: [] }],

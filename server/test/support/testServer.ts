@@ -4,13 +4,12 @@ import { openAtlas } from '@daymark/atlas/openAtlas';
 import type { Tier } from '@daymark/core/accounts/user';
 import { afterAll, afterEach, vi } from 'vitest';
 
-import { createApp } from '../../src/app';
-import { onlyRow } from '../../src/db/database';
-import { sessions } from '../../src/features/sessions/tables';
-import { issueTokens } from '../../src/features/sessions/tokens';
+import { accountParts } from '../../src/accounts/parts';
+import { type AppParts, createApp } from '../../src/app';
+import { openSession } from '../../src/features/sessions/store';
 import type { NewUser } from '../../src/features/users/store';
-import type { HttpOptions } from '../../src/http/httpServer';
 import { createLog } from '../../src/log';
+import { readSettings } from '../../src/settings';
 import { createClient, type Send, signedIn, type Traveller } from './client';
 import { DIST } from './paths';
 import { createScriptedPlanner } from './scriptedPlanner';
@@ -18,13 +17,27 @@ import { createStorage, scratchFolder } from './storage';
 
 export const atlas = openAtlas(join(DIST, 'atlas'));
 
+export const PUBLIC_URL = 'https://daymark.test';
+
+export const accountsWith = (settings: NodeJS.ProcessEnv = {}) =>
+  accountParts(readSettings({ PUBLIC_URL, RATE_LIMIT_SCALE: '1000', ...settings }));
+
 /** The whole app on a database of its own, for the tests of one file. No port is opened. */
-export async function useTestServer(options: Partial<HttpOptions> = {}) {
+export async function useTestServer(options: Partial<AppParts> = {}) {
   const storage = await createStorage();
   const planner = createScriptedPlanner(atlas);
   const logged: string[] = [];
   const log = createLog('info', { write: (line) => logged.push(line) });
-  const parts = { atlas, planner, log, corsOrigins: [], webDir: await scratchFolder(), ...options };
+  const parts = {
+    atlas,
+    planner,
+    log,
+    accounts: accountsWith(),
+    corsOrigins: [],
+    proxies: [],
+    webDir: await scratchFolder(),
+    ...options,
+  };
 
   async function open() {
     const connection = await storage.connect(log);
@@ -66,9 +79,6 @@ export async function useTestServer(options: Partial<HttpOptions> = {}) {
       return signedIn(send, await refreshSession({ body: { refreshToken } }));
     },
     secondPhoneOf: ({ user }: Traveller) =>
-      running.db.transaction(async (tx) => {
-        const { id } = onlyRow(await tx.insert(sessions).values({ userId: user.id }).returning());
-        return signedIn(send, { ...(await issueTokens(tx, { sessionId: id, rotation: 0 })), user });
-      }),
+      running.db.transaction(async (tx) => signedIn(send, await openSession(tx, user))),
   };
 }

@@ -17,7 +17,12 @@ export type AccountDataService = {
   erase(userId: string): Promise<void>;
 };
 
-type Tools = { db: Database; trips: Pick<TripService, 'list' | 'read'>; providers: OpenIdProviders; log: Log };
+type Tools = {
+  db: Database;
+  trips: Pick<TripService, 'list' | 'read'>;
+  providers: OpenIdProviders;
+  log: Log;
+};
 
 export function createAccountDataService({ db, trips, providers, log }: Tools): AccountDataService {
   const identitiesOf = (userId: string): Promise<(typeof identities.$inferSelect)[]> =>
@@ -27,7 +32,10 @@ export function createAccountDataService({ db, trips, providers, log }: Tools): 
     const whole = [];
     for (const { id } of await trips.list(ownerId)) {
       const latestFirst = await readMessages(db, id, { limit: MAX_MESSAGES_KEPT });
-      whole.push({ ...(await trips.read({ id, ownerId })), messages: latestFirst.map(toMessage).reverse() });
+      whole.push({
+        ...(await trips.read({ id, ownerId })),
+        messages: latestFirst.map(toMessage).reverse(),
+      });
     }
     return whole;
   }
@@ -37,7 +45,10 @@ export function createAccountDataService({ db, trips, providers, log }: Tools): 
       exportedAt: new Date().toISOString(),
       user,
       quota: await readQuota(db, user),
-      signIns: (await identitiesOf(user.id)).map(({ provider, subject }) => ({ provider, subject })),
+      signIns: (await identitiesOf(user.id)).map(({ provider, subject }) => ({
+        provider,
+        subject,
+      })),
       subscriptions: await listSubscriptions(db, user.id),
       trips: await tripsOf(user.id),
     }),
@@ -48,7 +59,9 @@ export function createAccountDataService({ db, trips, providers, log }: Tools): 
       // A provider's outage is no reason to keep someone's data.
       for (const { provider, refreshToken } of held) {
         if (!refreshToken) continue;
-        await providers[provider]?.revoke(refreshToken).catch((err: unknown) => log.warn({ err, provider }, 'A token was not revoked'));
+        await providers[provider]
+          ?.revoke(refreshToken)
+          .catch((err: unknown) => log.warn({ err, provider }, 'A token was not revoked'));
       }
     },
   };

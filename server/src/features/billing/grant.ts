@@ -9,7 +9,11 @@ import { users } from '../users/tables';
 import { recordStatement } from './store';
 
 /** Premium to the end of a date in the member's home zone. It replaces any earlier grant. */
-export async function grantPremium(db: Database, email: string, lastDate: CalendarDate): Promise<User | undefined> {
+export async function grantPremium(
+  db: Database,
+  email: string,
+  lastDate: CalendarDate,
+): Promise<User | undefined> {
   const [member] = await db.select().from(users).where(eq(users.email, email));
   if (!member) return undefined;
   const midnight = instantAt({ date: addDays(lastDate, 1), time: '00:00' }, member.homeTimeZone);

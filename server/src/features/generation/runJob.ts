@@ -69,10 +69,11 @@ async function generate({ db, atlas, trips, planner, log }: JobTools, job: Job):
 }
 
 function giveUp(db: Database, job: Job): Promise<void> {
-  return endJob(db, job, async (tx) => {
+  return endJob(db, job, async (tx, ended) => {
     const status = (await hasPlan(tx, job.tripId)) ? 'ready' : 'failed';
     await reviseTrip(tx, job.tripId, { status, stage: null, generationFailed: true });
-    await releasePlan(tx, job);
+    // If a guest has signed in meanwhile, it is now their account that paid.
+    await releasePlan(tx, ended);
   });
 }
 

@@ -63,16 +63,16 @@ export function saveStage(db: Database, job: Job, stage: Stage): Promise<void> {
 export async function endJob(
   db: Database,
   job: Job,
-  write: (tx: Transaction) => Promise<void>,
+  write: (tx: Transaction, ended: Job) => Promise<void>,
 ): Promise<void> {
   await db.transaction(async (tx) => {
     await tx.select({ id: trips.id }).from(trips).where(eq(trips.id, job.tripId)).for('update');
-    const ended = await tx
+    const [ended] = await tx
       .update(jobs)
       .set({ endedAt: sql`now()` })
       .where(isHeld(job))
-      .returning({ id: jobs.id });
-    if (ended.length > 0) await write(tx);
+      .returning();
+    if (ended) await write(tx, ended);
   });
 }
 

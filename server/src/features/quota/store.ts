@@ -9,6 +9,11 @@ import { planQuotas } from './tables';
 
 const GUEST_PERIOD = 'guest';
 
+const COUNT_ONE_MORE = {
+  target: [planQuotas.userId, planQuotas.period],
+  set: { used: sql`${planQuotas.used} + 1` },
+};
+
 /** Where a plan was taken from, so that it goes back there even after the month has turned. */
 export type Reservation = { userId: string; period: string };
 
@@ -34,8 +39,7 @@ export async function reservePlan(tx: Transaction, user: User): Promise<Reservat
     .insert(planQuotas)
     .values({ userId: user.id, period, used: 1 })
     .onConflictDoUpdate({
-      target: [planQuotas.userId, planQuotas.period],
-      set: { used: sql`${planQuotas.used} + 1` },
+      ...COUNT_ONE_MORE,
       setWhere: sql`${planQuotas.used} < ${PLAN_LIMITS[user.tier]} + ${planQuotas.bonus}`,
     })
     .returning({ userId: planQuotas.userId, period: planQuotas.period });
@@ -52,6 +56,22 @@ export async function releasePlan(tx: Transaction, reservation: Reservation): Pr
     .update(planQuotas)
     .set({ used: sql`${planQuotas.used} - 1` })
     .where(isRowOf(reservation));
+}
+
+/** The first guest trip that an account takes over fills its own guest period. Later ones cost a plan. */
+export async function countGuestPlan(tx: Transaction, account: User): Promise<Reservation> {
+  const asGuest = { userId: account.id, period: GUEST_PERIOD };
+  const [earlier] = await tx.select().from(planQuotas).where(isRowOf(asGuest));
+  const reservation = earlier?.used ? { ...asGuest, period: periodOf(account) } : asGuest;
+  await tx
+    .insert(planQuotas)
+    .values({ ...reservation, used: 1 })
+    .onConflictDoUpdate(COUNT_ONE_MORE);
+  return reservation;
+}
+
+export function periodOf(user: User): string {
+  return calendarOf(user).period;
 }
 
 function isRowOf({ userId, period }: Reservation): SQL | undefined {

@@ -8,4 +8,8 @@ export function sessionRoutes(route: Router, sessions: SessionService): void {
     sessions.startForNewUser({ isGuest: true, homeTimeZone: body.homeTimeZone }),
   );
   route(endpoints.refreshSession, ({ body }) => sessions.refresh(body.refreshToken));
+  route(endpoints.signOut, async ({ body }) => {
+    await sessions.end(body.refreshToken);
+    return {};
+  });
 }

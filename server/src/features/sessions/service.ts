@@ -1,17 +1,19 @@
 import type { Session } from '@daymark/core/accounts/user';
 import { eq, sql } from 'drizzle-orm';
 
-import { type Database, onlyRow } from '../../db/database';
+import type { Database } from '../../db/database';
 import type { Authenticate } from '../../http/access';
 import { ApiError } from '../../http/apiError';
 import { insertUser, type NewUser, toUser } from '../users/store';
 import { users } from '../users/tables';
+import { endSession, openSession } from './store';
 import { sessions, tokenPairs } from './tables';
 import { hashToken, issueTokens, retireTokensBefore } from './tokens';
 
 export type SessionService = {
   startForNewUser(user: NewUser): Promise<Session>;
   refresh(refreshToken: string): Promise<Session>;
+  end(refreshToken: string): Promise<void>;
   authenticate: Authenticate;
 };
 
@@ -26,11 +28,9 @@ export function createSessionService(db: Database): SessionService {
 
   return {
     startForNewUser: (newUser) =>
-      db.transaction(async (tx) => {
-        const user = await insertUser(tx, newUser);
-        const session = onlyRow(await tx.insert(sessions).values({ userId: user.id }).returning());
-        return { ...(await issueTokens(tx, { sessionId: session.id, rotation: 0 })), user };
-      }),
+      db.transaction(async (tx) => openSession(tx, await insertUser(tx, newUser))),
+
+    end: (refreshToken) => endSession(db, refreshToken),
 
     refresh: (refreshToken) =>
       db.transaction(async (tx) => {

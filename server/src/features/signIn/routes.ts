@@ -43,13 +43,13 @@ export function providerCallbacks(http: FastifyInstance, signIn: ProviderSignIn)
   http.register(async (scope) => {
     await scope.register(formBody);
     for (const provider of providerSchema.options) {
-      scope.route<{ Querystring: object; Body: object | undefined }>({
+      scope.route({
         ...UNLISTED,
         method: ['GET', 'POST'],
         url: callbackPath(provider),
         config: { rate: 'sign-in' },
         async handler({ query, body }, reply) {
-          const next = await signIn.takeAnswer(provider, answerSchema.parse({ ...query, ...body }));
+          const next = await signIn.takeAnswer(provider, answerSchema.parse(body ?? query));
           if (next) return reply.redirect(next);
           const advice = html`<p>Close this page, and try again from Daymark.</p>`;
           return sendPage(

@@ -5,17 +5,26 @@ import { UNLISTED } from '../../http/page';
 export type PhoneApp = { id: string; appleTeamId?: string; androidFingerprints: string[] };
 
 /** Tells iOS and Android that links under /app/, such as a sign-in e-mail's, open in the phone app. */
-export function appLinks(http: FastifyInstance, { id, appleTeamId, androidFingerprints }: PhoneApp): void {
+export function appLinks(
+  http: FastifyInstance,
+  { id, appleTeamId, androidFingerprints }: PhoneApp,
+): void {
   if (appleTeamId) {
     http.get('/.well-known/apple-app-site-association', UNLISTED, async () => ({
-      applinks: { details: [{ appIDs: [`${appleTeamId}.${id}`], components: [{ '/': '/app/*' }] }] },
+      applinks: {
+        details: [{ appIDs: [`${appleTeamId}.${id}`], components: [{ '/': '/app/*' }] }],
+      },
     }));
   }
   if (androidFingerprints.length > 0) {
     http.get('/.well-known/assetlinks.json', UNLISTED, async () => [
       {
         relation: ['delegate_permission/common.handle_all_urls'],
-        target: { namespace: 'android_app', package_name: id, sha256_cert_fingerprints: androidFingerprints },
+        target: {
+          namespace: 'android_app',
+          package_name: id,
+          sha256_cert_fingerprints: androidFingerprints,
+        },
       },
     ]);
   }

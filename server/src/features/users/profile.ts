@@ -14,7 +14,11 @@ export function changeProfile(db: Database, userId: string, changes: Profile): P
     const { passport, homeTimeZone } = { ...user, ...changes };
     // Stepping into another month, forwards or back, would bring that month's plans.
     if (periodOf({ ...user, homeTimeZone }) !== periodOf(user)) {
-      throw fieldError('homeTimeZone', 'It is a different month there just now. Change your time zone tomorrow', 'conflict');
+      throw fieldError(
+        'homeTimeZone',
+        'It is a different month there just now. Change your time zone tomorrow',
+        'conflict',
+      );
     }
     return updateUser(tx, userId, { passport, homeTimeZone });
   });
