@@ -12,7 +12,7 @@ export type Send = (request: {
 }) => Promise<{ statusCode: number; body: string }>;
 
 export type TripFields = Partial<RequestOf<typeof endpoints.generateTrip>['body']>;
-type Parts = { params?: { id: string }; query?: Record<string, string>; body?: unknown };
+type Parts = { params?: Record<string, string>; query?: Record<string, string>; body?: unknown };
 
 export const LISBON_TRIP = {
   placeId: 'lisbon',
@@ -37,7 +37,9 @@ export const eventually = <Result>(check: () => Result | Promise<Result>) =>
 /** The API as the app calls it. It holds every reply to its schema, and a refusal rejects with its status. */
 export function createClient(send: Send, accessToken?: string) {
   const call = async (endpoint: Endpoint, { params, query, body }: Parts) => {
-    const path = endpoint.path.replace(':id', encodeURIComponent(params?.id ?? ''));
+    const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+      encodeURIComponent(params?.[name] ?? ''),
+    );
     const reply = await send({
       method: endpoint.method,
       url: query ? `${path}?${new URLSearchParams(query)}` : path,

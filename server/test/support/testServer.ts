@@ -12,6 +12,7 @@ import { createLog } from '../../src/log';
 import { readSettings } from '../../src/settings';
 import { createClient, type Send, signedIn, type Traveller } from './client';
 import { DIST } from './paths';
+import { createScriptedAssistant } from './scriptedAssistant';
 import { createScriptedPlanner } from './scriptedPlanner';
 import { createStorage, scratchFolder } from './storage';
 
@@ -26,11 +27,13 @@ export const accountsWith = (settings: NodeJS.ProcessEnv = {}) =>
 export async function useTestServer(options: Partial<AppParts> = {}) {
   const storage = await createStorage();
   const planner = createScriptedPlanner(atlas);
+  const assistant = createScriptedAssistant();
   const logged: string[] = [];
   const log = createLog('info', { write: (line) => logged.push(line) });
   const parts = {
     atlas,
     planner,
+    assistant,
     log,
     accounts: accountsWith(),
     corsOrigins: [],
@@ -55,6 +58,7 @@ export async function useTestServer(options: Partial<AppParts> = {}) {
 
   return {
     planner,
+    assistant,
     logged,
     send,
     /** Another server on the same database. */
