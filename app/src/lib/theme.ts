@@ -75,7 +75,7 @@ export const layout = {
   rowHeight: 50,
   touchTarget: 44,
   tabBarHeight: 62,
-  columnWidth: 560,
+  columnWidth: 600,
 };
 
 export const shadows = {

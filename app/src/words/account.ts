@@ -11,7 +11,8 @@ export const accountWords = {
   quota: {
     title: 'Trip plans',
     used: (used: number, allowed: number) => `${used} of ${allowed} used`,
-    left: (left: number, allowed: number) => `${left} of ${counted(allowed, 'plan')} left`,
+    left: (left: number, allowed: number) =>
+      left === 0 ? 'No plans left' : `${left} of ${counted(allowed, 'plan')} left`,
     guest: 'Your first plan is free, with no account.',
     resets: (date: string) => `Plans come back on ${date}.`,
     offlineAdvice: "Your plans will show when you're back online.",

@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             {...(isTabs
               ? { role: 'tab', 'aria-selected': isSelected }
               : { role: 'radio', 'aria-checked': isSelected })}
-            className="min-h-11 flex-auto rounded-full p-[3px]"
+            className="min-h-11 shrink grow rounded-full p-[3px]"
             onPress={() => {
               haptics.select();
               onChange(option.value);

@@ -35,7 +35,7 @@ export function PosterRow({ row: { heading, destinations, month }, onOpen }: Pro
                   weather && format.temperature(weather.highC),
                   destinations.length === 1 && tagline,
                 )}
-                className="min-h-[220px] grow"
+                className="min-h-[220px] grow sm:min-h-[290px]"
               />
             </Tappable>
           );

@@ -34,7 +34,7 @@ export function TripCard({ trip, now, onPress }: Props): ReactNode {
           place={trip.places[0]}
           title={trip.title}
           subtitle={summary}
-          className={standing ? 'min-h-48' : 'min-h-32'}
+          className={standing ? 'min-h-48 sm:min-h-64' : 'min-h-32'}
         >
           {standing && (
             <Chip
