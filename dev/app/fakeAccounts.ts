@@ -1,13 +1,12 @@
 import { PLAN_LIMITS } from '@daymark/core/accounts/quota';
 import type { Session } from '@daymark/core/accounts/user';
-import type { accountEndpoints } from '@daymark/core/api/accounts';
 import type { ApiClient } from '@daymark/core/api/endpoints';
 
 import { addMonths, monthKeyOf } from '@/lib/calendar';
 
 import { refusal, type World } from './world';
 
-export function fakeAccounts(world: World): Pick<ApiClient, keyof typeof accountEndpoints> {
+export function fakeAccounts(world: World): Partial<ApiClient> {
   const session = (): Session => ({
     accessToken: world.accessToken,
     refreshToken: world.user.id,

@@ -24,10 +24,11 @@ export type FakeApi = {
   calls: EndpointName[];
 };
 
-/** The whole API in memory, with fixed data. Its fields may be changed at any time. */
+/** The API in memory, with fixed data. Its fields may be changed at any time. */
 export function createFakeApi(): FakeApi {
   const world = createWorld();
   const handlers: ApiClient = {
+    ...clientFrom((name) => Promise.reject(refusal('not_found', `The stand-in has no ${name}`))),
     ...fakeAccounts(world),
     ...fakePlaces,
     ...fakeTrips(world),

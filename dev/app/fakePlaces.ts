@@ -1,5 +1,4 @@
 import type { ApiClient } from '@daymark/core/api/endpoints';
-import type { placeEndpoints } from '@daymark/core/api/places';
 import type { Place } from '@daymark/core/places/place';
 
 import { matchesSearch } from '@/lib/search';
@@ -7,7 +6,7 @@ import { matchesSearch } from '@/lib/search';
 import { sampleDestinations, samplePlaces } from './sampleGuide';
 import { found } from './world';
 
-export const fakePlaces: Pick<ApiClient, keyof typeof placeEndpoints> = {
+export const fakePlaces: Partial<ApiClient> = {
   searchPlaces: async ({ query }) => ({
     places: samplePlaces.filter(({ name }) => matchesSearch(query.q, [name])),
   }),

@@ -1,5 +1,4 @@
 import type { ApiClient } from '@daymark/core/api/endpoints';
-import type { planEndpoints } from '@daymark/core/api/plan';
 import { findItem } from '@daymark/core/plan/day';
 import { applyEdits, diffItems, type PlanEdit, stillApplicable } from '@daymark/core/plan/edits';
 import { reorderItem } from '@daymark/core/plan/moves';
@@ -9,7 +8,7 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 import { saveTrip } from './fakeTrips';
 import { found, type World } from './world';
 
-export function fakePlan(world: World): Pick<ApiClient, keyof typeof planEndpoints> {
+export function fakePlan(world: World): Partial<ApiClient> {
   const edit = (trip: TripDetail, edits: PlanEdit[]): TripDetail =>
     saveTrip(world, applyEdits(trip, stillApplicable(trip, edits)).plan);
   const tripWithItem = (itemId: string): TripDetail =>

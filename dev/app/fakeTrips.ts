@@ -1,6 +1,5 @@
 import { PLAN_LIMITS } from '@daymark/core/accounts/quota';
 import type { ApiClient } from '@daymark/core/api/endpoints';
-import type { tripEndpoints } from '@daymark/core/api/trips';
 import { tripRequestSchema } from '@daymark/core/trips/request';
 import { stageSchema, type Trip, type TripDetail } from '@daymark/core/trips/trip';
 import { randomUUID } from 'expo-crypto';
@@ -9,7 +8,7 @@ import { placeWithId } from './fakePlaces';
 import { queuedTrip, withSamplePlan } from './sampleTrip';
 import { found, refusal, type World } from './world';
 
-export function fakeTrips(world: World): Pick<ApiClient, keyof typeof tripEndpoints> {
+export function fakeTrips(world: World): Partial<ApiClient> {
   return {
     generateTrip: async ({ body }) => {
       const request = tripRequestSchema.parse(body);

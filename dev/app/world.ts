@@ -1,4 +1,4 @@
-import type { User } from '@daymark/core/accounts/user';
+import { type User, userSchema } from '@daymark/core/accounts/user';
 import { ERROR_STATUS, type ErrorCode } from '@daymark/core/api/errors';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { randomUUID } from 'expo-crypto';
@@ -18,14 +18,14 @@ export type World = {
 
 export function createWorld(): World {
   return {
-    user: {
+    user: userSchema.parse({
       id: randomUUID(),
       email: null,
       tier: 'guest',
       trialEndsAt: null,
       homeTimeZone: 'UTC',
       createdAt: new Date().toISOString(),
-    },
+    }),
     trips: new Map(),
     usedKeys: new Map(),
     plansUsed: 0,
