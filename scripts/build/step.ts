@@ -61,7 +61,8 @@ async function takeTurn({ name, label }: Step): Promise<() => Promise<void>> {
 /** A running server never sees a half-written folder, and a failed build leaves the last good one. */
 async function buildAside(step: Step, outDir: string): Promise<void> {
   const scratch = join(WORK_DIR, step.name);
-  const draft = join(scratch, 'new');
+  // A tool left running by a build that was stopped may still be writing to its own draft.
+  const draft = join(scratch, `new-${process.pid}`);
   await rm(scratch, { recursive: true, force: true });
   await mkdir(draft, { recursive: true });
   await step.build(draft);
