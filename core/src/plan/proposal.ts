@@ -32,16 +32,18 @@ export function proposeEdits(
   return { edits, before: touchedIn(plan), after: touchedIn(applyEdits(plan, edits).plan), venues };
 }
 
-export type ConflictKey = Pick<Conflict, 'itemId' | 'kind'>;
+type ConflictKey = Pick<Conflict, 'itemId' | 'kind'>;
+
+export type Flaws = { conflicts: ConflictKey[]; repeatedSights: number };
 
 /**
  * False once a touched item was deleted or changed, or the edits would spoil a day. An undo may
- * bring back the `tolerated` conflicts, which the plan had before.
+ * bring back the `tolerated` flaws, which the plan had before.
  */
 export function stillHolds(
   trip: Plan & Surroundings,
   change: PlanChange,
-  tolerated: ConflictKey[] = [],
+  tolerated: Flaws = { conflicts: [], repeatedSights: 0 },
 ): boolean {
   const current = change.before.flatMap(({ id }) => findItem(trip, id) ?? []);
   if (diffItems(change.before, current).length > 0) return false;
@@ -50,14 +52,22 @@ export function stillHolds(
       { ...trip, venues: { ...trip.venues, ...change.venues } },
       change.edits,
     );
+    const { conflicts, repeatedSights } = flawsAdded(trip, plan);
     return (
-      conflictsAdded(trip, plan).every((conflict) => isAmong(tolerated, conflict)) &&
-      countRepeatedSights(plan) <= countRepeatedSights(trip)
+      conflicts.every((conflict) => isAmong(tolerated.conflicts, conflict)) &&
+      repeatedSights <= tolerated.repeatedSights
     );
   } catch (error) {
     if (error instanceof PlanEditError) return false;
     throw error;
   }
+}
+
+export function flawsAdded(before: Plan & Surroundings, after: Plan & Surroundings): Flaws {
+  return {
+    conflicts: conflictsAdded(before, after).map(({ itemId, kind }) => ({ itemId, kind })),
+    repeatedSights: Math.max(0, countRepeatedSights(after) - countRepeatedSights(before)),
+  };
 }
 
 /** The conflicts of a changed plan that it did not have before. */

@@ -4,8 +4,8 @@ import type { TransportBooking } from '@daymark/core/bookings/transport';
 import { everyDay, everyItem, findDay } from '@daymark/core/plan/day';
 import { diffItems, type PlanEdit } from '@daymark/core/plan/edits';
 import {
-  type ConflictKey,
-  conflictsAdded,
+  type Flaws,
+  flawsAdded,
   type PlanChange,
   proposeEdits,
   stillHolds,
@@ -20,8 +20,8 @@ type Changed<Value> = { was: Value; became: Value };
 /** How to take back an applied proposal, and what must be as it left it for that to be safe. */
 export type Reversal = {
   change: PlanChange;
-  /** The conflicts that the proposal ended, and that taking it back may therefore restore. */
-  tolerated: ConflictKey[];
+  /** The flaws that the proposal mended, and that taking it back may therefore restore. */
+  tolerated: Flaws;
   titles: (Changed<string> & { dayId: string })[];
   picks?: Changed<PickState>;
   addedBooking?: TransportBooking;
@@ -33,7 +33,7 @@ export function reversalOf(before: TripDetail, after: TripDetail): Reversal {
   const picks = { was: pickStateOf(before), became: pickStateOf(after) };
   return {
     change: { ...change, venues: Object.fromEntries(venues.map((venue) => [venue.id, venue])) },
-    tolerated: conflictsAdded(after, before).map(({ itemId, kind }) => ({ itemId, kind })),
+    tolerated: flawsAdded(after, before),
     titles: everyDay(before).flatMap(({ id, summary }) => {
       const became = findDay(after, id)?.summary ?? summary;
       return became === summary ? [] : { dayId: id, was: summary, became };
