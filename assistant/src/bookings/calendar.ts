@@ -12,6 +12,8 @@ import { type DateToken, isDate, type WrittenDate } from './tokens/token';
 
 /** A year is borrowed from a date nearby that has one, if that puts the two this close. */
 const SAME_TRIP_DAYS = 60;
+const CLOSE_BY_WORDS = 60;
+const DAYS_A_YEAR = 365;
 const PROOF = 100;
 const POINTS = { notPast: 3, isToday: 3, habit: 1 };
 
@@ -23,11 +25,7 @@ export type Calendar = (token: DateToken) => Dated | undefined;
 export function createCalendar(scanned: Scan, today: CalendarDate, isInAmerica: boolean): Calendar {
   const dates = scanned.tokens.filter(isDate);
   const withYears = dates.filter(
-    ({ date, role }) =>
-      date.year &&
-      Math.abs(date.year - Number(today.slice(0, 4))) <= 2 &&
-      role !== 'aside' &&
-      role !== 'unlikely',
+    ({ date, role }) => date.year && role !== 'aside' && role !== 'unlikely',
   );
   const lead = monthFirstLead(scanned, dates, today, isInAmerica);
   const inOrder = (date: WrittenDate): WrittenDate =>
@@ -36,8 +34,17 @@ export function createCalendar(scanned: Scan, today: CalendarDate, isInAmerica: 
   const resolve = (written: WrittenDate, at: number): CalendarDate | undefined => {
     for (const neighbour of written.year ? [] : around(withYears, at, 1)) {
       const anchor = toDate(inOrder(neighbour.date), today);
-      const date = anchor && toDate(written, anchor);
-      if (anchor && date && Math.abs(daysBetween(anchor, date)) <= SAME_TRIP_DAYS) return date;
+      // Small print and passengers' details have old dates of their own.
+      const mostDaysPast =
+        Math.abs(neighbour.at - at) <= CLOSE_BY_WORDS && !neighbour.isInProse ? DAYS_A_YEAR : 0;
+      if (
+        !anchor ||
+        daysBetween(anchor, today) > mostDaysPast ||
+        daysBetween(today, anchor) > 2 * DAYS_A_YEAR
+      )
+        continue;
+      const date = toDate(written, anchor);
+      if (date && Math.abs(daysBetween(anchor, date)) <= SAME_TRIP_DAYS) return date;
     }
     return toDate(written, today);
   };

@@ -14,7 +14,7 @@ import { isBoardingPass } from './structured/readBoardingPass';
 import { isHtml } from './text/htmlToText';
 
 /** More than anyone types, even over the few messages that answer the Assistant's questions. */
-const TYPED = { mostCharacters: 600, mostLines: 5 };
+const TYPED = { mostCharacters: 600, mostLines: 5, mostInShortAnswers: 140 };
 
 /** `isIncomplete` says that the reply is a question, whose answer should be joined to the mention. */
 export type BookingReply = Reply & { isIncomplete: boolean };
@@ -40,7 +40,7 @@ function isPasted(text: string): boolean {
   const lines = text.split(/[\r\n]/).filter((line) => line.trim());
   return (
     text.length > TYPED.mostCharacters ||
-    lines.length > TYPED.mostLines ||
+    (lines.length > TYPED.mostLines && text.length > TYPED.mostInShortAnswers) ||
     isHtml(text) ||
     isBoardingPass(text)
   );

@@ -1,7 +1,8 @@
 export const SMALL_PRINT = `Total 184.20, paid on 1 March 2027 at 09:12.
 Where next? Madrid from £24.99, Athens from £39.99. Book by 23:59 on 14 March 2027.
 Our help desk in Leeds is open from 08:00 to 20:00, and the airport train runs all day from 05:10 to 23:25.
-Your rights are set out in Regulation EC 261/2004 and the Montreal Convention of 28 May 1999.`;
+Your rights are set out in Regulation EC 261/2004 and the Montreal Convention of 28 May 1999.
+These terms have applied to all of our tickets from 7 May 2025.`;
 
 /** Invented confirmations, one for each way of laying a journey out. */
 export const LAYOUTS = [

@@ -64,6 +64,11 @@ describe('times', () => {
     expect(inUtc(`FlixBus, ${date}\n01:30 Berlin\n04:10 Leipzig`)).toEqual(instants);
   });
 
+  it('lets one "pm" serve both times', () => {
+    const text = 'Amtrak, June 2, 2027\nBoston to Providence\n2:35 – 3:15pm';
+    expect(inUtc(text)).toEqual(['2027-06-02T18:35', '2027-06-02T19:15']);
+  });
+
   it('arrives on the next day after a night at sea', () => {
     const text = 'Ferry Piraeus - Heraklion, 21 September 2027, 21:00 - 06:30';
     expect(inUtc(text)).toEqual(['2027-09-21T18:00', '2027-09-22T03:30']);

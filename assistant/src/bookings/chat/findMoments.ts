@@ -1,6 +1,5 @@
-import { MINUTES_A_DAY } from '@daymark/core/time/clock';
-
 import { cheapest } from '../nearness';
+import { HALF_A_DAY } from '../tokens/findTimes';
 import {
   type DateToken,
   gapBetween,
@@ -11,7 +10,6 @@ import {
   type Token,
 } from '../tokens/token';
 
-const HALF_A_DAY = MINUTES_A_DAY / 2;
 /** "The 5:40" is likelier to be in the afternoon, and "the 6:10" in the morning. */
 const EARLIEST_USUAL_MINUTES = 6 * 60;
 const SMALL_HOURS_MINUTES = 5 * 60;

@@ -143,6 +143,7 @@ function isLikelyStop({ readings, side, phrase: { words, previous, next, line } 
   return (
     fitOf({ readings }) >= FIT.partly ||
     side !== undefined ||
+    next?.lead === ' (' ||
     (means(next, 'to') && next?.line === line) ||
     words.some((word) => means(word, 'stop')) ||
     [previous, next].some((token) => token?.time && token.line === line) ||

@@ -9,6 +9,8 @@ import type { Group } from './scoreGroup';
 /** A leg's own date is within this many words of its time. */
 const DATE_WITHIN_WORDS = { field: 70, prose: 35 };
 
+const CLEARLY_BETTER_POINTS = 2;
+
 export type Candidate = { group: Group; dates: GroupDates; description: Description };
 
 /** Places and times also turn up together in offers, opening hours and small talk. This leaves the legs. */
@@ -63,7 +65,17 @@ export function keepBooked(candidates: Candidate[], today: CalendarDate): Candid
     const standsAlone = isNamed && !isWeak(group) && route.km !== undefined;
     if ((hasOwnDate(candidate) && isTimely) || followsOn || standsAlone) kept.push(candidate);
   }
-  return kept;
+  return kept.filter((candidate) => !kept.some((other) => isBetterCopy(other, candidate)));
+}
+
+function isBetterCopy(one: Candidate, other: Candidate): boolean {
+  return (
+    one.group.score > other.group.score + CLEARLY_BETTER_POINTS &&
+    one.dates.date === other.dates.date &&
+    one.group.depart.time.minutes === other.group.depart.time.minutes &&
+    one.group.arrive?.time.minutes === other.group.arrive?.time.minutes &&
+    one.group.route.from.terminal?.townName !== other.group.route.from.terminal?.townName
+  );
 }
 
 function hasOwnDate({ group, dates: { wordsAway = Infinity } }: Candidate): boolean {

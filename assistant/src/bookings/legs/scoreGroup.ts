@@ -28,7 +28,7 @@ const POINTS = {
   stopsLast: -1.2,
   acrossSections: -2.5,
   stopWord: 0.5,
-  inLaterProse: -3,
+  inLaterProse: -6,
   dashed: 0.6,
   routeBroken: -2.5,
   aWordApart: -0.07,
@@ -87,7 +87,13 @@ export function createScorer(today: CalendarDate, sections: Token[]): Scorer {
   return (parts) => {
     const { type, from, to, depart, arrive } = parts;
     const isInOrder = from.at < to.at || (from.side === 'from' && to.side === 'to');
-    if (!isInOrder || from.name === to.name || isStray(parts)) return undefined;
+    if (
+      !isInOrder ||
+      from.name === to.name ||
+      isStray(parts) ||
+      (!arrive && depart.role === 'arrive')
+    )
+      return undefined;
     const route = routeOf(type, from, to);
     const start = Math.min(from.at, to.at, depart.at);
     const end = Math.max(from.at, to.at, (arrive ?? depart).at);

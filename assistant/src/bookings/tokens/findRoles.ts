@@ -33,6 +33,13 @@ function roleOf(meanings: Meaning[]): Role | undefined {
   return (['aside', 'depart', 'arrive'] as const).find((role) => meanings.includes(role));
 }
 
+/** The time of boarding is beside the point, but its day is the day of leaving. */
+function roleGiven(label: Token, value: Token): Role | undefined {
+  return value.date && means(label, 'aside') && means(label, 'from')
+    ? undefined
+    : roleOf(label.meanings);
+}
+
 /** Returns the role of a label that was left without a value. */
 function labelSentence(sentence: Token[]): Role | undefined {
   let label: Token | undefined;
@@ -48,7 +55,7 @@ function labelSentence(sentence: Token[]): Role | undefined {
         token.time.minutes === sentence[index - 1]?.time?.minutes &&
         /[(/]/.test(token.lead);
       if (isEcho || means(sentence[index - 1], 'limit')) token.role = 'aside';
-      else if (label && isInReach) token.role = roleOf(label.meanings);
+      else if (label && isInReach) token.role = roleGiven(label, token);
       else if (value && continues(value, token)) token.role = value.role;
       [label, value] = [undefined, token];
     } else if (roleOf(token.meanings)) {

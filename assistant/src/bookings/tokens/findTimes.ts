@@ -1,7 +1,10 @@
+import { MINUTES_A_DAY } from '@daymark/core/time/clock';
+
 import { entriesOf, type Language } from '../words/language';
 import type { Groups, Sheet } from './sheet';
 import { isFree, means, type Token, type WrittenTime } from './token';
 
+export const HALF_A_DAY = MINUTES_A_DAY / 2;
 const START = String.raw`(?<![a-z\d]|\d[:.])`;
 const HALF = String.raw`(?:[ \t]?(?<half>[ap])\.? ?m\b|(?<letter>[ap])\b)`;
 const COMPACT = /^(?<hour>[01]\d|2[0-3])(?<minute>[0-5]\d)(?<unit>h|hrs?)?$/;
@@ -51,6 +54,21 @@ export function findCompactTimes(tokens: Token[]): void {
         (previous.date !== undefined || previous.time?.style === 'compact')) ||
       (next?.line === token.line && !isInLongerNumber && compactOf(next) !== undefined);
     if (isExpected) token.time = readTime(groups, 'compact');
+  });
+}
+
+/** In "2:35 - 4:20pm", the one "pm" serves both. */
+export function shareMeridiems(tokens: Token[]): void {
+  tokens.forEach(({ time: second, lead }, index) => {
+    const first = tokens[index - 1]?.time;
+    if (!first || first.isHalfKnown || second?.style !== 'meridiem' || !lead.includes('-')) return;
+    const afternoon = (first.minutes % HALF_A_DAY) + HALF_A_DAY;
+    const isMorning = afternoon > second.minutes && afternoon - HALF_A_DAY <= second.minutes;
+    Object.assign(first, {
+      minutes: afternoon - (isMorning ? HALF_A_DAY : 0),
+      style: 'meridiem',
+      isHalfKnown: true,
+    });
   });
 }
 

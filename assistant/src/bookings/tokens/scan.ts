@@ -9,7 +9,7 @@ import { findPhrases, type Phrase } from './findPhrases';
 import { findReferences } from './findReferences';
 import { findRoles } from './findRoles';
 import { findServices } from './findServices';
-import { findCompactTimes } from './findTimes';
+import { findCompactTimes, shareMeridiems } from './findTimes';
 import type { Token } from './token';
 import { tokenise } from './tokenise';
 
@@ -38,6 +38,7 @@ export function scan(atlas: Atlas, text: string, today: CalendarDate, isCased: b
   findReferences(tokens, isCased);
   findServices(atlas, tokens, isCased);
   findCompactTimes(tokens);
+  shareMeridiems(tokens);
   findRoles(tokens);
   return {
     text,

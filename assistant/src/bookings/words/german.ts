@@ -12,7 +12,7 @@ export const GERMAN: Language = {
     train: 'zug, zuge, zugnummer, bahn, nachtzug, zugbindung, bahncard',
     bus: 'bus, fernbus, reisebus',
     ferry: 'fahre, uberfahrt, fahrticket',
-    cruise: 'kreuzfahrt, seetag, balkonkabine, landausfluge',
+    cruise: 'kreuzfahrt, kreuzfahrten, seetag, balkonkabine, landausfluge',
     depart:
       'ab, abfahrt, abflug, abfahrtszeit, abflugzeit, abreise, startet, fahrt ab, ablegen, einschiffung',
     arrive: 'an, ankunft, ankunftszeit, landung, landet, erreicht, anlegen, ausschiffung',

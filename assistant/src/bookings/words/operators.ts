@@ -68,6 +68,7 @@ export const OPERATORS: Operators[] = [
   {
     type: 'cruise',
     names: `Royal Caribbean, Norwegian Cruise Line/NCL, MSC Cruises/MSC, Costa Cruises, Costa Crociere,
+      Costa Croisières, Costa Cruceros, Costa Kreuzfahrten,
       Carnival Cruise Line/Carnival, Celebrity Cruises, Princess Cruises, Holland America Line/Holland America,
       Cunard, P&O Cruises, Disney Cruise Line, Virgin Voyages, AIDA, TUI Cruises, Viking Cruises, Hurtigruten`,
   },
@@ -82,7 +83,7 @@ export const AIRLINE_SHORT_NAMES = `Delta DL, United UA, American AA, Southwest 
   Scoot TR, IndiGo 6E, LATAM LA, Avianca AV, Copa CM, Volaris Y4, El Al LY, Saudia SV, Cebu Pacific 5J, Asiana OZ`;
 
 /** Kinds of train whose name comes before the number. */
-export const TRAIN_BRANDS = `ICE, IC, EC, ECE, RE, RB, IR, RJ, RJX, NJ, TGV, TGV INOUI, INOUI, TGV Lyria, TER,
+export const TRAIN_BRANDS = `ICE, IC, EC, ECE, RE, RB, IR, RJ, RJX, NJ, FLX, TGV, TGV INOUI, INOUI, TGV Lyria, TER,
   Intercités, AVE, Avlo, Alvia, Avant, Vistadome, Shatabdi, Pendolino, Snabbtåg, Euromed, Frecciarossa, Frecciargento, Frecciabianca, Freccia, Regionale,
   Regionale Veloce, Intercity, Intercity Notte, EuroCity, EuroNight, Railjet, Nightjet, Alfa Pendular,
   Intercidades, EIP, EIC, Acela, Northeast Regional, Nozomi, Hikari, Kodama, Hayabusa, Sakura, Mizuho, Kagayaki,
