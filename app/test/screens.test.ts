@@ -1,6 +1,8 @@
 // Loading the app costs seconds for each test file, so the suites of all screens share this one.
 import './screens/account';
+import './screens/assistant';
 import './screens/builder';
 import './screens/explore';
+import './screens/info';
 import './screens/plan';
 import './screens/trips';

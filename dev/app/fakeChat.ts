@@ -1,4 +1,4 @@
-import { type chatEndpoints, MESSAGES_A_PAGE } from '@daymark/core/api/chat';
+import { MESSAGES_A_PAGE } from '@daymark/core/api/chat';
 import type { ApiClient } from '@daymark/core/api/endpoints';
 import type { ChatMessage, Proposal, Reply } from '@daymark/core/chat/message';
 import { applyEdits } from '@daymark/core/plan/edits';
@@ -10,7 +10,7 @@ import { saveTrip } from './fakeTrips';
 import { sampleReply, sampleSwap } from './sampleReplies';
 import { found, refusal, type World } from './world';
 
-export function fakeChat(world: World): Pick<ApiClient, keyof typeof chatEndpoints> {
+export function fakeChat(world: World): Partial<ApiClient> {
   const messages = new Map<string, ChatMessage>();
   const tripsBeforeApply = new Map<string, TripDetail>();
   const tripWithId = (id: string): TripDetail => found(world.trips.get(id));

@@ -1,6 +1,6 @@
 import type { Tier } from '@daymark/core/accounts/user';
 import { bookingInputSchema } from '@daymark/core/bookings/transport';
-import type { Proposal, Reply } from '@daymark/core/chat/message';
+import type { Proposal, ProposalOf, Reply } from '@daymark/core/chat/message';
 import type { PlanEdit } from '@daymark/core/plan/edits';
 import { proposeEdits } from '@daymark/core/plan/proposal';
 import { instantAt } from '@daymark/core/time/zones';
@@ -39,7 +39,7 @@ export function sampleReply(trip: TripDetail, text: string, tier: Tier): Reply {
   return { topic: 'other', text: "I didn't understand that.", choices: ['Swap the first sight'] };
 }
 
-export function sampleSwap(trip: TripDetail): Extract<Proposal, { kind: 'edit' }> {
+export function sampleSwap(trip: TripDetail): ProposalOf<'edit'> {
   const first = found(trip.days[0]?.items[0]);
   const edits: PlanEdit[] = [
     { op: 'remove', itemId: first.id },

@@ -21,6 +21,7 @@ export const chatEndpoints = {
     path: '/trips/:id/chat',
     access: 'member',
     rate: 'costly',
+    rate: 'costly',
     params: idParamsSchema,
     body: z.object({ text: messageTextSchema, ...askingFields }),
     reply: answerSchema,
@@ -40,6 +41,7 @@ export const chatEndpoints = {
     path: '/trips/:id/picks',
     access: 'premium',
     rate: 'costly',
+    rate: 'costly',
     params: idParamsSchema,
     body: picksSchema.extend(askingFields),
     reply: chatMessageSchema,
@@ -49,6 +51,7 @@ export const chatEndpoints = {
     method: 'POST',
     path: '/messages/:id/apply',
     access: 'member',
+    rate: 'costly',
     params: idParamsSchema,
     body: z.object({
       /** For a booking: its real arrival, in place of the one proposed. */

@@ -12,9 +12,13 @@ import { useNow } from '@/hooks/useNow';
 import type { Option } from '@/lib/options';
 import { describeTrip } from '@/lib/tripSummary';
 import { useShowTrips } from '@/navigation/useShowTrips';
+import { assistantWords } from '@/words/assistant';
+import { infoWords } from '@/words/info';
 import { planWords } from '@/words/plan';
 import { tripsWords } from '@/words/trips';
 
+import { AssistantTab } from './AssistantTab';
+import { InfoTab } from './InfoTab';
 import { PlanTab } from './PlanTab';
 import { useTripParams } from './useTripParams';
 
@@ -23,7 +27,11 @@ export type TripTabProps = { trip: TripDetail };
 type TripTab = Option<string> & { Content: ComponentType<TripTabProps> };
 
 /** Each tab fills the space under the header and brings its own scrolling. */
-const TABS: [TripTab, ...TripTab[]] = [{ value: 'plan', label: planWords.tab, Content: PlanTab }];
+const TABS: [TripTab, ...TripTab[]] = [
+  { value: 'plan', label: planWords.tab, Content: PlanTab },
+  { value: 'info', label: infoWords.tab, Content: InfoTab },
+  { value: 'assistant', label: assistantWords.tab, Content: AssistantTab },
+];
 
 export function TripTabs({ trip }: TripTabProps): ReactNode {
   const [params, setParams] = useTripParams();

@@ -1,0 +1,80 @@
+import type { Reply } from '@daymark/core/chat/message';
+
+import { counted } from './grammar';
+
+export const assistantWords = {
+  tab: 'Assistant',
+  history: 'Conversation',
+  welcome: {
+    title: (place: string) => `Ask me about ${place}`,
+    message: 'I know your whole plan, and nothing changes until you tap Apply.',
+    abilities: {
+      change: {
+        label: 'Change the plan',
+        text: 'Swap, move or add things, or reshape a whole day',
+      },
+      find: { label: 'Find places', text: 'Somewhere to eat, something to do, or a hotel' },
+      travel: {
+        label: 'Add your travel',
+        text: "Tell me about a flight or train that you've booked",
+      },
+    },
+  },
+  composer: {
+    label: 'Message',
+    placeholder: 'Ask or change anything',
+    send: 'Send',
+    tooLong: (over: number) => `That's ${counted(over, 'character')} too long for one message`,
+  },
+  offlineAdvice: 'The Assistant needs a connection.',
+  you: (text: string) => `You: ${text}`,
+  thinking: 'The Assistant is answering',
+  notSent: 'Not sent.',
+  editUnsent: 'Edit',
+  states: { pending: 'Proposed', applied: 'Applied', discarded: 'Discarded', undone: 'Undone' },
+  apply: 'Apply',
+  discard: 'Discard',
+  askAgain: 'Ask again',
+  seeDay: (weekday: string) => `See ${weekday}`,
+  sameDays: 'Your days stay as they are',
+  unplaced: (name: string) => `No room for ${name}`,
+  booking: {
+    add: 'Add to trip',
+    extend: 'Extend the trip and add',
+    added: 'Added',
+    see: 'See booking',
+    arrives: (when: string) => `Arrives ${when}`,
+    arrivesAbout: (when: string) => `Arrives about ${when} (estimated)`,
+    correct: 'Change arrival',
+    arrival: 'Arrival',
+    localTime: (place: string) => `Local time in ${place}`,
+    date: 'Date',
+    time: 'Time',
+  },
+  place: {
+    add: 'Add to plan',
+    planned: 'In your plan',
+    from: (leg: string, place: string) => `${leg} from ${place}`,
+    hoursOn: (weekday: string, hours: string) => `${weekday}: ${hours}`,
+    request: (name: string, date?: string) => `Add ${name} ${date ? `on ${date}` : 'to the plan'}`,
+  },
+  opens: {
+    picker: 'Pick what to see',
+    'paywall-picks': 'Pick what to see with Premium',
+    'paywall-paste': 'Paste it with Premium',
+    'add-booking': 'Add booking',
+    explore: 'Open Explore',
+  } satisfies Record<NonNullable<Reply['opens']>, string>,
+  suggestions: {
+    next: "What's next?",
+    late: "We're running 30 minutes late",
+    dinner: 'Dinner near my hotel',
+    hotel: 'Find a hotel',
+    slower: (day: number) => `Slow down day ${day}`,
+    rain: (day: number) => `Plan day ${day} for rain`,
+    children: (day: number) => `Make day ${day} better for kids`,
+    dayTrip: 'Add a day trip',
+    bookAhead: 'What should I book ahead?',
+    packing: 'What should I pack?',
+  },
+};
