@@ -12,7 +12,8 @@ export const test = base.extend<object, { server: Server }>({
     },
     { scope: 'worker' },
   ],
-  baseURL: ({ server }, use) => use(server.url),
+  // E2E_URL points the tests at an app that is already running.
+  baseURL: process.env.E2E_URL ?? (({ server }, use) => use(server.url)),
   page: async ({ page }, use) => {
     const crashes: Error[] = [];
     page.on('pageerror', (error) => crashes.push(error));

@@ -1,0 +1,57 @@
+import { expect, type Page } from '@playwright/test';
+
+const HOLD_TO_LIFT_MS = 600;
+const DRAG_STEPS = 20;
+
+export const dateIn = (days: number) =>
+  new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last();
+
+export const planRows = (page: Page) => page.getByTestId('plan-item');
+
+/** The open day's rows, as a screen reader would say them. */
+export const readPlan = (page: Page) =>
+  planRows(page).evaluateAll((rows) => rows.map((row) => row.ariaLabel ?? ''));
+
+/** From Explore to a builder that has its destination and dates. */
+export async function fillBuilder(
+  page: Page,
+  { place = 'Lisbon, Portugal', inDays = 5, nights = 3 } = {},
+) {
+  await page.goto('/');
+  await button(page, place).tap();
+  await button(page, 'Plan a trip here').tap();
+  await button(page, /^Dates/).tap();
+  await page.getByTestId(`date-${dateIn(inDays)}`).tap();
+  await page.getByTestId(`date-${dateIn(inDays + nights)}`).tap();
+  await button(page, 'Done').tap();
+}
+
+export async function buildTrip(page: Page, trip?: Parameters<typeof fillBuilder>[1]) {
+  await fillBuilder(page, trip);
+  await button(page, 'Build my trip').tap();
+  await expect(planRows(page).first()).toBeVisible();
+}
+
+/** Holds a row with a finger until it lifts, and carries it to another row's place. */
+export async function dragRow(page: Page, fromIndex: number, toIndex: number) {
+  const centreOf = async (index: number) => {
+    const { x, y, width, height } = (await planRows(page).nth(index).boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  const [from, to] = [await centreOf(fromIndex), await centreOf(toIndex)];
+  const screen = await page.context().newCDPSession(page);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
+  await page.waitForTimeout(HOLD_TO_LIFT_MS);
+  for (let step = 1; step <= DRAG_STEPS; step += 1) {
+    const y = from.y + ((to.y - from.y) * step) / DRAG_STEPS;
+    await screen.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: from.x, y }],
+    });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
