@@ -3,6 +3,7 @@ import type { ApiClient } from '@daymark/core/api/endpoints';
 import type { ChatMessage, Proposal, Reply } from '@daymark/core/chat/message';
 import { applyEdits } from '@daymark/core/plan/edits';
 import { stillHolds } from '@daymark/core/plan/proposal';
+import { picksSchema } from '@daymark/core/trips/picks';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { randomUUID } from 'expo-crypto';
 
@@ -55,10 +56,10 @@ export function fakeChat(world: World): Partial<ApiClient> {
   return {
     sendMessage: async ({ params: { id }, body: { text, key } }) =>
       converse(id, text, sampleReply(tripWithId(id), text, world.user.tier), key),
-    proposePicks: async ({ params: { id }, body: { pickedSights = [], ownSights = [], key } }) => {
+    proposePicks: async ({ params: { id }, body: { key, ...picks } }) => {
       const proposal = {
         ...sampleSwap(tripWithId(id)),
-        picks: { pickedSights, ownSights, unplaced: [] },
+        picks: { ...picksSchema.parse(picks), unplaced: [] },
       };
       return converse(
         id,

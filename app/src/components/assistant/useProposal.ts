@@ -25,7 +25,10 @@ export function useProposal({ id, tripId }: ChatMessage): ProposalControls {
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: async ({ act, ...body }: Decision) => {
       await sendEdits();
-      const message = await api[`${act}Proposal`]({ params: { id }, body });
+      const params = { id };
+      const message = await (act === 'apply'
+        ? api.applyProposal({ params, body })
+        : api[`${act}Proposal`]({ params, body: {} }));
       if (act !== 'discard') await refresh();
       merge([message]);
       if (act === 'apply') haptics.succeed();
