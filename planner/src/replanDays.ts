@@ -29,7 +29,7 @@ export function replanDays(atlas: Atlas, trip: TripDetail, request: ReplanReques
   const frames = frameDays(setting, standing);
   const openDays = reframe(setting, frames).flatMap((each): OpenDay | [] => {
     const asked = request.days.find(({ dayId }) => dayId === each.day.id);
-    return asked ? { ...each, ...asked } : [];
+    return asked ? { ...each, ...asked, fits: each.fits && !asked.isRewritten } : [];
   });
 
   const repaired = needsSolving(openDays, request)

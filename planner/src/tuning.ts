@@ -107,8 +107,8 @@ export const COST = {
   outdoorsInDark: 40,
   /** For each day that an essential sight is put off. */
   essentialDelay: 2,
-  /** For leaving a highlight to a last morning that an early start may yet take away. */
-  unsureMorning: 35,
+  /** The share of its worth that a highlight loses on a last morning, which may yet be cut short. */
+  unsureShare: 0.35,
   sameDayAsLastPlan: 25,
   holidayDoor: 12,
   nearLastEntry: 25,
@@ -117,6 +117,9 @@ export const COST = {
   waiting: { morning: 0.35, afternoon: 0.12, evening: 0.02 },
   /** Beyond its time, for leaving one part of town for another between two sights. */
   hop: { usual: 22, tiring: 35 },
+  /** A hop that is longer than this costs more in proportion. */
+  usualHopKm: 5,
+  mostHops: 2.5,
   twoOfAKind: 6,
   kilometre: 4,
 };
@@ -245,8 +248,8 @@ export const LODGING = {
 
 export const SEARCH = {
   /** Milliseconds of a server core for each day, which the solver's own rate turns into steps. */
-  millisecondsADay: 6,
-  longTripMillisecondsADay: 12,
+  millisecondsADay: 5,
+  longTripMillisecondsADay: 7,
   /** Few choices need little search, however many days there are. */
   millisecondsASlot: 0.1,
   exchangePasses: 2,

@@ -1,9 +1,9 @@
-import type { Spot } from '@daymark/core/geo/point';
+import { distanceKm, type Spot } from '@daymark/core/geo/point';
 
 import type { Stretch } from '../frames/frame';
 import type { Setting } from '../setting/setting';
 import { ANYWHERE, type Problem, type Route, type Stop } from '../solver/problem';
-import { DAY, SEARCH } from '../tuning';
+import { COST, DAY, SEARCH } from '../tuning';
 import type { Candidate, Step, Window } from './candidate';
 
 /** A candidate as one search sees it. It has a list of windows for each stretch. */
@@ -55,7 +55,9 @@ export function buildProblem(
       // The ways out and home are no hops, and nor is one that the plan already makes.
       const isFree =
         Math.min(row, column) < ends.size || (standsOn[row] && standsOn[row] === standsOn[column]);
-      travelTimes[row * spots.length + column] = minutes + (isHop && !isFree ? hopMinutes : 0);
+      const hops = isHop && !isFree ? Math.max(1, distanceKm(from, to) / COST.usualHopKm) : 0;
+      travelTimes[row * spots.length + column] =
+        minutes + Math.round(Math.min(hops, COST.mostHops) * hopMinutes);
     });
   });
   const travelCost = SEARCH.pointsAMinute;

@@ -29,11 +29,11 @@ function guidedCandidate(
   { eagerness, isScarce, ideaDays }: Ration,
 ): Candidate {
   const isPicked = setting.brief.pickedSights.includes(sight.id);
-  const usualWorth = worthOf(setting, ground, sight) * eagerness + (isPicked ? WORTH.pick : 0);
+  const usualWorth = worthOf(setting, ground, sight) * eagerness;
   const isUrgent = isEssential(sight, ground);
   const minutes = sittingMinutes(sight);
   const costOn = ({ day, dayIndex, isUnsure }: Stretch): number =>
-    (isUnsure && isHighlight(sight) ? COST.unsureMorning : 0) +
+    (isUnsure && isHighlight(sight) ? usualWorth * COST.unsureShare : 0) +
     (isUrgent ? dayIndex * COST.essentialDelay : 0) +
     (setting.lastPlan.get(sight.id) === day.date ? COST.sameDayAsLastPlan : 0) +
     (day.holiday && hasDoor(sight) ? COST.holidayDoor : 0);
@@ -52,7 +52,8 @@ function guidedCandidate(
     need: isPicked ? 'picked' : 'optional',
     windowsIn: (stretch) => {
       if (ideaDays.includes(stretch) && !isPicked) return [];
-      const worth = usualWorth * seasonFactor(sight, stretch) - costOn(stretch);
+      const worth =
+        usualWorth * seasonFactor(sight, stretch) + (isPicked ? WORTH.pick : 0) - costOn(stretch);
       const wanted = { activity: sight, spot: sight, worth, isPicked };
       const windows = worth > 0 ? visitWindows(setting, stretch, wanted, minutes) : [];
       return isScarce ? [...windows, ...atHeartOfDay(windows, minutes)] : windows;

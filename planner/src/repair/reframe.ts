@@ -7,6 +7,7 @@ import type { Frame, Stretch } from '../frames/frame';
 import { standingOutings } from '../outings/outingDays';
 import { findSight, type Setting } from '../setting/setting';
 import { isRestElsewhere } from '../wording/pauses';
+import { findFrameChanges } from './frameChanges';
 import { isFrameItem, toDraft } from './itemKinds';
 
 export type Reframed = {
@@ -28,34 +29,21 @@ export function reframe(setting: Setting, frames: Frame[]): Reframed[] {
       day: keepIdentities(frame.day, assembleDay(setting, frame, rest.map(toDraft))),
     };
   });
-  const before = frames.flatMap(({ day }) => day.items);
-  const after = drafted.flatMap(({ day }) => day.items);
-  const shown = new Set([...before, ...after].map(({ bookingId }) => bookingId));
-  // A booking just outside the dates shows only as its transfer.
-  const bookingOf = ({ bookingId, role, servesId }: PlanItem): string | null =>
-    bookingId ?? (role === 'transfer' && !shown.has(servesId) ? servesId : null);
-  const changed = differences(before, after, bookingOf);
-  const bookingIds = new Set(changed.flatMap((item) => bookingOf(item) ?? []));
-  const isForChangedBooking = ({ bookingId, servesId }: PlanItem): boolean =>
-    bookingIds.has(bookingId ?? servesId ?? '');
-
+  const changes = findFrameChanges(
+    frames.map(({ day }) => day),
+    drafted.map(({ day }) => day),
+  );
   const outings = standingOutings(frames);
   return drafted.map(({ frame, day: fresh }) => {
     const old = frame.day;
-    const changes = changed.filter(({ dayId }) => dayId === old.id);
-    const hasNewTravel =
-      changes.some(({ role }) => role === 'journey') ||
-      [...old.items, ...fresh.items].some(isForChangedBooking) ||
-      (bookingIds.size > 0 && old.items.length === 0);
+    const hasNewTravel = changes.travel.has(old.id);
     // Where nothing has changed, a transfer that the traveller re-timed stays as they left it.
-    const day = hasNewTravel || changes.length > 0 ? fresh : old;
-    const losesOuting = !outings.has(old.id) && old.items.some(({ role }) => role === 'outing');
-    return {
-      frame,
-      day,
-      hasNewTravel,
-      fits: !(losesOuting && bookingIds.size > 0) && fitsFrame(setting, frame, day),
-    };
+    const day = hasNewTravel || changes.errands.has(old.id) ? fresh : old;
+    const losesOuting =
+      changes.travel.size > 0 &&
+      !outings.has(old.id) &&
+      old.items.some(({ role }) => role === 'outing');
+    return { frame, day, hasNewTravel, fits: !losesOuting && fitsFrame(setting, frame, day) };
   });
 }
 
@@ -77,35 +65,6 @@ function isSameErrand(item: PlanItem, other: PlanItem): boolean {
   if (item.role !== other.role || item.bookingId !== other.bookingId) return false;
   if (!isFrameItem(item) || !isFrameItem(other)) return item.title === other.title;
   return item.role !== 'transfer' || item.servesId === other.servesId;
-}
-
-/** The frame items on either side that have no equal on the other. */
-function differences(
-  before: PlanItem[],
-  after: PlanItem[],
-  bookingOf: (item: PlanItem) => string | null,
-): PlanItem[] {
-  const signature = (item: PlanItem): string => {
-    const { dayId, role, servesId, placeName, lat, lng } = item;
-    if (bookingOf(item))
-      return [
-        dayId,
-        bookingOf(item),
-        item.title,
-        item.hint,
-        placeName,
-        item.startTime,
-        item.endTime,
-      ].join();
-    return (
-      role === 'journey' ? [dayId, role] : [dayId, role, servesId, placeName, lat, lng]
-    ).join();
-  };
-  const onlyIn = (some: PlanItem[], others: PlanItem[]): PlanItem[] => {
-    const known = new Set(others.filter(isFrameItem).map(signature));
-    return some.filter((item) => isFrameItem(item) && !known.has(signature(item)));
-  };
-  return [...onlyIn(before, after), ...onlyIn(after, before)];
 }
 
 function fitsFrame(setting: Setting, frame: Frame, day: Day): boolean {

@@ -5,6 +5,8 @@ export type DayRequest = {
   keepsItsSights?: boolean;
   /** Its spare time is filled from the guide. */
   takesNewSights?: boolean;
+  /** Its times and meals are written afresh, even if its sights stay the same. */
+  isRewritten?: boolean;
   /** Multiplies how much it may hold at the trip's pace. */
   leeway?: number;
 };

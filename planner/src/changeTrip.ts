@@ -1,0 +1,77 @@
+import type { Atlas } from '@daymark/atlas/atlas';
+import type { TripDates } from '@daymark/core/bookings/dates';
+import type { LeftOut } from '@daymark/core/bookings/tripChange';
+import { everyDay, everyItem, findDay } from '@daymark/core/plan/day';
+import { applyEdits, diffItems, type PlanEdit } from '@daymark/core/plan/edits';
+import type { Unplaced } from '@daymark/core/trips/picks';
+import type { TripDetail } from '@daymark/core/trips/trip';
+
+import { carryDays } from './changes/carryDays';
+import { findLost, offerOtherDays, takeOffers } from './changes/leftOut';
+import { mendClosures, planNewDays } from './changes/settleDates';
+import { fitTravel } from './fitTravel';
+import { frameDays } from './frames/frameDays';
+import { createSetting, type Setting } from './setting/setting';
+import { titleOf } from './wording/titles';
+import { listUnplaced } from './wording/unplaced';
+
+export type NewFacts = Pick<TripDetail, 'bookings' | 'stays'> & { dates?: TripDates };
+
+export type ChangedTrip = {
+  /** The trip with its new facts and its days on their new dates, before `edits`. */
+  carried: TripDetail;
+  edits: PlanEdit[];
+  leftOut: LeftOut[];
+  unplaced: Unplaced[];
+};
+
+/** Works out what new bookings, stays or dates do to a plan. `moveIds` are the left-out items whose offers are taken. */
+export function changeTrip(
+  atlas: Atlas,
+  trip: TripDetail,
+  { dates, ...held }: NewFacts,
+  moveIds: string[] = [],
+): ChangedTrip {
+  const oldSetting = createSetting(atlas, trip);
+  const booked = {
+    ...trip,
+    ...held,
+    venues: { ...trip.venues, ...oldSetting.surroundings.venues },
+  };
+  const carried = dates ? carryDays(atlas, booked, dates) : booked;
+  const fitted = applyEdits(carried, fitTravel(atlas, carried).edits).plan;
+  const settled = dates ? planNewDays(atlas, trip, mendClosures(atlas, trip, fitted)) : fitted;
+
+  const leftOut = offerOtherDays(settled, findLost(trip, settled));
+  const changed = takeOffers(
+    settled,
+    leftOut.filter(({ item }) => moveIds.includes(item.id)),
+  );
+
+  const setting = createSetting(atlas, changed);
+  const days = everyDay(changed);
+  const awaited = [...trip.unplaced, ...leftOut.map(({ item }) => item)];
+  return {
+    carried,
+    edits: [
+      ...diffItems(everyItem(carried), everyItem(changed)),
+      ...retitle([oldSetting, trip], [setting, changed]),
+    ],
+    leftOut,
+    unplaced: listUnplaced(setting, frameDays(setting, days), days).filter((pick) =>
+      awaited.some(({ sightId }) => sightId === pick.sightId),
+    ),
+  };
+}
+
+type State = [setting: Setting, trip: TripDetail];
+
+/** A title tells of the day's travel, so only the old facts show whether the traveller wrote it. */
+function retitle([oldSetting, before]: State, [setting, after]: State): PlanEdit[] {
+  return everyDay(after).flatMap((day): PlanEdit | [] => {
+    const old = findDay(before, day.id);
+    if (old && old.summary !== titleOf(oldSetting, old)) return [];
+    const summary = titleOf(setting, day);
+    return summary === old?.summary ? [] : { op: 'retitle', dayId: day.id, summary };
+  });
+}

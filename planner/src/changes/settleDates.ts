@@ -1,0 +1,41 @@
+import type { Atlas } from '@daymark/atlas/atlas';
+import { everyDay, findDay } from '@daymark/core/plan/day';
+import { applyEdits } from '@daymark/core/plan/edits';
+import type { PlanItem } from '@daymark/core/plan/item';
+import { addItemWhereItFits } from '@daymark/core/plan/moves';
+import { conflictsAdded } from '@daymark/core/plan/proposal';
+import type { TripDetail } from '@daymark/core/trips/trip';
+
+import { replanDays } from '../replanDays';
+import { REPAIR } from '../tuning';
+import { findRoom } from './findRoom';
+
+/**
+ * Moves what new dates have put behind closed doors or after dark. Nothing is lost to this:
+ * an item that no day can take stays on its own, where the plan shows what is wrong with it.
+ */
+export function mendClosures(atlas: Atlas, before: TripDetail, trip: TripDetail): TripDetail {
+  const spoiled = new Set(conflictsAdded(before, trip).map(({ itemId }) => itemId));
+  if (spoiled.size === 0) return trip;
+  const days = everyDay(trip).map(({ id, items }) => ({
+    dayId: id,
+    isRewritten: items.some((item) => spoiled.has(item.id)),
+    leeway: REPAIR.leeway,
+  }));
+  const { edits, dropped } = replanDays(atlas, trip, { days });
+  return dropped.reduce(putBack, applyEdits(trip, edits).plan);
+}
+
+/** Fills the days that a trip has gained from what its plan does not hold yet. */
+export function planNewDays(atlas: Atlas, before: TripDetail, trip: TripDetail): TripDetail {
+  const days = everyDay(trip)
+    .filter(({ id }) => !findDay(before, id))
+    .map(({ id }) => ({ dayId: id, takesNewSights: true, isRewritten: true }));
+  if (days.length === 0) return trip;
+  return applyEdits(trip, replanDays(atlas, trip, { days }).edits).plan;
+}
+
+function putBack(trip: TripDetail, item: PlanItem): TripDetail {
+  const room = item.meal ? undefined : findRoom(trip, item, trip.days);
+  return room?.trip ?? applyEdits(trip, addItemWhereItFits(trip, item)).plan;
+}
