@@ -1,8 +1,23 @@
 import type { Reply } from '@daymark/core/chat/message';
 
+import type { Decision } from './dialogue/decide';
+import { passportTold } from './dialogue/calls/factCalls';
+import { callsOf, interpret } from './dialogue/interpret';
 import type { DialogueMemory } from './dialogue/memory';
+import { rememberQuestion, rememberReply, rememberTalk } from './dialogue/remember';
+import { runCalls, type SearchHotels } from './dialogue/runCalls';
+import { type Scene, sceneOf } from './dialogue/scene';
+import { type Act, askConsent, NOT_UNDERSTOOD, sayQuestion, sayTalk } from './dialogue/talk';
 import type { ToolCall } from './dialogue/toolCall';
+import type { Question } from './dialogue/unclear';
 import type { Situation } from './situation';
+import { isEdit } from './understanding/intents';
+import { loadModel } from './understanding/model/model';
+
+/** Below this confidence an edit is asked about before it is proposed, and a language model is consulted. */
+const SURE = 0.5;
+/** Below this, the Assistant says that it did not understand. */
+const PLAUSIBLE = 0.2;
 
 /** A second opinion on a message that the built-in understanding is unsure of. */
 export type LanguageModel = (
@@ -16,7 +31,7 @@ export type Turn = {
   /** To be stored beside the trip, and passed in with the next message. */
   memory: DialogueMemory;
   /** A typed "yes", "no" or "undo that", for the caller to carry out on the latest proposal. */
-  act?: 'apply' | 'discard' | 'undo';
+  act?: Act;
   /** The country of the traveller's passport, when they have just said it. */
   passport?: string;
 };
@@ -24,3 +39,67 @@ export type Turn = {
 export type Assistant = {
   reply(situation: Situation, text: string, memory: DialogueMemory): Promise<Turn>;
 };
+
+export type AssistantOptions = { searchHotels?: SearchHotels; model?: LanguageModel };
+
+/** Opens what `buildAssistant` wrote. */
+export function openAssistant(
+  dir: string,
+  { searchHotels, model }: AssistantOptions = {},
+): Assistant {
+  const understanding = loadModel(dir);
+  return {
+    async reply(situation, text, memory) {
+      const scene = sceneOf(situation, memory);
+      const decisions = interpret(understanding, scene, text);
+      const isUnsure = decisions.some(({ confidence }) => confidence < SURE);
+      const calls = isUnsure
+        ? await model?.(situation, text, memory).catch(() => undefined)
+        : undefined;
+      if (!calls?.length) return takeTurn(decisions, scene, searchHotels);
+      const { reply } = await runCalls(situation, calls, searchHotels);
+      return { reply, memory: rememberReply([], calls, reply, scene) };
+    },
+  };
+}
+
+async function takeTurn(
+  decisions: Decision[],
+  scene: Scene,
+  searchHotels: SearchHotels,
+): Promise<Turn> {
+  const [first] = decisions;
+  const isActUnsure =
+    first && ['yes', 'undo'].includes(first.request.intent) && first.confidence < SURE;
+  if (!first || first.confidence < PLAUSIBLE || isActUnsure)
+    return { reply: NOT_UNDERSTOOD, memory: scene.memory };
+
+  for (const decision of decisions) {
+    const question = questionOf(decision);
+    if (question)
+      return {
+        reply: sayQuestion(question, decision.request.intent),
+        memory: rememberQuestion(decisions, decision, question, scene),
+      };
+  }
+
+  const calls = callsOf(decisions, scene);
+  if (calls.length === 0)
+    return {
+      ...sayTalk(first.request.intent, scene.memory.hasProposed),
+      memory: rememberTalk(first.request, scene),
+    };
+
+  const { reply, wants } = await runCalls(scene, calls, searchHotels);
+  const requests = decisions.map(({ request }) => request);
+  // A "thanks" between a proposal and its correction does not break the thread.
+  const memory =
+    first.request.intent === 'thanks'
+      ? scene.memory
+      : rememberReply(requests, calls, reply, scene, wants);
+  return { reply, memory, passport: passportTold(first.request, scene) };
+}
+
+function questionOf({ request: { intent }, confidence, question }: Decision): Question | undefined {
+  return isEdit(intent) && confidence < SURE ? askConsent(intent) : question;
+}

@@ -35,6 +35,8 @@ export const dialogueMemorySchema = z.object({
   listed: z.array(anchorSchema).default([]),
   /** The last reply proposed a change, so "yes" applies it. */
   hasProposed: z.boolean().default(false),
+  /** The trip's revision then. Another one now means that the plan has changed since. */
+  revision: z.int().optional(),
 });
 
 export type Want = z.infer<typeof wantSchema>;

@@ -2,7 +2,7 @@ import { calendarDateSchema } from '@daymark/core/time/dates';
 import { z } from 'zod';
 
 import { answerCallSchema } from '../tools/answers/answerCall';
-import { editCallSchema } from '../tools/edits/editCall';
+import { type EditCall, editCallSchema } from '../tools/edits/editCall';
 import { hotelCallSchema } from '../tools/hotels/hotelCall';
 
 /** Travel that the message reports, with the days that it names, in order. */
@@ -20,3 +20,9 @@ export const toolCallSchema = z.discriminatedUnion('tool', [
 ]);
 
 export type ToolCall = z.infer<typeof toolCallSchema>;
+
+const EDIT_TOOLS = new Set<string>(editCallSchema.options.map(({ shape }) => shape.tool.value));
+
+export function isEditCall(call: ToolCall): call is EditCall {
+  return EDIT_TOOLS.has(call.tool);
+}

@@ -13,6 +13,8 @@ export const requestSchema = z.object({
   mentions: z.array(mentionSchema),
   /** Words that are in no guide: an activity's title, a dish or a note. */
   phrase: z.string().optional(),
+  /** What a search has shown already, when it is asked for others. */
+  seenVenueIds: z.array(z.string()).optional(),
 });
 
 export type Request = z.infer<typeof requestSchema>;

@@ -1,0 +1,41 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { type Intent, INTENTS, intentSchema } from '../understanding/intents';
+
+const EXAMPLES_DIR = fileURLToPath(new URL('../../examples', import.meta.url));
+
+/** A sentence with `{slots}`, `(choices|of|words)` and a `[phrase]` to be picked out. */
+export type Example = { intent: Intent; template: string };
+
+export type Corpus = { examples: Example[]; slots: Map<string, string[]> };
+
+export function readCorpus(): Corpus {
+  const examples = [...readSections(EXAMPLES_DIR)].flatMap(([heading, templates]) => {
+    const { data: intent } = intentSchema.safeParse(heading);
+    if (!intent)
+      throw new Error(`The examples have a heading "${heading}", which is not an intent`);
+    return templates.map((template) => ({ intent, template }));
+  });
+  const untaught = INTENTS.find((intent) => !examples.some((example) => example.intent === intent));
+  if (untaught) throw new Error(`The intent "${untaught}" has no examples`);
+  return { examples, slots: readSections(join(EXAMPLES_DIR, 'slots')) };
+}
+
+/** The lines under each `## heading` of a folder's files. A line that starts with "# " is a comment. */
+function readSections(dir: string): Map<string, string[]> {
+  const sections = new Map<string, string[]>();
+  for (const file of readdirSync(dir)
+    .filter((name) => name.endsWith('.txt'))
+    .sort()) {
+    for (const section of readFileSync(join(dir, file), 'utf8').split(/^## /m).slice(1)) {
+      const [heading = '', ...lines] = section.split('\n').map((line) => line.trim());
+      sections.set(heading, [
+        ...(sections.get(heading) ?? []),
+        ...lines.filter((line) => line && !line.startsWith('# ')),
+      ]);
+    }
+  }
+  return sections;
+}

@@ -1,0 +1,96 @@
+import { foldText } from '@daymark/core/text';
+
+import type { Anchor } from '../../tools/arguments';
+import type { Activity } from '../../tools/edits/editCall';
+import type { Mention } from '../../understanding/entities/entity';
+import { foremost, mentionsOf, type Request, says } from '../../understanding/request';
+import { phrases } from '../../understanding/text/phrases';
+import { capitalise } from '../../wording/sentences';
+import { findVenue, plannedItems, type Scene } from '../scene';
+import { whichOne } from '../unclear';
+import { listedAt } from './items';
+import { isSubject } from './targets';
+import { foodAsked, kindAsked } from './wishes';
+
+const LONGEST_TITLE = 120;
+const RESTS =
+  /\b(nap|siesta|rest|break|downtime|call|meeting|work|laundry|packing|pool|emails?|zoom|interview)\b/;
+const MEALS = /\b(lunch|dinner|supper|breakfast|brunch|picnic|drinks)\b/;
+const SOMETHING = phrases(
+  'something, anything, somewhere, another, else, different, replacement, alternative',
+);
+
+/** What a request wants put in the plan. `taken` are the mentions that name what it replaces. */
+export function activitiesAsked(request: Request, scene: Scene, taken: Mention[] = []): Activity[] {
+  const free = {
+    ...request,
+    mentions: request.mentions.filter(
+      (each) => !taken.includes(each) && isSubject(each) && each.role !== 'instead',
+    ),
+  };
+  const venues = foremost(
+    mentionsOf(free, 'venue', 'area', 'choice', 'nth').filter(
+      (each) => unplannedVenues(each, scene).length > 0,
+    ),
+  );
+  const [food] = mentionsOf(free, 'food', 'diet');
+  const kinds = foremost(mentionsOf(free, 'kind'));
+  const own = ownActivity(request, [
+    ...venues,
+    ...kinds,
+    ...mentionsOf(free, 'food', 'meal'),
+    ...taken,
+  ]);
+
+  // In "a picnic at Retiro Park" and "a bar in Soho", the name only says where.
+  const named = venues.filter(({ type }) => type !== 'area' || !(own ?? food ?? kinds[0]));
+  if (named.length > 0)
+    return named.map((mention) => ({ is: 'venue', venueId: onlyVenue(mention, scene) }));
+  if (own) return [own];
+  if (food) return [{ is: 'food', ...foodAsked(free) }];
+  const kind = kindAsked(
+    free,
+    (kinds.find((each) => each.kind.categories.length > 0) ?? kinds[0])?.kind,
+  );
+  if (kind && (kinds.length > 0 || says(request, SOMETHING))) return [{ is: 'kind', ...kind }];
+  const inFocus = says(request, SOMETHING) ? [] : venueIds(scene.memory.focus, scene);
+  return inFocus.map((venueId) => ({ is: 'venue', venueId }));
+}
+
+export function unplannedVenues(mention: Mention, scene: Scene): string[] {
+  const chosen = listedAt(mention, scene);
+  if (chosen) return venueIds([chosen], scene);
+  return 'anchors' in mention ? venueIds(mention.anchors, scene) : [];
+}
+
+/** A restaurant can be visited twice, so it counts even when it is in the plan. */
+function venueIds(anchors: Anchor[], scene: Scene): string[] {
+  return anchors.flatMap((anchor) =>
+    anchor.is === 'venue' && !plannedItems([anchor], scene).some(({ sightId }) => sightId)
+      ? anchor.venueId
+      : [],
+  );
+}
+
+function onlyVenue(mention: Mention, scene: Scene): string {
+  const [first = '', ...others] = unplannedVenues(mention, scene);
+  if (others.length === 0) return first;
+  const options = [first, ...others.slice(0, 4)].map((venueId) => ({
+    label: findVenue(venueId, scene)?.name ?? venueId,
+    anchor: { is: 'venue' as const, venueId },
+  }));
+  throw whichOne(options, mention);
+}
+
+/** A phrase that says more than any one mention in it: "pasta cooking class", but not "pasta". */
+function ownActivity({ phrase }: Request, mentions: Mention[]): Activity | undefined {
+  const folded = foldText(phrase ?? '');
+  const wordCount = folded.split(' ').length;
+  const isJustMention = mentions.some(
+    ({ words }) => words.split(' ').length >= wordCount && words.slice(0, 2) === folded.slice(0, 2),
+  );
+  if (!phrase || !folded || isJustMention) return undefined;
+  const title = capitalise(phrase.replace(/\s+/g, ' ').slice(0, LONGEST_TITLE));
+  if (MEALS.test(folded)) return { is: 'own', title, kind: 'meal' };
+  return { is: 'own', title, kind: RESTS.test(folded) ? 'rest' : 'sight' };
+}

@@ -1,0 +1,75 @@
+import { distanceKm } from '@daymark/core/geo/point';
+import { everyItem } from '@daymark/core/plan/day';
+
+import type { Anchor } from '../../tools/arguments';
+import type { EditCall } from '../../tools/edits/editCall';
+import { mentionsOf, type Request, says } from '../../understanding/request';
+import { dateOf, findOuting, type Scene } from '../scene';
+import { dayOptions, Unclear } from '../unclear';
+import { datesAsked } from './dates';
+import { isSubject, PRONOUNS } from './targets';
+import { whenAsked } from './when';
+
+export function namesOuting(request: Request): boolean {
+  const types = request.phrase ? (['outing'] as const) : (['outing', 'town'] as const);
+  return (
+    mentionsOf(request, 'venue').length === 0 &&
+    mentionsOf(request, ...types).some((each) => isSubject(each) && each.role !== 'from')
+  );
+}
+
+export function dayTripCalls(request: Request, scene: Scene): EditCall[] {
+  const { date } = whenAsked({ ...request, mentions: mentionsOf(request, 'day') }, scene);
+  const named = mentionsOf(request, 'outing', 'town', 'venue', 'area')
+    .filter(({ role }) => !['from', 'instead', 'except'].includes(role))
+    .sort((a, b) => a.rank - b.rank || Number(b.role === 'to') - Number(a.role === 'to'));
+  const anchors =
+    named.length === 0 && says(request, PRONOUNS)
+      ? scene.memory.focus
+      : named.flatMap((mention) => mention.anchors);
+  const dayTripId = anchors.map((anchor) => findOuting(anchor, scene)?.id).find(Boolean);
+  if (dayTripId) return [{ tool: 'dayTrip', dayTripId, date }];
+  const placeId = nearestPlaceId(
+    named.find(({ type }) => type === 'town')?.anchors ?? anchors,
+    scene,
+  );
+  return [
+    {
+      tool: 'dayTrip',
+      placeId,
+      kind: placeId ? undefined : mentionsOf(request, 'kind')[0]?.kind,
+      date,
+    },
+  ];
+}
+
+export function cancelDayTripCalls(request: Request, scene: Scene): EditCall[] {
+  const outings = mentionsOf(request, 'outing', 'item').flatMap(({ anchors }) =>
+    anchors.flatMap((anchor) => findOuting(anchor, scene) ?? []),
+  );
+  const items = everyItem(scene.trip).filter(
+    ({ dayTrip, areaId }) =>
+      dayTrip && (outings.length === 0 || outings.some(({ id }) => id === areaId)),
+  );
+  const planned = [...new Set(items.map((item) => dateOf(item, scene)))];
+  const asked = datesAsked(request, scene);
+  const dates = asked.length === 1 ? asked : planned;
+  if (dates.length === 1 || (dates.length > 1 && says(request, ['trips', 'all', 'excursions'])))
+    return dates.map((date) => ({ tool: 'cancelDayTrip', date }));
+  const text =
+    dates.length === 0
+      ? "That day trip isn't in your plan. Which part of the plan do you mean?"
+      : "Which day's trip do you mean?";
+  throw new Unclear({ text, wants: 'day', options: dayOptions(dates, scene) });
+}
+
+/** Of namesakes, the one nearest to the trip. */
+export function nearestPlaceId(anchors: Anchor[], { atlas, trip }: Scene): string | undefined {
+  return anchors
+    .flatMap((anchor) => (anchor.is === 'place' && atlas.findPlace(anchor.placeId)) || [])
+    .map((place) => ({
+      id: place.id,
+      km: Math.min(...trip.stops.map((stop) => distanceKm(stop.place, place))),
+    }))
+    .sort((a, b) => a.km - b.km)[0]?.id;
+}

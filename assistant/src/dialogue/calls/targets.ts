@@ -1,0 +1,139 @@
+import { endOf, type PlanItem, startOf } from '@daymark/core/plan/item';
+import { toMinutes } from '@daymark/core/time/clock';
+
+import { localNow } from '../../understanding/entities/calendar';
+import type { Mention, Role } from '../../understanding/entities/entity';
+import { foremost, mentionsOf, type Request, says } from '../../understanding/request';
+import { phrases } from '../../understanding/text/phrases';
+import { dateOf, isSight, itemsOn, plannedItems, type Scene, tripToday } from '../scene';
+import { itemOptions, Unclear, whichOne } from '../unclear';
+import { dateInMind, daysAsked, tripDates } from './dates';
+import { itemsMeant, listedAt, startsIn } from './items';
+import { minutesOf, USUAL_TIMES } from './times';
+
+const BYSTANDERS: Role[] = ['before', 'after', 'near', 'beside', 'except'];
+export const PRONOUNS = phrases('it, that, this, there, them, those, both, they, one');
+const PLURAL_PRONOUNS = phrases('them, those, both, they, all');
+const THE_NEXT = phrases('next stop, next sight, next one, next thing, next place');
+
+/** False for the zoo of "after the zoo" or "but keep the zoo". */
+export function isSubject({ role }: Mention): boolean {
+  return !BYSTANDERS.includes(role);
+}
+
+/** The mentions of things in the plan that the request is about. "The museum" counts only if nothing is named. */
+export function subjectsOf(request: Request, scene: Scene): Mention[] {
+  const isPlanned = (mention: Mention): boolean => {
+    const anchors =
+      'anchors' in mention
+        ? mention.anchors
+        : [listedAt(mention, scene)].flatMap((anchor) => anchor ?? []);
+    return anchors.length === 0 || plannedItems(anchors, scene).length > 0;
+  };
+  const all = mentionsOf(request, 'item', 'venue', 'meal', 'nth', 'choice').filter(
+    (each) => isSubject(each) && isPlanned(each),
+  );
+  const hasName = all.some(({ type }) => type === 'item');
+  // In "make the zoo the first stop", the first stop is only a position.
+  const named = all.filter(
+    ({ type }) => type !== 'nth' || !hasName || ['exchange', 'swap'].includes(request.intent),
+  );
+  return named.length > 0
+    ? named
+    : mentionsOf(request, 'kind').filter(
+        (kind) => isSubject(kind) && isDefiniteEnough(kind, request),
+      );
+}
+
+/** The items that a request is to act on. It asks if there is no telling. */
+export function targetsOf(request: Request, scene: Scene): PlanItem[] {
+  const subjects = subjectsOf(request, scene);
+  const meant = subjects.filter(({ role }) => role !== 'instead');
+  const items = foremost(meant.length > 0 ? meant : subjects).flatMap((mention) =>
+    itemsMeant(mention, request, scene),
+  );
+  if (items.length > 0) return [...new Set(items)];
+
+  const stranger = mentionsOf(request, 'venue', 'outing', 'town', 'area').find(isSubject);
+  const implied = stranger ? [] : impliedItems(request, scene);
+  if (implied.length > 0) return implied;
+  const date = dateInMind(scene);
+  throw new Unclear({
+    text: `${stranger ? "That isn't in your plan. " : ''}Which part of the plan do you mean?`,
+    wants: 'thing',
+    options: itemOptions(itemsOn(date ? [date] : [], scene).filter(isSight), scene),
+    about: stranger,
+  });
+}
+
+/** What is under way now, or else comes next today. */
+export function currentItem(scene: Scene, isYetToStart = false): PlanItem | undefined {
+  const today = tripToday(scene);
+  const now = toMinutes(localNow(scene).time);
+  return itemsOn(today ? [today] : [], scene).find(
+    (item) =>
+      (isSight(item) || item.kind === 'meal') && (isYetToStart ? startOf(item) : endOf(item)) > now,
+  );
+}
+
+/** Terse messages leave out "the": "swap museum for park". */
+function isDefiniteEnough(kind: Mention<'kind'>, request: Request): boolean {
+  if (request.intent === 'add') return false;
+  if (!['swap', 'closed', 'exchange'].includes(request.intent))
+    return kind.isDefinite || !says(request, ['a @kind', 'an @kind']);
+  const isReplacement =
+    kind.role === 'to' ||
+    request.mentions.some(
+      (other) => other !== kind && other.type === 'kind' && other.role === 'instead',
+    );
+  return (
+    !isReplacement &&
+    (kind.isDefinite ||
+      kind.role === 'instead' ||
+      says(request, ['@kind for', '@kind with', '@kind ->']))
+  );
+}
+
+/** "It", "the next stop", or "whatever is on Tuesday morning". */
+function impliedItems(request: Request, scene: Scene): PlanItem[] {
+  const next = says(request, THE_NEXT) ? currentItem(scene, true) : undefined;
+  if (next) return [next];
+
+  const day = daysAsked(request).find(({ role }) => role !== 'to' || request.intent !== 'move');
+  const dates = day && tripDates(day, scene);
+  const focus = plannedItems(scene.memory.focus, scene);
+  const isElsewhere =
+    dates &&
+    request.intent !== 'move' &&
+    !focus.some((item) => dates.includes(dateOf(item, scene)));
+  const namesSomethingElse = /\bthe (?!@|plan|list|itinerary|schedule|trip|time|day|visit)/.test(
+    request.gist,
+  );
+  if (focus.length > 0 && (says(request, PRONOUNS) || !namesSomethingElse) && !isElsewhere) {
+    if (focus.length > 1 && !says(request, PLURAL_PRONOUNS))
+      throw whichOne(itemOptions(focus, scene));
+    return focus;
+  }
+  if (!dates) return [];
+
+  const sights = itemsOn(dates, scene).filter(
+    (item) => isSight(item) && isInSlot(item, request, scene),
+  );
+  if (sights.length > 1) throw whichOne(itemOptions(sights, scene));
+  return sights;
+}
+
+function isInSlot(item: PlanItem, request: Request, scene: Scene): boolean {
+  return request.mentions.every((mention) => {
+    if (mention.role === 'to' || mention.role === 'until') return true;
+    if (mention.type === 'part') return startsIn(mention.partOfDay, item);
+    if (mention.type === 'time') {
+      const time = minutesOf(mention, request, USUAL_TIMES.sightseeing);
+      return startOf(item) <= time && time < endOf(item);
+    }
+    if (mention.role !== 'before' && mention.role !== 'after') return true;
+    const day = itemsOn([dateOf(item, scene)], scene).filter((each) => isSight(each) || each.meal);
+    const neighbour = day[day.indexOf(item) + (mention.role === 'before' ? 1 : -1)];
+    return neighbour !== undefined && itemsMeant(mention, request, scene).includes(neighbour);
+  });
+}

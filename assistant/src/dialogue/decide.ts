@@ -1,0 +1,56 @@
+import { isEdit, isQuestion } from '../understanding/intents';
+import type { Request } from '../understanding/request';
+import type { Reading } from '../understanding/understand';
+import { editCalls } from './calls/editCalls';
+import { questionCall } from './calls/questionCalls';
+import type { Scene } from './scene';
+import type { ToolCall } from './toolCall';
+import { type Question, Unclear } from './unclear';
+
+/** What a request comes to: its tool calls, or the question that stands in their way. Talk has neither. */
+export type Decision = {
+  request: Request;
+  calls: ToolCall[];
+  question?: Question;
+  confidence: number;
+};
+
+const GUESSES_TRIED = 4;
+const LEAST_CHANCE_TRIED = 0.04;
+
+export function resolve(request: Request, scene: Scene, confidence = 1): Decision {
+  const { intent } = request;
+  try {
+    if (isEdit(intent)) return { request, confidence, calls: editCalls(intent, request, scene) };
+    return {
+      request,
+      confidence,
+      calls: isQuestion(intent) ? [questionCall(intent, request, scene)] : [],
+    };
+  } catch (error) {
+    if (error instanceof Unclear)
+      return { request, confidence, calls: [], question: error.question };
+    throw error;
+  }
+}
+
+/** Guesses that come to the same thing, as "add" and "move" often do, pool their chances. */
+export function decide({ guesses, ...said }: Reading, scene: Scene): Decision {
+  const outcomes = new Map<string, Decision>();
+  const tried = guesses
+    .slice(0, GUESSES_TRIED)
+    .filter(({ chance }, place) => place === 0 || chance >= LEAST_CHANCE_TRIED);
+  for (const { intent, chance } of tried) {
+    const decision = resolve({ ...said, intent }, scene, chance);
+    const outcome = JSON.stringify([
+      decision.calls,
+      decision.question?.text,
+      ['yes', 'undo'].includes(intent) && intent,
+    ]);
+    const same = outcomes.get(outcome);
+    outcomes.set(outcome, same ? { ...same, confidence: same.confidence + chance } : decision);
+  }
+  return [...outcomes.values()].reduce((best, each) =>
+    each.confidence > best.confidence ? each : best,
+  );
+}

@@ -1,0 +1,104 @@
+import { addDays } from '@daymark/core/time/dates';
+
+import type { Mention } from '../entities/entity';
+import { roleAfter } from '../entities/roles';
+import { phrases } from '../text/phrases';
+import type { Clause } from './findClauses';
+import type { Message } from './message';
+import type { Range } from './segments';
+
+const MOST_MENTIONS = 24;
+const MOST_SEGMENTS_RANKED = 8;
+const SECOND_THOUGHTS = phrases('no, actually, sorry, mean, meant, wait, oops, scratch');
+const AROUND_SECOND_THOUGHTS = [
+  ',',
+  ...phrases('., -, i, or, rather, make, it, that, to, on, at, the, oh, um'),
+];
+
+/** A clause's mentions in the order spoken, each with its role and its segment's rank. */
+export function readMentions(message: Message, clause: Clause): Mention[] {
+  const [from, to] = clause.range;
+  const ranked = rankSegments(message, clause);
+  const mentions: Mention[] = [];
+  let afterPrevious = from;
+  message.terms.slice(from, to).forEach(({ entity, words }, i) => {
+    if (!entity) return;
+    const at = from + i;
+    const rank = Math.max(
+      ranked.findIndex((segment) => segment[0] <= at && at < segment[1]),
+      0,
+    );
+    const mention = {
+      ...entity,
+      words: words.join(' '),
+      role: roleAfter(message.symbols([from, at])),
+      rank,
+    };
+    append(
+      mentions,
+      settleOffset(mention, mentions),
+      message.symbols([afterPrevious, at]),
+      message.terms[at + 1]?.symbol,
+    );
+    afterPrevious = at + 1;
+  });
+  return mentions.slice(0, MOST_MENTIONS);
+}
+
+/** The segments that say most of what the clause asks come first. */
+function rankSegments(message: Message, { range, guesses: [best] }: Clause): Range[] {
+  const segments = message
+    .segmentsIn(range)
+    .filter((segment) => message.terms.slice(...segment).some(({ entity }) => entity));
+  if (!best || segments.length < 2 || segments.length > MOST_SEGMENTS_RANKED) return [range];
+  return segments.toSorted(
+    (a, b) => message.chance(b, [best.intent]) - message.chance(a, [best.intent]),
+  );
+}
+
+/** In "out late on Tuesday, so a lie-in the next day", the next day is Wednesday. */
+function settleOffset(mention: Mention, earlier: Mention[]): Mention {
+  if (mention.type !== 'day' || mention.offset === undefined) return mention;
+  const { offset, ...day } = mention;
+  const base = earlier.findLast((each) => each.type === 'day');
+  return base?.dates.length
+    ? { ...day, dates: base.dates.map((date) => addDays(date, offset)), isOneOf: base.isOneOf }
+    : mention;
+}
+
+/** "Tuesday, no wait, Friday" is Friday, and "Tuesday and Friday" is one mention of two days. */
+function append(
+  mentions: Mention[],
+  mention: Mention,
+  between: string[],
+  following: string | undefined,
+): void {
+  const previous = mentions.at(-1);
+  const isSecondThought =
+    between.some((word) => SECOND_THOUGHTS.includes(word)) &&
+    between.every(
+      (word) => SECOND_THOUGHTS.includes(word) || AROUND_SECOND_THOUGHTS.includes(word),
+    );
+  const joiner = between.join(' ');
+  const isListed =
+    ['and', 'or', '+'].includes(joiner) ||
+    (joiner === ',' && [',', 'and', 'or'].includes(following ?? ''));
+
+  if (previous?.type === mention.type && isSecondThought) {
+    mentions.splice(-1, 1, { ...mention, role: previous.role, rank: previous.rank });
+  } else if (
+    previous?.type === 'day' &&
+    mention.type === 'day' &&
+    isListed &&
+    previous.role !== 'instead'
+  ) {
+    const dates = [...new Set([...previous.dates, ...mention.dates])];
+    mentions.splice(-1, 1, { ...previous, dates, isOneOf: joiner === 'or' || previous.isOneOf });
+  } else {
+    mentions.push(
+      previous?.type === mention.type && isListed && mention.role === 'main'
+        ? { ...mention, role: previous.role }
+        : mention,
+    );
+  }
+}

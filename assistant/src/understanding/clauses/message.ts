@@ -1,0 +1,71 @@
+import type { Term } from '../entities/findTerms';
+import { roleAfter } from '../entities/roles';
+import type { Intent } from '../intents';
+import { type Input, toInputs } from '../model/features';
+import { classify, findPhrase, type Guess, type Model } from '../model/model';
+import { type Range, splitSegments } from './segments';
+
+/** A message's terms, any stretch of which can be classified. */
+export class Message {
+  readonly whole: Range;
+  readonly segments: Range[];
+  private readonly inputs: Input[];
+  private readonly guessed = new Map<string, Guess[]>();
+
+  constructor(
+    readonly text: string,
+    readonly terms: Term[],
+    private readonly model: Model,
+  ) {
+    this.whole = [0, terms.length];
+    this.segments = splitSegments(terms);
+    this.inputs = toInputs(terms, model.vocabulary);
+  }
+
+  guesses(range: Range): Guess[] {
+    const guesses =
+      this.guessed.get(range.join()) ??
+      classify(this.model.classifier, this.inputs.slice(...range));
+    this.guessed.set(range.join(), guesses);
+    return guesses;
+  }
+
+  /** The chance that a stretch has any of some intents. */
+  chance(range: Range, intents: readonly Intent[]): number {
+    return this.guesses(range).reduce(
+      (sum, guess) => sum + (intents.includes(guess.intent) ? guess.chance : 0),
+      0,
+    );
+  }
+
+  symbols(range: Range): string[] {
+    return this.terms.slice(...range).map(({ symbol }) => symbol);
+  }
+
+  /** Whether a stretch mentions one of these in its own right, and not just to say where or when. */
+  isAbout([from, to]: Range, wanted: readonly string[]): boolean {
+    return this.symbols([from, to]).some(
+      (symbol, i) =>
+        wanted.includes(symbol) &&
+        !['before', 'after', 'near', 'beside'].includes(roleAfter(this.symbols([from, from + i]))),
+    );
+  }
+
+  phrase([from, to]: Range): Range | undefined {
+    const found = findPhrase(this.model.tagger, this.inputs.slice(from, to));
+    if (!found) return undefined;
+    // The "wine" of "wine tasting" is part of the title.
+    const isQualified =
+      found[0] > 0 &&
+      ['@food', '@kind', '@nationality'].includes(this.terms[from + found[0] - 1]?.symbol ?? '');
+    return [from + found[0] - Number(isQualified), from + found[1]];
+  }
+
+  typed([from, to]: Range): string {
+    return this.text.slice(this.terms[from]?.start, this.terms[to - 1]?.end);
+  }
+
+  segmentsIn([from, to]: Range): Range[] {
+    return this.segments.filter((segment) => segment[0] >= from && segment[1] <= to);
+  }
+}

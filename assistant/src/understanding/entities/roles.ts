@@ -1,0 +1,40 @@
+import { phrases, phraseTable } from '../text/phrases';
+import type { Role } from './entity';
+
+const MOST_WORDS = 5;
+
+const CUES = phraseTable<Role>({
+  to: 'to, into, onto, for, with, ->, towards',
+  from: 'from, off, out of, between, currently on, leaving',
+  before:
+    'before, ahead of, prior to, in front of, earlier than, precede, precedes, on the way to, on our way to, before we go to, before going to, before we see, before we do, before visiting, before we have',
+  after: `after, following, behind, later than, follow, follows, post, done with, done at, finish, finish at, finished with, finished at,
+    after we see, after we visit, after visiting, after seeing, after we have had, after we have seen, after we leave, after we have done`,
+  near: 'near, near to, near of, nearby, around, round, close to, close by, closer to, next to, beside, area of, distance of, distance from, distance to, far from, opposite, along, overlooking, @kind on, @kind at, @kind by, @food by, @food at',
+  beside:
+    'day as, day with, morning as, afternoon as, together with, alongside, day we see, day we do, day we visit, day we go to, day of, day we are at',
+  instead:
+    'instead of, in place of, in lieu of, than, not, not on, not at, rather than on, rather than at, instead of on, instead of at, than go to, than see, than do, instead of going to, instead of visiting, place of',
+  except:
+    'except, except for, except on, apart from, other than, but not, but not on, just not, just not on, hands off, not touch, without touching, without losing, without dropping, anything but, @day but, avoid, keep, keeping, aside from',
+  until: 'until, up to, through, @time -, @time to, between @time and',
+  by: 'by',
+});
+
+/** Words that may stand between a cue and what it governs. */
+const PASSED_OVER = new Set(
+  phrases('the, a, an, our, my, that, this, some, about, nice, good, like, least'),
+);
+
+/** The part that a mention plays, from the symbols before it. */
+export function roleAfter(symbols: readonly string[]): Role {
+  const lead = symbols.slice(-2 * MOST_WORDS);
+  // In "after Tuesday's lunch" the cue governs the lunch too.
+  if (lead.at(-1) === 's') lead.splice(-2);
+  while (PASSED_OVER.has(lead.at(-1) ?? '')) lead.pop();
+  for (let length = Math.min(MOST_WORDS, lead.length); length > 0; length--) {
+    const role = CUES.get(lead.slice(-length).join(' '));
+    if (role) return role;
+  }
+  return 'main';
+}

@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { deserialize } from 'node:v8';
+
+import { type Intent, INTENTS } from '../intents';
+import { softmax } from './algebra';
+import { clauseFeatures, type Input, termFeatures, trimmed } from './features';
+import { type LinearModel, scoreLinear } from './linear';
+import { activate, type Network, scorePeaks } from './network';
+import { Vocabulary, type VocabularyData } from './vocabulary';
+
+export const MODEL_FILE = 'understanding.bin';
+
+/** Two models that vote. Their shares are fitted on held-out examples, so that 0.9 is right nine times in ten. */
+export type Classifier = {
+  linear: LinearModel;
+  network: Network;
+  shares: [linear: number, network: number];
+};
+
+/** What the build writes, in V8's own format, which loads typed arrays unparsed. */
+export type ModelFile = {
+  intents: Intent[];
+  vocabulary: VocabularyData;
+  classifier: Classifier;
+  tagger: LinearModel;
+};
+
+export type Model = Pick<ModelFile, 'classifier' | 'tagger'> & { vocabulary: Vocabulary };
+
+export type Guess = { intent: Intent; chance: number };
+
+export function loadModel(dir: string): Model {
+  const { intents, vocabulary, classifier, tagger }: ModelFile = deserialize(
+    readFileSync(join(dir, MODEL_FILE)),
+  );
+  if (intents.join() !== INTENTS.join())
+    throw new Error(`The Assistant's model in ${dir} is out of date: build it again`);
+  return { vocabulary: new Vocabulary(vocabulary), classifier, tagger };
+}
+
+export function scoreBoth(
+  { linear, network }: Omit<Classifier, 'shares'>,
+  inputs: readonly Input[],
+): [Float32Array, Float32Array] {
+  const clause = trimmed(inputs);
+  return [
+    scoreLinear(linear, clauseFeatures(clause)),
+    scorePeaks(network, activate(network, clause).peaks),
+  ];
+}
+
+export function vote(
+  [linear, network]: [Float32Array, Float32Array],
+  shares: Classifier['shares'],
+): Float32Array {
+  return softmax(linear.map((score, i) => score * shares[0] + (network[i] ?? 0) * shares[1]));
+}
+
+/** Every intent, the likeliest first. */
+export function classify(classifier: Classifier, inputs: readonly Input[]): Guess[] {
+  const chances = vote(scoreBoth(classifier, inputs), classifier.shares);
+  return INTENTS.map((intent, i) => ({ intent, chance: chances[i] ?? 0 })).sort(
+    (a, b) => b.chance - a.chance,
+  );
+}
+
+/** The run of terms most like a title, a dish or a note, if any is. */
+export function findPhrase(
+  tagger: LinearModel,
+  inputs: readonly Input[],
+): [from: number, to: number] | undefined {
+  let best: { range?: [number, number]; total: number } = { total: 0 };
+  let run = { from: 0, total: 0 };
+  inputs.forEach((_, at) => {
+    const [outside = 0, inside = 0] = scoreLinear(tagger, termFeatures(inputs, at));
+    if (run.total <= 0) run = { from: at, total: 0 };
+    run.total += inside - outside;
+    if (run.total > best.total) best = { range: [run.from, at + 1], total: run.total };
+  });
+  return best.range;
+}

@@ -1,0 +1,86 @@
+import type { Situation } from '../situation';
+import { type Clause, findClauses } from './clauses/findClauses';
+import { readMentions } from './clauses/mentions';
+import { Message } from './clauses/message';
+import { calendarOf } from './entities/calendar';
+import type { Finder } from './entities/cursor';
+import type { Mention } from './entities/entity';
+import { commonFinders, findTerms, type Term } from './entities/findTerms';
+import { gazetteerOf } from './entities/gazetteer';
+import { findDish, findName } from './entities/names';
+import { townFinder } from './entities/towns';
+import type { Guess, Model } from './model/model';
+import type { Vocabulary } from './model/vocabulary';
+import type { Request } from './request';
+import { repairSpelling } from './text/spelling';
+import { tokenise } from './text/tokens';
+
+/** What was said in one clause, and what it may be asking for, the likeliest first. */
+export type Reading = Omit<Request, 'intent'> & { guesses: Guess[] };
+
+/** Of a longer message only the two ends are read, which is where people put the request. */
+const MOST_TOKENS_AN_END = 80;
+/** The rank of a mention that another clause lends. */
+const LENT = 99;
+
+export function understand(model: Model, situation: Situation, text: string): Reading[] {
+  const message = new Message(text, readTerms(model.vocabulary, situation, text), model);
+  const clauses = findClauses(message);
+  const readings: Reading[] = [];
+  for (const clause of clauses) {
+    const own = readMentions(message, clause);
+    const phrase = message.phrase(clause.range);
+    const lenders = clause.isGapped ? (readings.at(-1)?.mentions ?? []) : [];
+    readings.push({
+      guesses: clause.guesses,
+      text: clauses.length > 1 ? message.typed(clause.range) : text,
+      gist: message.symbols(clause.range).join(' '),
+      mentions: [
+        ...own,
+        ...borrow(own, [...lenders, ...(clauses.length > 1 ? nearestDay(message, clause) : [])]),
+      ],
+      phrase: phrase && message.typed(phrase),
+    });
+  }
+  return readings;
+}
+
+/** A message as words and linked entities. */
+export function readTerms(vocabulary: Vocabulary, situation: Situation, text: string): Term[] {
+  const gazetteer = gazetteerOf(situation);
+  const tokens = tokenise(text).filter(
+    (_, at, all) => at < MOST_TOKENS_AN_END || at >= all.length - MOST_TOKENS_AN_END,
+  );
+  const finders: Finder[] = [
+    ...commonFinders(calendarOf(situation)),
+    (cursor) => findName(cursor, gazetteer, vocabulary),
+    (cursor) => findDish(cursor, gazetteer),
+    townFinder(situation.atlas, vocabulary),
+  ];
+  return findTerms(repairSpelling(tokens, vocabulary, gazetteer.words), finders);
+}
+
+/** The day last named before a clause, or else first named after it. */
+function nearestDay(message: Message, { range: [from, to] }: Clause): Mention[] {
+  const daysIn = (range: Clause['range']): Mention[] =>
+    readMentions(message, { range, guesses: [] }).filter(
+      ({ type, role }) => type === 'day' && role !== 'except',
+    );
+  const day = daysIn([0, from]).at(-1) ?? daysIn([to, message.terms.length])[0];
+  return day ? [{ ...day, role: 'main' }] : [];
+}
+
+/** What a clause leaves unsaid because its neighbour said it. A named item has its own day. */
+function borrow(own: Mention[], lenders: Mention[]): Mention[] {
+  const has = (...types: Mention['type'][]): boolean =>
+    own.some(({ type }) => types.includes(type));
+  const hasSubject = has('item', 'venue', 'meal', 'nth', 'kind', 'food');
+  return lenders
+    .filter(
+      ({ type }, at) => !has(type) && lenders.findIndex((lender) => lender.type === type) === at,
+    )
+    .filter(({ type }) =>
+      type === 'day' ? !has('item') : type === 'minutes' || (type === 'meal' && !hasSubject),
+    )
+    .map((mention) => ({ ...mention, rank: LENT }));
+}
