@@ -1,7 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { onlineManager } from '@tanstack/react-query';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { phone as mockPhone, resetPhone } from './phone';
 
@@ -55,8 +54,10 @@ jest.mock(
   { virtual: true },
 );
 
-// It warns that scroll views have no native node, which none has in Jest.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+// Libraries warn that scroll views have no native node, which none has in Jest.
+const NO_NATIVE_NODE = /scrollable node handle|animatedRef is not initialized/;
+const { warn } = console;
+console.warn = (...parts) => NO_NATIVE_NODE.test(String(parts[0])) || warn(...parts);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-05-01T09:00:00Z') });

@@ -137,6 +137,17 @@ describe('Plan', () => {
     expect(shownPlan()).toEqual(serverPlan(id, 2));
   });
 
+  it('picks a new day in a sheet above the form, keeping the time and what was typed', async () => {
+    const id = await openTrip();
+    await tap(/^Santa Luzia viewpoint, /);
+    await tap('Edit');
+    await type('Name', 'Terrace');
+    await tap('Day, Mon 10 May');
+    await tap('Wednesday 12 May 2027');
+    await tap('Save');
+    expect(serverPlan(id, 2)).toContain('Terrace, 11:15');
+  });
+
   it('describes a place to eat, deletes it and undoes that', async () => {
     const id = await openTrip();
     await tap(/^Lunch at/);

@@ -1,14 +1,15 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   type PropsWithChildren,
   type ReactNode,
+  useContext,
   useEffect,
   useRef,
   useState,
 } from 'react';
-import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 
 import type { Action } from '@/components/buttons/Tappable';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
@@ -17,10 +18,11 @@ import { hideToast } from '@/services/toasts';
 
 import { DiscardPrompt } from './DiscardPrompt';
 import { ClosingBackdrop, FixedBackdrop, SheetBackground, SheetGrip } from './SheetChrome';
+import { SheetDialog } from './SheetDialog';
 import { SheetHeader } from './SheetHeader';
 import { useDialogFocus } from './useDialogFocus';
 import { useDismissKey } from './useDismissKey';
-import { useSheetStack } from './useSheetStack';
+import { useIsTopSheet, useSheetStack } from './useSheetStack';
 
 const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: motion.sheetMs };
@@ -53,15 +55,17 @@ function OpenSheet({
   onClose,
   children,
 }: Props): ReactNode {
-  const { top, bottom } = useScreenEdges();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const { top } = useScreenEdges();
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
   const [isAsking, setIsAsking] = useState(false);
 
   const handleClose = (): void => (hasUnsavedInput ? setIsAsking(true) : onClose());
-  const isTopmost = useSheetStack();
-  useDismissKey(isTopmost, handleClose);
-  const dialogRef = useDialogFocus();
+  const id = useSheetStack();
+  useDismissKey(useIsTopSheet(id), handleClose);
+  const focusDialog = useDialogFocus();
 
   useEffect(() => {
     // Either would cover the sheet's lowest controls.
@@ -70,22 +74,23 @@ function OpenSheet({
     modal.current?.present();
   }, []);
 
+  // A sheet is drawn outside the navigator, so its screen's contexts are carried over.
   const dialog = (
-    <View
-      ref={dialogRef}
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      aria-hidden={!isTopmost}
-      tabIndex={-1}
-      onAccessibilityEscape={handleClose}
-      className={`gap-3 px-4 web:outline-none ${isTall ? 'flex-1' : ''}`}
-      style={!isTall && { paddingBottom: bottom }}
+    <SheetDialog
+      sheetId={id}
+      title={title}
+      isTall={isTall}
+      onAppear={focusDialog}
+      onClose={handleClose}
     >
       <SheetHeader title={title} subtitle={subtitle} confirm={confirm} onClose={handleClose} />
       {isAsking && <DiscardPrompt onKeep={() => setIsAsking(false)} onDiscard={onClose} />}
-      <InSheetContext value>{children}</InSheetContext>
-    </View>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <InSheetContext value>{children}</InSheetContext>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </SheetDialog>
   );
 
   return (
