@@ -1,10 +1,10 @@
-import { PLAN_LIMITS } from '@daymark/core/accounts/quota';
+import { PLAN_LIMITS, type Quota } from '@daymark/core/accounts/quota';
 import type { Session } from '@daymark/core/accounts/user';
 import type { ApiClient } from '@daymark/core/api/endpoints';
 
 import { addMonths, monthKeyOf } from '@/lib/calendar';
 
-import { refusal, type World } from './world';
+import { createWorld, refusal, type World } from './world';
 
 export function fakeAccounts(world: World): Partial<ApiClient> {
   const session = (): Session => ({
@@ -20,16 +20,30 @@ export function fakeAccounts(world: World): Partial<ApiClient> {
       return session();
     },
     getUser: async () => world.user,
-    getQuota: async () => {
-      const { tier } = world.user;
-      const monthKey = monthKeyOf(new Date().toISOString());
-      return {
-        monthKey,
-        used: world.plansUsed,
-        limit: PLAN_LIMITS[tier],
-        bonus: 0,
-        resetsOn: tier === 'guest' ? null : `${addMonths(monthKey, 1)}-01`,
-      };
+    getQuota: async () => quotaIn(world),
+    changeProfile: async ({ body }) => (world.user = { ...world.user, ...body }),
+    exportAccount: async () => ({
+      exportedAt: new Date().toISOString(),
+      user: world.user,
+      quota: quotaIn(world),
+      signIns: [],
+      subscriptions: [],
+      trips: [...world.trips.values()].map((trip) => ({ ...trip, messages: [] })),
+    }),
+    deleteAccount: async () => {
+      Object.assign(world, createWorld());
+      return {};
     },
+  };
+}
+
+function quotaIn({ user: { tier }, plansUsed }: World): Quota {
+  const monthKey = monthKeyOf(new Date().toISOString());
+  return {
+    monthKey,
+    used: plansUsed,
+    limit: PLAN_LIMITS[tier],
+    bonus: 0,
+    resetsOn: tier === 'guest' ? null : `${addMonths(monthKey, 1)}-01`,
   };
 }

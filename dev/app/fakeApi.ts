@@ -6,10 +6,12 @@ import { callByName, clientFrom, type Connect } from '@/services/api/client';
 import { ApiError } from '@/services/api/problem';
 
 import { fakeAccounts } from './fakeAccounts';
+import { fakeBilling } from './fakeBilling';
 import { fakeChat } from './fakeChat';
 import { fakeCountries } from './fakeCountries';
 import { fakePlaces } from './fakePlaces';
 import { fakePlan } from './fakePlan';
+import { fakeSignIn } from './fakeSignIn';
 import { fakeTrips } from './fakeTrips';
 import { createWorld, refusal, type World } from './world';
 
@@ -30,6 +32,8 @@ export function createFakeApi(): FakeApi {
   const handlers: ApiClient = {
     ...clientFrom((name) => Promise.reject(refusal('not_found', `The stand-in has no ${name}`))),
     ...fakeAccounts(world),
+    ...fakeSignIn(world),
+    ...fakeBilling(world),
     ...fakePlaces,
     ...fakeTrips(world),
     ...fakePlan(world),

@@ -18,3 +18,11 @@ export type Gate = { needs: 'member' | 'premium'; reason?: GateReason };
 export function isEnough(tier: Tier, needs: Gate['needs']): boolean {
   return needs === 'premium' ? tier === 'premium' : tier !== 'guest';
 }
+
+export type Lead = { title: string; message: string };
+
+export type Leads = Partial<Record<GateReason, Lead>> & { usual: Lead };
+
+export function leadFor(leads: Leads, reason: GateReason | undefined): Lead {
+  return (reason && leads[reason]) ?? leads.usual;
+}

@@ -6,25 +6,34 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useColors } from '@/hooks/useColors';
 import { useTripSync } from '@/hooks/useTripSync';
+import { useUserSync } from '@/hooks/useUserSync';
 import { CreditsScreen } from '@/screens/account/CreditsScreen';
 import { DestinationScreen } from '@/screens/explore/DestinationScreen';
 import { BuilderScreen } from '@/screens/modals/BuilderScreen';
+import { PaywallScreen } from '@/screens/modals/PaywallScreen';
+import { SignInLinkScreen } from '@/screens/modals/SignInLinkScreen';
+import { SignInScreen } from '@/screens/modals/SignInScreen';
 import { TripScreen } from '@/screens/trip/TripScreen';
 import { accountWords } from '@/words/account';
 import { builderWords } from '@/words/builder';
 import { commonWords } from '@/words/common';
 import { dotted } from '@/words/grammar';
+import { paywallWords } from '@/words/paywall';
+import { signInWords } from '@/words/signIn';
 
 import { linking } from './linking';
 import { navigatorRef } from './navigator';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useSignInAgain } from './useSignInAgain';
 
 const Stack = createStackNavigator<StackRoutes>();
 
 export function RootNavigator(): ReactNode {
   // Upcoming trips must reach the device whichever screen the app is opened on.
   useTripSync();
+  useUserSync();
+  useSignInAgain();
   const colors = useColors();
   const isStill = useReducedMotion() || Platform.OS === 'web';
   const theme = useMemo(
@@ -62,6 +71,22 @@ export function RootNavigator(): ReactNode {
             name="Builder"
             component={BuilderScreen}
             options={{ title: builderWords.title }}
+          />
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            options={{ title: signInWords.title }}
+          />
+          <Stack.Screen
+            name="SignInLink"
+            component={SignInLinkScreen}
+            getId={({ params }) => params.token}
+            options={{ title: signInWords.title }}
+          />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ title: paywallWords.title }}
           />
         </Stack.Group>
       </Stack.Navigator>

@@ -3,8 +3,10 @@ import { createURL } from 'expo-linking';
 
 import type { StackRoutes } from './routes';
 
+const serverAddress: string | undefined = process.env.EXPO_PUBLIC_API_URL;
+
 export const linking: LinkingOptions<StackRoutes> = {
-  prefixes: [createURL('/')],
+  prefixes: [createURL('/'), ...(serverAddress ? [serverAddress] : [])],
   config: {
     // The API owns the rest of the server's paths.
     path: 'app',
@@ -15,6 +17,9 @@ export const linking: LinkingOptions<StackRoutes> = {
       Builder: 'plan',
       Trip: 'trips/:tripId',
       Credits: 'credits',
+      SignIn: 'sign-in',
+      SignInLink: 'sign-in/:token',
+      Paywall: 'premium',
     },
   },
 };

@@ -13,6 +13,7 @@ export type StackRoutes = {
   Trip: { tripId: string; tab?: string; day?: CalendarDate };
   Credits: undefined;
   SignIn: Pick<Gate, 'reason'> | undefined;
+  SignInLink: { token: string };
   Paywall: Pick<Gate, 'reason'> | undefined;
 };
 

@@ -10,26 +10,31 @@ import {
   useState,
 } from 'react';
 
-import { createServices } from '@/services/services';
+import { createServices, type Services } from '@/services/services';
 
-const ApiContext = createContext<ApiClient | null>(null);
+const ServicesContext = createContext<Services | null>(null);
 
 export function ServicesProvider({ children }: PropsWithChildren): ReactNode {
-  const [{ api, state, queryClient, start }] = useState(createServices);
+  const [services] = useState(createServices);
+  const { state, queryClient, start } = services;
 
   useLayoutEffect(() => start(), [start]);
 
   return (
     <StateProvider store={state}>
       <QueryClientProvider client={queryClient}>
-        <ApiContext value={api}>{children}</ApiContext>
+        <ServicesContext value={services}>{children}</ServicesContext>
       </QueryClientProvider>
     </StateProvider>
   );
 }
 
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('This needs a ServicesProvider above it');
+  return services;
+}
+
 export function useApi(): ApiClient {
-  const api = useContext(ApiContext);
-  if (!api) throw new Error('useApi needs a ServicesProvider above it');
-  return api;
+  return useServices().api;
 }

@@ -1,28 +1,35 @@
-import type { User } from '@daymark/core/accounts/user';
+import type { Session, User } from '@daymark/core/accounts/user';
 import type { ApiClient } from '@daymark/core/api/endpoints';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { createStore } from 'jotai';
 import { AppState } from 'react-native';
 
-import { tripLibraryAtom, tripsSnapshotAtom } from '@/atoms/trips';
-import { userAtom } from '@/atoms/user';
+import { tripDraftAtom } from '@/atoms/builder';
+import { NO_TRIPS, tripLibraryAtom, tripsSnapshotAtom } from '@/atoms/trips';
+import { hasSessionEndedAtom, userAtom } from '@/atoms/user';
 import { phoneTimeZone } from '@/lib/settings';
+import { EMPTY_DRAFT } from '@/lib/tripDraft';
 import { connect } from '@/services/api/backend';
-import { describeError, isRefusal } from '@/services/api/problem';
+import type { HeldSession } from '@/services/api/heldSession';
+import { describeError } from '@/services/api/problem';
 import { createSessionKeeper } from '@/services/api/session';
 import { watchConnection } from '@/services/connection/watchConnection';
+import { crashReports } from '@/services/crashReports/crashReports';
 import { secrets } from '@/services/secrets/secrets';
+import { eraseTrips, handOverTrips } from '@/services/trips/ownership';
 import { createTripLibrary } from '@/services/trips/tripLibrary';
 import { planWords } from '@/words/plan';
 
+import { createQueryClient } from './queryClient';
 import { showErrorToast } from './toasts';
-
-const MAX_RETRIES = 2;
 
 export type Services = {
   api: ApiClient;
   state: ReturnType<typeof createStore>;
   queryClient: QueryClient;
+  signIn: (session: Session) => void;
+  /** Also removes the user's trips from this device. */
+  signOut: () => void;
   /** Opens the stored user's trips and begins to watch the phone. Gives the function that stops it all. */
   start: () => () => void;
 };
@@ -30,25 +37,39 @@ export type Services = {
 /** The one place where the app's long-lived parts are made and joined. */
 export function createServices(): Services {
   const state = createStore();
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { retry: (failures, error) => failures < MAX_RETRIES && !isRefusal(error) },
-      // Offline, an action fails at once with "You're offline" instead of waiting.
-      mutations: { networkMode: 'always' },
-    },
-  });
+  const queryClient = createQueryClient();
   const session = createSessionKeeper({
     connect,
     secrets,
     homeTimeZone: phoneTimeZone(),
-    onUser: changeUser,
+    onChange: followSession,
+    onEnded: () => state.set(hasSessionEndedAtom, true),
   });
 
-  function changeUser(user: User): void {
+  function followSession(held: HeldSession | undefined): void {
     const previous = state.get(userAtom);
-    state.set(userAtom, user);
-    if (previous?.id === user.id) return;
+    const user = held?.user;
+    state.set(userAtom, user ?? null);
+    state.set(hasSessionEndedAtom, false);
+    crashReports.identify(user?.id);
+    if (previous?.id === user?.id) {
+      if (previous?.tier !== user?.tier) void queryClient.invalidateQueries();
+      return;
+    }
     state.get(tripLibraryAtom)?.close();
+    if (held?.guest) handOverTrips(held.guest.id, held.user.id);
+    // A draft can hold bookings, which are not for the next person to see.
+    if (previous && previous.tier !== 'guest') state.set(tripDraftAtom, EMPTY_DRAFT);
+    openTripsOf(user);
+    if (previous) void queryClient.resetQueries();
+  }
+
+  function openTripsOf(user: User | undefined): void {
+    if (!user) {
+      state.set(tripsSnapshotAtom, NO_TRIPS);
+      state.set(tripLibraryAtom, null);
+      return;
+    }
     const library = createTripLibrary({
       userId: user.id,
       api: session.api,
@@ -56,12 +77,17 @@ export function createServices(): Services {
       onRefused: (error) => showErrorToast(planWords.refused(describeError(error))),
     });
     state.set(tripLibraryAtom, library);
-    if (previous) void queryClient.resetQueries();
+  }
+
+  function signOut(): void {
+    const user = state.get(userAtom);
+    session.signOut();
+    if (user) eraseTrips(user.id);
   }
 
   function start(): () => void {
-    const user = session.currentUser();
-    if (user) changeUser(user);
+    followSession(session.current());
+    const stopFollowing = session.watch();
     const sendPending = (): void => void state.get(tripLibraryAtom)?.queue.drain();
     const stopWatching = watchConnection((isOnline) => {
       onlineManager.setOnline(isOnline);
@@ -72,6 +98,7 @@ export function createServices(): Services {
       if (status === 'active') sendPending();
     });
     return () => {
+      stopFollowing();
       stopWatching();
       appState.remove();
       state.get(tripLibraryAtom)?.close();
@@ -79,5 +106,5 @@ export function createServices(): Services {
     };
   }
 
-  return { api: session.api, state, queryClient, start };
+  return { api: session.api, state, queryClient, signIn: session.signIn, signOut, start };
 }

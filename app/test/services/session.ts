@@ -12,7 +12,8 @@ const startApp = () =>
     connect: phone.api.connect,
     secrets,
     homeTimeZone: 'UTC',
-    onUser: () => undefined,
+    onChange: () => undefined,
+    onEnded: () => undefined,
   });
 const callsTo = (name: string) => phone.api.calls.filter((call) => call === name).length;
 const fiveAtOnce = (api: ApiClient) => Promise.all([1, 2, 3, 4, 5].map(() => api.getQuota({})));
@@ -50,16 +51,16 @@ describe('The session', () => {
 
   it('never turns a member into a guest when the refresh is refused', async () => {
     phone.api.world.user.tier = 'free';
-    const { api, currentUser } = startApp();
+    const { api, current } = startApp();
     const member = await api.getUser({});
     phone.api.world.accessToken = 'a newer one';
     phone.api.failures.refreshSession = 'unauthorized';
     expect(await api.getQuota({}).catch(problemOf)).toEqual({ kind: 'signed-out' });
-    expect(currentUser()).toEqual(member);
+    expect(current()?.user).toEqual(member);
   });
 
   it("starts a forgotten guest afresh, without sending the old guest's request", async () => {
-    const { api, currentUser } = startApp();
+    const { api, current } = startApp();
     const forgotten = await api.getUser({});
     Object.assign(phone.api.world, {
       accessToken: 'another',
@@ -67,6 +68,6 @@ describe('The session', () => {
     });
     await expect(api.listTrips({})).rejects.toThrow();
     expect(callsTo('listTrips')).toBe(1);
-    expect(currentUser()).toEqual(phone.api.world.user);
+    expect(current()?.user).toEqual(phone.api.world.user);
   });
 });

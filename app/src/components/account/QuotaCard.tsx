@@ -37,7 +37,9 @@ export function QuotaCard(): ReactNode {
       </View>
       <Meter label={words.title} value={quota.used} max={allowanceOf(quota)} />
       <Text variant="caption" tone="secondary">
-        {quota.resetsOn ? words.resets(format.date(quota.resetsOn)) : words.guest}
+        {quota.resetsOn
+          ? `${words.resets(format.date(quota.resetsOn))} ${words.bonus(quota.bonus)}`
+          : words.guest}
       </Text>
     </Card>
   );

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
+import { crashReports } from '@/services/crashReports/crashReports';
 import { commonWords } from '@/words/common';
 
 import { EmptyState } from './EmptyState';
@@ -13,6 +14,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
 
   static getDerivedStateFromError(): State {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    crashReports.record(error);
   }
 
   override render(): ReactNode {

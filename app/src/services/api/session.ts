@@ -1,80 +1,102 @@
-import { type Session, sessionSchema, type User } from '@daymark/core/accounts/user';
-import { type ApiClient, endpoints } from '@daymark/core/api/endpoints';
+import { type Session, userSchema } from '@daymark/core/accounts/user';
+import { type ApiClient, type EndpointName, endpoints } from '@daymark/core/api/endpoints';
 
-import { parseJson } from '@/lib/parseJson';
 import type { Secrets } from '@/services/secrets/types';
 
-import { callByName, clientFrom, type Connect } from './client';
-import { ApiError, problemOf } from './problem';
+import { type AnyRequest, callByName, clientFrom } from './client';
+import { type HeldSession, holdSession } from './heldSession';
+import { isRefusal, problemOf } from './problem';
+import { createRenewal, type RenewalOptions } from './renewal';
 
-const SECRET_NAME = 'daymark.session';
-
-type SessionOptions = {
-  connect: Connect;
+type SessionOptions = RenewalOptions & {
   secrets: Secrets;
-  homeTimeZone: string;
-  onUser: (user: User) => void;
+  onChange: (session: HeldSession | undefined) => void;
 };
 
 export type SessionKeeper = {
   /** Starts a guest session on first need, and renews an expired token without the caller noticing. */
   api: ApiClient;
-  currentUser: () => User | undefined;
+  current: () => HeldSession | undefined;
+  signIn: (session: Session) => void;
+  /** Works offline too. */
+  signOut: () => void;
+  /** Follows a sign-in or sign-out in another browser tab. Gives the function that stops it. */
+  watch: () => () => void;
 };
 
 export function createSessionKeeper({
-  connect,
   secrets,
-  homeTimeZone,
-  onUser,
+  onChange,
+  ...options
 }: SessionOptions): SessionKeeper {
-  const readStored = (): Session | undefined => parseJson(secrets.read(SECRET_NAME), sessionSchema);
-  let session = readStored();
-  let replacement: Promise<Session> | undefined;
+  const { connect } = options;
+  const holder = holdSession(secrets, onChange);
+  const renew = createRenewal(holder, options);
+  let migration: Promise<unknown> | undefined;
 
-  function adopt(next: Session): Session {
-    secrets.write(SECRET_NAME, JSON.stringify(next));
-    session = next;
-    onUser(next.user);
-    return next;
-  }
-
-  async function obtain(stale: Session | undefined): Promise<Session> {
-    // Another browser tab may have done this already.
-    const stored = readStored();
-    if (stored && stored.refreshToken !== stale?.refreshToken) return stored;
+  async function callAs(
+    session: HeldSession,
+    name: EndpointName,
+    request: AnyRequest,
+  ): Promise<unknown> {
     try {
-      if (stale)
-        return await connect().refreshSession({ body: { refreshToken: stale.refreshToken } });
-    } catch (error) {
-      // A guest has nothing to sign in with, and so can only start afresh.
-      if (problemOf(error).kind !== 'signed-out' || stale?.user.tier !== 'guest') throw error;
-    }
-    return connect().startGuestSession({ body: { homeTimeZone } });
-  }
-
-  /** However many calls find the same session wanting, they share one request. */
-  async function replace(stale?: Session): Promise<Session> {
-    if (session && session !== stale) return session;
-    replacement ??= obtain(stale)
-      .then(adopt)
-      .finally(() => (replacement = undefined));
-    return replacement;
-  }
-
-  const api = clientFrom(async (name, request) => {
-    if (endpoints[name].access === 'public') return callByName(connect(), name, request);
-    const used = session ?? (await replace());
-    try {
-      return await callByName(connect(used.accessToken), name, request);
+      return await callByName(connect(session.accessToken), name, request);
     } catch (error) {
       if (problemOf(error).kind !== 'signed-out') throw error;
-      const renewed = await replace(used);
-      // One user's request is never sent as another's.
-      if (renewed.user.id !== used.user.id) throw new ApiError({ kind: 'unexpected' });
-      return callByName(connect(renewed.accessToken), name, request);
+      return callByName(connect((await renew(session)).accessToken), name, request);
     }
-  });
+  }
 
-  return { api, currentUser: () => session?.user };
+  /** Until this is done, the server would say that the guest's trip is not the member's. */
+  async function bringGuestOver(session: HeldSession, guestRefreshToken: string): Promise<void> {
+    migration ??= callAs(session, 'migrateGuest', { body: { guestRefreshToken } }).finally(
+      () => (migration = undefined),
+    );
+    await migration;
+    holder.amend(session.user.id, { guest: undefined });
+  }
+
+  async function call(name: EndpointName, request: AnyRequest): Promise<unknown> {
+    const { access, method, reply: replySchema } = endpoints[name];
+    if (access === 'public') return callByName(connect(), name, request);
+    const session = holder.get() ?? (await renew());
+    if (session.guest) await bringGuestOver(session, session.guest.refreshToken);
+    const reply = await callAs(session, name, request);
+    // A reading that a purchase has overtaken must not undo it.
+    const isOvertaken = method === 'GET' && holder.get()?.user.tier !== session.user.tier;
+    if (replySchema === userSchema && !isOvertaken)
+      holder.amend(session.user.id, { user: userSchema.parse(reply) });
+    return reply;
+  }
+
+  /** Such a refusal may be the first sign that a trial has ended. */
+  async function checkTierAfter(error: unknown): Promise<never> {
+    if (isRefusal(error, 'premium_required') || isRefusal(error, 'quota_exceeded'))
+      await call('getUser', {}).catch(() => undefined);
+    throw error;
+  }
+
+  function replaceWith(next?: Session): void {
+    holder.reload();
+    const previous = holder.get();
+    if (next && previous?.user.tier === 'guest') {
+      return holder.set({
+        ...next,
+        guest: { id: previous.user.id, refreshToken: previous.refreshToken },
+      });
+    }
+    holder.set(next && next.user.id === previous?.user.id ? { ...previous, ...next } : next);
+    if (previous)
+      connect()
+        .signOut({ body: { refreshToken: previous.refreshToken } })
+        .catch(() => undefined);
+  }
+
+  return {
+    api: clientFrom((name, request) => call(name, request).catch(checkTierAfter)),
+    current: holder.get,
+    signIn: replaceWith,
+    signOut: () => replaceWith(),
+    watch: () => secrets.watch(holder.reload),
+  };
 }

@@ -8,4 +8,5 @@ const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const secrets: Secrets = {
   read: (name) => SecureStore.getItem(name, options),
   write: (name, value) => SecureStore.setItem(name, value, options),
+  watch: () => () => undefined,
 };

@@ -1,0 +1,7 @@
+const DOWNLOAD_START_MS = 60_000;
+
+export async function exportFile(name: string, mimeType: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+}
