@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { button, dragRow, fillBuilder, planRows, readPlan } from './support/traveller';
 
-const titlesOf = (rows: string[]) => rows.map((row) => row.split(', ')[1]);
+const titlesOf = (rows: string[]) => rows.map((row) => row.split(/, \d/)[0]);
 
 test('a guest plans Lisbon, drags an item, and finds it all after a restart', async ({
   page,
