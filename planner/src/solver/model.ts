@@ -1,64 +1,87 @@
-import type { Problem } from './problem';
+import { bulkOf, priorityOf } from './priority';
+import { ANYWHERE, type Problem, type Route, type Stop } from './problem';
+import type { WorkMeter } from './work';
 
 export const NONE = -1;
 
-/**
- * A problem laid out in typed arrays. The search works on offers: an offer is one slot of one stop,
- * so it has a single route, time window and value.
- */
-export type Model = {
-  problem: Problem;
-  stop: Int32Array;
-  slot: Int32Array;
-  route: Int32Array;
-  location: Int32Array;
-  duration: Int32Array;
-  earliest: Int32Array;
-  latest: Int32Array;
-  /** The score, plus for a required stop a bonus that outweighs all scores and travel. */
-  value: Float64Array;
-  offersOfRoute: number[][];
-  offersOfStop: number[][];
+/** One slot of one stop. The search moves offers, since each has a single route, window and score. */
+export type Offer = {
+  stop: RankedStop;
+  slot: number;
+  route: number;
+  earliest: number;
+  latest: number;
+  score: number;
+  bulk: number;
 };
 
-export function buildModel(problem: Problem): Model {
-  const count = problem.stops.reduce((sum, stop) => sum + stop.slots.length, 0);
-  const model: Model = {
-    problem,
-    stop: new Int32Array(count),
-    slot: new Int32Array(count),
-    route: new Int32Array(count),
-    location: new Int32Array(count),
-    duration: new Int32Array(count),
-    earliest: new Int32Array(count),
-    latest: new Int32Array(count),
-    value: new Float64Array(count),
-    offersOfRoute: problem.routes.map(() => []),
-    offersOfStop: problem.stops.map(() => []),
-  };
-  const bonus = requiredBonus(problem);
-  let offer = 0;
-  problem.stops.forEach((stop, stopIndex) => {
-    stop.slots.forEach((slot, slotIndex) => {
-      model.stop[offer] = stopIndex;
-      model.slot[offer] = slotIndex;
-      model.route[offer] = slot.route;
-      model.location[offer] = stop.location;
-      model.duration[offer] = stop.duration;
-      model.earliest[offer] = slot.earliest;
-      model.latest[offer] = slot.latest;
-      model.value[offer] = slot.score + (stop.isRequired ? bonus : 0);
-      model.offersOfRoute[slot.route]!.push(offer);
-      model.offersOfStop[stopIndex]!.push(offer);
-      offer++;
+export type RankedStop = Omit<Stop, 'slots'> & {
+  /** Its place in the problem's stops. */
+  index: number;
+  /** Its place in the model's stops. */
+  rank: number;
+  /** The highest priority that inserting it can have. */
+  promise: number;
+  offersByRoute: Offer[][];
+};
+
+/** A problem, indexed for the search. */
+export class Model {
+  /** Most promising first, so that a hunt for the best insertion can end early. */
+  readonly stops: RankedStop[];
+  readonly offers: Offer[] = [];
+  readonly work: WorkMeter = { done: 0 };
+  private readonly neighbours = new Map<number, RankedStop[]>();
+
+  constructor(readonly problem: Problem) {
+    this.stops = problem.stops
+      .map((stop, index) => toRankedStop(stop, index, problem.routes))
+      .filter((stop) => stop.offersByRoute.some((offers) => offers.length > 0))
+      .sort((a, b) => b.promise - a.promise);
+    this.stops.forEach((stop, rank) => {
+      stop.rank = rank;
+      for (const offers of stop.offersByRoute) this.offers.push(...offers);
     });
-  });
-  return model;
+  }
+
+  travelTime(from: number, to: number): number {
+    return this.problem.travelTimes[from * this.problem.locationCount + to]!;
+  }
+
+  timeToReach({ location }: RankedStop, from: number): number {
+    return location === ANYWHERE ? 0 : this.travelTime(from, location);
+  }
+
+  /** The stops that have a location, nearest first. */
+  stopsNear(location: number): readonly RankedStop[] {
+    let stops = this.neighbours.get(location);
+    if (!stops) {
+      stops = this.stops
+        .filter((stop) => stop.location !== ANYWHERE)
+        .sort((a, b) => this.timeToReach(a, location) - this.timeToReach(b, location));
+      this.neighbours.set(location, stops);
+    }
+    return stops;
+  }
 }
 
-function requiredBonus({ stops, routes, travelCost }: Problem): number {
-  let bonus = 1;
-  for (const stop of stops) bonus += Math.max(0, ...stop.slots.map((slot) => Math.abs(slot.score)));
-  for (const route of routes) bonus += travelCost * Math.max(0, route.endsBy - route.startsAt);
-  return bonus;
+function toRankedStop(source: Stop, index: number, routes: Route[]): RankedStop {
+  const { location, duration, loads, isRequired, slots } = source;
+  const stop: RankedStop = {
+    location,
+    duration,
+    loads,
+    isRequired,
+    index,
+    rank: NONE,
+    promise: isRequired ? Number.MAX_VALUE : 0,
+    offersByRoute: routes.map(() => []),
+  };
+  slots.forEach(({ route, earliest, latest, score }, slot) => {
+    if (earliest > latest) return;
+    const bulk = bulkOf(source, routes[route]!);
+    stop.offersByRoute[route]!.push({ stop, slot, route, earliest, latest, score, bulk });
+    stop.promise = Math.max(stop.promise, priorityOf(score, bulk));
+  });
+  return stop;
 }

@@ -1,79 +1,122 @@
-import { type Model, NONE } from './model';
+import { type Model, NONE, type Offer, type RankedStop } from './model';
+import { StopSet } from './stopSet';
 import { Timetable } from './timetable';
 
-/** The solution under search. Changes are provisional until `commit` or `rollBack`. */
+/** The visits of every route. */
+export type Snapshot = (readonly Offer[])[];
+
+/** `net` is the score less the cost of travel. */
+export type Worth = { requiredCount: number; net: number };
+
+export function isBetter(a: Worth, b: Worth): boolean {
+  return a.requiredCount === b.requiredCount ? a.net > b.net : a.requiredCount > b.requiredCount;
+}
+
+/** The solution under search, feasible after every change. Changes end in `commit` or `rollBack`. */
 export class Schedule {
   readonly timetables: Timetable[];
-  /** The route that visits each stop, or `NONE`. */
-  readonly routeOf: Int32Array;
-  readonly saved = new Map<number, number[]>();
-  readonly removed: number[] = [];
+  readonly unvisited: StopSet;
+  /** The routes that may have changed since the last commit. */
+  openRoutes: number[] = [];
+  private readonly routeByRank: Int32Array;
+  private committed: Snapshot;
 
   constructor(readonly model: Model) {
     this.timetables = model.problem.routes.map((route) => new Timetable(model, route));
-    this.routeOf = new Int32Array(model.problem.stops.length).fill(NONE);
+    this.committed = this.timetables.map((timetable) => timetable.visits);
+    this.unvisited = new StopSet(model.stops.length);
+    this.routeByRank = new Int32Array(model.stops.length);
+    for (const stop of model.stops) this.release(stop);
   }
 
-  get value(): number {
-    return this.timetables.reduce((sum, timetable) => sum + timetable.value, 0);
+  worth(): Worth {
+    const { travelCost } = this.model.problem;
+    let requiredCount = 0;
+    let score = 0;
+    let travelTime = 0;
+    for (const timetable of this.timetables) {
+      requiredCount += timetable.requiredCount;
+      score += timetable.score;
+      travelTime += timetable.travelTime;
+    }
+    return { requiredCount, net: score - travelCost * travelTime };
   }
 
-  offersOn(route: number): number[] {
-    const { offers, length } = this.timetables[route]!;
-    const copy = [];
-    for (let at = 0; at < length; at++) copy.push(offers[at]!);
-    return copy;
+  /** The route that visits the stop, or `NONE`. */
+  routeOf(stop: RankedStop): number {
+    return this.routeByRank[stop.rank]!;
+  }
+
+  positionOf(visited: RankedStop): number {
+    return this.timetables[this.routeOf(visited)]!.visits.findIndex(({ stop }) => stop === visited);
   }
 
   open(route: number): Timetable {
-    if (!this.saved.has(route)) this.saved.set(route, this.offersOn(route));
+    if (!this.openRoutes.includes(route)) this.openRoutes.push(route);
     return this.timetables[route]!;
   }
 
-  insert(offer: number, gap: number): void {
-    const route = this.model.route[offer]!;
-    this.open(route).insert(offer, gap);
-    this.routeOf[this.model.stop[offer]!] = route;
+  openAll(): void {
+    this.openRoutes = [...this.timetables.keys()];
   }
 
-  /** Removes a run of visits, and any others that are late without it. */
+  /** The offer's stop must be unvisited, and must fit at that position. */
+  insert(offer: Offer, position: number): void {
+    const timetable = this.open(offer.route);
+    timetable.assign(timetable.visits.toSpliced(position, 0, offer));
+    this.claim(offer);
+  }
+
+  /** Removes a run of visits. If the direct way is the slower, it removes those made late too. */
   remove(route: number, first: number, count: number): void {
     const timetable = this.open(route);
-    for (let at = first; at < first + count; at++) {
-      const stop = this.model.stop[timetable.offers[at]!]!;
-      this.routeOf[stop] = NONE;
-      this.removed.push(stop);
-    }
-    timetable.offers.copyWithin(first, first + count, timetable.length);
-    timetable.length -= count;
-    const late = timetable.refresh();
+    for (let at = first; at < first + count; at++) this.release(timetable.visits[at]!.stop);
+    const late = timetable.assign(timetable.visits.toSpliced(first, count));
     if (late !== NONE) this.remove(route, late, 1);
   }
 
+  /** Returns whether the stop had been visited. */
+  removeStop(stop: RankedStop): boolean {
+    const route = this.routeOf(stop);
+    if (route !== NONE) this.remove(route, this.positionOf(stop), 1);
+    return route !== NONE;
+  }
+
   commit(): void {
-    this.saved.clear();
-    this.removed.length = 0;
+    for (const route of this.openRoutes) this.committed[route] = this.timetables[route]!.visits;
+    this.openRoutes = [];
   }
 
   rollBack(): void {
-    this.restore(this.saved);
+    for (const route of this.openRoutes) {
+      for (const { stop } of this.timetables[route]!.visits) this.release(stop);
+    }
+    for (const route of this.openRoutes) {
+      const visits = this.committed[route]!;
+      this.timetables[route]!.assign(visits);
+      for (const offer of visits) this.claim(offer);
+    }
+    this.openRoutes = [];
   }
 
-  snapshot(): Map<number, number[]> {
-    return new Map(this.timetables.map((_, route) => [route, this.offersOn(route)]));
+  /** The solution as last committed. */
+  snapshot(): Snapshot {
+    return [...this.committed];
   }
 
-  restore(routes: Map<number, number[]>): void {
-    for (const route of routes.keys()) {
-      for (const offer of this.offersOn(route)) this.routeOf[this.model.stop[offer]!] = NONE;
-    }
-    for (const [route, offers] of routes) {
-      const timetable = this.timetables[route]!;
-      timetable.offers.set(offers);
-      timetable.length = offers.length;
-      timetable.refresh();
-      for (const offer of offers) this.routeOf[this.model.stop[offer]!] = route;
-    }
-    this.commit();
+  restore(snapshot: Snapshot): void {
+    this.committed = [...snapshot];
+    this.openAll();
+    this.rollBack();
+  }
+
+  private claim({ stop, route }: Offer): void {
+    this.routeByRank[stop.rank] = route;
+    this.unvisited.delete(stop.rank);
+  }
+
+  private release({ rank }: RankedStop): void {
+    this.routeByRank[rank] = NONE;
+    this.unvisited.add(rank);
   }
 }

@@ -1,56 +1,57 @@
-import { buildModel } from './model';
+import { Model } from './model';
+import { polish } from './polish/polish';
 import type { Problem, SearchOptions, Solution } from './problem';
 import { Random } from './random';
-import { recreate } from './recreate';
-import { ruin } from './ruin';
-import { Schedule } from './schedule';
+import { Recreator } from './recreate';
+import { isBetter, Schedule } from './schedule';
+import { search } from './search';
 
 /** Roughly the work that one server core does in a millisecond, for choosing a `workBudget`. */
-export const WORK_PER_MILLISECOND = 15_000;
+export const WORK_PER_MILLISECOND = 50_000;
 
-const START_TEMPERATURE = 0.5;
-
-/** The best solution found within the work budget. It is always feasible. */
+/**
+ * The best solution found within the work budget. Every route in it can be done, or is empty. Its
+ * `score` is before the cost of travel, and an empty route's direct leg counts in its `travelTime`.
+ */
 export function solve(problem: Problem, { seed, workBudget }: SearchOptions): Solution {
-  const schedule = new Schedule(buildModel(problem));
-  const scores = problem.stops.flatMap((stop) => stop.slots.map((slot) => slot.score));
-  if (scores.length === 0) return toSolution(schedule);
-  const meanScore = scores.reduce((sum, score) => sum + score) / scores.length;
-  const random = new Random(seed);
-  let best = schedule.snapshot();
-  let bestValue = schedule.value;
-  let value = -Infinity;
-  let work = 0;
-  problem.routes.forEach((_, route) => schedule.open(route));
-  do {
-    ruin(schedule, random);
-    work += recreate(schedule, random);
-    const temperature = START_TEMPERATURE * meanScore * Math.max(0, 1 - work / workBudget);
-    if (schedule.value < value - temperature * random.next()) {
-      schedule.rollBack();
-      continue;
-    }
-    schedule.commit();
-    value = schedule.value;
-    if (value > bestValue) [best, bestValue] = [schedule.snapshot(), value];
-  } while (work < workBudget);
-  schedule.restore(best);
+  const schedule = new Schedule(new Model(problem));
+  if (schedule.model.offers.length > 0) {
+    const random = new Random(seed);
+    const recreator = new Recreator(schedule, random);
+    fill(schedule, recreator);
+    search(schedule, recreator, random, workBudget);
+    // A polished route may have room for one more visit, and then needs polishing again.
+    do polishRoutes(schedule);
+    while (fill(schedule, recreator));
+  }
   return toSolution(schedule);
 }
 
-function toSolution(schedule: Schedule): Solution {
-  const { model, timetables } = schedule;
-  const routes = timetables.map((timetable, route) =>
-    schedule.offersOn(route).map((offer, at) => ({
-      stop: model.stop[offer]!,
-      slot: model.slot[offer]!,
-      start: timetable.freeAt[at + 1]! - model.duration[offer]!,
-    })),
+/** Adds visits to every route that has room. Returns whether there were any to add. */
+function fill(schedule: Schedule, recreator: Recreator): boolean {
+  const before = schedule.worth();
+  schedule.openAll();
+  recreator.recreate();
+  schedule.commit();
+  return isBetter(schedule.worth(), before);
+}
+
+function polishRoutes(schedule: Schedule): void {
+  schedule.restore(
+    schedule.snapshot().map((visits, route) => polish(schedule.model, route, visits)),
   );
-  const { stops } = model.problem;
+}
+
+function toSolution({ timetables }: Schedule): Solution {
   return {
-    routes,
-    score: routes.flat().reduce((sum, { stop, slot }) => sum + stops[stop]!.slots[slot]!.score, 0),
-    travelTime: timetables.reduce((sum, timetable) => sum + timetable.travelTime, 0),
+    routes: timetables.map(({ visits, gaps }) =>
+      visits.map(({ stop, slot }, position) => ({
+        stop: stop.index,
+        slot,
+        start: gaps[position + 1]!.freeAt - stop.duration,
+      })),
+    ),
+    score: timetables.reduce((sum, { score }) => sum + score, 0),
+    travelTime: timetables.reduce((sum, { travelTime }) => sum + travelTime, 0),
   };
 }

@@ -1,138 +1,144 @@
-import { type Model, NONE } from './model';
+import { type Model, NONE, type Offer, type RankedStop } from './model';
 import { ANYWHERE, type Route } from './problem';
+import { WORK } from './work';
 
-const NEVER = 2 ** 29;
+/** The detour of a visit that does not fit. It is longer than any real one. */
+export const NO_FIT = 2 ** 30 - 1;
 
-/** One route's visits, with what it takes to test an insertion into any gap in constant time. */
+/**
+ * The space before a visit, or after the last. `ANYWHERE` visits that follow it would move to
+ * wherever an inserted stop is, so they count as a pause between that stop and the onward leg.
+ */
+export class Gap {
+  /** Where the travellers are, and the earliest that they can leave. */
+  origin = 0;
+  freeAt = 0;
+  /** The latest that an inserted visit may end. */
+  finishBy = 0;
+  /** How long the pause takes, and the earliest that its windows let it end. */
+  pause = 0;
+  pauseEndsAt = 0;
+  /** The next fixed location, and the latest arrival there that keeps the rest on time. */
+  target = 0;
+  arriveBy = 0;
+}
+
+/** One route's visits, timed so that an insertion into any gap is tested in constant time. */
 export class Timetable {
-  readonly offers: Int32Array;
-  length = 0;
+  /** Replaced and never changed in place, so keeping a reference is enough to undo. */
+  visits: readonly Offer[] = [];
+  /** Gap `n` comes before visit `n`. Those past `visits.length` are spare. */
+  readonly gaps: Gap[] = [];
+  /** What is left of each capacity. */
+  readonly room: Float64Array;
+  requiredCount = 0;
+  score = 0;
   travelTime = 0;
-  value = 0;
-  /** The travel added by the gap that `findGap` last returned. */
-  detour = 0;
-  readonly freeAt: Int32Array;
-  private readonly origin: Int32Array;
-  private readonly target: Int32Array;
-  private readonly arriveBy: Int32Array;
-  private readonly finishBy: Int32Array;
-  private readonly pause: Int32Array;
-  private readonly pauseEndsAt: Int32Array;
-  private readonly room: Float64Array;
 
   constructor(
     private readonly model: Model,
     private readonly route: Route,
   ) {
-    const size = model.problem.stops.length + 1;
-    this.offers = new Int32Array(size);
-    this.freeAt = new Int32Array(size);
-    this.origin = new Int32Array(size);
-    this.target = new Int32Array(size);
-    this.arriveBy = new Int32Array(size);
-    this.finishBy = new Int32Array(size);
-    this.pause = new Int32Array(size);
-    this.pauseEndsAt = new Int32Array(size);
     this.room = new Float64Array(route.capacities.length);
-    this.refresh();
+    this.assign([]);
   }
 
-  insert(offer: number, gap: number): void {
-    for (let at = this.length++; at > gap; at--) this.offers[at] = this.offers[at - 1]!;
-    this.offers[gap] = offer;
-    this.refresh();
-  }
-
-  findGap(offer: number): number {
-    const { model } = this;
-    const { travelTimes, locationCount, stops } = model.problem;
-    const { loads } = stops[model.stop[offer]!]!;
-    for (let kind = 0; kind < loads.length; kind++)
-      if (loads[kind]! > this.room[kind]!) return NONE;
-    const location = model.location[offer]!;
-    const earliest = model.earliest[offer]!;
-    const latest = model.latest[offer]!;
-    const duration = model.duration[offer]!;
-    let best = NONE;
-    for (let gap = 0; gap <= this.length && this.freeAt[gap]! <= latest; gap++) {
-      const origin = this.origin[gap]!;
-      const there = location === ANYWHERE ? 0 : travelTimes[origin * locationCount + location]!;
-      const start = Math.max(earliest, this.freeAt[gap]! + there);
-      if (start > latest || start + duration > this.finishBy[gap]!) continue;
-      const target = this.target[gap]!;
-      const direct = travelTimes[origin * locationCount + target]!;
-      const onward =
-        location === ANYWHERE ? direct : travelTimes[location * locationCount + target]!;
-      const leavesAt = Math.max(start + duration + this.pause[gap]!, this.pauseEndsAt[gap]!);
-      if (leavesAt + onward > this.arriveBy[gap]!) continue;
-      const detour = there + onward - direct;
-      if (best === NONE || detour < this.detour) {
-        best = gap;
-        this.detour = detour;
-      }
+  /** Returns `NONE`, or the position of a late visit, which the caller must then remove. */
+  assign(visits: readonly Offer[]): number {
+    this.visits = visits;
+    this.model.work.done += WORK.visitTimed * visits.length;
+    while (this.gaps.length <= visits.length) this.gaps.push(new Gap());
+    const late = this.walkForwards();
+    if (late === NONE) {
+      this.walkBackwards();
+      this.addUp();
     }
-    return best;
+    return late;
   }
 
-  /** Recomputes the times. Returns the position of a visit that makes the route late, or `NONE`. */
-  refresh(): number {
-    const { model, route, offers, length } = this;
-    const { travelTimes, locationCount, travelCost, stops } = model.problem;
+  hasRoomFor({ loads }: RankedStop): boolean {
+    for (let kind = 0; kind < loads.length; kind++) {
+      if (loads[kind]! > this.room[kind]!) return false;
+    }
+    return true;
+  }
+
+  /** The travel that the offer would add in this gap, or `NO_FIT`. Loads are not looked at. */
+  detourOf({ stop, earliest, latest }: Offer, gap: Gap): number {
+    const { model } = this;
+    const place = stop.location === ANYWHERE ? gap.origin : stop.location;
+    const there = model.timeToReach(stop, gap.origin);
+    const start = Math.max(earliest, gap.freeAt + there);
+    const end = start + stop.duration;
+    if (start > latest || end > gap.finishBy) return NO_FIT;
+    const onward = model.travelTime(place, gap.target);
+    if (Math.max(end + gap.pause, gap.pauseEndsAt) + onward > gap.arriveBy) return NO_FIT;
+    return there + onward - model.travelTime(gap.origin, gap.target);
+  }
+
+  private walkForwards(): number {
+    const { model, route, visits, gaps } = this;
     let place = route.from;
     let time = route.startsAt;
-    let travel = 0;
-    let value = 0;
-    for (let kind = 0; kind < this.room.length; kind++) this.room[kind] = route.capacities[kind]!;
+    let travelTime = 0;
     for (let at = 0; ; at++) {
-      this.origin[at] = place;
-      this.freeAt[at] = time;
-      if (at === length) break;
-      const offer = offers[at]!;
-      const location = model.location[offer]!;
-      if (location !== ANYWHERE) {
-        const leg = travelTimes[place * locationCount + location]!;
-        travel += leg;
-        time += leg;
-        place = location;
-      }
-      if (time > model.latest[offer]!) return at;
-      time = Math.max(time, model.earliest[offer]!) + model.duration[offer]!;
-      value += model.value[offer]!;
-      const { loads } = stops[model.stop[offer]!]!;
-      for (let kind = 0; kind < loads.length; kind++) this.room[kind]! -= loads[kind]!;
+      const gap = gaps[at]!;
+      gap.origin = place;
+      gap.freeAt = time;
+      if (at === visits.length) break;
+      const { stop, earliest, latest } = visits[at]!;
+      const leg = model.timeToReach(stop, place);
+      if (time + leg > latest) return at;
+      time = Math.max(time + leg, earliest) + stop.duration;
+      travelTime += leg;
+      if (stop.location !== ANYWHERE) place = stop.location;
     }
-    const lastLeg = travelTimes[place * locationCount + route.to]!;
-    if (length > 0 && time + lastLeg > route.endsBy) return length - 1;
-    this.travelTime = travel + lastLeg;
-    this.value = value - travelCost * this.travelTime;
+    const lastLeg = model.travelTime(place, route.to);
+    this.travelTime = travelTime + lastLeg;
+    return visits.length > 0 && time + lastLeg > route.endsBy ? visits.length - 1 : NONE;
+  }
 
+  private walkBackwards(): void {
+    const { model, route, visits, gaps } = this;
     let target = route.to;
     let arriveBy = route.endsBy;
     let finishBy = arriveBy;
     let pause = 0;
-    let pauseEndsAt = -NEVER;
-    for (let gap = length; ; gap--) {
-      this.target[gap] = target;
-      this.arriveBy[gap] = arriveBy;
-      this.finishBy[gap] = finishBy;
-      this.pause[gap] = pause;
-      this.pauseEndsAt[gap] = pauseEndsAt;
-      if (gap === 0) return NONE;
-      const offer = offers[gap - 1]!;
-      const location = model.location[offer]!;
-      const duration = model.duration[offer]!;
-      if (location === ANYWHERE) {
-        pause += duration;
-        pauseEndsAt = Math.max(pauseEndsAt, model.earliest[offer]! + pause);
-        finishBy = Math.min(model.latest[offer]!, finishBy - duration);
+    let pauseEndsAt = route.startsAt;
+    for (let at = visits.length; ; at--) {
+      const gap = gaps[at]!;
+      gap.target = target;
+      gap.arriveBy = arriveBy;
+      gap.finishBy = finishBy;
+      gap.pause = pause;
+      gap.pauseEndsAt = pauseEndsAt;
+      if (at === 0) break;
+      const { stop, earliest, latest } = visits[at - 1]!;
+      if (stop.location === ANYWHERE) {
+        pause += stop.duration;
+        pauseEndsAt = Math.max(pauseEndsAt, earliest + pause);
+        finishBy = Math.min(latest, finishBy - stop.duration);
       } else {
-        const leaveBy = arriveBy - travelTimes[location * locationCount + target]! - pause;
-        arriveBy = Math.min(model.latest[offer]!, Math.min(finishBy, leaveBy) - duration);
-        finishBy = arriveBy;
-        target = location;
+        const endBy = Math.min(
+          finishBy,
+          arriveBy - model.travelTime(stop.location, target) - pause,
+        );
+        arriveBy = finishBy = Math.min(latest, endBy - stop.duration);
+        target = stop.location;
         pause = 0;
-        pauseEndsAt = -NEVER;
+        pauseEndsAt = route.startsAt;
       }
+    }
+  }
+
+  private addUp(): void {
+    const { room, route, visits } = this;
+    this.score = this.requiredCount = 0;
+    for (let kind = 0; kind < room.length; kind++) room[kind] = route.capacities[kind]!;
+    for (const { stop, score } of visits) {
+      this.score += score;
+      if (stop.isRequired) this.requiredCount++;
+      for (let kind = 0; kind < room.length; kind++) room[kind]! -= stop.loads[kind] ?? 0;
     }
   }
 }
