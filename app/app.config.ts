@@ -1,6 +1,24 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.DAYMARK_APP_ID ?? 'app.daymark';
+
+/** Links to the server's /app/ pages, such as a sign-in e-mail's, open in the app. Both systems want https. */
+const linkHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_API_URL ?? '')?.[1];
+
+const [firebaseForIos, firebaseForAndroid] = [
+  './GoogleService-Info.plist',
+  './google-services.json',
+].map((file) => (existsSync(join(__dirname, file)) ? file : undefined));
+
+/** These fail without Firebase's files. */
+const crashlyticsPlugins: NonNullable<ExpoConfig['plugins']> = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
 
 const config: ExpoConfig = {
   name: 'Daymark',
@@ -13,10 +31,23 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    googleServicesFile: firebaseForIos,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
+    googleServicesFile: firebaseForAndroid,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: linkHost, pathPrefix: '/app/' },
+          },
+        ]
+      : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-foreground.png',
       monochromeImage: './assets/brand/adaptive-monochrome.png',
@@ -25,6 +56,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/brand/favicon.png' },
   plugins: [
+    ...(firebaseForIos || firebaseForAndroid ? crashlyticsPlugins : []),
     'expo-localization',
     'expo-secure-store',
     '@react-native-community/datetimepicker',

@@ -1,15 +1,16 @@
-// Builds the steps that are named as arguments, or all of them.
+// Builds the steps that are named as arguments, or else those of a release.
 import { assistantStep } from './build/assistantStep';
 import { atlasStep } from './build/atlasStep';
 import { serverStep } from './build/serverStep';
 import { runStep } from './build/step';
-import { webStep } from './build/webStep';
+import { devWebStep, webStep } from './build/webStep';
 import { ToolError } from './commands';
 
-const STEPS = [atlasStep, assistantStep, serverStep, webStep];
+const RELEASE = [atlasStep, assistantStep, serverStep, webStep];
+const STEPS = [...RELEASE, devWebStep];
 
 const known = STEPS.map(({ name }) => name);
-const wanted = process.argv.length > 2 ? process.argv.slice(2) : known;
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : RELEASE.map(({ name }) => name);
 const unknown = wanted.find((name) => !known.includes(name));
 if (unknown) {
   console.error(`There is no step "${unknown}". Choose from ${known.join(', ')}.`);

@@ -5,9 +5,11 @@ import { runExpo, runTool } from './commands';
 const ALSO_WATCHED = ['atlas', 'core/src', 'planner/src', 'server/src', 'server/migrations'];
 
 const { PORT = '3000', APP_PORT = '8081' } = process.env;
+const METRO_URL = `http://localhost:${APP_PORT}`;
 const {
   EXPO_PUBLIC_API_URL = `http://127.0.0.1:${PORT}`,
-  CORS_ORIGINS = `http://localhost:${APP_PORT},http://127.0.0.1:${APP_PORT}`,
+  DAYMARK_STAND_INS = 'billing',
+  CORS_ORIGINS = `${METRO_URL},http://127.0.0.1:${APP_PORT}`,
 } = process.env;
 
 const stopper = new AbortController();
@@ -24,14 +26,14 @@ const api = runTool(
     '--import=./scripts/buildApi.ts',
     'dev/src/main.ts',
   ],
-  { signal, env: { PORT, CORS_ORIGINS } },
+  { signal, env: { PORT, CORS_ORIGINS, METRO_URL } },
 );
 const app = runExpo(['start', '--port', APP_PORT], {
   signal,
   stdio: 'inherit',
-  env: { EXPO_PUBLIC_API_URL },
+  env: { EXPO_PUBLIC_API_URL, DAYMARK_STAND_INS },
 });
-console.log(`The app will be at http://localhost:${APP_PORT}`);
+console.log(`The app will be at ${METRO_URL}`);
 
 try {
   await Promise.race([api, app]);

@@ -18,6 +18,15 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [mockPhone.locale],
   getCalendars: () => [mockPhone.calendar],
 }));
+jest.mock('expo-web-browser', () => ({
+  maybeCompleteAuthSession: jest.fn(),
+  openAuthSessionAsync: jest.fn(),
+}));
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: () => 'crashlytics',
+  recordError: jest.fn(),
+  setUserId: jest.fn(),
+}));
 jest.mock('expo-secure-store', () => ({
   getItem: (name: string) => mockPhone.keychain.get(name) ?? null,
   setItem: (name: string, value: string) => mockPhone.keychain.set(name, value),
@@ -47,6 +56,7 @@ jest.mock('react-native-mmkv', () => ({
 jest.mock('@/services/api/backend', () => ({
   connect: (token?: string) => mockPhone.api.connect(token),
 }));
+jest.mock('@/services/billing/store', () => require('../../dev/app/billing'));
 jest.mock('@/lib/posterFiles', () => ({ findPosterFile: () => undefined }));
 jest.mock(
   '../src/generated/destinations.json',

@@ -14,7 +14,7 @@ process.on('exit', openId.close);
 
 const address = await serve({
   distDir: fileURLToPath(new URL('../../dist', import.meta.url)),
-  webFolder: 'web',
+  webFolder: 'web-dev',
   env: {
     LOG_LEVEL: 'warn',
     RATE_LIMIT_SCALE: '1000000',

@@ -17,15 +17,26 @@ export const webStep: Step = {
   label: 'Web app',
   code: ['./scripts/build/webStep.ts'],
   files: ['app', 'core/src'],
-  async build(outDir) {
-    await runExpo(['export', '--platform', 'web', '--output-dir', outDir], {
-      // This export talks to the server that serves it, whatever the shell has set.
-      env: { CI: '1', EXPO_PUBLIC_API_URL: undefined, DAYMARK_STAND_INS: undefined },
-    });
-    const files = await glob(COMPRESSIBLE, { cwd: outDir, absolute: true, dot: true });
-    await Promise.all(files.map(precompress));
-  },
+  build: (outDir) => exportWebApp(outDir, undefined),
 };
+
+/** What `npm start` serves. A release is never made from it. */
+export const devWebStep: Step = {
+  name: 'web-dev',
+  label: 'Web app with the sandbox store',
+  code: webStep.code,
+  files: [...webStep.files, 'dev/app', 'dev/src/sandboxPurchase.ts'],
+  build: (outDir) => exportWebApp(outDir, 'billing'),
+};
+
+async function exportWebApp(outDir: string, standIns: string | undefined): Promise<void> {
+  await runExpo(['export', '--platform', 'web', '--output-dir', outDir], {
+    // This export talks to the server that serves it, whatever the shell has set.
+    env: { CI: '1', EXPO_PUBLIC_API_URL: undefined, DAYMARK_STAND_INS: standIns },
+  });
+  const files = await glob(COMPRESSIBLE, { cwd: outDir, absolute: true, dot: true });
+  await Promise.all(files.map(precompress));
+}
 
 async function precompress(file: string): Promise<void> {
   const contents = await readFile(file);
