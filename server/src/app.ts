@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { addAccounts } from './accounts/addAccounts';
 import type { AccountParts } from './accounts/parts';
 import type { Database } from './db/database';
+import { bookingAidRoutes, bookingRoutes } from './features/bookings/routes';
 import { chatRoutes } from './features/chat/routes';
 import { createChatService } from './features/chat/service';
 import type { Planner } from './features/generation/plannerPool';
@@ -19,6 +20,9 @@ import { createPlanService } from './features/plans/service';
 import { quotaRoutes } from './features/quota/routes';
 import { sessionRoutes } from './features/sessions/routes';
 import { createSessionService, type SessionService } from './features/sessions/service';
+import { stayRoutes } from './features/stays/routes';
+import { tripChangeRoutes } from './features/tripChanges/routes';
+import { createTripChangeService } from './features/tripChanges/service';
 import { tripRoutes } from './features/trips/routes';
 import { createTripService } from './features/trips/service';
 import { userRoutes } from './features/users/routes';
@@ -55,6 +59,7 @@ export async function createApp({
   const sessions = createSessionService(db);
   const trips = createTripService(db, atlas);
   const plans = createPlanService(db, trips);
+  const changes = createTripChangeService({ db, atlas, trips });
   const runner = startRunner({ db, atlas, trips, planner, log: options.log });
   const generation = createGenerationService({ db, atlas, trips, runner });
 
@@ -68,6 +73,10 @@ export async function createApp({
   countryRoutes(route, atlas);
   tripRoutes(route, trips);
   planRoutes(route, plans);
+  tripChangeRoutes(route, changes);
+  bookingRoutes(route, db, changes);
+  bookingAidRoutes(route, atlas);
+  stayRoutes(route, db, changes);
   generationRoutes(route, generation);
   if (assistant) chatRoutes(route, createChatService({ db, atlas, assistant, trips }));
 

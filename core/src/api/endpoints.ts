@@ -1,5 +1,6 @@
 import { accountEndpoints } from './accounts';
 import { billingEndpoints } from './billing';
+import { bookingEndpoints } from './bookings';
 import { chatEndpoints } from './chat';
 import { countryEndpoints } from './countries';
 import type { ReplyOf, RequestOf } from './endpoint';
@@ -15,6 +16,7 @@ export const endpoints = {
   ...placeEndpoints,
   ...tripEndpoints,
   ...planEndpoints,
+  ...bookingEndpoints,
   ...chatEndpoints,
   ...countryEndpoints,
 };

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { foldText } from '../text';
 import { type BookingInput, transportBookingSchema } from './transport';
 
+export const MAX_CONFIRMATION_LENGTH = 100_000;
+
 const SAME_SERVICE_MS = 6 * 3_600_000;
 
 /** An instant, or a wall-clock time with no offset when the zone is unknown. */

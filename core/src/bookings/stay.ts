@@ -22,6 +22,11 @@ export const stayInputSchema = z
     error: 'Check-out must be after check-in',
   });
 
+/** Some of a stay's fields. Those left out are not given their defaults. */
+export const stayPatchSchema = z
+  .object({ ...stayFields, lat: stayFields.lat.unwrap(), lng: stayFields.lng.unwrap() })
+  .partial();
+
 export const roomChoiceSchema = z.object({
   roomId: z.string(),
   name: z.string(),

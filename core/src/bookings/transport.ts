@@ -5,6 +5,8 @@ import { instantSchema, timeZoneSchema } from '../time/zones';
 
 export const MAX_BOOKINGS_A_TRIP = 100;
 
+const LONGEST_JOURNEY_MS = 366 * 86_400_000;
+
 export const transportTypeSchema = z.enum(
   ['flight', 'train', 'bus', 'ferry', 'cruise'],
   'Choose flight, train, bus, ferry or cruise',
@@ -31,7 +33,26 @@ export const bookingInputSchema = z
   .refine(({ departAt, arriveAt }) => !(Date.parse(arriveAt) <= Date.parse(departAt)), {
     path: ['arriveAt'],
     error: 'The arrival must be after the departure',
-  });
+  })
+  .refine(
+    ({ departAt, arriveAt }) => !(Date.parse(arriveAt) - Date.parse(departAt) > LONGEST_JOURNEY_MS),
+    {
+      path: ['arriveAt'],
+      error: 'A journey can last up to a year',
+    },
+  );
+
+/** Some of a booking's fields. Those left out are not given their defaults. */
+export const bookingPatchSchema = z
+  .object({
+    ...legFields,
+    carrier: legFields.carrier.unwrap(),
+    number: legFields.number.unwrap(),
+    fromCode: legFields.fromCode.unwrap(),
+    toCode: legFields.toCode.unwrap(),
+    reference: legFields.reference.unwrap(),
+  })
+  .partial();
 
 export const transportBookingSchema = z.object({
   id: z.uuid(),

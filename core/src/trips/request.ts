@@ -51,7 +51,12 @@ export function requestedNights({
   return startDate && endDate ? daysBetween(startDate, endDate) : (nights ?? 0);
 }
 
-function findDatesFault({ startDate, endDate, month, nights }: TripRequest): Fault | undefined {
+export function findDatesFault({
+  startDate,
+  endDate,
+  month,
+  nights,
+}: Partial<TripRequest>): Fault | undefined {
   if (month && (startDate || endDate)) return ['month', 'Give either dates or a month, not both'];
   if (month) return nights === undefined ? ['nights', 'Choose how many nights'] : undefined;
   if (!startDate)

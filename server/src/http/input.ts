@@ -24,6 +24,13 @@ export function checkInput(app: FastifyInstance): void {
   });
 }
 
+/** Checks what a handler has put together from its input, and refuses it as that input would be. */
+export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input, { error: inPlainWords });
+  if (!result.success) throw toRefusal(result.error.issues);
+  return result.data;
+}
+
 function toRefusal(issues: z.core.$ZodIssue[]): ApiError {
   const fields = new Map<string, string>();
   for (const { path, message } of issues.slice(0, MAX_FAULTS_NAMED)) {

@@ -1,37 +1,22 @@
-import type { Atlas } from '@daymark/atlas/atlas';
 import type { ParsedRequestOf } from '@daymark/core/api/endpoint';
 import type { endpoints } from '@daymark/core/api/endpoints';
 import { bookingInputSchema } from '@daymark/core/bookings/transport';
 import type { Proposal, ProposalOf } from '@daymark/core/chat/message';
 import { stillHolds } from '@daymark/core/plan/proposal';
-import type { TripDetail } from '@daymark/core/trips/trip';
-import { fitTravel } from '@daymark/planner/fitTravel';
 import { eq } from 'drizzle-orm';
 
-import type { Transaction } from '../../db/database';
 import { ApiError, fieldError } from '../../http/apiError';
-import { insertBookings } from '../bookings/store';
-import { bookings } from '../bookings/tables';
-import { checkBookings } from '../generation/requestChecks';
+import { addBooking } from '../bookings/changes';
+import { deleteBooking } from '../bookings/store';
 import { refreshTripInfo } from '../info/store';
 import { editPlan } from '../plans/editPlan';
-import type { Stamp } from '../plans/lastWriteWins';
 import { plans } from '../plans/tables';
-import type { TripService } from '../trips/service';
+import { applyChange, type Desk } from '../tripChanges/applyChange';
 import { reviseTrip } from '../trips/store';
 import { canReverse, type PickState, reversalOf, reversingEdits } from './reversal';
 import { type MessageRow, updateMessage } from './store';
 
 export type ApplyOptions = ParsedRequestOf<typeof endpoints.applyProposal>['body'];
-
-/** A locked trip, and what it takes to change it. */
-export type Desk = {
-  tx: Transaction;
-  atlas: Atlas;
-  trips: Pick<TripService, 'read'>;
-  trip: TripDetail;
-  stamp: Stamp;
-};
 
 /** What can be done with a proposal. Each gives its message as it then stands, and does nothing twice. */
 export const ACTS = { apply, discard, undo };
@@ -50,7 +35,9 @@ async function apply(desk: Desk, row: MessageRow, options: ApplyOptions = {}): P
   }
   if (trip.status === 'generating') throw planChanged();
 
-  await (proposal.kind === 'edit' ? applyEdit(desk, proposal) : applyBooking(desk, proposal));
+  await (proposal.kind === 'edit'
+    ? applyEdit(desk, proposal)
+    : addBooking(desk, proposal.booking, { source: 'assistant', extendTrip: options.extendTrip }));
   const changed = await trips.read(trip, tx);
   await refreshTripInfo(tx, atlas, changed);
   return updateMessage(tx, row.id, {
@@ -83,8 +70,9 @@ async function undo(desk: Desk, row: MessageRow): Promise<MessageRow> {
 
   await editPlan(tx, trip, reversingEdits(trip, reversal), stamp);
   if (reversal.picks) await savePicks(desk, reversal.picks.was);
-  if (reversal.addedBooking)
-    await tx.delete(bookings).where(eq(bookings.id, reversal.addedBooking.id));
+  if (reversal.addedBooking) await deleteBooking(tx, trip.id, reversal.addedBooking.id);
+  if (reversal.dates)
+    await applyChange({ ...desk, trip: await trips.read(trip, tx) }, { dates: reversal.dates.was });
   await refreshTripInfo(tx, atlas, await trips.read(trip, tx));
   return updateMessage(tx, row.id, {
     proposalState: 'discarded',
@@ -99,16 +87,6 @@ async function applyEdit(desk: Desk, proposal: ProposalOf<'edit'>): Promise<void
   if (!stillHolds(trip, proposal)) throw planChanged();
   await editPlan(tx, trip, proposal.edits, stamp);
   if (proposal.picks) await savePicks(desk, proposal.picks);
-}
-
-async function applyBooking(
-  { tx, atlas, trips, trip, stamp }: Desk,
-  { booking }: ProposalOf<'booking'>,
-): Promise<void> {
-  checkBookings([booking], trip);
-  const input = { ...booking, source: 'assistant' };
-  await insertBookings(tx, trip.id, [input]);
-  await editPlan(tx, trip, fitTravel(atlas, await trips.read(trip, tx)).edits, stamp);
 }
 
 async function savePicks({ tx, trip }: Desk, { unplaced, ...picks }: PickState): Promise<void> {

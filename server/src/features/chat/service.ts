@@ -14,10 +14,11 @@ import type { Caller } from '../../http/access';
 import { ApiError, notFound } from '../../http/apiError';
 import { checkPicks } from '../generation/requestChecks';
 import { refreshTripInfo } from '../info/store';
+import type { Desk } from '../tripChanges/applyChange';
 import type { TripService } from '../trips/service';
 import { updateUser } from '../users/store';
 import { proposePicks } from './picks';
-import { type Act, ACTS, type ApplyOptions, type Desk } from './proposals';
+import { type Act, ACTS, type ApplyOptions } from './proposals';
 import {
   findReplyTo,
   findTripOfMessage,

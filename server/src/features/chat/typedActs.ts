@@ -5,7 +5,8 @@ import { daysTouchedBy } from '@daymark/core/chat/touchedDays';
 import type { Plan } from '@daymark/core/plan/day';
 
 import { ApiError } from '../../http/apiError';
-import { type Act, ACTS, type Desk } from './proposals';
+import type { Desk } from '../tripChanges/applyChange';
+import { type Act, ACTS } from './proposals';
 import { findActiveProposal, type MessageRow, readMessages, toMessage } from './store';
 
 const MOST_DAYS_NAMED = 3;

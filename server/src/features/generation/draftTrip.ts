@@ -73,7 +73,7 @@ function settleDates(atlas: Atlas, user: User, request: TripRequest, stops: Stor
   return { startDate: picked.startDate, endDate: picked.endDate, datesReason: picked.reason };
 }
 
-function titleOf(places: Place[]): string {
+export function titleOf(places: Place[]): string {
   const names = [...new Set(places.map(({ name }) => name))];
   if (names.length <= MAX_NAMES_IN_TITLE) return nameList.format(names);
   const shown = names.slice(0, MAX_NAMES_IN_TITLE - 1);

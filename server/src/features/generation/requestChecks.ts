@@ -1,18 +1,12 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import { venuesOf } from '@daymark/atlas/guides/guide';
+import { isBookingOutside, isStayOutside, type TripDates } from '@daymark/core/bookings/dates';
 import type { StayInput } from '@daymark/core/bookings/stay';
 import type { BookingInput } from '@daymark/core/bookings/transport';
 import type { Place } from '@daymark/core/places/place';
-import { daysBetween } from '@daymark/core/time/dates';
-import { wallClockAt } from '@daymark/core/time/zones';
 import type { Picks } from '@daymark/core/trips/picks';
-import type { Trip } from '@daymark/core/trips/trip';
 
 import { fieldError } from '../../http/apiError';
-
-const LONGEST_JOURNEY_DAYS = 366;
-
-type TripDates = Pick<Trip, 'startDate' | 'endDate'>;
 
 export function checkPicks(
   atlas: Atlas,
@@ -36,24 +30,19 @@ export function checkPicks(
   }
 }
 
-export function checkBookings(bookings: BookingInput[], { startDate, endDate }: TripDates): void {
+export function checkBookings(bookings: BookingInput[], dates: TripDates): void {
   bookings.forEach((booking, index) => {
-    const departs = wallClockAt(booking.departAt, booking.departTz).date;
-    const arrives = wallClockAt(booking.arriveAt, booking.arriveTz).date;
-    if ([departs, arrives].every((date) => date < startDate || date > endDate)) {
+    if (isBookingOutside(booking, dates)) {
       const message = `The ${booking.type} to ${booking.toName} is outside the trip's dates`;
       throw fieldError(`bookings.${index}`, message, 'outside_trip');
-    }
-    if (daysBetween(departs, arrives) > LONGEST_JOURNEY_DAYS) {
-      throw fieldError(`bookings.${index}.arriveAt`, 'A journey can last up to a year');
     }
   });
 }
 
-export function checkStays(stays: StayInput[], { startDate, endDate }: TripDates): void {
-  stays.forEach(({ hotelName, checkIn, checkOut }, index) => {
-    if (checkOut < startDate || checkIn > endDate) {
-      const message = `The stay at ${hotelName} is outside the trip's dates`;
+export function checkStays(stays: StayInput[], dates: TripDates): void {
+  stays.forEach((stay, index) => {
+    if (isStayOutside(stay, dates)) {
+      const message = `The stay at ${stay.hotelName} is outside the trip's dates`;
       throw fieldError(`stays.${index}`, message, 'outside_trip');
     }
   });

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { endpoints } from '@daymark/core/api/endpoints';
+import { type Stay, type StayInput, stayInputSchema } from '@daymark/core/bookings/stay';
+import type { PlanItem } from '@daymark/core/plan/item';
+import type { TripDetail } from '@daymark/core/trips/trip';
+
+import type { Database } from '../../db/database';
+import type { Caller } from '../../http/access';
+import { notFound } from '../../http/apiError';
+import { parseInput } from '../../http/input';
+import type { Router } from '../../http/router';
+import { removeBooking } from '../bookings/changes';
+import { applyChange, type Desk } from '../tripChanges/applyChange';
+import { withinTrip } from '../tripChanges/extendTrip';
+import type { TripChangeService } from '../tripChanges/service';
+import { findTripOfStay } from './store';
+
+/** Stays that were booked elsewhere. */
+export function stayRoutes(route: Router, db: Database, { atDesk }: TripChangeService): void {
+  async function withStay<Result>(
+    caller: Caller,
+    id: string,
+    work: (desk: Desk, stay: Stay) => Promise<Result>,
+  ): Promise<Result> {
+    const tripId = await findTripOfStay(db, caller.user.id, id);
+    return atDesk(caller, tripId, (desk) => work(desk, requireStay(desk.trip, id.toLowerCase())));
+  }
+
+  route(endpoints.addStay, ({ body: { tripId, extendTrip, ...input }, ...caller }) =>
+    atDesk(caller, tripId, (desk) => putStay(desk, { ...input, id: randomUUID() }, extendTrip)),
+  );
+  route(endpoints.reviseStay, ({ params, body: { extendTrip, ...patch }, ...caller }) =>
+    withStay(caller, params.id, (desk, { id, ...old }) =>
+      putStay(desk, { ...parseInput(stayInputSchema, { ...old, ...patch }), id }, extendTrip),
+    ),
+  );
+  route(endpoints.deleteStay, ({ params, ...caller }) =>
+    withStay(caller, params.id, (desk, { id }) => removeBooking(desk, id)),
+  );
+}
+
+async function putStay(
+  desk: Desk,
+  stay: StayInput & { id: string },
+  extendTrip: boolean,
+): Promise<Stay & { leftOut: PlanItem[] }> {
+  const leftOut = await applyChange(desk, withinTrip(desk.trip, { stays: [stay] }, extendTrip));
+  const saved = requireStay(await desk.trips.read(desk.trip, desk.tx), stay.id);
+  return { ...saved, leftOut: leftOut.map(({ item }) => item) };
+}
+
+function requireStay({ stays }: TripDetail, id: string): Stay {
+  const stay = stays.find((each) => each.id === id);
+  if (!stay) throw notFound('stay');
+  return stay;
+}
