@@ -81,7 +81,7 @@ export const WORTH = {
   /** The very first come before the rest, when a trip is too short for them all. */
   byRank: [2, 1.5, 1.25, 1.1],
   interest: 2.7,
-  children: { great: 2, fine: 0.85, dull: 0.45, no: 0 },
+  children: { great: 2.4, fine: 0.8, dull: 0.35, no: 0 },
   teenagers: { great: 1.35, fine: 1, dull: 0.7, no: 0 },
   /** Zoos, aquariums and theme parks. */
   amusements: { toddler: 1.7, child: 1.7, teenager: 1.2, adult: 0.6 },
@@ -91,6 +91,9 @@ export const WORTH = {
   /** A hike where people come to walk, or a beach where they come to swim. */
   inRhythm: 1.6,
   coldBeach: 0.35,
+  /** An hour at a lesser sight that is a treat for the children or for one of the interests. */
+  treat: 200,
+  daysForEachTreat: 2,
   seenInLastPlan: 0.45,
   idea: 30,
   ideaBesideSights: 6,

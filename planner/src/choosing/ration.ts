@@ -1,11 +1,12 @@
+import type { Sight } from '@daymark/core/places/venue';
 import { sightLoad } from '@daymark/core/trips/capacity';
 
 import { sumOf } from '../collections';
 import type { Stretch } from '../frames/frame';
 import type { Ground } from '../setting/locale';
 import type { Setting } from '../setting/setting';
-import { LONG_STAY, SHARE, VARIETY } from '../tuning';
-import { isHighlight, worthOf } from './worth';
+import { LONG_STAY, SHARE, VARIETY, WORTH } from '../tuning';
+import { isHighlight, suitabilityOf, worthOf } from './worth';
 
 /** How a ground's sights are rationed, so that a long stay is as good at its end as at its start. */
 export type Ration = {
@@ -14,6 +15,8 @@ export type Ration = {
   /** Multiplies each sight's worth, and so how far people will go for it. */
   eagerness: number;
   isScarce: boolean;
+  /** A few sights that are just for these travellers, which the famous ones would crowd out. */
+  treats: Sight[];
   /** When the guide is too thin for the stay, these days get an outline in place of its sights. */
   ideaDays: Stretch[];
 };
@@ -34,12 +37,26 @@ export function rationOf(setting: Setting, ground: Ground, stretches: Stretch[])
       Math.ceil(sights.filter(isHighlight).length / days) + 1,
     ),
     isScarce: isScarce && !isOuting,
+    treats: treatsAmong(setting, sights, Math.round(days / WORTH.daysForEachTreat)),
     ideaDays:
       ground.areas.length === 0 || isOuting
         ? []
         : everySoOften(stretches, 1 - evenShare / Math.min(fullDay, LONG_STAY.leastSightMinutes)),
     eagerness: isScarce || isOuting ? LONG_STAY.worthFactor : 1,
   };
+}
+
+function treatsAmong(setting: Setting, sights: Sight[], count: number): Sight[] {
+  const { interests } = setting.brief.preferences;
+  const appeal = (sight: Sight): number => sight.fame * suitabilityOf(setting, sight);
+  const lesser = sights
+    .filter((sight) => !isHighlight(sight) && sight.bestTime !== 'evening')
+    .sort((one, other) => appeal(other) - appeal(one));
+  const forChildren = lesser.filter(
+    ({ children }) => setting.party.hasYoungChildren && children === 'great',
+  );
+  const forInterests = lesser.filter(({ tags }) => tags.some((tag) => interests.includes(tag)));
+  return [...forChildren.slice(0, count + 1), ...forInterests.slice(0, count)];
 }
 
 /** So great a share of the days, evenly spaced, and never the first. */

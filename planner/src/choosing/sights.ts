@@ -12,7 +12,7 @@ import type { Candidate, Window } from './candidate';
 import { ownSightsIn } from './picks';
 import type { Ration } from './ration';
 import { plainActivity, sittingMinutes, visitWindows, within } from './windows';
-import { isEssential, isHighlight, seasonFactor, worthOf } from './worth';
+import { forLengthOf, isEssential, isHighlight, seasonFactor, worthOf } from './worth';
 
 /** A ground's sights, and those of the traveller's own that belong there. */
 export function sightCandidates(setting: Setting, ground: Ground, ration: Ration): Candidate[] {
@@ -26,10 +26,11 @@ function guidedCandidate(
   setting: Setting,
   ground: Ground,
   sight: Sight,
-  { eagerness, isScarce, ideaDays }: Ration,
+  { eagerness, isScarce, ideaDays, treats }: Ration,
 ): Candidate {
   const isPicked = setting.brief.pickedSights.includes(sight.id);
-  const usualWorth = worthOf(setting, ground, sight) * eagerness;
+  const asTreat = treats.includes(sight) ? forLengthOf(sight, WORTH.treat) : 0;
+  const usualWorth = Math.max(asTreat, worthOf(setting, ground, sight)) * eagerness;
   const isUrgent = isEssential(sight, ground);
   const minutes = sittingMinutes(sight);
   const costOn = ({ day, dayIndex, isUnsure }: Stretch): number =>

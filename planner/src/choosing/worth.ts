@@ -26,8 +26,12 @@ export function isEssential(sight: Sight, { sights }: Ground): boolean {
 }
 
 /** What a sight is worth to anyone. */
-export function renownOf({ fame, minutes }: Sight): number {
-  return (WORTH.byFame[fame - 1] ?? 0) * (minutes / 60) ** WORTH.lengthExponent;
+export function renownOf(sight: Sight): number {
+  return forLengthOf(sight, WORTH.byFame[sight.fame - 1] ?? 0);
+}
+
+export function forLengthOf({ minutes }: Sight, worthOfAnHour: number): number {
+  return worthOfAnHour * (minutes / 60) ** WORTH.lengthExponent;
 }
 
 /** What a sight is worth to these travellers: 0 if it does not suit them at all. */

@@ -1,3 +1,4 @@
+import { findConflicts } from '@daymark/core/plan/conflicts';
 import { durationOf, type Meal, type PlanItem, spanOf, startOf } from '@daymark/core/plan/item';
 import { venueOf } from '@daymark/core/plan/surroundings';
 import type { Span } from '@daymark/core/time/clock';
@@ -41,8 +42,10 @@ export function standingCandidate(
       worth: worth + (isOwnDay ? REPAIR.sameDay : 0),
       isPicked: mayRunLate,
     };
+    const mayKeepTime =
+      canStayPut(setting, stretch, item) && (isTheirs || !isShutOut(setting, stretch, item));
     return [
-      ...(canStayPut(setting, stretch, item) ? [sameTime(item, wanted.worth)] : []),
+      ...(mayKeepTime ? [sameTime(item, wanted.worth)] : []),
       ...(isPinned ? [] : visitWindows(setting, stretch, wanted, minutes)),
     ];
   };
@@ -102,4 +105,9 @@ function canStayPut({ travelMinutes }: Setting, stretch: Stretch, item: PlanItem
     start >= freeAt + travelMinutes(from, spot ?? from) &&
     end <= span[1] - travelMinutes(spot ?? to, to)
   );
+}
+
+/** Its day may have moved to a date with other hours, or less light. */
+function isShutOut({ surroundings }: Setting, { day }: Stretch, item: PlanItem): boolean {
+  return findConflicts({ ...day, items: [item] }, surroundings).length > 0;
 }
