@@ -133,7 +133,7 @@ function followMovedBookings(standing: Day[], days: Day[]): PlanItem[] {
 }
 
 /** A day that the traveller has named keeps its name. */
-function retitle(setting: Setting, standing: Day[], days: Day[]): PlanEdit[] {
+export function retitle(setting: Setting, standing: Day[], days: Day[]): PlanEdit[] {
   return days.flatMap((day, index): PlanEdit | [] => {
     const old = standing[index];
     if (!old || old === day || old.summary !== titleOf(setting, old)) return [];
