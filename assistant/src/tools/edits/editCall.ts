@@ -104,3 +104,9 @@ export type Activity = z.infer<typeof activitySchema>;
 export type When = z.infer<typeof whenSchema>;
 export type Reshaping = z.infer<typeof reshapingSchema>;
 export type EditCall = z.infer<typeof editCallSchema>;
+
+/** What one tool is told. */
+export type Asked<Tool extends EditCall['tool']> = Omit<
+  Extract<EditCall, { tool: Tool }>,
+  'tool' | 'itemId'
+>;

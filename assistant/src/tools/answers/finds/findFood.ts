@@ -6,14 +6,12 @@ import { type Part, sayList, sentences } from '../../../wording/sentences';
 import type { Said } from '../answer';
 import type { CallOf } from '../answerCall';
 import { mentionsIn } from '../cues';
-import { dishNamed, foodFit, foodWordsIn } from './foodWords';
+import { dishNamed, foodFit, foodWordsIn, PRICE_BANDS } from './foodWords';
 import { sayFood } from './sayFood';
 import { frameSearch, type Search, searchOnMap } from './search';
 import { type Brief, shortlist } from './shortlist';
 
 type Call = CallOf<'findFood'>;
-
-const PRICE_BANDS = { cheap: [1, 2], special: [3, 4] };
 
 /** In minutes that it is worth going further. */
 const MERIT = {

@@ -1,9 +1,8 @@
-import type { Sight } from '@daymark/core/places/venue';
 import { everyItem } from '@daymark/core/plan/day';
 
 import type { Situation } from '../../../situation';
 import { sayList, sentences } from '../../../wording/sentences';
-import type { SightKind } from '../../arguments';
+import { isOfKind } from '../../sightKinds';
 import type { Said } from '../answer';
 import type { CallOf } from '../answerCall';
 import { frameSearch, searchOnMap } from './search';
@@ -57,17 +56,4 @@ export function findSights(situation: Situation, call: CallOf<'findSights'>): Sa
     mapQuery: wanted,
     footnote: (kind !== undefined || !search.isLocal) && already,
   });
-}
-
-function isOfKind(
-  sight: Sight,
-  { categories, tags, setting, isForChildren, isFree }: SightKind,
-): boolean {
-  return (
-    (categories.length === 0 || categories.includes(sight.category)) &&
-    (tags.length === 0 || tags.some((tag) => sight.tags.includes(tag))) &&
-    (!setting || sight.setting === setting) &&
-    (!isForChildren || sight.children === 'great') &&
-    (!isFree || sight.price === 0)
-  );
 }

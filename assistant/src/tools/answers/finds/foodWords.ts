@@ -44,6 +44,8 @@ const SOLD_BY: [asked: string, cuisines: string][] = [
   ['michelin tasting gourmet', 'fine-dining kaiseki'],
 ];
 
+export const PRICE_BANDS = { cheap: [1, 2], special: [3, 4] };
+
 /** How surely a place has what one word asks for. */
 const FIT = { listed: 3, mentioned: 2, likely: 1, none: 0 };
 
