@@ -104,7 +104,7 @@ export const WORTH = {
 };
 
 export const COST = {
-  offBestTime: { morning: 14, afternoon: 12, sunset: 45 },
+  offBestTime: { morning: 14, afternoon: 12, sunset: 65 },
   marketAfterMorning: 70,
   outdoorsInHeat: 90,
   outdoorsInDark: 40,

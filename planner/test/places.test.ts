@@ -142,6 +142,18 @@ describe('a place with no guide', () => {
     expect(sightsIn(trip)[0]!.id).toMatch(/^london:/);
   });
 
+  it('keeps its sights to itself when it is a stop as well as a day trip', () => {
+    const trip = tripFor(atlas, {
+      stops: [
+        ['lisbon', 4],
+        ['Sintra', 1],
+      ],
+      pickedSights: ['lisbon:pena-palace'],
+    });
+    expect(trip.days.map(({ summary }) => summary)).not.toContain('Day trip to Sintra');
+    expect(trip.unplaced).toEqual([]);
+  });
+
   it('uses what another guide knows of it', () => {
     expect(sightsIn(plan('Sintra', 1)).map(({ name }) => name)).toContain('Pena Palace');
   });

@@ -6,7 +6,7 @@ import type { StackRoutes } from './routes';
 export const navigatorRef = createNavigationContainerRef<StackRoutes>();
 
 export function isInStack(name: keyof StackRoutes): boolean {
-  return navigatorRef.getRootState().routes.some((route) => route.name === name);
+  return navigatorRef.getRootState()?.routes.some((route) => route.name === name) ?? false;
 }
 
 /** Resolves when a screen has gone, however it was left. */

@@ -30,6 +30,22 @@ export type Locale = {
   outings: Outing[];
 };
 
+/** One for each place. Where one stop is another's day trip, its sights belong to that stop alone. */
+export function createLocales(atlas: Atlas, places: Place[]): Map<string, Locale> {
+  const locales = new Map<string, Locale>();
+  const isClaimed = ({ sights }: Ground): boolean =>
+    sights.length > 0 &&
+    [...locales.values()].some(({ town }) => town.sights[0]?.id === sights[0]?.id);
+  for (const place of places) {
+    if (locales.has(place.id)) continue;
+    const locale = createLocale(atlas, place);
+    locales.set(place.id, isClaimed(locale.town) ? { ...locale, town: bareGround(place) } : locale);
+  }
+  for (const locale of locales.values())
+    locale.outings = locale.outings.filter((outing) => !isClaimed(outing));
+  return locales;
+}
+
 export function createLocale(atlas: Atlas, place: Place): Locale {
   const guide = atlas.findGuide(place.id);
   const mealTimes = atlas.mealTimesIn(place.country);

@@ -16,7 +16,7 @@ import {
 
 import type { Brief } from '../brief';
 import { SLACK } from '../tuning';
-import { createLocale, type Locale } from './locale';
+import { createLocales, type Locale } from './locale';
 
 export type Party = {
   youngest: AgeBand;
@@ -82,13 +82,15 @@ export function findSight({ surroundings }: Setting, id?: string | null): Sight 
 }
 
 function lookUpStops(atlas: Atlas, brief: Brief): Setting['stops'] {
-  const locales = new Map<string, Locale>();
+  const locales = createLocales(
+    atlas,
+    brief.stops.map(({ place }) => place),
+  );
   let nextDay = 0;
-  const [first, ...later] = brief.stops.map(({ place, nights }): Stop => {
-    const locale = locales.get(place.id) ?? createLocale(atlas, place);
-    locales.set(place.id, locale);
+  const [first, ...later] = brief.stops.flatMap(({ place, nights }): Stop | [] => {
+    const locale = locales.get(place.id);
     nextDay += nights;
-    return { locale, firstDay: nextDay - nights, nights };
+    return locale ? { locale, firstDay: nextDay - nights, nights } : [];
   });
   if (!first) throw new RangeError('A trip needs at least one stop');
   return [first, ...later];

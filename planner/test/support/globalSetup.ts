@@ -1,8 +1,6 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { execFileSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
 
-import { buildAtlas } from '@daymark/atlas/build/buildAtlas';
 import type { TestProject } from 'vitest/node';
 
 declare module 'vitest' {
@@ -11,10 +9,9 @@ declare module 'vitest' {
   }
 }
 
-/** The real guides are compiled once, for all the test files. */
-export default async function setup(project: TestProject) {
-  const outDir = await mkdtemp(join(tmpdir(), 'daymark-planner-'));
-  await buildAtlas({ outDir, destinationsFile: join(outDir, 'destinations.json') });
-  project.provide('atlasDir', outDir);
-  return () => rm(outDir, { recursive: true, force: true });
+const ROOT_URL = new URL('../../..', import.meta.url);
+
+export default function setup(project: TestProject) {
+  execFileSync('npm', ['run', '--silent', 'build', '--', 'atlas'], { cwd: ROOT_URL });
+  project.provide('atlasDir', fileURLToPath(new URL('dist/atlas', ROOT_URL)));
 }

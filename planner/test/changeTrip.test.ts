@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+
+import { everyDay, everyItem, findItem } from '@daymark/core/plan/day';
+import { applyEdits } from '@daymark/core/plan/edits';
+import { createItem, venueIdOf } from '@daymark/core/plan/item';
+import { addDays } from '@daymark/core/time/dates';
+import type { TripDetail } from '@daymark/core/trips/trip';
+import { describe, expect, it } from 'vitest';
+
+import { changeTrip } from '../src/changeTrip';
+import { isSubstance } from '../src/repair/itemKinds';
+import { atlas, conflictsIn, plan, skeletonOf, visitsOn } from './support/plans';
+import { booking, tripFor } from './support/trips';
+
+/** Moves the first and the last date, each by so many days. */
+function shift(trip: TripDetail, first: number, last: number) {
+  const dates = { startDate: addDays(trip.startDate, first), endDate: addDays(trip.endDate, last) };
+  const { bookings, stays } = trip;
+  const { carried, edits, leftOut } = changeTrip(atlas, trip, { bookings, stays, dates });
+  return { leftOut, after: applyEdits(carried, edits).plan };
+}
+
+const paris = plan('paris', 4);
+
+describe('changed dates', () => {
+  it.each([1, 2, 3, 4, 5, 6, 14])(
+    'keep every item when moved by %i days, and get round closures',
+    (days) => {
+      for (const trip of [paris, plan('lisbon', 3)]) {
+        const { after, leftOut } = shift(trip, days, days);
+        const gone = everyItem(trip).filter(
+          (item) => isSubstance(item) && !findItem(after, item.id),
+        );
+        expect([leftOut, gone, conflictsIn(after)]).toEqual([[], [], []]);
+      }
+    },
+  );
+
+  it.each([
+    [0, 2],
+    [-2, 0],
+    [-1, 1],
+  ])(
+    'plan new days (%i, %i) with no repeats, and leave the others on their dates',
+    (first, last) => {
+      const { after, leftOut } = shift(paris, first, last);
+      const venueIds = everyItem(after).flatMap((item) => venueIdOf(item) ?? []);
+      expect(new Set(venueIds).size).toBe(venueIds.length);
+      expect(
+        after.days
+          .slice(Math.abs(first))
+          .slice(0, 4)
+          .map(({ id, date }) => id + date),
+      ).toEqual(paris.days.map(({ id, date }) => id + date));
+      for (const day of after.days) {
+        expect(visitsOn(day).length).toBeGreaterThan(0);
+        expect([day.items.filter(({ meal }) => meal).length, day.summary === '']).toEqual([
+          2,
+          false,
+        ]);
+      }
+      expect(skeletonOf(after.departure!)).toEqual(['check-out', 'bags']);
+      expect([leftOut, conflictsIn(after)]).toEqual([[], []]);
+    },
+  );
+
+  it('leave a booking on its real date', () => {
+    const zone = 'Europe/Paris';
+    const landing = booking(
+      'flight',
+      ['Oslo', '2027-04-13 07:00', zone],
+      ['Orly', '2027-04-13 09:30', zone],
+    );
+    const { after } = shift(plan('paris', 4, { bookings: [landing] }), -1, -1);
+    const dates = everyDay(after).filter(({ items }) => items.some(({ bookingId }) => bookingId));
+    expect(dates.map(({ date }) => date)).toEqual(['2027-04-13']);
+  });
+
+  it.each([
+    [7, 7, [3, 2]],
+    [-1, 2, [4, 4]],
+    [2, -1, [1, 1]],
+    [3, 0, [2]],
+    [0, -5, [0]],
+  ])("keep each stop's nights as far as they can (%i, %i)", (first, last, nights) => {
+    const trip = tripFor(atlas, {
+      stops: [
+        ['lisbon', 3],
+        ['porto', 2],
+      ],
+    });
+    const { after } = shift(trip, first, last);
+    expect([after.stops.map((stop) => stop.nights), conflictsIn(after)]).toEqual([nights, []]);
+  });
+
+  it("keep the traveller's own item on a day that becomes the last", () => {
+    const item = createItem({
+      id: randomUUID(),
+      dayId: paris.days[2]!.id,
+      kind: 'rest',
+      title: 'Coffee with Ana',
+      startTime: '10:00',
+      endTime: '10:45',
+      origin: 'traveller',
+    });
+    const { after } = shift(applyEdits(paris, [{ op: 'add', item }]).plan, 0, -2);
+    expect(findItem(after, item.id)).toMatchObject({
+      dayId: after.departure!.id,
+      startTime: '10:00',
+    });
+  });
+});
