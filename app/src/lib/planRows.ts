@@ -4,6 +4,7 @@ import type { Day, Plan } from '@daymark/core/plan/day';
 import { durationOf, type PlanItem } from '@daymark/core/plan/item';
 import { approachesOf } from '@daymark/core/plan/legs';
 import { venueOf } from '@daymark/core/plan/surroundings';
+import { pickedIds } from '@daymark/core/trips/picks';
 import type { TripDetail } from '@daymark/core/trips/trip';
 
 import type { Emblem } from '@/components/views/IconBadge';
@@ -37,7 +38,7 @@ export function planRowsOf(trip: TripDetail, day: Day, format: Formatter): PlanR
     warnings: conflicts
       .filter(({ itemId }) => itemId === item.id)
       .map((conflict) => describeConflict(conflict, format)),
-    isPicked: item.sightId !== null && trip.pickedSights.includes(item.sightId),
+    isPicked: pickedIds(trip).some((id) => id === item.sightId),
     onward: approaches[index + 1],
   }));
 }

@@ -1,4 +1,7 @@
+import type { Sight } from '@daymark/core/places/venue';
 import { foldText } from '@daymark/core/text';
+
+import { venueWords } from '@/words/venue';
 
 /** Whether each typed word begins a word of the names, whatever the case and accents. */
 export function matchesSearch(query: string, names: string[]): boolean {
@@ -6,4 +9,8 @@ export function matchesSearch(query: string, names: string[]): boolean {
   return foldText(query)
     .split(' ')
     .every((word) => text.includes(` ${word}`));
+}
+
+export function matchesSight(query: string, { name, aliases, areaName, category }: Sight): boolean {
+  return matchesSearch(query, [name, ...aliases, areaName, venueWords.categories[category]]);
 }

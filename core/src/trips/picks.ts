@@ -41,3 +41,7 @@ export type Unplaced = z.infer<typeof unplacedSchema>;
 export function countPicks({ pickedSights, ownSights }: Picks): number {
   return pickedSights.length + ownSights.length;
 }
+
+export function pickedIds({ pickedSights, ownSights }: Picks): string[] {
+  return [...pickedSights, ...ownSights.map(({ id }) => id)];
+}

@@ -24,9 +24,8 @@ import { Skeleton } from '@/components/views/Skeleton';
 import type { PlanEditor } from '@/hooks/usePlanEditor';
 import { useSights } from '@/hooks/useSights';
 import { weekdayName } from '@/lib/format';
-import { matchesSearch } from '@/lib/search';
+import { matchesSight } from '@/lib/search';
 import { planWords } from '@/words/plan';
-import { venueWords } from '@/words/venue';
 
 const ROW_HEIGHTS = [62, 62, 62, 62];
 
@@ -79,14 +78,7 @@ function Candidates({ trip, day, onAddOwn, onAdd, onOpen }: CandidatesProps): Re
   const name = text.trim();
   const planned = new Set(everyItem(trip).map(({ sightId }) => sightId));
   const sights = (data ?? [])
-    .filter((sight) =>
-      matchesSearch(name, [
-        sight.name,
-        ...sight.aliases,
-        sight.areaName,
-        venueWords.categories[sight.category],
-      ]),
-    )
+    .filter((sight) => matchesSight(name, sight))
     .sort((one, other) => Number(planned.has(one.id)) - Number(planned.has(other.id)));
 
   return (

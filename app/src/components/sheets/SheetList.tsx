@@ -5,12 +5,18 @@ import { View } from 'react-native';
 import { GroupedRow } from '@/components/views/RowGroup';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 
-type Props<Item> = { items: Item[]; header?: ReactNode; renderRow: (item: Item) => ReactNode };
+type Props<Item> = {
+  items: Item[];
+  header?: ReactNode;
+  footer?: ReactNode;
+  renderRow: (item: Item) => ReactNode;
+};
 
 /** The virtualised card of rows in a tall sheet. */
 export function SheetList<Item extends { id: string }>({
   items,
   header,
+  footer,
   renderRow,
 }: Props<Item>): ReactNode {
   const { bottom } = useScreenEdges();
@@ -20,6 +26,7 @@ export function SheetList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottom }}
       ListHeaderComponent={<View className="gap-3 pb-2">{header}</View>}
+      ListFooterComponent={footer ? <View className="gap-2 pt-2">{footer}</View> : null}
       renderItem={({ item, index }) => (
         <GroupedRow index={index} count={items.length}>
           {renderRow(item)}

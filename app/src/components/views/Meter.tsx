@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-type Props = { label: string; value: number; max: number };
+const FILLS = { accent: 'bg-accent', rest: 'bg-rest', meal: 'bg-meal', danger: 'bg-danger' };
 
-export function Meter({ label, value, max }: Props): ReactNode {
+export type MeterTone = keyof typeof FILLS;
+
+type Props = { label: string; value: number; max: number; tone?: MeterTone };
+
+export function Meter({ label, value, max, tone = 'accent' }: Props): ReactNode {
   return (
     <View
       accessible
@@ -15,7 +19,7 @@ export function Meter({ label, value, max }: Props): ReactNode {
       className="h-1.5 overflow-hidden rounded-full bg-fill"
     >
       <View
-        className="h-full rounded-full bg-accent"
+        className={`h-full rounded-full ${FILLS[tone]}`}
         style={{ width: `${Math.min(1, value / max) * 100}%` }}
       />
     </View>

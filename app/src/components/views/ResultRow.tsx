@@ -10,16 +10,18 @@ import { type Emblem, IconBadge } from './IconBadge';
 type Props = PropsWithChildren<{
   title: string;
   detail: string;
+  /** A third line. */
+  note?: { text: string; tone: 'secondary' | 'danger' };
   emblem: Emblem;
   onPress: () => void;
 }>;
 
 /** A place or sight in a list. Its children sit at the end, and may be buttons of their own. */
-export function ResultRow({ title, detail, emblem, onPress, children }: Props): ReactNode {
+export function ResultRow({ title, detail, note, emblem, onPress, children }: Props): ReactNode {
   return (
     <View className="flex-row items-center pr-2">
       <Tappable
-        label={spoken(title, detail)}
+        label={spoken(title, detail, note?.text)}
         className="flex-1 flex-row items-center gap-2.5 py-2.5 pl-3.5 pr-1"
         onPress={onPress}
       >
@@ -31,6 +33,11 @@ export function ResultRow({ title, detail, emblem, onPress, children }: Props): 
           <Text variant="caption" tone="secondary">
             {detail}
           </Text>
+          {note && (
+            <Text variant="caption" tone={note.tone}>
+              {note.text}
+            </Text>
+          )}
         </View>
       </Tappable>
       {children}

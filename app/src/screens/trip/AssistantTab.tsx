@@ -5,6 +5,7 @@ import { Composer } from '@/components/assistant/Composer';
 import { MessageList } from '@/components/assistant/MessageList';
 import { Suggestions } from '@/components/assistant/Suggestions';
 import { Welcome } from '@/components/assistant/Welcome';
+import { TripPicker } from '@/components/picks/TripPicker';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { Column, useContentStyle } from '@/components/views/Screen';
 import { Skeleton } from '@/components/views/Skeleton';
@@ -18,7 +19,7 @@ import { useAssistantTab } from './useAssistantTab';
 const MESSAGE_HEIGHTS = [44, 160, 44];
 
 export function AssistantTab({ trip }: TripTabProps): ReactNode {
-  const { chat, history, sender } = useAssistantTab(trip);
+  const { chat, history, sender, sheet, handleCloseSheet } = useAssistantTab(trip);
   const contentStyle = useContentStyle();
   const { bottom } = useScreenEdges();
   const isOnline = useIsOnline();
@@ -53,6 +54,7 @@ export function AssistantTab({ trip }: TripTabProps): ReactNode {
           <Composer tripId={trip.id} onSend={chat.onSend} />
         </Column>
       </View>
+      {sheet?.kind === 'picker' && <TripPicker trip={trip} onClose={handleCloseSheet} />}
     </>
   );
 }

@@ -1,0 +1,81 @@
+import { pickLoad, type Travellers } from '@daymark/core/trips/capacity';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/text/Text';
+import { Card } from '@/components/views/Card';
+import { Meter, type MeterTone } from '@/components/views/Meter';
+import { isTicked, type Selection } from '@/lib/selection';
+import { dotted } from '@/words/grammar';
+import { pickWords } from '@/words/picks';
+
+import type { PickerStop } from './pickerStops';
+import { isClosedThroughout } from './tripHours';
+import { useSightsInReach } from './useSightsInReach';
+
+const EASY_LOAD = 0.7;
+const PERCENT = 100;
+
+type Props = {
+  stop: PickerStop;
+  travellers: Travellers;
+  selection: Selection;
+  /** The picks of the whole trip. The bar is this stop's alone. */
+  count: number;
+  isOnlyStop: boolean;
+};
+
+type Fit = { text: string; tone: MeterTone; share: number };
+
+export function FitMeter({ stop, travellers, selection, count, isOnlyStop }: Props): ReactNode {
+  const { data: sights = [] } = useSightsInReach(stop.place);
+  const picked = sights.filter(({ id }) => isTicked(selection, id));
+  const open = picked.filter(({ hours }) => !isClosedThroughout(hours, stop.dates));
+  const own = selection.ownSights.filter(
+    ({ id, placeId }) => placeId === stop.place.id && isTicked(selection, id),
+  );
+  const { text, tone, share } = fitOf(
+    pickLoad([...open, ...own], stop.nights ?? 1, travellers),
+    stop.nights,
+  );
+
+  return (
+    <Card className="gap-2">
+      <View
+        aria-live="polite"
+        className="flex-row flex-wrap items-baseline justify-between gap-x-3"
+      >
+        <Text variant="heading">{pickWords.count(count)}</Text>
+        <Text variant="caption" tone={tone === 'danger' ? tone : 'secondary'} className="shrink">
+          {dotted(!isOnlyStop && stop.place.name, text)}
+        </Text>
+      </View>
+      <Meter
+        label={pickWords.fit.label}
+        tone={tone}
+        value={Math.round(share * PERCENT)}
+        max={PERCENT}
+      />
+      {open.length < picked.length && (
+        <Text variant="caption" tone="danger">
+          {pickWords.fit.closed(picked.length - open.length)}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function fitOf(load: number, nights: number | null): Fit {
+  const words = pickWords.fit;
+  if (nights === null)
+    return {
+      text: words.undated(Math.ceil(load)),
+      tone: 'accent',
+      share: load / Math.max(1, Math.ceil(load)),
+    };
+  const days = Math.max(1, nights);
+  if (load > 1)
+    return { text: words.over(Math.ceil(load * days) - nights), tone: 'danger', share: 1 };
+  if (load > EASY_LOAD) return { text: words.snug(days), tone: 'meal', share: load };
+  return { text: load === 0 ? words.empty(days) : words.easy(days), tone: 'rest', share: load };
+}
