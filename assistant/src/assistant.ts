@@ -7,7 +7,14 @@ import type { DialogueMemory } from './dialogue/memory';
 import { rememberQuestion, rememberReply, rememberTalk } from './dialogue/remember';
 import { runCalls, type SearchHotels } from './dialogue/runCalls';
 import { type Scene, sceneOf } from './dialogue/scene';
-import { type Act, askConsent, NOT_UNDERSTOOD, sayQuestion, sayTalk } from './dialogue/talk';
+import {
+  type Act,
+  askConsent,
+  NOT_UNDERSTOOD,
+  ONLY_WONDERING,
+  sayQuestion,
+  sayTalk,
+} from './dialogue/talk';
 import type { ToolCall } from './dialogue/toolCall';
 import type { Question } from './dialogue/unclear';
 import type { Situation } from './situation';
@@ -97,7 +104,9 @@ async function takeTurn(
     first.request.intent === 'thanks'
       ? scene.memory
       : rememberReply(requests, calls, reply, scene, wants);
-  return { reply, memory, passport: passportTold(first.request, scene) };
+  const text =
+    first.request.intent === 'musing' ? `${reply.text}\n\n${ONLY_WONDERING}` : reply.text;
+  return { reply: { ...reply, text }, memory, passport: passportTold(first.request, scene) };
 }
 
 function questionOf({ request: { intent }, confidence, question }: Decision): Question | undefined {

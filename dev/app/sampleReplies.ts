@@ -19,7 +19,8 @@ export function sampleReply(trip: TripDetail, text: string, tier: Tier): Reply {
     return { topic: 'booking', text: 'Shall I add this train?', proposal: sampleTrain(trip) };
   if (says('dinner')) {
     const distance = { from: 'your hotel', mode: 'walk', minutes: 6, km: 0.4 } as const;
-    const places = [{ name: tavern.name, venue: tavern, date: trip.startDate, distance }];
+    const grill = { ...tavern, id: 'lisbon:sample-grill', name: 'Sample Grill' };
+    const places = [{ name: grill.name, venue: grill, date: trip.startDate, distance }];
     return { topic: 'find-food', text: 'This one is close by.', places };
   }
   if (says('pick')) {

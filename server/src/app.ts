@@ -34,7 +34,7 @@ export type AppParts = HttpOptions & {
   atlas: Atlas;
   planner: Planner;
   accounts: AccountParts;
-  assistant?: Assistant;
+  assistant: Assistant;
 };
 
 export type App = {
@@ -78,7 +78,7 @@ export async function createApp({
   bookingAidRoutes(route, atlas);
   stayRoutes(route, db, changes);
   generationRoutes(route, generation);
-  if (assistant) chatRoutes(route, createChatService({ db, atlas, assistant, trips }));
+  chatRoutes(route, createChatService({ db, atlas, assistant, trips }));
 
   return {
     http,

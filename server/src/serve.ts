@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 
+import { openAssistant } from '@daymark/assistant/assistant';
 import { openAtlas } from '@daymark/atlas/openAtlas';
 import closeWithGrace from 'close-with-grace';
 
@@ -8,6 +9,7 @@ import { type App, createApp } from './app';
 import type { Database } from './db/database';
 import { openDatabase } from './db/openDatabase';
 import type { Sellers } from './features/billing/seller';
+import { openLanguageModel } from './features/chat/languageModel';
 import { startPlannerPool } from './features/generation/plannerPool';
 import { createLog } from './log';
 import { readSettings, type Settings } from './settings';
@@ -46,6 +48,7 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
   const log = createLog(settings.LOG_LEVEL);
   const atlasDir = join(distDir, 'atlas');
   const atlas = openAtlas(atlasDir);
+  const model = await openLanguageModel(settings, log);
 
   // Started first, so that its threads warm up while the database opens.
   const workerFile = join(distDir, 'server', 'worker.js');
@@ -61,6 +64,7 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
     db: connection.db,
     atlas,
     planner,
+    assistant: openAssistant(join(distDir, 'assistant'), { model }),
     accounts,
     log,
     corsOrigins: settings.CORS_ORIGINS,

@@ -42,6 +42,10 @@ const settingsSchema = z.object({
     .default([]),
   RATE_LIMIT_SCALE: wholeNumber(1, 1_000_000).default(1),
   PLANNER_THREADS: wholeNumber(1, 64).default(availableParallelism() > 2 ? 2 : 1),
+  MODEL_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
+  MODEL_NAME: z.string().optional(),
+  MODEL_API_KEY: z.string().optional(),
+  MODEL_TIMEOUT_MS: wholeNumber(100, 12_000).default(8000),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   ...accountSettings,
 });

@@ -102,7 +102,7 @@ describe('Assistant', () => {
       screen.getByText(/0.4 km · 6 min on foot from your hotel\sMon: 12:00 – 23:00/),
     ).toBeOnTheScreen();
     await tap('Add to plan');
-    expect(screen.getByText('Add Sample Tavern on Mon 10 May')).toBeOnTheScreen();
+    expect(screen.getByText('Add Sample Grill on Mon 10 May')).toBeOnTheScreen();
 
     await say('is it delayed?');
     await tap('Live departures');
@@ -156,8 +156,9 @@ describe('Assistant', () => {
     expect(screen.getByText('message 30')).toBeOnTheScreen();
     expect(screen.queryByText('message 12')).toBeNull();
 
-    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+    const list = screen.UNSAFE_getAllByType(FlatList).at(-1)!;
+    fireEvent(list, 'endReached');
     await wait();
-    expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(60);
+    expect(list.props.data).toHaveLength(60);
   });
 });

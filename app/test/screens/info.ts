@@ -46,12 +46,13 @@ describe('Info', () => {
   });
 
   it('answers for a passport that is chosen offline, and tells the account later', async () => {
-    await openInfo();
+    const path = await openInfo();
     await setConnected(false);
     const choose = async (typed: string, country: string) => {
       await tap(/^Your passport, /);
       await type('Search countries', typed);
       await tap(country);
+      await relaunch(path);
     };
     await choose('brazil', 'Brazil');
     expect(screen.getByText('You may need a visa')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import type { Random } from '@daymark/planner/solver/random';
 
 import type { Finder } from '../understanding/entities/cursor';
 import { nameTypeSchema } from '../understanding/entities/entity';
-import { commonFinders, findTerms, type Term } from '../understanding/entities/findTerms';
+import { allFinders, findTerms, type Term } from '../understanding/entities/findTerms';
 import { type Intent, isEdit, isQuestion } from '../understanding/intents';
 import { isWord, tokenise } from '../understanding/text/tokens';
 import type { Corpus, Example } from './examples';
@@ -43,10 +43,9 @@ const findStandIn: Finder = (cursor) => {
   return type ? { type: nameTypeSchema.parse(type), anchors: [] } : undefined;
 };
 
-const FINDERS = [
+const FINDERS = allFinders({ numbered: DATES.slice(0, -1), all: DATES, today: '2027-05-11' }, [
   findStandIn,
-  ...commonFinders({ numbered: DATES.slice(0, -1), all: DATES, today: '2027-05-11' }),
-];
+]);
 
 /** An example with more choices of words stands for more sentences, so it is drawn more often. */
 export function drawSamples(example: Example, slots: Corpus['slots'], random: Random): Sample[] {

@@ -1,5 +1,5 @@
 import { isEdit, isQuestion } from '../understanding/intents';
-import type { Request } from '../understanding/request';
+import { mentionsOf, type Request } from '../understanding/request';
 import type { Reading } from '../understanding/understand';
 import { editCalls } from './calls/editCalls';
 import { questionCall } from './calls/questionCalls';
@@ -17,15 +17,20 @@ export type Decision = {
 
 const GUESSES_TRIED = 4;
 const LEAST_CHANCE_TRIED = 0.04;
+/** A guess that finds nothing to act on is this much less likely to be what was meant. */
+const WITHOUT_SUBJECT = 0.4;
 
 export function resolve(request: Request, scene: Scene, confidence = 1): Decision {
   const { intent } = request;
   try {
     if (isEdit(intent)) return { request, confidence, calls: editCalls(intent, request, scene) };
+    // Someone who wonders aloud about a sight is best helped by hearing what it is.
+    const asks =
+      intent === 'musing' && mentionsOf(request, 'item', 'venue').length > 0 ? 'what' : intent;
     return {
       request,
       confidence,
-      calls: isQuestion(intent) ? [questionCall(intent, request, scene)] : [],
+      calls: isQuestion(asks) ? [questionCall(asks, request, scene)] : [],
     };
   } catch (error) {
     if (error instanceof Unclear)
@@ -40,17 +45,25 @@ export function decide({ guesses, ...said }: Reading, scene: Scene): Decision {
   const tried = guesses
     .slice(0, GUESSES_TRIED)
     .filter(({ chance }, place) => place === 0 || chance >= LEAST_CHANCE_TRIED);
+  let total = 1;
   for (const { intent, chance } of tried) {
-    const decision = resolve({ ...said, intent }, scene, chance);
+    const resolved = resolve({ ...said, intent }, scene);
+    const lacksSubject = resolved.question?.wants === 'thing' && !resolved.question.about;
+    const decision = { ...resolved, confidence: lacksSubject ? chance * WITHOUT_SUBJECT : chance };
+    total -= chance - decision.confidence;
     const outcome = JSON.stringify([
       decision.calls,
       decision.question?.text,
       ['yes', 'undo'].includes(intent) && intent,
     ]);
     const same = outcomes.get(outcome);
-    outcomes.set(outcome, same ? { ...same, confidence: same.confidence + chance } : decision);
+    outcomes.set(
+      outcome,
+      same ? { ...same, confidence: same.confidence + decision.confidence } : decision,
+    );
   }
-  return [...outcomes.values()].reduce((best, each) =>
-    each.confidence > best.confidence ? each : best,
+  const best = [...outcomes.values()].reduce((most, each) =>
+    each.confidence > most.confidence ? each : most,
   );
+  return { ...best, confidence: best.confidence / total };
 }

@@ -69,7 +69,19 @@ function intentOf({ guesses }: Reading): Intent {
 function isAmendment(reading: Reading, last: Request): boolean {
   const intent = intentOf(reading);
   const families = new Set(reading.mentions.map(familyOf));
-  if (intent === 'amend') return true;
+  if (
+    ['when', 'how-long', 'why'].includes(last.intent) &&
+    !families.has('thing') &&
+    mentionsOf(last, 'item').length + mentionsOf(reading, 'time', 'minutes', 'number').length > 0
+  )
+    return false;
+  if (
+    intent === 'amend' ||
+    (last.intent === 'find-hotels' &&
+      intent === 'remark' &&
+      mentionsOf(reading, 'money', 'number').length > 0)
+  )
+    return true;
   if (intent === 'cheaper') return SEARCHES.includes(last.intent) && !families.has('day');
   if (families.has('thing'))
     return (

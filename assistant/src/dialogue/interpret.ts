@@ -1,11 +1,11 @@
 import type { Intent } from '../understanding/intents';
-import type { Model } from '../understanding/model/model';
-import { mentionsOf } from '../understanding/request';
+import { type Model, reweigh } from '../understanding/model/model';
+import { mentionsOf, says } from '../understanding/request';
 import { type Reading, understand } from '../understanding/understand';
 import { keepCall } from './calls/editCalls';
 import { decide, type Decision, resolve } from './decide';
 import { followUp } from './followUp';
-import type { Scene } from './scene';
+import { plannedItems, type Scene } from './scene';
 import { isEditCall, type ToolCall } from './toolCall';
 
 const UNPROMPTED = 0.2;
@@ -17,7 +17,7 @@ export function interpret(model: Model, scene: Scene, text: string): Decision[] 
   const continued = first && readings.length === 1 ? followUp(first, scene) : undefined;
   return (
     continued?.map((request) => resolve(request, scene)) ??
-    readings.map((reading) => decide(standingAlone(reading), scene))
+    readings.map((reading) => decide(standingAlone(reading, scene), scene))
   );
 }
 
@@ -59,22 +59,27 @@ function supersedes(call: ToolCall, other: ToolCall): boolean {
 /** "Yes" and "no" are unlikely when nothing waits for either. */
 function inContext(reading: Reading, { memory }: Scene): Reading {
   if (memory.hasProposed || memory.asked) return reading;
-  const weighed = reading.guesses.map(({ intent, chance }) => ({
-    intent,
-    chance: intent === 'yes' || intent === 'no' ? chance * UNPROMPTED : chance,
-  }));
-  const total = weighed.reduce((sum, { chance }) => sum + chance, 0);
   return {
     ...reading,
-    guesses: weighed
-      .map(({ intent, chance }) => ({ intent, chance: chance / total }))
-      .sort((a, b) => b.chance - a.chance),
+    guesses: reweigh(reading.guesses, (intent) =>
+      intent === 'yes' || intent === 'no' ? UNPROMPTED : 1,
+    ),
   };
 }
 
-/** With nothing to correct, a bare name or day is a question about it. */
-function standingAlone(reading: Reading): Reading {
+/** With nothing to correct, a bare name or day is a question about it, and a bare time a new one for "it". */
+function standingAlone(reading: Reading, scene: Scene): Reading {
+  const isOfFocus =
+    plannedItems(scene.memory.focus, scene).length > 0 &&
+    mentionsOf(reading, 'item', 'venue').length === 0;
   const about = (): Intent | undefined => {
+    if (isOfFocus && mentionsOf(reading, 'minutes').length > 0) return 'length';
+    if (
+      isOfFocus &&
+      (mentionsOf(reading, 'time').length > 0 ||
+        says(reading, ['instead', 'make it', 'make that', 'better']))
+    )
+      return 'move';
     if (mentionsOf(reading, 'item', 'venue', 'outing', 'area', 'choice').length > 0) return 'what';
     if (mentionsOf(reading, 'food', 'diet').length > 0) return 'find-food';
     if (mentionsOf(reading, 'kind').length > 0) return 'find-sights';

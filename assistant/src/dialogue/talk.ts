@@ -11,6 +11,9 @@ export const NOT_UNDERSTOOD: Reply = {
   choices: ['Show me the whole trip', 'What should I book ahead?', 'What can you do?'],
 };
 
+export const ONLY_WONDERING =
+  "I've changed nothing. If you'd like to see how it would work out, ask for the change: you get a preview, and can discard it.";
+
 /** What each edit does, to finish "Do you want me to …?". */
 const DEEDS: Record<EditIntent, string> = {
   add: 'add that to the plan',
@@ -90,7 +93,7 @@ export function sayTalk(intent: Intent, hasProposed: boolean): { reply: Reply; a
       return {
         reply: {
           topic: 'plan',
-          text: "I've changed nothing. If you'd like to see how it would work out, ask for the change: you get a preview, and can discard it.",
+          text: ONLY_WONDERING,
         },
       };
     case 'remark':

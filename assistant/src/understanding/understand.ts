@@ -5,7 +5,7 @@ import { Message } from './clauses/message';
 import { calendarOf } from './entities/calendar';
 import type { Finder } from './entities/cursor';
 import type { Mention } from './entities/entity';
-import { commonFinders, findTerms, type Term } from './entities/findTerms';
+import { allFinders, findTerms, type Term } from './entities/findTerms';
 import { gazetteerOf } from './entities/gazetteer';
 import { findDish, findName } from './entities/names';
 import { townFinder } from './entities/towns';
@@ -52,9 +52,10 @@ export function readTerms(vocabulary: Vocabulary, situation: Situation, text: st
     (_, at, all) => at < MOST_TOKENS_AN_END || at >= all.length - MOST_TOKENS_AN_END,
   );
   const finders: Finder[] = [
-    ...commonFinders(calendarOf(situation)),
-    (cursor) => findName(cursor, gazetteer, vocabulary),
-    (cursor) => findDish(cursor, gazetteer),
+    ...allFinders(calendarOf(situation), [
+      (cursor) => findName(cursor, gazetteer, vocabulary),
+      (cursor) => findDish(cursor, gazetteer),
+    ]),
     townFinder(situation.atlas, vocabulary),
   ];
   return findTerms(repairSpelling(tokens, vocabulary, gazetteer.words), finders);

@@ -76,10 +76,10 @@ export function hotelCall(request: Request, scene: Scene): HotelCall {
         checkIn,
         checkOut: last === checkIn ? addDays(checkIn, nights || 1) : last,
       }),
-    mostANight: mentionsOf(request, 'money', 'number').find(
+    maxNightlyPrice: mentionsOf(request, 'money', 'number').find(
       ({ amount }) => amount >= LEAST_NIGHTLY_PRICE,
     )?.amount,
-    fewestStars: stars && stars >= 1 && stars <= 5 ? Math.floor(stars) : undefined,
+    minStars: stars && stars >= 1 && stars <= 5 ? Math.floor(stars) : undefined,
     sort: hotelOrder(request),
   };
 }

@@ -1,19 +1,20 @@
-import { editIntentSchema, type Intent, isQuestion } from '../intents';
+import { editIntentSchema, type Intent, isEdit, isQuestion } from '../intents';
 import type { Guess } from '../model/model';
 import { phrases } from '../text/phrases';
 import { isFragment } from './fragments';
 import type { Message } from './message';
 import type { Range } from './segments';
+import { hasCommand } from './stance';
 
 /** A stretch that asks for one thing. A gapped one takes its verb from the clause before. */
 export type Clause = { range: Range; guesses: Guess[]; isGapped?: boolean };
 
 const LIKELY = 0.55;
 const SURE = 0.85;
+const CERTAIN = 0.95;
 /** Past this, a message is a story or a paste, and is read as one. */
 const MOST_SEGMENTS = 16;
 
-const EDITS = editIntentSchema.options;
 const ITEM_EDITS = editIntentSchema.extract([
   'add',
   'swap',
@@ -47,7 +48,7 @@ export function findClauses(message: Message): Clause[] {
     return [whole];
 
   const clauses = withGapping(message, rejoin(message, groupBySubject(message)));
-  const edits = clauses.filter((clause) => chanceOf(clause, EDITS) > LIKELY);
+  const edits = clauses.filter((clause) => asksForEdit(message, clause));
   if (edits.length === 0) return [whole, ...furtherQuestions(message, whole)];
   if (isRetracted(message))
     return [{ range: message.whole, guesses: [{ intent: 'keep', chance: 1 }] }];
@@ -57,6 +58,24 @@ export function findClauses(message: Message): Clause[] {
   );
   if (asked.length > 1) return asked;
   return [{ range: message.whole, guesses: blend(whole.guesses, edits[0]?.guesses ?? []) }];
+}
+
+/** Among several, a clause is an edit only if it is plainly one. "We'll be full from breakfast" adds no breakfast. */
+function asksForEdit(message: Message, clause: Clause): boolean {
+  const [best, next] = clause.guesses;
+  if (!best || !isEdit(best.intent)) return false;
+  const symbols = message.symbols(clause.range);
+  const isBareAdd =
+    best.intent === 'add' &&
+    !clause.isGapped &&
+    !hasCommand(symbols) &&
+    !symbols.includes('@venue') &&
+    !symbols.includes('@time');
+  const isOfThing = message.isAbout(clause.range, [...PLANNED, '@venue']);
+  return (
+    best.chance + (isOfThing && next && isEdit(next.intent) ? next.chance : 0) >
+    (isBareAdd ? CERTAIN : LIKELY)
+  );
 }
 
 function chanceOf({ guesses }: Clause, intents: readonly Intent[]): number {
@@ -138,8 +157,11 @@ function isOneRequest(message: Message, first: Range, second: Range): boolean {
     message.isAbout(first, PLANNED) !== message.isAbout(second, PLANNED) ||
     !message.isAbout(both, PLANNED);
   const newThings = message.symbols(both).filter((symbol) => symbol === '@venue').length;
+  if (!message.isAbout(both, SUBJECTS) && message.chance(both, ['exchange']) > LIKELY) return true;
+  const keepsFirst = message.chance(first, ['shorter', 'longer', 'length', 'move']) > SURE;
   if (
     isSwap &&
+    !keepsFirst &&
     newThings < 2 &&
     !hasOwnTime(second) &&
     message.chance(both, ['swap', 'closed']) > LIKELY

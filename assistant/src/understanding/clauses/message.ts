@@ -2,8 +2,10 @@ import type { Term } from '../entities/findTerms';
 import { roleAfter } from '../entities/roles';
 import type { Intent } from '../intents';
 import { type Input, toInputs } from '../model/features';
-import { classify, findPhrase, type Guess, type Model } from '../model/model';
+import { classify, type Guess, type Model } from '../model/model';
+import { phraseIn } from './phrase';
 import { type Range, splitSegments } from './segments';
+import { weighByStance } from './stance';
 
 /** A message's terms, any stretch of which can be classified. */
 export class Message {
@@ -25,7 +27,10 @@ export class Message {
   guesses(range: Range): Guess[] {
     const guesses =
       this.guessed.get(range.join()) ??
-      classify(this.model.classifier, this.inputs.slice(...range));
+      weighByStance(
+        classify(this.model.classifier, this.inputs.slice(...range)),
+        this.segmentsIn(range).map((segment) => this.symbols(segment)),
+      );
     this.guessed.set(range.join(), guesses);
     return guesses;
   }
@@ -52,13 +57,8 @@ export class Message {
   }
 
   phrase([from, to]: Range): Range | undefined {
-    const found = findPhrase(this.model.tagger, this.inputs.slice(from, to));
-    if (!found) return undefined;
-    // The "wine" of "wine tasting" is part of the title.
-    const isQualified =
-      found[0] > 0 &&
-      ['@food', '@kind', '@nationality'].includes(this.terms[from + found[0] - 1]?.symbol ?? '');
-    return [from + found[0] - Number(isQualified), from + found[1]];
+    const found = phraseIn(this.inputs.slice(from, to), this.model);
+    return found && [from + found[0], from + found[1]];
   }
 
   typed([from, to]: Range): string {

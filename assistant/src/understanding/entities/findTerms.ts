@@ -20,8 +20,8 @@ export type Term = {
   entity?: Entity;
 };
 
-/** The finders that need nothing of a trip but its dates. */
-export function commonFinders(calendar: Calendar): Finder[] {
+/** Every finder, in order of precedence. `nameFinders` know the names of one trip. */
+export function allFinders(calendar: Calendar, nameFinders: Finder[]): Finder[] {
   const dayFinders = [findNumberedDay, findCountedDay, findRelativeDay, findManyDays, findDate];
   return [
     findPosition,
@@ -36,6 +36,7 @@ export function commonFinders(calendar: Calendar): Finder[] {
     findMonth,
     findStay,
     findEverydayWord,
+    ...nameFinders,
     findCountry,
     findCode,
   ];

@@ -7,7 +7,7 @@ const CUES = phraseTable<Role>({
   to: 'to, into, onto, for, with, ->, towards',
   from: 'from, off, out of, between, currently on, leaving',
   before:
-    'before, ahead of, prior to, in front of, earlier than, precede, precedes, on the way to, on our way to, before we go to, before going to, before we see, before we do, before visiting, before we have',
+    'before, between @item and, between @meal and, ahead of, prior to, in front of, earlier than, precede, precedes, on the way to, on our way to, before we go to, before going to, before we see, before we do, before visiting, before we have',
   after: `after, following, behind, later than, follow, follows, post, done with, done at, finish, finish at, finished with, finished at,
     after we see, after we visit, after visiting, after seeing, after we have had, after we have seen, after we leave, after we have done`,
   near: 'near, near to, near of, nearby, around, round, close to, close by, closer to, next to, beside, area of, distance of, distance from, distance to, far from, opposite, along, overlooking, @kind on, @kind at, @kind by, @food by, @food at',

@@ -68,7 +68,10 @@ function isLedToTime(cursor: Cursor): boolean {
   if (lead === 'for' && (TAKES_A_PARTY.includes(earlier) || cursor.sees(['one', 'two'])))
     return false;
   if (cursor.peek() === 'one' && !['at', 'to', 'until', 'by'].includes(lead)) return false;
-  return LEADS.includes(lead) || (lead === 'and' && cursor.peek(-3) === 'between');
+  return (
+    LEADS.includes(lead) ||
+    (lead === 'and' && (cursor.peek(-3) === 'between' || cursor.peek(1) === 'on'))
+  );
 }
 
 /** What makes a time of the 4 in "4-5pm" and "4 in the afternoon". */

@@ -16,7 +16,7 @@ const CUES = phraseTable({
   instead: 'instead, rather, lieu, prefer',
   extend: 'extend, lengthen, prolong, stretch, expand, longer, linger, dawdle, savour',
   shorten:
-    'shorten, trim, shrink, condense, compress, curtail, halve, shorter, quicker, brief, shave, quick, truncate',
+    'shorten, trim, shrink, condense, compress, curtail, halve, shorter, quicker, shave, truncate',
   keep: 'keep, stay, remain, retain, untouched, unchanged, preserve',
   want: 'want, need, wish, fancy, keen, dying, desperate, eager',
   dislike: 'hate, dislike, detest, loathe, despise',
@@ -31,7 +31,7 @@ const CUES = phraseTable({
     'kid, child, children, toddler, niece, nephew, teenager, teen, grandchildren, granddaughter, grandson, grandkid, youngster, twins, baby',
   eat: 'eat, restaurant, food, hungry, starving, peckish, famished, bite, eatery, dining, cuisine, meal, grub, craving, ravenous',
   hotel:
-    'hotel, hostel, accommodation, lodging, motel, guesthouse, suite, airbnb, resort, inn, ryokan, digs, pension',
+    'hotel, hostel, vacancy, accommodation, lodging, motel, guesthouse, suite, airbnb, resort, inn, ryokan, digs, pension',
   ride: 'flight, train, bus, ferry, coach, plane, sleeper, cruise, eurostar, shinkansen, tgv, flixbus, amtrak, hydrofoil, frecciarossa, italo, ouigo, thalys, nozomi, ave, nightjet',
   booked: 'booked, reserved, bought, purchased, paid',
   taxi: 'taxi, cab, uber, lyft, minicab',
@@ -44,6 +44,8 @@ const CUES = phraseTable({
     'safe, safety, dangerous, unsafe, crime, pickpocket, scam, advisory, theft, thieves, mugged',
   suppose:
     'hypothetically, hypothetical, theoretically, theory, suppose, supposing, curiosity, curious',
+  event:
+    'class, lesson, workshop, course, masterclass, tasting, tour, ceremony, appointment, meeting, concert, gig, match, session, crawl, recital, performance, festival, experience',
   wrong: 'wrong, disagree, nonsense, mistaken',
 });
 

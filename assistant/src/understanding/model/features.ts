@@ -80,7 +80,8 @@ export function clauseFeatures(inputs: readonly Input[]): Features {
 
 /** One term among its neighbours. */
 export function termFeatures(inputs: readonly Input[], at: number): Features {
-  const near = (offset: number): string => inputs[at + offset]?.symbol ?? PAUSE;
+  const near = (offset: number): string =>
+    inputs[at + offset]?.cue ?? inputs[at + offset]?.symbol ?? PAUSE;
   const windows = [
     [],
     [0],

@@ -65,6 +65,18 @@ export function classify(classifier: Classifier, inputs: readonly Input[]): Gues
   );
 }
 
+/** The same guesses in the light of further evidence. */
+export function reweigh(guesses: Guess[], weightOf: (intent: Intent) => number): Guess[] {
+  const weighed = guesses.map(({ intent, chance }) => ({
+    intent,
+    chance: chance * weightOf(intent),
+  }));
+  const total = weighed.reduce((sum, { chance }) => sum + chance, 0);
+  return weighed
+    .map(({ intent, chance }) => ({ intent, chance: chance / total }))
+    .sort((a, b) => b.chance - a.chance);
+}
+
 /** The run of terms most like a title, a dish or a note, if any is. */
 export function findPhrase(
   tagger: LinearModel,

@@ -1,0 +1,109 @@
+import { type Intent, isEdit } from '../intents';
+import { cueOf } from '../model/cues';
+import { type Guess, reweigh } from '../model/model';
+import { phrases } from '../text/phrases';
+
+/** What is left of an edit's chance when the grammar says that it was not asked for. */
+const NOT_ASKED = 0.02;
+const REACH_OF_NEGATION = 5;
+
+const VERBS = new Map<string | undefined, Intent[]>([
+  ['#remove', ['remove', 'cancel-day-trip']],
+  ['#add', ['add']],
+  ['#put', []],
+  ['#move', ['move', 'earlier', 'later']],
+  ['#swap', ['swap', 'exchange']],
+]);
+
+const ASKS =
+  phrases(`did, does, do we, do i, do you, have we, have you, has, is, are, am, was, were, will we, should we, should i,
+  what, when, where, which, who, why, how, anything on, anything planned`);
+/** Questions in form only. */
+const SUGGESTS =
+  phrases(`how about, what about, why not, why do not, what do you say, is it possible, is possible, is better, is too, is not,
+  is it ok, is it alright, is there any, is there a way, is there room, is there time, is there space, is there a chance, are you able, are we able,
+  do you think you, do you mind, when you, where you, who needs, who wants, are you trying, is that all, is that it, how could you`);
+const NARRATORS = phrases(
+  'he, she, they, friend, friends, sister, brother, parents, colleague, neighbour, cousin, who',
+);
+const REPORTS = phrases('said, says, saying, told, tells, suggested, suggests, thinks, reckons');
+const REJECTIONS = phrases('no, nope, nah, wrong, disagree, nonsense');
+const ORDERS = phrases('it, that, them, fix, please, change, make');
+
+/** The classifier sees "remove" and a sight. This sees "did you remove", "never remove" and "he says remove, but no". */
+export function weighByStance(guesses: Guess[], segments: string[][]): Guess[] {
+  const verbs = segments.flatMap((segment, place) =>
+    segment.flatMap((word, at) => {
+      const intents = VERBS.get(cueOf(word));
+      return intents
+        ? [
+            {
+              intents,
+              isLive:
+                isLive(segment, at) && !isDisowned(segment.slice(0, at), segments.slice(place + 1)),
+            },
+          ]
+        : [];
+    }),
+  );
+  const isOnlyAsking =
+    !verbs.some((verb) => verb.isLive && verb.intents.length > 0) && asksOnly(segments);
+  const isUnasked = (intent: Intent): boolean => {
+    const own = verbs.filter(({ intents }) => intents.includes(intent));
+    return (
+      (isOnlyAsking && isEdit(intent)) ||
+      (own.length > 0 && !own.some((verb) => verb.isLive) && !hasLaterOrder(segments))
+    );
+  };
+  return reweigh(guesses, (intent) => (isUnasked(intent) ? NOT_ASKED : 1));
+}
+
+/** Whether a stretch tells the Assistant to do something, in so many words. */
+export function hasCommand(symbols: string[]): boolean {
+  return symbols.some(
+    (word) =>
+      VERBS.has(cueOf(word)) ||
+      cueOf(word) === '#want' ||
+      ['like', 'love', 'let', 'book', 'make', 'give'].includes(word),
+  );
+}
+
+function isLive(segment: string[], at: number): boolean {
+  const lead = segment.slice(Math.max(at - REACH_OF_NEGATION, 0), at);
+  const isNegated =
+    /\b(not|never|no need)( (ever|to|you|want|dare|going|need|even))*$/.test(lead.join(' ')) &&
+    !lead.includes('why');
+  const isNarrated = (segment[at] ?? '').endsWith('ed') && NARRATORS.includes(lead.at(-1) ?? '');
+  return !isNegated && !isNarrated && !isQuestion(segment);
+}
+
+function isDisowned(lead: string[], later: string[][]): boolean {
+  const last = later.at(-1) ?? [];
+  return lead.some((word) => REPORTS.includes(word)) && REJECTIONS.includes(last.at(-1) ?? '');
+}
+
+function isQuestion(segment: string[]): boolean {
+  const opens = (openers: string[]): boolean =>
+    openers.some((opener) => `${segment.join(' ')} `.startsWith(`${opener} `));
+  return opens(ASKS) && !opens(SUGGESTS);
+}
+
+function asksOnly(segments: string[][]): boolean {
+  if (segments.length > 1 && ['right', 'correct'].includes(segments.at(-1)?.join() ?? ''))
+    return true;
+  const telling = segments.filter((segment) => segment.some((symbol) => symbol.startsWith('@')));
+  return telling.length > 0 && telling.every(isQuestion) && !hasLaterOrder(segments);
+}
+
+/** The "put it on Friday" of "Why did you move it? Put it on Friday". */
+function hasLaterOrder(segments: string[][]): boolean {
+  return segments
+    .slice(1)
+    .some(
+      (segment) =>
+        !isQuestion(segment) &&
+        !['i', 'we', 'it', 'leave', 'keep', 'regretted', 'loved'].includes(segment[0] ?? '') &&
+        segment.length > 1 &&
+        segment.some((word) => ORDERS.includes(word)),
+    );
+}
