@@ -30,6 +30,11 @@ it.each([
     'Leave at least one night for each stop',
   ],
   [{ childAges: [4] }, 'childAges', 'There are more ages than children'],
+  [
+    { endDate: '2027-05-10', arrivalTime: '15:00', departureTime: '10:00' },
+    'departureTime',
+    'On a one-day trip, leave later than you arrive',
+  ],
 ])('names the field at fault in %j', (change, field, message) => {
   expect(tripRequestSchema.safeParse({ ...REQUEST, ...change }).error?.issues).toMatchObject([
     { path: [field], message },

@@ -18,6 +18,11 @@ export function fakeTrips(world: World): Partial<ApiClient> {
         request.requestKey,
       );
     },
+    suggestDates: async ({ body }) => {
+      const request = tripRequestSchema.parse({ ...body, adults: 1 });
+      const trip = queuedTrip(request, placeWithId(request.placeId), world.user.id);
+      return { startDate: trip.startDate, endDate: trip.endDate, reason: trip.datesReason ?? '' };
+    },
     regenerateTrip: async ({ params, body }) =>
       startPlanning(world, found(world.trips.get(params.id)), body.requestKey),
     listTrips: async () => ({

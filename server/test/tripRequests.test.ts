@@ -117,3 +117,23 @@ test('picked dates are inside the month and not in the past', async () => {
   expect(trip.days).toHaveLength(4);
   expect(trip.datesReason).toBeTruthy();
 });
+
+const FLEXIBLE = { placeId: 'lisbon', month: '2031-05', nights: 3 };
+
+test('suggested dates are those that the built trip gets', async () => {
+  const guest = await server.login('guest');
+  const { reason, ...dates } = await guest.suggestDates({ body: FLEXIBLE });
+  const trip = await guest.build({ ...NO_DATES, ...FLEXIBLE });
+  expect(trip).toMatchObject({ ...dates, datesReason: reason });
+});
+
+test.each([
+  ['month', { month: '2020-01' }],
+  ['laterStops', { laterStops: [{ placeId: 'tokyo', nights: 3 }] }],
+])('a date suggestion names an invalid %s', async (field, fields) => {
+  const guest = await server.login('guest');
+  await expect(guest.suggestDates({ body: { ...FLEXIBLE, ...fields } })).rejects.toMatchObject({
+    status: 400,
+    fields: { [field]: expect.any(String) },
+  });
+});

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { tripRequestSchema } from '../trips/request';
+import { dateSuggestionRequestSchema, tripRequestSchema } from '../trips/request';
 import { tripDetailSchema, tripSchema } from '../trips/trip';
 import { emptySchema, type Endpoints, idParamsSchema } from './endpoint';
 
@@ -15,6 +15,15 @@ export const tripEndpoints = {
     rate: 'costly',
     body: tripRequestSchema,
     reply: generationSchema,
+  },
+  suggestDates: {
+    summary: 'The dates that a trip would get inside a month, and why. It spends no plan',
+    method: 'POST',
+    path: '/trips/suggest-dates',
+    access: 'guest',
+    rate: 'costly',
+    body: dateSuggestionRequestSchema,
+    reply: tripSchema.pick({ startDate: true, endDate: true }).extend({ reason: z.string() }),
   },
   regenerateTrip: {
     summary: 'Spend a plan on different days for a trip, or retry one that failed',

@@ -38,10 +38,24 @@ export type TripRequest = z.output<typeof requestFieldsSchema>;
 type Fault = [field: keyof TripRequest, message: string];
 
 /** What the trip builder sends. The form and the server both check it with this schema. */
-export const tripRequestSchema = requestFieldsSchema.superRefine((request, context) => {
-  const fault = findDatesFault(request) ?? findCountFault(request);
+export const tripRequestSchema = requestFieldsSchema.superRefine((request, context) =>
+  addFault(
+    context,
+    findDatesFault(request) ?? findStopsFault(request) ?? findPreferencesFault(request),
+  ),
+);
+
+/** The fields of a request that "Pick dates for me" depends on. */
+export const dateSuggestionRequestSchema = requestFieldsSchema
+  .pick({ placeId: true, laterStops: true, month: true, nights: true, pickedSights: true })
+  .required({ month: true, nights: true })
+  .superRefine((request, context) => addFault(context, findStopsFault(request)));
+
+export type DateSuggestionRequest = z.output<typeof dateSuggestionRequestSchema>;
+
+function addFault(context: z.RefinementCtx, fault: Fault | undefined): void {
   if (fault) context.addIssue({ code: 'custom', path: [fault[0]], message: fault[1] });
-});
+}
 
 export function requestedNights({
   startDate,
@@ -68,11 +82,20 @@ export function findDatesFault({
   return undefined;
 }
 
-function findCountFault(request: TripRequest): Fault | undefined {
+function findStopsFault(
+  request: Pick<TripRequest, 'laterStops' | 'startDate' | 'endDate' | 'nights'>,
+): Fault | undefined {
   const laterNights = request.laterStops.reduce((sum, { nights }) => sum + nights, 0);
   if (laterNights > 0 && laterNights >= requestedNights(request))
     return ['laterStops', 'Leave at least one night for each stop'];
-  if (request.childAges.length > request.children)
-    return ['childAges', 'There are more ages than children'];
+  return undefined;
+}
+
+function findPreferencesFault(request: TripRequest): Fault | undefined {
+  const { childAges, children, arrivalTime, departureTime } = request;
+  if (childAges.length > children) return ['childAges', 'There are more ages than children'];
+  const isOneDay = requestedNights(request) === 0;
+  if (isOneDay && arrivalTime && departureTime && departureTime <= arrivalTime)
+    return ['departureTime', 'On a one-day trip, leave later than you arrive'];
   return undefined;
 }

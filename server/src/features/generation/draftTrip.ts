@@ -3,8 +3,12 @@ import type { User } from '@daymark/core/accounts/user';
 import type { Place } from '@daymark/core/places/place';
 import { wallClockAt } from '@daymark/core/time/zones';
 import { preferencesSchema } from '@daymark/core/trips/preferences';
-import { requestedNights, type TripRequest } from '@daymark/core/trips/request';
-import { pickDates } from '@daymark/planner/pickDates';
+import {
+  type DateSuggestionRequest,
+  requestedNights,
+  type TripRequest,
+} from '@daymark/core/trips/request';
+import { pickDates, type PickedDates } from '@daymark/planner/pickDates';
 
 import { fieldError } from '../../http/apiError';
 import type { NewTrip } from '../trips/store';
@@ -16,12 +20,13 @@ const MAX_NAMES_IN_TITLE = 3;
 const nameList = new Intl.ListFormat('en-GB');
 
 type Dates = Pick<NewTrip, 'startDate' | 'endDate' | 'datesReason'>;
+type Itinerary = Pick<TripRequest, keyof DateSuggestionRequest | 'startDate' | 'endDate'>;
 
 /** Turns the builder's request into a trip, refusing what only the atlas or the final dates can fault. */
 export function draftTrip(atlas: Atlas, user: User, request: TripRequest): Omit<NewTrip, 'status'> {
   const stops = findStops(atlas, request);
   const places = stops.map(({ place }) => place);
-  const dates = settleDates(atlas, user, request, stops);
+  const dates = resolveDates(atlas, user, request);
   checkPicks(atlas, request, places);
   checkBookings(request.bookings, dates);
   checkStays(request.stays, dates);
@@ -38,7 +43,7 @@ export function draftTrip(atlas: Atlas, user: User, request: TripRequest): Omit<
   };
 }
 
-function findStops(atlas: Atlas, request: TripRequest): StoredStops {
+function findStops(atlas: Atlas, request: Itinerary): StoredStops {
   const find = (placeId: string, field: string): Place => {
     const place = atlas.findPlace(placeId);
     if (!place) throw fieldError(field, 'That place was not found. Search for it again');
@@ -53,10 +58,16 @@ function findStops(atlas: Atlas, request: TripRequest): StoredStops {
   return [{ place: first, nights }, ...later];
 }
 
-function settleDates(atlas: Atlas, user: User, request: TripRequest, stops: StoredStops): Dates {
-  const { startDate, endDate, month } = request;
+function resolveDates(atlas: Atlas, user: User, request: TripRequest): Dates {
+  const { startDate, endDate } = request;
   if (startDate && endDate) return { startDate, endDate };
+  const { reason, ...dates } = suggestDates(atlas, user, request);
+  return { ...dates, datesReason: reason };
+}
 
+export function suggestDates(atlas: Atlas, user: User, request: Itinerary): PickedDates {
+  const { month } = request;
+  const stops = findStops(atlas, request);
   // A date that has passed at either end of the journey is no use.
   const atHome = wallClockAt(new Date(), user.homeTimeZone).date;
   const there = wallClockAt(new Date(), stops[0].place.timeZone).date;
@@ -70,7 +81,7 @@ function settleDates(atlas: Atlas, user: User, request: TripRequest, stops: Stor
       today: atHome > there ? atHome : there,
     });
   if (!picked) throw fieldError('month', 'Too few days are left in that month. Choose a later one');
-  return { startDate: picked.startDate, endDate: picked.endDate, datesReason: picked.reason };
+  return picked;
 }
 
 export function titleOf(places: Place[]): string {

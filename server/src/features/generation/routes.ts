@@ -8,6 +8,7 @@ export function generationRoutes(route: Router, generation: GenerationService): 
   for (const path of [endpoints.generateTrip.path, '/trips']) {
     route({ ...endpoints.generateTrip, path }, ({ user, body }) => generation.generate(user, body));
   }
+  route(endpoints.suggestDates, ({ user, body }) => generation.suggestDates(user, body));
   route(endpoints.regenerateTrip, ({ user, params, body }) =>
     generation.regenerate(user, params.id, body.requestKey),
   );

@@ -1,7 +1,8 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { User } from '@daymark/core/accounts/user';
 import { countPicks } from '@daymark/core/trips/picks';
-import type { TripRequest } from '@daymark/core/trips/request';
+import type { DateSuggestionRequest, TripRequest } from '@daymark/core/trips/request';
+import type { PickedDates } from '@daymark/planner/pickDates';
 
 import type { Database, Transaction } from '../../db/database';
 import { requireAccess } from '../../http/access';
@@ -12,13 +13,14 @@ import { insertStaysBookedElsewhere } from '../stays/store';
 import type { TripService } from '../trips/service';
 import { insertTrip, reviseTrip } from '../trips/store';
 import { lockUser } from '../users/store';
-import { draftTrip } from './draftTrip';
+import { draftTrip, suggestDates } from './draftTrip';
 import type { Runner } from './runner';
 import { findByRequestKey, type Generation, queueJob } from './store';
 
 const QUEUED = { status: 'generating', stage: 'queued', generationFailed: false } as const;
 
 export type GenerationService = {
+  suggestDates(user: User, request: DateSuggestionRequest): PickedDates;
   generate(user: User, request: TripRequest): Promise<Generation>;
   regenerate(user: User, tripId: string, requestKey?: string): Promise<Generation>;
 };
@@ -47,6 +49,8 @@ export function createGenerationService({ db, atlas, trips, runner }: Tools): Ge
   }
 
   return {
+    suggestDates: (user, request) => suggestDates(atlas, user, request),
+
     generate: (user, request) =>
       startOnce(user, request.requestKey, async (tx) => {
         if (countPicks(request) > 0) requireAccess(user, 'premium');
