@@ -7,9 +7,16 @@ import { commonWords } from '@/words/common';
 
 import type { FieldProps } from './types';
 
-type Props = FieldProps<string | null> & { options: readonly Option<string>[] };
+/** An option whose value is null clears the field. */
+type Props<Value> = FieldProps<Value | null> & { options: readonly Option<Value | null>[] };
 
-export function ChoiceField({ label, icon, value, options, onChange }: Props): ReactNode {
+export function ChoiceField<Value extends string | number>({
+  label,
+  icon,
+  value,
+  options,
+  onChange,
+}: Props<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
@@ -18,6 +25,7 @@ export function ChoiceField({ label, icon, value, options, onChange }: Props): R
         label={label}
         icon={icon}
         value={chosen?.label ?? commonWords.choose}
+        isDefaultValue={chosen?.value === null}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -8,6 +8,7 @@ import {
 
 import { RowGroup } from '@/components/views/RowGroup';
 
+import { ChipsField } from './ChipsField';
 import { ChoiceField } from './ChoiceField';
 import { DateField } from './DateField';
 import { DateRangeField } from './DateRangeField';
@@ -23,6 +24,7 @@ const FIELD_KINDS = {
   text: TextField,
   stepper: StepperField,
   choice: ChoiceField,
+  chips: ChipsField,
   segments: SegmentsField,
   toggle: ToggleField,
   date: DateField,

@@ -20,7 +20,7 @@ type Props<Value> = {
   onClose: () => void;
 };
 
-export function ChoiceSheet<Value extends string>({
+export function ChoiceSheet<Value extends string | number | null>({
   title,
   subtitle,
   options,
@@ -34,7 +34,7 @@ export function ChoiceSheet<Value extends string>({
         <RowGroup>
           {options.map((option) => (
             <Tappable
-              key={option.value}
+              key={String(option.value)}
               label={spoken(option.label, option.detail)}
               role="radio"
               aria-checked={option.value === value}

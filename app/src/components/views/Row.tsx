@@ -33,14 +33,23 @@ export function Row({ label, detail, icon, isDestructive, children }: RowProps):
   );
 }
 
-type LinkRowProps = Omit<RowProps, 'children'> & Action & { value?: string };
+type LinkRowProps = Omit<RowProps, 'children'> &
+  Action & {
+    value?: string;
+    /** Draws `value` in grey, for an optional field that has not been set. */
+    isDefaultValue?: boolean;
+  };
 
-export function LinkRow({ value, onPress, ...row }: LinkRowProps): ReactNode {
+export function LinkRow({ value, isDefaultValue, onPress, ...row }: LinkRowProps): ReactNode {
   return (
     <Tappable label={spoken(row.label, value, row.detail)} onPress={onPress}>
       <Row {...row}>
         {!!value && (
-          <Text variant="value" tone="accent" className="max-w-[55%] text-right">
+          <Text
+            variant={isDefaultValue ? 'subtitle' : 'value'}
+            tone={isDefaultValue ? 'secondary' : 'accent'}
+            className="max-w-[55%] text-right"
+          >
             {value}
           </Text>
         )}
