@@ -1,12 +1,11 @@
+import { type ServerProcess, startServerProcess } from '@daymark/dev/serverProcess';
 import { expect, test as base } from '@playwright/test';
 
-import { type Server, startServer } from './server';
-
-export const test = base.extend<object, { server: Server }>({
+export const test = base.extend<object, { server: ServerProcess }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const server = await startServer();
+      const server = await startServerProcess({ DATABASE_URL: undefined });
       await use(server);
       await server.stop();
     },

@@ -2,6 +2,7 @@ import type { Session } from '@daymark/core/accounts/user';
 import type { Endpoint, RequestOf } from '@daymark/core/api/endpoint';
 import { type ApiClient, endpoints } from '@daymark/core/api/endpoints';
 import { errorReplySchema } from '@daymark/core/api/errors';
+import { type AnyRequest, buildRequestPath } from '@daymark/core/api/requestPath';
 import { expect, vi } from 'vitest';
 
 export type Send = (request: {
@@ -12,7 +13,6 @@ export type Send = (request: {
 }) => Promise<{ statusCode: number; body: string }>;
 
 export type TripFields = Partial<RequestOf<typeof endpoints.generateTrip>['body']>;
-type Parts = { params?: Record<string, string>; query?: Record<string, string>; body?: unknown };
 
 export const LISBON_TRIP = {
   placeId: 'lisbon',
@@ -36,18 +36,15 @@ export const eventually = <Result>(check: () => Result | Promise<Result>) =>
 
 /** The API as the app calls it. It holds every reply to its schema, and a refusal rejects with its status. */
 export function createClient(send: Send, accessToken?: string) {
-  const call = async (endpoint: Endpoint, { params, query, body }: Parts) => {
-    const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
-      encodeURIComponent(params?.[name] ?? ''),
-    );
+  const call = async (endpoint: Endpoint, request: AnyRequest) => {
     const reply = await send({
       method: endpoint.method,
-      url: query ? `${path}?${new URLSearchParams(query)}` : path,
+      url: buildRequestPath(endpoint, request),
       headers: {
         'content-type': 'application/json',
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
       },
-      body: JSON.stringify(body),
+      body: JSON.stringify(request.body),
     });
     const json: unknown = JSON.parse(reply.body);
     if (reply.statusCode !== 200) {
@@ -61,7 +58,7 @@ export function createClient(send: Send, accessToken?: string) {
   const api = Object.fromEntries(
     Object.entries(endpoints).map(([name, endpoint]) => [
       name,
-      (parts: Parts) => call(endpoint, parts),
+      (request: AnyRequest) => call(endpoint, request),
     ]),
   ) as unknown as ApiClient;
 

@@ -1,10 +1,5 @@
 import { type ApiClient, type EndpointName, endpoints } from '@daymark/core/api/endpoints';
-
-export type AnyRequest = {
-  params?: Record<string, string>;
-  query?: Record<string, string | number | boolean | undefined>;
-  body?: unknown;
-};
+import type { AnyRequest } from '@daymark/core/api/requestPath';
 
 /** Gives a client that calls as the holder of a token, or as nobody. */
 export type Connect = (accessToken?: string) => ApiClient;

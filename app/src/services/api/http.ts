@@ -1,10 +1,11 @@
 import type { Endpoint } from '@daymark/core/api/endpoint';
 import { type ApiClient, endpoints } from '@daymark/core/api/endpoints';
 import { errorReplySchema } from '@daymark/core/api/errors';
+import { buildRequestPath } from '@daymark/core/api/requestPath';
 
 import { parseJson } from '@/lib/parseJson';
 
-import { type AnyRequest, clientFrom } from './client';
+import { clientFrom } from './client';
 import { ApiError, problemForStatus } from './problem';
 
 const TIMEOUT_MS = 15_000;
@@ -15,7 +16,7 @@ export function createHttpClient({ baseUrl, accessToken, isOnline }: HttpOptions
   return clientFrom(async (name, request) => {
     if (!isOnline()) throw new ApiError({ kind: 'offline' });
     const endpoint: Endpoint = endpoints[name];
-    const { ok, status, text } = await exchange(baseUrl + addressOf(endpoint, request), {
+    const { ok, status, text } = await exchange(baseUrl + buildRequestPath(endpoint, request), {
       method: endpoint.method,
       headers: {
         Accept: 'application/json',
@@ -29,18 +30,6 @@ export function createHttpClient({ baseUrl, accessToken, isOnline }: HttpOptions
     if (reply === undefined) throw new ApiError({ kind: 'bad-reply' });
     return reply;
   });
-}
-
-function addressOf({ path }: Endpoint, { params = {}, query = {} }: AnyRequest): string {
-  const route = path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(params[name] ?? ''),
-  );
-  const search = new URLSearchParams(
-    Object.entries(query).flatMap(([name, value]) =>
-      value === undefined ? [] : [[name, String(value)]],
-    ),
-  ).toString();
-  return search ? `${route}?${search}` : route;
 }
 
 async function exchange(

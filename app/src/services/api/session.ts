@@ -1,9 +1,10 @@
 import { type Session, userSchema } from '@daymark/core/accounts/user';
 import { type ApiClient, type EndpointName, endpoints } from '@daymark/core/api/endpoints';
+import type { AnyRequest } from '@daymark/core/api/requestPath';
 
 import type { Secrets } from '@/services/secrets/types';
 
-import { type AnyRequest, callByName, clientFrom } from './client';
+import { callByName, clientFrom } from './client';
 import { type HeldSession, holdSession } from './heldSession';
 import { isRefusal, problemOf } from './problem';
 import { createRenewal, type RenewalOptions } from './renewal';

@@ -1,0 +1,66 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const ROOT_URL = new URL('../..', import.meta.url);
+
+export type ServerProcess = {
+  url: string;
+  getPid(): number | undefined;
+  /** Sends `signal`, then starts a new process with the same port and data directory. */
+  restart(signal?: NodeJS.Signals): Promise<void>;
+  /** Stops the process and deletes its data directory. */
+  stop(): Promise<void>;
+};
+
+type Child = { url: string; pid?: number; kill(signal?: NodeJS.Signals): Promise<void> };
+
+/** Runs the server of `npm start` on a free port and an empty data directory, for tests and benchmarks. */
+export async function startServerProcess(env: NodeJS.ProcessEnv = {}): Promise<ServerProcess> {
+  const dataDirectory = await mkdtemp(join(tmpdir(), 'daymark-'));
+  const childEnv = { ...process.env, DATA_DIR: dataDirectory, ...env };
+  let child = await spawnServer({ ...childEnv, PORT: '0' });
+  const { url } = child;
+  return {
+    url,
+    getPid: () => child.pid,
+    async restart(signal) {
+      await child.kill(signal);
+      child = await spawnServer({ ...childEnv, PORT: new URL(url).port });
+    },
+    async stop() {
+      await child.kill();
+      await rm(dataDirectory, { recursive: true });
+    },
+  };
+}
+
+async function spawnServer(env: NodeJS.ProcessEnv): Promise<Child> {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/src/main.ts'], {
+    cwd: ROOT_URL,
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const closed = once(child, 'close');
+  const url = await new Promise<string>((resolve, reject) => {
+    let output = '';
+    child.stdout.on('data', function handleOutput(chunk: Buffer) {
+      output += chunk;
+      const address = /ready at (\S+)\n/.exec(output)?.[1];
+      if (!address) return;
+      child.stdout.off('data', handleOutput);
+      resolve(address);
+    });
+    void closed.then(() => reject(new Error(`The server exited before it was ready.\n${output}`)));
+  });
+  return {
+    url,
+    pid: child.pid,
+    async kill(signal) {
+      child.kill(signal);
+      await closed;
+    },
+  };
+}
