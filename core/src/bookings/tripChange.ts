@@ -16,25 +16,24 @@ export const tripDatesSchema = z
     if (fault) context.addIssue({ code: 'custom', path: [fault[0]], message: fault[1] });
   });
 
+/** A booking with a client-generated id, not yet tied to a trip. */
+export const bookingDraftSchema = bookingInputSchema.safeExtend({
+  id: z.uuid().toLowerCase(),
+  source: transportBookingSchema.shape.source.default('typed'),
+});
+
+export const stayDraftSchema = stayInputSchema.safeExtend({ id: z.uuid().toLowerCase() });
+
 /** A change to what a plan is built around. The sender makes new ids, so it is safe to send twice. */
 export const tripChangeSchema = z.object({
   /** Each is added, or replaces the trip's own of that id. */
-  bookings: z
-    .array(
-      bookingInputSchema.safeExtend({
-        id: z.uuid().toLowerCase(),
-        source: transportBookingSchema.shape.source.default('typed'),
-      }),
-    )
-    .max(MAX_BOOKINGS_A_TRIP)
-    .optional(),
-  stays: z
-    .array(stayInputSchema.safeExtend({ id: z.uuid().toLowerCase() }))
-    .max(MAX_STAYS_A_TRIP)
-    .optional(),
+  bookings: z.array(bookingDraftSchema).max(MAX_BOOKINGS_A_TRIP).optional(),
+  stays: z.array(stayDraftSchema).max(MAX_STAYS_A_TRIP).optional(),
   /** A booking or a stay to delete. */
   removeId: z.uuid().toLowerCase().optional(),
   dates: tripDatesSchema.optional(),
+  /** The id of a saved booking whose destination becomes the stop for every night after it arrives. */
+  relocateAfterId: z.uuid().toLowerCase().optional(),
 });
 
 /** An item that a change leaves no room for, and another date that could take it. */
@@ -51,6 +50,8 @@ export const changePreviewSchema = z.object({
   leftOut: z.array(leftOutSchema),
 });
 
+export type BookingDraft = z.infer<typeof bookingDraftSchema>;
+export type StayDraft = z.infer<typeof stayDraftSchema>;
 export type TripChange = z.infer<typeof tripChangeSchema>;
 export type LeftOut = z.infer<typeof leftOutSchema>;
 export type LeftOutAnswer = z.infer<typeof leftOutAnswerSchema>;

@@ -29,6 +29,11 @@ export function instantAt({ date, time }: WallClock, zone: string): string {
   });
 }
 
+/** The city in an IANA zone's name: "New York" for America/New_York. */
+export function getZoneCity(zone: string): string {
+  return zone.replace(/.*\//, '').replaceAll('_', ' ');
+}
+
 function checked(value: DateTime<true> | DateTime<false>): DateTime<true> {
   if (!value.isValid) throw new RangeError(value.invalidExplanation ?? value.invalidReason);
   return value;

@@ -1,3 +1,4 @@
+import { getZoneCity } from '@daymark/core/time/zones';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import House from 'lucide-react-native/icons/house';
 import { type ReactNode, useState } from 'react';
@@ -26,7 +27,7 @@ export function HomeZoneRow({ zone }: Props): ReactNode {
   const here = phoneTimeZone();
   const options = [...new Set([zone, here])].map((value) => ({
     value,
-    label: cityOf(value),
+    label: getZoneCity(value),
     detail: value === here ? words.here : undefined,
   }));
 
@@ -35,7 +36,7 @@ export function HomeZoneRow({ zone }: Props): ReactNode {
       <LinkRow
         label={words.label}
         icon={House}
-        value={cityOf(zone)}
+        value={getZoneCity(zone)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -50,8 +51,4 @@ export function HomeZoneRow({ zone }: Props): ReactNode {
       )}
     </>
   );
-}
-
-function cityOf(zone: string): string {
-  return zone.replace(/.*\//, '').replaceAll('_', ' ');
 }

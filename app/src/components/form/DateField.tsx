@@ -10,9 +10,9 @@ import { commonWords } from '@/words/common';
 import { MonthCalendar } from './MonthCalendar';
 import type { FieldProps } from './types';
 
-type Props = FieldProps<CalendarDate | null> & { bounds: DateRange };
+type Props = FieldProps<CalendarDate | null> & { bounds: DateRange; initialDate?: CalendarDate };
 
-export function DateField({ label, icon, value, bounds, onChange }: Props): ReactNode {
+export function DateField({ label, icon, value, bounds, initialDate, onChange }: Props): ReactNode {
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -33,6 +33,7 @@ export function DateField({ label, icon, value, bounds, onChange }: Props): Reac
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <MonthCalendar
             bounds={bounds}
+            initialDate={initialDate}
             selection={value ? { first: value, last: value } : null}
             onPick={handlePick}
           />

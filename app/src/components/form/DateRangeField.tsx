@@ -15,7 +15,11 @@ import { measureWords } from '@/words/measures';
 import { MonthCalendar } from './MonthCalendar';
 import type { FieldProps } from './types';
 
-type Props = FieldProps<DateRange | null> & { bounds: DateRange; maxNights: number };
+type Props = FieldProps<DateRange | null> & {
+  bounds: DateRange;
+  maxNights: number;
+  initialDate?: CalendarDate;
+};
 
 export function DateRangeField(props: Props): ReactNode {
   const { label, icon, value } = props;
@@ -39,6 +43,7 @@ function DateRangeSheet({
   value,
   bounds,
   maxNights,
+  initialDate,
   onChange,
   onClose,
 }: Props & { onClose: () => void }): ReactNode {
@@ -59,6 +64,7 @@ function DateRangeSheet({
     <Sheet title={label} subtitle={isPickingLast ? pickLast : summary} onClose={onClose}>
       <MonthCalendar
         bounds={bounds}
+        initialDate={initialDate}
         latest={isPickingLast && value ? addDays(value.first, maxNights) : undefined}
         selection={value}
         onPick={handlePick}

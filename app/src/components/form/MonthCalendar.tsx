@@ -32,6 +32,8 @@ type Props = {
   bounds: DateRange;
   /** A nearer limit on what can be picked, which leaves the later months there to look at. */
   latest?: CalendarDate;
+  /** Its month opens when nothing is selected. The default is the first of `bounds`. */
+  initialDate?: CalendarDate;
   selection: DateRange | null;
   onPick: (date: CalendarDate) => void;
 };
@@ -40,12 +42,13 @@ type Props = {
 export function MonthCalendar({
   bounds,
   latest = bounds.last,
+  initialDate = bounds.first,
   selection,
   onPick,
 }: Props): ReactNode {
   const { firstWeekday } = useAtomValue(settingsAtom);
   const [month, setMonth] = useState(
-    monthKeyOf(selection && isWithin(selection.first, bounds) ? selection.first : bounds.first),
+    monthKeyOf(selection && isWithin(selection.first, bounds) ? selection.first : initialDate),
   );
   const months = listMonths(bounds);
 
