@@ -10,45 +10,49 @@ import { isRefusal } from '@/services/api/problem';
 import { useGate } from './useGate';
 import { QUOTA_KEY } from './useQuota';
 
-/** A Premium member has no way to more plans but to wait. */
-const WAYS_TO_MORE_PLANS: Partial<Record<Tier, Gate>> = {
+/** `premium` has no entry, since no higher tier exists. */
+const QUOTA_GATES: Partial<Record<Tier, Gate>> = {
   guest: { needs: 'member', reason: 'second-trip' },
   free: { needs: 'premium', reason: 'quota' },
 };
 
-/** Each resolves to whether the traveller came through Sign-in or Paywall, or had no need to. */
+/** Each resolves to whether the user has the required tier, after Sign-in or Paywall if needed. */
 type PlanGates = {
-  askForPicks: () => Promise<boolean>;
-  askForMorePlans: () => Promise<boolean>;
-  /** Opens the gate that a server's refusal calls for, if any. */
-  answerRefusal: (error: unknown) => Promise<boolean>;
+  openPicksGate: () => Promise<boolean>;
+  openQuotaGate: () => Promise<boolean>;
+  /** Resolves to false at once unless `error` is a quota or Premium refusal. */
+  openGateForError: (error: unknown) => Promise<boolean>;
 };
 
-export function isOutOfPlans(error: unknown): boolean {
+function isQuotaError(error: unknown): boolean {
   return isRefusal(error, 'sign_in_required') || isRefusal(error, 'quota_exceeded');
+}
+
+export function isGateError(error: unknown): boolean {
+  return isQuotaError(error) || isRefusal(error, 'premium_required');
 }
 
 export function usePlanGates(): PlanGates {
   const api = useApi();
-  const state = useStore();
+  const store = useStore();
   const queryClient = useQueryClient();
-  const gate = useGate();
+  const openGate = useGate();
 
-  const askForPicks = (): Promise<boolean> => gate({ needs: 'premium', reason: 'picks' });
+  const openPicksGate = (): Promise<boolean> => openGate({ needs: 'premium', reason: 'picks' });
 
-  async function askForMorePlans(): Promise<boolean> {
-    const way = WAYS_TO_MORE_PLANS[state.get(tierAtom)];
-    return way !== undefined && gate(way);
+  async function openQuotaGate(): Promise<boolean> {
+    const gate = QUOTA_GATES[store.get(tierAtom)];
+    return gate !== undefined && openGate(gate);
   }
 
-  async function answerRefusal(error: unknown): Promise<boolean> {
-    if (!isOutOfPlans(error) && !isRefusal(error, 'premium_required')) return false;
-    // The server knows something that this device does not, such as a trial that has ended.
+  async function openGateForError(error: unknown): Promise<boolean> {
+    if (!isGateError(error)) return false;
+    // The cached quota and tier may be stale, for example after a trial has ended.
     void queryClient.invalidateQueries({ queryKey: QUOTA_KEY });
     await api.getUser({}).catch(() => undefined);
-    if (state.get(tierAtom) === 'premium') return false;
-    return isOutOfPlans(error) ? askForMorePlans() : askForPicks();
+    if (store.get(tierAtom) === 'premium') return false;
+    return isQuotaError(error) ? openQuotaGate() : openPicksGate();
   }
 
-  return { askForPicks, askForMorePlans, answerRefusal };
+  return { openPicksGate, openQuotaGate, openGateForError };
 }

@@ -4,13 +4,18 @@ import { useAtom } from 'jotai';
 
 import { tripDraftAtom } from '@/atoms/builder';
 
-/** Opens the builder with its destination filled in, and the rest of the draft as it was. */
+/** Opens the builder with `place` as its destination. A new destination replaces every stop. */
 export function usePlanTripTo(): (place: Place) => void {
   const navigation = useNavigation();
   const [draft, setDraft] = useAtom(tripDraftAtom);
   return (place) => {
     if (place.id !== draft.place?.id)
-      setDraft({ ...draft, place: placeSchema.parse(place), requestKey: undefined });
+      setDraft({
+        ...draft,
+        place: placeSchema.parse(place),
+        laterStops: [],
+        requestKey: undefined,
+      });
     navigation.navigate('Builder');
   };
 }

@@ -2,24 +2,24 @@ import { MAX_OWN_SIGHTS, MAX_PICKS } from '@daymark/core/trips/limits';
 import { type OwnSight, ownSightSchema, pickedIds, type Picks } from '@daymark/core/trips/picks';
 import { z } from 'zod';
 
-/** Picks as the picker holds them. */
+/** The picker's state. */
 export const selectionSchema = z.object({
-  /** Each ticked sight, with the stop where it was ticked so that it leaves with that stop. */
-  ticks: z.array(z.object({ id: z.string(), placeId: z.string().optional() })),
-  /** Ticked or not, so that a slip of the thumb loses nothing that was typed. */
+  /** The selected sights. An entry is ignored once its `placeId` is no longer a stop. */
+  entries: z.array(z.object({ id: z.string(), placeId: z.string().optional() })),
+  /** Includes deselected sights, so that deselecting one loses no typed text. */
   ownSights: z.array(ownSightSchema),
 });
 
 export type Selection = z.infer<typeof selectionSchema>;
 
-type Tick = Selection['ticks'][number];
+type SelectionEntry = Selection['entries'][number];
 
-export function selectionOf(picks: Picks): Selection {
-  return { ticks: pickedIds(picks).map((id) => ({ id })), ownSights: picks.ownSights };
+export function toSelection(picks: Picks): Selection {
+  return { entries: pickedIds(picks).map((id) => ({ id })), ownSights: picks.ownSights };
 }
 
-export function picksAt({ ticks, ownSights }: Selection, places: { id: string }[]): Picks {
-  const ids = ticks
+export function toPicks({ entries, ownSights }: Selection, places: { id: string }[]): Picks {
+  const ids = entries
     .filter(({ placeId }) => !placeId || places.some(({ id }) => id === placeId))
     .map(({ id }) => id);
   return {
@@ -28,20 +28,24 @@ export function picksAt({ ticks, ownSights }: Selection, places: { id: string }[
   };
 }
 
-export function isTicked({ ticks }: Selection, id: string): boolean {
-  return ticks.some((tick) => tick.id === id);
+export function isSelected({ entries }: Selection, id: string): boolean {
+  return entries.some((entry) => entry.id === id);
 }
 
-export function withTick(selection: Selection, { id, placeId }: Tick, isOn: boolean): Selection {
-  const others = selection.ticks.filter((tick) => tick.id !== id);
-  return { ...selection, ticks: isOn ? [...others, { id, placeId }] : others };
+export function setSelected(
+  selection: Selection,
+  { id, placeId }: SelectionEntry,
+  isOn: boolean,
+): Selection {
+  const others = selection.entries.filter((entry) => entry.id !== id);
+  return { ...selection, entries: isOn ? [...others, { id, placeId }] : others };
 }
 
-export function withOwnSight(selection: Selection, sight: OwnSight): Selection {
+export function saveOwnSight(selection: Selection, sight: OwnSight): Selection {
   const others = selection.ownSights.filter(({ id }) => id !== sight.id);
-  return withTick({ ...selection, ownSights: [sight, ...others] }, sight, true);
+  return setSelected({ ...selection, ownSights: [sight, ...others] }, sight, true);
 }
 
-export function isTooMany({ pickedSights, ownSights }: Picks): boolean {
+export function exceedsPickLimits({ pickedSights, ownSights }: Picks): boolean {
   return pickedSights.length > MAX_PICKS || ownSights.length > MAX_OWN_SIGHTS;
 }

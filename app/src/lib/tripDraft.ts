@@ -1,69 +1,178 @@
-import { placeSchema } from '@daymark/core/places/place';
-import { type CalendarDate, calendarDateSchema, monthKeySchema } from '@daymark/core/time/dates';
-import { tripRequestSchema } from '@daymark/core/trips/request';
+import { stayInputSchema } from '@daymark/core/bookings/stay';
+import { bookingInputSchema } from '@daymark/core/bookings/transport';
+import { type Place, placeSchema } from '@daymark/core/places/place';
+import {
+  type CalendarDate,
+  calendarDateSchema,
+  daysBetween,
+  monthKeySchema,
+} from '@daymark/core/time/dates';
+import { MAX_CHILDREN } from '@daymark/core/trips/limits';
+import type { Picks } from '@daymark/core/trips/picks';
+import { type Preferences, preferencesSchema } from '@daymark/core/trips/preferences';
+import { type TripRequest, tripRequestSchema } from '@daymark/core/trips/request';
 import { z } from 'zod';
 
 import { builderWords } from '@/words/builder';
 
 import { monthKeyOf } from './calendar';
+import { selectionSchema, toPicks } from './selection';
+import { limitNights, type Stop, stopSchema, sumNights } from './stops';
 
-/** The builder's answers, finished or not. */
-export const tripDraftSchema = z.object({
+/** The builder's form values, complete or not. */
+export const tripDraftSchema = preferencesSchema.omit({ stayAreaIds: true }).extend({
   place: placeSchema.nullable(),
+  /** The preferred nights of each. `getStops` fits them to the trip's length. */
+  laterStops: z.array(stopSchema),
   timing: z.enum(['dates', 'flexible']),
   dates: z.object({ first: calendarDateSchema, last: calendarDateSchema }).nullable(),
   month: monthKeySchema.nullable(),
+  /** The trip's length while it has no fixed dates. */
   nights: z.int(),
   adults: z.int(),
   children: z.int(),
-  /** Set when these very answers are sent, so that sending them again cannot make a second trip. */
+  /** One entry for each possible child, so that an age survives a change of `children`. */
+  childAges: z.array(z.int().nullable()),
+  stayAreas: z.array(z.object({ placeId: z.string(), id: z.string(), name: z.string() })),
+  selection: selectionSchema,
+  bookings: z.array(bookingInputSchema),
+  stays: z.array(stayInputSchema),
+  /** The idempotency key. It is set on submit and cleared by any edit. */
   requestKey: z.uuid().optional(),
 });
 
 export type TripDraft = z.infer<typeof tripDraftSchema>;
 
-export const EMPTY_DRAFT: TripDraft = {
+export const EMPTY_DRAFT: TripDraft = tripDraftSchema.parse({
   place: null,
+  laterStops: [],
   timing: 'dates',
   dates: null,
   month: null,
   nights: 4,
   adults: 2,
   children: 0,
-};
+  childAges: Array.from({ length: MAX_CHILDREN }, () => null),
+  stayAreas: [],
+  selection: { entries: [], ownSights: [] },
+  bookings: [],
+  stays: [],
+});
 
-/** Where the form shows a fault in each field of the request. */
-export const DRAFT_FIELDS: Partial<Record<string, keyof TripDraft>> = {
+/** The form field that shows the errors of each request field. */
+const FORM_FIELDS: Partial<Record<string, keyof TripDraft>> = {
   placeId: 'place',
+  laterStops: 'laterStops',
   startDate: 'dates',
   endDate: 'dates',
   month: 'month',
   nights: 'nights',
   adults: 'adults',
   children: 'children',
+  childAges: 'children',
+  departureTime: 'departureTime',
+  pickedSights: 'selection',
+  ownSights: 'selection',
+  bookings: 'bookings',
+  stays: 'bookings',
 };
 
-export function toTripRequest(draft: TripDraft): z.input<typeof tripRequestSchema> {
-  const { requestKey, place, timing, dates, month, nights, adults, children } = draft;
-  const when =
-    timing === 'dates'
-      ? { startDate: dates?.first, endDate: dates?.last }
-      : { month: month ?? undefined, nights };
-  return { requestKey, placeId: place?.id ?? '', ...when, adults, children };
+/** `requestPath` is dotted, as in `laterStops.0.placeId`. */
+export function findFormField(requestPath: string): keyof TripDraft | undefined {
+  return FORM_FIELDS[requestPath.replace(/\..*/, '')];
 }
 
-/** The server's own rules, and one more: a kept draft may have dates that are now past. */
-export function finishedDraftSchema(today: CalendarDate): z.ZodType<TripDraft, TripDraft> {
-  return tripDraftSchema.superRefine((draft, context) => {
-    const flag = (field: string, message: string): void =>
+/** The draft for the next trip: the same party and preferences, and nothing else. */
+export function createNextDraft(draft: TripDraft): TripDraft {
+  const { adults, children, childAges, pace, interests, diets, budget, lessWalking } = draft;
+  return {
+    ...EMPTY_DRAFT,
+    adults,
+    children,
+    childAges,
+    pace,
+    interests,
+    diets,
+    budget,
+    lessWalking,
+  };
+}
+
+export function getFixedDates({ timing, dates }: TripDraft): TripDraft['dates'] {
+  return timing === 'dates' ? dates : null;
+}
+
+export function getTotalNights(draft: TripDraft): number {
+  const dates = getFixedDates(draft);
+  return dates ? daysBetween(dates.first, dates.last) : draft.nights;
+}
+
+/** Every stop in order. The first gets the nights that the later ones leave. */
+export function getStops(draft: TripDraft): Stop[] {
+  const { place, laterStops } = draft;
+  if (!place) return [];
+  const totalNights = getTotalNights(draft);
+  if (laterStops.length === 0) return [{ place, nights: totalNights }];
+  const firstStop = { place, nights: Math.max(1, totalNights - sumNights(laterStops)) };
+  return limitNights([firstStop, ...laterStops], totalNights);
+}
+
+/** Each place once, even if the trip returns to it. */
+export function getPlaces(draft: TripDraft): Place[] {
+  return [...new Map(getStops(draft).map(({ place }) => [place.id, place])).values()];
+}
+
+export function getPicks(draft: TripDraft): Picks {
+  return toPicks(draft.selection, getPlaces(draft));
+}
+
+/** Omits the areas of places that are no longer stops. */
+export function getStayAreas(draft: TripDraft): TripDraft['stayAreas'] {
+  return getPlaces(draft).flatMap(({ id }) =>
+    draft.stayAreas.filter(({ placeId }) => placeId === id),
+  );
+}
+
+function getPreferences(draft: TripDraft): Preferences {
+  return preferencesSchema.parse({
+    ...draft,
+    childAges: draft.childAges.slice(0, draft.children).filter((age) => age !== null),
+    stayAreaIds: getStayAreas(draft).map(({ id }) => id),
+  });
+}
+
+export function toTripRequest(draft: TripDraft): TripRequest {
+  const { requestKey, place, timing, dates, month, nights, adults, children, bookings, stays } =
+    draft;
+  const [, ...laterStops] = getStops(draft);
+  return {
+    requestKey,
+    placeId: place?.id ?? '',
+    laterStops: laterStops.map((stop) => ({ placeId: stop.place.id, nights: stop.nights })),
+    ...(timing === 'dates'
+      ? { startDate: dates?.first, endDate: dates?.last }
+      : { month: month ?? undefined, nights }),
+    adults,
+    children,
+    bookings,
+    stays,
+    ...getPicks(draft),
+    ...getPreferences(draft),
+  };
+}
+
+/** Applies the server's request schema, and also rejects dates before `today`. */
+export function createSubmitSchema(today: CalendarDate): z.ZodType<TripDraft, TripDraft> {
+  return z.custom<TripDraft>().superRefine((draft, context) => {
+    const addError = (field: keyof TripDraft, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
-    for (const { path, message } of tripRequestSchema.safeParse(toTripRequest(draft)).error
-      ?.issues ?? []) {
-      flag(DRAFT_FIELDS[String(path[0])] ?? 'place', message);
-    }
+    const issues = tripRequestSchema.safeParse(toTripRequest(draft)).error?.issues ?? [];
+    for (const { path, message } of issues)
+      addError(findFormField(path.join('.')) ?? 'place', message);
     const { timing, dates, month } = draft;
-    if (timing === 'dates' && dates && dates.first < today) flag('dates', builderWords.datesPassed);
+    if (timing === 'dates' && dates && dates.first < today)
+      addError('dates', builderWords.datesPassed);
     if (timing === 'flexible' && month && month < monthKeyOf(today))
-      flag('month', builderWords.monthPassed);
+      addError('month', builderWords.monthPassed);
   });
 }

@@ -1,7 +1,7 @@
 import { type Trip, type TripDetail, tripDetailSchema, tripSchema } from '@daymark/core/trips/trip';
 
 import { type Settings, settingsSchema } from '@/lib/settings';
-import { type TripDraft, tripDraftSchema } from '@/lib/tripDraft';
+import { EMPTY_DRAFT, type TripDraft, tripDraftSchema } from '@/lib/tripDraft';
 import { type QueuedChange, queuedChangeSchema } from '@/services/trips/changes';
 
 import type { StoreFormat } from './store';
@@ -20,4 +20,9 @@ export const settingsFormat: StoreFormat<Partial<Settings>> = {
   schema: settingsSchema.partial(),
 };
 
-export const draftFormat: StoreFormat<TripDraft> = { name: 'trip-draft', schema: tripDraftSchema };
+export const draftFormat: StoreFormat<TripDraft> = {
+  name: 'trip-draft',
+  schema: tripDraftSchema,
+  // Version 2 adds stops, preferences, picks and bookings.
+  migrations: [(version1) => Object.assign({}, EMPTY_DRAFT, version1)],
+};

@@ -1,5 +1,7 @@
 import type { Stage } from '@daymark/core/trips/trip';
 
+import { counted, joinWithAnd } from './grammar';
+
 export const builderWords = {
   title: 'Plan a trip',
   subtitle: 'Morning to evening, ready in seconds',
@@ -13,17 +15,48 @@ export const builderWords = {
   month: 'Month',
   bestMonth: (name: string) => `${name} at its best`,
   nights: 'Nights',
+  totalNights: 'Nights in all',
   adults: 'Adults',
   children: 'Children',
+  childAge: (childNumber: number) => `Age of child ${childNumber}`,
+  age: (years: number) => (years === 0 ? 'Under 1' : counted(years, 'year')),
+  ageNotGiven: 'Not given',
+  optional: 'Optional',
+  premium: 'Premium',
+  picksNeedPremium: 'Your picks need Premium. Clear them to build without it.',
+  clearPicks: 'Clear picks',
+  hasErrors: 'Check the marked answers above.',
   datesPassed: 'These dates have passed. Choose new ones',
   monthPassed: 'That month has passed. Choose another',
   outlineOnly: (name: string) =>
     `Daymark has no guide to ${name} yet, so you'll get an outline of each day rather than named sights.`,
+  dayTripsTo: (names: string[]) =>
+    `Day trips can use the ${names.length === 1 ? 'guide' : 'guides'} to ${joinWithAnd(names)}.`,
   build: 'Build my trip',
   offlineAdvice: 'Your answers are kept until you can build the trip.',
+  stops: {
+    add: 'Add a stop',
+    summary: (stopCount: number, nights: number) =>
+      `${counted(stopCount, 'stop')} · ${counted(nights, 'night')}`,
+    position: (stopNumber: number, stopCount: number) => `Stop ${stopNumber} of ${stopCount}`,
+    nightsIn: (name: string) => `Nights in ${name}`,
+    nightUnit: (nights: number) => (nights === 1 ? 'night' : 'nights'),
+    edit: 'Edit',
+    earlier: 'Go earlier',
+    later: 'Go later',
+    remove: 'Remove',
+    tooFewNights: (stopCount: number) =>
+      `${stopCount} stops need at least ${stopCount} nights. Stay longer, or remove a stop`,
+  },
+  quota: {
+    guest: "You've used your guest plan. A free account has more.",
+    member: (date: string) => `You've used this month's plans. They come back on ${date}.`,
+    actions: { guest: 'Sign in', free: 'Get Premium' },
+  },
   search: {
     label: 'Search for a city or town',
     suggestions: 'With a full guide',
+    nearest: (name: string) => `Guides nearest ${name}`,
     hasGuide: 'Guide',
     offlineAdvice: 'Only places with a full guide can be found.',
     noMatch: { title: 'No place found', message: 'Check the spelling, or try the nearest town.' },
@@ -48,4 +81,22 @@ export const progressWords = {
     message: "It cost you nothing: a plan that fails isn't counted.",
   },
   rebuildFailed: "A new plan couldn't be built, so this one stands. It cost you nothing.",
+};
+
+export const regenerateWords = {
+  label: 'Regenerate plan',
+  detail: 'Different days, with your bookings and picks kept',
+  title: 'Make a different plan?',
+  kept: { label: 'What stays', text: 'Your dates, bookings, stays and picks.' },
+  replaced: {
+    label: 'What changes',
+    text: 'Every day is planned afresh, so your own edits to the days are replaced.',
+  },
+  cost: {
+    label: 'What it costs',
+    text: (left: number | undefined) =>
+      left === undefined ? 'One plan.' : `One plan. You have ${left === 0 ? 'none' : left} left.`,
+  },
+  confirm: 'Regenerate',
+  offlineAdvice: 'Connect to make a new plan.',
 };

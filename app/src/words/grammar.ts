@@ -15,3 +15,9 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 export function spoken(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** "A, B and C". Hermes has no `Intl.ListFormat`. */
+export function joinWithAnd(names: string[]): string {
+  if (names.length <= 1) return names.join('');
+  return `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}

@@ -10,7 +10,7 @@ export const pickWords = {
   search: (name: string) => `Search ${name}, or add your own`,
   stops: 'Stops',
   kinds: 'Kinds of sight',
-  shelves: {
+  filters: {
     best: 'Must-see',
     museums: 'Museums',
     views: 'Views',
@@ -45,7 +45,7 @@ export const pickWords = {
     label: 'How full your days are',
     empty: (days: number) => `${counted(days, 'day')} to fill`,
     easy: (days: number) => `Fits easily in ${counted(days, 'day')}`,
-    snug: (days: number) => `Fills most of ${counted(days, 'day')}`,
+    nearlyFull: (days: number) => `Fills most of ${counted(days, 'day')}`,
     over: (missing: number) => `Needs about ${counted(missing, 'more night')}`,
     undated: (needed: number) =>
       needed === 0 ? 'No dates chosen yet' : `About ${counted(needed, 'day')} of sights`,

@@ -20,12 +20,19 @@ import { usePlaceSearch } from './usePlaceSearch';
 
 const ROW_HEIGHTS = [62, 62, 62];
 
-type Props = { title: string; onChoose: (place: Place) => void; onClose: () => void };
+type Props = {
+  title: string;
+  /** The previous stop. Suggestions are sorted by their distance from it. */
+  origin?: Place;
+  onChoose: (place: Place) => void;
+  onClose: () => void;
+};
 
-export function PlaceSearchSheet({ title, onChoose, onClose }: Props): ReactNode {
+export function PlaceSearchSheet({ title, origin, onChoose, onClose }: Props): ReactNode {
   return (
     <Sheet title={title} isTall onClose={onClose}>
       <PlaceSearch
+        origin={origin}
         onChoose={(place) => {
           onClose();
           onChoose(place);
@@ -35,9 +42,9 @@ export function PlaceSearchSheet({ title, onChoose, onClose }: Props): ReactNode
   );
 }
 
-function PlaceSearch({ onChoose }: Pick<Props, 'onChoose'>): ReactNode {
+function PlaceSearch({ origin, onChoose }: Pick<Props, 'origin' | 'onChoose'>): ReactNode {
   const [text, setText] = useState('');
-  const { places, isSettled, error, retry } = usePlaceSearch(text);
+  const { places, isSettled, error, retry } = usePlaceSearch(text, origin);
   const words = builderWords.search;
   const isEmpty = places.length === 0 && !error;
 
@@ -55,7 +62,11 @@ function PlaceSearch({ onChoose }: Pick<Props, 'onChoose'>): ReactNode {
         header={
           <>
             <ConnectionNotice offlineAdvice={words.offlineAdvice} error={error} onRetry={retry} />
-            {text.trim() === '' && <SectionHeading>{words.suggestions}</SectionHeading>}
+            {text.trim() === '' && (
+              <SectionHeading>
+                {origin ? words.nearest(origin.name) : words.suggestions}
+              </SectionHeading>
+            )}
             {isEmpty &&
               (isSettled ? (
                 <EmptyState {...words.noMatch} icon={SearchX} />

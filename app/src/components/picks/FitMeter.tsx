@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { Meter, type MeterTone } from '@/components/views/Meter';
-import { isTicked, type Selection } from '@/lib/selection';
+import { isSelected, type Selection } from '@/lib/selection';
 import { dotted } from '@/words/grammar';
 import { pickWords } from '@/words/picks';
 
@@ -29,12 +29,12 @@ type Fit = { text: string; tone: MeterTone; share: number };
 
 export function FitMeter({ stop, travellers, selection, count, isOnlyStop }: Props): ReactNode {
   const { data: sights = [] } = useSightsInReach(stop.place);
-  const picked = sights.filter(({ id }) => isTicked(selection, id));
+  const picked = sights.filter(({ id }) => isSelected(selection, id));
   const open = picked.filter(({ hours }) => !isClosedThroughout(hours, stop.dates));
   const own = selection.ownSights.filter(
-    ({ id, placeId }) => placeId === stop.place.id && isTicked(selection, id),
+    ({ id, placeId }) => placeId === stop.place.id && isSelected(selection, id),
   );
-  const { text, tone, share } = fitOf(
+  const { text, tone, share } = describeFit(
     pickLoad([...open, ...own], stop.nights ?? 1, travellers),
     stop.nights,
   );
@@ -65,7 +65,7 @@ export function FitMeter({ stop, travellers, selection, count, isOnlyStop }: Pro
   );
 }
 
-function fitOf(load: number, nights: number | null): Fit {
+function describeFit(load: number, nights: number | null): Fit {
   const words = pickWords.fit;
   if (nights === null)
     return {
@@ -76,6 +76,6 @@ function fitOf(load: number, nights: number | null): Fit {
   const days = Math.max(1, nights);
   if (load > 1)
     return { text: words.over(Math.ceil(load * days) - nights), tone: 'danger', share: 1 };
-  if (load > EASY_LOAD) return { text: words.snug(days), tone: 'meal', share: load };
+  if (load > EASY_LOAD) return { text: words.nearlyFull(days), tone: 'meal', share: load };
   return { text: load === 0 ? words.empty(days) : words.easy(days), tone: 'rest', share: load };
 }

@@ -28,9 +28,9 @@ export function OwnSightSheet({ sight, onSave, onClose }: Props): ReactNode {
     defaultValues: { ...sight, areaId: sight.areaId ?? ANY_AREA },
     resolver: zodResolver(formSchema),
   });
-  const handleSave = handleSubmit(({ areaId, ...answers }) => {
+  const handleSave = handleSubmit(({ areaId, ...values }) => {
     onClose();
-    onSave({ ...answers, areaId: areaId === ANY_AREA ? null : areaId });
+    onSave({ ...values, areaId: areaId === ANY_AREA ? null : areaId });
   });
 
   return (

@@ -11,12 +11,12 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { VenueSheet } from '@/components/venues/VenueSheet';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import {
-  isTicked,
-  isTooMany,
-  picksAt,
+  isSelected,
+  exceedsPickLimits,
+  toPicks,
   type Selection,
-  withOwnSight,
-  withTick,
+  saveOwnSight,
+  setSelected,
 } from '@/lib/selection';
 import { haptics } from '@/services/haptics';
 import { showErrorToast } from '@/services/toasts';
@@ -28,7 +28,7 @@ import type { PickerStop } from './pickerStops';
 import { SightList } from './SightList';
 import { StopTabs } from './StopTabs';
 
-const USUAL_VISIT_MINUTES = 60;
+const DEFAULT_VISIT_MINUTES = 60;
 
 type Props = PropsWithChildren<{
   stops: PickerStop[];
@@ -59,18 +59,18 @@ export function PickerSheet({
   const places = stops.map(({ place }) => place);
 
   function handleChange(next: Selection): void {
-    if (isTooMany(picksAt(next, places))) return showErrorToast(pickWords.full);
+    if (exceedsPickLimits(toPicks(next, places))) return showErrorToast(pickWords.full);
     haptics.select();
     onChange(next);
   }
 
   function handleToggle(id: string): void {
     setOpened(null);
-    handleChange(withTick(selection, { id, placeId }, !isTicked(selection, id)));
+    handleChange(setSelected(selection, { id, placeId }, !isSelected(selection, id)));
   }
 
   function handleAddOwn(name: string): void {
-    setOpened({ id: randomUUID(), name, minutes: USUAL_VISIT_MINUTES, placeId, areaId: null });
+    setOpened({ id: randomUUID(), name, minutes: DEFAULT_VISIT_MINUTES, placeId, areaId: null });
   }
 
   return (
@@ -84,7 +84,7 @@ export function PickerSheet({
           onToggle={handleToggle}
           onOpen={setOpened}
           onAddOwn={handleAddOwn}
-          onClear={() => handleChange({ ...selection, ticks: [] })}
+          onClear={() => handleChange({ ...selection, entries: [] })}
         />
         <View className="gap-2" style={{ paddingBottom: bottom }}>
           {children}
@@ -92,7 +92,7 @@ export function PickerSheet({
             stop={stop}
             travellers={travellers}
             selection={selection}
-            count={countPicks(picksAt(selection, places))}
+            count={countPicks(toPicks(selection, places))}
             isOnlyStop={stops.length === 1}
           />
         </View>
@@ -100,7 +100,7 @@ export function PickerSheet({
       {opened && 'kind' in opened && (
         <VenueSheet venue={opened} date={stop.dates[0]} onClose={() => setOpened(null)}>
           <Button
-            {...(isTicked(selection, opened.id)
+            {...(isSelected(selection, opened.id)
               ? { label: pickWords.remove, look: 'secondary' }
               : { label: pickWords.add })}
             onPress={() => handleToggle(opened.id)}
@@ -110,7 +110,7 @@ export function PickerSheet({
       {opened && !('kind' in opened) && (
         <OwnSightSheet
           sight={opened}
-          onSave={(sight) => handleChange(withOwnSight(selection, sight))}
+          onSave={(sight) => handleChange(saveOwnSight(selection, sight))}
           onClose={() => setOpened(null)}
         />
       )}

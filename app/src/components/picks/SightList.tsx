@@ -15,12 +15,12 @@ import { Skeleton } from '@/components/views/Skeleton';
 import { Strip } from '@/components/views/Strip';
 import { usePhoneDate } from '@/hooks/useNow';
 import { matchesSearch, matchesSight } from '@/lib/search';
-import { isTicked, type Selection } from '@/lib/selection';
+import { isSelected, type Selection } from '@/lib/selection';
 import { pickWords } from '@/words/picks';
 
 import type { PickerStop } from './pickerStops';
 import { OwnPickRow, PickRow } from './PickRow';
-import { EVERY_SIGHT, type Shelf, shelvesFor } from './shelves';
+import { ALL_SIGHTS_FILTER, type SightFilter, listSightFilters } from './sightFilters';
 import { useSightsInReach } from './useSightsInReach';
 
 const ROW_HEIGHTS = [76, 76, 76, 76];
@@ -47,27 +47,27 @@ export function SightList({
   const { data, isLoading, error, refetch } = useSightsInReach(place);
   const today = usePhoneDate();
   const [text, setText] = useState('');
-  const [shelfId, setShelfId] = useState<Shelf['id']>('best');
+  const [filterId, setFilterId] = useState<SightFilter['id']>('best');
 
   const query = text.trim();
   const sights = data ?? [];
-  const shelves = shelvesFor(sights, selection);
-  const shelf = (!query && shelves.find(({ id }) => id === shelfId)) || EVERY_SIGHT;
+  const filters = listSightFilters(sights, selection);
+  const filter = (!query && filters.find(({ id }) => id === filterId)) || ALL_SIGHTS_FILTER;
   const ownSights = selection.ownSights.filter(
     ({ placeId, name }) => placeId === place.id && matchesSearch(query, [name]),
   );
   const rows = [
-    ...(shelf.hasOwnSights ? ownSights : []),
-    ...sights.filter((sight) => (query ? matchesSight(query, sight) : shelf.holds(sight))),
+    ...(filter.hasOwnSights ? ownSights : []),
+    ...sights.filter((sight) => (query ? matchesSight(query, sight) : filter.matches(sight))),
   ];
 
-  function handleShelf(id: Shelf['id']): void {
+  function handleFilter(id: SightFilter['id']): void {
     setText('');
-    setShelfId(id);
+    setFilterId(id);
   }
 
   function handleAddOwn(): void {
-    handleShelf('best');
+    handleFilter('best');
     onAddOwn(query);
   }
 
@@ -95,10 +95,10 @@ export function SightList({
 
   const footer = (
     <>
-      {shelf.id === 'best' && (
-        <TextButton label={pickWords.seeAll(sights.length)} onPress={() => handleShelf('all')} />
+      {filter.id === 'best' && (
+        <TextButton label={pickWords.seeAll(sights.length)} onPress={() => handleFilter('all')} />
       )}
-      {shelf.id === 'picked' && selection.ticks.length > 0 && (
+      {filter.id === 'picked' && selection.entries.length > 0 && (
         <TextButton label={pickWords.clear} onPress={onClear} />
       )}
       <RowGroup>
@@ -116,27 +116,27 @@ export function SightList({
     <>
       <SearchBox label={pickWords.search(place.name)} value={text} onChange={setText} />
       {sights.length > 0 && (
-        <Strip role="radiogroup" label={pickWords.kinds} focusIndex={shelves.indexOf(shelf)}>
-          {shelves.map(({ id, icon }) => (
+        <Strip role="radiogroup" label={pickWords.kinds} focusIndex={filters.indexOf(filter)}>
+          {filters.map(({ id, icon }) => (
             <FilterChip
               key={id}
               role="radio"
-              label={pickWords.shelves[id]}
+              label={pickWords.filters[id]}
               icon={icon}
-              isSelected={id === shelf.id}
-              onPress={() => handleShelf(id)}
+              isSelected={id === filter.id}
+              onPress={() => handleFilter(id)}
             />
           ))}
         </Strip>
       )}
       <SheetList<Sight | OwnSight>
-        key={shelf.id}
+        key={filter.id}
         items={rows}
         header={header}
         footer={footer}
         renderRow={(sight) => {
           const row = {
-            isPicked: isTicked(selection, sight.id),
+            isPicked: isSelected(selection, sight.id),
             onOpen: () => onOpen(sight),
             onToggle: () => onToggle(sight.id),
           };

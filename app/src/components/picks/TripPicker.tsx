@@ -10,14 +10,14 @@ import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/views/Notice';
 import { usePlanGates } from '@/hooks/usePlanGates';
 import { useTripInStep } from '@/hooks/useTripInStep';
-import { picksAt, type Selection, selectionOf } from '@/lib/selection';
+import { toPicks, type Selection, toSelection } from '@/lib/selection';
 import type { ScreenProps } from '@/navigation/routes';
 import { useApi } from '@/providers/ServicesProvider';
 import { describeError } from '@/services/api/problem';
 import { pickWords } from '@/words/picks';
 
 import { PickerSheet } from './PickerSheet';
-import { pickerStopsOf } from './pickerStops';
+import { listPickerStops } from './pickerStops';
 
 type Props = { trip: TripDetail; onClose: () => void };
 
@@ -32,14 +32,14 @@ export function TripPicker({ trip, onClose }: Props): ReactNode {
   const style = useReplyStyle();
   const merge = useMergeMessages(trip.id);
   const { sendEdits } = useTripInStep(trip.id);
-  const { answerRefusal } = usePlanGates();
+  const { openGateForError } = usePlanGates();
   const [change, setChange] = useState<Change | null>(null);
-  const stops = useMemo(() => pickerStopsOf(trip.stops, trip), [trip]);
+  const stops = useMemo(() => listPickerStops(trip.stops, trip), [trip]);
 
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: async ({ key, selection }: Change) => {
       await sendEdits();
-      const body = { ...picksAt(selection, trip.places), ...style, key };
+      const body = { ...toPicks(selection, trip.places), ...style, key };
       merge([await api.proposePicks({ params: { id: trip.id }, body })]);
       void queryClient.invalidateQueries({ queryKey: chatQueryKey(trip.id) });
     },
@@ -53,7 +53,8 @@ export function TripPicker({ trip, onClose }: Props): ReactNode {
         onClose();
         navigation.setParams({ tab: 'assistant' });
       },
-      onError: (failure) => void answerRefusal(failure).then((isPassed) => isPassed && reset()),
+      onError: (failure) =>
+        void openGateForError(failure).then((isAllowed) => isAllowed && reset()),
     });
   }
 
@@ -61,7 +62,7 @@ export function TripPicker({ trip, onClose }: Props): ReactNode {
     <PickerSheet
       stops={stops}
       travellers={{ ...trip.preferences, adults: trip.adults, children: trip.children }}
-      selection={change?.selection ?? selectionOf(trip)}
+      selection={change?.selection ?? toSelection(trip)}
       confirm={{ label: pickWords.propose, onPress: handleConfirm }}
       hasUnsavedInput={change !== null}
       onChange={(selection) => setChange({ key: randomUUID(), selection })}

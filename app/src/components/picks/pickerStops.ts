@@ -2,7 +2,7 @@ import type { Place } from '@daymark/core/places/place';
 import { addDays, type CalendarDate, listDates } from '@daymark/core/time/dates';
 
 import { addMonths, type MonthKey } from '@/lib/calendar';
-import { datesOfStop, type Stop, sumNights } from '@/lib/stops';
+import { getStopDateRange, type Stop, sumNights } from '@/lib/stops';
 
 export type PickerStop = {
   place: Place;
@@ -13,28 +13,30 @@ export type PickerStop = {
 };
 
 /** The first date of a trip, or the month in which Daymark is to pick it. */
-export type When = { startDate: CalendarDate | null } | { month: MonthKey | null };
+export type TripTiming = { startDate: CalendarDate | null } | { month: MonthKey | null };
 
 /** One for each place, however often the trip comes back to it. */
-export function pickerStopsOf(stops: Stop[], when: When): PickerStop[] {
+export function listPickerStops(stops: Stop[], timing: TripTiming): PickerStop[] {
   const places = new Map(stops.map(({ place }) => [place.id, place]));
-  const hasLength = 'month' in when || when.startDate !== null;
+  const hasLength = 'month' in timing || timing.startDate !== null;
   return [...places.values()].map((place) => {
     const visits = stops.filter((stop) => stop.place.id === place.id);
     return {
       place,
       nights: hasLength ? sumNights(visits) : null,
-      dates: [...new Set(visits.flatMap((visit) => datesAt(stops, stops.indexOf(visit), when)))],
+      dates: [
+        ...new Set(visits.flatMap((visit) => listStopDates(stops, stops.indexOf(visit), timing))),
+      ],
     };
   });
 }
 
-function datesAt(stops: Stop[], index: number, when: When): CalendarDate[] {
-  if ('month' in when) {
-    const { month } = when;
+function listStopDates(stops: Stop[], index: number, timing: TripTiming): CalendarDate[] {
+  if ('month' in timing) {
+    const { month } = timing;
     return month ? listDates(`${month}-01`, addDays(`${addMonths(month, 1)}-01`, -1)) : [];
   }
-  if (!when.startDate) return [];
-  const { first, last } = datesOfStop(stops, index, when.startDate);
+  if (!timing.startDate) return [];
+  const { first, last } = getStopDateRange(stops, index, timing.startDate);
   return listDates(first, last);
 }

@@ -7,7 +7,7 @@ import { dotted, spoken } from '@/words/grammar';
 import { pickWords } from '@/words/picks';
 import { venueWords } from '@/words/venue';
 
-const MOST_DAYS_NAMED = 3;
+const MAX_NAMED_DAYS = 3;
 
 export function isClosedThroughout(hours: Hours, dates: CalendarDate[]): boolean {
   return dates.length > 0 && dates.every((date) => openSpansOn(hours, date).length === 0);
@@ -18,9 +18,9 @@ export function describeHoursOn(hours: Hours, dates: CalendarDate[], format: For
   const open = dates.filter((date) => openSpansOn(hours, date).length > 0);
   if (open.length === 0) return pickWords.openSomeDays;
   const texts = open.map((date) => describeSpans(openSpansOn(hours, date), format));
-  const countOf = (text: string): number => texts.filter((other) => other === text).length;
+  const countOccurrences = (text: string): number => texts.filter((other) => other === text).length;
   const [usual, ...others] = [...new Set(texts)].sort(
-    (one, other) => countOf(other) - countOf(one),
+    (one, other) => countOccurrences(other) - countOccurrences(one),
   );
   const closed = dates.filter((date) => !open.includes(date));
   return closed.length > 0
@@ -30,7 +30,7 @@ export function describeHoursOn(hours: Hours, dates: CalendarDate[], format: For
 
 function describeClosures(open: CalendarDate[], closed: CalendarDate[], format: Formatter): string {
   const [openDays, closedDays] = [nameDays(open, closed, format), nameDays(closed, open, format)];
-  if (Math.min(openDays.length, closedDays.length) > MOST_DAYS_NAMED) return pickWords.openSomeDays;
+  if (Math.min(openDays.length, closedDays.length) > MAX_NAMED_DAYS) return pickWords.openSomeDays;
   return closedDays.length <= openDays.length
     ? venueWords.closedOn(spoken(...closedDays))
     : pickWords.openOnly(spoken(...openDays));

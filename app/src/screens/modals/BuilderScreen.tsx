@@ -1,13 +1,22 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { BuilderForm } from '@/components/builder/BuilderForm';
+import { DatesFields } from '@/components/builder/DatesFields';
 import { DestinationField } from '@/components/builder/DestinationField';
+import { LogisticsRow } from '@/components/builder/LogisticsRow';
+import { PartyFields } from '@/components/builder/PartyFields';
+import { PicksRow } from '@/components/builder/PicksRow';
+import { PicksTierNotice } from '@/components/builder/PicksTierNotice';
+import { PreferencesRow } from '@/components/builder/PreferencesRow';
 import { QuotaChip } from '@/components/builder/QuotaChip';
+import { QuotaNotice } from '@/components/builder/QuotaNotice';
+import { SuggestedDatesCard } from '@/components/builder/SuggestedDatesCard';
 import { Button } from '@/components/buttons/Button';
 import { PageTitle } from '@/components/headers/PageTitle';
 import { TopBar } from '@/components/headers/TopBar';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
+import { Notice } from '@/components/views/Notice';
+import { RowGroup } from '@/components/views/RowGroup';
 import { Screen } from '@/components/views/Screen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { builderWords } from '@/words/builder';
@@ -15,7 +24,7 @@ import { builderWords } from '@/words/builder';
 import { useBuilder } from './useBuilder';
 
 export function BuilderScreen(): ReactNode {
-  const { control, today, error, isBuilding, handleBuild } = useBuilder();
+  const { section, today, error, hasFieldErrors, isBuilding, handleBuild } = useBuilder();
   const isOnline = useIsOnline();
   return (
     <Screen
@@ -26,6 +35,9 @@ export function BuilderScreen(): ReactNode {
       }
       footer={
         <>
+          {hasFieldErrors && <Notice isError message={builderWords.hasErrors} />}
+          <QuotaNotice />
+          <PicksTierNotice {...section} />
           <ConnectionNotice offlineAdvice={builderWords.offlineAdvice} error={error} />
           <Button
             label={builderWords.build}
@@ -38,8 +50,15 @@ export function BuilderScreen(): ReactNode {
       }
     >
       <PageTitle title={builderWords.title} subtitle={builderWords.subtitle} />
-      <DestinationField control={control} />
-      <BuilderForm control={control} today={today} />
+      <DestinationField {...section} />
+      <DatesFields {...section} today={today} />
+      {section.draft.timing === 'flexible' && <SuggestedDatesCard {...section} />}
+      <PartyFields {...section} />
+      <RowGroup>
+        <PicksRow {...section} />
+        <PreferencesRow {...section} />
+        <LogisticsRow {...section} />
+      </RowGroup>
     </Screen>
   );
 }

@@ -1,31 +1,27 @@
 import type { CalendarDate } from '@daymark/core/time/dates';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useAtom, useSetAtom, useStore } from 'jotai';
-import { useEffect } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { useStore } from 'jotai';
 
 import { requestedTripAtom, tripDraftAtom } from '@/atoms/builder';
+import type { BuilderSectionProps } from '@/components/builder/types';
+import { useDraftForm } from '@/components/builder/useDraftForm';
+import { useQuotaGateOnOpen } from '@/components/builder/useQuotaGateOnOpen';
 import { usePhoneDate } from '@/hooks/useNow';
+import { isGateError, usePlanGates } from '@/hooks/usePlanGates';
 import { QUOTA_KEY } from '@/hooks/useQuota';
 import { TRIPS_KEY } from '@/hooks/useTripSync';
-import {
-  DRAFT_FIELDS,
-  EMPTY_DRAFT,
-  finishedDraftSchema,
-  toTripRequest,
-  type TripDraft,
-} from '@/lib/tripDraft';
+import { createNextDraft, findFormField, toTripRequest, type TripDraft } from '@/lib/tripDraft';
 import { useShowTrips } from '@/navigation/useShowTrips';
 import { useApi } from '@/providers/ServicesProvider';
 import { problemOf } from '@/services/api/problem';
 
 type Builder = {
-  control: Control<TripDraft>;
+  section: BuilderSectionProps;
   today: CalendarDate;
-  /** A failure that belongs to no field. */
+  /** A failure that no field or gate notice shows. */
   error: unknown;
+  hasFieldErrors: boolean;
   isBuilding: boolean;
   handleBuild: () => void;
 };
@@ -35,56 +31,51 @@ export function useBuilder(): Builder {
   const queryClient = useQueryClient();
   const showTrips = useShowTrips();
   const today = usePhoneDate();
-  const state = useStore();
-  const [draft, setDraft] = useAtom(tripDraftAtom);
-  const setRequestedTrip = useSetAtom(requestedTripAtom);
-  const { control, handleSubmit, setError, subscribe } = useForm({
-    defaultValues: draft,
-    resolver: zodResolver(finishedDraftSchema(today)),
-  });
+  const store = useStore();
+  const { openGateForError } = usePlanGates();
+  const { form, draft } = useDraftForm(today);
+  useQuotaGateOnOpen();
 
   const { mutate, error, isPending } = useMutation({
-    mutationFn: (answers: TripDraft) => api.generateTrip({ body: toTripRequest(answers) }),
-    // Unlike the handler given to `mutate`, this one also runs if the builder has been closed.
-    onSuccess: ({ id }, { place, adults, children }) => {
-      setDraft({ ...EMPTY_DRAFT, adults, children });
-      setRequestedTrip(place && { id, place });
+    mutationFn: (values: TripDraft) => api.generateTrip({ body: toTripRequest(values) }),
+    // Unlike the callbacks passed to `mutate`, this one also runs after the builder has closed.
+    onSuccess: ({ id }, values) => {
+      store.set(tripDraftAtom, createNextDraft(values));
+      store.set(requestedTripAtom, values.place && { id, place: values.place });
       void queryClient.invalidateQueries({ queryKey: QUOTA_KEY });
       void queryClient.invalidateQueries({ queryKey: TRIPS_KEY });
     },
-    onError: (failure) =>
-      fieldFaultsOf(failure).forEach(({ field, message }) => setError(field, { message })),
   });
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values, name }) => name && setDraft({ ...values, requestKey: undefined }),
-      }),
-    [subscribe, setDraft],
-  );
+  function handleError(failure: Error): void {
+    for (const { field, message } of listFieldErrors(failure)) form.setError(field, { message });
+    void openGateForError(failure);
+  }
 
-  function send(answers: TripDraft): void {
-    const keyed = { ...answers, requestKey: state.get(tripDraftAtom).requestKey ?? randomUUID() };
-    setDraft(keyed);
-    mutate(keyed, { onSuccess: ({ id }) => showTrips(id) });
+  function submitDraft(values: TripDraft): void {
+    const keyedDraft = {
+      ...values,
+      requestKey: store.get(tripDraftAtom).requestKey ?? randomUUID(),
+    };
+    store.set(tripDraftAtom, keyedDraft);
+    mutate(keyedDraft, { onSuccess: ({ id }) => showTrips(id), onError: handleError });
   }
 
   return {
-    control,
+    section: { control: form.control, draft, onChange: form.setValues },
     today,
-    error: fieldFaultsOf(error).length > 0 ? null : error,
+    error: isGateError(error) || listFieldErrors(error).length > 0 ? null : error,
+    hasFieldErrors: Object.keys(form.formState.errors).length > 0,
     isBuilding: isPending,
-    handleBuild: () => void handleSubmit(send)(),
+    handleBuild: () => void form.handleSubmit(submitDraft)(),
   };
 }
 
-function fieldFaultsOf(error: unknown): { field: keyof TripDraft; message: string }[] {
+function listFieldErrors(error: unknown): { field: keyof TripDraft; message: string }[] {
   const problem = problemOf(error);
   if (problem.kind !== 'refused') return [];
   return Object.entries(problem.fields ?? {}).flatMap(([path, message]) => {
-    const field = DRAFT_FIELDS[path.replace(/\..*/, '')];
+    const field = findFormField(path);
     return field ? [{ field, message }] : [];
   });
 }

@@ -12,40 +12,45 @@ import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import Trees from 'lucide-react-native/icons/trees';
 
-import { isTicked, type Selection } from '@/lib/selection';
+import { isSelected, type Selection } from '@/lib/selection';
 import type { pickWords } from '@/words/picks';
 
 const MUST_SEE_FAME = 4;
 
 /** One of the picker's chips. */
-export type Shelf = {
-  id: keyof typeof pickWords.shelves;
+export type SightFilter = {
+  id: keyof typeof pickWords.filters;
   icon: LucideIcon;
-  holds: (sight: Sight) => boolean;
+  matches: (sight: Sight) => boolean;
   /** The traveller's own sights, which are of no kind, come first on it. */
   hasOwnSights?: boolean;
 };
 
-function anyOf(...categories: SightCategory[]): Shelf['holds'] {
+function matchCategories(...categories: SightCategory[]): SightFilter['matches'] {
   return ({ category }) => categories.includes(category);
 }
 
-export const EVERY_SIGHT: Shelf = { id: 'all', icon: List, hasOwnSights: true, holds: () => true };
+export const ALL_SIGHTS_FILTER: SightFilter = {
+  id: 'all',
+  icon: List,
+  hasOwnSights: true,
+  matches: () => true,
+};
 
-const KINDS: Shelf[] = [
-  { id: 'best', icon: Star, hasOwnSights: true, holds: ({ fame }) => fame >= MUST_SEE_FAME },
-  { id: 'museums', icon: Landmark, holds: anyOf('museum', 'gallery') },
+const CATEGORY_FILTERS: SightFilter[] = [
+  { id: 'best', icon: Star, hasOwnSights: true, matches: ({ fame }) => fame >= MUST_SEE_FAME },
+  { id: 'museums', icon: Landmark, matches: matchCategories('museum', 'gallery') },
   {
     id: 'views',
     icon: Binoculars,
-    holds: ({ category, tags }) => category === 'viewpoint' || tags.includes('views'),
+    matches: ({ category, tags }) => category === 'viewpoint' || tags.includes('views'),
   },
-  { id: 'parks', icon: Trees, holds: anyOf('park', 'garden', 'nature', 'hike') },
-  { id: 'beaches', icon: Parasol, holds: anyOf('beach') },
+  { id: 'parks', icon: Trees, matches: matchCategories('park', 'garden', 'nature', 'hike') },
+  { id: 'beaches', icon: Parasol, matches: matchCategories('beach') },
   {
     id: 'landmarks',
     icon: Castle,
-    holds: anyOf(
+    matches: matchCategories(
       'landmark',
       'palace',
       'castle',
@@ -56,11 +61,11 @@ const KINDS: Shelf[] = [
       'synagogue',
     ),
   },
-  { id: 'streets', icon: Store, holds: anyOf('quarter', 'square', 'market', 'shop') },
+  { id: 'streets', icon: Store, matches: matchCategories('quarter', 'square', 'market', 'shop') },
   {
     id: 'fun',
     icon: FerrisWheel,
-    holds: anyOf(
+    matches: matchCategories(
       'zoo',
       'aquarium',
       'theme-park',
@@ -73,14 +78,19 @@ const KINDS: Shelf[] = [
       'activity',
     ),
   },
-  { id: 'children', icon: Baby, holds: ({ children }) => children === 'great' },
+  { id: 'children', icon: Baby, matches: ({ children }) => children === 'great' },
 ];
 
 /** The kinds that this guide has, then everything, then the traveller's picks. */
-export function shelvesFor(sights: Sight[], selection: Selection): Shelf[] {
+export function listSightFilters(sights: Sight[], selection: Selection): SightFilter[] {
   return [
-    ...KINDS.filter(({ holds }) => sights.some(holds)),
-    EVERY_SIGHT,
-    { id: 'picked', icon: Check, hasOwnSights: true, holds: ({ id }) => isTicked(selection, id) },
+    ...CATEGORY_FILTERS.filter(({ matches }) => sights.some(matches)),
+    ALL_SIGHTS_FILTER,
+    {
+      id: 'picked',
+      icon: Check,
+      hasOwnSights: true,
+      matches: ({ id }) => isSelected(selection, id),
+    },
   ];
 }

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tappable } from '@/components/buttons/Tappable';
+import { Stepper } from '@/components/form/Stepper';
+import { Text } from '@/components/text/Text';
+import { useFormat } from '@/hooks/useFormat';
+import type { DateRange } from '@/lib/calendar';
+import { describeWhere } from '@/lib/format';
+import type { Stop } from '@/lib/stops';
+import { builderWords } from '@/words/builder';
+import { dotted, spoken } from '@/words/grammar';
+import { measureWords } from '@/words/measures';
+
+type Props = {
+  stop: Stop;
+  stopNumber: number;
+  stopCount: number;
+  dates: DateRange | undefined;
+  maxNights: number;
+  onOpen: () => void;
+  onChangeNights: (nights: number) => void;
+};
+
+export function StopRow({
+  stop: { place, nights },
+  stopNumber,
+  stopCount,
+  dates,
+  maxNights,
+  onOpen,
+  onChangeNights,
+}: Props): ReactNode {
+  const format = useFormat();
+  const words = builderWords.stops;
+  const detail = dates ? format.dateRange(dates.first, dates.last) : describeWhere(place);
+  return (
+    <View className="flex-row items-center pr-3.5">
+      <Tappable
+        label={spoken(
+          words.position(stopNumber, stopCount),
+          place.name,
+          measureWords.nights(nights),
+          detail,
+        )}
+        className="min-h-row flex-1 flex-row items-center gap-2.5 py-2 pl-3"
+        onPress={onOpen}
+      >
+        <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent">
+          <Text variant="small" tone="onAccent">
+            {stopNumber}
+          </Text>
+        </View>
+        <View className="flex-1">
+          <Text variant="rowTitle">{place.name}</Text>
+          <Text variant="caption" tone="secondary">
+            {dotted(detail, words.edit)}
+          </Text>
+        </View>
+      </Tappable>
+      <Stepper
+        label={words.nightsIn(place.name)}
+        unit={words.nightUnit(nights)}
+        value={nights}
+        min={1}
+        max={maxNights}
+        onChange={onChangeNights}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Diet, Tag } from '@daymark/core/places/venue';
+import type { Budget, Pace } from '@daymark/core/trips/preferences';
+
+export const preferenceWords = {
+  title: 'Pace and interests',
+  subtitle: 'All optional, and kept for next time',
+  pace: 'Pace',
+  paces: { relaxed: 'Relaxed', balanced: 'Balanced', full: 'Full' } satisfies Record<Pace, string>,
+  paceDetail: (hours: number) => `About ${hours} hours of sights a day`,
+  interests: 'Interests',
+  tags: {
+    art: 'Art',
+    history: 'History',
+    architecture: 'Architecture',
+    food: 'Food',
+    nature: 'Nature',
+    views: 'Views',
+    beach: 'Beaches',
+    'local-life': 'Local life',
+    shopping: 'Shopping',
+    nightlife: 'Nightlife',
+    music: 'Music',
+    science: 'Science',
+    animals: 'Animals',
+    adventure: 'Adventure',
+    sport: 'Sport',
+    wellness: 'Wellness',
+    religion: 'Sacred places',
+  } satisfies Record<Tag, string>,
+  diet: 'Diet',
+  diets: {
+    vegetarian: 'Vegetarian',
+    vegan: 'Vegan',
+    'gluten-free': 'Gluten-free',
+    halal: 'Halal',
+    kosher: 'Kosher',
+  } satisfies Record<Diet, string>,
+  budget: 'Budget',
+  budgets: { low: 'Thrifty', medium: 'Mid-range', high: 'Generous' } satisfies Record<
+    Budget,
+    string
+  >,
+  gettingAround: 'Getting around',
+  lessWalking: { label: 'Less walking', detail: 'More rides and fewer climbs' },
+  dayTrips: { label: 'Day trips', detail: 'On longer stays, a day out of town' },
+  noDayTrips: 'No day trips',
+};
+
+export const logisticsWords = {
+  title: 'Stay and arrival',
+  subtitle: 'Rough is fine. Bookings come first',
+  notSure: 'Not sure',
+  stayIn: (name: string) => `Area in ${name}`,
+  goodBase: 'A good base',
+  stayHeading: 'Where you stay',
+  stayOfflineAdvice: 'Connect to choose a neighbourhood.',
+  timesHeading: 'First and last day',
+  arrival: 'Get to town',
+  departure: 'Leave town',
+  arrivalTimes: {
+    '09:00': 'Morning',
+    '12:00': 'Midday',
+    '15:00': 'Afternoon',
+    '19:00': 'Evening',
+    '23:00': 'Late at night',
+  },
+  departureTimes: {
+    '07:00': 'Early morning',
+    '10:00': 'Morning',
+    '13:00': 'Midday',
+    '16:00': 'Afternoon',
+    '20:00': 'Evening',
+  },
+  about: (time: string) => `About ${time}`,
+  arrives: (time: string) => `Arrive about ${time}`,
+  leaves: (time: string) => `Leave about ${time}`,
+};
