@@ -15,7 +15,11 @@ import { createSetting, type Setting } from './setting/setting';
 import { titleOf } from './wording/titles';
 import { listUnplaced } from './wording/unplaced';
 
-export type NewFacts = Pick<TripDetail, 'bookings' | 'stays'> & { dates?: TripDates };
+export type NewFacts = Pick<TripDetail, 'bookings' | 'stays'> & {
+  dates?: TripDates;
+  /** Replaces the trip's stops. Requires `dates`, which may be the trip's own. */
+  stops?: TripDetail['stops'];
+};
 
 export type ChangedTrip = {
   /** The trip with its new facts and its days on their new dates, before `edits`. */
@@ -29,13 +33,14 @@ export type ChangedTrip = {
 export function changeTrip(
   atlas: Atlas,
   trip: TripDetail,
-  { dates, ...held }: NewFacts,
+  { dates, stops = trip.stops, ...held }: NewFacts,
   moveIds: string[] = [],
 ): ChangedTrip {
   const oldSetting = createSetting(atlas, trip);
   const booked = {
     ...trip,
     ...held,
+    stops,
     venues: { ...trip.venues, ...oldSetting.surroundings.venues },
   };
   const carried = dates ? carryDays(atlas, booked, dates) : booked;

@@ -8,3 +8,7 @@ import { showErrorToast } from './toasts';
 export function openLink(url: string): void {
   Linking.openURL(url).catch(() => showErrorToast(commonWords.notOpened));
 }
+
+export function searchWeb(query: string): void {
+  openLink(`https://www.google.com/search?q=${encodeURIComponent(query)}`);
+}

@@ -16,7 +16,18 @@ export const unsentFormat: StoreFormat<Unsent | null> = {
 
 export const packedFormat: StoreFormat<string[]> = { name: 'packed', schema: z.array(z.string()) };
 
-const FORMATS: StoreFormat<unknown>[] = [chatFormat, chatDraftFormat, unsentFormat, packedFormat];
+export const completedTasksFormat: StoreFormat<string[]> = {
+  name: 'completed-tasks',
+  schema: z.array(z.string()),
+};
+
+const FORMATS: StoreFormat<unknown>[] = [
+  chatFormat,
+  chatDraftFormat,
+  unsentFormat,
+  packedFormat,
+  completedTasksFormat,
+];
 
 /** Removes what the device keeps beside a trip. */
 export function forgetTripExtras(tripId: string): void {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { dateSuggestionRequestSchema, tripRequestSchema } from '../trips/request';
-import { tripDetailSchema, tripSchema } from '../trips/trip';
+import { tripDetailSchema, tripSchema, tripUpdateSchema } from '../trips/trip';
 import { emptySchema, type Endpoints, idParamsSchema } from './endpoint';
 
 const generationSchema = tripSchema.pick({ id: true, status: true });
@@ -48,6 +48,15 @@ export const tripEndpoints = {
     path: '/trips/:id',
     access: 'guest',
     params: idParamsSchema,
+    reply: tripDetailSchema,
+  },
+  updateTrip: {
+    summary: 'Rename a trip, archive it or restore it',
+    method: 'PATCH',
+    path: '/trips/:id',
+    access: 'guest',
+    params: idParamsSchema,
+    body: tripUpdateSchema,
     reply: tripDetailSchema,
   },
   deleteTrip: {

@@ -109,7 +109,7 @@ function findMissingJourneys(trip: TripDetail, days: Day[]): MissingJourney[] {
 }
 
 /** A booking leaves them away from the trip's stops, and the next one, if any, sets out from a stop. */
-function findMissingWaysBack(trip: TripDetail, days: Day[]): MissingWayBack[] {
+export function findMissingWaysBack(trip: TripDetail, days: Day[]): MissingWayBack[] {
   const items = everyItem(trip);
   const setsOutFromStop = ({ id }: TransportBooking): boolean =>
     items.find(({ bookingId, servesId }) => (bookingId ?? servesId) === id)?.role === 'transfer';

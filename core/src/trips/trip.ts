@@ -6,6 +6,7 @@ import { transportSchema } from '../geo/travel';
 import { placeSchema } from '../places/place';
 import { venueSchema } from '../places/venue';
 import { daySchema } from '../plan/day';
+import { typedText } from '../text';
 import { tripInfoSchema } from './info';
 import { ownSightSchema, unplacedSchema } from './picks';
 import { preferencesSchema } from './preferences';
@@ -65,6 +66,13 @@ export const tripDetailSchema = tripSchema.extend({
   venues: z.record(z.string(), venueSchema),
 });
 
+export const tripTitleSchema = typedText(120).min(1, 'Give the trip a name');
+
+export const tripUpdateSchema = z
+  .object({ title: tripTitleSchema, isArchived: z.boolean() })
+  .partial();
+
+export type TripUpdate = z.infer<typeof tripUpdateSchema>;
 export type TripStatus = z.infer<typeof tripStatusSchema>;
 export type Stage = z.infer<typeof stageSchema>;
 export type TripStop = z.infer<typeof tripStopSchema>;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { TextButton } from '@/components/buttons/TextButton';
 import { Text } from '@/components/text/Text';
-import { openLink } from '@/services/links';
+import { searchWeb } from '@/services/links';
 import { infoWords } from '@/words/info';
 
 type Props = { message: string; search: string };
@@ -20,7 +20,7 @@ export function Unknown({ message, search }: Props): ReactNode {
         role="link"
         label={infoWords.lookUp}
         icon={Search}
-        onPress={() => openLink(`https://www.google.com/search?q=${encodeURIComponent(search)}`)}
+        onPress={() => searchWeb(search)}
       />
     </View>
   );

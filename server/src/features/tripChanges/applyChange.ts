@@ -40,14 +40,14 @@ export async function applyChange(
     await deleteBooking(tx, trip.id, change.removeId);
     await deleteStay(tx, trip.id, change.removeId);
   }
-  if (change.dates) await saveDates(desk, carried);
+  if (change.dates || change.relocateAfterId) await saveDatesAndStops(desk, carried);
   await editPlan(tx, carried, edits, stamp);
   await tx.update(plans).set({ unplaced }).where(eq(plans.tripId, trip.id));
   await refreshTripInfo(tx, atlas, await trips.read(trip, tx));
   return leftOut;
 }
 
-async function saveDates({ tx, trip }: Desk, carried: TripDetail): Promise<void> {
+async function saveDatesAndStops({ tx, trip }: Desk, carried: TripDetail): Promise<void> {
   const [first, ...later] = carried.stops.map(({ place, nights }) => ({ place, nights }));
   const isNamedByHand = trip.title !== titleOf(trip.places);
   await updatePlan(tx, trip.id, carried);

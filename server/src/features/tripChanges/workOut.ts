@@ -6,6 +6,7 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 import { type ChangedTrip, changeTrip } from '@daymark/planner/changeTrip';
 
 import { ApiError } from '../../http/apiError';
+import { getRelocatedStops } from './relocation';
 
 const BOOKED_ELSEWHERE = {
   status: 'confirmed',
@@ -29,7 +30,7 @@ export function workOutChange(
   }
   protectPaidStays(trip, change);
 
-  const { removeId, dates } = change;
+  const { removeId, dates, relocateAfterId } = change;
   const tripId = trip.id;
   const newBookings = (change.bookings ?? []).map((booking) => ({ ...booking, tripId }));
   const newStays = (change.stays ?? []).map((stay): Stay => ({
@@ -45,7 +46,16 @@ export function workOutChange(
   if (stays.length > Math.max(MAX_STAYS_A_TRIP, trip.stays.length)) {
     throw new ApiError('conflict', `A trip holds at most ${MAX_STAYS_A_TRIP} stays`);
   }
-  return changeTrip(atlas, trip, { bookings, stays, dates }, moveIds);
+  if (!relocateAfterId) return changeTrip(atlas, trip, { bookings, stays, dates }, moveIds);
+
+  const stops = getRelocatedStops(atlas, { ...trip, bookings }, relocateAfterId);
+  const { startDate, endDate } = dates ?? trip;
+  return changeTrip(
+    atlas,
+    trip,
+    { bookings, stays, stops, dates: { startDate, endDate } },
+    moveIds,
+  );
 }
 
 function protectPaidStays(trip: TripDetail, { stays = [], removeId }: TripChange): void {

@@ -1,0 +1,55 @@
+import type { LeftOut } from '@daymark/core/bookings/tripChange';
+import type { ReactNode } from 'react';
+
+import { ToggleField } from '@/components/form/ToggleField';
+import { SectionHeading } from '@/components/text/SectionHeading';
+import { Row } from '@/components/views/Row';
+import { RowGroup } from '@/components/views/RowGroup';
+import { useFormat } from '@/hooks/useFormat';
+import { tripChangeWords } from '@/words/bookings';
+import { dotted } from '@/words/grammar';
+
+type Props = {
+  leftOut: LeftOut[];
+  /** The items whose offer of another day the user has switched off. */
+  declinedIds: string[];
+  onChange: (declinedIds: string[]) => void;
+};
+
+export function LeftOutItems({ leftOut, declinedIds, onChange }: Props): ReactNode {
+  const format = useFormat();
+  if (leftOut.length === 0) return null;
+
+  function handleToggle(itemId: string, isAccepted: boolean): void {
+    onChange(isAccepted ? declinedIds.filter((id) => id !== itemId) : [...declinedIds, itemId]);
+  }
+
+  function renderItem({ item: { id, title, notes }, offer }: LeftOut): ReactNode {
+    const note = notes && tripChangeWords.hasNote(notes);
+    if (!offer) return <Row key={id} label={title} detail={dotted(tripChangeWords.noRoom, note)} />;
+
+    const isAccepted = !declinedIds.includes(id);
+    const outcome = isAccepted
+      ? tripChangeWords.moveTo(format.dateWithWeekday(offer))
+      : tripChangeWords.willBeRemoved;
+    return (
+      <ToggleField
+        key={id}
+        label={title}
+        detail={dotted(outcome, note)}
+        value={isAccepted}
+        onChange={(value) => handleToggle(id, value)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeading>{tripChangeWords.leftOut}</SectionHeading>
+      <RowGroup>
+        {leftOut.filter(({ offer }) => offer).map(renderItem)}
+        {leftOut.filter(({ offer }) => !offer).map(renderItem)}
+      </RowGroup>
+    </>
+  );
+}
