@@ -1,5 +1,4 @@
-import { stayInputSchema } from '@daymark/core/bookings/stay';
-import { bookingInputSchema } from '@daymark/core/bookings/transport';
+import { bookingDraftSchema, stayDraftSchema } from '@daymark/core/bookings/tripChange';
 import { type Place, placeSchema } from '@daymark/core/places/place';
 import {
   type CalendarDate,
@@ -35,8 +34,8 @@ export const tripDraftSchema = preferencesSchema.omit({ stayAreaIds: true }).ext
   childAges: z.array(z.int().nullable()),
   stayAreas: z.array(z.object({ placeId: z.string(), id: z.string(), name: z.string() })),
   selection: selectionSchema,
-  bookings: z.array(bookingInputSchema),
-  stays: z.array(stayInputSchema),
+  bookings: z.array(bookingDraftSchema),
+  stays: z.array(stayDraftSchema),
   /** The idempotency key. It is set on submit and cleared by any edit. */
   requestKey: z.uuid().optional(),
 });

@@ -1,3 +1,4 @@
+import { MAX_NIGHTS } from '@daymark/core/trips/limits';
 import type { Stage } from '@daymark/core/trips/trip';
 
 import { counted, joinWithAnd } from './grammar';
@@ -47,6 +48,22 @@ export const builderWords = {
     remove: 'Remove',
     tooFewNights: (stopCount: number) =>
       `${stopCount} stops need at least ${stopCount} nights. Stay longer, or remove a stop`,
+  },
+  bookings: {
+    title: 'Bookings I already have',
+    listTitle: 'Your bookings',
+    subtitle: 'The days fit around these',
+    remove: (title: string) => `Remove ${title}`,
+    removed: (title: string) => `Removed ${title}`,
+    extend: {
+      message: (dates: string) => `A booking is outside your dates. Extend the trip to ${dates}?`,
+      action: 'Extend',
+    },
+    useDates: {
+      message: (dates: string) => `Your bookings cover ${dates}.`,
+      action: 'Use these dates',
+    },
+    tooFarApart: `A trip can last up to ${MAX_NIGHTS} nights, so check the dates of your bookings.`,
   },
   quota: {
     guest: "You've used your guest plan. A free account has more.",

@@ -1,4 +1,5 @@
 import { MAX_OWN_SIGHTS, MAX_PICKS } from '@daymark/core/trips/limits';
+import type { Unplaced } from '@daymark/core/trips/picks';
 
 import { counted } from './grammar';
 
@@ -64,7 +65,9 @@ export const pickWords = {
   },
   unplaced: {
     title: (count: number) => `${counted(count, 'pick')} didn't fit`,
-    more: (count: number) => `Show ${count} more`,
+    explanation: ({ reason, remedy }: Unplaced) => `${reason}. ${remedy}.`,
+    showAll: 'Show all',
+    showFewer: 'Show fewer',
     change: 'Change picks',
   },
 };

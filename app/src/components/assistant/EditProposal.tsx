@@ -12,6 +12,7 @@ import { Card } from '@/components/views/Card';
 import { weekdayName } from '@/lib/format';
 import { useTripParams } from '@/screens/trip/useTripParams';
 import { assistantWords } from '@/words/assistant';
+import { pickWords } from '@/words/picks';
 
 import type { Chat } from './chat';
 import { ProposalActions } from './ProposalActions';
@@ -41,12 +42,12 @@ export function EditProposal({ chat, message, proposal }: Props): ReactNode {
           {badge}
         </View>
       )}
-      {proposal.picks?.unplaced.map(({ sightId, name, reason, remedy }) => (
+      {proposal.picks?.unplaced.map((pick) => (
         <Remark
-          key={sightId}
+          key={pick.sightId}
           icon={TriangleAlert}
-          label={assistantWords.unplaced(name)}
-          text={`${reason} ${remedy}`}
+          label={assistantWords.unplaced(pick.name)}
+          text={pickWords.unplaced.explanation(pick)}
         />
       ))}
       <ProposalActions

@@ -1,6 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
+import { BookingDatesNotice } from '@/components/builder/BookingDatesNotice';
+import { BookingsRow } from '@/components/builder/BookingsRow';
 import { DatesFields } from '@/components/builder/DatesFields';
 import { DestinationField } from '@/components/builder/DestinationField';
 import { LogisticsRow } from '@/components/builder/LogisticsRow';
@@ -36,6 +38,7 @@ export function BuilderScreen(): ReactNode {
       footer={
         <>
           {hasFieldErrors && <Notice isError message={builderWords.hasErrors} />}
+          <BookingDatesNotice {...section} />
           <QuotaNotice />
           <PicksTierNotice {...section} />
           <ConnectionNotice offlineAdvice={builderWords.offlineAdvice} error={error} />
@@ -56,6 +59,7 @@ export function BuilderScreen(): ReactNode {
       <PartyFields {...section} />
       <RowGroup>
         <PicksRow {...section} />
+        <BookingsRow {...section} />
         <PreferencesRow {...section} />
         <LogisticsRow {...section} />
       </RowGroup>

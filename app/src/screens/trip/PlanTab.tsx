@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { FloatingAction } from '@/components/buttons/FloatingAction';
+import { UnplacedPicks } from '@/components/picks/UnplacedPicks';
 import { DayPage } from '@/components/plan/DayPage';
 import { DayStrip } from '@/components/plan/DayStrip';
 import { NextCard } from '@/components/plan/NextCard';
@@ -45,6 +46,7 @@ export function PlanTab({ trip }: TripTabProps): ReactNode {
         {!!trip.datesReason && day.date === trip.startDate && daysUntil(day, now) > 0 && (
           <Notice icon={CalendarCheck} message={trip.datesReason} />
         )}
+        {day.date === trip.startDate && <UnplacedPicks trip={trip} />}
       </DayPage>
       <FloatingAction
         label={planWords.add.open}
