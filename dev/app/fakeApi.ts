@@ -6,6 +6,7 @@ import { callByName, clientFrom, type Connect } from '@/services/api/client';
 import { ApiError } from '@/services/api/problem';
 
 import { fakeAccounts } from './fakeAccounts';
+import { createFakeAttachments } from './fakeAttachments';
 import { fakeBilling } from './fakeBilling';
 import { fakeChat } from './fakeChat';
 import { fakeCountries } from './fakeCountries';
@@ -37,6 +38,7 @@ export function createFakeApi(): FakeApi {
     ...fakePlaces,
     ...fakeTrips(world),
     ...fakePlan(world),
+    ...createFakeAttachments(world),
     ...fakeChat(world),
     ...fakeCountries,
   };

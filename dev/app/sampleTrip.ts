@@ -45,6 +45,7 @@ export function queuedTrip(request: TripRequest, place: Place, ownerId: string):
     days: [],
     bookings: [],
     stays: [],
+    attachments: [],
     unplaced: [],
     venues: {},
   };

@@ -5,6 +5,10 @@ import type { FastifyInstance } from 'fastify';
 import { addAccounts } from './accounts/addAccounts';
 import type { AccountParts } from './accounts/parts';
 import type { Database } from './db/database';
+import type { BlobStore } from './features/attachments/blobStore';
+import { registerOrphanCollector } from './features/attachments/orphanCollector';
+import { registerAttachmentRoutes } from './features/attachments/routes';
+import { createAttachmentService } from './features/attachments/service';
 import { bookingAidRoutes, bookingRoutes } from './features/bookings/routes';
 import { chatRoutes } from './features/chat/routes';
 import { createChatService } from './features/chat/service';
@@ -31,6 +35,7 @@ import { createRouter, type Router } from './http/router';
 
 export type AppParts = HttpOptions & {
   db: Database;
+  blobs: BlobStore;
   atlas: Atlas;
   planner: Planner;
   accounts: AccountParts;
@@ -48,6 +53,7 @@ export type App = {
 /** Puts the features together. A new one adds its service to the first list and its routes to the second. */
 export async function createApp({
   db,
+  blobs,
   atlas,
   planner,
   accounts,
@@ -77,6 +83,8 @@ export async function createApp({
   bookingRoutes(route, db, changes);
   bookingAidRoutes(route, atlas);
   stayRoutes(route, db, changes);
+  registerAttachmentRoutes(route, createAttachmentService({ db, blobs, trips }));
+  registerOrphanCollector(http, db, blobs);
   generationRoutes(route, generation);
   chatRoutes(route, createChatService({ db, atlas, assistant, trips }));
 

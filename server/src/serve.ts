@@ -8,6 +8,7 @@ import { accountParts } from './accounts/parts';
 import { type App, createApp } from './app';
 import type { Database } from './db/database';
 import { openDatabase } from './db/openDatabase';
+import { createBlobStore } from './features/attachments/settings';
 import type { Sellers } from './features/billing/seller';
 import { openLanguageModel } from './features/chat/languageModel';
 import { startPlannerPool } from './features/generation/plannerPool';
@@ -45,6 +46,7 @@ export async function serve(options: ServeOptions): Promise<string> {
 async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise<string> {
   const settings = readSettings(env);
   const accounts = accountParts(settings);
+  const blobs = createBlobStore(settings);
   const log = createLog(settings.LOG_LEVEL);
   const atlasDir = join(distDir, 'atlas');
   const atlas = openAtlas(atlasDir);
@@ -62,6 +64,7 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
 
   const app = await createApp({
     db: connection.db,
+    blobs,
     atlas,
     planner,
     assistant: openAssistant(join(distDir, 'assistant'), { model }),

@@ -12,6 +12,8 @@ export type Endpoint = {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Overrides the server's default limit on the size of the request body. */
+  maxBodyBytes?: number;
   reply: z.ZodType;
 };
 

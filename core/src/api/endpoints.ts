@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts';
+import { attachmentEndpoints } from './attachments';
 import { billingEndpoints } from './billing';
 import { bookingEndpoints } from './bookings';
 import { chatEndpoints } from './chat';
@@ -17,6 +18,7 @@ export const endpoints = {
   ...tripEndpoints,
   ...planEndpoints,
   ...bookingEndpoints,
+  ...attachmentEndpoints,
   ...chatEndpoints,
   ...countryEndpoints,
 };

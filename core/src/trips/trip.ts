@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { attachmentSchema } from '../attachments/attachment';
 import { staySchema } from '../bookings/stay';
 import { transportBookingSchema } from '../bookings/transport';
 import { transportSchema } from '../geo/travel';
@@ -59,6 +60,7 @@ export const tripDetailSchema = tripSchema.extend({
   departure: daySchema.optional(),
   bookings: z.array(transportBookingSchema),
   stays: z.array(staySchema),
+  attachments: z.array(attachmentSchema).default([]),
   unplaced: z.array(unplacedSchema),
   /** It comes with the first plan. */
   info: tripInfoSchema.optional(),

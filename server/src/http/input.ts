@@ -1,4 +1,5 @@
-import type { FastifyInstance } from 'fastify';
+import { BINARY_MIME, bytesSchema } from '@daymark/core/api/binary';
+import { errorCodes, type FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 
 import { ApiError, notFound } from './apiError';
@@ -6,7 +7,7 @@ import { ApiError, notFound } from './apiError';
 export const BODY_LIMIT_MB = 1;
 const MAX_FAULTS_NAMED = 20;
 
-/** Parses JSON bodies, and checks each part of a request with its route's zod schema. */
+/** Parses JSON and binary bodies, and checks each part of a request with its route's zod schema. */
 export function checkInput(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
@@ -16,6 +17,10 @@ export function checkInput(app: FastifyInstance): void {
     { parseAs: 'string' },
     (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
   );
+  app.addContentTypeParser(BINARY_MIME, { parseAs: 'buffer' }, (request, body, done) => {
+    if (request.routeOptions.schema?.body === bytesSchema) done(null, body);
+    else done(new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE());
+  });
 
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
     const { data, error } = schema.safeParse(input ?? {}, { error: inPlainWords });

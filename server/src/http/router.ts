@@ -1,9 +1,11 @@
+import { BINARY_MIME, bytesSchema, fileReplySchema } from '@daymark/core/api/binary';
 import type { Endpoint, ParsedRequestOf, ReplyOf } from '@daymark/core/api/endpoint';
 import { errorReplySchema } from '@daymark/core/api/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { type Authenticate, type Caller, requireAccess } from './access';
 import { ApiError } from './apiError';
+import { sendFileReply } from './fileReply';
 
 type Call<Route extends Endpoint> = ParsedRequestOf<Route> &
   (Route['access'] extends 'public' ? unknown : Caller);
@@ -39,17 +41,21 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
     encode: Encoder<Route> = JSON.stringify,
   ) => {
     const { method, path, summary, access, params, query, body } = endpoint;
+    const isFileReply = endpoint.reply === fileReplySchema;
     app.route({
       method,
       url: path,
+      bodyLimit: endpoint.maxBodyBytes,
       config: { rate: endpoint.rate },
       schema: {
         summary,
+        ...(body === bytesSchema && { consumes: [BINARY_MIME] }),
+        ...(isFileReply && { produces: [BINARY_MIME] }),
         security: access === 'public' ? [] : [{ session: [] }],
         ...(params && { params }),
         ...(query && { querystring: query }),
         ...(body && { body }),
-        response: { 200: endpoint.reply, default: errorReplySchema },
+        response: { 200: isFileReply ? bytesSchema : endpoint.reply, default: errorReplySchema },
       },
       // The compiler and the tests hold replies to their schemas, which spares each read a second parse.
       serializerCompiler: () => JSON.stringify,
@@ -64,6 +70,7 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
           body: request.body,
           ...request.getDecorator<Caller | null>('caller'),
         } as Call<Route>);
+        if (isFileReply) return sendFileReply(reply, fileReplySchema.parse(result));
         reply.type('application/json; charset=utf-8');
         return encode(result);
       },

@@ -6,6 +6,7 @@ import { afterAll, afterEach, vi } from 'vitest';
 
 import { accountParts } from '../../src/accounts/parts';
 import { type AppParts, createApp } from '../../src/app';
+import { createDiskStore } from '../../src/features/attachments/diskStore';
 import { openSession } from '../../src/features/sessions/store';
 import type { NewUser } from '../../src/features/users/store';
 import { createLog } from '../../src/log';
@@ -36,6 +37,7 @@ export async function useTestServer(options: Partial<AppParts> = {}) {
     assistant,
     log,
     accounts: accountsWith(),
+    blobs: createDiskStore(await scratchFolder()),
     corsOrigins: [],
     proxies: [],
     webDir: await scratchFolder(),

@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/database';
 import { notFound } from '../../http/apiError';
+import { attachments } from '../attachments/tables';
 import { bookings } from '../bookings/tables';
 import { stays } from '../stays/tables';
 import { isTrip, type TripKey } from './store';
@@ -64,6 +65,7 @@ function prepareTripQuery(db: Database): TripQuery {
       with: {
         plan: { columns: { days: true, unplaced: true } },
         info: { columns: { contents: true } },
+        attachments: { orderBy: [attachments.createdAt] },
         bookings: { orderBy: [bookings.departAt, bookings.id] },
         stays: { orderBy: [stays.checkIn, stays.id] },
       },

@@ -2,6 +2,7 @@ import { toPlan } from '@daymark/core/plan/day';
 import type { TripInfo } from '@daymark/core/trips/info';
 import type { Trip, TripDetail } from '@daymark/core/trips/trip';
 
+import { type AttachmentRow, toAttachments } from '../attachments/store';
 import { type BookingRow, toBooking } from '../bookings/store';
 import type { TripRow } from './store';
 import { type Guides, venuesIn, withTransport } from './surroundings';
@@ -10,6 +11,7 @@ export type TripWithParts = TripRow & {
   plan: Pick<TripDetail, 'days' | 'unplaced'> | null;
   info: { contents: TripInfo } | null;
   bookings: BookingRow[];
+  attachments: AttachmentRow[];
   stays: TripDetail['stays'];
 };
 
@@ -29,7 +31,7 @@ export function toTrip({ stops, preferences, ownSights, ...row }: TripRow): Trip
 
 export function toTripDetail(
   guides: Guides,
-  { plan: stored, info, bookings, stays, ...row }: TripWithParts,
+  { plan: stored, info, bookings, stays, attachments, ...row }: TripWithParts,
 ): TripDetail {
   const plan = toPlan(stored?.days ?? []);
   return {
@@ -40,6 +42,7 @@ export function toTripDetail(
     ownSights: row.ownSights,
     bookings: bookings.map(toBooking),
     stays,
+    attachments: toAttachments(attachments),
     unplaced: stored?.unplaced ?? [],
     info: info?.contents,
     venues: venuesIn(guides, plan),
