@@ -4,8 +4,10 @@ import { toBytes } from './readVectors';
 
 export type LearningLinear = LinearModel & { sparse: Float32Array };
 
+type OutputError = { output: number; error: number };
+
 /** An output that is wrong by less than this is not worth a correction. */
-const SMALL_ERROR = 0.002;
+const SMALL_ERROR = 0.008;
 /** The vector is one feature among dozens, and the only one that speaks for unseen words. */
 const VECTOR_RATE = 12;
 
@@ -23,12 +25,13 @@ export function blankLinear(
 }
 
 /** How far each output's chance is above or below what it should be, leaving out those that are near enough. */
-export function errorsOf(scores: Float32Array, answer: number): [output: number, error: number][] {
-  const errors: [number, number][] = [];
-  softmax(scores).forEach((chance, output) => {
-    const error = chance - (output === answer ? 1 : 0);
-    if (Math.abs(error) > SMALL_ERROR) errors.push([output, error]);
-  });
+export function errorsOf(scores: Float32Array, answer: number): OutputError[] {
+  const chances = softmax(scores);
+  const errors: OutputError[] = [];
+  for (let output = 0; output < chances.length; output++) {
+    const error = (chances[output] ?? 0) - (output === answer ? 1 : 0);
+    if (Math.abs(error) > SMALL_ERROR) errors.push({ output, error });
+  }
   return errors;
 }
 
@@ -39,10 +42,10 @@ export function learnLinear(
   answer: number,
   rate: number,
 ): void {
-  const { vector, names } = features;
+  const { vector, hashes } = features;
   const errors = errorsOf(scoreLinear(model, features), answer);
-  const rows = errors.length > 0 ? names.map((name) => rowOf(model, name)) : [];
-  for (const [output, error] of errors) {
+  const rows = errors.length > 0 ? hashes.map((hash) => rowOf(model, hash)) : [];
+  for (const { output, error } of errors) {
     for (const row of rows)
       model.sparse[row + output] = (model.sparse[row + output] ?? 0) - rate * error;
     addScaled(

@@ -15,6 +15,8 @@ import { DIMENSIONS } from '../understanding/model/vocabulary';
 import { errorsOf } from './learnLinear';
 
 const DROPOUT = 0.25;
+/** Smaller gradients are skipped: they cost as much as large ones and barely change the weights. */
+const MIN_FILTER_GRADIENT = 0.01;
 const INITIAL_SPREAD = { filter: 0.08, output: 0.1, entity: 0.5 };
 
 export function blankNetwork(symbols: string[], random: Random): Network {
@@ -35,7 +37,7 @@ export function blankNetwork(symbols: string[], random: Random): Network {
   };
 }
 
-/** One step of gradient descent. Only the place where a filter peaked has a gradient. */
+/** One step of gradient descent. Only the term at which a filter peaked has a gradient. */
 export function learnNetwork(
   network: Network,
   inputs: Input[],
@@ -43,30 +45,33 @@ export function learnNetwork(
   rate: number,
   random: Random,
 ): void {
-  const { sequence, rows, places, peaks } = activate(network, inputs);
-  const kept = peaks.map((peak) => (random.chance(DROPOUT) ? 0 : peak / (1 - DROPOUT)));
+  const { sequence, rows, peakIndexes, peaks } = activate(network, inputs);
+  for (let filter = 0; filter < FILTERS; filter++)
+    peaks[filter] = random.chance(DROPOUT) ? 0 : (peaks[filter] ?? 0) / (1 - DROPOUT);
+  const errors = errorsOf(scorePeaks(network, peaks), answer);
+  if (errors.length === 0) return;
 
-  const blame = new Float32Array(FILTERS);
-  for (const [output, error] of errorsOf(scorePeaks(network, kept), answer)) {
-    addScaled(blame, 0, network.output, output * FILTERS, FILTERS, error);
-    addScaled(network.output, output * FILTERS, kept, 0, FILTERS, -rate * error);
+  const peakGradient = new Float32Array(FILTERS);
+  for (const { output, error } of errors) {
+    addScaled(peakGradient, 0, network.output, output * FILTERS, FILTERS, error);
+    addScaled(network.output, output * FILTERS, peaks, 0, FILTERS, -rate * error);
   }
 
-  const inputBlame = new Float32Array(sequence.length);
-  blame.forEach((error, filter) => {
-    if (!kept[filter] || error === 0) return;
-    const from = (places[filter] ?? 0) * DIMENSIONS;
-    addScaled(inputBlame, from, network.filters, filter * WINDOW, WINDOW, error);
+  const inputGradient = new Float32Array(sequence.length);
+  peakGradient.forEach((error, filter) => {
+    if (!peaks[filter] || Math.abs(error) < MIN_FILTER_GRADIENT) return;
+    const from = (peakIndexes[filter] ?? 0) * DIMENSIONS;
+    addScaled(inputGradient, from, network.filters, filter * WINDOW, WINDOW, error);
     addScaled(network.filters, filter * WINDOW, sequence, from, WINDOW, -rate * error);
     network.filterBiases[filter] = (network.filterBiases[filter] ?? 0) - rate * error;
   });
-  rows.forEach((some, place) => {
-    for (const row of some)
+  rows.forEach((termRows, index) => {
+    for (const row of termRows)
       addScaled(
         network.corrections,
         row * DIMENSIONS,
-        inputBlame,
-        place * DIMENSIONS,
+        inputGradient,
+        index * DIMENSIONS,
         DIMENSIONS,
         -rate,
       );

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { addScaled } from '../understanding/model/algebra';
+import { addScaled, getNorm } from '../understanding/model/algebra';
 import { DIMENSIONS, VECTOR_SCALE, type VocabularyData } from '../understanding/model/vocabulary';
 
 /** The commonest words are all kept, and rarer ones only if the examples use them. */
@@ -27,16 +27,19 @@ export async function readVectors(familiar: string[]): Promise<VocabularyData> {
   const vectors = new Int8Array(kept.size * DIMENSIONS);
   [...kept.values()].forEach((vector, row) => {
     addScaled(vector, 0, mean, 0, DIMENSIONS, -1);
-    vectors.set(toBytes(vector, Math.hypot(...vector) / VECTOR_SCALE), row * DIMENSIONS);
+    vectors.set(toBytes(vector, getNorm(vector) / VECTOR_SCALE), row * DIMENSIONS);
   });
   return { words: [...kept.keys()], vectors, familiar };
 }
 
 /** Each value as a whole number of steps. */
 export function toBytes(values: Float32Array, step: number): Int8Array {
-  return new Int8Array(
-    values.map((value) => Math.max(-127, Math.min(127, Math.round(value / step)))),
-  );
+  const bytes = new Int8Array(values.length);
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i] ?? 0;
+    if (value !== 0) bytes[i] = Math.max(-127, Math.min(127, Math.round(value / step)));
+  }
+  return bytes;
 }
 
 /** The package is one JSON file of 300 MB with the commonest words first, so it is scanned and not parsed. */

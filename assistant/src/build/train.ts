@@ -80,10 +80,10 @@ function learn(
   const inputs = toInputs(sample.terms, vocabulary);
   const clause = trimmed(inputs);
   const answer = INTENTS.indexOf(sample.intent);
-  const { names, vector } = clauseFeatures(clause);
+  const { hashes, vector } = clauseFeatures(clause);
   learnLinear(
     linear,
-    { names: names.filter(() => !random.chance(FEATURE_DROPOUT)), vector },
+    { hashes: hashes.filter(() => !random.chance(FEATURE_DROPOUT)), vector },
     answer,
     RATES.linear * pace,
   );

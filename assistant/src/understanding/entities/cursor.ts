@@ -4,6 +4,17 @@ import type { Entity } from './entity';
 /** Reads an entity that starts at the cursor, and leaves the cursor after it. */
 export type Finder = (cursor: Cursor) => Entity | undefined;
 
+const firstWordCache = new WeakMap<object, Set<string>>();
+
+/** The first word of each key of `table`, so that most lookups fail without building a phrase. */
+function getFirstWords(table: ReadonlyMap<string, unknown>): Set<string> {
+  const cached = firstWordCache.get(table);
+  if (cached) return cached;
+  const firstWords = new Set([...table.keys()].map((key) => key.split(' ')[0] ?? ''));
+  firstWordCache.set(table, firstWords);
+  return firstWords;
+}
+
 /** A position in a message, from which the small grammars of days, times and names read. */
 export class Cursor {
   constructor(
@@ -21,8 +32,10 @@ export class Cursor {
     const next = this.peek();
     return phrases.find(
       (phrase) =>
-        phrase.startsWith(next) &&
-        phrase.split(' ').every((word, offset) => this.peek(offset) === word),
+        phrase === next ||
+        (phrase.charAt(next.length) === ' ' &&
+          phrase.startsWith(next) &&
+          phrase.split(' ').every((word, offset) => this.peek(offset) === word)),
     );
   }
 
@@ -34,8 +47,9 @@ export class Cursor {
 
   /** Takes the longest of a table's phrases that comes next. */
   lookUp<Value>(table: ReadonlyMap<string, Value>, mostWords = 1): Value | undefined {
-    let found: { value?: Value; length: number } = { length: 0 };
     let phrase = this.peek();
+    if (mostWords > 1 && !getFirstWords(table).has(phrase)) return undefined;
+    let found: { value?: Value; length: number } = { length: 0 };
     for (let length = 1; length <= mostWords; phrase += ` ${this.peek(length++)}`) {
       if (table.has(phrase)) found = { value: table.get(phrase), length };
     }

@@ -34,6 +34,7 @@ const DEPARTURE =
 const EVERY_DAY =
   phrases(`every day, each day, every single day, all days, all the days, all our days, daily,
   whole trip, entire trip, whole week, entire week, all week, all trip, whole stay, whole holiday`);
+const DEMONSTRATIVES = phrases('this, that same, that, same, next, following, previous');
 const ANY_DAY = phrases('any day, whichever day, whatever day');
 
 /** "Day 3", "days 2 and 4", "days 2-4". */
@@ -87,7 +88,7 @@ export function findRelativeDay(cursor: Cursor, { today }: Calendar): Entity | u
   if (hasArticle && cursor.take(['day before'])) return relative(-1);
   if (hasArticle && cursor.sees(['morning after'])) return relative(1);
 
-  const pointer = cursor.take(phrases('this, that same, that, same, next, following, previous'));
+  const pointer = cursor.take(DEMONSTRATIVES);
   if (pointer === 'this' && cursor.sees(PARTS)) return day([today]);
   if (!pointer || !(cursor.take(['day']) ?? cursor.sees(PARTS))) return undefined;
   if (

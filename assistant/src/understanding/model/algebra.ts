@@ -1,4 +1,4 @@
-/** The dot product of two stretches, whose length is a multiple of four. Training spends most of its time here. */
+/** The dot product of two stretches, whose length is a multiple of four. */
 export function dot(
   a: Float32Array,
   aFrom: number,
@@ -13,6 +13,10 @@ export function dot(
     second += (a[i + 2] ?? 0) * (b[j + 2] ?? 0) + (a[i + 3] ?? 0) * (b[j + 3] ?? 0);
   }
   return first + second;
+}
+
+export function getNorm(vector: Float32Array): number {
+  return Math.sqrt(dot(vector, 0, vector, 0, vector.length));
 }
 
 /** Adds a multiple of one stretch to another. */
@@ -30,8 +34,15 @@ export function addScaled(
 }
 
 export function softmax(scores: Float32Array): Float32Array {
-  const highest = scores.reduce((most, score) => Math.max(most, score), -Infinity);
-  const powers = scores.map((score) => Math.exp(score - highest));
-  const total = powers.reduce((sum, power) => sum + power, 0);
-  return powers.map((power) => power / total);
+  let highest = -Infinity;
+  for (const score of scores) highest = Math.max(highest, score);
+  const result = new Float32Array(scores.length);
+  let total = 0;
+  for (let i = 0; i < scores.length; i++) {
+    const power = Math.exp((scores[i] ?? 0) - highest);
+    result[i] = power;
+    total += power;
+  }
+  for (let i = 0; i < result.length; i++) result[i] = (result[i] ?? 0) / total;
+  return result;
 }

@@ -1,7 +1,8 @@
 import type { Term } from '../entities/findTerms';
 import { phrases } from '../text/phrases';
-import { addScaled } from './algebra';
+import { addScaled, getNorm } from './algebra';
 import { cueOf } from './cues';
+import { hashPair, hashText } from './hash';
 import type { Features } from './linear';
 import { DIMENSIONS, type Vocabulary } from './vocabulary';
 
@@ -23,6 +24,24 @@ const STEM_LENGTH = 5;
 /** A word of this rank counts half in the mean vector, and commoner words count less. */
 const HALF_WEIGHT_RANK = 300;
 const MOST_SKIPPED = 3;
+/** Seeds that keep different features of the same word in different hash buckets. */
+const NAMESPACE = { types: 1, stem: 2, skipGram: 3, negated: 4, word: 5, cue: 6 };
+/** Offsets from a term. The symbols at each list of offsets make one feature. */
+const TAGGER_WINDOWS = [
+  [],
+  [0],
+  [-1],
+  [1],
+  [-2],
+  [2],
+  [-3],
+  [-1, 0],
+  [0, 1],
+  [-2, -1],
+  [1, 2],
+  [-1, 1],
+  [-1, 0, 1],
+];
 
 export function toInputs(terms: readonly Term[], vocabulary: Vocabulary): Input[] {
   return terms.map((term) => {
@@ -47,62 +66,58 @@ export function trimmed(inputs: readonly Input[]): Input[] {
   );
 }
 
-/** N-grams, near pairs, negated words and the mean word vector. */
+/** N-grams, skip-grams, negated words and the mean word vector. */
 export function clauseFeatures(inputs: readonly Input[]): Features {
   const symbols = ['^', ...inputs.map(({ symbol, cue }) => cue ?? symbol), '$'];
-  const types = [...new Set(symbols.filter((symbol) => symbol.startsWith('@')))].sort();
-  const names = new Set([`types ${types.join(' ')}`]);
+  const unigrams = symbols.map(hashText);
+  const types = [...new Set(symbols.filter((symbol) => symbol.startsWith('@')))]
+    .sort()
+    .map(hashText);
+  const hashes = new Set([types.reduce(hashPair, NAMESPACE.types)]);
   let isNegated = false;
   symbols.forEach((symbol, i) => {
-    names.add(symbol).add(`stem ${symbol.slice(0, STEM_LENGTH)}`);
-    names.add(symbols.slice(i, i + 2).join(' ')).add(symbols.slice(i, i + 3).join(' '));
-    for (const later of symbols.slice(i + 1, i + 2 + MOST_SKIPPED))
-      names.add(`${symbol} … ${later}`);
-    if (isNegated) names.add(`not: ${symbol}`);
+    const unigram = unigrams[i] ?? 0;
+    const bigram = hashPair(unigram, unigrams[i + 1] ?? 0);
+    hashes
+      .add(unigram)
+      .add(bigram)
+      .add(hashPair(bigram, unigrams[i + 2] ?? 0));
+    hashes.add(hashPair(NAMESPACE.stem, hashText(symbol.slice(0, STEM_LENGTH))));
+    for (const later of unigrams.slice(i + 1, i + 2 + MOST_SKIPPED))
+      hashes.add(hashPair(NAMESPACE.skipGram, hashPair(unigram, later)));
+    if (isNegated) hashes.add(hashPair(NAMESPACE.negated, unigram));
     isNegated = NEGATORS.has(symbol) || (isNegated && symbol !== PAUSE && symbol !== 'but');
   });
 
   const vector = new Float32Array(DIMENSIONS);
-  for (const [i, input] of inputs.entries()) {
-    for (const word of input.words) names.add(`word ${word}`);
+  inputs.forEach((input, i) => {
+    for (const word of input.words) hashes.add(hashPair(NAMESPACE.word, hashText(word)));
     if (input.cue) {
-      names
-        .add(`${symbols[i]} ${input.symbol}`)
-        .add(`${input.symbol} ${symbols[i + 2]}`)
-        .add(`cue ${input.cue}`);
-      for (const type of types) names.add(`${input.cue} with ${type}`);
+      const [symbol, cue] = [hashText(input.symbol), hashPair(NAMESPACE.cue, hashText(input.cue))];
+      hashes
+        .add(hashPair(unigrams[i] ?? 0, symbol))
+        .add(hashPair(symbol, unigrams[i + 2] ?? 0))
+        .add(cue);
+      for (const type of types) hashes.add(hashPair(cue, type));
     }
     addScaled(vector, 0, input.vector, 0, DIMENSIONS, input.weight);
-  }
-  const length = Math.max(Math.hypot(...vector), 1);
-  return { names: [...names], vector: vector.map((value) => value / length) };
+  });
+  const norm = Math.max(getNorm(vector), 1);
+  for (let i = 0; i < DIMENSIONS; i++) vector[i] = (vector[i] ?? 0) / norm;
+  return { hashes: [...hashes], vector };
 }
 
 /** One term among its neighbours. */
 export function termFeatures(inputs: readonly Input[], at: number): Features {
-  const near = (offset: number): string =>
-    inputs[at + offset]?.cue ?? inputs[at + offset]?.symbol ?? PAUSE;
-  const windows = [
-    [],
-    [0],
-    [-1],
-    [1],
-    [-2],
-    [2],
-    [-3],
-    [-1, 0],
-    [0, 1],
-    [-2, -1],
-    [1, 2],
-    [-1, 1],
-    [-1, 0, 1],
-  ];
   const vector = new Float32Array(3 * DIMENSIONS);
   [-1, 0, 1].forEach((offset, slot) =>
     vector.set(inputs[at + offset]?.vector ?? [], slot * DIMENSIONS),
   );
-  return {
-    names: windows.map((offsets) => `${offsets.join()} ${offsets.map(near).join(' ')}`),
-    vector,
-  };
+  const hashes = TAGGER_WINDOWS.map((offsets, windowIndex) =>
+    offsets.reduce((hash, offset) => {
+      const input = at + offset < 0 ? undefined : inputs[at + offset];
+      return hashPair(hash, hashText(input?.cue ?? input?.symbol ?? PAUSE));
+    }, windowIndex),
+  );
+  return { hashes, vector };
 }

@@ -1,10 +1,7 @@
 import { dot } from './algebra';
 
-const FNV_OFFSET = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
-
-/** Named features, which are hashed, and a vector. */
-export type Features = { names: string[]; vector: Float32Array };
+/** The hashes of the sparse features, and one dense vector. */
+export type Features = { hashes: number[]; vector: Float32Array };
 
 export type LinearModel = {
   outputs: number;
@@ -15,20 +12,19 @@ export type LinearModel = {
   dense: Float32Array;
 };
 
-export function scoreLinear(model: LinearModel, { names, vector }: Features): Float32Array {
+export function scoreLinear(model: LinearModel, { hashes, vector }: Features): Float32Array {
   const { outputs, sparse, sparseScale, dense } = model;
   const scores = new Float32Array(outputs);
-  for (const name of names) {
-    const row = rowOf(model, name);
+  for (const hash of hashes) {
+    const row = rowOf(model, hash);
     for (let i = 0; i < outputs; i++) scores[i] = (scores[i] ?? 0) + (sparse[row + i] ?? 0);
   }
-  return scores.map(
-    (score, i) => score * sparseScale + dot(dense, i * vector.length, vector, 0, vector.length),
-  );
+  for (let i = 0; i < outputs; i++)
+    scores[i] =
+      (scores[i] ?? 0) * sparseScale + dot(dense, i * vector.length, vector, 0, vector.length);
+  return scores;
 }
 
-export function rowOf({ outputs, sparse }: LinearModel, name: string): number {
-  let hash = FNV_OFFSET;
-  for (let i = 0; i < name.length; i++) hash = Math.imul(hash ^ name.charCodeAt(i), FNV_PRIME);
-  return ((hash >>> 0) % (sparse.length / outputs)) * outputs;
+export function rowOf({ outputs, sparse }: LinearModel, hash: number): number {
+  return (hash % (sparse.length / outputs)) * outputs;
 }

@@ -16,6 +16,7 @@ export class Vocabulary {
   private readonly ranks: Map<string, number>;
   private readonly vectors: Int8Array;
   private readonly familiarByInitial = new Map<string, string[]>();
+  private readonly vectorCache = new Map<string, Float32Array>();
 
   constructor({ words, vectors, familiar }: VocabularyData) {
     this.familiar = new Set(familiar);
@@ -39,8 +40,16 @@ export class Vocabulary {
     );
   }
 
-  /** The mean of the words' vectors. Unknown words count as zero. */
+  /** The mean of the words' vectors. Unknown words count as zero. The caller must not modify the result. */
   vectorOf(words: readonly string[]): Float32Array {
+    const key = words.join(' ');
+    const vector = this.vectorCache.get(key) ?? this.computeVector(words);
+    // Only familiar words are cached, so that user input cannot grow the cache without bound.
+    if (key === '' || this.familiar.has(key)) this.vectorCache.set(key, vector);
+    return vector;
+  }
+
+  private computeVector(words: readonly string[]): Float32Array {
     const vector = new Float32Array(DIMENSIONS);
     for (const word of words) {
       const rank = this.ranks.get(word);

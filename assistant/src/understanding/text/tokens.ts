@@ -46,10 +46,11 @@ export function tokenise(text: string): Token[] {
 
 /** A word, or those that it is short for. */
 export function spellOut(word: string): string[] {
-  return (SHORTHAND.get(word) ?? word).split(' ');
+  return SHORTHAND.get(word)?.split(' ') ?? [word];
 }
 
 function wordsIn(typed: string): string[] {
+  if (/^[a-z]+$/i.test(typed)) return spellOut(typed.toLowerCase());
   if (typed === '\n') return ['.'];
   if (/^\d/.test(typed)) return [typed.toLowerCase().replaceAll(',', '')];
   const word = foldText(typed).replaceAll(' ', '');
