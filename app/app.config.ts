@@ -59,6 +59,15 @@ const config: ExpoConfig = {
     ...(firebaseForIos || firebaseForAndroid ? crashlyticsPlugins : []),
     'expo-localization',
     'expo-secure-store',
+    ['expo-notifications', { icon: './assets/brand/adaptive-monochrome.png', color: '#0a60db' }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Daymark uses the camera to photograph your tickets.',
+        photosPermission: 'Daymark attaches the photos of tickets that you choose.',
+        microphonePermission: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

@@ -1,4 +1,5 @@
 import { createFakeApi } from '../../dev/app/fakeApi';
+import { createNotificationCenter } from './nativeNotifications';
 
 const freshPhone = () => ({
   api: createFakeApi(),
@@ -6,6 +7,7 @@ const freshPhone = () => ({
   disk: new Map<string, Map<string, string>>(),
   isDiskFull: false,
   keychain: new Map<string, string>(),
+  notifications: createNotificationCenter(),
   isConnected: true,
   connectionListeners: new Set<(state: { isConnected: boolean }) => void>(),
   locale: { languageTag: 'en-GB', temperatureUnit: 'celsius' },

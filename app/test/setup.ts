@@ -18,6 +18,26 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [mockPhone.locale],
   getCalendars: () => [mockPhone.calendar],
 }));
+jest.mock('expo-notifications', () =>
+  require('./nativeNotifications').createNotificationsMock(() => mockPhone.notifications),
+);
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
+jest.mock('expo-brightness', () => ({
+  getBrightnessAsync: async () => 0.4,
+  setBrightnessAsync: jest.fn(),
+  restoreSystemBrightnessAsync: jest.fn(),
+}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-web-browser', () => ({
   maybeCompleteAuthSession: jest.fn(),
   openAuthSessionAsync: jest.fn(),

@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import { type TripsSnapshot, visibleTrips } from '@/services/trips/snapshot';
 import type { TripLibrary } from '@/services/trips/tripLibrary';
 
-export const NO_TRIPS: TripsSnapshot = { list: {}, details: {}, pending: [] };
+export const NO_TRIPS: TripsSnapshot = { list: {}, details: {}, pending: [], tickets: [] };
 
 /** The current user's trips. Another user gets another library. */
 export const tripLibraryAtom = atom<TripLibrary | null>(null);

@@ -25,6 +25,7 @@ import { linking } from './linking';
 import { navigatorRef } from './navigator';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useReminderTaps } from './useReminderTaps';
 import { useSignInAgain } from './useSignInAgain';
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactNode {
   useTripSync();
   useUserSync();
   useSignInAgain();
+  useReminderTaps();
   const colors = useColors();
   const isStill = useReducedMotion() || Platform.OS === 'web';
   const theme = useMemo(

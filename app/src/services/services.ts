@@ -15,10 +15,12 @@ import { describeError } from '@/services/api/problem';
 import { createSessionKeeper } from '@/services/api/session';
 import { watchConnection } from '@/services/connection/watchConnection';
 import { crashReports } from '@/services/crashReports/crashReports';
+import { createReminderService, type ReminderService } from '@/services/reminders/reminderService';
 import { secrets } from '@/services/secrets/secrets';
 import { eraseTrips, handOverTrips } from '@/services/trips/ownership';
 import { createTripLibrary } from '@/services/trips/tripLibrary';
 import { planWords } from '@/words/plan';
+import { ticketWords } from '@/words/tickets';
 
 import { createQueryClient } from './queryClient';
 import { showErrorToast } from './toasts';
@@ -27,6 +29,7 @@ export type Services = {
   api: ApiClient;
   state: ReturnType<typeof createStore>;
   queryClient: QueryClient;
+  reminders: Pick<ReminderService, 'requestPermission'>;
   signIn: (session: Session) => void;
   /** Also removes the user's trips from this device. */
   signOut: () => void;
@@ -38,6 +41,7 @@ export type Services = {
 export function createServices(): Services {
   const state = createStore();
   const queryClient = createQueryClient();
+  const reminders = createReminderService(state);
   const session = createSessionKeeper({
     connect,
     secrets,
@@ -75,6 +79,7 @@ export function createServices(): Services {
       api: session.api,
       onChange: (snapshot) => state.set(tripsSnapshotAtom, snapshot),
       onRefused: (error) => showErrorToast(planWords.refused(describeError(error))),
+      onUploadRefused: ({ name }, reason) => showErrorToast(ticketWords.notBackedUp(name, reason)),
     });
     state.set(tripLibraryAtom, library);
   }
@@ -88,7 +93,12 @@ export function createServices(): Services {
   function start(): () => void {
     followSession(session.current());
     const stopFollowing = session.watch();
-    const sendPending = (): void => void state.get(tripLibraryAtom)?.queue.drain();
+    const stopReminders = reminders.start();
+    const sendPending = (): void => {
+      const library = state.get(tripLibraryAtom);
+      void library?.queue.drain();
+      void library?.tickets.sync();
+    };
     const stopWatching = watchConnection((isOnline) => {
       onlineManager.setOnline(isOnline);
       if (isOnline) sendPending();
@@ -99,6 +109,7 @@ export function createServices(): Services {
     });
     return () => {
       stopFollowing();
+      stopReminders();
       stopWatching();
       appState.remove();
       state.get(tripLibraryAtom)?.close();
@@ -106,5 +117,13 @@ export function createServices(): Services {
     };
   }
 
-  return { api: session.api, state, queryClient, signIn: session.signIn, signOut, start };
+  return {
+    api: session.api,
+    state,
+    queryClient,
+    reminders,
+    signIn: session.signIn,
+    signOut,
+    start,
+  };
 }

@@ -6,6 +6,9 @@ import { commonWords } from '@/words/common';
 
 export const TOAST_MS = 6000;
 
+/** Longer than the toast, so that Undo works for as long as it is visible. */
+export const UNDO_TIMEOUT_MS = TOAST_MS + 2000;
+
 export type ToastDetails = { action?: Action; isError?: boolean };
 
 export function showUndoToast(message: string, onUndo: () => void): void {

@@ -1,7 +1,9 @@
 import { type Trip, type TripDetail, tripDetailSchema, tripSchema } from '@daymark/core/trips/trip';
+import { z } from 'zod';
 
 import { type Settings, settingsSchema } from '@/lib/settings';
 import { EMPTY_DRAFT, type TripDraft, tripDraftSchema } from '@/lib/tripDraft';
+import { type TicketRecord, ticketRecordSchema } from '@/services/attachments/ticket';
 import { type QueuedChange, queuedChangeSchema } from '@/services/trips/changes';
 
 import type { StoreFormat } from './store';
@@ -14,6 +16,13 @@ export const editQueueFormat: StoreFormat<QueuedChange> = {
   name: 'edit-queue',
   schema: queuedChangeSchema,
 };
+
+export const ticketFormat: StoreFormat<TicketRecord> = {
+  name: 'tickets',
+  schema: ticketRecordSchema,
+};
+
+export const reminderFlagsFormat: StoreFormat<boolean> = { name: 'reminders', schema: z.boolean() };
 
 export const settingsFormat: StoreFormat<Partial<Settings>> = {
   name: 'settings',

@@ -16,6 +16,7 @@ export type Store<Value> = {
   /** Undefined for a record that is absent, damaged or in a newer format. */
   read: (key: string) => Value | undefined;
   readAll: () => Value[];
+  listKeys: () => string[];
   /** False when the device is full, or when the record is in a newer format, which is never overwritten. */
   write: (key: string, value: Value) => boolean;
   remove: (key: string) => void;
@@ -48,6 +49,7 @@ export function openStore<Value>(
         .getAllKeys()
         .map(read)
         .filter((value) => value !== undefined),
+    listKeys: () => disk.getAllKeys(),
     write: (key, value) => {
       if ((readEnvelope(key)?.version ?? version) > version) return false;
       try {

@@ -8,13 +8,14 @@ import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { Notice } from '@/components/views/Notice';
 import { useServices } from '@/providers/ServicesProvider';
+import { countUnsentChanges } from '@/services/trips/snapshot';
 import { accountWords } from '@/words/account';
 
 type Props = { onClose: () => void };
 
 export function SignOutSheet({ onClose }: Props): ReactNode {
   const { signOut } = useServices();
-  const unsent = useAtomValue(tripsSnapshotAtom).pending.length;
+  const unsent = countUnsentChanges(useAtomValue(tripsSnapshotAtom));
   const words = accountWords.signOut;
 
   function handleSignOut(): void {

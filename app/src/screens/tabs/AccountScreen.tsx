@@ -10,6 +10,7 @@ import { tierAtom, userAtom } from '@/atoms/user';
 import { DataRows } from '@/components/account/DataRows';
 import { HomeZoneRow } from '@/components/account/HomeZoneRow';
 import { QuotaCard } from '@/components/account/QuotaCard';
+import { ReminderSettings } from '@/components/account/ReminderSettings';
 import { SettingsRows } from '@/components/account/SettingsRows';
 import { SignInCard } from '@/components/account/SignInCard';
 import { SubscriptionCard } from '@/components/account/SubscriptionCard';
@@ -44,6 +45,7 @@ export function AccountScreen(): ReactNode {
       {tier === 'guest' && <SignInCard />}
       <QuotaCard />
       {user?.tier === 'premium' ? <SubscriptionCard /> : <UpgradeCard />}
+      <ReminderSettings />
       <SectionHeading>{accountWords.preferences}</SectionHeading>
       <SettingsRows />
       {user && (

@@ -1,13 +1,11 @@
+import { getBackoffMs } from '@/lib/backoff';
 import { isRefusal } from '@/services/api/problem';
 import type { Store } from '@/storage/store';
 
 import type { QueuedChange, TripChange } from './changes';
 
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
-
 type QueueOptions = {
-  store: Store<QueuedChange>;
+  store: Pick<Store<QueuedChange>, 'readAll' | 'write' | 'remove'>;
   send: (entry: QueuedChange, ageMs: number) => Promise<void>;
   now: () => number;
   newKey: () => string;
@@ -72,7 +70,7 @@ export function createEditQueue({
       forget(entry.key);
       return drain();
     }
-    if (!isStopped) retry = setTimeout(drain, backOffMs(failures));
+    if (!isStopped) retry = setTimeout(drain, getBackoffMs(failures));
   }
 
   function release(key: string): void {
@@ -106,10 +104,4 @@ export function createEditQueue({
       [retry, ...holds.values()].forEach((timer) => clearTimeout(timer));
     },
   };
-}
-
-/** Jittered, so that phones do not all return at once after an outage. */
-function backOffMs(failures: number): number {
-  const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1));
-  return (ceiling * (1 + Math.random())) / 2;
 }

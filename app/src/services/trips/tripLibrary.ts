@@ -3,13 +3,15 @@ import { groupTrips } from '@daymark/core/trips/timeline';
 import type { Trip, TripDetail } from '@daymark/core/trips/trip';
 import { randomUUID } from 'expo-crypto';
 
-import { isRefusal } from '@/services/api/problem';
+import { isRefusal, problemOf } from '@/services/api/problem';
+import type { Ticket } from '@/services/attachments/ticket';
+import { createTicketLibrary, type TicketLibrary } from '@/services/attachments/ticketLibrary';
 import { editQueueFormat } from '@/storage/formats';
 import { openStore } from '@/storage/store';
 
 import type { QueuedChange } from './changes';
 import { createEditQueue, type EditQueue } from './editQueue';
-import type { TripsSnapshot } from './snapshot';
+import { type TripsSnapshot, withPendingEdits } from './snapshot';
 import { createTripCache, type TripCache } from './tripCache';
 
 type LibraryOptions = {
@@ -17,10 +19,14 @@ type LibraryOptions = {
   api: ApiClient;
   onChange: (snapshot: TripsSnapshot) => void;
   onRefused: (error: unknown) => void;
+  onUploadRefused: (ticket: Ticket, reason: string) => void;
 };
 
 export type TripLibrary = Pick<TripCache, 'open' | 'acceptDetail'> & {
   queue: EditQueue;
+  tickets: TicketLibrary;
+  /** The device's copy of a trip, with pending edits applied. */
+  readTrip: (tripId: string) => TripDetail | undefined;
   refreshTrip: (tripId: string) => Promise<TripDetail>;
   /** Fetches the list, and then every upcoming trip that is not yet on the device. */
   refreshAll: () => Promise<Trip[]>;
@@ -33,11 +39,25 @@ export function createTripLibrary({
   api,
   onChange,
   onRefused,
+  onUploadRefused,
 }: LibraryOptions): TripLibrary {
   let isOpen = true;
-  const cache = createTripCache(userId, publish);
+  const tickets = createTicketLibrary({
+    userId,
+    api,
+    findTripId,
+    onChange: publish,
+    onTrip: (trip) => cache.acceptDetail(trip),
+    onUploadRefused,
+  });
+  const cache = createTripCache({ userId, tickets, onChange: publish });
+  const queueStore = openStore(editQueueFormat, userId);
   const queue = createEditQueue({
-    store: openStore(editQueueFormat, userId),
+    store: {
+      ...queueStore,
+      write: (key, entry) =>
+        cache.writeWithEviction(entry.change.tripId, () => queueStore.write(key, entry)),
+    },
     send,
     now: () => Date.now(),
     newKey: randomUUID,
@@ -46,7 +66,19 @@ export function createTripLibrary({
   });
 
   function publish(): void {
-    if (isOpen) onChange({ ...cache.contents(), pending: queue.pending() });
+    if (isOpen)
+      onChange({ ...cache.contents(), pending: queue.pending(), tickets: tickets.list() });
+  }
+
+  function findTripId(bookingId: string): string | undefined {
+    return Object.values(cache.contents().details).find(({ bookings, stays }) =>
+      [...bookings, ...stays].some(({ id }) => id === bookingId),
+    )?.id;
+  }
+
+  function readTrip(tripId: string): TripDetail | undefined {
+    const serverCopy = cache.readDetail(tripId);
+    return serverCopy && withPendingEdits(serverCopy, queue.pending());
   }
 
   async function send({ key, change }: QueuedChange, ageMs: number): Promise<void> {
@@ -62,7 +94,7 @@ export function createTripLibrary({
   async function refreshTrip(id: string): Promise<TripDetail> {
     try {
       const trip = await api.getTrip({ params: { id } });
-      cache.acceptDetail(trip);
+      if (isOpen) cache.acceptDetail(trip);
       return trip;
     } catch (error) {
       // Once another user has taken over, "not found" only means "not theirs".
@@ -79,11 +111,25 @@ export function createTripLibrary({
     trips.forEach(({ id }) => gone.delete(id));
     gone.forEach((id) => cache.forget(id));
     cache.acceptList(trips);
-    for (const trip of groupTrips(Object.values(cache.contents().list), new Date()).upcoming) {
-      if (trip.status === 'ready' && !trip.cachedOffline)
-        await refreshTrip(trip.id).catch(ignoreMissing);
-    }
+    await downloadUpcomingTrips();
     return trips;
+  }
+
+  /** Soonest first. A trip that the server cannot serve does not block the others. */
+  async function downloadUpcomingTrips(): Promise<void> {
+    const { upcoming } = groupTrips(Object.values(cache.contents().list), new Date());
+    const errors: unknown[] = [];
+    for (const { id, status, cachedOffline } of upcoming) {
+      if (!isOpen || status !== 'ready' || cachedOffline) continue;
+      try {
+        await refreshTrip(id).catch(ignoreMissing);
+      } catch (error) {
+        const { kind } = problemOf(error);
+        if (kind !== 'unavailable' && kind !== 'bad-reply') throw error;
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) throw errors[0];
   }
 
   publish();
@@ -92,11 +138,14 @@ export function createTripLibrary({
     open: cache.open,
     acceptDetail: cache.acceptDetail,
     queue,
+    tickets,
+    readTrip,
     refreshTrip,
     refreshAll,
     close: () => {
       isOpen = false;
       queue.stop();
+      tickets.close();
     },
   };
 }

@@ -1,0 +1,88 @@
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageIcon from 'lucide-react-native/icons/image';
+import TicketIcon from 'lucide-react-native/icons/ticket';
+import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, Linking, View } from 'react-native';
+
+import { Tappable } from '@/components/buttons/Tappable';
+import { Text } from '@/components/text/Text';
+import { Icon } from '@/components/views/Icon';
+import { Notice } from '@/components/views/Notice';
+import { Row } from '@/components/views/Row';
+import { RowGroup } from '@/components/views/RowGroup';
+import { ticketWords } from '@/words/tickets';
+
+import { TicketRow } from './TicketRow';
+import { TicketViewer } from './TicketViewer';
+import { useTicketEditor } from './useTicketEditor';
+import { useTickets } from './useTickets';
+
+const SOURCES = [
+  { source: 'camera', icon: Camera },
+  { source: 'photos', icon: ImageIcon },
+  { source: 'documents', icon: FileText },
+] as const;
+
+type Props = {
+  /** The id of a transport booking or a stay. It need not be saved yet. */
+  bookingId: string;
+};
+
+/** Lists, adds and removes a booking's tickets. Changes take effect immediately, also offline. */
+export function TicketField({ bookingId }: Props): ReactNode {
+  const tickets = useTickets(bookingId);
+  const editor = useTicketEditor(bookingId);
+  const [openIndex, setOpenIndex] = useState<number>();
+
+  return (
+    <View className="gap-3">
+      <RowGroup>
+        <Row label={ticketWords.heading} detail={ticketWords.hint} icon={TicketIcon}>
+          {editor.isSaving && <ActivityIndicator aria-label={ticketWords.adding} />}
+        </Row>
+        {tickets.map((ticket, index) => (
+          <TicketRow
+            key={ticket.id}
+            ticket={ticket}
+            onOpen={() => setOpenIndex(index)}
+            onRemove={() => editor.handleRemove(ticket)}
+          />
+        ))}
+        <View className="flex-row gap-2 p-2.5">
+          {SOURCES.map(({ source, icon }) => (
+            <Tappable
+              key={source}
+              label={ticketWords.sources[source]}
+              disabled={editor.isSaving}
+              className="flex-1 items-center gap-1 rounded-xl bg-accent/10 px-1 py-2.5"
+              onPress={() => void editor.handleAdd(source)}
+            >
+              <Icon icon={icon} tone="accent" />
+              <Text variant="small" tone="accent" className="text-center">
+                {ticketWords.sources[source]}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+      </RowGroup>
+      {editor.isPermissionDenied && (
+        <Notice
+          isError
+          message={ticketWords.allowAccess}
+          action={{ label: ticketWords.openSettings, onPress: () => void Linking.openSettings() }}
+        />
+      )}
+      {editor.errorMessages.map((message) => (
+        <Notice key={message} isError message={message} />
+      ))}
+      {openIndex !== undefined && (
+        <TicketViewer
+          bookingId={bookingId}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { SwipeDirection } from 'react-native-zoom-toolkit';
+
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { useSheetStack } from '@/components/sheets/useSheetStack';
+import { Text } from '@/components/text/Text';
+import { useScreenEdges } from '@/hooks/useScreenEdges';
+import { commonWords } from '@/words/common';
+import { ticketWords } from '@/words/tickets';
+
+import { TicketPage } from './TicketPage';
+import { useScannerDisplay } from './useScannerDisplay';
+import { useTickets } from './useTickets';
+
+type Props = { bookingId: string; initialIndex?: number; onClose: () => void };
+
+/** Shows a booking's tickets full screen, above any sheet, for as long as it is rendered. */
+export function TicketViewer({ bookingId, initialIndex = 0, onClose }: Props): ReactNode {
+  const tickets = useTickets(bookingId);
+  const edges = useScreenEdges();
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
+  // As the top of the sheet stack, it stops Escape from also closing the sheet below.
+  useSheetStack();
+  useScannerDisplay();
+
+  const index = Math.min(selectedIndex, tickets.length - 1);
+  const ticket = tickets[index];
+  const handlePrevious = (): void =>
+    setSelectedIndex((index + tickets.length - 1) % tickets.length);
+  const handleNext = (): void => setSelectedIndex((index + 1) % tickets.length);
+
+  function handleSwipe(direction: SwipeDirection): void {
+    if (direction === 'left') handleNext();
+    if (direction === 'right') handlePrevious();
+  }
+
+  return (
+    <Modal
+      aria-label={ticketWords.title}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {/* On Android, a modal is a separate window that needs its own gesture root. */}
+      <GestureHandlerRootView>
+        <View
+          className="flex-1 gap-3 bg-background"
+          style={{
+            paddingTop: edges.top,
+            paddingBottom: edges.bottom,
+            paddingLeft: edges.left,
+            paddingRight: edges.right,
+          }}
+        >
+          <View className="flex-row items-center gap-2 px-4">
+            <RoundButton label={commonWords.close} icon={X} onPress={onClose} />
+            <View className="flex-1 px-1">
+              <Text variant="heading" role="heading" numberOfLines={1}>
+                {tickets.length > 1
+                  ? ticketWords.position(index, tickets.length)
+                  : ticketWords.title}
+              </Text>
+              <Text variant="caption" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+                {ticket?.name}
+              </Text>
+            </View>
+            {tickets.length > 1 && (
+              <>
+                <RoundButton
+                  label={ticketWords.previous}
+                  icon={ChevronLeft}
+                  onPress={handlePrevious}
+                />
+                <RoundButton label={ticketWords.next} icon={ChevronRight} onPress={handleNext} />
+              </>
+            )}
+          </View>
+          {ticket && <TicketPage key={ticket.id} ticket={ticket} onSwipe={handleSwipe} />}
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,3 @@
+export function useScannerDisplay(): void {
+  // A browser has no API for the screen's brightness.
+}

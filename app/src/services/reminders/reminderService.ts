@@ -1,0 +1,95 @@
+import { listReminders } from '@daymark/core/reminders/reminders';
+import { focusManager } from '@tanstack/react-query';
+import type { createStore } from 'jotai';
+
+import {
+  areRemindersEnabledAtom,
+  hasRequestedPermissionAtom,
+  nextReminderAtom,
+  notificationPermissionAtom,
+} from '@/atoms/reminders';
+import { formatterAtom } from '@/atoms/settings';
+import { tripLibraryAtom, tripListAtom, tripsSnapshotAtom } from '@/atoms/trips';
+import { crashReports } from '@/services/crashReports/crashReports';
+
+import { notifications } from './notifications';
+import { toNotification } from './toNotification';
+import type { ReminderNotification } from './types';
+
+/** Batches a burst of changes, and keeps the work out of the render that follows them. */
+const SYNC_DELAY_MS = 1000;
+
+export type ReminderService = {
+  /** Shows the system prompt, if the system still allows it. Never rejects. */
+  requestPermission: () => Promise<void>;
+  /** Returns the function that stops the service. */
+  start: () => () => void;
+};
+
+/** Keeps the device's scheduled notifications equal to the reminders of the cached trips. */
+export function createReminderService(state: ReturnType<typeof createStore>): ReminderService {
+  let syncTimer: ReturnType<typeof setTimeout> | undefined;
+  let lastSync = Promise.resolve();
+
+  function listNotifications(): ReminderNotification[] {
+    const library = state.get(tripLibraryAtom);
+    const isAllowed = state.get(notificationPermissionAtom) === 'granted';
+    if (!library || !isAllowed || !state.get(areRemindersEnabledAtom)) return [];
+    const reminders = listReminders(state.get(tripListAtom), library.readTrip, new Date());
+    return reminders.map((reminder) => toNotification(reminder, state.get(formatterAtom)));
+  }
+
+  function shouldRequestPermission(): boolean {
+    return (
+      state.get(areRemindersEnabledAtom) &&
+      !state.get(hasRequestedPermissionAtom) &&
+      state.get(tripListAtom).some(({ status }) => status === 'ready')
+    );
+  }
+
+  async function syncNotifications(): Promise<void> {
+    state.set(notificationPermissionAtom, await notifications.getPermission());
+    // Not awaited: the user may leave the prompt unanswered.
+    if (shouldRequestPermission()) void requestPermission();
+    const reminders = listNotifications();
+    await notifications.replaceScheduled(reminders);
+    state.set(nextReminderAtom, reminders[0]);
+  }
+
+  function cancelScheduledSync(): void {
+    clearTimeout(syncTimer);
+    syncTimer = undefined;
+  }
+
+  function syncNow(): void {
+    cancelScheduledSync();
+    lastSync = lastSync.then(syncNotifications).catch(crashReports.record);
+  }
+
+  function scheduleSync(): void {
+    syncTimer ??= setTimeout(syncNow, SYNC_DELAY_MS);
+  }
+
+  async function requestPermission(): Promise<void> {
+    state.set(hasRequestedPermissionAtom, true);
+    await notifications.requestPermission().catch(crashReports.record);
+    syncNow();
+  }
+
+  function start(): () => void {
+    const unsubscribers = [
+      state.sub(tripsSnapshotAtom, scheduleSync),
+      state.sub(formatterAtom, scheduleSync),
+      state.sub(areRemindersEnabledAtom, syncNow),
+      // Fires on both transitions: timers stop in the background, and Settings may change the permission.
+      focusManager.subscribe(syncNow),
+    ];
+    scheduleSync();
+    return () => {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      cancelScheduledSync();
+    };
+  }
+
+  return { requestPermission, start };
+}
