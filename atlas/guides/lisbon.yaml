@@ -239,12 +239,6 @@ sights:
       why: "Castle, bridge and river in one view",
       about: "The highest terrace of the old city, facing west under pines beside a small chapel.",
       tip: "Come by Rua da Graça, where tram 28 stops, rather than up the stairs from Martim Moniz." }
-  - { name: Lisbon Oceanarium, aka: [Oceanário de Lisboa, Oceanário, Lisbon aquarium, the aquarium],
-      is: aquarium, area: Parque das Nações, at: [38.7635, -9.0937], fame: 4, minutes: 135, tags: [animals, science, nature], setting: indoor, price: 3,
-      hours: "10:00-20:00; Dec 24,Dec 31 10:00-19:00; Dec 25,Jan 1 12:00-18:00", kids: great, book: advised, everyDay: true,
-      why: "Sharks, rays and sea otters",
-      about: "Four ocean habitats arranged round one five-million-litre tank, which you circle on two levels.",
-      tip: "School parties fill weekday mornings; it is calmer after 15:00." }
   - { name: Carmo Convent, aka: [Convento do Carmo, Carmo ruins, Igreja do Carmo, Carmo Archaeological Museum],
       is: ruins, area: Chiado, at: [38.7121, -9.1403], fame: 4, minutes: 45, tags: [history, architecture], setting: mixed, price: 1,
       hours: "Mo-Sa 10:00-18:00; May-Oct Mo-Sa 10:00-19:00; May 1 off",
@@ -273,6 +267,12 @@ sights:
       hours: "09:00-22:00", best: afternoon, everyDay: true,
       why: Old shopfronts and a bookshop from 1732,
       about: "The writers' quarter, with Bertrand's vaulted bookshop, a glove shop the size of a wardrobe and Pessoa in bronze." }
+  - { name: Lisbon Oceanarium, aka: [Oceanário de Lisboa, Oceanário, Lisbon aquarium, the aquarium],
+      is: aquarium, area: Parque das Nações, at: [38.7635, -9.0937], fame: 4, minutes: 135, tags: [animals, science, nature], setting: indoor, price: 3,
+      hours: "10:00-20:00; Dec 24,Dec 31 10:00-19:00; Dec 25,Jan 1 12:00-18:00", kids: great, book: advised, everyDay: true,
+      why: "Sharks, rays and sea otters",
+      about: "Four ocean habitats arranged round one five-million-litre tank, which you circle on two levels.",
+      tip: "School parties fill weekday mornings; it is calmer after 15:00." }
   - { name: Calouste Gulbenkian Museum, aka: [Museu Calouste Gulbenkian, the Gulbenkian, Gulbenkian Museum],
       is: museum, area: Avenidas Novas, at: [38.7377, -9.1535], fame: 4, minutes: 120, tags: [art, history], setting: indoor, price: 2,
       hours: "We-Mo 10:00-18:00; May 1,Dec 24 off",

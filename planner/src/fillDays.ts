@@ -17,6 +17,7 @@ import { arrange } from './timetable/arrange';
 import { seatAtEateries } from './timetable/dining';
 import { resumeAfterLunch, withAfternoonBreak } from './timetable/extraSteps';
 import { placeOpenMeals } from './timetable/openMeals';
+import { addPreDinnerWalks } from './timetable/preDinnerWalks';
 import { stepsOf, type Timetable } from './timetable/timeSteps';
 import { writeOut } from './timetable/writeOut';
 import { PAUSES } from './tuning';
@@ -90,9 +91,10 @@ function route(setting: Setting, jobs: Job[], supply: Supply): Timetable[] {
   const ration = rationOf(setting, ground, stretches);
   const candidates = [...meals, ...supply.candidates(ground, stretches, ration)];
   const chosen = chooseSteps(setting, stretches, candidates, ration);
-  return stretches.map((stretch, index) =>
+  const timetables = stretches.map((stretch, index) =>
     resumeAfterLunch(setting, arrange(setting, stretch, chosen[index] ?? [])),
   );
+  return addPreDinnerWalks(setting, timetables, candidates, ration);
 }
 
 /** Finds tables and breaks for the timetables of one ground, and writes each out. */

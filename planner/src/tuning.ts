@@ -80,6 +80,8 @@ export const WORTH = {
   lesserEssential: 0.75,
   /** The very first come before the rest, when a trip is too short for them all. */
   byRank: [2, 1.5, 1.25, 1.1],
+  /** A well-known quarter that contains an essential sight, so that the two are seen together. */
+  surroundingQuarter: 1.6,
   interest: 2.7,
   children: { great: 2.4, fine: 0.8, dull: 0.35, no: 0 },
   teenagers: { great: 1.35, fine: 1, dull: 0.7, no: 0 },
@@ -119,7 +121,7 @@ export const COST = {
   /** Each idle minute. Time off is welcome late in the day, and a waste early in it. */
   waiting: { morning: 0.35, afternoon: 0.12, evening: 0.02 },
   /** Beyond its time, for leaving one part of town for another between two sights. */
-  hop: { usual: 22, tiring: 35 },
+  hop: { usual: 30, tiring: 40 },
   /** A hop that is longer than this costs more in proportion. */
   usualHopKm: 5,
   mostHops: 2.5,
@@ -163,12 +165,14 @@ export const DINING = {
     medium: [3, 3, 0, 8, Infinity],
     high: [22, 22, 12, 0, 0],
   },
+  /** Per minute from the previous stop. It breaks ties between eateries along the same route. */
+  approachCost: 0.3,
   dearLunchCost: 10,
   cheapDinnerCost: 6,
   childCost: { great: -10, fine: 0, dull: 25, no: Infinity },
   dietBonus: 12,
   /** For sending people with no diet to a place that cooks for nothing else. */
-  specialistCost: 14,
+  specialistCost: 22,
   lastPlanCost: 14,
   standingBonus: 60,
 };
@@ -176,6 +180,7 @@ export const DINING = {
 export const PAUSES = {
   leastBreak: 30,
   breakMinutes: 25,
+  maxCoffeeMinutes: 45,
   earliestBreak: at('14:45'),
   latestBreak: at('17:30'),
   /** A run of sights this long gets a break, though not too soon after its start. */
@@ -188,6 +193,20 @@ export const PAUSES = {
   leastFreeTime: 80,
   leastRest: 60,
   longestDetour: 45,
+};
+
+export const PRE_DINNER_WALK = {
+  minGapMinutes: 135,
+  /** The day's sight minutes, the walk included, as a ratio of its usual limit. */
+  capacityRatio: 1.25,
+  maxDayMinutes: 420,
+  minDurationRatio: 0.6,
+  /** Per minute. Travel is discounted because it replaces idle time. */
+  detourCost: 0.6,
+  /** Applies when a sight follows dinner, so that the evening does not cross town twice. */
+  maxEveningDetourMinutes: 30,
+  /** Per minute between the end of the walk and dinner. */
+  earlyStartCost: 0.1,
 };
 
 /** Slack on every ride, and on every leg of a big group. */

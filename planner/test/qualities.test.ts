@@ -98,6 +98,17 @@ describe('four usual days', () => {
   });
 });
 
+describe('a country with late dinners', () => {
+  it('schedules a walk between the free time and dinner', () => {
+    const { days } = plan('rome', 4, { startDate: '2027-05-11', dayTrips: false });
+    const itemsBeforeDinner = days.map((day) => {
+      const dinnerIndex = day.items.indexOf(mealOn(day, 'dinner'));
+      return day.items.slice(dinnerIndex - 2, dinnerIndex).map(({ kind }) => kind);
+    });
+    expect(itemsBeforeDinner).toContainEqual(['rest', 'sight']);
+  });
+});
+
 describe('choices', () => {
   const lisbon = (wish = {}, options = {}) =>
     plan('lisbon', 4, { dayTrips: false, ...wish }, options);

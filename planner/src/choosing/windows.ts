@@ -103,8 +103,13 @@ function partOfDay({ party }: Setting, stretch: Stretch, { activity, isPicked }:
   if (activity.bestTime === 'sunset')
     return [0, isPicked ? bedtime : Math.min(bedtime, DAY.lastView)];
   if (activity.bestTime !== 'evening') {
-    const enough = party.hasYoungChildren ? DAY.childrenStop : DAY.latestSightseeing;
-    return [0, isPicked ? bedtime : Math.min(enough, firstDinner + MEALS.ideal.dinner.after)];
+    if (isPicked) return [0, bedtime];
+    const isStreet = activity.category === 'quarter' || activity.category === 'square';
+    const sightseeingEnd = party.hasYoungChildren ? DAY.childrenStop : DAY.latestSightseeing;
+    const latestEnd = isStreet
+      ? Math.max(sightseeingEnd, bedtime - MEALS.minutes.dinner)
+      : sightseeingEnd;
+    return [0, Math.min(latestEnd, firstDinner + MEALS.ideal.dinner.after)];
   }
   if (!isPicked && !stretch.hasNightOut) return [0, 0];
   const afterDinner = firstDinner + MEALS.minutes.dinner - MEALS.leewayMinutes;

@@ -38,14 +38,22 @@ export function forLengthOf({ minutes }: Sight, worthOfAnHour: number): number {
 export function worthOf(setting: Setting, ground: Ground, sight: Sight): number {
   const suitability = suitabilityOf(setting, sight);
   if (!isEssential(sight, ground)) {
-    return (
-      renownOf(sight) * suitability * (setting.lastPlan.has(sight.id) ? WORTH.seenInLastPlan : 1)
-    );
+    const repeatFactor = setting.lastPlan.has(sight.id) ? WORTH.seenInLastPlan : 1;
+    const quarterFactor = surroundsEssential(sight, ground) ? WORTH.surroundingQuarter : 1;
+    return renownOf(sight) * suitability * repeatFactor * quarterFactor;
   }
   // People make an exception for what a place is known for.
   const share = sight.fame === TOP_FAME ? 1 : WORTH.lesserEssential;
   const standing = WORTH.byRank[ground.sights.indexOf(sight)] ?? 1;
   return renownOf({ ...sight, fame: TOP_FAME }) * share * standing * Math.sqrt(suitability);
+}
+
+function surroundsEssential(sight: Sight, ground: Ground): boolean {
+  return (
+    sight.category === 'quarter' &&
+    isHighlight(sight) &&
+    ground.sights.some((other) => other.areaId === sight.areaId && isEssential(other, ground))
+  );
 }
 
 /** 1 for a sight that suits them as well as it does anyone. */

@@ -88,7 +88,8 @@ function optionsIn(
         DINING.namedPlace[serving] +
         (isStanding ? DINING.standingBonus : 0) -
         misfitOf(setting, eatery, serving);
-      const gain = fit - (there + onward - travelMinutes(before, after));
+      const detourMinutes = there + onward - travelMinutes(before, after);
+      const gain = fit - detourMinutes - there * DINING.approachCost;
       return gain > 0 ? { table, position, eatery, gain, fit } : [];
     });
   });

@@ -77,7 +77,10 @@ export function withAfternoonBreak(setting: Setting, timetable: Timetable): Time
       finishOf(next) - restedAt >= PAUSES.longestRun;
     if (!isDue) continue;
     const pause: Step = {
-      entry: breakEntry(setting, stretch, finishOf(current)),
+      entry: breakEntry(setting, stretch, [
+        finishOf(current),
+        finishOf(current) + PAUSES.breakMinutes,
+      ]),
       minutes: PAUSES.breakMinutes,
       leadMinutes: 0,
       windows: [ANY_TIME],

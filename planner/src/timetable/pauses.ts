@@ -13,7 +13,9 @@ import { DAY, HEAT, PAUSES } from '../tuning';
 import {
   beachEntry,
   breakEntry,
+  createShadeEntry,
   freeTimeEntry,
+  isInHeat,
   restEntry,
   slowMorningEntry,
   strollEntry,
@@ -28,12 +30,17 @@ export function pausesOf(setting: Setting, timetable: Timetable, spares: Set<Sig
   const { stretch } = timetable;
   const gaps = gapsIn(setting, timetable);
   const longest = bestOf(gaps, ({ span, travel }) => span[1] - span[0] - travel);
+  const refreshmentGap = gaps.find((gap) => needsRefreshment(setting, timetable, gap));
   return gaps.flatMap((gap) => {
     const [start, end] = gap.span;
     const spare = end - start - gap.travel;
-    if (!gap.last && stretch.span[0] < DAY.smallHoursEnd) return slowMorning(stretch, gap);
+    const isDayStart = !gap.last && stretch.span[0] < DAY.smallHoursEnd;
+    // Without a room the day opens with check-out, which is timed from the first step.
+    if (isDayStart && !stretch.room && spare < PAUSES.leastFreeTime) return [];
+    if (isDayStart) return slowMorning(stretch, gap);
     if (spare < PAUSES.leastBreak) return [];
-    if (spare < PAUSES.leastFreeTime) return shortPause(setting, timetable, gap);
+    if (spare < PAUSES.leastFreeTime)
+      return createShortPause(setting, stretch, gap, gap === refreshmentGap);
     return (
       beachTime(setting, stretch, gap) ??
       (gap === longest ? restInRoom(setting, stretch, gap) : undefined) ??
@@ -76,17 +83,37 @@ function slowMorning({ hours }: Stretch, { span: [, end], travel, next }: Gap): 
   return isNeeded ? [{ entry: slowMorningEntry(), span: [start, end - travel] }] : [];
 }
 
-function shortPause(setting: Setting, { stretch, timed }: Timetable, gap: Gap): Draft {
-  const [start, end] = gap.span;
-  const isFedAlready =
-    timed.some(({ step }) => step.entry.role === 'break') ||
-    (gap.last && gap.last.step.entry.kind !== 'sight') ||
-    gap.next?.step.entry.meal === 'lunch' ||
-    (gap.next?.step.entry.meal && setting.party.hasYoungChildren);
-  const entry = isFedAlready
-    ? strollEntry(areaNameAt(stretch.ground, gap.from), start)
-    : breakEntry(setting, stretch, start);
-  return { entry, span: [start, end - gap.travel] };
+/** True for a short gap that follows a sight, on a day with no break, when no meal is about to feed the party. */
+function needsRefreshment(
+  { party }: Setting,
+  { timed }: Timetable,
+  { span, travel, last, next }: Gap,
+): boolean {
+  const spareMinutes = span[1] - span[0] - travel;
+  const nextMeal = next?.step.entry.meal;
+  return (
+    spareMinutes >= PAUSES.leastBreak &&
+    spareMinutes < PAUSES.leastFreeTime &&
+    !timed.some(({ step }) => step.entry.role === 'break') &&
+    last?.step.entry.kind === 'sight' &&
+    nextMeal !== 'lunch' &&
+    !(nextMeal && party.hasYoungChildren)
+  );
+}
+
+function createShortPause(
+  setting: Setting,
+  stretch: Stretch,
+  gap: Gap,
+  isRefreshment: boolean,
+): Draft {
+  const span: Span = [gap.span[0], gap.span[1] - gap.travel];
+  const areaName = areaNameAt(stretch.ground, gap.from);
+  if (isRefreshment) return { entry: breakEntry(setting, stretch, span), span };
+  const entry = isInHeat(stretch, span, PAUSES.leastBreak)
+    ? createShadeEntry()
+    : strollEntry(areaName, span[0]);
+  return { entry, span };
 }
 
 function beachTime(setting: Setting, stretch: Stretch, gap: Gap): Draft[] | undefined {

@@ -20,8 +20,10 @@ const FREE_HALF_DAYS = [
   'Find a café and watch the day go by',
 ];
 
-export function breakEntry({ party }: Setting, stretch: Stretch, start: number): Entry {
-  const forAdults = start >= DAY.eveningStarts ? 'A drink and a sit-down' : 'Coffee break';
+export function breakEntry({ party }: Setting, stretch: Stretch, [start, end]: Span): Entry {
+  const coffeeTitle =
+    end - start > PAUSES.maxCoffeeMinutes ? 'Coffee and a wander' : 'Coffee break';
+  const forAdults = start >= DAY.eveningStarts ? 'A drink and a sit-down' : coffeeTitle;
   const [usual, inHeat] = party.hasYoungChildren
     ? ['A snack and a run about', 'Ice cream in the shade']
     : [forAdults, 'A cold drink in the shade'];
@@ -32,6 +34,15 @@ export function breakEntry({ party }: Setting, stretch: Stretch, start: number):
 export function strollEntry(area: string, start: number): Entry {
   const stroll = start >= DAY.eveningStarts ? 'An evening stroll' : 'A stroll';
   return { kind: 'rest', role: 'break', title: `${stroll} ${inArea(area)}` };
+}
+
+export function createShadeEntry(): Entry {
+  return {
+    kind: 'rest',
+    role: 'free',
+    title: 'Sit out the heat',
+    hint: 'Find shade or air conditioning',
+  };
 }
 
 export function slowMorningEntry(): Entry {
@@ -47,8 +58,7 @@ export function freeTimeEntry(stretch: Stretch, area: string, span: Span, extra?
   const [start, end] = span;
   const shared = { kind: 'rest', role: 'free' } as const;
   const suggestion = extra && `If you have the energy: ${midSentence(extra.name)}`;
-  if (isInHeat(stretch, span) && end - start < PAUSES.halfDay)
-    return { ...shared, title: 'Sit out the heat', hint: 'Find shade or air conditioning' };
+  if (isInHeat(stretch, span) && end - start < PAUSES.halfDay) return createShadeEntry();
   if (end - start >= PAUSES.halfDay && start >= DAY.noon && start < DAY.midAfternoon)
     return {
       ...shared,
@@ -87,6 +97,10 @@ export function beachEntry(beach: Sight): Entry {
   };
 }
 
-function isInHeat(stretch: Stretch, [start, end]: Span): boolean {
-  return isHot(stretch) && Math.min(end, HEAT.to) - Math.max(start, HEAT.from) >= PAUSES.leastRest;
+export function isInHeat(
+  stretch: Stretch,
+  [start, end]: Span,
+  minOverlapMinutes = PAUSES.leastRest,
+): boolean {
+  return isHot(stretch) && Math.min(end, HEAT.to) - Math.max(start, HEAT.from) >= minOverlapMinutes;
 }
