@@ -7,6 +7,7 @@ import type { Surroundings } from './surroundings';
 
 /** In choosing a place in a day: what each harm costs, in minutes of an ordinary item being shifted. */
 const CONFLICT_COST = 2000;
+const OWN_CONFLICT_COST = 10_000;
 const MEAL_SHIFT_WEIGHT = 4;
 const OWN_SHIFT_WEIGHT = 0.25;
 
@@ -63,10 +64,10 @@ function fitIn(item: PlanItem, day: Day, surroundings: Surroundings): PlanItem[]
         const weight = before.meal ? MEAL_SHIFT_WEIGHT : before === item ? OWN_SHIFT_WEIGHT : 1;
         return weight * Math.abs(startOf(items[position] ?? before) - startOf(before));
       });
-      const cost = shifts.reduce(
-        (sum, shift) => sum + shift,
-        findConflicts({ ...day, items }, surroundings).length * CONFLICT_COST,
+      const conflictCosts = findConflicts({ ...day, items }, surroundings).map(({ itemId }) =>
+        itemId === item.id ? OWN_CONFLICT_COST : CONFLICT_COST,
       );
+      const cost = [...shifts, ...conflictCosts].reduce((sum, term) => sum + term, 0);
       if (cost < best.cost) best = { items, cost };
     }
   }

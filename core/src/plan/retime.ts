@@ -1,12 +1,13 @@
 import { earliestOpenStart, openSpansOn } from '../places/hours';
 import { MINUTES_A_DAY, roundUpToFive } from '../time/clock';
 import type { CalendarDate } from '../time/dates';
-import { durationOf, isFixed, type PlanItem, startOf, timesOf } from './item';
+import { durationOf, endOf, isFixed, type PlanItem, startOf, timesOf } from './item';
 import { approachesOf } from './legs';
 import { type Surroundings, venueOf } from './surroundings';
 
 /** Waiting longer than this for a door to open would wreck the day, so the item is flagged instead. */
 const LONGEST_WAIT_MINUTES = 90;
+const MIN_FREE_TIME_MINUTES = 15;
 const EARLIEST_PULLED_START = 7 * 60;
 const LATEST_START = MINUTES_A_DAY + 4 * 60;
 
@@ -48,8 +49,14 @@ function pushLater(slots: Slot[], date: CalendarDate, surroundings: Surroundings
         venue && earliestOpenStart(openSpansOn(venue.hours, date), slot.start, slot.minutes);
       if (opening && opening - slot.start <= LONGEST_WAIT_MINUTES) slot.start = opening;
     }
+    if (slot.item.role === 'free') slot.minutes = getRemainingFreeMinutes(slot);
     freeFrom = slot.start + slot.minutes;
   }
+}
+
+/** Free time absorbs a delay by keeping its end time, so that later items are not delayed. */
+function getRemainingFreeMinutes({ item, start, minutes }: Slot): number {
+  return Math.min(minutes, Math.max(MIN_FREE_TIME_MINUTES, endOf(item) - start));
 }
 
 function pullBeforeFixedItems(slots: Slot[]): void {

@@ -111,6 +111,28 @@ describe('moveItemToDay', () => {
     ]);
   });
 
+  it('shortens a free-time item instead of delaying dinner', () => {
+    const fullDay = sampleTrip(
+      [
+        [['Museum', '10:00-12:00', { sightId: 'museum' }]],
+        [
+          ['Castle', '09:30-15:00'],
+          ['Free time', '15:00-19:00', { kind: 'rest', role: 'free' }],
+          ['Dinner', '19:00-20:15', { kind: 'meal', meal: 'dinner' }],
+        ],
+        [],
+      ],
+      [museum],
+    );
+    const edits = moveItemToDay(fullDay, itemNamed(fullDay, 'Museum').id, fullDay.days[1]!.id);
+    expect(outline(applyEdits(fullDay, edits).plan, 1)).toEqual([
+      'Castle 09:30-15:00',
+      'Museum 15:00-17:00',
+      'Free time 17:00-19:00',
+      'Dinner 19:00-20:15',
+    ]);
+  });
+
   it('keeps a move that lands on a closed door, which is then flagged', () => {
     const moved = moveTo(trip.departure!.id);
     expect(findConflicts(moved.departure!, moved)).toMatchObject([{ kind: 'closed', open: [] }]);
