@@ -65,3 +65,14 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
       .join('\n'),
   );
 }
+
+/** Returns the setting `name`, which is mandatory because `requiredBy` is set. */
+export function requireSetting<Name extends keyof Settings>(
+  settings: Settings,
+  name: Name,
+  requiredBy: keyof Settings,
+): NonNullable<Settings[Name]> {
+  const value = settings[name];
+  if (!value) throw new StartupError(`The setting ${name} must be given with ${requiredBy}.`);
+  return value;
+}

@@ -4,8 +4,7 @@ import type { Sellers } from '../features/billing/seller';
 import { appleProvider, googleProvider, type OpenIdProviders } from '../features/signIn/openId';
 import type { PhoneApp } from '../features/site/appLinks';
 import { createSmtpMailer, type Mailer } from '../mailer';
-import type { Settings } from '../settings';
-import { StartupError } from '../startupError';
+import { requireSetting, type Settings } from '../settings';
 
 export type AccountParts = {
   /** Without it, links point at the address that the server listens on. */
@@ -33,7 +32,7 @@ export function accountParts(settings: Settings): AccountParts {
       androidFingerprints: settings.ANDROID_FINGERPRINTS,
     },
     mailer: SMTP_URL
-      ? createSmtpMailer(SMTP_URL, needed(settings, 'MAIL_FROM', 'SMTP_URL'))
+      ? createSmtpMailer(SMTP_URL, requireSetting(settings, 'MAIL_FROM', 'SMTP_URL'))
       : undefined,
     providers: providersIn(settings),
     sellers: sellersIn(settings),
@@ -46,16 +45,16 @@ function providersIn(settings: Settings): OpenIdProviders {
     providers.apple = appleProvider({
       issuer: settings.APPLE_ISSUER,
       clientId: settings.APPLE_CLIENT_ID,
-      teamId: needed(settings, 'APPLE_TEAM_ID', 'APPLE_CLIENT_ID'),
-      keyId: needed(settings, 'APPLE_KEY_ID', 'APPLE_CLIENT_ID'),
-      key: needed(settings, 'APPLE_KEY_FILE', 'APPLE_CLIENT_ID'),
+      teamId: requireSetting(settings, 'APPLE_TEAM_ID', 'APPLE_CLIENT_ID'),
+      keyId: requireSetting(settings, 'APPLE_KEY_ID', 'APPLE_CLIENT_ID'),
+      key: requireSetting(settings, 'APPLE_KEY_FILE', 'APPLE_CLIENT_ID'),
     });
   }
   if (settings.GOOGLE_CLIENT_ID) {
     providers.google = googleProvider({
       issuer: settings.GOOGLE_ISSUER,
       clientId: settings.GOOGLE_CLIENT_ID,
-      clientSecret: needed(settings, 'GOOGLE_CLIENT_SECRET', 'GOOGLE_CLIENT_ID'),
+      clientSecret: requireSetting(settings, 'GOOGLE_CLIENT_SECRET', 'GOOGLE_CLIENT_ID'),
     });
   }
   return providers;
@@ -73,14 +72,4 @@ function sellersIn(settings: Settings): Sellers {
   if (account)
     sellers.set('play', playSeller({ ...product, account, apiUrl: settings.PLAY_API_URL }));
   return sellers;
-}
-
-function needed<Name extends keyof Settings>(
-  settings: Settings,
-  name: Name,
-  by: keyof Settings,
-): NonNullable<Settings[Name]> {
-  const value = settings[name];
-  if (!value) throw new StartupError(`The setting ${name} must be given with ${by}.`);
-  return value;
 }

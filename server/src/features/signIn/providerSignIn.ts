@@ -1,10 +1,10 @@
-import { APP_SCHEME, type Provider, RETURN_PATH } from '@daymark/core/accounts/signIn';
+import { type Provider, RETURN_PATH } from '@daymark/core/accounts/signIn';
 import type { Session } from '@daymark/core/accounts/user';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { ApiError, fieldError } from '../../http/apiError';
-import { isLoopback } from '../../http/loopback';
+import { isAppUrl } from '../../http/appUrl';
 import type { Log } from '../../log';
 import { openSession } from '../sessions/store';
 import { hashToken, randomToken } from '../sessions/tokens';
@@ -131,10 +131,5 @@ function isLiveVisitTo(provider: Provider): SQL | undefined {
 
 /** Whoever begins a visit holds its ticket, so its code must never be sent to a page of their choosing. */
 function isOwnApp({ publicUrl, corsOrigins }: Tools, returnUrl: string): boolean {
-  const own = new URL(publicUrl());
-  const aliases = isLoopback(own) ? [`http://localhost:${own.port}`] : [];
-  const webApps = [own.origin, ...aliases, ...corsOrigins].map(
-    (origin) => `${origin}/${RETURN_PATH}`,
-  );
-  return [`${APP_SCHEME}://${RETURN_PATH}`, ...webApps].includes(returnUrl);
+  return isAppUrl(returnUrl, RETURN_PATH, publicUrl(), corsOrigins);
 }
