@@ -12,11 +12,15 @@ import { createAttachmentService } from './features/attachments/service';
 import { bookingAidRoutes, bookingRoutes } from './features/bookings/routes';
 import { chatRoutes } from './features/chat/routes';
 import { createChatService } from './features/chat/service';
+import { addCheckout } from './features/checkout/addCheckout';
 import type { Planner } from './features/generation/plannerPool';
 import { generationRoutes } from './features/generation/routes';
 import { startRunner } from './features/generation/runner';
 import { createGenerationService } from './features/generation/service';
 import { healthRoutes } from './features/health/routes';
+import type { HotelParts } from './features/hotels/parts';
+import { registerHotelRoutes } from './features/hotels/routes';
+import { createHotelService } from './features/hotels/service';
 import { countryRoutes } from './features/info/routes';
 import { placeRoutes } from './features/places/routes';
 import { planRoutes } from './features/plans/routes';
@@ -40,6 +44,7 @@ export type AppParts = HttpOptions & {
   planner: Planner;
   accounts: AccountParts;
   assistant: Assistant;
+  hotelParts?: HotelParts;
 };
 
 export type App = {
@@ -58,6 +63,7 @@ export async function createApp({
   planner,
   accounts,
   assistant,
+  hotelParts = {},
   ...options
 }: AppParts): Promise<App> {
   const http = await createHttpServer(options);
@@ -66,6 +72,7 @@ export async function createApp({
   const trips = createTripService(db, atlas);
   const plans = createPlanService(db, trips);
   const changes = createTripChangeService({ db, atlas, trips });
+  const hotels = createHotelService(hotelParts.supplier, options.log);
   const runner = startRunner({ db, atlas, trips, planner, log: options.log });
   const generation = createGenerationService({ db, atlas, trips, runner });
 
@@ -85,6 +92,12 @@ export async function createApp({
   stayRoutes(route, db, changes);
   registerAttachmentRoutes(route, createAttachmentService({ db, blobs, trips }));
   registerOrphanCollector(http, db, blobs);
+  registerHotelRoutes(http, route, { atlas, hotels, trips });
+  const getPublicUrl = (): string => accounts.publicUrl ?? http.listeningOrigin;
+  const checkout = addCheckout(
+    { ...options, route, db, atlas, trips, hotels, mailer: accounts.mailer, getPublicUrl },
+    hotelParts,
+  );
   generationRoutes(route, generation);
   chatRoutes(route, createChatService({ db, atlas, assistant, trips }));
 
@@ -94,7 +107,7 @@ export async function createApp({
     sessions,
     async close() {
       await http.close();
-      await runner.stop();
+      await Promise.all([runner.stop(), checkout.stop()]);
     },
   };
 }

@@ -12,6 +12,8 @@ import { createBlobStore } from './features/attachments/settings';
 import type { Sellers } from './features/billing/seller';
 import { openLanguageModel } from './features/chat/languageModel';
 import { startPlannerPool } from './features/generation/plannerPool';
+import { createHotelParts } from './features/hotels/parts';
+import { createHotelService } from './features/hotels/service';
 import { createLog } from './log';
 import { readSettings, type Settings } from './settings';
 import { StartupError } from './startupError';
@@ -48,6 +50,8 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
   const accounts = accountParts(settings);
   const blobs = createBlobStore(settings);
   const log = createLog(settings.LOG_LEVEL);
+  const hotelParts = createHotelParts(settings);
+  const { searchHotels } = createHotelService(hotelParts.supplier, log);
   const atlasDir = join(distDir, 'atlas');
   const atlas = openAtlas(atlasDir);
   const model = await openLanguageModel(settings, log);
@@ -67,9 +71,11 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
     blobs,
     atlas,
     planner,
-    assistant: openAssistant(join(distDir, 'assistant'), { model }),
+    assistant: openAssistant(join(distDir, 'assistant'), { model, searchHotels }),
     accounts,
     log,
+    hotelParts,
+    paymentUrl: settings.HYPERSWITCH_URL,
     corsOrigins: settings.CORS_ORIGINS,
     proxies: settings.TRUSTED_PROXIES,
     webDir: join(distDir, webFolder),

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { accountSettings, listSetting } from './accounts/settings';
 import { attachmentSettings } from './features/attachments/settings';
+import { hotelSettings } from './features/hotels/settings';
 import { StartupError } from './startupError';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
@@ -49,6 +50,7 @@ const settingsSchema = z.object({
   MODEL_TIMEOUT_MS: wholeNumber(100, 12_000).default(8000),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   ...accountSettings,
+  ...hotelSettings,
   ...attachmentSettings,
 });
 

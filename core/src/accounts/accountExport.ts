@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { chatMessageSchema } from '../chat/message';
+import { bookedStaySchema } from '../hotels/checkout';
 import { tripDetailSchema } from '../trips/trip';
 import { quotaSchema } from './quota';
 import { providerSchema } from './signIn';
@@ -13,6 +14,7 @@ export const accountExportSchema = z.object({
   quota: quotaSchema,
   signIns: z.array(z.object({ provider: providerSchema, subject: z.string() })),
   subscriptions: z.array(subscriptionSchema),
+  bookedStays: z.array(bookedStaySchema),
   trips: z.array(tripDetailSchema.extend({ messages: z.array(chatMessageSchema) })),
 });
 

@@ -8,7 +8,7 @@ export type Endpoint = {
   /** The least that a caller must be. `guest` is anyone with a session. */
   access: 'public' | 'guest' | 'member' | 'premium';
   /** The rate limit that its calls count against. */
-  rate?: 'new-guest' | 'sign-in' | 'costly' | 'export' | 'webhook';
+  rate?: 'new-guest' | 'sign-in' | 'costly' | 'checkout' | 'photo' | 'export' | 'webhook';
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

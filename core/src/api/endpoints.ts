@@ -5,6 +5,7 @@ import { bookingEndpoints } from './bookings';
 import { chatEndpoints } from './chat';
 import { countryEndpoints } from './countries';
 import type { ReplyOf, RequestOf } from './endpoint';
+import { hotelEndpoints } from './hotels';
 import { placeEndpoints } from './places';
 import { planEndpoints } from './plan';
 import { signInEndpoints } from './signIn';
@@ -19,6 +20,7 @@ export const endpoints = {
   ...planEndpoints,
   ...bookingEndpoints,
   ...attachmentEndpoints,
+  ...hotelEndpoints,
   ...chatEndpoints,
   ...countryEndpoints,
 };

@@ -11,6 +11,8 @@ export const ERROR_STATUS = {
   conflict: 409,
   plan_changed: 409,
   outside_trip: 409,
+  price_changed: 409,
+  sold_out: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { bookingInputSchema } from '../bookings/transport';
 import { travelModeSchema } from '../geo/travel';
+import { hotelCardSchema } from '../hotels/hotelCard';
 import { venueSchema } from '../places/venue';
 import { planChangeSchema } from '../plan/proposal';
 import { typedText } from '../text';
@@ -66,6 +67,7 @@ export const replySchema = z.object({
   topic: topicSchema,
   proposal: proposalSchema.optional(),
   places: z.array(placeCardSchema).optional(),
+  hotels: z.array(hotelCardSchema).optional(),
   /** Buttons. Tapping one sends its words as the next message. */
   choices: z.array(z.string()).optional(),
   /** Where to look for what Daymark cannot know. */

@@ -10,7 +10,13 @@ import { serveWebApp } from './webApp';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
-export type HttpOptions = { log: Log; corsOrigins: string[]; proxies: string[]; webDir: string };
+export type HttpOptions = {
+  log: Log;
+  corsOrigins: string[];
+  proxies: string[];
+  webDir: string;
+  paymentUrl?: string;
+};
 
 /** Fastify with all that does not depend on a feature. */
 export async function createHttpServer(options: HttpOptions): Promise<FastifyInstance> {
@@ -33,7 +39,7 @@ export async function createHttpServer(options: HttpOptions): Promise<FastifyIns
   app.setNotFoundHandler((request, reply) => replyWithError(notFound('address'), request, reply));
   checkInput(app);
 
-  await setBrowserRules(app, options.corsOrigins);
+  await setBrowserRules(app, options.corsOrigins, options.paymentUrl);
   await serveOpenApi(app);
   await serveWebApp(app, options.webDir);
   return app;

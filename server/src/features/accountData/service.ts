@@ -6,6 +6,8 @@ import type { Database } from '../../db/database';
 import type { Log } from '../../log';
 import { listSubscriptions } from '../billing/store';
 import { MAX_MESSAGES_KEPT, readMessages, toMessage } from '../chat/store';
+import { listBookedStays } from '../checkout/bookedStays';
+import { purgeOwnerlessCheckouts } from '../checkout/store';
 import { readQuota } from '../quota/store';
 import type { OpenIdProviders } from '../signIn/openId';
 import { identities } from '../signIn/tables';
@@ -50,12 +52,14 @@ export function createAccountDataService({ db, trips, providers, log }: Tools): 
         subject,
       })),
       subscriptions: await listSubscriptions(db, user.id),
+      bookedStays: await listBookedStays(db, user.id),
       trips: await tripsOf(user.id),
     }),
 
     async erase(userId) {
       const held = await identitiesOf(userId);
       await db.delete(users).where(eq(users.id, userId));
+      await purgeOwnerlessCheckouts(db);
       // A provider's outage is no reason to keep someone's data.
       for (const { provider, refreshToken } of held) {
         if (!refreshToken) continue;

@@ -1,4 +1,4 @@
-import { PLAN_LIMITS, type Quota } from '@daymark/core/accounts/quota';
+import { BONUS_PLANS_A_STAY, PLAN_LIMITS, type Quota } from '@daymark/core/accounts/quota';
 import type { User } from '@daymark/core/accounts/user';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
@@ -68,6 +68,26 @@ export async function countGuestPlan(tx: Transaction, account: User): Promise<Re
     .values({ ...reservation, used: 1 })
     .onConflictDoUpdate(COUNT_ONE_MORE);
   return reservation;
+}
+
+/** Adds a confirmed stay's bonus to the user's current period, and returns that period. */
+export async function grantStayBonus(tx: Transaction, user: User): Promise<string> {
+  const period = periodOf(user);
+  await tx
+    .insert(planQuotas)
+    .values({ userId: user.id, period, bonus: BONUS_PLANS_A_STAY })
+    .onConflictDoUpdate({
+      target: [planQuotas.userId, planQuotas.period],
+      set: { bonus: sql`${planQuotas.bonus} + ${BONUS_PLANS_A_STAY}` },
+    });
+  return period;
+}
+
+export async function revokeStayBonus(tx: Transaction, grant: Reservation): Promise<void> {
+  await tx
+    .update(planQuotas)
+    .set({ bonus: sql`${planQuotas.bonus} - ${BONUS_PLANS_A_STAY}` })
+    .where(isRowOf(grant));
 }
 
 export function periodOf(user: User): string {

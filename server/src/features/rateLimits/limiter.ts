@@ -17,6 +17,8 @@ export const RATES = {
   'mail-burst': { most: 5, inMs: 15 * MINUTE_MS },
   'mail-day': { most: 15, inMs: 24 * HOUR_MS },
   costly: { most: 60, inMs: MINUTE_MS },
+  checkout: { most: 15, inMs: HOUR_MS },
+  photo: { most: 1200, inMs: MINUTE_MS },
   export: { most: 10, inMs: HOUR_MS },
   webhook: { most: 600, inMs: MINUTE_MS },
 };

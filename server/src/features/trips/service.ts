@@ -1,5 +1,5 @@
 import type { Trip, TripDetail } from '@daymark/core/trips/trip';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/database';
 import { notFound } from '../../http/apiError';
@@ -48,10 +48,21 @@ export function createTripService(db: Database, guides: Guides): TripService {
       return read(key, tx);
     },
 
-    async remove(key) {
-      const removed = await db.delete(trips).where(isTrip(key)).returning({ id: trips.id });
-      if (removed.length === 0) throw notFound('trip');
-    },
+    remove: (key) =>
+      db.transaction(async (tx) => {
+        const [trip] = await tx
+          .select({ id: trips.id })
+          .from(trips)
+          .where(isTrip(key))
+          .for('update');
+        if (!trip) throw notFound('trip');
+        // Stays booked through Daymark are unlinked first, so that the cascade does not delete them.
+        await tx
+          .update(stays)
+          .set({ tripId: null })
+          .where(and(eq(stays.tripId, trip.id), isNotNull(stays.hotelId)));
+        await tx.delete(trips).where(isTrip(key));
+      }),
   };
 }
 

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { pointSchema } from '../geo/point';
+import { clockTimeSchema } from '../time/clock';
+import { timeZoneSchema } from '../time/zones';
+import { amenitySchema } from './amenities';
+import { priceSchema } from './rates';
+
+export const HOTEL_PHOTOS_PATH = '/hotel-photos';
+
+/** The id of a hotel or a photo, which is used as a URL path segment. */
+export const supplierIdSchema = z.string().regex(/^[\w~-]{1,100}$/);
+
+export const hotelSummarySchema = z.object({
+  id: supplierIdSchema,
+  name: z.string().min(1).max(120),
+  stars: z.number().min(0).max(5).describe('0 if unclassified'),
+  rating: z
+    .number()
+    .min(0)
+    .max(10)
+    .nullable()
+    .describe('The mean guest rating, null if there are no reviews'),
+  reviewCount: z.int().min(0),
+  areaName: z.string(),
+  ...pointSchema.shape,
+  photoId: supplierIdSchema.nullable(),
+  amenities: z.array(amenitySchema),
+  isSandbox: z.boolean().describe('True for test inventory, which the app labels "Sandbox"'),
+});
+
+export const reviewSchema = z.object({
+  author: z.string(),
+  date: z.iso.date(),
+  rating: z.number().min(0).max(10),
+  text: z.string(),
+});
+
+export const hotelSchema = hotelSummarySchema.extend({
+  address: z.string(),
+  description: z.string(),
+  timeZone: timeZoneSchema,
+  checkInTime: clockTimeSchema,
+  checkOutTime: clockTimeSchema,
+  photos: z.array(z.object({ id: supplierIdSchema, caption: z.string() })).max(50),
+  reviews: z.array(reviewSchema).max(50),
+});
+
+/** A hotel with its lowest rate for all the requested rooms. */
+export const hotelOfferSchema = hotelSummarySchema.extend({
+  price: priceSchema,
+  hasFreeCancellation: z.boolean(),
+  hasBreakfast: z.boolean(),
+});
+
+export const hotelResultSchema = hotelOfferSchema.extend({
+  centreKm: z.number(),
+  /** Null without a trip, or if its plan has no sights at this place on these dates. */
+  planDistance: z
+    .object({ meanMinutes: z.int(), walkableCount: z.int(), sightCount: z.int() })
+    .nullable(),
+});
+
+export type HotelSummary = z.infer<typeof hotelSummarySchema>;
+export type Review = z.infer<typeof reviewSchema>;
+export type Hotel = z.infer<typeof hotelSchema>;
+export type HotelOffer = z.infer<typeof hotelOfferSchema>;
+export type HotelResult = z.infer<typeof hotelResultSchema>;
+
+export function getHotelPhotoPath(photoId: string): string {
+  return `${HOTEL_PHOTOS_PATH}/${photoId}`;
+}

@@ -1,0 +1,48 @@
+import type { Atlas } from '@daymark/atlas/atlas';
+import { everyItem } from '@daymark/core/plan/day';
+import { eq } from 'drizzle-orm';
+
+import type { Transaction } from '../../db/database';
+import { stays } from '../stays/tables';
+import { applyChange } from '../tripChanges/applyChange';
+import type { TripService } from '../trips/service';
+import { isTrip, reviseTrip } from '../trips/store';
+import { trips as tripTable } from '../trips/tables';
+import type { StayKey } from './bookedStays';
+
+export type TripDependencies = { atlas: Atlas; trips: Pick<TripService, 'lock' | 'read'> };
+
+/** Leaves the plan unchanged, since re-anchoring is a proposal. Does nothing if the owner has no such trip. */
+export async function linkStay(
+  tx: Transaction,
+  { id, ownerId }: StayKey,
+  tripId: string,
+): Promise<void> {
+  const [trip] = await tx
+    .select({ id: tripTable.id })
+    .from(tripTable)
+    .where(isTrip({ id: tripId, ownerId }))
+    .for('update');
+  if (!trip) return;
+  await tx.update(stays).set({ tripId }).where(eq(stays.id, id));
+  await reviseTrip(tx, tripId);
+}
+
+/** Also refits the plan if it has a check-in or check-out for this stay. */
+export async function unlinkStay(
+  tx: Transaction,
+  { atlas, trips }: TripDependencies,
+  { id, ownerId }: StayKey,
+): Promise<void> {
+  const [stay] = await tx.select({ tripId: stays.tripId }).from(stays).where(eq(stays.id, id));
+  if (!stay?.tripId) return;
+  const trip = await trips.lock({ id: stay.tripId, ownerId }, tx);
+  await tx.update(stays).set({ tripId: null }).where(eq(stays.id, id));
+  await reviseTrip(tx, trip.id);
+
+  const isInPlan = everyItem(trip).some(({ servesId }) => servesId === id);
+  if (!isInPlan || trip.status === 'generating') return;
+  // The worker has no session, so the stay's id identifies the writer.
+  const stamp = { sessionId: id, madeAt: Date.now() };
+  await applyChange({ tx, atlas, trips, trip: await trips.read(trip, tx), stamp }, {});
+}

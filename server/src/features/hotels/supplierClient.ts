@@ -1,0 +1,124 @@
+import { type Hotel, type HotelOffer, hotelOfferSchema } from '@daymark/core/hotels/hotel';
+import type { RoomOffer } from '@daymark/core/hotels/rooms';
+import type { KyResponse } from 'ky';
+import { z } from 'zod';
+
+import {
+  type AvailabilityRequest,
+  type QuoteReply,
+  type QuoteRequest,
+  type Reservation,
+  type ReservationRequest,
+  type SearchRequest,
+  type SupplierOperation,
+  supplierOperations as operations,
+} from './supplierProtocol';
+import { createUpstream, ignoreNotFound } from './upstream';
+
+export const MAX_SEARCH_RESULTS = 500;
+const MAX_SEARCH_PAGES = 20;
+const MAX_PHOTO_BYTES = 5 * 2 ** 20;
+
+/** Reads end before the app's own 15 s timeout. Suppliers ask for up to 90 s for a booking. */
+export const SUPPLIER_TIMEOUTS = { readMs: 10_000, writeMs: 90_000 };
+
+/** Hotels are validated one at a time, so that one malformed entry does not fail the search. */
+const searchPageSchema = operations.searchHotels.reply.extend({ hotels: z.array(z.unknown()) });
+
+export type Photo = { contentType: string; bytes: Buffer };
+
+/** Every method rejects on a timeout, an error status or a reply that violates the protocol. */
+export type SupplierClient = {
+  searchHotels(request: SearchRequest): Promise<HotelOffer[]>;
+  findHotel(hotelId: string): Promise<Hotel | undefined>;
+  findPhoto(photoId: string): Promise<Photo | undefined>;
+  findRooms(hotelId: string, request: AvailabilityRequest): Promise<RoomOffer[][] | undefined>;
+  createQuote(request: QuoteRequest): Promise<QuoteReply>;
+  createReservation(reference: string, request: ReservationRequest): Promise<Reservation>;
+  findReservation(reference: string): Promise<Reservation | undefined>;
+  cancelReservation(reference: string): Promise<Reservation>;
+};
+
+type CallOptions = { id?: string; body?: unknown; isWrite?: boolean; timeoutMs?: number };
+
+export function createSupplierClient(
+  baseUrl: string,
+  apiKey: string,
+  timeouts = SUPPLIER_TIMEOUTS,
+): SupplierClient {
+  const sendUpstream = createUpstream(baseUrl, { authorization: `Bearer ${apiKey}` });
+
+  function sendRequest(
+    { method, path }: SupplierOperation,
+    { id = '', body, isWrite, timeoutMs }: CallOptions,
+  ): Promise<KyResponse> {
+    return sendUpstream({
+      method,
+      path: path.replace(':id', encodeURIComponent(id)),
+      body,
+      timeoutMs: timeoutMs ?? (isWrite ? timeouts.writeMs : timeouts.readMs),
+      isReadOnly: !isWrite,
+    });
+  }
+
+  async function fetchJson<Reply>(
+    operation: Omit<SupplierOperation, 'reply'> & { reply: z.ZodType<Reply> },
+    options: CallOptions,
+  ): Promise<Reply> {
+    const response = await sendRequest(operation, options);
+    return operation.reply.parse(await response.json());
+  }
+
+  return {
+    async searchHotels(request) {
+      const deadlineMs = Date.now() + timeouts.readMs;
+      const offersById = new Map<string, HotelOffer>();
+      let cursor: string | undefined;
+      for (let pageIndex = 0; pageIndex < MAX_SEARCH_PAGES; pageIndex += 1) {
+        const page = await fetchJson(
+          { ...operations.searchHotels, reply: searchPageSchema },
+          { body: { ...request, cursor }, timeoutMs: Math.max(0, deadlineMs - Date.now()) },
+        );
+        for (const offer of parseOffers(page.hotels)) offersById.set(offer.id, offer);
+        if (!page.nextCursor || offersById.size >= MAX_SEARCH_RESULTS) break;
+        cursor = page.nextCursor;
+      }
+      return [...offersById.values()].slice(0, MAX_SEARCH_RESULTS);
+    },
+    findHotel: (id) => fetchJson(operations.getHotel, { id }).catch(ignoreNotFound),
+    findPhoto: (id) => sendRequest(operations.getPhoto, { id }).then(readPhoto, ignoreNotFound),
+    findRooms: (id, body) =>
+      fetchJson(operations.listRooms, { id, body }).then(
+        (reply) => reply.offersByRoom,
+        ignoreNotFound,
+      ),
+    createQuote: (body) => fetchJson(operations.createQuote, { body }),
+    createReservation: (id, body) =>
+      fetchJson(operations.createReservation, { id, body, isWrite: true }),
+    findReservation: (id) => fetchJson(operations.getReservation, { id }).catch(ignoreNotFound),
+    cancelReservation: (id) => fetchJson(operations.cancelReservation, { id, isWrite: true }),
+  };
+}
+
+/** Drops malformed entries. Throws the first validation error if all are malformed. */
+function parseOffers(entries: unknown[]): HotelOffer[] {
+  const results = entries.map((entry) => hotelOfferSchema.safeParse(entry));
+  const offers = results.flatMap(({ data }) => data ?? []);
+  if (offers.length === 0 && results[0]) throw results[0].error;
+  return offers;
+}
+
+async function readPhoto({ headers, body }: KyResponse): Promise<Photo> {
+  const contentType = headers.get('content-type') ?? '';
+  if (!body || !contentType.startsWith('image/')) {
+    throw new Error(`Expected an image, but the content type is "${contentType}"`);
+  }
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of body) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_PHOTO_BYTES) throw new Error(`The photo exceeds ${MAX_PHOTO_BYTES} bytes`);
+    chunks.push(chunk);
+  }
+  return { contentType, bytes: Buffer.concat(chunks) };
+}
