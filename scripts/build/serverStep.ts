@@ -8,6 +8,7 @@ import { BUNDLING } from './bundling';
 import type { Step } from './step';
 
 const MIGRATIONS = 'server/migrations';
+const POSTERS = 'app/assets/posters';
 
 const entryPoints = {
   daymark: './server/src/cli/main.ts',
@@ -18,9 +19,10 @@ export const serverStep: Step = {
   name: 'server',
   label: 'Server',
   code: ['./scripts/build/serverStep.ts', ...Object.values(entryPoints)],
-  files: [MIGRATIONS],
+  files: [MIGRATIONS, POSTERS],
   async build(outDir) {
     await build({ ...BUNDLING, entryPoints, outdir: outDir });
     await cp(join(ROOT, MIGRATIONS), join(outDir, 'migrations'), { recursive: true });
+    await cp(join(ROOT, POSTERS), join(outDir, 'posters'), { recursive: true });
   },
 };

@@ -28,6 +28,7 @@ import { createPlanService } from './features/plans/service';
 import { quotaRoutes } from './features/quota/routes';
 import { sessionRoutes } from './features/sessions/routes';
 import { createSessionService, type SessionService } from './features/sessions/service';
+import { registerShareRoutes } from './features/shares/routes';
 import { stayRoutes } from './features/stays/routes';
 import { tripChangeRoutes } from './features/tripChanges/routes';
 import { createTripChangeService } from './features/tripChanges/service';
@@ -44,6 +45,7 @@ export type AppParts = HttpOptions & {
   planner: Planner;
   accounts: AccountParts;
   assistant: Assistant;
+  posterDirectory: string;
   hotelParts?: HotelParts;
 };
 
@@ -63,6 +65,7 @@ export async function createApp({
   planner,
   accounts,
   assistant,
+  posterDirectory,
   hotelParts = {},
   ...options
 }: AppParts): Promise<App> {
@@ -98,6 +101,7 @@ export async function createApp({
     { ...options, route, db, atlas, trips, hotels, mailer: accounts.mailer, getPublicUrl },
     hotelParts,
   );
+  registerShareRoutes(http, route, { db, atlas, trips, hotels, posterDirectory, getPublicUrl });
   generationRoutes(route, generation);
   chatRoutes(route, createChatService({ db, atlas, assistant, trips }));
 

@@ -78,6 +78,7 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
     paymentUrl: settings.HYPERSWITCH_URL,
     corsOrigins: settings.CORS_ORIGINS,
     proxies: settings.TRUSTED_PROXIES,
+    posterDirectory: join(distDir, 'server', 'posters'),
     webDir: join(distDir, webFolder),
   });
   extend?.(app, { db: connection.db, sellers: accounts.sellers });

@@ -8,6 +8,7 @@ import type { ReplyOf, RequestOf } from './endpoint';
 import { hotelEndpoints } from './hotels';
 import { placeEndpoints } from './places';
 import { planEndpoints } from './plan';
+import { sharingEndpoints } from './sharing';
 import { signInEndpoints } from './signIn';
 import { tripEndpoints } from './trips';
 
@@ -23,6 +24,7 @@ export const endpoints = {
   ...hotelEndpoints,
   ...chatEndpoints,
   ...countryEndpoints,
+  ...sharingEndpoints,
 };
 
 export type EndpointName = keyof typeof endpoints;

@@ -13,6 +13,7 @@ export const ERROR_STATUS = {
   outside_trip: 409,
   price_changed: 409,
   sold_out: 409,
+  gone: 410,
   too_large: 413,
   rate_limited: 429,
   internal: 500,

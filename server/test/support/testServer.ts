@@ -40,6 +40,7 @@ export async function useTestServer(options: Partial<AppParts> = {}) {
     blobs: createDiskStore(await scratchFolder()),
     corsOrigins: [],
     proxies: [],
+    posterDirectory: join(DIST, 'server', 'posters'),
     webDir: await scratchFolder(),
     ...options,
   };

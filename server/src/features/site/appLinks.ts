@@ -4,7 +4,7 @@ import { UNLISTED } from '../../http/page';
 
 export type PhoneApp = { id: string; appleTeamId?: string; androidFingerprints: string[] };
 
-/** Tells iOS and Android that links under /app/, such as a sign-in e-mail's, open in the phone app. */
+/** Tells iOS and Android that links under /app/ and /shared/ open in the phone app. */
 export function appLinks(
   http: FastifyInstance,
   { id, appleTeamId, androidFingerprints }: PhoneApp,
@@ -12,7 +12,12 @@ export function appLinks(
   if (appleTeamId) {
     http.get('/.well-known/apple-app-site-association', UNLISTED, async () => ({
       applinks: {
-        details: [{ appIDs: [`${appleTeamId}.${id}`], components: [{ '/': '/app/*' }] }],
+        details: [
+          {
+            appIDs: [`${appleTeamId}.${id}`],
+            components: [{ '/': '/app/*' }, { '/': '/shared/*' }],
+          },
+        ],
       },
     }));
   }

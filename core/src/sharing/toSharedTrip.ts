@@ -1,0 +1,36 @@
+import type { TransportType } from '../bookings/transport';
+import type { Day } from '../plan/day';
+import type { PlanItem } from '../plan/item';
+import type { TripDetail } from '../trips/trip';
+import { type SharedTrip, sharedTripSchema } from './sharedContent';
+
+type ItineraryItem = PlanItem & { transportType: TransportType | null };
+type ItineraryDay = Omit<Day, 'items'> & { items: ItineraryItem[] };
+
+/** A trip in the shape of `SharedTrip`, with its private fields still present. */
+export type Itinerary = Omit<TripDetail, 'days' | 'departure'> & {
+  days: ItineraryDay[];
+  departure?: ItineraryDay;
+};
+
+export function toSharedTrip(trip: TripDetail): SharedTrip {
+  return sharedTripSchema.parse(toItinerary(trip));
+}
+
+export function toItinerary(trip: TripDetail): Itinerary {
+  function toItem(item: PlanItem): ItineraryItem {
+    const booking = trip.bookings.find(({ id }) => id === item.bookingId);
+    if (!booking) return { ...item, transportType: null };
+    // The stored title is editable, so it may contain the booking's reference.
+    const title = `${booking.fromName} → ${booking.toName}`;
+    return { ...item, title, placeName: '', transportType: booking.type };
+  }
+  const toDay = (day: Day): ItineraryDay => ({ ...day, items: day.items.map(toItem) });
+
+  return {
+    ...trip,
+    days: trip.days.map(toDay),
+    departure: trip.departure && toDay(trip.departure),
+    stays: trip.stays.filter(({ status }) => status === 'confirmed'),
+  };
+}

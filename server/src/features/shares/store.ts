@@ -1,0 +1,20 @@
+import { LINK_UNAVAILABLE_MESSAGE } from '@daymark/core/sharing/shareLink';
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../../db/database';
+import { ApiError } from '../../http/apiError';
+import { shareLinks } from './tables';
+
+const BASE64URL_PATTERN = /^[\w-]+$/;
+
+export type ShareLinkRow = typeof shareLinks.$inferSelect;
+
+/** Rejects with `gone` if the link of `token` is revoked, and with `not_found` if there is none. */
+export async function readActiveLink(db: Database, token: string): Promise<ShareLinkRow> {
+  const [link] = BASE64URL_PATTERN.test(token)
+    ? await db.select().from(shareLinks).where(eq(shareLinks.token, token))
+    : [];
+  if (!link) throw new ApiError('not_found', LINK_UNAVAILABLE_MESSAGE);
+  if (link.revoked) throw new ApiError('gone', LINK_UNAVAILABLE_MESSAGE);
+  return link;
+}
