@@ -44,7 +44,11 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: { scheme: 'https', host: linkHost, pathPrefix: '/app/' },
+            data: ['/app/', '/shared/'].map((pathPrefix) => ({
+              scheme: 'https',
+              host: linkHost,
+              pathPrefix,
+            })),
           },
         ]
       : undefined,

@@ -53,10 +53,14 @@ export function createLegValues(defaults: LegDefaults = {}): LegValues {
 }
 
 /** A leg that duplicates one of `existing` takes its id, so that saving updates that booking. */
-export function createPastedLegValues(parsed: ParsedLeg, existing: BookingDraft[]): LegValues {
+export function createPastedLegValues(
+  parsed: ParsedLeg,
+  existing: BookingDraft[],
+  id?: string,
+): LegValues {
   const duplicate = existing.find((booking) => isSameLeg(booking, parsed));
   return {
-    ...createLegValues({ ...duplicate, ...parsed, source: 'pasted' }),
+    ...createLegValues({ id, ...duplicate, ...parsed, source: 'pasted' }),
     doubtfulFields: parsed.type ? parsed.doubtful : [...parsed.doubtful, 'type'],
     dateReadings: duplicate ? null : (parsed.dateReadings ?? null),
   };

@@ -114,7 +114,10 @@ export function emblemOfVenue(venue: Venue): Emblem {
 }
 
 /** In a plan the colour tells the kind of item, so that meals and breaks stand out from sights. */
-export function emblemOfItem({ kind, role }: PlanItem, venue: Venue | undefined): Emblem {
+export function emblemOfItem(
+  { kind, role }: Pick<PlanItem, 'kind' | 'role'>,
+  venue: Venue | undefined,
+): Emblem {
   const { icon, tone } = KIND_EMBLEMS[kind];
   const ownIcon = venue?.kind === 'sight' ? emblemOfVenue(venue).icon : role && ROLE_ICONS[role];
   return { icon: ownIcon ?? icon, tone };

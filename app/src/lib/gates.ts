@@ -9,6 +9,7 @@ export type GateReason =
   | 'assistant'
   | 'add-booking'
   | 'share'
+  | 'copy-trip'
   | 'book-hotel'
   | 'premium'
   | 'session-ended';

@@ -1,7 +1,7 @@
 import type { Leg } from '@daymark/core/geo/travel';
 import { type Conflict, findConflicts } from '@daymark/core/plan/conflicts';
 import type { Day, Plan } from '@daymark/core/plan/day';
-import { durationOf, type PlanItem } from '@daymark/core/plan/item';
+import { durationOf, type ItemTimes, type PlanItem } from '@daymark/core/plan/item';
 import { approachesOf } from '@daymark/core/plan/legs';
 import { venueOf } from '@daymark/core/plan/surroundings';
 import { pickedIds } from '@daymark/core/trips/picks';
@@ -31,16 +31,22 @@ export function planRowsOf(trip: TripDetail, day: Day, format: Formatter): PlanR
   return day.items.map((item, index) => ({
     item,
     emblem: emblemOfItem(item, venueOf(item, trip)),
-    detail: dotted(
-      durationOf(item) > 0 && formatDuration(durationOf(item)),
-      item.hint || (!item.title.includes(item.placeName) && item.placeName),
-    ),
+    detail: describeItem(item),
     warnings: conflicts
       .filter(({ itemId }) => itemId === item.id)
       .map((conflict) => describeConflict(conflict, format)),
     isPicked: pickedIds(trip).some((id) => id === item.sightId),
     onward: approaches[index + 1],
   }));
+}
+
+export function describeItem(
+  item: ItemTimes & Pick<PlanItem, 'title' | 'hint' | 'placeName'>,
+): string {
+  return dotted(
+    durationOf(item) > 0 && formatDuration(durationOf(item)),
+    item.hint || (!item.title.includes(item.placeName) && item.placeName),
+  );
 }
 
 /** "Day 2", or "Departure" for the unnumbered last one. */

@@ -10,7 +10,12 @@ import type { Formatter } from './format';
 
 /** "10–14 May · 2 adults", with the year when it is not this one. */
 export function describeTrip(
-  { startDate, endDate, adults, children }: Trip,
+  {
+    startDate,
+    endDate,
+    adults,
+    children,
+  }: Pick<Trip, 'startDate' | 'endDate' | 'adults' | 'children'>,
   format: Formatter,
   now: Date,
 ): string {
@@ -21,11 +26,11 @@ export function describeTrip(
   );
 }
 
-/** How a trip stands, in a few words. A past trip needs none. */
+/** How a trip stands, in a few words. A past or archived trip needs none. */
 export function describeStanding(trip: Trip, now: Date): string | undefined {
   if (trip.status === 'generating') return tripsWords.building;
   if (trip.status === 'failed') return tripsWords.failed;
-  if (isPast(trip, now)) return undefined;
+  if (trip.status === 'archived' || isPast(trip, now)) return undefined;
   const days = daysUntil({ date: trip.startDate, timeZone: trip.timeZone }, now);
   return days > 0 ? measureWords.daysAway(days) : tripsWords.underWay;
 }

@@ -21,6 +21,10 @@ const leads: Leads = {
     message: 'Flights, trains and stays fit into your days, and their tickets open offline.',
   },
   share: { title: 'Sign in to share', message: 'Send a link that opens with or without the app.' },
+  'copy-trip': {
+    title: 'Sign in to copy this trip',
+    message: "The copy is yours to change, and it doesn't use one of your plans.",
+  },
   'book-hotel': {
     title: 'Sign in to book',
     message: 'An account is free, and gets you member rates.',

@@ -166,7 +166,7 @@ test('iOS is told that sign-in links open in the app', async () => {
     await server.app.http.inject('/.well-known/apple-app-site-association')
   ).json();
   expect(applinks.details).toEqual([
-    { appIDs: ['apple-team.app.daymark'], components: [{ '/': '/app/*' }] },
+    { appIDs: ['apple-team.app.daymark'], components: [{ '/': '/app/*' }, { '/': '/shared/*' }] },
   ]);
 });
 

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { TextButton } from '@/components/buttons/TextButton';
 import { Sheet } from '@/components/sheets/Sheet';
+import { TicketField } from '@/components/tickets/TicketField';
+import { useTickets } from '@/components/tickets/useTickets';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { usePhoneDate } from '@/hooks/useNow';
 import type { BookingFormResult, BookingType } from '@/lib/bookingForm';
@@ -32,12 +34,10 @@ type Props = {
   existing: BookingFormResult;
   /** The trip's first date, where the calendars open. The default is today. */
   startDate?: CalendarDate;
-  isSaving?: boolean;
-  /** Set when `renderLegFooter` holds input that closing would discard. */
-  hasUnsavedFooter?: boolean;
+  /** Tickets are keyed by the draft's id, so set this only if the booking is saved under that id. */
+  hasTicketField?: boolean;
   /** Finds the place of a night, whose neighbourhoods a stay can be put in. */
   findPlaceId?: (date: CalendarDate) => string | undefined;
-  renderLegFooter?: (bookingId: string) => ReactNode;
   onSubmit: (result: BookingFormResult) => void;
   onClose: () => void;
 };
@@ -47,10 +47,8 @@ export function BookingFormSheet({
   defaults = {},
   existing,
   startDate,
-  isSaving,
-  hasUnsavedFooter,
+  hasTicketField,
   findPlaceId,
-  renderLegFooter,
   onSubmit,
   onClose,
 }: Props): ReactNode {
@@ -67,7 +65,9 @@ export function BookingFormSheet({
   const isReviewing = !isEditing && leg?.source === 'pasted';
   const isBlankForm = !isEditing && !isReviewing;
   const addLabel = legs.length > 1 ? pasteWords.addAll(legs.length) : bookingWords.add;
-  const hasUnsavedInput = form.isDirty || hasUnsavedFooter;
+  const draftId = leg?.id ?? form.stayId;
+  const tickets = useTickets(draftId);
+  const hasUnsavedInput = form.isDirty || (!isEditing && tickets.length > 0);
 
   if (mode === 'paste') {
     return (
@@ -113,7 +113,6 @@ export function BookingFormSheet({
             otherBookings={otherBookings}
             calendar={calendar}
           />
-          {renderLegFooter?.(leg.id)}
         </>
       ) : (
         <StayFields
@@ -123,12 +122,12 @@ export function BookingFormSheet({
           findPlaceId={findPlaceId}
         />
       )}
+      {hasTicketField && <TicketField bookingId={draftId} />}
       {legIndex < legs.length - 1 ? (
         <Button label={pasteWords.nextJourney} onPress={() => form.setLegIndex(legIndex + 1)} />
       ) : (
         <Button
           label={isEditing ? bookingFormWords.saveChanges : addLabel}
-          isBusy={isSaving}
           onPress={form.handleSubmit}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ParsedLeg } from '@daymark/core/bookings/parsedLeg';
 import type { BookingDraft, StayDraft } from '@daymark/core/bookings/tripChange';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type Control, type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
@@ -34,6 +35,7 @@ type Options = {
 type BookingForm = Pick<BookingFormValues, 'mode' | 'legs'> & {
   control: BookingFormControl;
   legIndex: number;
+  stayId: string;
   isDirty: boolean;
   setMode: (mode: BookingFormValues['mode']) => void;
   setLegIndex: (index: number) => void;
@@ -65,7 +67,10 @@ export function useBookingForm({ defaults, otherBookings, onSubmit }: Options): 
   }
 
   function handleParsed(parsedLegs: ParsedLeg[]): void {
-    replaceLegs(parsedLegs.map((leg) => createPastedLegValues(leg, otherBookings)));
+    // The first leg keeps the blank form's id, and with it any tickets attached so far.
+    replaceLegs(
+      parsedLegs.map((leg, index) => createPastedLegValues(leg, otherBookings, legs[index]?.id)),
+    );
     setValue('mode', 'transport');
   }
 
@@ -82,6 +87,7 @@ export function useBookingForm({ defaults, otherBookings, onSubmit }: Options): 
     mode,
     legs,
     legIndex,
+    stayId: defaultValues.stay.id,
     isDirty: formState.isDirty,
     setMode: (newMode) => setValue('mode', newMode),
     setLegIndex,
@@ -93,10 +99,12 @@ export function useBookingForm({ defaults, otherBookings, onSubmit }: Options): 
 }
 
 function createFormValues({ booking, stay }: BookingFormDefaults): BookingFormValues {
+  // One id for both, so that attached tickets survive a change of type.
+  const id = randomUUID();
   return {
     mode: stay && !booking ? 'stay' : 'transport',
-    legs: [createLegValues(booking)],
-    stay: createStayValues(stay),
+    legs: [createLegValues({ id, ...booking })],
+    stay: createStayValues({ id, ...stay }),
     confirmationText: '',
   };
 }

@@ -1,10 +1,11 @@
+import type { PosterPlace } from '@daymark/core/places/posterNames';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text/Text';
-import { posterFor, type PosterPlace } from '@/lib/posters';
+import { posterFor } from '@/lib/posters';
 import { gradients } from '@/lib/theme';
 
 type Props = PropsWithChildren<{

@@ -17,6 +17,7 @@ import { SubscriptionCard } from '@/components/account/SubscriptionCard';
 import { UpgradeCard } from '@/components/account/UpgradeCard';
 import { PageTitle } from '@/components/headers/PageTitle';
 import { PassportRow } from '@/components/info/PassportRow';
+import { SharedLinksRow } from '@/components/sharing/SharedLinksRow';
 import { LegalLinks } from '@/components/signIn/LegalLinks';
 import { Footnote } from '@/components/text/Footnote';
 import { SectionHeading } from '@/components/text/SectionHeading';
@@ -55,6 +56,7 @@ export function AccountScreen(): ReactNode {
             <HomeZoneRow zone={user.homeTimeZone} />
           </RowGroup>
           <SectionHeading>{accountWords.yourData}</SectionHeading>
+          {tier !== 'guest' && <SharedLinksRow />}
           <DataRows isMember={user.tier !== 'guest'} />
         </>
       )}

@@ -1,9 +1,11 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { SectionList, View } from 'react-native';
 
 import { RoundButton } from '@/components/buttons/RoundButton';
+import { TextButton } from '@/components/buttons/TextButton';
 import { PageTitle } from '@/components/headers/PageTitle';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { TripCard } from '@/components/trips/TripCard';
@@ -18,7 +20,17 @@ import { useTrips } from './useTrips';
 const CARD_HEIGHTS = [176, 176];
 
 export function TripsScreen(): ReactNode {
-  const { sections, now, isLoading, error, handleRefresh, handleOpen, handlePlan } = useTrips();
+  const {
+    sections,
+    hiddenArchivedCount,
+    now,
+    isLoading,
+    error,
+    handleRefresh,
+    handleOpen,
+    handlePlan,
+    handleShowArchived,
+  } = useTrips();
   const contentStyle = useContentStyle();
   const { empty } = tripsWords;
 
@@ -50,6 +62,15 @@ export function TripsScreen(): ReactNode {
               action={{ label: empty.action, onPress: handlePlan }}
             />
           )
+        }
+        ListFooterComponent={
+          hiddenArchivedCount > 0 ? (
+            <TextButton
+              label={tripsWords.showArchived(hiddenArchivedCount)}
+              icon={Archive}
+              onPress={handleShowArchived}
+            />
+          ) : null
         }
         renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}
         renderItem={({ item }) => (

@@ -3,7 +3,7 @@ import type { Trip } from '@daymark/core/trips/trip';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { tripListAtom } from '@/atoms/trips';
 import { useNow } from '@/hooks/useNow';
@@ -12,12 +12,14 @@ import { tripsWords } from '@/words/trips';
 
 type Trips = {
   sections: { key: string; title: string; data: Trip[] }[];
+  hiddenArchivedCount: number;
   now: Date;
   isLoading: boolean;
   error: unknown;
   handleRefresh: () => void;
   handleOpen: (trip: Trip) => void;
   handlePlan: () => void;
+  handleShowArchived: () => void;
 };
 
 export function useTrips(): Trips {
@@ -27,12 +29,19 @@ export function useTrips(): Trips {
   const { isLoading, error } = useTripSync();
   const trips = useAtomValue(tripListAtom);
 
+  const [isArchiveShown, setIsArchiveShown] = useState(false);
+  const archivedTrips = useMemo(() => trips.filter(({ status }) => status === 'archived'), [trips]);
+
   const sections = useMemo(() => {
-    const groups = groupTrips(trips, now);
-    return (['upcoming', 'past'] as const)
+    const activeTrips = trips.filter(({ status }) => status !== 'archived');
+    const groups = {
+      ...groupTrips(activeTrips, now),
+      archived: isArchiveShown ? archivedTrips : [],
+    };
+    return (['upcoming', 'past', 'archived'] as const)
       .map((key) => ({ key, title: tripsWords[key], data: groups[key] }))
       .filter(({ data }) => data.length > 0);
-  }, [trips, now]);
+  }, [trips, now, archivedTrips, isArchiveShown]);
 
   const handleRefresh = useCallback(
     () => void queryClient.invalidateQueries({ queryKey: TRIPS_KEY }, { cancelRefetch: false }),
@@ -42,10 +51,12 @@ export function useTrips(): Trips {
 
   return {
     sections,
+    hiddenArchivedCount: isArchiveShown ? 0 : archivedTrips.length,
     now,
     isLoading,
     error,
     handleRefresh,
+    handleShowArchived: () => setIsArchiveShown(true),
     handleOpen: ({ id }) => navigation.navigate('Trip', { tripId: id }),
     handlePlan: () => navigation.navigate('Builder'),
   };

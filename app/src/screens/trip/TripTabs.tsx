@@ -5,6 +5,7 @@ import { type ComponentType, type ReactNode, useState } from 'react';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { TopBar } from '@/components/headers/TopBar';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { TripOptionsSheet } from '@/components/trips/TripOptionsSheet';
 import { Screen } from '@/components/views/Screen';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,11 +14,13 @@ import type { Option } from '@/lib/options';
 import { describeTrip } from '@/lib/tripSummary';
 import { useShowTrips } from '@/navigation/useShowTrips';
 import { assistantWords } from '@/words/assistant';
+import { bookingWords } from '@/words/bookings';
 import { infoWords } from '@/words/info';
 import { planWords } from '@/words/plan';
 import { tripsWords } from '@/words/trips';
 
 import { AssistantTab } from './AssistantTab';
+import { BookingsTab } from './BookingsTab';
 import { InfoTab } from './InfoTab';
 import { PlanTab } from './PlanTab';
 import { useTripParams } from './useTripParams';
@@ -29,6 +32,7 @@ type TripTab = Option<string> & { Content: ComponentType<TripTabProps> };
 /** Each tab fills the space under the header and brings its own scrolling. */
 const TABS: [TripTab, ...TripTab[]] = [
   { value: 'plan', label: planWords.tab, Content: PlanTab },
+  { value: 'bookings', label: bookingWords.tab, Content: BookingsTab },
   { value: 'info', label: infoWords.tab, Content: InfoTab },
   { value: 'assistant', label: assistantWords.tab, Content: AssistantTab },
 ];
@@ -46,6 +50,7 @@ export function TripTabs({ trip }: TripTabProps): ReactNode {
       header={
         <>
           <TopBar title={trip.title} subtitle={summary}>
+            <ShareButton target={{ targetType: 'trip', targetId: trip.id }} title={trip.title} />
             <RoundButton
               label={tripsWords.options(trip.title)}
               icon={Ellipsis}

@@ -1,0 +1,102 @@
+import { minutesAboard } from '@daymark/core/bookings/dates';
+import type { ScheduleEntry } from '@daymark/core/bookings/schedule';
+import type { TransportBooking } from '@daymark/core/bookings/transport';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ActionBar } from '@/components/buttons/ActionBar';
+import { CopyButton } from '@/components/buttons/CopyButton';
+import { Sheet } from '@/components/sheets/Sheet';
+import { Text } from '@/components/text/Text';
+import { TicketField } from '@/components/tickets/TicketField';
+import { Card } from '@/components/views/Card';
+import { describeNights, describeService, formatTravelDuration } from '@/lib/bookingText';
+import { bookingFormWords, bookingWords } from '@/words/bookings';
+import { dotted } from '@/words/grammar';
+
+import { RouteSummary } from './RouteSummary';
+import { StayDetails } from './StayDetails';
+
+type Props = {
+  entry: ScheduleEntry;
+  isInPlan: boolean;
+  onEdit: () => void;
+  onShowInPlan: () => void;
+  onDelete: () => void;
+  onClose: () => void;
+};
+
+export function BookingDetailsSheet({
+  entry,
+  isInPlan,
+  onEdit,
+  onShowInPlan,
+  onDelete,
+  onClose,
+}: Props): ReactNode {
+  const words = bookingWords.details;
+  const actionBar = (
+    <ActionBar
+      actions={[
+        { label: words.edit, icon: Pencil, onPress: onEdit },
+        {
+          label: words.showInPlan,
+          icon: CalendarDays,
+          isDisabled: !isInPlan,
+          onPress: onShowInPlan,
+        },
+        { label: words.delete, icon: Trash, isDestructive: true, onPress: onDelete },
+      ]}
+    />
+  );
+
+  if (entry.kind !== 'travel') {
+    return (
+      <Sheet title={entry.stay.hotelName} subtitle={describeNights(entry.stay)} onClose={onClose}>
+        <StayDetails stay={entry.stay} />
+        <TicketField bookingId={entry.stay.id} />
+        {actionBar}
+      </Sheet>
+    );
+  }
+
+  const { booking } = entry;
+  const duration = formatTravelDuration(minutesAboard(booking));
+  return (
+    <Sheet
+      title={bookingWords.route(booking.fromName, booking.toName)}
+      subtitle={dotted(describeService(booking), booking.carrier, duration)}
+      onClose={onClose}
+    >
+      <TransportDetails booking={booking} />
+      <TicketField bookingId={booking.id} />
+      {actionBar}
+    </Sheet>
+  );
+}
+
+function TransportDetails({ booking }: { booking: TransportBooking }): ReactNode {
+  return (
+    <>
+      <Card>
+        <RouteSummary booking={booking} tone="label" />
+      </Card>
+      {booking.reference !== '' && (
+        <Card className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="small" tone="secondary">
+              {bookingFormWords.reference}
+            </Text>
+            <Text variant="title" selectable>
+              {booking.reference}
+            </Text>
+          </View>
+          <CopyButton text={booking.reference} />
+        </Card>
+      )}
+    </>
+  );
+}

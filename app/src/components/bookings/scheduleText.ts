@@ -1,0 +1,54 @@
+import type { ScheduleEntry } from '@daymark/core/bookings/schedule';
+import LogOut from 'lucide-react-native/icons/log-out';
+
+import type { Emblem } from '@/components/views/IconBadge';
+import { describeArrival, describeNights } from '@/lib/bookingText';
+import type { Formatter } from '@/lib/format';
+import { bookingWords } from '@/words/bookings';
+import { dotted } from '@/words/grammar';
+
+import { BOOKING_ICONS } from './bookingIcons';
+
+type EntryDescription = {
+  /** The id of the entry's transport booking or stay. */
+  bookingId: string;
+  emblem: Emblem;
+  title: string;
+  detail: string;
+};
+
+export function describeEntry(entry: ScheduleEntry, format: Formatter): EntryDescription {
+  if (entry.kind === 'travel') {
+    const { id, type, fromName, toName, number, carrier, reference } = entry.booking;
+    return {
+      bookingId: id,
+      emblem: { icon: BOOKING_ICONS[type], tone: 'travel' },
+      title: bookingWords.route(fromName, toName),
+      detail: dotted(
+        number || carrier,
+        describeArrival(entry.booking, format),
+        reference && bookingWords.reference(reference),
+      ),
+    };
+  }
+
+  const { id, hotelId, hotelName, rooms } = entry.stay;
+  if (entry.kind === 'check-out') {
+    return {
+      bookingId: id,
+      emblem: { icon: LogOut, tone: 'accent' },
+      title: dotted(bookingWords.checkOut, hotelName),
+      detail: '',
+    };
+  }
+  return {
+    bookingId: id,
+    emblem: { icon: BOOKING_ICONS.stay, tone: 'accent' },
+    title: dotted(bookingWords.checkIn, hotelName),
+    detail: dotted(
+      hotelId && bookingWords.confirmed,
+      describeNights(entry.stay),
+      ...rooms.map(({ beds }) => beds),
+    ),
+  };
+}
