@@ -15,18 +15,34 @@ export const planRows = (page: Page) => page.getByTestId('plan-item');
 export const readPlan = (page: Page) =>
   planRows(page).evaluateAll((rows) => rows.map((row) => row.ariaLabel ?? ''));
 
-/** From Explore to a builder that has its destination and dates. */
-export async function fillBuilder(
-  page: Page,
-  { place = 'Lisbon, Portugal', inDays = 5, nights = 3 } = {},
-) {
-  await page.goto('/');
-  await button(page, place).tap();
-  await button(page, 'Plan a trip here').tap();
+/** Taps `date` in the open calendar, paging forward to its month if needed. */
+export async function tapDate(page: Page, date: string) {
+  const nextMonth = button(page, 'Next month');
+  const day = page.getByTestId(`date-${date}`);
+  await nextMonth.waitFor();
+  while (!(await day.isVisible())) await nextMonth.tap();
+  await day.tap();
+}
+
+/** Enters a destination and dates in the open builder. */
+export async function enterTrip(page: Page, { place = 'Lisbon', inDays = 5, nights = 3 } = {}) {
+  const [placeName] = place.split(',');
+  await button(page, /^(Where to\?|Destination: )/).tap();
+  const search = page.getByRole('dialog', { name: 'Where to?' });
+  await search.getByRole('searchbox').fill(place);
+  await search
+    .getByRole('button', { name: `${placeName},` })
+    .first()
+    .tap();
   await button(page, /^Dates/).tap();
-  await page.getByTestId(`date-${dateIn(inDays)}`).tap();
-  await page.getByTestId(`date-${dateIn(inDays + nights)}`).tap();
+  await tapDate(page, dateIn(inDays));
+  await tapDate(page, dateIn(inDays + nights));
   await button(page, 'Done').tap();
+}
+
+export async function fillBuilder(page: Page, trip?: Parameters<typeof enterTrip>[1]) {
+  await page.goto('/app/plan');
+  await enterTrip(page, trip);
 }
 
 export async function buildTrip(page: Page, trip?: Parameters<typeof fillBuilder>[1]) {
