@@ -17,6 +17,7 @@ import type { Planner } from './features/generation/plannerPool';
 import { generationRoutes } from './features/generation/routes';
 import { startRunner } from './features/generation/runner';
 import { createGenerationService } from './features/generation/service';
+import { registerMetrics } from './features/health/metrics';
 import { healthRoutes } from './features/health/routes';
 import type { HotelParts } from './features/hotels/parts';
 import { registerHotelRoutes } from './features/hotels/routes';
@@ -47,6 +48,7 @@ export type AppParts = HttpOptions & {
   assistant: Assistant;
   posterDirectory: string;
   hotelParts?: HotelParts;
+  metricsToken?: string;
 };
 
 export type App = {
@@ -67,6 +69,7 @@ export async function createApp({
   assistant,
   posterDirectory,
   hotelParts = {},
+  metricsToken,
   ...options
 }: AppParts): Promise<App> {
   const http = await createHttpServer(options);
@@ -81,6 +84,7 @@ export async function createApp({
 
   const route = createRouter(http, sessions.authenticate);
   healthRoutes(route, db);
+  if (metricsToken) registerMetrics(http, db, metricsToken);
   sessionRoutes(route, sessions);
   userRoutes(route, db, atlas);
   addAccounts({ ...options, http, route, db, trips }, accounts);

@@ -7,6 +7,7 @@ import closeWithGrace from 'close-with-grace';
 import { accountParts } from './accounts/parts';
 import { type App, createApp } from './app';
 import type { Database } from './db/database';
+import { getMigrationsDirectory } from './db/migrations';
 import { openDatabase } from './db/openDatabase';
 import { createBlobStore } from './features/attachments/settings';
 import type { Sellers } from './features/billing/seller';
@@ -64,7 +65,7 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
     threads: settings.PLANNER_THREADS,
   });
 
-  const connection = await openDatabase(settings, distDir, log);
+  const connection = await openDatabase(settings, getMigrationsDirectory(distDir), log);
 
   const app = await createApp({
     db: connection.db,
@@ -76,6 +77,7 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
     log,
     hotelParts,
     paymentUrl: settings.HYPERSWITCH_URL,
+    metricsToken: settings.METRICS_TOKEN,
     corsOrigins: settings.CORS_ORIGINS,
     proxies: settings.TRUSTED_PROXIES,
     posterDirectory: join(distDir, 'server', 'posters'),

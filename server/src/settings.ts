@@ -48,6 +48,7 @@ const settingsSchema = z.object({
   MODEL_NAME: z.string().optional(),
   MODEL_API_KEY: z.string().optional(),
   MODEL_TIMEOUT_MS: wholeNumber(100, 12_000).default(8000),
+  METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   ...accountSettings,
   ...hotelSettings,

@@ -2,31 +2,20 @@ import { emailSchema } from '@daymark/core/accounts/signIn';
 import { calendarDateSchema } from '@daymark/core/time/dates';
 import { z } from 'zod';
 
-import { openDatabase } from '../db/openDatabase';
 import { grantPremium } from '../features/billing/grant';
-import { createLog } from '../log';
-import { readSettings } from '../settings';
 import { StartupError } from '../startupError';
+import type { CommandContext } from './commandContext';
 
 const argumentsSchema = z.tuple([emailSchema, calendarDateSchema]);
 
-export async function grant(words: string[], distDir: string): Promise<void> {
-  try {
-    console.log(await run(words, distDir));
-  } catch (error) {
-    console.error(error instanceof StartupError ? error.message : error);
-    process.exitCode = 1;
-  }
-}
-
-async function run(words: string[], distDir: string): Promise<string> {
-  const { data } = argumentsSchema.safeParse(words);
+export async function runGrant(args: string[], { connect }: CommandContext): Promise<string> {
+  const { data } = argumentsSchema.safeParse(args);
   if (!data)
     throw new StartupError(
-      'Give an e-mail address and a date: daymark grant ana@example.com 2031-12-31',
+      'Give an e-mail address and a date: daymark grant member@example.com 2031-12-31',
     );
   const [email, lastDate] = data;
-  const { db, close } = await openDatabase(readSettings(process.env), distDir, createLog('error'));
+  const { db, close } = await connect();
   const member = await grantPremium(db, email, lastDate).finally(close);
   if (!member)
     throw new StartupError(`No account has the address ${email}. They must sign in once first.`);

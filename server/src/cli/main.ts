@@ -1,44 +1,73 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 
+import { Command } from 'commander';
+
+import { version } from '../../../package.json';
+import { describeDisabledFeatures } from '../disabledFeatures';
 import { serve } from '../serve';
-import { grant } from './grant';
+import { readSettings } from '../settings';
+import { StartupError } from '../startupError';
+import { runBackup, runRestore } from './backup';
+import { type CommandContext, createCommandContext } from './commandContext';
+import { runGrant } from './grant';
 
-const USAGE_ERROR = 2;
+const USAGE_EXIT_CODE = 2;
 
-const HELP = `Usage: daymark <command>
+const SETTINGS_HELP = `
+Settings are read from the environment, and none is required:
+  HOST          The address to listen on (127.0.0.1)
+  PORT          The port to listen on (3000)
+  DATA_DIR      The directory of the embedded database and the tickets (.data)
+  DATABASE_URL  A PostgreSQL server to use instead of the embedded database
+  PUBLIC_URL    The address that people reach this server at, for links
+  SMTP_URL      The mail server for sign-in e-mails, with MAIL_FROM as their sender
 
-Commands:
-  serve                 Run the API and the web app
-  grant <email> <date>  Give an account Premium to the end of a date (YYYY-MM-DD)
-
-Settings, read from the environment:
-  HOST             The address to listen on (127.0.0.1)
-  PORT             The port to listen on (3000)
-  DATA_DIR         The folder of the embedded database (.data)
-  DATABASE_URL     A PostgreSQL server to use in its place
-  PUBLIC_URL       The address that people reach this server at, for links
-  SMTP_URL         The mail server for sign-in e-mails, with MAIL_FROM as their sender
-  TRUSTED_PROXIES  The addresses of proxies whose X-Forwarded-For is believed
-  CORS_ORIGINS     Other sites whose pages may call the API, with commas between
-  PLANNER_THREADS  How many trips are planned at once (2, or 1 on up to two cores)
-  LOG_LEVEL        debug, info, warn, error or silent (info)
-
-Those for Apple, Google and the app stores are in docs/accounts.md.`;
+All of them are listed in ${fileURLToPath(new URL('../../docs/deployment.md', import.meta.url))}`;
 
 // This file runs as dist/server/daymark.js.
 const distDir = fileURLToPath(new URL('..', import.meta.url));
 
-const words = process.argv.slice(2);
-const command = words.join(' ');
-
-if (words.some((word) => ['--help', '-h', 'help'].includes(word))) {
-  console.log(HELP);
-} else if (command === 'serve') {
-  await serve({ distDir, webFolder: 'web', env: process.env });
-} else if (words[0] === 'grant') {
-  await grant(words.slice(1), distDir);
-} else {
-  console.error(command ? `Unknown command: ${command}\n\n${HELP}` : HELP);
-  process.exitCode = USAGE_ERROR;
+async function runCommand(command: (context: CommandContext) => Promise<string>): Promise<void> {
+  try {
+    console.log(await command(createCommandContext(distDir, process.env)));
+  } catch (error) {
+    const isSystemError = error instanceof Error && 'syscall' in error;
+    console.error(error instanceof StartupError || isSystemError ? error.message : error);
+    process.exitCode = 1;
+  }
 }
+
+const program = new Command('daymark')
+  .description('A trip planner whose days can really be done')
+  .version(version)
+  .addHelpText('after', SETTINGS_HELP)
+  .showHelpAfterError()
+  .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : USAGE_EXIT_CODE));
+
+program
+  .command('serve')
+  .description('run the API and the web app')
+  .action(async () => {
+    await serve({ distDir, webFolder: 'web', env: process.env });
+    process.stdout.write(describeDisabledFeatures(readSettings(process.env)));
+  });
+
+program
+  .command('backup <file>')
+  .description('write the database and the tickets to one new file')
+  .action((path: string) => runCommand((context) => runBackup(path, context)));
+
+program
+  .command('restore <file>')
+  .description('load a backup into an empty database, embedded or PostgreSQL')
+  .action((path: string) => runCommand((context) => runRestore(path, context)));
+
+program
+  .command('grant <email> <date>')
+  .description('give an account Premium to the end of a date (YYYY-MM-DD)')
+  .action((email: string, date: string) =>
+    runCommand((context) => runGrant([email, date], context)),
+  );
+
+await program.parseAsync();

@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 import { schema } from './schema';
@@ -18,4 +19,10 @@ export type Connection = { db: Database; close(): Promise<void> };
 export function onlyRow<Row>([row]: Row[]): Row {
   if (!row) throw new Error('The statement gave no row');
   return row;
+}
+
+/** Runs raw SQL. Both drivers return `{ rows }`, but their shared Drizzle type does not declare it. */
+export async function queryRows<Row>(db: Database, query: SQL): Promise<Row[]> {
+  const result = (await db.execute(query)) as { rows: Row[] };
+  return result.rows;
 }

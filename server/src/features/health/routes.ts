@@ -14,7 +14,16 @@ const checkHealth = {
   reply: z.object({ ready: z.boolean() }),
 } as const satisfies Endpoint;
 
+const checkLiveness = {
+  summary: 'Whether the process is running, even if its database is not',
+  method: 'GET',
+  path: '/health/live',
+  access: 'public',
+  reply: z.object({ live: z.boolean() }),
+} as const satisfies Endpoint;
+
 export function healthRoutes(route: Router, db: Database): void {
+  route(checkLiveness, () => ({ live: true }));
   route(checkHealth, async () => {
     await db.execute(sql`select 1`).catch(() => {
       throw new ApiError('unavailable', 'The database cannot be reached');
