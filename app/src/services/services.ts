@@ -62,8 +62,8 @@ export function createServices(): Services {
     }
     state.get(tripLibraryAtom)?.close();
     if (held?.guest) handOverTrips(held.guest.id, held.user.id);
-    // A draft can hold bookings, which are not for the next person to see.
-    if (previous && previous.tier !== 'guest') state.set(tripDraftAtom, EMPTY_DRAFT);
+    // The draft can contain private bookings, so only a guest who signs in keeps it.
+    if (previous && (previous.tier !== 'guest' || !user)) state.set(tripDraftAtom, EMPTY_DRAFT);
     openTripsOf(user);
     if (previous) void queryClient.resetQueries();
   }

@@ -22,8 +22,6 @@ export const builderWords = {
   childAge: (childNumber: number) => `Age of child ${childNumber}`,
   age: (years: number) => (years === 0 ? 'Under 1' : counted(years, 'year')),
   ageNotGiven: 'Not given',
-  optional: 'Optional',
-  premium: 'Premium',
   picksNeedPremium: 'Your picks need Premium. Clear them to build without it.',
   clearPicks: 'Clear picks',
   hasErrors: 'Check the marked answers above.',
@@ -102,7 +100,6 @@ export const progressWords = {
 
 export const regenerateWords = {
   label: 'Regenerate plan',
-  detail: 'Different days, with your bookings and picks kept',
   title: 'Make a different plan?',
   kept: { label: 'What stays', text: 'Your dates, bookings, stays and picks.' },
   replaced: {

@@ -6,6 +6,7 @@ import { counted } from './grammar';
 export const pickWords = {
   title: 'Pick what to see',
   subtitle: 'Your days are planned around these',
+  premium: 'Premium',
   propose: 'Plan around these picks',
   proposing: 'Planning your days',
   search: (name: string) => `Search ${name}, or add your own`,
@@ -68,6 +69,8 @@ export const pickWords = {
     explanation: ({ reason, remedy }: Unplaced) => `${reason}. ${remedy}.`,
     showAll: 'Show all',
     showFewer: 'Show fewer',
+    addNight: 'Add a night',
+    changeDates: 'Change dates',
     change: 'Change picks',
   },
 };

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { LinkRow } from '@/components/views/Row';
 import { useFormat } from '@/hooks/useFormat';
 import { getStayAreas } from '@/lib/tripDraft';
-import { builderWords } from '@/words/builder';
 import { dotted } from '@/words/grammar';
 import { logisticsWords } from '@/words/preferences';
 
@@ -27,8 +26,6 @@ export function LogisticsRow(props: BuilderSectionProps): ReactNode {
         label={logisticsWords.title}
         detail={summary}
         icon={BedDouble}
-        value={summary ? undefined : builderWords.optional}
-        isDefaultValue
         onPress={() => setIsOpen(true)}
       />
       <DraftFieldError control={control} name="departureTime" />

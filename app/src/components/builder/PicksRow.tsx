@@ -1,13 +1,9 @@
 import { countPicks } from '@daymark/core/trips/picks';
-import { useAtomValue } from 'jotai';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 
-import { tierAtom } from '@/atoms/user';
+import { PickerLinkRow } from '@/components/picks/PickerLinkRow';
 import { PickerSheet } from '@/components/picks/PickerSheet';
 import { listPickerStops, type TripTiming } from '@/components/picks/pickerStops';
-import { LinkRow } from '@/components/views/Row';
-import { usePlanGates } from '@/hooks/usePlanGates';
 import { getPicks, getStops, toTripRequest, type TripDraft } from '@/lib/tripDraft';
 import { builderWords } from '@/words/builder';
 import { commonWords } from '@/words/common';
@@ -18,25 +14,14 @@ import { PlaceSearchSheet } from './PlaceSearchSheet';
 import type { BuilderSectionProps } from './types';
 
 export function PicksRow({ control, draft, onChange }: BuilderSectionProps): ReactNode {
-  const isPremium = useAtomValue(tierAtom) === 'premium';
-  const { openPicksGate } = usePlanGates();
   const [sheet, setSheet] = useState<'destination' | 'picker' | null>(null);
   const handleClose = (): void => setSheet(null);
-  const pickCount = countPicks(getPicks(draft));
-  const emptyValue = isPremium ? builderWords.optional : builderWords.premium;
-
-  async function handleOpen(): Promise<void> {
-    if (await openPicksGate()) setSheet(draft.place ? 'picker' : 'destination');
-  }
 
   return (
     <>
-      <LinkRow
-        label={pickWords.title}
-        icon={MapPin}
-        value={pickCount > 0 ? pickWords.count(pickCount) : emptyValue}
-        isDefaultValue={pickCount === 0}
-        onPress={() => void handleOpen()}
+      <PickerLinkRow
+        pickCount={countPicks(getPicks(draft))}
+        onAllowed={() => setSheet(draft.place ? 'picker' : 'destination')}
       />
       <DraftFieldError control={control} name="selection" />
       {sheet === 'destination' && (

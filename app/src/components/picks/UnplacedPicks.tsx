@@ -4,7 +4,14 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/buttons/Button';
+import { ActionBar } from '@/components/buttons/ActionBar';
+import { ChangeDatesSheet } from '@/components/trips/ChangeDatesSheet';
+import { ExtraNightSheet } from './ExtraNightSheet';
+import { daysBetween } from '@daymark/core/time/dates';
+import { MAX_NIGHTS } from '@daymark/core/trips/limits';
+import Moon from 'lucide-react-native/icons/moon';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { TextButton } from '@/components/buttons/TextButton';
 import { Remark } from '@/components/text/Remark';
 import { Text } from '@/components/text/Text';
@@ -59,15 +66,22 @@ export function UnplacedPicks({ trip }: Props): ReactNode {
           text={words.explanation(pick)}
         />
       ))}
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          label={words.change}
-          look="secondary"
-          isCompact
-          className="grow"
-          onPress={() => void handleChangePicks()}
+      <View className="-m-3.5 -mt-2">
+        <ActionBar
+          actions={[
+            {
+              label: words.addNight,
+              icon: Moon,
+              isDisabled: daysBetween(trip.startDate, trip.endDate) >= MAX_NIGHTS,
+              onPress: () => setSheet('extra-night'),
+            },
+            { label: words.changeDates, icon: CalendarDays, onPress: () => setSheet('dates') },
+            { label: words.change, icon: MapPin, onPress: () => void handleChangePicks() },
+          ]}
         />
       </View>
+      {sheet === 'extra-night' && <ExtraNightSheet trip={trip} onClose={handleClose} />}
+      {sheet === 'dates' && <ChangeDatesSheet trip={trip} onClose={handleClose} />}
       {sheet === 'picker' && <TripPicker trip={trip} onClose={handleClose} />}
     </Card>
   );

@@ -4,7 +4,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
 import { ExportRows } from '@/components/sharing/ExportRows';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -21,9 +21,9 @@ import { ChangeDatesSheet } from './ChangeDatesSheet';
 import { RenameTripSheet } from './RenameTripSheet';
 import { useUpdateTrip } from './useUpdateTrip';
 
-type Props = { trip: Trip; onDeleted?: () => void; onClose: () => void };
+type Props = PropsWithChildren<{ trip: Trip; onDeleted?: () => void; onClose: () => void }>;
 
-export function TripOptionsSheet({ trip, onDeleted, onClose }: Props): ReactNode {
+export function TripOptionsSheet({ trip, onDeleted, onClose, children }: Props): ReactNode {
   const deleteTrip = useDeleteTrip();
   const { mutate: updateTrip } = useUpdateTrip(trip.id);
   const summary = describeTrip(trip, useFormat(), useNow());
@@ -46,6 +46,7 @@ export function TripOptionsSheet({ trip, onDeleted, onClose }: Props): ReactNode
 
   return (
     <Sheet title={trip.title} subtitle={summary} onClose={onClose}>
+      {children}
       {hasPlan && (
         <>
           <RowGroup>

@@ -6,7 +6,7 @@ import { RoundButton } from '@/components/buttons/RoundButton';
 import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { TopBar } from '@/components/headers/TopBar';
 import { ShareButton } from '@/components/sharing/ShareButton';
-import { TripOptionsSheet } from '@/components/trips/TripOptionsSheet';
+import { TripDetailOptions } from '@/components/trips/TripDetailOptions';
 import { Screen } from '@/components/views/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -71,7 +71,7 @@ export function TripTabs({ trip }: TripTabProps): ReactNode {
     >
       <Content trip={trip} />
       {hasOptionsOpen && (
-        <TripOptionsSheet
+        <TripDetailOptions
           trip={trip}
           onDeleted={showTrips}
           onClose={() => setHasOptionsOpen(false)}
