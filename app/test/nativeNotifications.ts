@@ -4,9 +4,9 @@ type Response = { notification: { request: NotificationRequestInput } };
 
 /** The notification state of a freshly installed app. */
 export const createNotificationCenter = () => ({
-  permission: { granted: false, canAskAgain: true } as object,
+  permission: { status: 'undetermined', granted: false, canAskAgain: true } as object,
   /** The permission after the user has answered the prompt. */
-  promptResult: { granted: true, canAskAgain: true },
+  promptResult: { status: 'granted', granted: true, canAskAgain: true },
   promptCount: 0,
   channelIds: new Set<string>(),
   scheduled: new Map<string, NotificationRequestInput>(),

@@ -5,6 +5,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
 
 import { runExpo } from '../commands';
+import { buildServiceWorker } from './serviceWorker';
 import type { Step } from './step';
 
 const COMPRESSIBLE = '**/*.{html,js,css,json,svg,ttf,otf,ico}';
@@ -34,6 +35,7 @@ async function exportWebApp(outDir: string, standIns: string | undefined): Promi
     // This export talks to the server that serves it, whatever the shell has set.
     env: { CI: '1', EXPO_PUBLIC_API_URL: undefined, DAYMARK_STAND_INS: standIns },
   });
+  await buildServiceWorker(outDir);
   const files = await glob(COMPRESSIBLE, { cwd: outDir, absolute: true, dot: true });
   await Promise.all(files.map(precompress));
 }

@@ -1,9 +1,17 @@
-import type { Point } from '@daymark/core/geo/point';
+import { isLocated, type Point } from '@daymark/core/geo/point';
+import type { Day } from '@daymark/core/plan/day';
+import type { PlanItem } from '@daymark/core/plan/item';
 import { Linking, Platform } from 'react-native';
 
 import { venueWords } from '@/words/venue';
 
 import { showErrorToast } from './toasts';
+
+/** Returns the item's coordinates, or else its place name as a search query, if it has either. */
+export function getDestination(item: PlanItem, day: Day): Point | string | undefined {
+  if (isLocated(item)) return item;
+  return item.placeName ? `${item.placeName}, ${day.placeName}` : undefined;
+}
 
 /** Hands over to the phone's maps app, with a position or else the name of a place. */
 export function openDirections(to: Point | string): void {

@@ -33,6 +33,7 @@ export const planWords = {
     'cable-car': 'by cable car',
   } satisfies Record<TravelMode, string>,
   next: {
+    directions: 'Directions to what is next',
     title: 'Next',
     inTime: (duration: string) => `in ${duration}`,
     openUntil: (time: string) => `Open until ${time}`,

@@ -1,4 +1,3 @@
-import { isLocated } from '@daymark/core/geo/point';
 import { type Day, everyDay } from '@daymark/core/plan/day';
 import { isFixed, type PlanItem, spanOf } from '@daymark/core/plan/item';
 import { venueOf } from '@daymark/core/plan/surroundings';
@@ -24,7 +23,8 @@ import { Notice } from '@/components/views/Notice';
 import { useFormat } from '@/hooks/useFormat';
 import type { PlanEditor } from '@/hooks/usePlanEditor';
 import { planRowsOf } from '@/lib/planRows';
-import { dotted, spoken } from '@/words/grammar';
+import { getDestination } from '@/services/directions';
+import { dotted } from '@/words/grammar';
 import { planWords } from '@/words/plan';
 import { venueWords } from '@/words/venue';
 
@@ -66,9 +66,7 @@ export function ItemSheet(props: Props): ReactNode {
       </VenueSheet>
     );
 
-  const destination = isLocated(item)
-    ? item
-    : item.placeName && spoken(item.placeName, day.placeName);
+  const destination = getDestination(item, day);
   return (
     <Sheet title={item.title} subtitle={when} onClose={onClose}>
       {planDetails}

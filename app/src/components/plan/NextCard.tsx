@@ -5,15 +5,19 @@ import { venueOf } from '@daymark/core/plan/surroundings';
 import { daysUntil, type NextItem } from '@daymark/core/trips/timeline';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { LinearGradient } from 'expo-linear-gradient';
+import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
+import { TicketButton } from '@/components/tickets/TicketButton';
+import { Icon } from '@/components/views/Icon';
 import { useFormat } from '@/hooks/useFormat';
 import { formatDuration } from '@/lib/format';
 import { describeLeg } from '@/lib/planRows';
 import { gradients } from '@/lib/theme';
+import { getDestination, openDirections } from '@/services/directions';
 import { dotted, spoken } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 import { planWords } from '@/words/plan';
@@ -38,33 +42,55 @@ export function NextCard({ trip, next, now, onPress }: Props): ReactNode {
       closing !== undefined && planWords.next.openUntil(format.timeAt(closing)),
     ) || item.hint;
 
+  const booking = trip.bookings.find(({ id }) => id === item.bookingId);
+  // A booking item's coordinates are those of its arrival, but the user is heading for its departure.
+  const destination = booking
+    ? `${booking.fromName} ${booking.fromCode}`.trim()
+    : getDestination(item, day);
+  const ticketBookingId = item.bookingId ?? item.servesId;
+
   return (
-    <Tappable
-      label={spoken(planWords.next.title, when, item.title, format.time(item.startTime), detail)}
-      className="overflow-hidden rounded-card"
-      onPress={onPress}
-    >
+    <View className="overflow-hidden rounded-card">
       <LinearGradient colors={gradients.next} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
-        <View className="gap-0.5 px-4 py-3">
-          <View className="flex-row justify-between gap-2">
-            <Text variant="overline" tone="onPoster" className="shrink">
-              {dotted(planWords.next.title, when)}
-            </Text>
+        <View className="flex-row items-center">
+          <Tappable
+            label={spoken(
+              planWords.next.title,
+              when,
+              item.title,
+              format.time(item.startTime),
+              detail,
+            )}
+            className="flex-1 gap-0.5 px-4 py-3"
+            onPress={onPress}
+          >
             <Text variant="overline" tone="onPoster">
-              {format.time(item.startTime)}
+              {dotted(planWords.next.title, when, format.time(item.startTime))}
             </Text>
-          </View>
-          <Text variant="title" tone="onPoster" numberOfLines={2}>
-            {item.title}
-          </Text>
-          {!!detail && (
-            <Text variant="caption" tone="onPoster" numberOfLines={2}>
-              {detail}
+            <Text variant="title" tone="onPoster" numberOfLines={2}>
+              {item.title}
             </Text>
+            {!!detail && (
+              <Text variant="caption" tone="onPoster" numberOfLines={2}>
+                {detail}
+              </Text>
+            )}
+          </Tappable>
+          {destination !== undefined && (
+            <Tappable
+              label={planWords.next.directions}
+              className="mr-3.5 h-11 w-11 items-center justify-center rounded-full bg-onPoster/20"
+              onPress={() => openDirections(destination)}
+            >
+              <Icon icon={Navigation} tone="onPoster" />
+            </Tappable>
           )}
         </View>
+        {ticketBookingId !== null && (
+          <TicketButton bookingId={ticketBookingId} className="mx-3.5 mb-3" />
+        )}
       </LinearGradient>
-    </Tappable>
+    </View>
   );
 }
 

@@ -94,10 +94,12 @@ async function createChannel(): Promise<void> {
 }
 
 function toPermissionState({
+  status,
   granted,
   canAskAgain,
   ios,
 }: NotificationPermissionsStatus): NotificationPermissionState {
-  if (granted || ios?.status === IosAuthorizationStatus.PROVISIONAL) return 'granted';
-  return canAskAgain ? 'requestable' : 'blocked';
+  if (status === 'granted' || ios?.status === IosAuthorizationStatus.PROVISIONAL) return 'granted';
+  // On Android, `granted` can be true while the app's notifications are disabled in Settings.
+  return canAskAgain && !granted ? 'requestable' : 'blocked';
 }
