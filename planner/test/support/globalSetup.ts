@@ -12,6 +12,9 @@ declare module 'vitest' {
 const ROOT_URL = new URL('../../..', import.meta.url);
 
 export default function setup(project: TestProject) {
-  execFileSync('npm', ['run', '--silent', 'build', '--', 'atlas'], { cwd: ROOT_URL });
+  execFileSync('npm', ['run', '--silent', 'build', '--', 'atlas'], {
+    cwd: ROOT_URL,
+    stdio: 'inherit',
+  });
   project.provide('atlasDir', fileURLToPath(new URL('dist/atlas', ROOT_URL)));
 }

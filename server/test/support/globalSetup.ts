@@ -17,7 +17,10 @@ declare module 'vitest' {
 
 /** PGlite's first start takes seconds, so it is done once, and each test file copies the folder. */
 export default async function setup(project: TestProject) {
-  execFileSync('npm', ['run', '--silent', 'build', '--', 'atlas', 'server'], { cwd: ROOT });
+  execFileSync('npm', ['run', '--silent', 'build', '--', 'atlas', 'server'], {
+    cwd: ROOT,
+    stdio: 'inherit',
+  });
   const scratchDir = await mkdtemp(join(tmpdir(), 'daymark-test-'));
   await (await openEmbedded(join(scratchDir, 'template'), MIGRATIONS, createLog('silent'))).close();
   project.provide('scratchDir', scratchDir);

@@ -1,11 +1,12 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 
+import { isNull } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 
 import type { Database } from '../../db/database';
 import { ApiError } from '../../http/apiError';
-import { jobs } from '../generation/tables';
+import { generationJobs } from '../generation/tables';
 
 /** Serves GET /metrics in the Prometheus text format to callers whose bearer token equals `token`. */
 export function registerMetrics(http: FastifyInstance, db: Database, token: string): void {
@@ -31,7 +32,7 @@ export function registerMetrics(http: FastifyInstance, db: Database, token: stri
       help: 'Generation jobs that are queued or running; NaN while the database is unreachable',
       registers: [],
       async collect() {
-        this.set(await db.$count(jobs).catch(() => NaN));
+        this.set(await db.$count(generationJobs, isNull(generationJobs.endedAt)).catch(() => NaN));
       },
     }),
   );
