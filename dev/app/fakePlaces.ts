@@ -14,6 +14,7 @@ export const fakePlaces: Partial<ApiClient> = {
   listSights: async ({ params }) => ({
     sights: sampleDestinations.find(({ id }) => id === params.id)?.topSights ?? [],
   }),
+  listDayTripSights: async () => ({ sights: [] }),
   listDestinations: async () => ({ destinations: samplePlaces.filter(({ guide }) => guide) }),
 };
 

@@ -21,6 +21,15 @@ test('a place with no guide has no sights, and names the guides nearby', async (
   expect(nearbyGuides.map(({ id }) => id)).toContain('lisbon');
 });
 
+test.each([
+  ['Lisbon', 'Sintra'],
+  ['Torres Vedras', 'Lisbon'],
+])('the day-trip sights of %s include those in %s', async (q, expectedArea) => {
+  const place = (await guest.searchPlaces({ query: { q } })).places[0]!;
+  const { sights } = await guest.listDayTripSights({ params: place });
+  expect(sights.map(({ areaName }) => areaName)).toContain(expectedArea);
+});
+
 test("with a date, sights have that day's hours", async () => {
   const monday = await guest.listSights({ params, query: { date: '2031-05-05' } });
   const hours = monday.sights.map(({ open }) => open);

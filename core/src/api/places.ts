@@ -51,6 +51,14 @@ export const placeEndpoints = {
       ),
     }),
   },
+  listDayTripSights: {
+    summary: "The sights a day trip away from a place. A sight's area is its day trip",
+    method: 'GET',
+    path: '/places/:id/day-trip-sights',
+    access: 'guest',
+    params: placeParamsSchema,
+    reply: z.object({ sights: z.array(sightSchema) }),
+  },
   listDestinations: {
     summary: 'Every place with a guide',
     method: 'GET',

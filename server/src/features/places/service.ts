@@ -3,6 +3,7 @@ import type { ReplyOf } from '@daymark/core/api/endpoint';
 import type { endpoints } from '@daymark/core/api/endpoints';
 import { openSpansOn } from '@daymark/core/places/hours';
 import type { Place } from '@daymark/core/places/place';
+import type { Sight } from '@daymark/core/places/venue';
 import { type ClockTime, MINUTES_A_DAY, type Span, toClockTime } from '@daymark/core/time/clock';
 import type { CalendarDate } from '@daymark/core/time/dates';
 
@@ -27,6 +28,22 @@ export function listSights(
     ...sight,
     open: openSpansOn(sight.hours, date).map(onTheClock),
   }));
+}
+
+/** The day trips of a place without a guide are the guided places nearby. */
+export function listDayTripSights(atlas: Atlas, placeId: string): Sight[] {
+  const place = requirePlace(atlas, placeId);
+  const guide = atlas.findGuide(place.id);
+  if (guide) return guide.dayTrips.flatMap(({ sights }) => sights);
+  return atlas
+    .guidesNear(place)
+    .flatMap(({ id, name }) =>
+      (atlas.findGuide(id)?.sights ?? []).map((sight) => ({
+        ...sight,
+        areaId: id,
+        areaName: name,
+      })),
+    );
 }
 
 function requirePlace(atlas: Atlas, placeId: string): Place {
