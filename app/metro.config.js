@@ -5,6 +5,7 @@ const { withNativeWind } = require('nativewind/metro');
 /** What each name in DAYMARK_STAND_INS replaces. A bundle made without that setting holds none of them. */
 const STAND_INS = {
   api: { module: '@/services/api/backend', file: 'backend.ts' },
+  payments: { module: '@/services/payments/submitCard', file: 'payments.ts' },
   billing: { module: '@/services/billing/store', file: 'billing.ts' },
 };
 

@@ -76,6 +76,7 @@ jest.mock('react-native-mmkv', () => ({
 jest.mock('@/services/api/backend', () => ({
   connect: (token?: string) => mockPhone.api.connect(token),
 }));
+jest.mock('@/services/payments/submitCard', () => require('../../dev/app/payments'));
 jest.mock('@/services/billing/store', () => require('../../dev/app/billing'));
 jest.mock('@/lib/posterFiles', () => ({ findPosterFile: () => undefined }));
 jest.mock(

@@ -10,6 +10,7 @@ import { createFakeAttachments } from './fakeAttachments';
 import { fakeBilling } from './fakeBilling';
 import { fakeChat } from './fakeChat';
 import { fakeCountries } from './fakeCountries';
+import { createFakeHotels } from './fakeHotels';
 import { fakePlaces } from './fakePlaces';
 import { fakePlan } from './fakePlan';
 import { fakeSignIn } from './fakeSignIn';
@@ -41,6 +42,7 @@ export function createFakeApi(): FakeApi {
     ...createFakeAttachments(world),
     ...fakeChat(world),
     ...fakeCountries,
+    ...createFakeHotels(world),
   };
 
   const connect: Connect = (accessToken) =>

@@ -1,9 +1,13 @@
 import { type User, userSchema } from '@daymark/core/accounts/user';
 import { ERROR_STATUS, type ErrorCode } from '@daymark/core/api/errors';
+import type { BookedStay } from '@daymark/core/hotels/checkout';
+import type { Money } from '@daymark/core/money/money';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { randomUUID } from 'expo-crypto';
 
 import { ApiError, problemForStatus } from '@/services/api/problem';
+
+import { sampleQuote } from './sampleHotels';
 
 /** Everything that the fake remembers. */
 export type World = {
@@ -12,6 +16,9 @@ export type World = {
   /** The trip that each idempotency key was used on. */
   usedKeys: Map<string, string>;
   plansUsed: number;
+  bookedStays: Map<string, BookedStay>;
+  /** The total of every quote. Changing it during a checkout gives `price_changed`. */
+  hotelTotal: Money;
   failsToPlan: boolean;
   accessToken: string;
 };
@@ -29,6 +36,8 @@ export function createWorld(): World {
     trips: new Map(),
     usedKeys: new Map(),
     plansUsed: 0,
+    bookedStays: new Map(),
+    hotelTotal: sampleQuote.total,
     failsToPlan: false,
     accessToken: randomUUID(),
   };

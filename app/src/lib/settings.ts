@@ -36,6 +36,10 @@ export function readPhoneSettings(): Settings {
   };
 }
 
+export function getPhoneLocale(): string | undefined {
+  return usableLocale(getLocales()[0].languageTag);
+}
+
 export function phoneTimeZone(): string {
   return timeZoneSchema.catch('UTC').parse(getCalendars()[0].timeZone);
 }

@@ -8,7 +8,13 @@ import { useColors } from '@/hooks/useColors';
 import { useTripSync } from '@/hooks/useTripSync';
 import { useUserSync } from '@/hooks/useUserSync';
 import { CreditsScreen } from '@/screens/account/CreditsScreen';
+import { CheckoutScreen } from '@/screens/checkout/CheckoutScreen';
+import { ConfirmationScreen } from '@/screens/checkout/ConfirmationScreen';
+import { StayScreen } from '@/screens/checkout/StayScreen';
+import { StaysScreen } from '@/screens/checkout/StaysScreen';
 import { DestinationScreen } from '@/screens/explore/DestinationScreen';
+import { HotelScreen } from '@/screens/hotels/HotelScreen';
+import { HotelSearchScreen } from '@/screens/hotels/HotelSearchScreen';
 import { BuilderScreen } from '@/screens/modals/BuilderScreen';
 import { PaywallScreen } from '@/screens/modals/PaywallScreen';
 import { SignInLinkScreen } from '@/screens/modals/SignInLinkScreen';
@@ -16,8 +22,10 @@ import { SignInScreen } from '@/screens/modals/SignInScreen';
 import { TripScreen } from '@/screens/trip/TripScreen';
 import { accountWords } from '@/words/account';
 import { builderWords } from '@/words/builder';
+import { checkoutWords, stayWords } from '@/words/checkout';
 import { commonWords } from '@/words/common';
 import { dotted } from '@/words/grammar';
+import { hotelSearchWords } from '@/words/hotels';
 import { paywallWords } from '@/words/paywall';
 import { signInWords } from '@/words/signIn';
 
@@ -68,6 +76,28 @@ export function RootNavigator(): ReactNode {
           component={CreditsScreen}
           options={{ title: accountWords.credits }}
         />
+        <Stack.Screen
+          name="HotelSearch"
+          component={HotelSearchScreen}
+          options={{ title: hotelSearchWords.title }}
+        />
+        <Stack.Screen name="Hotel" component={HotelScreen} getId={({ params }) => params.hotelId} />
+        <Stack.Screen
+          name="Checkout"
+          component={CheckoutScreen}
+          options={{ title: checkoutWords.title }}
+        />
+        <Stack.Screen
+          name="Confirmation"
+          component={ConfirmationScreen}
+          options={{ title: stayWords.title }}
+        />
+        <Stack.Screen
+          name="Stays"
+          component={StaysScreen}
+          options={{ title: stayWords.listTitle }}
+        />
+        <Stack.Screen name="Stay" component={StayScreen} options={{ title: stayWords.title }} />
         <Stack.Group screenOptions={{ animation: isStill ? 'none' : 'slide_from_bottom' }}>
           <Stack.Screen
             name="Builder"

@@ -1,5 +1,8 @@
+import { staySelectionSchema } from '@daymark/core/hotels/rooms';
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+
+import { parseJson } from '@/lib/parseJson';
 
 import type { StackRoutes } from './routes';
 
@@ -16,6 +19,16 @@ export const linking: LinkingOptions<StackRoutes> = {
       Destination: 'explore/:destinationId',
       Builder: 'plan',
       Trip: 'trips/:tripId',
+      HotelSearch: 'hotels',
+      Hotel: 'hotels/:hotelId',
+      Checkout: {
+        path: 'checkout',
+        parse: { selection: (json: string) => parseJson(json, staySelectionSchema) },
+        stringify: { selection: (selection: unknown) => JSON.stringify(selection) },
+      },
+      Confirmation: 'stays/:stayId/confirmation',
+      Stays: 'stays',
+      Stay: 'stays/:stayId',
       Credits: 'credits',
       SignIn: 'sign-in',
       SignInLink: 'sign-in/:token',

@@ -1,3 +1,5 @@
+import type { StayQuery } from '@daymark/core/hotels/criteria';
+import type { StaySelection } from '@daymark/core/hotels/rooms';
 import type { CalendarDate } from '@daymark/core/time/dates';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -11,6 +13,14 @@ export type StackRoutes = {
   Destination: { destinationId: string };
   Builder: undefined;
   Trip: { tripId: string; tab?: string; day?: CalendarDate };
+  HotelSearch:
+    | { tripId?: string; placeId?: string; checkIn?: CalendarDate; checkOut?: CalendarDate }
+    | undefined;
+  Hotel: { hotelId: string; tripId?: string } & Partial<StayQuery>;
+  Checkout: { selection?: StaySelection; tripId?: string } | undefined;
+  Confirmation: { stayId: string };
+  Stays: undefined;
+  Stay: { stayId: string };
   Credits: undefined;
   SignIn: Pick<Gate, 'reason'> | undefined;
   SignInLink: { token: string };

@@ -1,3 +1,4 @@
+import { type BookedStay, bookedStaySchema } from '@daymark/core/hotels/checkout';
 import { type Trip, type TripDetail, tripDetailSchema, tripSchema } from '@daymark/core/trips/trip';
 import { z } from 'zod';
 
@@ -11,6 +12,11 @@ import type { StoreFormat } from './store';
 export const tripListFormat: StoreFormat<Trip> = { name: 'trip-list', schema: tripSchema };
 
 export const tripFormat: StoreFormat<TripDetail> = { name: 'trips', schema: tripDetailSchema };
+
+export const bookedStaysFormat: StoreFormat<BookedStay[]> = {
+  name: 'booked-stays',
+  schema: z.array(bookedStaySchema),
+};
 
 export const editQueueFormat: StoreFormat<QueuedChange> = {
   name: 'edit-queue',

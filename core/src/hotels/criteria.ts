@@ -94,6 +94,6 @@ function getDefaultRoomCount(party: Occupancy): number {
 }
 
 /** An empty entry, as in "4,,9", becomes NaN and fails validation. */
-function parseAges(ages: string | undefined): number[] {
+export function parseAges(ages: string | undefined): number[] {
   return ages ? ages.split(',').map((age) => (age.trim() ? Number(age) : NaN)) : [];
 }

@@ -4,14 +4,17 @@ import type { ReactNode } from 'react';
 
 import { tierAtom } from '@/atoms/user';
 import { Button } from '@/components/buttons/Button';
+import { isUpcomingStay, useBookedStays } from '@/components/checkout/useBookedStays';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { Notice } from '@/components/views/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePhoneDate } from '@/hooks/useNow';
 import { useServices } from '@/providers/ServicesProvider';
 import { accountWords } from '@/words/account';
+import { stayWords } from '@/words/checkout';
 
 type Props = { title: string; onClose: () => void };
 
@@ -19,6 +22,8 @@ export function DeleteAccountSheet({ title, onClose }: Props): ReactNode {
   const { api, signOut } = useServices();
   const tier = useAtomValue(tierAtom);
   const isOnline = useIsOnline();
+  const today = usePhoneDate();
+  const hasUpcomingStay = useBookedStays().data?.some((stay) => isUpcomingStay(stay, today));
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => api.deleteAccount({}),
     onSuccess: () => {
@@ -34,6 +39,7 @@ export function DeleteAccountSheet({ title, onClose }: Props): ReactNode {
         <Text>{words.message}</Text>
       </Card>
       {tier === 'premium' && <Notice message={words.subscription} />}
+      {hasUpcomingStay && <Notice message={stayWords.accountDeletion} />}
       <ConnectionNotice offlineAdvice={words.offlineAdvice} error={error} />
       <Button
         label={words.confirm}

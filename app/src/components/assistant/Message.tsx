@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
+import { ChatHotelCards } from '@/components/hotels/ChatHotelCards';
 import { Text } from '@/components/text/Text';
 import { LinkRow } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
@@ -25,7 +26,7 @@ type Props = {
 };
 
 export function Message({ chat, message, isLatest }: Props): ReactNode {
-  const { role, text, proposal, places, choices, links, opens } = message;
+  const { role, text, proposal, places, hotels, choices, links, opens } = message;
   if (role === 'user') return <Bubble text={text} />;
   return (
     <View testID={isLatest ? 'latest-reply' : 'reply'} className="gap-3">
@@ -39,6 +40,7 @@ export function Message({ chat, message, isLatest }: Props): ReactNode {
         <BookingProposal chat={chat} message={message} proposal={proposal} />
       )}
       {!!places?.length && <PlaceCards chat={chat} cards={places} />}
+      {hotels && <ChatHotelCards tripId={chat.trip.id} cards={hotels} />}
       {!!links?.length && (
         <RowGroup>
           {links.map(({ label, url }) => (

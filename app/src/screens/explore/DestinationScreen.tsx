@@ -1,6 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { DestinationGuide } from '@/components/explore/DestinationGuide';
@@ -12,6 +13,7 @@ import { findDestination } from '@/lib/destinations';
 import type { ScreenProps } from '@/navigation/routes';
 import { useScreenTitle } from '@/navigation/useScreenTitle';
 import { destinationWords } from '@/words/explore';
+import { hotelSearchWords } from '@/words/hotels';
 
 export function DestinationScreen({ route, navigation }: ScreenProps<'Destination'>): ReactNode {
   const planTripTo = usePlanTripTo();
@@ -38,11 +40,20 @@ export function DestinationScreen({ route, navigation }: ScreenProps<'Destinatio
     <Screen
       header={<TopBar title={destination.name} />}
       footer={
-        <Button
-          label={destinationWords.planHere}
-          icon={Sparkles}
-          onPress={() => planTripTo(destination)}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            look="secondary"
+            label={hotelSearchWords.title}
+            className="grow"
+            onPress={() => navigation.navigate('HotelSearch', { placeId: destination.id })}
+          />
+          <Button
+            label={destinationWords.planHere}
+            icon={Sparkles}
+            className="grow"
+            onPress={() => planTripTo(destination)}
+          />
+        </View>
       }
     >
       <DestinationGuide destination={destination} />

@@ -6,6 +6,7 @@ import { SectionList, View } from 'react-native';
 
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { TextButton } from '@/components/buttons/TextButton';
+import { StaysRow } from '@/components/checkout/StaysRow';
 import { PageTitle } from '@/components/headers/PageTitle';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { TripCard } from '@/components/trips/TripCard';
@@ -50,6 +51,7 @@ export function TripsScreen(): ReactNode {
               error={error}
               onRetry={handleRefresh}
             />
+            <StaysRow />
           </View>
         }
         ListEmptyComponent={

@@ -1,7 +1,13 @@
 import { getFileName } from '@/services/attachments/ticket';
 import { crashReports } from '@/services/crashReports/crashReports';
 import { openFileStore } from '@/services/files/fileStore';
-import { editQueueFormat, ticketFormat, tripFormat, tripListFormat } from '@/storage/formats';
+import {
+  bookedStaysFormat,
+  editQueueFormat,
+  ticketFormat,
+  tripFormat,
+  tripListFormat,
+} from '@/storage/formats';
 import { openStore, type StoreFormat } from '@/storage/store';
 import { forgetTripExtras } from '@/storage/tripExtras';
 
@@ -28,7 +34,13 @@ export function eraseTrips(userId: string): void {
     files.remove(getFileName(ticket)).catch(crashReports.record);
   }
   for (const tripId of openStore(tripListFormat, userId).listKeys()) forgetTripExtras(tripId);
-  for (const format of [ticketFormat, editQueueFormat, tripFormat, tripListFormat]) {
+  for (const format of [
+    ticketFormat,
+    bookedStaysFormat,
+    editQueueFormat,
+    tripFormat,
+    tripListFormat,
+  ]) {
     const store = openStore<unknown>(format, userId);
     for (const key of store.listKeys()) store.remove(key);
   }

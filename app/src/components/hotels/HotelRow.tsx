@@ -1,0 +1,27 @@
+import type { HotelSummary } from '@daymark/core/hotels/hotel';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/text/Text';
+import { dotted } from '@/words/grammar';
+import { hotelWords } from '@/words/hotels';
+
+import { HotelPhoto } from './HotelPhoto';
+
+type Props = PropsWithChildren<{ hotel: HotelSummary }>;
+
+/** A thumbnail beside the hotel's name and area. `children` are further lines. */
+export function HotelRow({ hotel, children }: Props): ReactNode {
+  return (
+    <View className="flex-row gap-3 p-3">
+      <HotelPhoto photoId={hotel.photoId} className="min-h-[76px] w-[84px] rounded-xl" />
+      <View className="flex-1 items-start justify-center gap-0.5">
+        <Text variant="heading">{hotel.name}</Text>
+        <Text variant="caption" tone="secondary">
+          {dotted(hotel.areaName, hotel.isSandbox && hotelWords.sandbox)}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}
