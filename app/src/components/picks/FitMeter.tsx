@@ -11,7 +11,7 @@ import { pickWords } from '@/words/picks';
 
 import type { PickerStop } from './pickerStops';
 import { isClosedThroughout } from './tripHours';
-import { useSightsInReach } from './useSightsInReach';
+import { usePickableSights } from './usePickableSights';
 
 const EASY_LOAD = 0.7;
 const PERCENT = 100;
@@ -28,7 +28,7 @@ type Props = {
 type Fit = { text: string; tone: MeterTone; share: number };
 
 export function FitMeter({ stop, travellers, selection, count, isOnlyStop }: Props): ReactNode {
-  const { data: sights = [] } = useSightsInReach(stop.place);
+  const { data: sights = [] } = usePickableSights(stop.place);
   const picked = sights.filter(({ id }) => isSelected(selection, id));
   const open = picked.filter(({ hours }) => !isClosedThroughout(hours, stop.dates));
   const own = selection.ownSights.filter(

@@ -1,4 +1,3 @@
-import type { Sight } from '@daymark/core/places/venue';
 import type { CalendarDate } from '@daymark/core/time/dates';
 import type { OwnSight } from '@daymark/core/trips/picks';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -14,12 +13,13 @@ import { pickWords } from '@/words/picks';
 
 import { PickBox } from './PickBox';
 import { describeHoursOn, isClosedThroughout } from './tripHours';
+import type { PickableSight } from './usePickableSights';
 
 const MONDAY = 1;
 
 type RowProps<Of> = { sight: Of; isPicked: boolean; onOpen: () => void; onToggle: () => void };
 
-type Props = RowProps<Sight> & { dates: CalendarDate[]; today: CalendarDate };
+type Props = RowProps<PickableSight> & { dates: CalendarDate[]; today: CalendarDate };
 
 export function PickRow({ sight, dates, today, onOpen, ...box }: Props): ReactNode {
   const format = useFormat();
@@ -32,7 +32,10 @@ export function PickRow({ sight, dates, today, onOpen, ...box }: Props): ReactNo
   return (
     <ResultRow
       title={sight.name}
-      detail={dotted(sight.areaName, formatDuration(sight.minutes))}
+      detail={dotted(
+        formatDuration(sight.minutes),
+        sight.isDayTrip ? pickWords.dayTripTo(sight.areaName) : sight.areaName,
+      )}
       note={
         isClosed
           ? { text: pickWords.closedThroughout, tone: 'danger' }
@@ -50,7 +53,7 @@ export function OwnPickRow({ sight, onOpen, ...box }: RowProps<OwnSight>): React
   return (
     <ResultRow
       title={sight.name}
-      detail={dotted(pickWords.own.badge, formatDuration(sight.minutes))}
+      detail={dotted(formatDuration(sight.minutes), pickWords.own.badge)}
       emblem={{ icon: MapPin, tone: 'rest' }}
       onPress={onOpen}
     >

@@ -9,6 +9,7 @@ import { Button } from '@/components/buttons/Button';
 import type { Action } from '@/components/buttons/Tappable';
 import { Sheet } from '@/components/sheets/Sheet';
 import { VenueSheet } from '@/components/venues/VenueSheet';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import {
   isSelected,
@@ -50,6 +51,8 @@ export function PickerSheet({
   ...sheet
 }: Props): ReactNode {
   const { bottom } = useScreenEdges();
+  // On a small phone, the meter and the keyboard together would hide the search results.
+  const isMeterHidden = useIsKeyboardVisible();
   const [chosenId, setChosenId] = useState<string>();
   const [opened, setOpened] = useState<Sight | OwnSight | null>(null);
   const stop = stops.find(({ place }) => place.id === chosenId) ?? stops[0];
@@ -88,13 +91,15 @@ export function PickerSheet({
         />
         <View className="gap-2" style={{ paddingBottom: bottom }}>
           {children}
-          <FitMeter
-            stop={stop}
-            travellers={travellers}
-            selection={selection}
-            count={countPicks(toPicks(selection, places))}
-            isOnlyStop={stops.length === 1}
-          />
+          {!isMeterHidden && (
+            <FitMeter
+              stop={stop}
+              travellers={travellers}
+              selection={selection}
+              count={countPicks(toPicks(selection, places))}
+              isOnlyStop={stops.length === 1}
+            />
+          )}
         </View>
       </Sheet>
       {opened && 'kind' in opened && (

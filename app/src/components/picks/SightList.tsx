@@ -21,7 +21,7 @@ import { pickWords } from '@/words/picks';
 import type { PickerStop } from './pickerStops';
 import { OwnPickRow, PickRow } from './PickRow';
 import { ALL_SIGHTS_FILTER, type SightFilter, listSightFilters } from './sightFilters';
-import { useSightsInReach } from './useSightsInReach';
+import { usePickableSights } from './usePickableSights';
 
 const ROW_HEIGHTS = [76, 76, 76, 76];
 
@@ -44,7 +44,7 @@ export function SightList({
   onClear,
 }: Props): ReactNode {
   const { place, dates } = stop;
-  const { data, isLoading, error, refetch } = useSightsInReach(place);
+  const { data, isLoading, error, refetch } = usePickableSights(place);
   const today = usePhoneDate();
   const [text, setText] = useState('');
   const [filterId, setFilterId] = useState<SightFilter['id']>('best');
@@ -115,7 +115,7 @@ export function SightList({
   return (
     <>
       <SearchBox label={pickWords.search(place.name)} value={text} onChange={setText} />
-      {sights.length > 0 && (
+      {sights.length > 0 && !query && (
         <Strip role="radiogroup" label={pickWords.kinds} focusIndex={filters.indexOf(filter)}>
           {filters.map(({ id, icon }) => (
             <FilterChip

@@ -29,7 +29,7 @@ type Props = { trip: TripDetail };
 export function UnplacedPicks({ trip }: Props): ReactNode {
   const { openPicksGate } = usePlanGates();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [sheet, setSheet] = useState<'picker' | 'dates' | null>(null);
+  const [sheet, setSheet] = useState<'picker' | 'dates' | 'extra-night' | null>(null);
   const handleClose = (): void => setSheet(null);
   const words = pickWords.unplaced;
 

@@ -1,4 +1,4 @@
-import type { Sight, SightCategory } from '@daymark/core/places/venue';
+import type { SightCategory } from '@daymark/core/places/venue';
 import type { LucideIcon } from 'lucide-react-native';
 import Baby from 'lucide-react-native/icons/baby';
 import Binoculars from 'lucide-react-native/icons/binoculars';
@@ -10,10 +10,13 @@ import List from 'lucide-react-native/icons/list';
 import Parasol from 'lucide-react-native/icons/parasol';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
+import TrainFront from 'lucide-react-native/icons/train-front';
 import Trees from 'lucide-react-native/icons/trees';
 
 import { isSelected, type Selection } from '@/lib/selection';
 import type { pickWords } from '@/words/picks';
+
+import type { PickableSight } from './usePickableSights';
 
 const MUST_SEE_FAME = 4;
 
@@ -21,8 +24,8 @@ const MUST_SEE_FAME = 4;
 export type SightFilter = {
   id: keyof typeof pickWords.filters;
   icon: LucideIcon;
-  matches: (sight: Sight) => boolean;
-  /** The traveller's own sights, which are of no kind, come first on it. */
+  matches: (sight: PickableSight) => boolean;
+  /** Whether the user's own sights, which have no category, are listed first. */
   hasOwnSights?: boolean;
 };
 
@@ -38,13 +41,19 @@ export const ALL_SIGHTS_FILTER: SightFilter = {
 };
 
 const CATEGORY_FILTERS: SightFilter[] = [
-  { id: 'best', icon: Star, hasOwnSights: true, matches: ({ fame }) => fame >= MUST_SEE_FAME },
+  {
+    id: 'best',
+    icon: Star,
+    hasOwnSights: true,
+    matches: ({ fame, isDayTrip }) => fame >= MUST_SEE_FAME && !isDayTrip,
+  },
   { id: 'museums', icon: Landmark, matches: matchCategories('museum', 'gallery') },
   {
     id: 'views',
     icon: Binoculars,
     matches: ({ category, tags }) => category === 'viewpoint' || tags.includes('views'),
   },
+  { id: 'dayTrips', icon: TrainFront, matches: ({ isDayTrip }) => isDayTrip },
   { id: 'parks', icon: Trees, matches: matchCategories('park', 'garden', 'nature', 'hike') },
   { id: 'beaches', icon: Parasol, matches: matchCategories('beach') },
   {
@@ -81,8 +90,8 @@ const CATEGORY_FILTERS: SightFilter[] = [
   { id: 'children', icon: Baby, matches: ({ children }) => children === 'great' },
 ];
 
-/** The kinds that this guide has, then everything, then the traveller's picks. */
-export function listSightFilters(sights: Sight[], selection: Selection): SightFilter[] {
+/** The category filters that match any of `sights`, followed by All and Picked. */
+export function listSightFilters(sights: PickableSight[], selection: Selection): SightFilter[] {
   return [
     ...CATEGORY_FILTERS.filter(({ matches }) => sights.some(matches)),
     ALL_SIGHTS_FILTER,
