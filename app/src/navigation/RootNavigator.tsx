@@ -19,6 +19,7 @@ import { BuilderScreen } from '@/screens/modals/BuilderScreen';
 import { PaywallScreen } from '@/screens/modals/PaywallScreen';
 import { SignInLinkScreen } from '@/screens/modals/SignInLinkScreen';
 import { SignInScreen } from '@/screens/modals/SignInScreen';
+import { SharedScreen } from '@/screens/shared/SharedScreen';
 import { TripScreen } from '@/screens/trip/TripScreen';
 import { accountWords } from '@/words/account';
 import { builderWords } from '@/words/builder';
@@ -71,6 +72,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Destination" component={DestinationScreen} />
         <Stack.Screen name="Trip" component={TripScreen} getId={({ params }) => params.tripId} />
+        <Stack.Screen name="Shared" component={SharedScreen} getId={({ params }) => params.token} />
         <Stack.Screen
           name="Credits"
           component={CreditsScreen}

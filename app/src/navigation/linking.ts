@@ -1,5 +1,6 @@
 import { staySelectionSchema } from '@daymark/core/hotels/rooms';
-import type { LinkingOptions } from '@react-navigation/native';
+import { SHARED_PATH } from '@daymark/core/sharing/shareLink';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
 import { parseJson } from '@/lib/parseJson';
@@ -10,6 +11,9 @@ const serverAddress: string | undefined = process.env.EXPO_PUBLIC_API_URL;
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [createURL('/'), ...(serverAddress ? [serverAddress] : [])],
+  // A share link has the server page's path, which is outside /app.
+  getStateFromPath: (path, options) =>
+    getStateFromPath(path.startsWith(`${SHARED_PATH}/`) ? `/app${path}` : path, options),
   config: {
     // The API owns the rest of the server's paths.
     path: 'app',
@@ -29,6 +33,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Confirmation: 'stays/:stayId/confirmation',
       Stays: 'stays',
       Stay: 'stays/:stayId',
+      Shared: 'shared/:token',
       Credits: 'credits',
       SignIn: 'sign-in',
       SignInLink: 'sign-in/:token',

@@ -21,6 +21,7 @@ export type StackRoutes = {
   Confirmation: { stayId: string };
   Stays: undefined;
   Stay: { stayId: string };
+  Shared: { token: string };
   Credits: undefined;
   SignIn: Pick<Gate, 'reason'> | undefined;
   SignInLink: { token: string };

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BackButton } from '@/components/buttons/BackButton';
@@ -11,7 +11,9 @@ export function TopBar({ title, subtitle, isClose, children }: Props): ReactNode
   return (
     <View className="flex-row items-center gap-2">
       <BackButton isClose={isClose} />
-      <View className="flex-1">
+      {/* Centres the title against a second button, and shrinks first when the title is long. */}
+      {Children.toArray(children).length > 1 && <View className="w-11 shrink-[1000]" />}
+      <View className="shrink grow">
         {!!title && (
           <Text variant="heading" role="heading" numberOfLines={1} className="text-center">
             {title}

@@ -1,0 +1,65 @@
+import { AMENITY_NAMES } from '@daymark/core/hotels/amenities';
+import type { SharedHotel, SharedStay } from '@daymark/core/sharing/sharedContent';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { StayDetails } from '@/components/bookings/StayDetails';
+import { PageTitle } from '@/components/headers/PageTitle';
+import { HotelPhoto } from '@/components/hotels/HotelPhoto';
+import { Remark } from '@/components/text/Remark';
+import { Text } from '@/components/text/Text';
+import { Card } from '@/components/views/Card';
+import { Chip } from '@/components/views/Chip';
+import { Notice } from '@/components/views/Notice';
+import { describeNights } from '@/lib/bookingText';
+import { dotted } from '@/words/grammar';
+import { sharedViewWords } from '@/words/sharing';
+
+/** `children` go between the hotel's name and its description. */
+export function SharedHotelView({
+  hotel,
+  children,
+}: PropsWithChildren<{ hotel: SharedHotel }>): ReactNode {
+  const { name, stars, rating, reviewCount, areaName, address, description, amenities } = hotel;
+  return (
+    <>
+      <HotelPhoto photoId={hotel.photoId} className="h-56 rounded-poster" />
+      <PageTitle
+        title={name}
+        subtitle={dotted(
+          stars > 0 && sharedViewWords.stars(stars),
+          rating !== null && sharedViewWords.rating(rating, reviewCount),
+        )}
+      >
+        {hotel.isSandbox && <Chip label={sharedViewWords.sandbox} tone="meal" />}
+      </PageTitle>
+      {children}
+      <Card className="gap-3">
+        {!!description && <Text>{description}</Text>}
+        <Remark icon={MapPin} label={areaName} text={address} />
+        <View className="flex-row flex-wrap gap-1.5">
+          {amenities.map((amenity) => (
+            <Chip key={amenity} label={AMENITY_NAMES[amenity]} />
+          ))}
+        </View>
+      </Card>
+    </>
+  );
+}
+
+export function SharedStayView({ stay }: { stay: SharedStay }): ReactNode {
+  const details = (
+    <>
+      {stay.status === 'cancelled' && <Notice isError message={sharedViewWords.cancelled} />}
+      <StayDetails stay={stay} />
+    </>
+  );
+  if (stay.hotel) return <SharedHotelView hotel={stay.hotel}>{details}</SharedHotelView>;
+  return (
+    <>
+      <PageTitle title={stay.hotelName} subtitle={describeNights(stay)} />
+      {details}
+    </>
+  );
+}
