@@ -107,6 +107,7 @@ export function applyDateReading(leg: LegValues, reading: DateReading): LegValue
   const { departure, arrival, ...fields } = updateLegEnd(leg, 'departure', { date: reading.date });
   return {
     ...fields,
+    doubtfulFields: leg.doubtfulFields.filter((field) => field !== 'departAt'),
     departure: { ...departure, ...splitTimestamp(reading.departAt, departure.timeZone) },
     arrival: { ...arrival, ...splitTimestamp(reading.arriveAt, arrival.timeZone) },
   };

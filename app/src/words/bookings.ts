@@ -19,7 +19,7 @@ export const bookingWords = {
   },
   route: (from: string, to: string) => `${from} → ${to}`,
   arrives: (when: string) => `Arrives ${when}`,
-  reference: (code: string) => `Ref ${code}`,
+  reference: (code: string) => `Ref\u00a0${code}`,
   checkIn: 'Check in',
   checkOut: 'Check out',
   confirmed: 'Confirmed',
@@ -57,7 +57,7 @@ export const bookingFormWords = {
   duration: (duration: string) => `Takes ${duration}`,
   days: (days: number) => counted(days, 'day'),
   number: {
-    flight: { label: 'Flight number', placeholder: 'TP 1351' },
+    flight: { label: 'Flight number', placeholder: 'Such as TP 1351' },
     train: { label: 'Train number', placeholder: 'Optional' },
     bus: { label: 'Bus number', placeholder: 'Optional' },
     ferry: { label: 'Ship or sailing', placeholder: 'Optional' },
@@ -118,8 +118,7 @@ export const pasteWords = {
   clipboardFailed: 'Nothing could be pasted. Hold your finger in the box and choose Paste.',
   nothingFound:
     'No flight, train, bus, ferry or cruise was found in this text. Check that it has the places and times, or type the booking instead.',
-  found: (count: number) =>
-    count === 1 ? 'Check it against your ticket' : `Check these ${count} journeys`,
+  found: (count: number) => (count === 1 ? 'Check the details' : `Check these ${count} journeys`),
   journeys: 'Journeys',
   journey: (number: number) => `Journey ${number}`,
   nextJourney: 'Next journey',
@@ -147,6 +146,7 @@ export const toSortWords = {
   addTransport: 'Add',
   addWayBack: 'Add the way back',
   relocate: (place: string) => `Plan the remaining days in ${place}`,
+  relocationPlace: 'Remaining days in',
   bookAhead: (sight: string) => `Book ${sight}`,
   findTickets: 'Look for tickets',
   ticketSearch: (sight: string, place: string) => `${sight} ${place} official tickets`,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { placeIdSchema } from '../places/place';
 import { daySchema } from '../plan/day';
 import { planItemSchema } from '../plan/item';
 import { planChangeSchema } from '../plan/proposal';
@@ -24,6 +25,12 @@ export const bookingDraftSchema = bookingInputSchema.safeExtend({
 
 export const stayDraftSchema = stayInputSchema.safeExtend({ id: z.uuid().toLowerCase() });
 
+/** Moves every night after a booking's arrival to `placeId`, by default the booking's destination. */
+const relocationSchema = z.object({
+  bookingId: z.uuid().toLowerCase(),
+  placeId: placeIdSchema.optional(),
+});
+
 /** A change to what a plan is built around. The sender makes new ids, so it is safe to send twice. */
 export const tripChangeSchema = z.object({
   /** Each is added, or replaces the trip's own of that id. */
@@ -32,8 +39,7 @@ export const tripChangeSchema = z.object({
   /** A booking or a stay to delete. */
   removeId: z.uuid().toLowerCase().optional(),
   dates: tripDatesSchema.optional(),
-  /** The id of a saved booking whose destination becomes the stop for every night after it arrives. */
-  relocateAfterId: z.uuid().toLowerCase().optional(),
+  relocation: relocationSchema.optional(),
 });
 
 /** An item that a change leaves no room for, and another date that could take it. */
@@ -52,6 +58,7 @@ export const changePreviewSchema = z.object({
 
 export type BookingDraft = z.infer<typeof bookingDraftSchema>;
 export type StayDraft = z.infer<typeof stayDraftSchema>;
+export type Relocation = z.infer<typeof relocationSchema>;
 export type TripChange = z.infer<typeof tripChangeSchema>;
 export type LeftOut = z.infer<typeof leftOutSchema>;
 export type LeftOutAnswer = z.infer<typeof leftOutAnswerSchema>;

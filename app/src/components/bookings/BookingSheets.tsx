@@ -8,10 +8,11 @@ import { TripChangeSheet } from '@/components/trips/TripChangeSheet';
 import { Notice } from '@/components/views/Notice';
 import { useFormat } from '@/hooks/useFormat';
 import { useTripParams } from '@/screens/trip/useTripParams';
-import { toSortWords, tripChangeWords } from '@/words/bookings';
+import { tripChangeWords } from '@/words/bookings';
 
 import { BookingDetailsSheet } from './BookingDetailsSheet';
 import type { BookingSheetState, SetBookingSheet } from './bookingSheetState';
+import { RelocateSheet } from './RelocateSheet';
 import { describeEntry } from './scheduleText';
 import { TaskSheet } from './TaskSheet';
 import { TripBookingSheet } from './TripBookingSheet';
@@ -47,15 +48,7 @@ export function BookingSheets({ trip, sheet, onChange }: Props): ReactNode {
     case 'task':
       return <TaskSheet description={describeTask(sheet.task)} onClose={handleClose} />;
     case 'relocate':
-      return (
-        <TripChangeSheet
-          tripId={trip.id}
-          change={{ relocateAfterId: sheet.booking.id }}
-          subtitle={toSortWords.relocate(sheet.booking.toName)}
-          onSaved={handleClose}
-          onClose={handleClose}
-        />
-      );
+      return <RelocateSheet booking={sheet.booking} onClose={handleClose} />;
     case 'details': {
       const { entry } = sheet;
       const defaults = entry.kind === 'travel' ? { booking: entry.booking } : { stay: entry.stay };

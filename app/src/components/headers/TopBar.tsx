@@ -11,8 +11,8 @@ export function TopBar({ title, subtitle, isClose, children }: Props): ReactNode
   return (
     <View className="flex-row items-center gap-2">
       <BackButton isClose={isClose} />
-      {/* Centres the title against a second button, and shrinks first when the title is long. */}
-      {Children.toArray(children).length > 1 && <View className="w-11 shrink-[1000]" />}
+      {/* Centres the title against a second button, when there is space to spare. */}
+      {Children.toArray(children).length > 1 && <View className="-ml-2 max-w-[52px] grow-[1000]" />}
       <View className="shrink grow">
         {!!title && (
           <Text variant="heading" role="heading" numberOfLines={1} className="text-center">

@@ -13,6 +13,7 @@ import { Skeleton } from '@/components/views/Skeleton';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { changedDaysOf } from '@/lib/changeRows';
+import { isRefusal } from '@/services/api/problem';
 import { tripChangeWords } from '@/words/bookings';
 
 import { LeftOutItems } from './LeftOutItems';
@@ -82,7 +83,7 @@ export function TripChangeSheet({
       <ConnectionNotice
         offlineAdvice={tripChangeWords.offlineAdvice}
         error={previewError ?? saveError}
-        onRetry={previewError ? reloadPreview : undefined}
+        onRetry={previewError && !isRefusal(previewError) ? reloadPreview : undefined}
       />
       {confirm && (
         <Button {...confirm} look={isDeletion ? 'danger' : 'primary'} isBusy={isSaving} />

@@ -40,7 +40,7 @@ export async function applyChange(
     await deleteBooking(tx, trip.id, change.removeId);
     await deleteStay(tx, trip.id, change.removeId);
   }
-  if (change.dates || change.relocateAfterId) await saveDatesAndStops(desk, carried);
+  if (change.dates || change.relocation) await saveDatesAndStops(desk, carried);
   await editPlan(tx, carried, edits, stamp);
   await tx.update(plans).set({ unplaced }).where(eq(plans.tripId, trip.id));
   await refreshTripInfo(tx, atlas, await trips.read(trip, tx));

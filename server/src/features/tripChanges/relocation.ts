@@ -1,6 +1,7 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import { canRelocateAfter, relocateStops } from '@daymark/core/bookings/relocation';
 import type { TransportBooking } from '@daymark/core/bookings/transport';
+import type { Relocation } from '@daymark/core/bookings/tripChange';
 import { distanceKm } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
 import type { TripDetail, TripStop } from '@daymark/core/trips/trip';
@@ -10,18 +11,21 @@ import { withTransport } from '../trips/surroundings';
 
 const MAX_TERMINAL_DISTANCE_KM = 100;
 
-/** The trip's stops once the nights after the booking `bookingId` are spent at its destination. */
-export function getRelocatedStops(atlas: Atlas, trip: TripDetail, bookingId: string): TripStop[] {
+export function getRelocatedStops(
+  atlas: Atlas,
+  trip: TripDetail,
+  { bookingId, placeId }: Relocation,
+): TripStop[] {
   const booking = trip.bookings.find(({ id }) => id === bookingId);
   if (!booking) throw notFound('booking');
   if (!canRelocateAfter(trip, booking)) {
     throw new ApiError('conflict', 'The trip has no nights left after this booking');
   }
-  const place = findDestination(atlas, booking);
+  const place = placeId ? atlas.findPlace(placeId) : findDestination(atlas, booking);
   if (!place) {
     throw new ApiError(
       'conflict',
-      `Daymark doesn't know where ${booking.toName} is. Edit the booking and choose its destination from the list`,
+      `Daymark doesn't know where ${booking.toName} is. Choose the town for the remaining days`,
     );
   }
   return withTransport(atlas, relocateStops(trip, booking, place));

@@ -30,7 +30,7 @@ export function workOutChange(
   }
   protectPaidStays(trip, change);
 
-  const { removeId, dates, relocateAfterId } = change;
+  const { removeId, dates, relocation } = change;
   const tripId = trip.id;
   const newBookings = (change.bookings ?? []).map((booking) => ({ ...booking, tripId }));
   const newStays = (change.stays ?? []).map((stay): Stay => ({
@@ -46,9 +46,9 @@ export function workOutChange(
   if (stays.length > Math.max(MAX_STAYS_A_TRIP, trip.stays.length)) {
     throw new ApiError('conflict', `A trip holds at most ${MAX_STAYS_A_TRIP} stays`);
   }
-  if (!relocateAfterId) return changeTrip(atlas, trip, { bookings, stays, dates }, moveIds);
+  if (!relocation) return changeTrip(atlas, trip, { bookings, stays, dates }, moveIds);
 
-  const stops = getRelocatedStops(atlas, { ...trip, bookings }, relocateAfterId);
+  const stops = getRelocatedStops(atlas, { ...trip, bookings }, relocation);
   const { startDate, endDate } = dates ?? trip;
   return changeTrip(
     atlas,
