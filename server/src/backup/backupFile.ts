@@ -1,5 +1,6 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import { pipeline as connectStreams } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
@@ -45,7 +46,8 @@ async function* serializeRecords(records: AsyncIterable<BackupRecord>): AsyncGen
 }
 
 export async function* readBackupFile(path: string): AsyncGenerator<BackupRecord> {
-  const lines = createReadStream(path).compose(createGunzip()).compose(split());
+  // A failure destroys the last stream, so the loop throws it and the callback has nothing to do.
+  const lines = connectStreams(createReadStream(path), createGunzip(), split(), () => undefined);
   for await (const line of lines) yield recordSchema.parse(JSON.parse(line));
 }
 

@@ -1,0 +1,18 @@
+// @ts-check
+// npm runs `prepare`, but not `prepack`, when it installs Daymark from a git URL. It also runs it after
+// every install inside a checkout, where `npm start` and `npm test` build only what they need.
+import { spawnSync } from 'node:child_process';
+import { relative } from 'node:path';
+
+const rootDirectory = process.cwd();
+const invocationDirectory = process.env.INIT_CWD ?? rootDirectory;
+const isInstalledAsDependency = relative(rootDirectory, invocationDirectory).startsWith('..');
+
+if (isInstalledAsDependency) {
+  const { status } = spawnSync('npm', ['run', 'build'], {
+    stdio: 'inherit',
+    // `npm install --global` would otherwise make the build's own install global too.
+    env: { ...process.env, npm_config_global: 'false' },
+  });
+  process.exitCode = status ?? 1;
+}
