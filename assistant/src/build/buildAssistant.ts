@@ -9,24 +9,24 @@ import { NUMBER_WORDS } from '../understanding/entities/numbers';
 import { INTENTS } from '../understanding/intents';
 import { CUE_WORDS } from '../understanding/model/cues';
 import { MODEL_FILE, type ModelFile } from '../understanding/model/model';
-import { Vocabulary } from '../understanding/model/vocabulary';
+import { Vocabulary, type VocabularyData } from '../understanding/model/vocabulary';
 import { SHORTHAND } from '../understanding/text/shorthand';
 import { isWord, tokenise } from '../understanding/text/tokens';
 import { type Corpus, readCorpus } from './examples';
 import { readVectors } from './readVectors';
-import { tally, train } from './train';
+import { train } from './train';
 
-export type BuildReport = { examples: number; heldOutAccuracy: number };
+const MAX_RARE_WORD_RANK = 25_000;
 
 /** Trains the Assistant on assistant/examples. The same examples always give the same model. */
-export async function buildAssistant({ outDir }: { outDir: string }): Promise<BuildReport> {
+export async function buildAssistant({ outDir }: { outDir: string }): Promise<void> {
   const corpus = readCorpus();
   const vocabulary = await readVectors(familiarWords(corpus));
-  const { classifier, tagger, heldOutAccuracy } = train(corpus, new Vocabulary(vocabulary));
+  const slots = new Map(corpus.slots).set('rare-word', listRareWords(vocabulary));
+  const { classifier, tagger } = train({ ...corpus, slots }, new Vocabulary(vocabulary));
   const file: ModelFile = { intents: INTENTS, vocabulary, classifier, tagger };
   await mkdir(outDir, { recursive: true });
   await writeFile(join(outDir, MODEL_FILE), serialize(file));
-  return { examples: corpus.examples.length, heldOutAccuracy };
 }
 
 function familiarWords({ examples, slots }: Corpus): string[] {
@@ -40,7 +40,14 @@ function familiarWords({ examples, slots }: Corpus): string[] {
   const words = texts
     .flatMap((text) => tokenise(text.replace(/\{[\w-]+\}|@\w+/g, ' ')))
     .map(({ word }) => word);
-  return [...tally([...words.filter(isWord), ...SHORTHAND.keys()])]
-    .sort((a, b) => b[1] - a[1])
-    .map(([word]) => word);
+  const useCounts = new Map<string, number>();
+  for (const word of [...words.filter(isWord), ...SHORTHAND.keys()])
+    useCounts.set(word, (useCounts.get(word) ?? 0) + 1);
+  return [...useCounts].sort((a, b) => b[1] - a[1]).map(([word]) => word);
+}
+
+/** Words that no example uses. Mixed into samples, they teach the models to ignore irrelevant text. */
+function listRareWords({ words, familiar }: VocabularyData): string[] {
+  const excluded = new Set(familiar);
+  return words.slice(0, MAX_RARE_WORD_RANK).filter((word) => !excluded.has(word));
 }

@@ -1,4 +1,5 @@
 import { listDates } from '@daymark/core/time/dates';
+import { sumOf } from '@daymark/planner/collections';
 import type { Random } from '@daymark/planner/solver/random';
 
 import type { Finder } from '../understanding/entities/cursor';
@@ -8,8 +9,10 @@ import { type Intent, isEdit, isQuestion } from '../understanding/intents';
 import { isWord, tokenise } from '../understanding/text/tokens';
 import type { Corpus, Example } from './examples';
 
+type TaggedTerm = Term & { isInPhrase: boolean };
+
 /** One way of saying an example. */
-export type Sample = { intent: Intent; terms: Term[]; isInPhrase: boolean[] };
+export type Sample = { intent: Intent; terms: TaggedTerm[] };
 
 const DATES = listDates('2027-05-10', '2027-05-16');
 /** A name's symbol, such as `@item`, passes through the tokeniser as a word with this before it. */
@@ -17,17 +20,20 @@ const NAME_MARK = 'zzname';
 const STAND_IN = new RegExp(`^${NAME_MARK}(.+)$`);
 
 const CHANCES = {
-  dayFirst: 0.06,
-  disclaimer: 0.1,
-  opening: 0.2,
-  closing: 0.2,
-  reason: 0.18,
+  dayFirst: 0.1,
+  disclaimer: 0.15,
+  opening: 0.35,
+  closing: 0.35,
+  reason: 0.45,
+  stopName: 0.06,
   noPunctuation: 0.3,
   noArticles: 0.1,
   lostWord: 0.04,
 };
 /** Edits differ from each other by less than questions do, so they need more practice. */
 const CHOICES_A_DRAW = { question: 7, other: 3.5 };
+const MAX_SLOT_VARIETY = 25;
+const POOL_SIZE = 1000;
 const FEWEST_TERMS_TO_LOSE_ONE = 6;
 /** Words that decide what is asked, and so are never left out. */
 const VITAL = new Set(['not', 'no', 'never', 'if', 'more', 'less']);
@@ -47,30 +53,88 @@ const FINDERS = allFinders({ numbered: DATES.slice(0, -1), all: DATES, today: '2
   findStandIn,
 ]);
 
-/** An example with more choices of words stands for more sentences, so it is drawn more often. */
-export function drawSamples(example: Example, slots: Corpus['slots'], random: Random): Sample[] {
-  const draws = Math.ceil(
-    example.template.split(/[|{]/).length /
-      CHOICES_A_DRAW[isQuestion(example.intent) ? 'question' : 'other'],
-  );
-  return Array.from({ length: draws }, () => drawSample(example, slots, random));
+/** Generates training samples: fills the templates, then adds the noise that real messages have. */
+export class Sampler {
+  /** For each slot, its alternatives divided among the templates that use it. */
+  private readonly slotVariety = new Map<string, number>();
+  /** Finding terms is the slowest step of training, so text that surrounds a request is parsed once and reused. */
+  private readonly pools = new Map<string, TaggedTerm[][]>();
+
+  constructor(
+    private readonly corpus: Corpus,
+    private readonly random: Random,
+  ) {
+    for (const [name, values] of corpus.slots) {
+      const useCount = corpus.examples.filter(({ template }) =>
+        template.includes(`{${name}}`),
+      ).length;
+      const variety = values.join('|').split('|').length / useCount;
+      this.slotVariety.set(`{${name}}`, Math.min(variety, MAX_SLOT_VARIETY));
+    }
+  }
+
+  drawEpoch(): Sample[] {
+    return this.corpus.examples.flatMap((example) =>
+      Array.from({ length: this.getDrawCount(example) }, () =>
+        this.parse(example.template),
+      ).flatMap((terms) =>
+        [terms, this.embellish(terms, example.intent)].map((variant) => ({
+          intent: example.intent,
+          terms: roughen(variant, this.random),
+        })),
+      ),
+    );
+  }
+
+  /** A template with more alternatives stands for more sentences, so it is drawn more often. */
+  private getDrawCount({ intent, template }: Example): number {
+    const variety = sumOf(
+      template.match(/\||\{[\w-]+\}/g) ?? [],
+      (choice) => this.slotVariety.get(choice) ?? 1,
+    );
+    return Math.ceil((1 + variety) / CHOICES_A_DRAW[isQuestion(intent) ? 'question' : 'other']);
+  }
+
+  private parse(template: string): TaggedTerm[] {
+    const text = fill(template, this.corpus.slots, this.random).replaceAll('@', NAME_MARK);
+    return findTerms(tokenise(text), FINDERS).map((term) =>
+      Object.assign(term, {
+        isInPhrase: text.lastIndexOf('[', term.start) > text.lastIndexOf(']', term.start),
+      }),
+    );
+  }
+
+  /** With probability `chance`, the terms of a template. Otherwise none. */
+  private drawOptional(template: string, chance: number): TaggedTerm[] {
+    if (!this.random.chance(chance)) return [];
+    const pool = this.pools.get(template) ?? [];
+    this.pools.set(template, pool);
+    if (pool.length === POOL_SIZE) return this.random.pick(pool);
+    const terms = this.parse(template);
+    pool.push(terms);
+    return terms;
+  }
+
+  private embellish(terms: TaggedTerm[], intent: Intent): TaggedTerm[] {
+    if (SAID_BARE.includes(intent)) return terms;
+    const reasonChance = isQuestion(intent) ? CHANCES.reason / 2 : CHANCES.reason;
+    return [
+      ...this.drawOptional('{opening}', CHANCES.opening),
+      ...this.drawOptional('{reason} (so|,|.|.|and|)', reasonChance),
+      ...this.drawOptional(
+        '(for|on|about|) {day}(,|:|)',
+        ON_ONE_ITEM.includes(intent) ? CHANCES.dayFirst : 0,
+      ),
+      ...terms,
+      ...this.drawOptional('in @here', intent === 'out-of-scope' ? 0 : CHANCES.stopName),
+      ...this.drawOptional('. {disclaimer}', TEMPTING.includes(intent) ? CHANCES.disclaimer : 0),
+      ...this.drawOptional('(because|,|.|as|) {reason}', reasonChance / 2),
+      ...this.drawOptional(isEdit(intent) ? '({closing}|{urging})' : '{closing}', CHANCES.closing),
+    ];
+  }
 }
 
-/** Fills an example's slots and roughens it, differently each time, as people would. */
-function drawSample({ intent, template }: Example, slots: Corpus['slots'], random: Random): Sample {
-  const text = fill(
-    SAID_BARE.includes(intent) ? template : embellish(template, intent, random),
-    slots,
-    random,
-  ).replaceAll('@', NAME_MARK);
-  const terms = roughen(findTerms(tokenise(text), FINDERS), random);
-  const isInPhrase = terms.map(
-    ({ start }) => text.lastIndexOf('[', start) > text.lastIndexOf(']', start),
-  );
-  return { intent, terms, isInPhrase };
-}
-
-export function fill(template: string, slots: Corpus['slots'], random: Random): string {
+function fill(template: string, slots: Corpus['slots'], random: Random): string {
   return template
     .replace(/\(([^()]*\|[^()]*)\)/g, (_, choices: string) => random.pick(choices.split('|')))
     .replace(/\{([\w-]+)\}/g, (_, name: string) => {
@@ -81,23 +145,7 @@ export function fill(template: string, slots: Corpus['slots'], random: Random): 
     });
 }
 
-function embellish(template: string, intent: Intent, random: Random): string {
-  let text =
-    ON_ONE_ITEM.includes(intent) && random.chance(CHANCES.dayFirst)
-      ? `(for|on|about|) {day}(,|:|) ${template}`
-      : template;
-  if (TEMPTING.includes(intent) && random.chance(CHANCES.disclaimer))
-    text = `${text}. {disclaimer}`;
-  if (random.chance(isEdit(intent) || intent === 'keep' ? CHANCES.reason : CHANCES.reason / 3)) {
-    text = random.chance(0.6) ? `{reason} (so|,|.) ${text}` : `${text} (because|,|.) {reason}`;
-  }
-  if (random.chance(CHANCES.opening)) text = `{opening} ${text}`;
-  if (random.chance(CHANCES.closing))
-    text = `${text} ${isEdit(intent) ? '({closing}|{urging})' : '{closing}'}`;
-  return text;
-}
-
-function roughen(terms: Term[], random: Random): Term[] {
+function roughen(terms: TaggedTerm[], random: Random): TaggedTerm[] {
   const dropped = [
     ...(random.chance(CHANCES.noPunctuation) ? [',', '.', '?', ':'] : []),
     ...(random.chance(CHANCES.noArticles) ? ['the', 'a', 'an'] : []),

@@ -2,8 +2,8 @@ import { everyItem } from '@daymark/core/plan/day';
 import { foldText } from '@daymark/core/text';
 
 import type { Mention } from '../understanding/entities/entity';
-import { isEdit } from '../understanding/intents';
-import type { Request } from '../understanding/request';
+import { type Intent, isEdit } from '../understanding/intents';
+import { mentionsOf, type Request } from '../understanding/request';
 import { phraseTable } from '../understanding/text/phrases';
 import type { Reading } from '../understanding/understand';
 import { anchorOf, type Scene } from './scene';
@@ -50,6 +50,7 @@ export function amend(request: Request, correction: Reading, scene: Scene): Requ
   return asMoveIfAdded(
     {
       ...request,
+      intent: getAmendedIntent(request, given),
       mentions,
       text:
         request.intent === 'booking'
@@ -61,6 +62,16 @@ export function amend(request: Request, correction: Reading, scene: Scene): Requ
     },
     scene,
   );
+}
+
+/** A day after "is the zoo any good?" adds the zoo, and a sight after "do less on Tuesday" removes it. */
+function getAmendedIntent(request: Request, given: Mention[]): Intent {
+  const isOnlyWhen =
+    given.length > 0 && given.every((mention) => ['day', 'time'].includes(familyOf(mention)));
+  if (request.intent === 'what' && isOnlyWhen && mentionsOf(request, 'venue', 'outing').length > 0)
+    return 'add';
+  if (request.intent === 'slower' && given.some(({ type }) => type === 'item')) return 'remove';
+  return request.intent;
 }
 
 function replacedBy(mention: Mention, mentions: Mention[], isSearch: boolean): Mention | undefined {

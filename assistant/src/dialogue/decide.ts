@@ -15,10 +15,10 @@ export type Decision = {
   confidence: number;
 };
 
-const GUESSES_TRIED = 4;
-const LEAST_CHANCE_TRIED = 0.04;
+const GUESSES_TRIED = 5;
+const LEAST_CHANCE_TRIED = 0.015;
 /** A guess that finds nothing to act on is this much less likely to be what was meant. */
-const WITHOUT_SUBJECT = 0.4;
+const WITHOUT_SUBJECT = 0.15;
 
 export function resolve(request: Request, scene: Scene, confidence = 1): Decision {
   const { intent } = request;

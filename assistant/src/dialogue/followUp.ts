@@ -17,6 +17,9 @@ const MOST_SEEN = 40;
 const REPLIES: Intent[] = ['amend', 'remark', 'yes'];
 const SEARCHES: Intent[] = ['find-food', 'find-sights', 'find-hotels'];
 const AS_WELL = phrases('too, also, as well, same for, same with, the same, ditto, likewise');
+const REFINEMENT_WORDS = phrases(
+  'what, how, about, near, nearer, close, closer, around, instead, any, anything, only, or, but',
+);
 const TRAVEL_DETAILS: EntityType[] = [
   'day',
   'time',
@@ -80,6 +83,12 @@ function isAmendment(reading: Reading, last: Request): boolean {
     (last.intent === 'find-hotels' &&
       intent === 'remark' &&
       mentionsOf(reading, 'money', 'number').length > 0)
+  )
+    return true;
+  if (
+    SEARCHES.includes(last.intent) &&
+    reading.mentions.length > 0 &&
+    isFragment(reading.gist.split(' ').filter((word) => !REFINEMENT_WORDS.includes(word)))
   )
     return true;
   if (intent === 'cheaper') return SEARCHES.includes(last.intent) && !families.has('day');

@@ -21,7 +21,7 @@ const REFERENCES: [field: RegExp, exists: Exists][] = [
     (id, { guides }) =>
       guides.some(({ areas, dayTrips }) => [...areas, ...dayTrips].some((each) => each.id === id)),
   ],
-  [/^placeId$/, (id, { atlas }) => atlas.findPlace(id) !== undefined],
+  [/placeId$/i, (id, { atlas }) => atlas.findPlace(id) !== undefined],
   [/country$/i, (code, { atlas }) => atlas.findCountry(code) !== undefined],
   [/dates?$/i, (date, { calendar }) => calendar.all.includes(date)],
 ];

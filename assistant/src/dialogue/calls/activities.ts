@@ -3,6 +3,7 @@ import { foldText } from '@daymark/core/text';
 import type { Anchor } from '../../tools/arguments';
 import type { Activity } from '../../tools/edits/editCall';
 import type { Mention } from '../../understanding/entities/entity';
+import { cueOf } from '../../understanding/model/cues';
 import { foremost, mentionsOf, type Request, says } from '../../understanding/request';
 import { phrases } from '../../understanding/text/phrases';
 import { capitalise } from '../../wording/sentences';
@@ -46,7 +47,19 @@ export function activitiesAsked(request: Request, scene: Scene, taken: Mention[]
   const named = venues.filter(({ type }) => type !== 'area' || !(own ?? food ?? kinds[0]));
   if (named.length > 0)
     return named.map((mention) => ({ is: 'venue', venueId: onlyVenue(mention, scene) }));
-  if (own) return [own];
+  // The tagger sometimes marks a stray word, so a phrase outranks a known food or kind only if it includes it.
+  const known = food ?? kinds[0];
+  const title = foldText(request.phrase ?? '');
+  if (
+    own &&
+    (!known ||
+      known.rank > 0 ||
+      title.includes(known.words) ||
+      title.split(' ').some((word) => cueOf(word) === '#event') ||
+      MEALS.test(title) ||
+      RESTS.test(title))
+  )
+    return [own];
   if (food) return [{ is: 'food', ...foodAsked(free) }];
   const kind = kindAsked(
     free,

@@ -61,7 +61,9 @@ function placeActivity(activity: Activity, request: Request, scene: Scene): Edit
   const asMeal =
     activity.is === 'kind' ? undefined : mentionsOf(request, 'meal').find(isSubject)?.meal;
 
-  const days = foremost(daysAsked(request)).filter((day) => !isAnyDay(day, scene) && !day.offset);
+  const days = foremost(daysAsked(request)).filter(
+    (day) => day.dates.length > 1 && !isAnyDay(day, scene),
+  );
   const dates = days.length === 1 ? days.flatMap((day) => tripDates(day, scene)) : [when.date];
   return dates.map((date) => {
     // A time or a meal is no use without its day, whereas "add the zoo" can go wherever it fits.

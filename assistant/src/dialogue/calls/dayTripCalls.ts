@@ -37,6 +37,10 @@ export function dayTripCalls(request: Request, scene: Scene): EditCall[] {
     {
       tool: 'dayTrip',
       placeId,
+      fromPlaceId: nearestPlaceId(
+        mentionsOf(request, 'here').flatMap((stop) => stop.anchors),
+        scene,
+      ),
       kind: placeId ? undefined : mentionsOf(request, 'kind')[0]?.kind,
       date,
     },

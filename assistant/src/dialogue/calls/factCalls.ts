@@ -46,6 +46,13 @@ export function passportTold(request: Request, scene: Scene): string | undefined
 
 /** Between two places of the trip's. Any other way is a matter of general advice. */
 export function routeCall(request: Request, scene: Scene): AnswerCall {
+  const [origin, destination] = mentionsOf(request, 'here').flatMap(({ anchors }) =>
+    anchors.slice(0, 1),
+  );
+  if (origin && destination && scene.trip.stops.length > 1)
+    return says(request, ['to @here from @here'])
+      ? { tool: 'route', from: destination, to: origin }
+      : { tool: 'route', from: origin, to: destination };
   const mentioned = request.mentions.filter(
     (each) =>
       placesMentioned(request).includes(each) &&

@@ -22,6 +22,9 @@ const ANY_OTHER_DAY = phrases(
 const FROM_ONE_TIME_TO_ANOTHER = phrases(
   'move, change, shift, push, switch, reschedule, moved, changed, bump',
 );
+const ONE_ITEM = phrases(
+  'sight, stop, thing, visit, activity, something, first, second, last, restaurant',
+);
 const IN_THE_TRIP = phrases('in the week, in the trip, in our stay, in the holiday');
 
 export function moveCalls(request: Request, scene: Scene): EditCall[] {
@@ -33,7 +36,12 @@ export function moveCalls(request: Request, scene: Scene): EditCall[] {
       mentionsOf(request, 'venue').length === 0;
     if (namesOuting(request) || (!meansItem && activitiesAsked(request, scene).length > 0))
       return addCalls(request, scene);
-    if (!meansItem && request.mentions.length === 2 && daysAsked(request).length === 2)
+    if (
+      !meansItem &&
+      !says(request, ONE_ITEM) &&
+      request.mentions.length === 2 &&
+      daysAsked(request).length === 2
+    )
       return exchangeCalls(request, scene);
   }
   return (

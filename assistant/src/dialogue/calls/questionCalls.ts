@@ -1,5 +1,9 @@
+import { foldText } from '@daymark/core/text';
+
 import type { QuestionIntent } from '../../understanding/intents';
-import type { Request } from '../../understanding/request';
+import { cueOf } from '../../understanding/model/cues';
+import { type Request, says } from '../../understanding/request';
+import { phrases } from '../../understanding/text/phrases';
 import type { Scene } from '../scene';
 import type { ToolCall } from '../toolCall';
 import { datesNamed } from './dates';
@@ -7,7 +11,13 @@ import { factCall, routeCall } from './factCalls';
 import { planQuestion } from './planQuestions';
 import { errandCall, foodCall, hotelCall, sightsCall } from './searchCalls';
 
+const DATE_CHANGES = phrases(
+  'change, move, extend, shorten, postpone, add, extra, another, one more',
+);
+
 export function questionCall(intent: QuestionIntent, request: Request, scene: Scene): ToolCall {
+  if (intent === 'dates' && says(request, DATE_CHANGES))
+    return { tool: 'chat', is: 'how-to-change-dates' };
   switch (intent) {
     case 'find-food':
       return foodCall(request, scene);
@@ -25,7 +35,7 @@ export function questionCall(intent: QuestionIntent, request: Request, scene: Sc
       const dates = request.mentions.flatMap((each) =>
         each.type === 'day' && !each.isOneOf ? datesNamed(each, scene) : [],
       );
-      return { tool: 'offerBooking', text: request.text, dates };
+      return { tool: 'offerBooking', text: withRepairedTransport(request), dates };
     }
     case 'weather':
     case 'packing':
@@ -52,4 +62,10 @@ export function questionCall(intent: QuestionIntent, request: Request, scene: Sc
     default:
       return planQuestion(intent, request, scene);
   }
+}
+
+/** The booking reader parses the raw text, so a transport word that was misspelt there is appended. */
+function withRepairedTransport({ text, gist }: Request): string {
+  const word = gist.split(' ').find((each) => cueOf(each) === '#ride');
+  return word && !foldText(text).includes(word) ? `${text} (${word})` : text;
 }

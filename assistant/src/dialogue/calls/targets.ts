@@ -1,20 +1,30 @@
-import { endOf, type PlanItem, startOf } from '@daymark/core/plan/item';
+import { endOf, type Meal, type PlanItem, startOf } from '@daymark/core/plan/item';
 import { toMinutes } from '@daymark/core/time/clock';
 
 import { localNow } from '../../understanding/entities/calendar';
 import type { Mention, Role } from '../../understanding/entities/entity';
 import { foremost, mentionsOf, type Request, says } from '../../understanding/request';
-import { phrases } from '../../understanding/text/phrases';
+import { phrases, phraseTable } from '../../understanding/text/phrases';
 import { dateOf, isSight, itemsOn, plannedItems, type Scene, tripToday } from '../scene';
 import { itemOptions, Unclear, whichOne } from '../unclear';
 import { dateInMind, daysAsked, tripDates } from './dates';
 import { itemsMeant, listedAt, startsIn } from './items';
-import { minutesOf, USUAL_TIMES } from './times';
+import { minutesOf, partAsked, timeAsked, USUAL_TIMES } from './times';
 
 const BYSTANDERS: Role[] = ['before', 'after', 'near', 'beside', 'except'];
 export const PRONOUNS = phrases('it, that, this, there, them, those, both, they, one');
 const PLURAL_PRONOUNS = phrases('them, those, both, they, all');
 const THE_NEXT = phrases('next stop, next sight, next one, next thing, next place');
+
+const LATEST_LUNCH = toMinutes('16:30');
+const MEAL_WORDS = phrases('restaurant, table, meal, eat, eating, feed, food');
+/** Maps a phrase to an index into a day's sights. */
+const POSITIONS = phraseTable({
+  '0': 'first, start with, starts with, begin with, begins with, opens, opener, kicks off',
+  '1': 'second',
+  '2': 'third',
+  '-1': 'last, end with, ends with, finish with, finishes with',
+});
 
 /** False for the zoo of "after the zoo" or "but keep the zoo". */
 export function isSubject({ role }: Mention): boolean {
@@ -38,11 +48,21 @@ export function subjectsOf(request: Request, scene: Scene): Mention[] {
   const named = all.filter(
     ({ type }) => type !== 'nth' || !hasName || ['exchange', 'swap'].includes(request.intent),
   );
-  return named.length > 0
-    ? named
-    : mentionsOf(request, 'kind').filter(
-        (kind) => isSubject(kind) && isDefiniteEnough(kind, request),
-      );
+  if (named.length > 0) return named;
+  const kinds = mentionsOf(request, 'kind').filter(
+    (kind) => isSubject(kind) && isDefiniteEnough(kind, request),
+  );
+  if (
+    kinds.length > 0 ||
+    request.intent === 'add' ||
+    (request.intent === 'move' && mentionsOf(request, 'venue').length > 0)
+  )
+    return kinds;
+  // In "no more walking round the zoo", the only item named is the subject despite its preposition.
+  const items = mentionsOf(request, 'item');
+  const isOverruled = ({ role }: Mention): boolean =>
+    role === 'near' || (role === 'except' && !['remove', 'swap'].includes(request.intent));
+  return items.length === 1 && scene.memory.focus.length === 0 ? items.filter(isOverruled) : [];
 }
 
 /** The items that a request is to act on. It asks if there is no telling. */
@@ -115,12 +135,25 @@ function impliedItems(request: Request, scene: Scene): PlanItem[] {
     return focus;
   }
   if (!dates) return [];
+  if (says(request, MEAL_WORDS))
+    return itemsOn(dates, scene).filter(({ meal }) => meal === inferMeal(request));
 
   const sights = itemsOn(dates, scene).filter(
     (item) => isSight(item) && isInSlot(item, request, scene),
   );
+  const index = [...POSITIONS].find(([phrase]) => says(request, [phrase]))?.[1];
+  const sightAtIndex = index === undefined ? undefined : sights.at(Number(index));
+  if (sightAtIndex) return [sightAtIndex];
   if (sights.length > 1) throw whichOne(itemOptions(sights, scene));
   return sights;
+}
+
+/** "The restaurant" means dinner, unless the time or the part of the day points to lunch. */
+function inferMeal(request: Request): Meal {
+  const time = timeAsked(request);
+  const usual = USUAL_TIMES[partAsked(request) ?? 'dinner'];
+  const minutes = time ? minutesOf(time, request, LATEST_LUNCH) : usual;
+  return minutes < LATEST_LUNCH ? 'lunch' : 'dinner';
 }
 
 function isInSlot(item: PlanItem, request: Request, scene: Scene): boolean {

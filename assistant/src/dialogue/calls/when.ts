@@ -40,11 +40,11 @@ export function whenAsked(request: Request, scene: Scene, item?: PlanItem): When
   return {
     date:
       shiftedDate(request, scene, item) ??
-      (day && tripDates(day, scene, base)[0]) ??
+      (day && resolveDate(day, request, scene, base)) ??
       (neighbour && dateOf(neighbour, scene)),
     time,
     partOfDay: time || before || after ? undefined : partAsked(request),
-    position: time || before || after ? undefined : positionAsked(request),
+    position: time || before || after || item?.meal ? undefined : positionAsked(request),
     beforeItemId: before?.id,
     afterItemId: after?.id,
   };
@@ -81,6 +81,24 @@ function destinationDay(
   );
   const own = foremost(elsewhere);
   return own.findLast(({ role }) => role === 'to') ?? own.at(-1);
+}
+
+/** "After Tuesday" resolves to Wednesday and "before Friday" to Thursday, but "not before Friday" to Friday. */
+function resolveDate(
+  day: Mention<'day'>,
+  request: Request,
+  scene: Scene,
+  base?: CalendarDate,
+): CalendarDate | undefined {
+  const [date] = tripDates(day, scene, base);
+  const isExclusiveBound =
+    (day.role === 'after' || day.role === 'before') &&
+    !says(
+      request,
+      ['not', 'or', 'no'].map((word) => `${word} ${day.role} @day`),
+    ) &&
+    !says(request, phrases('@day s, @day @meal, @day @part'));
+  return date && isExclusiveBound ? addDays(date, day.role === 'after' ? 1 : -1) : date;
 }
 
 /** "A day later", "two days before". */

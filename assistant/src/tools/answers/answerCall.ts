@@ -110,6 +110,7 @@ export const answerCallSchema = z.discriminatedUnion('tool', [
       'identity',
       'abilities',
       'how-undo-works',
+      'how-to-change-dates',
       'out-of-scope',
     ]),
   }),

@@ -45,6 +45,10 @@ export function chat(situation: Situation, { is }: CallOf<'chat'>): Said {
       return {
         text: 'I show you every change first, and nothing happens until you tap Apply. After that, tap Undo on the same card or say “undo that”.',
       };
+    case 'how-to-change-dates':
+      return {
+        text: "I can't change the dates from here. Open this trip's menu and choose Change dates, and the plan will follow.",
+      };
     case 'out-of-scope':
       return {
         text: `That's not something I can help with. I can change your plan, find places and answer questions about your trip to ${name}.`,

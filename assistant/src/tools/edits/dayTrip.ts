@@ -27,7 +27,7 @@ export function dayTrip(
 ): Outcome {
   const named = dayAt(draft, asked.date);
   const free = openDays(draft)
-    .filter((day) => !journeysOf(day))
+    .filter((day) => !journeysOf(day) && (!asked.fromPlaceId || day.placeId === asked.fromPlaceId))
     .flatMap((day) => wholeDayOf(draft, day) ?? []);
   const towns = named ? [wholeDayOf(draft, named) ?? []].flat() : free;
   const [first] = towns;

@@ -90,6 +90,8 @@ export const editCallSchema = z.discriminatedUnion('tool', [
     tool: z.literal('dayTrip'),
     dayTripId: z.string().optional(),
     placeId: z.string().optional(),
+    /** The stop to set out from, on a trip with several. */
+    fromPlaceId: z.string().optional(),
     kind: sightKindSchema.optional(),
     date: calendarDateSchema.optional(),
   }),

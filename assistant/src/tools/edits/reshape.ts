@@ -5,6 +5,7 @@ import type { Asked, Reshaping } from './editCall';
 import { changeCharacter } from './reshapes/character';
 import { clearTime, startEarly } from './reshapes/hours';
 import { fillUp, slowDown } from './reshapes/pace';
+import { reduceCost } from './reshapes/reduceCost';
 
 export function reshape(draft: Draft, { dates, reshaping }: Asked<'reshape'>): Outcome {
   const days = openDays(draft).filter(({ date }) => dates.includes(date));
@@ -25,6 +26,8 @@ function reshapeDays(draft: Draft, days: Day[], reshaping: Reshaping): Outcome {
       return fillUp(draft, days);
     case 'more-of':
       return fillUp(draft, days, reshaping.kind);
+    case 'cheaper':
+      return reduceCost(draft, days);
     case 'early-start':
       return startEarly(draft, days, reshaping.time);
     case 'late-start':

@@ -6,11 +6,12 @@ import { sayDay } from '../../wording/days';
 import { add } from './add';
 import { cancelDayTrip } from './cancelDayTrip';
 import { dayTrip } from './dayTrip';
-import { dayAt, type Draft, isPastDay, itemById, type Outcome } from './draft/draft';
+import { dayAt, dayOf, type Draft, isPastDay, itemById, type Outcome } from './draft/draft';
 import { isOver } from './draft/items';
-import type { EditCall } from './editCall';
+import type { EditCall, When } from './editCall';
 import { exchangeDays } from './exchangeDays';
 import { exchangeItems } from './exchangeItems';
+import { dayNamed } from './fitting/placeItem';
 import { keep } from './keep';
 import { move } from './move';
 import { note } from './note';
@@ -60,6 +61,8 @@ function runOnItem(draft: Draft, call: Extract<EditCall, { itemId: string }>): O
     return { draft, text: '' };
   if (!item || !other) return { draft, text: NOT_IN_PLAN };
   if (call.tool === 'note') return note(draft, item, call);
+  if (call.tool === 'move' && isMissedSight(draft, item, call.when))
+    return move(draft, item, call.when);
   const objection = objectToItem(draft, item) ?? objectToItem(draft, other);
   if (objection) return { draft, text: objection };
   switch (call.tool) {
@@ -76,6 +79,12 @@ function runOnItem(draft: Draft, call: Extract<EditCall, { itemId: string }>): O
     case 'exchangeItems':
       return exchangeItems(draft, item, other);
   }
+}
+
+/** A sight whose time has passed can still move to a day that has not. */
+function isMissedSight(draft: Draft, item: PlanItem, when: When): boolean {
+  const day = dayNamed(draft, when) ?? dayOf(draft, item);
+  return item.kind === 'sight' && !item.dayTrip && isOver(draft, item) && !isPastDay(draft, day);
 }
 
 function datesIn(call: EditCall): CalendarDate[] {

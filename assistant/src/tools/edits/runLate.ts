@@ -6,8 +6,16 @@ import { DAY } from '@daymark/planner/tuning';
 
 import { sentences } from '../../wording/sentences';
 import { sayDuration } from '../../wording/times';
-import { dayAt, type Draft, itemById, type Outcome, withClearing, withHold } from './draft/draft';
-import { isAppointment, isOver, isPause, lasting, withItem } from './draft/items';
+import {
+  dayAt,
+  dayOf,
+  type Draft,
+  itemById,
+  type Outcome,
+  withClearing,
+  withHold,
+} from './draft/draft';
+import { isAppointment, isOver, isPause, lasting, withItem, without } from './draft/items';
 import type { Asked } from './editCall';
 import { fitFirmly } from './fitting/fitDay';
 import { settle } from './fitting/settle';
@@ -63,9 +71,14 @@ export function runLate(draft: Draft, { minutes }: Asked<'runLate'>): Outcome {
   const first = dayAt(caughtUp, day.date)?.items.find(
     (item) => !isPause(item) && startOf(item) >= readyAt,
   );
+  // The time lost to the delay is not free time, so it gets no break.
+  const breaksInDelay = dayOf(caughtUp, next).items.filter(
+    (item) => isPause(item) && startOf(item) < readyAt && !isOver(behind, item),
+  );
+  const result = without(caughtUp, breaksInDelay);
   return {
     draft: {
-      ...(first && itemById(draft, first.id) ? withHold(caughtUp, first.id) : caughtUp),
+      ...(first && itemById(draft, first.id) ? withHold(result, first.id) : result),
       present,
     },
     text: sentences(

@@ -10,6 +10,7 @@ import { hasCommand } from './stance';
 export type Clause = { range: Range; guesses: Guess[]; isGapped?: boolean };
 
 const LIKELY = 0.55;
+const PROBABLE = 0.7;
 const SURE = 0.85;
 const CERTAIN = 0.95;
 /** Past this, a message is a story or a paste, and is read as one. */
@@ -72,6 +73,10 @@ function asksForEdit(message: Message, clause: Clause): boolean {
     !symbols.includes('@venue') &&
     !symbols.includes('@time');
   const isOfThing = message.isAbout(clause.range, [...PLANNED, '@venue']);
+  // Without a verb, a comment on a sight or a day is easily taken for a removal or a reshape.
+  const mayBeComment =
+    ['remove', ...DAY_EDITS].includes(best.intent) && !clause.isGapped && !hasCommand(symbols);
+  if (mayBeComment) return best.chance > PROBABLE;
   return (
     best.chance + (isOfThing && next && isEdit(next.intent) ? next.chance : 0) >
     (isBareAdd ? CERTAIN : LIKELY)
@@ -121,8 +126,11 @@ function isHeadingOf(message: Message, segment: Range, next: Range | undefined):
 function hasSubject(message: Message, segment: Range): boolean {
   if (message.isAbout(segment, SUBJECTS)) return true;
   const symbols = message.symbols(segment);
-  if (symbols.includes('@day') && message.chance(segment, [...DAY_EDITS, 'keep']) > LIKELY)
-    return true;
+  // "That day" refers back to the previous segment, so it is not a new subject.
+  const namesDay = message.terms
+    .slice(...segment)
+    .some(({ entity }) => entity?.type === 'day' && entity.offset !== 0);
+  if (namesDay && message.chance(segment, [...DAY_EDITS, 'keep']) > LIKELY) return true;
   if (isFragment(symbols))
     return (
       symbols.includes('@day') &&
@@ -158,6 +166,17 @@ function isOneRequest(message: Message, first: Range, second: Range): boolean {
     !message.isAbout(both, PLANNED);
   const newThings = message.symbols(both).filter((symbol) => symbol === '@venue').length;
   if (!message.isAbout(both, SUBJECTS) && message.chance(both, ['exchange']) > LIKELY) return true;
+  // "She is only free on Tuesday, so move the zoo there": the day is the destination of the move.
+  const isDestinationOf = (day: Range, move: Range): boolean =>
+    hasOwnTime(day) &&
+    !message.isAbout(day, SUBJECTS) &&
+    message.isAbout(move, PLANNED) &&
+    !hasOwnTime(move);
+  if (
+    (isDestinationOf(first, second) || isDestinationOf(second, first)) &&
+    message.chance(both, ['move']) > PROBABLE
+  )
+    return true;
   const keepsFirst = message.chance(first, ['shorter', 'longer', 'length', 'move']) > SURE;
   if (
     isSwap &&

@@ -3,6 +3,7 @@ import { roleAfter } from '../entities/roles';
 import type { Intent } from '../intents';
 import { type Input, toInputs } from '../model/features';
 import { classify, type Guess, type Model } from '../model/model';
+import { weighByEntities } from './evidence';
 import { phraseIn } from './phrase';
 import { type Range, splitSegments } from './segments';
 import { weighByStance } from './stance';
@@ -28,7 +29,10 @@ export class Message {
     const guesses =
       this.guessed.get(range.join()) ??
       weighByStance(
-        classify(this.model.classifier, this.inputs.slice(...range)),
+        weighByEntities(
+          classify(this.model.classifier, this.inputs.slice(...range)),
+          this.symbols(range),
+        ),
         this.segmentsIn(range).map((segment) => this.symbols(segment)),
       );
     this.guessed.set(range.join(), guesses);

@@ -30,7 +30,12 @@ const SIGHT_NOUNS = phrases(
 const SIGHT_PLURALS = phrases(
   'sights, sites, stops, visits, things, activities, attractions, items, places',
 );
-const CHOICE_NOUNS = phrases('one, option, suggestion, choice, result, restaurant, idea, card');
+const CHOICE_NOUNS = phrases(
+  'one, option, suggestion, choice, result, restaurant, idea, card, pick, recommendation, listing',
+);
+const WORDS_AFTER_CHOICE = phrases(
+  'for, please, on, to, sounds, looks, seems, will, would, is, it, works, then, as, in, at, of those, of them, of these, you',
+);
 const CURRENCY_SIGNS = phrases('€, $, £, ¥');
 
 export const CURRENCIES =
@@ -40,6 +45,12 @@ export const CURRENCIES =
 
 /** "45 minutes", "an hour and a half", "2h30". */
 export function findLength(cursor: Cursor): Entity | undefined {
+  // In "this hour" and "what hour", the word means a time of day.
+  if (
+    cursor.peek() === 'hour' &&
+    ['this', 'that', 'what', 'which', 'the', 'ungodly', 'rush', 'happy'].includes(cursor.peek(-1))
+  )
+    return undefined;
   const amount =
     cursor.lookUp(SET_LENGTHS, 5) ?? cursor.attempt(takeFigureLength) ?? takeCountedLength(cursor);
   return amount === undefined ? undefined : { type: 'minutes', amount: Math.round(amount) };
@@ -80,7 +91,7 @@ export function findPosition(cursor: Cursor): Entity | undefined {
   if (cursor.take(SIGHT_NOUNS)) return { type: 'nth', index };
   const standsAlone =
     (isDefinite || cursor.tokens.length === 1) &&
-    (!isWord(cursor.peek()) || cursor.sees(['for', 'please', 'on', 'to', 'sounds', 'looks']));
+    (!isWord(cursor.peek()) || cursor.sees(WORDS_AFTER_CHOICE));
   return cursor.take(CHOICE_NOUNS) || standsAlone ? { type: 'choice', index } : undefined;
 }
 

@@ -16,7 +16,7 @@ const COMMON_RANK = 8000;
 const FUNCTION_WORD_RANK = 150;
 const JOINERS = new Set(phrases('of, the, de, du, des, di, del, della, dei, da, do, la, le, s'));
 const INDEFINITE = phrases('a, an, some, any, another');
-const STAY_OWNERS = phrases('the, our, my');
+const STAY_OWNERS = phrases('the, our, my, this');
 const STAY_NOUNS = phrases('hotel, hostel, apartment, airbnb, accommodation, flat, lodging');
 const STAY_PHRASES = phrases(
   'where we are staying, where i am staying, where we stay, the place we are staying, our place',

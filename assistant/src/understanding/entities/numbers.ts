@@ -52,6 +52,11 @@ const LAST_BUT_ONE = phrases(
 export function takeIndex(cursor: Cursor): number | undefined {
   if (cursor.take(LAST_BUT_ONE)) return -2;
   if (cursor.take(['last', 'final'])) return -1;
+  const isOfSight = ['sight', 'stop', 'attraction', 'activity', 'visit', 'item'].includes(
+    cursor.peek(1),
+  );
+  if (isOfSight && cursor.take(['opening', 'earliest', 'initial'])) return 0;
+  if (isOfSight && cursor.take(['closing'])) return -1;
   const ordinal = takeOrdinal(cursor);
   return ordinal ? ordinal - 1 : undefined;
 }

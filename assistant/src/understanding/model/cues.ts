@@ -6,23 +6,24 @@ import { phraseTable } from '../text/phrases';
  */
 const CUES = phraseTable({
   remove: `remove, delete, drop, cancel, skip, ditch, scrap, axe, bin, nix, kill, lose, dump, erase, omit, exclude, eliminate, yeet, nuke,
-    trash, junk, zap, rid, strike, scrub, abandon, forgo, unschedule, toss, veto, purge, cull, boot, shelve, jettison, bail, sack, banish`,
+    trash, junk, zap, rid, strike, scrub, abandon, forgo, unschedule, toss, veto, purge, cull, boot, shelve, jettison, bail, sack, banish,
+    descope, deprioritise, deprioritize, chop, scratch, discard, expunge, excise, withdraw, annul, suppress, obliterate, evict, eject, unbook, dispense, forego, retire, strip`,
   add: 'add, include, insert, squeeze, fit, pencil, incorporate, sneak, wedge, tack, append, shoehorn, weave, slip',
   put: 'put, stick, pop, throw, chuck, bung, plonk, whack, slap, schedule',
   move: 'move, shift, reschedule, bump, transfer, shunt, slide, relocate, punt, drag, shove, retime, nudge, push, shuffle, reassign, scoot, migrate',
   delay: 'postpone, delay, defer',
-  swap: 'swap, replace, switch, substitute, sub, trade, exchange, replacement, swop, alternative',
+  swap: 'swap, replace, switch, substitute, sub, trade, exchange, replacement, swop, alternative, backfill, supersede, substitution',
   flip: 'flip, reverse, invert, interchange, transpose, versa',
-  instead: 'instead, rather, lieu, prefer',
+  instead: 'instead, rather, lieu, prefer, stead, favour, favor',
   extend: 'extend, lengthen, prolong, stretch, expand, longer, linger, dawdle, savour',
   shorten:
     'shorten, trim, shrink, condense, compress, curtail, halve, shorter, quicker, shave, truncate',
   keep: 'keep, stay, remain, retain, untouched, unchanged, preserve',
   want: 'want, need, wish, fancy, keen, dying, desperate, eager',
-  dislike: 'hate, dislike, detest, loathe, despise',
-  bad: 'boring, dull, awful, overrated, rubbish, terrible, lame, overpriced, trap, waste, tacky, pointless, tedious, naff, crap, garbage, suck, overhyped, snooze, horrible, dreadful',
+  dislike: 'hate, dislike, detest, loathe, despise, dread, abhor, refuse, resent',
+  bad: 'boring, dull, awful, overrated, rubbish, terrible, lame, overpriced, trap, waste, tacky, pointless, tedious, naff, crap, garbage, suck, overhyped, snooze, horrible, dreadful, ghastly, dreary, grim, cringe, mid, meh, gross, hideous, miserable, nightmare, torture, bore, ripoff, depressing, useless, stupid, dumb, ugly, underwhelming, uninteresting, ick, yawn, horrid, dire, cheesy, touristy',
   good: 'great, perfect, lovely, brilliant, awesome, wonderful, fantastic, amazing, excellent, superb, fab',
-  full: 'busy, packed, hectic, crammed, intense, ambitious, exhausting, overloaded, rammed, brutal, relentless, overwhelming, overstuffed, gruelling, frantic, manic, overbooked, punishing',
+  full: 'busy, packed, hectic, crammed, intense, ambitious, exhausting, overloaded, rammed, brutal, relentless, overwhelming, overstuffed, gruelling, frantic, manic, overbooked, punishing, marathon, slog, insane, tiring, strenuous, dense, jammed, overscheduled, oversubscribed, stacked, grueling, knackering',
   ease: 'lighter, easier, slower, calmer, gentler, relaxed, chill, leisurely, lazy, mellow, lighten, ease, gentle, calm, restful, unhurried',
   sparse: 'empty, sparse, bare, thin, skimpy, underfilled, barren',
   fill: 'fill, busier, fuller, cram, beef, bulk, load, flesh',
@@ -41,11 +42,24 @@ const CUES = phraseTable({
   vaccine: 'vaccine, vaccination, vaccinated, shot, jab, immunisation, immunization, inoculation',
   tip: 'tip, gratuity',
   danger:
-    'safe, safety, dangerous, unsafe, crime, pickpocket, scam, advisory, theft, thieves, mugged',
+    'safe, safety, dangerous, unsafe, crime, pickpocket, scam, advisory, theft, thieves, mugged, thief, robbed, robbery, stolen, steal, pinched, nicked, snatched, sketchy, dodgy, emergency, ambulance, police',
   suppose:
     'hypothetically, hypothetical, theoretically, theory, suppose, supposing, curiosity, curious',
   event:
     'class, lesson, workshop, course, masterclass, tasting, tour, ceremony, appointment, meeting, concert, gig, match, session, crawl, recital, performance, festival, experience',
+  must: 'must, should, ought, shall',
+  tired:
+    'tired, exhausted, knackered, shattered, wrecked, hungover, jetlagged, drained, weary, pooped, cranky',
+  clothes:
+    'cardigan, jumper, sweater, hoodie, coat, jacket, fleece, raincoat, sandals, boots, scarf, anorak, layers, clothes, outfit, sleeves',
+  temperature:
+    'warm, cold, hot, chilly, freezing, humid, muggy, nippy, mild, sunny, sweltering, boiling',
+  relative:
+    'wife, husband, partner, mum, mom, dad, mother, father, sister, brother, girlfriend, boyfriend, hubby, fiance, fiancee, aunt, uncle, cousin, grandma, grandpa, nan, spouse, colleague, boss, roommate, neighbour, friend',
+  sight: 'sight, attraction, activity, site',
+  plan: 'itinerary, agenda, programme, program, calendar, timetable, lineup, docket, diary',
+  nap: 'nap, siesta, doze, kip, breather',
+  suggest: 'recommend, suggest, recommendation, suggestion, shortlist, option, idea',
   wrong: 'wrong, disagree, nonsense, mistaken',
 });
 

@@ -25,7 +25,9 @@ const STEM_LENGTH = 5;
 const HALF_WEIGHT_RANK = 300;
 const MOST_SKIPPED = 3;
 /** Seeds that keep different features of the same word in different hash buckets. */
-const NAMESPACE = { types: 1, stem: 2, skipGram: 3, negated: 4, word: 5, cue: 6 };
+const NAMESPACE = { types: 1, stem: 2, skipGram: 3, negated: 4, word: 5, cue: 6, signature: 7 };
+/** Each word is also paired with the subset of these types that its clause has. */
+const KEY_TYPES = phrases('@item, @venue, @day, @time');
 /** Offsets from a term. The symbols at each list of offsets make one feature. */
 const TAGGER_WINDOWS = [
   [],
@@ -74,6 +76,7 @@ export function clauseFeatures(inputs: readonly Input[]): Features {
     .sort()
     .map(hashText);
   const hashes = new Set([types.reduce(hashPair, NAMESPACE.types)]);
+  const signature = hashText(KEY_TYPES.filter((type) => symbols.includes(type)).join());
   let isNegated = false;
   symbols.forEach((symbol, i) => {
     const unigram = unigrams[i] ?? 0;
@@ -85,6 +88,7 @@ export function clauseFeatures(inputs: readonly Input[]): Features {
     hashes.add(hashPair(NAMESPACE.stem, hashText(symbol.slice(0, STEM_LENGTH))));
     for (const later of unigrams.slice(i + 1, i + 2 + MOST_SKIPPED))
       hashes.add(hashPair(NAMESPACE.skipGram, hashPair(unigram, later)));
+    hashes.add(hashPair(NAMESPACE.signature, hashPair(signature, unigram)));
     if (isNegated) hashes.add(hashPair(NAMESPACE.negated, unigram));
     isNegated = NEGATORS.has(symbol) || (isNegated && symbol !== PAUSE && symbol !== 'but');
   });

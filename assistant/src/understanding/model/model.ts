@@ -6,23 +6,18 @@ import { type Intent, INTENTS } from '../intents';
 import { softmax } from './algebra';
 import { clauseFeatures, type Input, termFeatures, trimmed } from './features';
 import { type LinearModel, scoreLinear } from './linear';
-import { activate, type Network, scorePeaks } from './network';
 import { Vocabulary, type VocabularyData } from './vocabulary';
 
 export const MODEL_FILE = 'understanding.bin';
 
-/** Two models that vote. Their shares are fitted on held-out examples, so that 0.9 is right nine times in ten. */
-export type Classifier = {
-  linear: LinearModel;
-  network: Network;
-  shares: [linear: number, network: number];
-};
+/** Divides the scores. Training samples are easier than real messages, so raw scores are overconfident. */
+const TEMPERATURE = 1.25;
 
 /** What the build writes, in V8's own format, which loads typed arrays unparsed. */
 export type ModelFile = {
   intents: Intent[];
   vocabulary: VocabularyData;
-  classifier: Classifier;
+  classifier: LinearModel;
   tagger: LinearModel;
 };
 
@@ -39,27 +34,11 @@ export function loadModel(dir: string): Model {
   return { vocabulary: new Vocabulary(vocabulary), classifier, tagger };
 }
 
-export function scoreBoth(
-  { linear, network }: Omit<Classifier, 'shares'>,
-  inputs: readonly Input[],
-): [Float32Array, Float32Array] {
-  const clause = trimmed(inputs);
-  return [
-    scoreLinear(linear, clauseFeatures(clause)),
-    scorePeaks(network, activate(network, clause).peaks),
-  ];
-}
-
-export function vote(
-  [linear, network]: [Float32Array, Float32Array],
-  shares: Classifier['shares'],
-): Float32Array {
-  return softmax(linear.map((score, i) => score * shares[0] + (network[i] ?? 0) * shares[1]));
-}
-
 /** Every intent, the likeliest first. */
-export function classify(classifier: Classifier, inputs: readonly Input[]): Guess[] {
-  const chances = vote(scoreBoth(classifier, inputs), classifier.shares);
+export function classify(classifier: LinearModel, inputs: readonly Input[]): Guess[] {
+  const chances = softmax(
+    scoreLinear(classifier, clauseFeatures(trimmed(inputs))).map((score) => score / TEMPERATURE),
+  );
   return INTENTS.map((intent, i) => ({ intent, chance: chances[i] ?? 0 })).sort(
     (a, b) => b.chance - a.chance,
   );

@@ -8,6 +8,7 @@ export type Token = { word: string; typed: string; start: number; end: number };
 
 const PIECE = new RegExp(
   [
+    String.raw`\b(?:full stop|(?:question|exclamation) (?:mark|point)|new (?:line|paragraph)|b ?& ?bs?)\b`,
     String.raw`\d{4}-\d\d-\d\d`,
     String.raw`\d{1,2}/\d{1,2}(?:/\d{2,4})?`,
     String.raw`\d+(?:st|nd|rd|th)\b`,

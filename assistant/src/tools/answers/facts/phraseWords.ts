@@ -74,7 +74,15 @@ export function wordsToTranslate(question: string, names: string[]): string | un
 
 /** A phrase is offered only if it says all that was asked, so "I hate beer" finds nothing. */
 export function phrasesFor(words: string): PhraseId[] {
-  const whole = phraseFor(words);
+  // "Thank you to the waiter": the words after the phrase say who it is for, or when.
+  const whole =
+    phraseFor(words) ??
+    phraseFor(
+      words.replace(
+        / (?:to|when|in|at|like|so|without|people|properly|politely|correctly|here|again|lol)\b.*/,
+        '',
+      ),
+    );
   if (whole) return [whole];
   const parts = words.split(/ (?:and|or) /).map(phraseFor);
   return parts.every((id) => id !== undefined) ? parts : [];

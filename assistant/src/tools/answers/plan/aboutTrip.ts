@@ -1,8 +1,9 @@
 import { type Day, everyDay } from '@daymark/core/plan/day';
 import { endOf, startOf } from '@daymark/core/plan/item';
 import { approachesOf } from '@daymark/core/plan/legs';
-import { daysBetween } from '@daymark/core/time/dates';
+import { addDays, daysBetween } from '@daymark/core/time/dates';
 import { daysUntil, findNextItem } from '@daymark/core/trips/timeline';
+import { sumOf } from '@daymark/planner/collections';
 
 import type { Situation } from '../../../situation';
 import { sayDay } from '../../../wording/days';
@@ -80,13 +81,18 @@ function sayOverview({ trip }: Situation): string {
 function sayDates({ trip, now }: Situation): string {
   const { startDate, endDate, stops, timeZone } = trip;
   const nights = daysBetween(startDate, endDate);
+  const getArrivalDate = (stopIndex: number): string =>
+    addDays(
+      startDate,
+      sumOf(stops.slice(0, stopIndex), (stop) => stop.nights),
+    );
   const wait = daysUntil({ date: startDate, timeZone }, now);
   return sentences(
     nights === 0
       ? `It's one day, ${sayDay(startDate)}`
       : `You arrive on ${sayDay(startDate)} and leave on ${sayDay(endDate)}, which is ${sayCount(nights, 'night')}`,
     stops.length > 1 &&
-      `That's ${sayList(stops.map((stop) => `${stop.nights} in ${stop.place.name}`))}`,
+      `That's ${sayList(stops.map((stop, index) => `${stop.nights} in ${stop.place.name} from ${sayDay(getArrivalDate(index))}`))}`,
     wait > 0 && `The trip starts ${wait === 1 ? 'tomorrow' : `in ${wait} days`}`,
   );
 }

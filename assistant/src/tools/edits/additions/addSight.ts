@@ -14,10 +14,10 @@ import { put, type Slot } from './put';
 export function addSight(draft: Draft, sight: Sight, slot: Slot): Outcome {
   const { when, minutes, replaced } = slot;
   const planned = itemsOf(draft).find(({ sightId }) => sightId === sight.id);
-  if (planned && isOver(draft, planned))
+  if (planned && isOver(draft, planned) && (replaced || !when.date))
     return {
       draft,
-      text: `${sayItem(planned)} was already on ${saySlot(draft, planned)}. If you missed it, move it in the Plan tab`,
+      text: `${sayItem(planned)} was already on ${saySlot(draft, planned)}. If you missed it, tell me which day to move it to`,
     };
   if (planned && !replaced && Object.values(when).some(Boolean)) return move(draft, planned, when);
   if (planned && (replaced ?? planned) === planned && !draft.displaced.includes(planned))

@@ -2,7 +2,7 @@ import { openSpansOn } from '@daymark/core/places/hours';
 import type { Day } from '@daymark/core/plan/day';
 import { durationOf, endOf, type PlanItem } from '@daymark/core/plan/item';
 import { isEssential, renownOf } from '@daymark/planner/choosing/worth';
-import { sumOf } from '@daymark/planner/collections';
+import { bestOf, sumOf } from '@daymark/planner/collections';
 import { isSubstance } from '@daymark/planner/repair/itemKinds';
 import type { Outing } from '@daymark/planner/setting/locale';
 import { midSentence } from '@daymark/planner/wording/phrases';
@@ -56,7 +56,13 @@ export function goOut(draft: Draft, day: Day, outing: Outing, sightId?: string):
   const away = refill({ ...draft, setting, shapedDayIds: [...draft.shapedDayIds, day.id] }, day, {
     staying,
     outing,
-    sightId,
+    // As a pick, the main sight may be shortened to fit between two long journeys.
+    sightId:
+      sightId ??
+      bestOf(
+        outing.sights.filter((sight) => !shut.includes(sight)),
+        renownOf,
+      )?.id,
   });
   if (!away)
     return refuse(

@@ -16,7 +16,11 @@ type Change = { old: PlanItem; item: PlanItem };
 export function sayKnockOns(draft: Draft, pushedOut: PlanItem[]): string {
   const planned = draft.days.flatMap(({ items }) => items);
   const rehomed = planned.filter((item) => pushedOut.some(({ id }) => id === item.id));
-  const dropped = pushedOut.filter((item) => !rehomed.some(({ id }) => id === item.id));
+  // An outline's generic ideas appear on the preview card, and are not worth naming in the text.
+  const dropped = pushedOut.filter(
+    (item) =>
+      (item.sightId || item.origin === 'traveller') && !rehomed.some(({ id }) => id === item.id),
+  );
   const changes = planned.flatMap((item): Change | [] => {
     const old = draft.originals.get(item.id);
     return old?.dayId === item.dayId && isSubstance(item) ? { old, item } : [];
@@ -26,7 +30,18 @@ export function sayKnockOns(draft: Draft, pushedOut: PlanItem[]): string {
     (item, index) =>
       `${sayItem(item)} ${index === 0 ? 'moves ' : ''}to ${sayDate(draft, dayOf(draft, item))}`,
   );
-  const details = changes.flatMap((change) => sayDetail(draft, change) ?? []);
+  const changedDayIds = new Set(
+    planned
+      .filter((item) => draft.holds.has(item.id) || rehomed.includes(item))
+      .map(({ dayId }) => dayId),
+  );
+  const details = changes.flatMap((change) => {
+    const detail = sayDetail(draft, change);
+    if (!detail) return [];
+    return changedDayIds.size > 1
+      ? `${detail} on ${sayDate(draft, dayOf(draft, change.item))}`
+      : detail;
+  });
   const shifted = changes.filter(
     (change) =>
       !draft.holds.has(change.item.id) && shiftOf(change) > 0 && !sayDetail(draft, change),

@@ -1,0 +1,49 @@
+import type { Intent } from '../intents';
+import { type Guess, reweigh } from '../model/model';
+import { phrases } from '../text/phrases';
+
+/** A rule applies when a clause has one of the symbols of `when` and none of those of `unless`. */
+type Rule = { intents: Intent[]; when?: string[]; unless?: string[]; weight: number };
+
+const RULES: Rule[] = [
+  { intents: ['none-of', 'fewer-of', 'more-of'], unless: ['@kind'], weight: 0.1 },
+  {
+    intents: ['length'],
+    unless: phrases('@minutes, until, long, length, duration, by, @number'),
+    weight: 0.1,
+  },
+  {
+    intents: ['longer', 'shorter', 'length', 'earlier', 'later'],
+    when: ['@venue'],
+    unless: ['@item'],
+    weight: 0.1,
+  },
+  { intents: ['remove'], when: ['@venue'], weight: 0.3 },
+  {
+    intents: ['plan-around'],
+    unless: phrases('@venue, @item, @outing, pick, picks, picker, choose, select, list, tick'),
+    weight: 0.15,
+  },
+  {
+    intents: ['find-errand'],
+    when: phrases('@food, @diet, @meal'),
+    unless: ['@errand'],
+    weight: 0.05,
+  },
+  { intents: ['find-hotels'], when: ['@stars'], weight: 5 },
+  { intents: ['out-of-scope'], when: phrases('@item, @venue, @outing, @stay, @nth'), weight: 0.1 },
+];
+
+/** In a long message, unfamiliar words can outweigh the entities. This restores the entities' weight. */
+export function weighByEntities(guesses: Guess[], symbols: string[]): Guess[] {
+  const hasAny = (list: string[]): boolean => list.some((symbol) => symbols.includes(symbol));
+  const matching = RULES.filter(
+    ({ when, unless = [] }) => (!when || hasAny(when)) && !hasAny(unless),
+  );
+  return reweigh(guesses, (intent) =>
+    matching.reduce(
+      (product, rule) => product * (rule.intents.includes(intent) ? rule.weight : 1),
+      1,
+    ),
+  );
+}
