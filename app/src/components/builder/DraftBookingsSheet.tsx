@@ -43,6 +43,7 @@ export function DraftBookingsSheet({ draft, onChange, onOpenForm, onClose }: Pro
   function handleRemove({ id, title }: BookingRow): void {
     const { bookings, stays } = draft;
     onChange(removeBookings(draft, [id]));
+    if (rows.length === 1) onClose();
     showUndoToast(words.removed(title), () => onChange({ bookings, stays }));
   }
 

@@ -34,10 +34,10 @@ export function FitMeter({ stop, travellers, selection, count, isOnlyStop }: Pro
   const own = selection.ownSights.filter(
     ({ id, placeId }) => placeId === stop.place.id && isSelected(selection, id),
   );
-  const { text, tone, share } = describeFit(
-    pickLoad([...open, ...own], stop.nights ?? 1, travellers),
-    stop.nights,
-  );
+  const local = open.filter(({ isDayTrip }) => !isDayTrip);
+  const dayTripIds = new Set(open.filter(({ isDayTrip }) => isDayTrip).map(({ areaId }) => areaId));
+  const requiredDays = pickLoad([...local, ...own], 1, travellers) + dayTripIds.size;
+  const { text, tone, share } = describeFit(requiredDays, stop.nights);
 
   return (
     <Card className="gap-2">
@@ -65,17 +65,19 @@ export function FitMeter({ stop, travellers, selection, count, isOnlyStop }: Pro
   );
 }
 
-function describeFit(load: number, nights: number | null): Fit {
+function describeFit(requiredDays: number, nights: number | null): Fit {
   const words = pickWords.fit;
-  if (nights === null)
+  const wholeDays = Math.ceil(requiredDays);
+  if (nights === null) {
     return {
-      text: words.undated(Math.ceil(load)),
+      text: words.undated(wholeDays),
       tone: 'accent',
-      share: load / Math.max(1, Math.ceil(load)),
+      share: requiredDays / Math.max(1, wholeDays),
     };
+  }
   const days = Math.max(1, nights);
-  if (load > 1)
-    return { text: words.over(Math.ceil(load * days) - nights), tone: 'danger', share: 1 };
-  if (load > EASY_LOAD) return { text: words.nearlyFull(days), tone: 'meal', share: load };
-  return { text: load === 0 ? words.empty(days) : words.easy(days), tone: 'rest', share: load };
+  const share = requiredDays / days;
+  if (share > 1) return { text: words.over(wholeDays - nights), tone: 'danger', share: 1 };
+  if (share > EASY_LOAD) return { text: words.nearlyFull(days), tone: 'meal', share };
+  return { text: share === 0 ? words.empty(days) : words.easy(days), tone: 'rest', share };
 }

@@ -38,6 +38,9 @@ export function UnplacedPicks({ trip }: Props): ReactNode {
   const unplaced = trip.unplaced.filter(({ sightId }) => !plannedIds.has(sightId));
   if (unplaced.length === 0) return null;
   const visible = isExpanded ? unplaced : unplaced.slice(0, COLLAPSED_ROW_COUNT);
+  // An added night goes to the last stop, which may not be the stop of these picks.
+  const canAddNight =
+    trip.stops.length === 1 && daysBetween(trip.startDate, trip.endDate) < MAX_NIGHTS;
 
   async function handleChangePicks(): Promise<void> {
     if (await openPicksGate()) setSheet('picker');
@@ -69,12 +72,9 @@ export function UnplacedPicks({ trip }: Props): ReactNode {
       <View className="-m-3.5 -mt-2">
         <ActionBar
           actions={[
-            {
-              label: words.addNight,
-              icon: Moon,
-              isDisabled: daysBetween(trip.startDate, trip.endDate) >= MAX_NIGHTS,
-              onPress: () => setSheet('extra-night'),
-            },
+            ...(canAddNight
+              ? [{ label: words.addNight, icon: Moon, onPress: () => setSheet('extra-night') }]
+              : []),
             { label: words.changeDates, icon: CalendarDays, onPress: () => setSheet('dates') },
             { label: words.change, icon: MapPin, onPress: () => void handleChangePicks() },
           ]}
