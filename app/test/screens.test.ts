@@ -1,8 +1,10 @@
 // Loading the app costs seconds for each test file, so the suites of all screens share this one.
 import './screens/account';
 import './screens/assistant';
+import './screens/bookings';
 import './screens/builder';
 import './screens/explore';
 import './screens/info';
 import './screens/plan';
+import './screens/sharing';
 import './screens/trips';

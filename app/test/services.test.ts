@@ -1,4 +1,5 @@
 // One test file, for the same reason as screens.test.ts.
+import './services/bookingForm';
 import './services/chat';
 import './services/editQueue';
 import './services/format';

@@ -8,11 +8,13 @@ import { ApiError } from '@/services/api/problem';
 import { fakeAccounts } from './fakeAccounts';
 import { createFakeAttachments } from './fakeAttachments';
 import { fakeBilling } from './fakeBilling';
+import { createFakeBookings } from './fakeBookings';
 import { fakeChat } from './fakeChat';
 import { fakeCountries } from './fakeCountries';
 import { createFakeHotels } from './fakeHotels';
 import { fakePlaces } from './fakePlaces';
 import { fakePlan } from './fakePlan';
+import { createFakeSharing } from './fakeSharing';
 import { fakeSignIn } from './fakeSignIn';
 import { fakeTrips } from './fakeTrips';
 import { createWorld, refusal, type World } from './world';
@@ -40,6 +42,8 @@ export function createFakeApi(): FakeApi {
     ...fakeTrips(world),
     ...fakePlan(world),
     ...createFakeAttachments(world),
+    ...createFakeBookings(world),
+    ...createFakeSharing(world),
     ...fakeChat(world),
     ...fakeCountries,
     ...createFakeHotels(world),

@@ -52,8 +52,6 @@ export const sharedViewWords = {
   travelAndStays: 'Travel and stays',
   seeHotel: 'See rooms and prices',
   cancelled: 'This stay was cancelled.',
-  sandbox: 'Sandbox',
-  stars: (stars: number) => `${stars}-star hotel`,
   rating: (rating: number, reviewCount: number) =>
     `${rating.toFixed(1)} from ${counted(reviewCount, 'review')}`,
   unavailable: {

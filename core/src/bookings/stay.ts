@@ -51,6 +51,17 @@ export const staySchema = z.object({
 export type StayInput = z.infer<typeof stayInputSchema>;
 export type Stay = z.infer<typeof staySchema>;
 
+/** The fields that make a `StayInput` a `Stay`, apart from its ids. */
+export const BOOKED_ELSEWHERE = {
+  status: 'confirmed',
+  rooms: [],
+  hotelId: null,
+  totalPrice: null,
+  currency: null,
+  providerReservationId: null,
+  paymentId: null,
+} satisfies Partial<Stay>;
+
 /** The confirmed stay for the night that begins on a date. */
 export function stayForNight(stays: Stay[], date: CalendarDate): Stay | undefined {
   return stays.find(

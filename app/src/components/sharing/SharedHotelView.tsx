@@ -1,11 +1,10 @@
-import { AMENITY_NAMES } from '@daymark/core/hotels/amenities';
 import type { SharedHotel, SharedStay } from '@daymark/core/sharing/sharedContent';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { StayDetails } from '@/components/bookings/StayDetails';
 import { PageTitle } from '@/components/headers/PageTitle';
+import { HotelAmenities } from '@/components/hotels/HotelAmenities';
 import { HotelPhoto } from '@/components/hotels/HotelPhoto';
 import { Remark } from '@/components/text/Remark';
 import { Text } from '@/components/text/Text';
@@ -14,6 +13,7 @@ import { Chip } from '@/components/views/Chip';
 import { Notice } from '@/components/views/Notice';
 import { describeNights } from '@/lib/bookingText';
 import { dotted } from '@/words/grammar';
+import { hotelWords } from '@/words/hotels';
 import { sharedViewWords } from '@/words/sharing';
 
 /** `children` go between the hotel's name and its description. */
@@ -28,22 +28,18 @@ export function SharedHotelView({
       <PageTitle
         title={name}
         subtitle={dotted(
-          stars > 0 && sharedViewWords.stars(stars),
+          stars > 0 && hotelWords.stars(stars),
           rating !== null && sharedViewWords.rating(rating, reviewCount),
         )}
       >
-        {hotel.isSandbox && <Chip label={sharedViewWords.sandbox} tone="meal" />}
+        {hotel.isSandbox && <Chip label={hotelWords.sandbox} tone="meal" />}
       </PageTitle>
       {children}
       <Card className="gap-3">
         {!!description && <Text>{description}</Text>}
         <Remark icon={MapPin} label={areaName} text={address} />
-        <View className="flex-row flex-wrap gap-1.5">
-          {amenities.map((amenity) => (
-            <Chip key={amenity} label={AMENITY_NAMES[amenity]} />
-          ))}
-        </View>
       </Card>
+      <HotelAmenities amenities={amenities} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { Atlas } from '@daymark/atlas/atlas';
-import { MAX_STAYS_A_TRIP, type Stay } from '@daymark/core/bookings/stay';
+import { BOOKED_ELSEWHERE, MAX_STAYS_A_TRIP, type Stay } from '@daymark/core/bookings/stay';
 import { MAX_BOOKINGS_A_TRIP } from '@daymark/core/bookings/transport';
 import type { TripChange } from '@daymark/core/bookings/tripChange';
 import type { TripDetail } from '@daymark/core/trips/trip';
@@ -7,16 +7,6 @@ import { type ChangedTrip, changeTrip } from '@daymark/planner/changeTrip';
 
 import { ApiError } from '../../http/apiError';
 import { getRelocatedStops } from './relocation';
-
-const BOOKED_ELSEWHERE = {
-  status: 'confirmed',
-  rooms: [],
-  hotelId: null,
-  totalPrice: null,
-  currency: null,
-  providerReservationId: null,
-  paymentId: null,
-} satisfies Partial<Stay>;
 
 /** What a change would make of a trip, or a refusal. It stores nothing. */
 export function workOutChange(
