@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const ROOT_URL = new URL('../..', import.meta.url);
+const DEV_SERVER_ARGUMENTS = ['--import', 'tsx', 'dev/src/main.ts'];
 
 export type ServerProcess = {
   url: string;
@@ -18,17 +19,20 @@ export type ServerProcess = {
 type Child = { url: string; pid?: number; kill(signal?: NodeJS.Signals): Promise<void> };
 
 /** Runs the server of `npm start` on a free port and an empty data directory, for tests and benchmarks. */
-export async function startServerProcess(env: NodeJS.ProcessEnv = {}): Promise<ServerProcess> {
+export async function startServerProcess(
+  env: NodeJS.ProcessEnv = {},
+  nodeArguments = DEV_SERVER_ARGUMENTS,
+): Promise<ServerProcess> {
   const dataDirectory = await mkdtemp(join(tmpdir(), 'daymark-'));
   const childEnv = { ...process.env, DATA_DIR: dataDirectory, ...env };
-  let child = await spawnServer({ ...childEnv, PORT: '0' });
+  let child = await spawnServer(nodeArguments, { ...childEnv, PORT: '0' });
   const { url } = child;
   return {
     url,
     getPid: () => child.pid,
     async restart(signal) {
       await child.kill(signal);
-      child = await spawnServer({ ...childEnv, PORT: new URL(url).port });
+      child = await spawnServer(nodeArguments, { ...childEnv, PORT: new URL(url).port });
     },
     async stop() {
       await child.kill();
@@ -37,8 +41,8 @@ export async function startServerProcess(env: NodeJS.ProcessEnv = {}): Promise<S
   };
 }
 
-async function spawnServer(env: NodeJS.ProcessEnv): Promise<Child> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/src/main.ts'], {
+async function spawnServer(nodeArguments: string[], env: NodeJS.ProcessEnv): Promise<Child> {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_URL,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
