@@ -1,5 +1,4 @@
 import { staySelectionSchema } from '@daymark/core/hotels/rooms';
-import { SHARED_PATH } from '@daymark/core/sharing/shareLink';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
@@ -13,7 +12,7 @@ export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [createURL('/'), ...(serverAddress ? [serverAddress] : [])],
   // A share link has the server page's path, which is outside /app.
   getStateFromPath: (path, options) =>
-    getStateFromPath(path.startsWith(`${SHARED_PATH}/`) ? `/app${path}` : path, options),
+    getStateFromPath(path.replace(/^\/?shared\//, '/app/shared/'), options),
   config: {
     // The API owns the rest of the server's paths.
     path: 'app',
