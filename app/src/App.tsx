@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { BehindSheets } from '@/components/sheets/BehindSheets';
+import { TicketViewer } from '@/components/tickets/TicketViewer';
 import { ErrorBoundary } from '@/components/views/ErrorBoundary';
 import { ToastHost } from '@/components/views/ToastHost';
 import { fontFiles } from '@/lib/fonts';
@@ -34,6 +35,7 @@ export function App(): ReactNode {
                 <RootNavigator />
               </BehindSheets>
             </BottomSheetModalProvider>
+            <TicketViewer />
             <ToastHost />
           </ServicesProvider>
         </ErrorBoundary>

@@ -8,3 +8,5 @@ import './screens/info';
 import './screens/plan';
 import './screens/sharing';
 import './screens/trips';
+import './screens/reminders';
+import './screens/tickets';

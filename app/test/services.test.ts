@@ -7,3 +7,6 @@ import './services/http';
 import './services/session';
 import './services/store';
 import './services/tripLibrary';
+import './services/prepareFile';
+import './services/tickets';
+import './services/tripCache';

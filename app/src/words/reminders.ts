@@ -3,8 +3,8 @@ import { dotted } from './grammar';
 export const reminderWords = {
   heading: 'Notifications',
   label: 'Morning reminders',
-  detail: (time: string) => `At ${time} local time on each day of a trip`,
-  browserLimit: 'In a browser, they appear only while Daymark is open.',
+  detail: (time: string) => `${time} local time, each trip day`,
+  browserLimit: 'A browser shows them only while Daymark is open.',
   next: 'Next reminder',
   denied: 'Notifications are off, so your morning reminders can’t reach you.',
   allowInBrowser: 'Allow them in this site’s settings in your browser.',

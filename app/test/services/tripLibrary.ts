@@ -23,6 +23,7 @@ function startLibrary() {
     api: phone.api.connect(world.accessToken),
     onChange: (snapshot) => snapshots.push(snapshot),
     onRefused: () => undefined,
+    onUploadRefused: () => undefined,
   });
   return { world, trip, library, snapshots };
 }

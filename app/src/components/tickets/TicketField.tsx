@@ -1,10 +1,12 @@
+import { useSetAtom } from 'jotai';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import TicketIcon from 'lucide-react-native/icons/ticket';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, Linking, View } from 'react-native';
 
+import { viewedTicketAtom } from '@/atoms/ticketViewer';
 import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { Icon } from '@/components/views/Icon';
@@ -14,7 +16,6 @@ import { RowGroup } from '@/components/views/RowGroup';
 import { ticketWords } from '@/words/tickets';
 
 import { TicketRow } from './TicketRow';
-import { TicketViewer } from './TicketViewer';
 import { useTicketEditor } from './useTicketEditor';
 import { useTickets } from './useTickets';
 
@@ -33,7 +34,7 @@ type Props = {
 export function TicketField({ bookingId }: Props): ReactNode {
   const tickets = useTickets(bookingId);
   const editor = useTicketEditor(bookingId);
-  const [openIndex, setOpenIndex] = useState<number>();
+  const viewTicket = useSetAtom(viewedTicketAtom);
 
   return (
     <View className="gap-3">
@@ -45,7 +46,7 @@ export function TicketField({ bookingId }: Props): ReactNode {
           <TicketRow
             key={ticket.id}
             ticket={ticket}
-            onOpen={() => setOpenIndex(index)}
+            onOpen={() => viewTicket({ bookingId, index })}
             onRemove={() => editor.handleRemove(ticket)}
           />
         ))}
@@ -76,13 +77,6 @@ export function TicketField({ bookingId }: Props): ReactNode {
       {editor.errorMessages.map((message) => (
         <Notice key={message} isError message={message} />
       ))}
-      {openIndex !== undefined && (
-        <TicketViewer
-          bookingId={bookingId}
-          initialIndex={openIndex}
-          onClose={() => setOpenIndex(undefined)}
-        />
-      )}
     </View>
   );
 }

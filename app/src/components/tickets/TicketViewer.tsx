@@ -1,11 +1,13 @@
+import { useAtom } from 'jotai';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { SwipeDirection } from 'react-native-zoom-toolkit';
 
+import { type TicketSelection, viewedTicketAtom } from '@/atoms/ticketViewer';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { useSheetStack } from '@/components/sheets/useSheetStack';
 import { Text } from '@/components/text/Text';
@@ -17,22 +19,31 @@ import { TicketPage } from './TicketPage';
 import { useScannerDisplay } from './useScannerDisplay';
 import { useTickets } from './useTickets';
 
-type Props = { bookingId: string; initialIndex?: number; onClose: () => void };
+/**
+ * Shows the ticket in `viewedTicketAtom` full screen. It is mounted at the root so that it stays
+ * open at the gate when the Next card that opened it moves on to another item.
+ */
+export function TicketViewer(): ReactNode {
+  const [selection, setSelection] = useAtom(viewedTicketAtom);
+  return selection && <OpenViewer selection={selection} onChange={setSelection} />;
+}
 
-/** Shows a booking's tickets full screen, above any sheet, for as long as it is rendered. */
-export function TicketViewer({ bookingId, initialIndex = 0, onClose }: Props): ReactNode {
+type Props = { selection: TicketSelection; onChange: (selection: TicketSelection | null) => void };
+
+function OpenViewer({ selection, onChange }: Props): ReactNode {
+  const { bookingId } = selection;
   const tickets = useTickets(bookingId);
   const edges = useScreenEdges();
-  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   // As the top of the sheet stack, it stops Escape from also closing the sheet below.
   useSheetStack();
   useScannerDisplay();
 
-  const index = Math.min(selectedIndex, tickets.length - 1);
+  const index = Math.min(selection.index, tickets.length - 1);
   const ticket = tickets[index];
+  const handleClose = (): void => onChange(null);
   const handlePrevious = (): void =>
-    setSelectedIndex((index + tickets.length - 1) % tickets.length);
-  const handleNext = (): void => setSelectedIndex((index + 1) % tickets.length);
+    onChange({ bookingId, index: (index + tickets.length - 1) % tickets.length });
+  const handleNext = (): void => onChange({ bookingId, index: (index + 1) % tickets.length });
 
   function handleSwipe(direction: SwipeDirection): void {
     if (direction === 'left') handleNext();
@@ -46,7 +57,7 @@ export function TicketViewer({ bookingId, initialIndex = 0, onClose }: Props): R
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={handleClose}
     >
       {/* On Android, a modal is a separate window that needs its own gesture root. */}
       <GestureHandlerRootView>
@@ -60,7 +71,7 @@ export function TicketViewer({ bookingId, initialIndex = 0, onClose }: Props): R
           }}
         >
           <View className="flex-row items-center gap-2 px-4">
-            <RoundButton label={commonWords.close} icon={X} onPress={onClose} />
+            <RoundButton label={commonWords.close} icon={X} onPress={handleClose} />
             <View className="flex-1 px-1">
               <Text variant="heading" role="heading" numberOfLines={1}>
                 {tickets.length > 1
