@@ -5,6 +5,7 @@ import { instantAt, wallClockAt } from '../time/zones';
 import type { Trip } from './trip';
 
 const MS_A_MINUTE = 60_000;
+const TWO_DAYS_MS = 2 * 86_400_000;
 
 type Dated = Pick<Trip, 'startDate' | 'endDate' | 'timeZone'> & { places: { timeZone: string }[] };
 
@@ -17,6 +18,9 @@ export function daysUntil({ date, timeZone }: Pick<Day, 'date' | 'timeZone'>, no
 
 /** A trip is past once its last date has ended at its last stop. */
 export function isPast({ endDate, timeZone, places }: Dated, now: Date): boolean {
+  // Zone conversion is slow, and matters only near the end date.
+  const msSinceEndDate = now.getTime() - Date.parse(endDate);
+  if (Math.abs(msSinceEndDate) > TWO_DAYS_MS) return msSinceEndDate > 0;
   return daysUntil({ date: endDate, timeZone: places.at(-1)?.timeZone ?? timeZone }, now) < 0;
 }
 

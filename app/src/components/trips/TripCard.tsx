@@ -2,7 +2,7 @@ import type { Trip } from '@daymark/core/trips/trip';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { SmallRoundButton } from '@/components/buttons/SmallRoundButton';
@@ -16,9 +16,9 @@ import { tripsWords } from '@/words/trips';
 
 import { TripOptionsSheet } from './TripOptionsSheet';
 
-type Props = { trip: Trip; now: Date; onPress: () => void };
+type Props = { trip: Trip; now: Date; onOpen: (trip: Trip) => void };
 
-export function TripCard({ trip, now, onPress }: Props): ReactNode {
+export const TripCard = memo(function TripCard({ trip, now, onOpen }: Props): ReactNode {
   const [hasOptionsOpen, setHasOptionsOpen] = useState(false);
   const summary = describeTrip(trip, useFormat(), now);
   const standing = describeStanding(trip, now);
@@ -28,7 +28,7 @@ export function TripCard({ trip, now, onPress }: Props): ReactNode {
       <Tappable
         label={spoken(trip.title, summary, standing, trip.cachedOffline && tripsWords.cached)}
         className="rounded-poster"
-        onPress={onPress}
+        onPress={() => onOpen(trip)}
       >
         <Poster
           place={trip.places[0]}
@@ -58,4 +58,4 @@ export function TripCard({ trip, now, onPress }: Props): ReactNode {
       {hasOptionsOpen && <TripOptionsSheet trip={trip} onClose={() => setHasOptionsOpen(false)} />}
     </View>
   );
-}
+});

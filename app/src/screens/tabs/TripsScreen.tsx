@@ -20,6 +20,9 @@ import { useTrips } from './useTrips';
 
 const CARD_HEIGHTS = [176, 176];
 
+/** Cards are tall and costly to mount, so the defaults render too many at once. */
+const VIRTUALIZATION = { initialNumToRender: 5, maxToRenderPerBatch: 3, windowSize: 7 };
+
 export function TripsScreen(): ReactNode {
   const {
     sections,
@@ -38,6 +41,7 @@ export function TripsScreen(): ReactNode {
   return (
     <Screen hasOwnScroll>
       <SectionList
+        {...VIRTUALIZATION}
         sections={sections}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={contentStyle}
@@ -75,9 +79,7 @@ export function TripsScreen(): ReactNode {
           ) : null
         }
         renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}
-        renderItem={({ item }) => (
-          <TripCard trip={item} now={now} onPress={() => handleOpen(item)} />
-        )}
+        renderItem={({ item }) => <TripCard trip={item} now={now} onOpen={handleOpen} />}
       />
     </Screen>
   );

@@ -49,6 +49,11 @@ export function useTrips(): Trips {
   );
   useFocusEffect(handleRefresh);
 
+  const handleOpen = useCallback(
+    ({ id }: Trip) => navigation.navigate('Trip', { tripId: id }),
+    [navigation],
+  );
+
   return {
     sections,
     hiddenArchivedCount: isArchiveShown ? 0 : archivedTrips.length,
@@ -57,7 +62,7 @@ export function useTrips(): Trips {
     error,
     handleRefresh,
     handleShowArchived: () => setIsArchiveShown(true),
-    handleOpen: ({ id }) => navigation.navigate('Trip', { tripId: id }),
+    handleOpen,
     handlePlan: () => navigation.navigate('Builder'),
   };
 }

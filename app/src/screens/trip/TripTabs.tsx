@@ -7,6 +7,7 @@ import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { TopBar } from '@/components/headers/TopBar';
 import { ShareButton } from '@/components/sharing/ShareButton';
 import { TripDetailOptions } from '@/components/trips/TripDetailOptions';
+import { DeferredMount } from '@/components/views/DeferredMount';
 import { Screen } from '@/components/views/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -69,7 +70,9 @@ export function TripTabs({ trip }: TripTabProps): ReactNode {
         </>
       }
     >
-      <Content trip={trip} />
+      <DeferredMount>
+        <Content trip={trip} />
+      </DeferredMount>
       {hasOptionsOpen && (
         <TripDetailOptions
           trip={trip}
