@@ -28,6 +28,7 @@ export function fakeAccounts(world: World): Partial<ApiClient> {
       quota: quotaIn(world),
       signIns: [],
       subscriptions: [],
+      shareLinks: [],
       bookedStays: [...world.bookedStays.values()],
       trips: [...world.trips.values()].map((trip) => ({ ...trip, messages: [] })),
     }),

@@ -11,6 +11,10 @@ export const UNDO_TIMEOUT_MS = TOAST_MS + 2000;
 
 export type ToastDetails = { action?: Action; isError?: boolean };
 
+export function showSuccessToast(message: string): void {
+  show(message, {});
+}
+
 export function showUndoToast(message: string, onUndo: () => void): void {
   show(message, { action: { label: commonWords.undo, onPress: onUndo } });
 }

@@ -54,16 +54,18 @@ export const accountWords = {
       'Your trips and tickets leave this device. They stay in your account for when you sign in again.',
     unsent: (count: number) =>
       `${counted(count, 'edit has', 'edits have')} not reached your account yet, and will be lost. Connect first to keep everything.`,
+    done: 'Signed out',
     anyway: 'Sign out anyway',
   },
   deletion: {
     label: 'Delete account',
     guestLabel: 'Delete my data',
     message:
-      'Every trip, booking, ticket and chat is deleted at once. This cannot be undone, so export your data first if you want a copy.',
+      'Every trip, booking, ticket and chat is deleted at once, but no hotel or journey is cancelled. This cannot be undone, so export your data first if you want a copy.',
     subscription:
       'This does not cancel a subscription. Cancel it in the store where you bought it.',
     offlineAdvice: 'Connect to delete your data.',
+    done: 'Your data has been deleted',
     confirm: 'Delete for good',
     cancel: 'Keep everything',
   },

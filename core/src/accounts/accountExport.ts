@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { chatMessageSchema } from '../chat/message';
 import { bookedStaySchema } from '../hotels/checkout';
+import { shareLinkSchema } from '../sharing/shareLink';
 import { tripDetailSchema } from '../trips/trip';
 import { quotaSchema } from './quota';
 import { providerSchema } from './signIn';
@@ -15,6 +16,8 @@ export const accountExportSchema = z.object({
   signIns: z.array(z.object({ provider: providerSchema, subject: z.string() })),
   subscriptions: z.array(subscriptionSchema),
   bookedStays: z.array(bookedStaySchema),
+  /** Without tokens, so that a copy of the export opens no link. */
+  shareLinks: z.array(shareLinkSchema.omit({ token: true, url: true })),
   trips: z.array(tripDetailSchema.extend({ messages: z.array(chatMessageSchema) })),
 });
 

@@ -103,10 +103,12 @@ test('migration, export and deletion cover every table that references users', a
     .from(sql`pg_constraint`)
     .where(sql`confrelid = 'users'::regclass`);
   expect(owners.map(({ name }) => name).sort()).toEqual([
+    'checkouts',
     'generation_jobs',
     'identities',
     'plan_quotas',
     'sessions',
+    'share_links',
     'subscriptions',
     'trips',
   ]);
@@ -150,6 +152,15 @@ test("an export holds the member's own trips whole, and nobody else's", async ()
     quota: { used: 1 },
     trips: [trip],
   });
+});
+
+test('an export lists share links without their tokens', async () => {
+  const member = await server.login('free');
+  const trip = await member.build();
+  const { token, url, ...expected } = await member.createShareLink({
+    body: { targetType: 'trip', targetId: trip.id },
+  });
+  expect((await member.exportAccount({})).shareLinks).toEqual([expected]);
 });
 
 test('deletion takes the trips and every session, and leaves others alone', async () => {

@@ -13,6 +13,7 @@ import { Notice } from '@/components/views/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePhoneDate } from '@/hooks/useNow';
 import { useServices } from '@/providers/ServicesProvider';
+import { showSuccessToast } from '@/services/toasts';
 import { accountWords } from '@/words/account';
 import { stayWords } from '@/words/checkout';
 
@@ -29,6 +30,7 @@ export function DeleteAccountSheet({ title, onClose }: Props): ReactNode {
     onSuccess: () => {
       onClose();
       signOut();
+      showSuccessToast(words.done);
     },
   });
   const words = accountWords.deletion;

@@ -8,6 +8,7 @@ import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { Notice } from '@/components/views/Notice';
 import { useServices } from '@/providers/ServicesProvider';
+import { showSuccessToast } from '@/services/toasts';
 import { countUnsentChanges } from '@/services/trips/snapshot';
 import { accountWords } from '@/words/account';
 
@@ -21,6 +22,7 @@ export function SignOutSheet({ onClose }: Props): ReactNode {
   function handleSignOut(): void {
     onClose();
     signOut();
+    showSuccessToast(words.done);
   }
 
   return (

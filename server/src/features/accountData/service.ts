@@ -9,6 +9,7 @@ import { MAX_MESSAGES_KEPT, readMessages, toMessage } from '../chat/store';
 import { listBookedStays } from '../checkout/bookedStays';
 import { purgeOwnerlessCheckouts } from '../checkout/store';
 import { readQuota } from '../quota/store';
+import { shareLinks } from '../shares/tables';
 import type { OpenIdProviders } from '../signIn/openId';
 import { identities } from '../signIn/tables';
 import type { TripService } from '../trips/service';
@@ -42,6 +43,18 @@ export function createAccountDataService({ db, trips, providers, log }: Tools): 
     return whole;
   }
 
+  async function listShareLinks(ownerId: string): Promise<AccountExport['shareLinks']> {
+    const rows = await db.select().from(shareLinks).where(eq(shareLinks.ownerId, ownerId));
+    return rows.map(({ id, targetType, targetId, title, revoked, createdAt }) => ({
+      id,
+      targetType,
+      targetId,
+      title,
+      revoked,
+      createdAt: createdAt.toISOString(),
+    }));
+  }
+
   return {
     gather: async (user) => ({
       exportedAt: new Date().toISOString(),
@@ -53,6 +66,7 @@ export function createAccountDataService({ db, trips, providers, log }: Tools): 
       })),
       subscriptions: await listSubscriptions(db, user.id),
       bookedStays: await listBookedStays(db, user.id),
+      shareLinks: await listShareLinks(user.id),
       trips: await tripsOf(user.id),
     }),
 

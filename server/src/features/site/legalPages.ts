@@ -17,11 +17,11 @@ const TERMS = {
 
 const PRIVACY = {
   'What is kept':
-    'Your e-mail address and home time zone; your passport’s country, if you give it; your trips with their bookings, tickets and chat; the id that Apple or Google gives you, if you sign in with them; and the dates and store reference of a subscription.',
+    'Your e-mail address and home time zone; your passport’s country, if you give it; your trips with their bookings, tickets and chat; your shared links; hotel bookings with the guest’s name and contact details, but never a card’s number; the id that Apple or Google gives you, if you sign in with them; and the dates and store reference of a subscription.',
   'Who else sees it':
-    'The mail service sees the address that a sign-in e-mail goes to. On a phone, crash reports go to Firebase Crashlytics with your account’s id. Daymark has no advertising.',
+    'The mail service sees the address that a sign-in e-mail goes to. When you book a hotel, its supplier gets the guest’s details and the payment service gets your card. On a phone, crash reports go to Firebase Crashlytics with your account’s id. Daymark has no advertising.',
   'Export and deletion':
-    'Open Account, in the app or on this site, and choose Export my data or Delete account. Deletion is immediate. Only a subscription’s dates and store reference remain, with no link to you.',
+    'Open Account, in the app or on this site, and choose Export my data or Delete account. Deletion is immediate. A hotel checkout that is under way is kept until its payment is settled. A subscription’s dates and store reference remain, with no link to you.',
 };
 
 /** They say what the software does. An operator names their own with TERMS_URL and PRIVACY_URL. */
