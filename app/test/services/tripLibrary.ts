@@ -1,6 +1,8 @@
 import { findItem } from '@daymark/core/plan/day';
 import { tripRequestSchema } from '@daymark/core/trips/request';
+import { randomUUID } from 'expo-crypto';
 
+import { ApiError } from '@/services/api/problem';
 import { type TripsSnapshot, withPendingEdits } from '@/services/trips/snapshot';
 import { createTripLibrary } from '@/services/trips/tripLibrary';
 
@@ -18,14 +20,15 @@ function startLibrary() {
   });
   const trip = withSamplePlan(queuedTrip(request, placeWithId('lisbon'), world.user.id));
   const snapshots: TripsSnapshot[] = [];
+  const api = phone.api.connect(world.accessToken);
   const library = createTripLibrary({
     userId: world.user.id,
-    api: phone.api.connect(world.accessToken),
+    api,
     onChange: (snapshot) => snapshots.push(snapshot),
     onRefused: () => undefined,
     onUploadRefused: () => undefined,
   });
-  return { world, trip, library, snapshots };
+  return { api, world, trip, library, snapshots };
 }
 
 describe('The trip library', () => {
@@ -79,5 +82,14 @@ describe('The trip library', () => {
     await library.refreshAll();
     expect(snapshots.at(-1)!.list[trip.id]!.cachedOffline).toBe(false);
     expect(snapshots.at(-1)!.details[trip.id]!.revision).toBe(9);
+  });
+
+  it('downloads the other trips when the server fails on one', async () => {
+    const { api, world, trip, library, snapshots } = startLibrary();
+    const otherId = randomUUID();
+    world.trips.set(trip.id, trip).set(otherId, { ...trip, id: otherId });
+    jest.spyOn(api, 'getTrip').mockRejectedValueOnce(new ApiError({ kind: 'unavailable' }));
+    await expect(library.refreshAll()).rejects.toThrow('unavailable');
+    expect(snapshots.at(-1)!.list[otherId]!.cachedOffline).toBe(true);
   });
 });

@@ -8,7 +8,8 @@ import { BODY_LIMIT_MB, checkInput } from './input';
 import { serveOpenApi } from './openApi';
 import { serveWebApp } from './webApp';
 
-const REQUEST_TIMEOUT_MS = 60_000;
+/** Long enough to upload a ticket over a weak mobile connection. */
+const REQUEST_TIMEOUT_MS = 180_000;
 
 export type HttpOptions = {
   log: Log;

@@ -84,7 +84,9 @@ export function createTripLibrary({
   async function send({ key, change }: QueuedChange, ageMs: number): Promise<void> {
     const params = { id: change.tripId };
     if (change.kind === 'edit') {
-      cache.acceptDetail(await api.editPlan({ params, body: { key, ageMs, edits: change.edits } }));
+      const trip = await api.editPlan({ params, body: { key, ageMs, edits: change.edits } });
+      // A response that arrives after sign-out must not put the trip back on the device.
+      if (isOpen) cache.acceptDetail(trip);
       return;
     }
     await api.deleteTrip({ params }).catch(ignoreMissing);
