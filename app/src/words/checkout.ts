@@ -27,7 +27,7 @@ export const checkoutWords = {
     abandoned: "The payment wasn't completed, and you have not been charged. Try again.",
   } satisfies Record<CheckoutFailure, string>,
   confirming: {
-    title: 'Confirming with the hotel',
+    title: 'Confirming your stay',
     message: "This usually takes a few seconds. You're only charged once your room is confirmed.",
     offlineAdvice: 'This carries on when you reconnect.',
   },

@@ -14,6 +14,7 @@ export const hotelWords = {
   tierNames: TIER_NAMES,
   stars: (count: number) => counted(count, 'star'),
   rating: (rating: number) => `Rated ${rating.toFixed(1)} out of 10`,
+  shortRating: (rating: number) => `Rated ${rating.toFixed(1)}`,
   reviewCount: (count: number) =>
     `${count.toLocaleString('en')} ${count === 1 ? 'review' : 'reviews'}`,
   roomCount: (count: number) => counted(count, 'room'),

@@ -17,6 +17,7 @@ export type HotelFilters = {
 const PRIOR = { rating: 7.5, reviewCount: 30 };
 /** The recommended order trades one rating point for this much travel, or for a doubled price. */
 const MINUTES_PER_RATING_POINT = 6;
+const RATING_POINTS_PER_STAR = 0.5;
 const MINUTES_PER_CENTRE_KM = 3;
 
 /** Results are ordered by ascending key. */
@@ -24,7 +25,8 @@ const SORT_KEYS: Record<HotelSort, (hotel: HotelResult) => number> = {
   recommended: (hotel) =>
     getTravelMinutes(hotel) / MINUTES_PER_RATING_POINT +
     Math.log2(getNightlyAmount(hotel)) -
-    getWeightedRating(hotel),
+    getWeightedRating(hotel) -
+    hotel.stars * RATING_POINTS_PER_STAR,
   price: getNightlyAmount,
   rating: ({ rating }) => -(rating ?? 0),
   distance: getTravelMinutes,

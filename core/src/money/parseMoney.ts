@@ -5,6 +5,8 @@ const GROUP_LENGTH = 3;
 
 /** A number between an optional currency symbol or code on either side. */
 const NUMBER_PATTERN = /^[\p{Sc}\p{L}]*([\d.,]+)[\p{Sc}\p{L}]*$/u;
+/** "20k" must not be parsed as 20 in a currency named "k". */
+const MULTIPLIER_PATTERN = /\d[km]\p{Sc}?$/iu;
 /** Ungrouped digits, or groups with one separator. Groups of two allow Indian lakhs: 1,24,950. */
 const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,])(\d{2,3}\2)*\d{3})$/;
 
@@ -16,7 +18,7 @@ export function parseMoney(text: string, currency: string): Money | undefined {
   if (text.length > MAX_AMOUNT_LENGTH) return undefined;
   const compactText = text.normalize('NFKC').replace(/[\s\p{Cf}'’]/gu, '');
   const number = NUMBER_PATTERN.exec(compactText)?.[1];
-  if (!number || !/\d/.test(number)) return undefined;
+  if (!number || !/\d/.test(number) || MULTIPLIER_PATTERN.test(compactText)) return undefined;
 
   const decimalIndex = findDecimalIndex(number, currency);
   const integer = number.slice(0, decimalIndex);

@@ -19,7 +19,7 @@ const ROOM_TYPES: RoomType[] = [
   {
     id: 'classic',
     name: 'Classic room',
-    description: '20 m² · Courtyard side · Walk-in shower',
+    description: '20 m² · Walk-in shower',
     scene: 'double',
     priceFactor: 1,
     roomCount: 12,
@@ -32,7 +32,7 @@ const ROOM_TYPES: RoomType[] = [
   {
     id: 'superior',
     name: 'Superior room',
-    description: '28 m² · Upper floor with a view · Bath',
+    description: '28 m² · City view, bath',
     scene: 'double',
     priceFactor: 1.3,
     roomCount: 6,
@@ -46,7 +46,7 @@ const ROOM_TYPES: RoomType[] = [
   {
     id: 'family',
     name: 'Family room',
-    description: '36 m² · Sitting corner · Bath and shower',
+    description: '36 m² · Bath and shower',
     scene: 'twin',
     priceFactor: 1.6,
     roomCount: 3,
@@ -59,7 +59,7 @@ const ROOM_TYPES: RoomType[] = [
   {
     id: 'suite',
     name: 'Two-bedroom suite',
-    description: '62 m² · Living room · Two bathrooms',
+    description: '62 m² · Two bathrooms',
     scene: 'lounge',
     priceFactor: 2.4,
     roomCount: 2,

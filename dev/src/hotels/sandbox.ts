@@ -29,6 +29,8 @@ export type HotelSandboxOptions = FaultOptions & {
   atlas: Atlas;
   hotelCount?: number;
   ledgerFile?: string;
+  /** Called with the time that the sandbox spent on each request. */
+  onResponse?: (elapsedMs: number) => void;
 };
 
 export type HotelSandbox = {
@@ -45,6 +47,7 @@ export async function startHotelSandbox({
   ledgerFile,
   pickFault = pickFaultByLastName,
   stallMs,
+  onResponse,
 }: HotelSandboxOptions): Promise<HotelSandbox> {
   const apiKey = randomUUID();
   const catalogue = createCatalogue(atlas, hotelCount);
@@ -57,6 +60,7 @@ export async function startHotelSandbox({
       ? undefined
       : reply.code(401).send({ message: 'Invalid API key' }),
   );
+  server.addHook('onResponse', async (_request, reply) => onResponse?.(reply.elapsedTime));
   addRoute(server, operations.searchHotels, ({ body }) => supplier.searchHotels(body));
   addRoute(server, operations.getHotel, ({ id }) => catalogue.findHotel(id)?.content);
   addRoute(server, operations.listRooms, ({ id, body }) => {

@@ -60,7 +60,7 @@ function ChatHotelCard({ card, onPress }: { card: HotelCard; onPress: () => void
         <Text variant="caption" tone="secondary">
           {dotted(
             stars > 0 && hotelWords.stars(stars),
-            rating !== null && hotelWords.rating(rating),
+            rating !== null && hotelWords.shortRating(rating),
           )}
         </Text>
         <Text variant="caption" tone="accent">

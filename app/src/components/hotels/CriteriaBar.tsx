@@ -27,7 +27,6 @@ export function CriteriaBar({ query, onEdit }: Props): ReactNode {
           icon={CalendarDays}
           label={describeStayDates(toStayCriteria(query), format)}
           detail={describeParty(query)}
-          value={words.change}
           onPress={onEdit}
         />
       </RowGroup>

@@ -46,7 +46,7 @@ export function CriteriaSheet({ query, onChange, onClose }: Props): ReactNode {
 
   return (
     <Sheet title={words.title} onClose={onClose}>
-      <Form
+      <Form<CriteriaValues>
         control={control}
         groups={[
           [

@@ -4,7 +4,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useRef, useState } from 'react';
 import { type FieldErrors, useFormState } from 'react-hook-form';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { CancellationTerms } from '@/components/checkout/CancellationTerms';
@@ -53,6 +53,13 @@ export function CheckoutForm({ header, hotel, dates, quoteReply, checkout }: Pro
     else scrollView.current?.scrollToEnd();
   }
 
+  function handleFieldsLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const isFirstLayout = fieldsOffset === 0;
+    if (isFirstLayout && payment.failure === 'declined')
+      scrollView.current?.scrollToEnd({ animated: false });
+    setFieldsOffset(nativeEvent.layout.y);
+  }
+
   const isRoomUnavailable = isSoldOut || payment.failure === 'refused';
   const payFooter = (
     <>
@@ -99,10 +106,7 @@ export function CheckoutForm({ header, hotel, dates, quoteReply, checkout }: Pro
         <StaySummary hotel={hotel} dates={dates} rooms={quote.rooms} />
         <PriceBreakdown quote={quote} dates={dates} totalLabel={words.price.dueNow} />
         <CancellationTerms quote={quote} timeZone={hotel.timeZone} />
-        <View
-          className="gap-3"
-          onLayout={({ nativeEvent }) => setFieldsOffset(nativeEvent.layout.y)}
-        >
+        <View className="gap-3" onLayout={handleFieldsLayout}>
           <CheckoutFields control={form.control} />
         </View>
       </ScrollView>

@@ -52,10 +52,11 @@ export function useCheckout(selection: StaySelection, tripId: string | undefined
     if (!confirmedStay) return;
     haptics.succeed();
     cacheStay(confirmedStay);
-    navigation.dispatch(({ routes }) => {
-      const earlierRoutes = routes.filter(({ name }) => !BOOKING_FLOW_ROUTES.includes(name));
+    navigation.dispatch((state) => {
+      const earlierRoutes = state.routes.filter(({ name }) => !BOOKING_FLOW_ROUTES.includes(name));
       const confirmation = { name: 'Confirmation', params: { stayId: confirmedStay.id } };
       return CommonActions.reset({
+        ...state,
         index: earlierRoutes.length,
         routes: [...earlierRoutes, confirmation],
       });

@@ -1,9 +1,11 @@
+import BedDouble from 'lucide-react-native/icons/bed-double';
 import Compass from 'lucide-react-native/icons/compass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
+import { TextButton } from '@/components/buttons/TextButton';
 import { DestinationGuide } from '@/components/explore/DestinationGuide';
 import { TopBar } from '@/components/headers/TopBar';
 import { EmptyState } from '@/components/views/EmptyState';
@@ -40,17 +42,16 @@ export function DestinationScreen({ route, navigation }: ScreenProps<'Destinatio
     <Screen
       header={<TopBar title={destination.name} />}
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            look="secondary"
+        <View className="flex-row items-center gap-4 pl-1">
+          <TextButton
             label={hotelSearchWords.title}
-            className="grow"
+            icon={BedDouble}
             onPress={() => navigation.navigate('HotelSearch', { placeId: destination.id })}
           />
           <Button
             label={destinationWords.planHere}
             icon={Sparkles}
-            className="grow"
+            className="flex-1"
             onPress={() => planTripTo(destination)}
           />
         </View>

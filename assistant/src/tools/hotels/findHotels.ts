@@ -77,8 +77,8 @@ export async function findHotels(
   const text = sentences(
     location?.caveat,
     isMatch
-      ? `Here ${cards.length === 1 ? 'is' : 'are'} ${sayCount(cards.length, 'hotel')} ${area}${conditions}, ${describeStay(query)}`
-      : `I found nothing ${area}${conditions}, ${describeStay(query)}. These come closest`,
+      ? `Here ${cards.length === 1 ? 'is' : 'are'} ${sayCount(cards.length, 'hotel')} ${area}${conditions} ${describeStay(query)}`
+      : `I found nothing ${area}${conditions} ${describeStay(query)}. These come closest`,
     describeHotel(firstCard, situation),
     hasAssumedAges(query) &&
       `Prices assume that children are ${ASSUMED_CHILD_AGE}; open a hotel to set their ages`,
