@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { dateIn } from './traveller';
 
-async function getAuthorizationHeader(page: Page) {
+export async function getAuthorizationHeader(page: Page) {
   const session = await page.evaluate(() => localStorage.getItem('daymark.session'));
   return { authorization: `Bearer ${JSON.parse(session!).accessToken}` };
 }
