@@ -38,7 +38,7 @@ const confirmBodySchema = z.object({
 const refundBodySchema = z.object({
   payment_id: idSchema,
   refund_id: idSchema,
-  amount: z.int().min(1),
+  amount: z.int().min(1).optional(),
 });
 
 export type ApiKeys = { secretKey: string; publishableKey: string };
@@ -125,7 +125,8 @@ export function registerApiRoutes(
     async (request) => toPaymentResponse(processor.cancelPayment(request.params.id)),
   );
   api.post('/refunds', { onRequest, schema: { body: refundBodySchema } }, async ({ body }) => {
-    processor.createRefund(body.payment_id, { id: body.refund_id, amount: body.amount });
+    const amount = body.amount ?? processor.getPayment(body.payment_id).amount;
+    processor.createRefund(body.payment_id, { id: body.refund_id, amount });
     return getRefundResponse(body.refund_id);
   });
   api.get('/refunds/:id', { onRequest, schema: { params } }, async (request) =>

@@ -193,6 +193,21 @@ describe('a failed checkout', () => {
     expect(getReservation()).toBeUndefined();
   });
 
+  it('refunds a payment that was captured before any reservation', async () => {
+    const { reserveRooms, getPayment } = await submitPayment(member);
+    paymentSandbox.payments.set(getPayment().id, { ...getPayment(), status: 'succeeded' });
+    await reserveRooms();
+    expect(getPayment().refunds).toMatchObject([{ amount: getPayment().amount }]);
+  });
+
+  it('releases the hold if the supplier has accepted no request by the deadline', async () => {
+    faults.set('PUT /v1/reservations/:id', 'error');
+    const { reserveRooms, getPayment } = await submitPayment(member);
+    await reserveRooms();
+    vi.setSystemTime(Date.now() + CHECKOUT_TIMING.reservationDeadlineMs);
+    await waitUntil(() => expect(getPayment().status).toBe('cancelled'));
+  });
+
   it('releases an abandoned hold after the payment timeout', async () => {
     const { getPayment } = await submitPayment(member);
     vi.setSystemTime(Date.now() + CHECKOUT_TIMING.paymentTimeoutMs);

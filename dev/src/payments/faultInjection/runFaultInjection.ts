@@ -12,9 +12,11 @@ import { createSupplierClient } from '@daymark/server/features/hotels/supplierCl
 import { readQuota } from '@daymark/server/features/quota/store';
 import { createSessionService } from '@daymark/server/features/sessions/service';
 import { stays } from '@daymark/server/features/stays/tables';
+import { purgeOwnerlessCheckouts } from '@daymark/server/features/checkout/store';
+import { users } from '@daymark/server/features/users/tables';
 import { createLog } from '@daymark/server/log';
 import type { Mail, Mailer } from '@daymark/server/mailer';
-import { eq, isNotNull } from 'drizzle-orm';
+import { eq, inArray, isNotNull } from 'drizzle-orm';
 
 import { type HotelSandbox, startHotelSandbox } from '../../hotels/sandbox';
 import { createRandom } from '../../hotels/seededRandom';
@@ -81,6 +83,7 @@ export async function runFaultInjection(
       ...(await auditBonuses(db, results)),
       ...(await findCardLeaks(db, logLines)),
     ];
+    await deleteUsers(db, results);
     return { outcomes: results.map(({ outcome }) => outcome), networkFaults, crashes, violations };
   } finally {
     await Promise.all(servers.map((server) => server.stop()));
@@ -176,6 +179,12 @@ async function auditBonuses(db: Database, results: UserResult[]): Promise<string
       violations.push(`${email}: bonus ${bonus} for outcome "${outcome}"`);
   }
   return violations;
+}
+
+async function deleteUsers(db: Database, results: UserResult[]): Promise<void> {
+  const userIds = results.map(({ user }) => user.id);
+  await db.delete(users).where(inArray(users.id, userIds));
+  await purgeOwnerlessCheckouts(db);
 }
 
 async function findCardLeaks(db: Database, logLines: string[]): Promise<string[]> {

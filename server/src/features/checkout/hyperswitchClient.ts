@@ -63,7 +63,8 @@ export type PaymentClient = {
   findPayment(paymentId: string, expectedTotal: Money): Promise<Payment | undefined>;
   capturePayment(paymentId: string): Promise<void>;
   voidPayment(paymentId: string): Promise<void>;
-  createRefund(refundId: string, paymentId: string, amount: Money): Promise<RefundStatus>;
+  /** Without `amount`, refunds the whole payment. */
+  createRefund(refundId: string, paymentId: string, amount?: Money): Promise<RefundStatus>;
   findRefund(refundId: string): Promise<RefundStatus | undefined>;
 };
 
@@ -160,7 +161,7 @@ export function createHyperswitchClient({
       const json = await postJson('/refunds', {
         refund_id: refundId,
         payment_id: paymentId,
-        amount: toHyperswitchAmount(amount),
+        amount: amount && toHyperswitchAmount(amount),
         reason: 'requested_by_customer',
       });
       return refundResponseSchema.parse(json).status;

@@ -1,8 +1,8 @@
-import { isZeroMoney } from '@daymark/core/money/money';
+import { isZeroMoney, type Money } from '@daymark/core/money/money';
 
 import type { Database } from '../../db/database';
 import type { SupplierClient } from '../hotels/supplierClient';
-import type { Payment, PaymentClient } from './hyperswitchClient';
+import type { Payment, PaymentClient, RefundStatus } from './hyperswitchClient';
 import type { ActiveState } from './states';
 import { type Checkout, claimReservationRequest, getPaymentId, getRefundId } from './store';
 import type { CheckoutTiming } from './timing';
@@ -50,11 +50,13 @@ async function expirePayment(
 }
 
 async function reserveRooms(
-  { id, reference, quoteToken, guest }: Checkout,
+  { id, reference, quoteToken, guest, createdAt }: Checkout,
   { db, supplier, timing }: StepDependencies,
 ): Promise<Transition | undefined> {
   let reservation = await supplier.findReservation(reference);
   if (!reservation && (await claimReservationRequest(db, id, timing.reservationResendMs))) {
+    const isOverdue = Date.now() >= createdAt.getTime() + timing.reservationDeadlineMs;
+    if (isOverdue) return { state: 'voiding', failure: 'refused' };
     reservation = await supplier.createReservation(reference, { quoteToken, guest });
   }
   if (!reservation || reservation.status === 'pending') return undefined;
@@ -92,6 +94,13 @@ async function voidPayment(
   { payments }: StepDependencies,
 ): Promise<Transition | undefined> {
   let payment = await findPayment(checkout, payments);
+  // A connector without manual capture charges at once, so there is no hold to void.
+  if (payment?.state === 'captured') {
+    const status = await ensureRefund(checkout, payments);
+    if (status === 'failed')
+      throw new Error(`The refund of payment ${getPaymentId(checkout)} failed`);
+    return status === 'succeeded' ? { state: 'failed' } : undefined;
+  }
   if (payment && payment.state !== 'closed' && payment.state !== 'processing') {
     await payments.voidPayment(getPaymentId(checkout));
     payment = await findPayment(checkout, payments);
@@ -113,10 +122,18 @@ async function refundPayment(
   { payments }: StepDependencies,
 ): Promise<Transition | undefined> {
   if (!checkout.refund || isZeroMoney(checkout.refund)) return { state: 'cancelled' };
-  const refundId = getRefundId(checkout);
-  const status =
-    (await payments.findRefund(refundId)) ??
-    (await payments.createRefund(refundId, getPaymentId(checkout), checkout.refund));
+  const status = await ensureRefund(checkout, payments, checkout.refund);
   if (status === 'succeeded') return { state: 'cancelled' };
   return status === 'failed' ? { state: 'refund_failed' } : undefined;
+}
+
+/** Creates the checkout's one refund unless it exists. `amount` defaults to the whole payment. */
+async function ensureRefund(
+  checkout: Checkout,
+  payments: PaymentClient,
+  amount?: Money,
+): Promise<RefundStatus> {
+  const refundId = getRefundId(checkout);
+  const existingStatus = await payments.findRefund(refundId);
+  return existingStatus ?? payments.createRefund(refundId, getPaymentId(checkout), amount);
 }

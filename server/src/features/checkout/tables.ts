@@ -35,7 +35,7 @@ export const checkouts = pgTable(
     refund: json().$type<Money>(),
     /** The quota period that received the bonus. */
     bonusPeriod: text(),
-    /** When the worker next runs this checkout's step. Null in a settled state. */
+    /** When the runner next runs this checkout's step. Null in a settled state. */
     dueAt: timestamp(WITH_ZONE),
     attemptCount: integer().notNull().default(0),
     ...creationTime,

@@ -7,7 +7,9 @@ export const CHECKOUT_TIMING = {
   replyTimeoutMs: 8000,
   /** A reservation request is not repeated until the previous one has timed out. */
   reservationResendMs: SUPPLIER_TIMEOUTS.writeMs,
-  /** The worker's delay before retrying a step. It doubles with each attempt. */
+  /** The age of a checkout after which a reservation that the supplier never received is not sent again. */
+  reservationDeadlineMs: 60 * 60_000,
+  /** The runner's delay before retrying a step. It doubles with each attempt. */
   retryDelayMs: 5000,
   maxRetryDelayMs: 15 * 60_000,
   pollIntervalMs: 5000,

@@ -42,7 +42,7 @@ export async function unlinkStay(
 
   const isInPlan = everyItem(trip).some(({ servesId }) => servesId === id);
   if (!isInPlan || trip.status === 'generating') return;
-  // The worker has no session, so the stay's id identifies the writer.
+  // The runner has no session, so the stay's id identifies the writer.
   const stamp = { sessionId: id, madeAt: Date.now() };
   await applyChange({ tx, atlas, trips, trip: await trips.read(trip, tx), stamp }, {});
 }
