@@ -174,7 +174,8 @@ export const tripChangeWords = {
   leftOut: 'No longer fits',
   moveTo: (date: string) => `Move to ${date}`,
   willBeRemoved: 'Will be removed',
-  noRoom: 'No other day has room, so it will be removed',
+  noRoom: (count: number) =>
+    `No other day has room, so ${count === 1 ? 'this' : `these ${count}`} will be removed`,
   hasNote: (note: string) => `Your note: ${note}`,
   confirm: 'Update plan',
   confirmDelete: 'Delete booking',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ToggleField } from '@/components/form/ToggleField';
 import { SectionHeading } from '@/components/text/SectionHeading';
+import { Text } from '@/components/text/Text';
 import { Row } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
@@ -26,7 +27,7 @@ export function LeftOutItems({ leftOut, declinedIds, onChange }: Props): ReactNo
 
   function renderItem({ item: { id, title, notes }, offer }: LeftOut): ReactNode {
     const note = notes && tripChangeWords.hasNote(notes);
-    if (!offer) return <Row key={id} label={title} detail={dotted(tripChangeWords.noRoom, note)} />;
+    if (!offer) return <Row key={id} label={title} detail={note} />;
 
     const isAccepted = !declinedIds.includes(id);
     const outcome = isAccepted
@@ -43,13 +44,20 @@ export function LeftOutItems({ leftOut, declinedIds, onChange }: Props): ReactNo
     );
   }
 
+  const movableItems = leftOut.filter(({ offer }) => offer !== null);
+  const removedItems = leftOut.filter(({ offer }) => offer === null);
   return (
     <>
       <SectionHeading>{tripChangeWords.leftOut}</SectionHeading>
-      <RowGroup>
-        {leftOut.filter(({ offer }) => offer).map(renderItem)}
-        {leftOut.filter(({ offer }) => !offer).map(renderItem)}
-      </RowGroup>
+      {movableItems.length > 0 && <RowGroup>{movableItems.map(renderItem)}</RowGroup>}
+      {removedItems.length > 0 && (
+        <RowGroup>
+          <Text variant="subtitle" tone="danger" className="px-3.5 py-3">
+            {tripChangeWords.noRoom(removedItems.length)}
+          </Text>
+          {removedItems.map(renderItem)}
+        </RowGroup>
+      )}
     </>
   );
 }

@@ -62,12 +62,7 @@ export function TripChangeSheet({
 
   const confirm = preview && { label: confirmLabel, onPress: () => handleConfirm(preview) };
   return (
-    <Sheet
-      title={title}
-      subtitle={subtitle}
-      confirm={isDeletion ? undefined : confirm}
-      onClose={onClose}
-    >
+    <Sheet title={title} subtitle={subtitle} confirm={confirm} onClose={onClose}>
       {children}
       {preview && (
         <>

@@ -14,7 +14,6 @@ import { useDeleteTrip } from '@/hooks/useDeleteTrip';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { describeTrip } from '@/lib/tripSummary';
-import { showUndoToast } from '@/services/toasts';
 import { tripsWords } from '@/words/trips';
 
 import { ChangeDatesSheet } from './ChangeDatesSheet';
@@ -34,11 +33,6 @@ export function TripOptionsSheet({ trip, onDeleted, onClose, children }: Props):
     onClose();
     deleteTrip(trip);
     onDeleted?.();
-  }
-
-  function handleArchived(): void {
-    onClose();
-    showUndoToast(tripsWords.archivedToast(trip.title), () => updateTrip({ isArchived: false }));
   }
 
   if (openEditor === 'title') return <RenameTripSheet trip={trip} onClose={onClose} />;
@@ -70,7 +64,7 @@ export function TripOptionsSheet({ trip, onDeleted, onClose, children }: Props):
             label={tripsWords.archive}
             detail={tripsWords.archiveDetail}
             icon={Archive}
-            onPress={() => updateTrip({ isArchived: true }, { onSuccess: handleArchived })}
+            onPress={() => updateTrip({ isArchived: true }, { onSuccess: onClose })}
           />
         )}
         {trip.status === 'archived' && (

@@ -50,8 +50,11 @@ export function formatWeekday(date: CalendarDate): string {
 
 export function formatNights(first: CalendarDate, last: CalendarDate): string {
   const nightCount = daysBetween(first, last);
-  if (nightCount === 0) return 'One day';
-  return nightCount === 1 ? '1 night' : `${nightCount} nights`;
+  return nightCount === 0 ? 'One day' : formatCount(nightCount, 'night');
+}
+
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function joinDetails(...details: (string | false | undefined)[]): string {

@@ -4,7 +4,13 @@ import type { SharedHotel, SharedStay } from '@daymark/core/sharing/sharedConten
 
 import { type Html, html } from '../../../html';
 import type { PageContent } from './document';
-import { formatNights, formatWeekday, joinDetails, type PageFormatter } from './format';
+import {
+  formatCount,
+  formatNights,
+  formatWeekday,
+  joinDetails,
+  type PageFormatter,
+} from './format';
 import { renderBadge } from './icons';
 import { renderRow } from './row';
 
@@ -81,7 +87,7 @@ function renderHotel(hotel: SharedHotel, formatter: PageFormatter): Html {
   const ratingSummary =
     rating === null
       ? 'No reviews yet'
-      : `Rated ${rating.toFixed(1)} out of 10 · Reviews: ${reviewCount}`;
+      : `Rated ${rating.toFixed(1)} out of 10 in ${formatCount(reviewCount, 'review')}`;
 
   return html`<section class="card">
       <h2>About the hotel</h2>
