@@ -10,3 +10,4 @@ import './screens/sharing';
 import './screens/trips';
 import './screens/reminders';
 import './screens/tickets';
+import './screens/duringTrip';

@@ -11,6 +11,7 @@ import { PageTitle } from '@/components/headers/PageTitle';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { TripCard } from '@/components/trips/TripCard';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
+import { DeferredMount } from '@/components/views/DeferredMount';
 import { EmptyState } from '@/components/views/EmptyState';
 import { Screen, useContentStyle } from '@/components/views/Screen';
 import { Skeleton } from '@/components/views/Skeleton';
@@ -40,47 +41,54 @@ export function TripsScreen(): ReactNode {
 
   return (
     <Screen hasOwnScroll>
-      <SectionList
-        {...VIRTUALIZATION}
-        sections={sections}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={
-          <View className="gap-3">
-            <PageTitle title={tripsWords.title} subtitle={tripsWords.subtitle}>
-              <RoundButton label={tripsWords.newTrip} icon={Plus} isPrimary onPress={handlePlan} />
-            </PageTitle>
-            <ConnectionNotice
-              offlineAdvice={tripsWords.offlineAdvice}
-              error={error}
-              onRetry={handleRefresh}
-            />
-            <StaysRow />
-          </View>
-        }
-        ListEmptyComponent={
-          isLoading ? (
-            <Skeleton heights={CARD_HEIGHTS} />
-          ) : error ? null : (
-            <EmptyState
-              {...empty}
-              icon={Luggage}
-              action={{ label: empty.action, onPress: handlePlan }}
-            />
-          )
-        }
-        ListFooterComponent={
-          hiddenArchivedCount > 0 ? (
-            <TextButton
-              label={tripsWords.showArchived(hiddenArchivedCount)}
-              icon={Archive}
-              onPress={handleShowArchived}
-            />
-          ) : null
-        }
-        renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}
-        renderItem={({ item }) => <TripCard trip={item} now={now} onOpen={handleOpen} />}
-      />
+      <DeferredMount>
+        <SectionList
+          {...VIRTUALIZATION}
+          sections={sections}
+          stickySectionHeadersEnabled={false}
+          contentContainerStyle={contentStyle}
+          ListHeaderComponent={
+            <View className="gap-3">
+              <PageTitle title={tripsWords.title} subtitle={tripsWords.subtitle}>
+                <RoundButton
+                  label={tripsWords.newTrip}
+                  icon={Plus}
+                  isPrimary
+                  onPress={handlePlan}
+                />
+              </PageTitle>
+              <ConnectionNotice
+                offlineAdvice={tripsWords.offlineAdvice}
+                error={error}
+                onRetry={handleRefresh}
+              />
+              <StaysRow />
+            </View>
+          }
+          ListEmptyComponent={
+            isLoading ? (
+              <Skeleton heights={CARD_HEIGHTS} />
+            ) : error ? null : (
+              <EmptyState
+                {...empty}
+                icon={Luggage}
+                action={{ label: empty.action, onPress: handlePlan }}
+              />
+            )
+          }
+          ListFooterComponent={
+            hiddenArchivedCount > 0 ? (
+              <TextButton
+                label={tripsWords.showArchived(hiddenArchivedCount)}
+                icon={Archive}
+                onPress={handleShowArchived}
+              />
+            ) : null
+          }
+          renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}
+          renderItem={({ item }) => <TripCard trip={item} now={now} onOpen={handleOpen} />}
+        />
+      </DeferredMount>
     </Screen>
   );
 }

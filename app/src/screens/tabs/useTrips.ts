@@ -5,7 +5,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useCallback, useMemo, useState } from 'react';
 
-import { tripListAtom } from '@/atoms/trips';
+import { tripLibraryAtom, tripListAtom } from '@/atoms/trips';
 import { useNow } from '@/hooks/useNow';
 import { TRIPS_KEY, useTripSync } from '@/hooks/useTripSync';
 import { tripsWords } from '@/words/trips';
@@ -27,6 +27,7 @@ export function useTrips(): Trips {
   const queryClient = useQueryClient();
   const now = useNow();
   const { isLoading, error } = useTripSync();
+  const library = useAtomValue(tripLibraryAtom);
   const trips = useAtomValue(tripListAtom);
 
   const [isArchiveShown, setIsArchiveShown] = useState(false);
@@ -50,8 +51,12 @@ export function useTrips(): Trips {
   useFocusEffect(handleRefresh);
 
   const handleOpen = useCallback(
-    ({ id }: Trip) => navigation.navigate('Trip', { tripId: id }),
-    [navigation],
+    ({ id }: Trip) => {
+      // Loading the cached trip first saves rendering a skeleton that would never be painted.
+      library?.open(id);
+      navigation.navigate('Trip', { tripId: id });
+    },
+    [library, navigation],
   );
 
   return {
