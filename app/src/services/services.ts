@@ -53,11 +53,13 @@ export function createServices(): Services {
   function followSession(held: HeldSession | undefined): void {
     const previous = state.get(userAtom);
     const user = held?.user;
+    const isResuming = state.get(hasSessionEndedAtom);
     state.set(userAtom, user ?? null);
     state.set(hasSessionEndedAtom, false);
     crashReports.identify(user?.id);
     if (previous?.id === user?.id) {
-      if (previous?.tier !== user?.tier) void queryClient.invalidateQueries();
+      if (isResuming || previous?.tier !== user?.tier) void queryClient.invalidateQueries();
+      if (isResuming) sendPending();
       return;
     }
     state.get(tripLibraryAtom)?.close();
@@ -66,6 +68,12 @@ export function createServices(): Services {
     if (previous && (previous.tier !== 'guest' || !user)) state.set(tripDraftAtom, EMPTY_DRAFT);
     openTripsOf(user);
     if (previous) void queryClient.resetQueries();
+  }
+
+  function sendPending(): void {
+    const library = state.get(tripLibraryAtom);
+    void library?.queue.drain();
+    void library?.tickets.sync();
   }
 
   function openTripsOf(user: User | undefined): void {
@@ -94,11 +102,6 @@ export function createServices(): Services {
     followSession(session.current());
     const stopFollowing = session.watch();
     const stopReminders = reminders.start();
-    const sendPending = (): void => {
-      const library = state.get(tripLibraryAtom);
-      void library?.queue.drain();
-      void library?.tickets.sync();
-    };
     const stopWatching = watchConnection((isOnline) => {
       onlineManager.setOnline(isOnline);
       if (isOnline) sendPending();
