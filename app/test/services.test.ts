@@ -10,3 +10,4 @@ import './services/tripLibrary';
 import './services/prepareFile';
 import './services/tickets';
 import './services/tripCache';
+import './services/tripDraft';

@@ -7,7 +7,6 @@ import { listPickerStops, type TripTiming } from '@/components/picks/pickerStops
 import { getPicks, getStops, toTripRequest, type TripDraft } from '@/lib/tripDraft';
 import { builderWords } from '@/words/builder';
 import { commonWords } from '@/words/common';
-import { pickWords } from '@/words/picks';
 
 import { DraftFieldError } from './DraftFieldError';
 import { PlaceSearchSheet } from './PlaceSearchSheet';

@@ -12,12 +12,12 @@ import { VenueSheet } from '@/components/venues/VenueSheet';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import {
-  isSelected,
   exceedsPickLimits,
-  toPicks,
-  type Selection,
+  isSelected,
   saveOwnSight,
+  type Selection,
   setSelected,
+  toPicks,
 } from '@/lib/selection';
 import { haptics } from '@/services/haptics';
 import { showErrorToast } from '@/services/toasts';

@@ -20,7 +20,7 @@ import { pickWords } from '@/words/picks';
 
 import type { PickerStop } from './pickerStops';
 import { OwnPickRow, PickRow } from './PickRow';
-import { ALL_SIGHTS_FILTER, type SightFilter, listSightFilters } from './sightFilters';
+import { ALL_SIGHTS_FILTER, listSightFilters, type SightFilter } from './sightFilters';
 import { usePickableSights } from './usePickableSights';
 
 const ROW_HEIGHTS = [76, 76, 76, 76];

@@ -10,7 +10,7 @@ import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/views/Notice';
 import { usePlanGates } from '@/hooks/usePlanGates';
 import { useTripInStep } from '@/hooks/useTripInStep';
-import { toPicks, type Selection, toSelection } from '@/lib/selection';
+import { type Selection, toPicks, toSelection } from '@/lib/selection';
 import type { ScreenProps } from '@/navigation/routes';
 import { useApi } from '@/providers/ServicesProvider';
 import { describeError } from '@/services/api/problem';

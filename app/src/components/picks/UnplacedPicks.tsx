@@ -1,24 +1,24 @@
 import { everyItem } from '@daymark/core/plan/day';
+import { daysBetween } from '@daymark/core/time/dates';
+import { MAX_NIGHTS } from '@daymark/core/trips/limits';
 import type { TripDetail } from '@daymark/core/trips/trip';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Moon from 'lucide-react-native/icons/moon';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionBar } from '@/components/buttons/ActionBar';
-import { ChangeDatesSheet } from '@/components/trips/ChangeDatesSheet';
-import { ExtraNightSheet } from './ExtraNightSheet';
-import { daysBetween } from '@daymark/core/time/dates';
-import { MAX_NIGHTS } from '@daymark/core/trips/limits';
-import Moon from 'lucide-react-native/icons/moon';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { TextButton } from '@/components/buttons/TextButton';
 import { Remark } from '@/components/text/Remark';
 import { Text } from '@/components/text/Text';
+import { ChangeDatesSheet } from '@/components/trips/ChangeDatesSheet';
 import { Card } from '@/components/views/Card';
 import { usePlanGates } from '@/hooks/usePlanGates';
 import { pickWords } from '@/words/picks';
 
+import { ExtraNightSheet } from './ExtraNightSheet';
 import { TripPicker } from './TripPicker';
 
 const COLLAPSED_ROW_COUNT = 2;
