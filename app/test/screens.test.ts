@@ -4,6 +4,7 @@ import './screens/assistant';
 import './screens/bookings';
 import './screens/builder';
 import './screens/explore';
+import './screens/hotels';
 import './screens/info';
 import './screens/picks';
 import './screens/plan';

@@ -1,6 +1,7 @@
 // One test file, for the same reason as screens.test.ts.
 import './services/bookingForm';
 import './services/chat';
+import './services/checkoutForm';
 import './services/editQueue';
 import './services/format';
 import './services/http';

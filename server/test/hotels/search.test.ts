@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { createItem } from '@daymark/core/plan/item';
 import { findHotels } from '@daymark/assistant/tools/hotels/findHotels';
 import type { HotelCall } from '@daymark/assistant/tools/hotels/hotelCall';
 import type { Tier } from '@daymark/core/accounts/user';
 import { getHotelPhotoPath } from '@daymark/core/hotels/hotel';
 import { filterHotels, sortHotels } from '@daymark/core/hotels/refine';
 import { toMinorUnits } from '@daymark/core/money/money';
+import { createItem } from '@daymark/core/plan/item';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { describe, expect, it } from 'vitest';
 

@@ -5,6 +5,7 @@ import { BONUS_PLANS_A_STAY } from '@daymark/core/accounts/quota';
 import type { User } from '@daymark/core/accounts/user';
 import type { Database } from '@daymark/server/db/database';
 import { createHyperswitchClient } from '@daymark/server/features/checkout/hyperswitchClient';
+import { purgeOwnerlessCheckouts } from '@daymark/server/features/checkout/store';
 import { checkoutMails, checkouts } from '@daymark/server/features/checkout/tables';
 import { CHECKOUT_TIMING } from '@daymark/server/features/checkout/timing';
 import type { HotelParts } from '@daymark/server/features/hotels/parts';
@@ -12,7 +13,6 @@ import { createSupplierClient } from '@daymark/server/features/hotels/supplierCl
 import { readQuota } from '@daymark/server/features/quota/store';
 import { createSessionService } from '@daymark/server/features/sessions/service';
 import { stays } from '@daymark/server/features/stays/tables';
-import { purgeOwnerlessCheckouts } from '@daymark/server/features/checkout/store';
 import { users } from '@daymark/server/features/users/tables';
 import { createLog } from '@daymark/server/log';
 import type { Mail, Mailer } from '@daymark/server/mailer';

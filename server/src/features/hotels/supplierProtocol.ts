@@ -1,7 +1,7 @@
 import { pointSchema } from '@daymark/core/geo/point';
 import { guestSchema } from '@daymark/core/hotels/checkout';
 import { MAX_ROOMS, occupancySchema } from '@daymark/core/hotels/criteria';
-import { hotelOfferSchema, hotelSchema, supplierIdSchema } from '@daymark/core/hotels/hotel';
+import { hotelOfferSchema, hotelSchema } from '@daymark/core/hotels/hotel';
 import { quoteSchema, rateTierSchema } from '@daymark/core/hotels/rates';
 import { roomOfferSchema, staySelectionSchema } from '@daymark/core/hotels/rooms';
 import { z } from 'zod';
