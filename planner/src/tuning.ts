@@ -39,7 +39,7 @@ export const DAY = {
 
 /** Shares of the sight minutes in a whole day at the trip's pace. */
 export const SHARE = {
-  rhythm: { city: 1, beach: 0.7, nature: 1 },
+  rhythm: { city: 1, beach: 0.85, nature: 1 },
   afterLongFlight: 0.65,
   freeHalfDay: 0.5,
   /** Of the free time on a day of travel. */

@@ -7,6 +7,8 @@ const STREET_DETOUR = 1.25;
 const WALKING_MINUTES_A_KM = 13;
 const LONGEST_WALK_MINUTES = 20;
 const LONGEST_SHORT_WALK_MINUTES = 9;
+/** A `walk` link of at least this duration marks a footpath that no ride replaces. */
+const MIN_FOOTPATH_MINUTES = 35;
 
 /** A ride is at town speed for this far, and on fast roads or rails after that. */
 const TOWN_KM = 10;
@@ -65,6 +67,9 @@ export function estimateLeg(from: Spot, to: Spot, { transport, lessWalking }: Mo
   if (link && link.mode !== 'walk') return { mode: link.mode, minutes: link.minutes, km };
 
   const walk = Math.max(Math.ceil(km * WALKING_MINUTES_A_KM), link?.minutes ?? 0);
+  const isFootpath = link !== undefined && link.minutes >= MIN_FOOTPATH_MINUTES;
+  if (isFootpath) return { mode: 'walk', minutes: walk, km };
+
   const hoursRiding =
     Math.min(km, TOWN_KM) / transport.kmh +
     Math.max(km - TOWN_KM, 0) / Math.max(OPEN_ROAD_KMH, transport.kmh);

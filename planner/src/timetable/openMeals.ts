@@ -57,6 +57,8 @@ function spotsFor(timetable: Timetable, position: number): Spot[] {
   const [before, after] = neighboursOf(timetable, position);
   const hasTables = ({ areaId }: Spot): boolean =>
     timetable.stretch.ground.eateries.some((eatery) => eatery.areaId === areaId);
-  const isLongWait = (timetable.timed[position]?.wait ?? 0) >= PAUSES.leastFreeTime;
+  const waitBefore = timetable.timed[position]?.wait ?? 0;
+  const waitAfter = timetable.timed[position + 1]?.wait ?? 0;
+  const isLongWait = waitBefore >= PAUSES.leastFreeTime && waitAfter < PAUSES.leastFreeTime;
   return hasTables(after) && (isLongWait || !hasTables(before)) ? [after, before] : [before];
 }
