@@ -287,7 +287,21 @@ export const PAGE_STYLES = html`<style>
       display: none;
     }
     .hero {
-      min-height: 60mm;
+      align-items: center;
+      min-height: 0;
+      border-radius: 0;
+      background: none;
+      color: inherit;
+    }
+    .hero img {
+      position: static;
+      width: 64mm;
+      height: 40mm;
+      border-radius: 14px;
+    }
+    .hero div {
+      padding: 0 18px;
+      background: none;
     }
     .card {
       padding: 10px 0 0;
