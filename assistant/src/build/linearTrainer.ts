@@ -31,11 +31,11 @@ export class LinearTrainer {
     };
   }
 
-  /** One step of gradient descent on the cross-entropy. `rateScale` multiplies both learning rates. */
-  learn(features: Features, label: number, rateScale: number): void {
+  /** One step of gradient descent on the cross-entropy. `rateScale` multiplies both learning rates. Returns the squared error. */
+  learn(features: Features, label: number, rateScale: number): number {
     const { model, options, squaredGradients } = this;
     const errors = getErrors(scoreLinear(model, features), label);
-    if (errors.length === 0) return;
+    if (errors.length === 0) return 0;
 
     const squaredError = errors.reduce((sum, { error }) => sum + error * error, 0);
     for (const hash of features.hashes) {
@@ -57,6 +57,7 @@ export class LinearTrainer {
         vector.length,
         -rateScale * options.denseRate * error,
       );
+    return squaredError;
   }
 
   /** The trained model, with its sparse weights quantised to bytes. */

@@ -4,12 +4,15 @@ import type { Random } from '@daymark/planner/solver/random';
 
 import type { Finder } from '../understanding/entities/cursor';
 import { nameTypeSchema } from '../understanding/entities/entity';
-import { allFinders, findTerms, type Term } from '../understanding/entities/findTerms';
+import { allFinders, findTerms } from '../understanding/entities/findTerms';
 import { type Intent, isEdit, isQuestion } from '../understanding/intents';
+import { type Input, toInputs } from '../understanding/model/features';
+import type { Vocabulary } from '../understanding/model/vocabulary';
 import { isWord, tokenise } from '../understanding/text/tokens';
 import type { Corpus, Example } from './examples';
+import { TemplateFiller } from './templates';
 
-type TaggedTerm = Term & { isInPhrase: boolean };
+type TaggedTerm = Input & { isInPhrase: boolean };
 
 /** One way of saying an example. */
 export type Sample = { intent: Intent; terms: TaggedTerm[] };
@@ -31,7 +34,7 @@ const CHANCES = {
   lostWord: 0.04,
 };
 /** Edits differ from each other by less than questions do, so they need more practice. */
-const CHOICES_A_DRAW = { question: 7, other: 3.5 };
+const CHOICES_A_DRAW = { question: 7, edit: 4.5, talk: 3 };
 const MAX_SLOT_VARIETY = 25;
 const POOL_SIZE = 1000;
 const FEWEST_TERMS_TO_LOSE_ONE = 6;
@@ -59,11 +62,14 @@ export class Sampler {
   private readonly slotVariety = new Map<string, number>();
   /** Finding terms is the slowest step of training, so text that surrounds a request is parsed once and reused. */
   private readonly pools = new Map<string, TaggedTerm[][]>();
+  private readonly filler: TemplateFiller;
 
   constructor(
     private readonly corpus: Corpus,
+    private readonly vocabulary: Vocabulary,
     private readonly random: Random,
   ) {
+    this.filler = new TemplateFiller(corpus.slots, random);
     for (const [name, values] of corpus.slots) {
       const useCount = corpus.examples.filter(({ template }) =>
         template.includes(`{${name}}`),
@@ -92,16 +98,19 @@ export class Sampler {
       template.match(/\||\{[\w-]+\}/g) ?? [],
       (choice) => this.slotVariety.get(choice) ?? 1,
     );
-    return Math.ceil((1 + variety) / CHOICES_A_DRAW[isQuestion(intent) ? 'question' : 'other']);
+    const family = isQuestion(intent) ? 'question' : isEdit(intent) ? 'edit' : 'talk';
+    return Math.ceil((1 + variety) / CHOICES_A_DRAW[family]);
   }
 
   private parse(template: string): TaggedTerm[] {
-    const text = fill(template, this.corpus.slots, this.random).replaceAll('@', NAME_MARK);
-    return findTerms(tokenise(text), FINDERS).map((term) =>
-      Object.assign(term, {
-        isInPhrase: text.lastIndexOf('[', term.start) > text.lastIndexOf(']', term.start),
-      }),
-    );
+    const text = this.filler.fill(template).replaceAll('@', NAME_MARK);
+    const terms = findTerms(tokenise(text), FINDERS);
+    return toInputs(terms, this.vocabulary).map((input, index) => {
+      const start = terms[index]?.start;
+      return Object.assign(input, {
+        isInPhrase: text.lastIndexOf('[', start) > text.lastIndexOf(']', start),
+      });
+    });
   }
 
   /** With probability `chance`, the terms of a template. Otherwise none. */
@@ -134,23 +143,12 @@ export class Sampler {
   }
 }
 
-function fill(template: string, slots: Corpus['slots'], random: Random): string {
-  return template
-    .replace(/\(([^()]*\|[^()]*)\)/g, (_, choices: string) => random.pick(choices.split('|')))
-    .replace(/\{([\w-]+)\}/g, (_, name: string) => {
-      const values = slots.get(name);
-      if (!values)
-        throw new Error(`"${template}" has a slot {${name}} that examples/slots does not fill`);
-      return fill(random.pick(values), slots, random);
-    });
-}
-
 function roughen(terms: TaggedTerm[], random: Random): TaggedTerm[] {
   const dropped = [
-    ...(random.chance(CHANCES.noPunctuation) ? [',', '.', '?', ':'] : []),
+    ...(random.chance(CHANCES.noPunctuation) ? [',', ':'] : []),
     ...(random.chance(CHANCES.noArticles) ? ['the', 'a', 'an'] : []),
   ];
-  const isLost = ({ symbol }: Term): boolean =>
+  const isLost = ({ symbol }: Input): boolean =>
     terms.length >= FEWEST_TERMS_TO_LOSE_ONE &&
     isWord(symbol) &&
     !VITAL.has(symbol) &&

@@ -1,17 +1,18 @@
 import { Random } from '@daymark/planner/solver/random';
 
 import { type Intent, INTENTS } from '../understanding/intents';
-import { clauseFeatures, termFeatures, toInputs, trimmed } from '../understanding/model/features';
+import { clauseFeatures, termFeatures, trimmed } from '../understanding/model/features';
 import type { ModelFile } from '../understanding/model/model';
 import { DIMENSIONS, type Vocabulary } from '../understanding/model/vocabulary';
 import type { Corpus } from './examples';
 import { LinearTrainer } from './linearTrainer';
-import { Sampler } from './sampler';
+import { type Sample, Sampler } from './sampler';
+import { shuffle } from './templates';
 
 const SEED = 1;
-const EPOCH_COUNT = 7;
-/** The tagger's task is easier, so it trains only in the last epochs. */
-const FIRST_TAGGER_EPOCH = 4;
+const EPOCH_COUNT = 5;
+/** A sample with a larger squared error is repeated in the next epoch, so that rare phrasings are learnt. */
+const REPLAY_ERROR = 0.1;
 const FEATURE_DROPOUT = 0.5;
 /** Most terms are outside any phrase, so each of those counts for less. */
 const OUTSIDE_PHRASE_WEIGHT = 0.4;
@@ -19,14 +20,14 @@ const CLASSIFIER = {
   outputCount: INTENTS.length,
   bucketCount: 131_071,
   vectorLength: DIMENSIONS,
-  sparseRate: 0.45,
+  sparseRate: 0.5,
   denseRate: 1,
 };
 const TAGGER = {
   outputCount: 2,
   bucketCount: 65_521,
   vectorLength: 3 * DIMENSIONS,
-  sparseRate: 0.4,
+  sparseRate: 0.7,
   denseRate: 1,
 };
 const TAGGED: Intent[] = [
@@ -46,36 +47,46 @@ export function train(
   vocabulary: Vocabulary,
 ): Pick<ModelFile, 'classifier' | 'tagger'> {
   const random = new Random(SEED);
-  const sampler = new Sampler(corpus, random);
+  const sampler = new Sampler(corpus, vocabulary, random);
   const classifier = new LinearTrainer(CLASSIFIER);
   const tagger = new LinearTrainer(TAGGER);
 
+  let hardSamples: Sample[] = [];
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
-    const samples = shuffle(sampler.drawEpoch(), random);
-    samples.forEach(({ intent, terms }, step) => {
+    const samples = shuffle([...sampler.drawEpoch(), ...hardSamples], random);
+    hardSamples = [];
+    for (const [step, sample] of samples.entries()) {
       // Constant for the first half of training, then a linear decay to zero.
       const rateScale = Math.min(1, 2 * (1 - (epoch + step / samples.length) / EPOCH_COUNT));
-      const inputs = toInputs(terms, vocabulary);
-      const { hashes, vector } = clauseFeatures(trimmed(inputs));
-      const keptHashes = hashes.filter(() => !random.chance(FEATURE_DROPOUT));
-      classifier.learn({ hashes: keptHashes, vector }, INTENTS.indexOf(intent), rateScale);
-
-      if (epoch < FIRST_TAGGER_EPOCH || !TAGGED.includes(intent)) return;
-      terms.forEach(({ isInPhrase }, index) =>
-        tagger.learn(
-          termFeatures(inputs, index),
-          Number(isInPhrase),
-          rateScale * (isInPhrase ? 1 : OUTSIDE_PHRASE_WEIGHT),
-        ),
-      );
-    });
+      const error = learnIntent(classifier, sample, rateScale, random);
+      const taggerError = TAGGED.includes(sample.intent)
+        ? learnPhrase(tagger, sample, rateScale)
+        : 0;
+      if (Math.max(error, taggerError) > REPLAY_ERROR) hardSamples.push(sample);
+    }
   }
   return { classifier: classifier.toModel(), tagger: tagger.toModel() };
 }
 
-function shuffle<Item>(items: Item[], random: Random): Item[] {
-  return items
-    .map((item) => ({ item, key: random.next() }))
-    .sort((a, b) => a.key - b.key)
-    .map(({ item }) => item);
+function learnIntent(
+  classifier: LinearTrainer,
+  { intent, terms }: Sample,
+  rateScale: number,
+  random: Random,
+): number {
+  const { hashes, vector } = clauseFeatures(trimmed(terms));
+  const keptHashes = hashes.filter(() => !random.chance(FEATURE_DROPOUT));
+  return classifier.learn({ hashes: keptHashes, vector }, INTENTS.indexOf(intent), rateScale);
+}
+
+/** Returns the largest squared error among the sample's terms. */
+function learnPhrase(tagger: LinearTrainer, { terms }: Sample, rateScale: number): number {
+  const errors = terms.map(({ isInPhrase }, index) =>
+    tagger.learn(
+      termFeatures(terms, index),
+      Number(isInPhrase),
+      rateScale * (isInPhrase ? 1 : OUTSIDE_PHRASE_WEIGHT),
+    ),
+  );
+  return Math.max(0, ...errors);
 }

@@ -25,7 +25,9 @@ export function familyOf({ type, role }: Mention): string {
 
 /** A request with the details of a correction ("no, Thursday") in place of its own. */
 export function amend(request: Request, correction: Reading, scene: Scene): Request | undefined {
-  const given = correction.mentions.filter(({ role }) => role !== 'instead').map(asTimeIfBare);
+  const given = correction.mentions
+    .filter(({ role }) => role !== 'instead')
+    .map((mention) => resolveBareNumber(mention, request, scene));
   const isSearch = request.intent.startsWith('find-');
   if (
     isSearch
@@ -38,7 +40,11 @@ export function amend(request: Request, correction: Reading, scene: Scene): Requ
   for (const mention of given) {
     const old = replacedBy(
       mention,
-      mentions.filter((each) => request.mentions.includes(each)),
+      mentions.filter(
+        (each) =>
+          request.mentions.includes(each) &&
+          !(request.intent === 'swap' && isPlanned(each) && !isPlanned(mention)),
+      ),
       isSearch,
     );
     const role =
@@ -74,6 +80,10 @@ function getAmendedIntent(request: Request, given: Mention[]): Intent {
   return request.intent;
 }
 
+function isPlanned({ type, ...mention }: Mention): boolean {
+  return ['item', 'meal', 'nth'].includes(type) || ('isDefinite' in mention && mention.isDefinite);
+}
+
 function replacedBy(mention: Mention, mentions: Mention[], isSearch: boolean): Mention | undefined {
   const current = mentions
     .filter(
@@ -91,8 +101,13 @@ function replacedBy(mention: Mention, mentions: Mention[], isSearch: boolean): M
   );
 }
 
-function asTimeIfBare(mention: Mention): Mention {
+/** A bare number is a day after "day 3", and otherwise an hour or a price. */
+function resolveBareNumber(mention: Mention, request: Request, { calendar }: Scene): Mention {
   if (mention.type !== 'number' || !Number.isInteger(mention.amount)) return mention;
+  const hasNumberedDay = mentionsOf(request, 'day').some(({ words }) => words.startsWith('day '));
+  const date = calendar.all[mention.amount - 1];
+  if (date && hasNumberedDay && mentionsOf(request, 'time').length === 0)
+    return { ...mention, type: 'day', dates: [date] };
   return mention.amount < 24
     ? { ...mention, type: 'time', minutes: mention.amount * 60, isExact: mention.amount > 12 }
     : { ...mention, type: 'money' };

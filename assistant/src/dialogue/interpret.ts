@@ -1,3 +1,4 @@
+import type { Mention } from '../understanding/entities/entity';
 import type { Intent } from '../understanding/intents';
 import { type Model, reweigh } from '../understanding/model/model';
 import { mentionsOf, says } from '../understanding/request';
@@ -5,20 +6,45 @@ import { type Reading, understand } from '../understanding/understand';
 import { keepCall } from './calls/editCalls';
 import { decide, type Decision, resolve } from './decide';
 import { followUp } from './followUp';
-import { plannedItems, type Scene } from './scene';
+import { getReferents } from './remember';
+import { plannedItems, type Scene, tripToday } from './scene';
 import { isEditCall, type ToolCall } from './toolCall';
 
-const UNPROMPTED = 0.2;
+const UNLIKELY = 0.2;
+const LIKELY = 3;
+const MAX_FOLLOW_UP_TERMS = 5;
 
 /** A decision for each thing that a message asks, read in the light of the conversation. */
 export function interpret(model: Model, scene: Scene, text: string): Decision[] {
   const readings = understand(model, scene, text).map((reading) => inContext(reading, scene));
   const [first] = readings;
   const continued = first && readings.length === 1 ? followUp(first, scene) : undefined;
-  return (
-    continued?.map((request) => resolve(request, scene)) ??
-    readings.map((reading) => decide(standingAlone(reading, scene), scene))
+  if (continued) return decideInTurn(continued, scene, resolve);
+  return decideInTurn(readings, scene, (reading, current) =>
+    decide(standingAlone(reading, current), current),
   );
+}
+
+/** Decides each clause in turn, so that its "it" and "that day" can refer to the clause before. */
+function decideInTurn<Clause extends Pick<Reading, 'gist' | 'mentions'>>(
+  clauses: Clause[],
+  scene: Scene,
+  decideClause: (clause: Clause, scene: Scene) => Decision,
+): Decision[] {
+  const decisions: Decision[] = [];
+  for (const clause of clauses) {
+    const previousCalls = decisions.at(-1)?.calls ?? [];
+    const refersBack =
+      says(clause, ['it']) ||
+      mentionsOf(clause, 'day').some(({ offset }) => offset !== undefined) ||
+      mentionsOf(clause, 'meal').length > 0;
+    const memory =
+      refersBack && previousCalls.length > 0
+        ? { ...scene.memory, ...getReferents(previousCalls, scene) }
+        : scene.memory;
+    decisions.push(decideClause(clause, { ...scene, memory }));
+  }
+  return decisions;
 }
 
 /** The calls of a whole message, each once. */
@@ -34,7 +60,7 @@ export function callsOf(decisions: Decision[], scene: Scene): ToolCall[] {
   const edits = calls.filter(isEditCall);
   return edits.length > 0
     ? [
-        ...edits,
+        ...calls,
         ...keepCall(
           decisions.map(({ request }) => request),
           edits,
@@ -56,15 +82,23 @@ function supersedes(call: ToolCall, other: ToolCall): boolean {
   return other.tool === 'remove' && (call.tool === 'swap' || call.tool === 'move');
 }
 
-/** "Yes" and "no" are unlikely when nothing waits for either. */
-function inContext(reading: Reading, { memory }: Scene): Reading {
-  if (memory.hasProposed || memory.asked) return reading;
-  return {
-    ...reading,
-    guesses: reweigh(reading.guesses, (intent) =>
-      intent === 'yes' || intent === 'no' ? UNPROMPTED : 1,
-    ),
+/** Reweighs a reading's intents by the state of the conversation, and resolves a choice of day trip. */
+function inContext(reading: Reading, scene: Scene): Reading {
+  const { hasProposed, asked, listed } = scene.memory;
+  const getWeight = (intent: Intent): number => {
+    if (intent === 'yes' || intent === 'no') return hasProposed || asked ? 1 : UNLIKELY;
+    if (intent === 'amend')
+      return hasProposed ||
+        (scene.memory.requests.length > 0 && reading.gist.split(' ').length <= MAX_FOLLOW_UP_TERMS)
+        ? LIKELY
+        : 1;
+    return intent === 'run-late' && !tripToday(scene) ? UNLIKELY : 1;
   };
+  const mentions = reading.mentions.map((mention): Mention => {
+    const anchor = mention.type === 'choice' ? listed.at(mention.index) : undefined;
+    return anchor?.is === 'area' ? { ...mention, type: 'outing', anchors: [anchor] } : mention;
+  });
+  return { ...reading, mentions, guesses: reweigh(reading.guesses, getWeight) };
 }
 
 /** With nothing to correct, a bare name or day is a question about it, and a bare time a new one for "it". */
@@ -76,8 +110,19 @@ function standingAlone(reading: Reading, scene: Scene): Reading {
     if (isOfFocus && mentionsOf(reading, 'minutes').length > 0) return 'length';
     if (
       isOfFocus &&
-      (mentionsOf(reading, 'time').length > 0 ||
-        says(reading, ['instead', 'make it', 'make that', 'better']))
+      (mentionsOf(reading, 'time', 'number').length > 0 ||
+        says(reading, [
+          'instead',
+          'make it',
+          'make that',
+          'better',
+          'no',
+          'not',
+          'rather',
+          'try',
+          'should',
+          'please',
+        ]))
     )
       return 'move';
     if (mentionsOf(reading, 'item', 'venue', 'outing', 'area', 'choice').length > 0) return 'what';

@@ -26,9 +26,10 @@ export function rememberReply(
     is: 'venue',
     venueId: venue.id,
   }));
-  const focus = shown.length === 1 ? shown : calls.flatMap(subjectsOf).slice(0, MOST_IN_FOCUS);
-  const [item] = plannedItems(focus, scene);
-  const date = calls.map(dateOfCall).findLast(Boolean) ?? (item && dateOf(item, scene));
+  const referents = getReferents(calls, scene);
+  const { date } = referents;
+  const focus = shown.length === 1 ? shown : referents.focus;
+  const dayTrips = listOfferedDayTrips(reply, scene);
   const sights =
     date && calls.some(({ tool }) => tool === 'aboutDay')
       ? itemsOn([date], scene).filter(isSight)
@@ -39,12 +40,30 @@ export function rememberReply(
     focus,
     date,
     listed:
-      shown.length > 0 || sights.length > 0
-        ? [...shown, ...sights.map(anchorOf)]
+      shown.length + sights.length + dayTrips.length > 0
+        ? [...shown, ...sights.map(anchorOf), ...dayTrips]
         : listStillInUse(focus, scene),
     hasProposed: reply.proposal !== undefined,
     revision: scene.trip.revision,
   };
+}
+
+/** What "it" and "that day" mean after some calls. */
+export function getReferents(
+  calls: ToolCall[],
+  scene: Scene,
+): Pick<DialogueMemory, 'focus' | 'date'> {
+  const focus = calls.flatMap(subjectsOf).slice(0, MOST_IN_FOCUS);
+  const [item] = plannedItems(focus, scene);
+  return { focus, date: calls.map(dateOfCall).findLast(Boolean) ?? (item && dateOf(item, scene)) };
+}
+
+function listOfferedDayTrips({ choices = [] }: Reply, { guides }: Scene): Anchor[] {
+  const dayTrips = guides.flatMap((guide) => guide.dayTrips);
+  return choices.flatMap((choice): Anchor | [] => {
+    const dayTrip = dayTrips.find(({ name }) => choice.includes(`day trip to ${name}`));
+    return dayTrip ? { is: 'area', areaId: dayTrip.id } : [];
+  });
 }
 
 export function rememberQuestion(
@@ -95,13 +114,11 @@ function listStillInUse(focus: Anchor[], { memory }: Scene): Anchor[] {
 }
 
 function bounded(requests: Request[]): Request[] {
-  return requests
-    .slice(0, MOST_REQUESTS)
-    .map((request) => ({
-      ...request,
-      text: request.text.slice(0, LONGEST_TEXT),
-      mentions: request.mentions.slice(0, MOST_MENTIONS),
-    }));
+  return requests.slice(0, MOST_REQUESTS).map((request) => ({
+    ...request,
+    text: request.text.slice(0, LONGEST_TEXT),
+    mentions: request.mentions.slice(0, MOST_MENTIONS),
+  }));
 }
 
 function subjectsOf(call: ToolCall): Anchor[] {

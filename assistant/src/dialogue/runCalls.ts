@@ -3,6 +3,7 @@ import type { Reply } from '@daymark/core/chat/message';
 import { offerBooking } from '../bookings/offerBooking';
 import type { Situation } from '../situation';
 import { runAnswer } from '../tools/answers/runAnswer';
+import type { EditCall } from '../tools/edits/editCall';
 import { runEdits } from '../tools/edits/runEdits';
 import { findHotels } from '../tools/hotels/findHotels';
 import type { Want } from './memory';
@@ -14,16 +15,18 @@ export type SearchHotels = Parameters<typeof findHotels>[2];
 /** A reply, and what its tool still has to be told. */
 export type Result = { reply: Reply; wants?: Want };
 
-/** Edits make one proposal between them. Without any, each question is answered in turn. */
+/** All the edits make one proposal, and then each question is answered in turn. */
 export async function runCalls(
   situation: Situation,
   calls: ToolCall[],
   searchHotels: SearchHotels,
 ): Promise<Result> {
   const edits = calls.filter(isEditCall);
-  if (edits.length > 0) return { reply: runEdits(situation, edits) };
-
-  const results = await Promise.all(calls.map((call) => runCall(situation, call, searchHotels)));
+  const answers = await Promise.all(
+    calls.flatMap((call) => (isEditCall(call) ? [] : runCall(situation, call, searchHotels))),
+  );
+  const results: Result[] =
+    edits.length > 0 ? [{ reply: runEdits(situation, edits) }, ...answers] : answers;
   const [first = { reply: NOT_UNDERSTOOD }, ...others] = results;
   return others.reduce(
     (all, { reply }) => ({
@@ -36,10 +39,9 @@ export async function runCalls(
 
 async function runCall(
   situation: Situation,
-  call: ToolCall,
+  call: Exclude<ToolCall, EditCall>,
   searchHotels: SearchHotels,
 ): Promise<Result> {
-  if (isEditCall(call)) return { reply: runEdits(situation, [call]) };
   if (call.tool === 'findHotels') return { reply: await findHotels(situation, call, searchHotels) };
   if (call.tool === 'offerBooking') {
     const { isIncomplete, ...reply } = offerBooking(situation, call);

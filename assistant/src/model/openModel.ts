@@ -1,5 +1,5 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import { APICallError, generateText, stepCountIs } from 'ai';
+import { APICallError, generateText, type LanguageModel as ChatModel, stepCountIs } from 'ai';
 
 import type { LanguageModel } from '../assistant';
 import { sceneOf } from '../dialogue/scene';
@@ -29,17 +29,14 @@ class UnusableCalls extends Error {
   override name = 'UnusableCalls';
 }
 
+export function createChatModel({ url, name, apiKey }: ModelSettings): ChatModel {
+  return createOpenAICompatible({ name: 'self-hosted', baseURL: url, apiKey }).chatModel(name);
+}
+
 /** A self-hosted model that only chooses tools. Nothing that it writes is shown as a reply. */
-export function openModel({
-  url,
-  name,
-  apiKey,
-  timeoutMs,
-  onFailure,
-}: ModelSettings): LanguageModel {
-  const model = createOpenAICompatible({ name: 'self-hosted', baseURL: url, apiKey }).chatModel(
-    name,
-  );
+export function openModel(settings: ModelSettings): LanguageModel {
+  const { timeoutMs, onFailure } = settings;
+  const model = createChatModel(settings);
 
   const ask: LanguageModel = async (situation, text, memory) => {
     const scene = sceneOf(situation, memory);
@@ -71,11 +68,11 @@ export function openModel({
   };
 
   return (situation, text, memory) =>
-    ask(situation, text, memory).catch((error: unknown) => void onFailure(nameOfFailure(error)));
+    ask(situation, text, memory).catch((error: unknown) => void onFailure(describeFailure(error)));
 }
 
 /** The SDK's messages quote the request and the reply. */
-function nameOfFailure(error: unknown): string {
+export function describeFailure(error: unknown): string {
   if (APICallError.isInstance(error))
     return error.statusCode ? `Unusable reply with status ${error.statusCode}` : 'Unreachable';
   return error instanceof Error ? error.name : 'Unknown';

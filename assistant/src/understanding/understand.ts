@@ -37,7 +37,12 @@ export function understand(model: Model, situation: Situation, text: string): Re
       gist: message.symbols(clause.range).join(' '),
       mentions: [
         ...own,
-        ...borrow(own, [...lenders, ...(clauses.length > 1 ? nearestDay(message, clause) : [])]),
+        ...borrow(own, [
+          ...lenders,
+          ...(clauses.length > 1 && !message.symbols(clause.range).includes('it')
+            ? nearestDay(message, clause)
+            : []),
+        ]),
       ],
       phrase: phrase && message.typed(phrase),
     });

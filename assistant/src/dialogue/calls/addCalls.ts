@@ -18,6 +18,8 @@ const ANYTHING = phrases(
   'something, anything, another, one more, whatever, a sight, an activity, @sights',
 );
 
+const SAME_DAY = phrases('to that, to it, in there, into that, onto that, the gap');
+
 export function addCalls(request: Request, scene: Scene): EditCall[] {
   if (namesOuting(request)) return dayTripCalls(request, scene);
   const asMeal = mentionsOf(request, 'meal').find(isSubject)?.meal;
@@ -68,7 +70,11 @@ function placeActivity(activity: Activity, request: Request, scene: Scene): Edit
   return dates.map((date) => {
     // A time or a meal is no use without its day, whereas "add the zoo" can go wherever it fits.
     const needsDay = asMeal ?? (activity.is === 'own' && when.time);
-    const settled = date ?? (needsDay || when.time ? dateInMind(scene) : undefined);
+    const settled =
+      date ??
+      (needsDay || when.time || when.partOfDay || says(request, SAME_DAY)
+        ? dateInMind(scene)
+        : undefined);
     if (!settled && needsDay) throw whichDay('Which day is that for?', scene);
     return { tool: 'add', activity, when: { ...when, date: settled }, minutes, asMeal };
   });

@@ -27,14 +27,20 @@ const ONE_ITEM = phrases(
 );
 const IN_THE_TRIP = phrases('in the week, in the trip, in our stay, in the holiday');
 
-export function moveCalls(request: Request, scene: Scene): EditCall[] {
+export function moveCalls(given: Request, scene: Scene): EditCall[] {
+  const request = markCompanion(given);
   const subjects = subjectsOf(request, scene);
   if (subjects.length === 0) {
     const meansItem =
       says(request, PRONOUNS) &&
       plannedItems(scene.memory.focus, scene).length > 0 &&
       mentionsOf(request, 'venue').length === 0;
-    if (namesOuting(request) || (!meansItem && activitiesAsked(request, scene).length > 0))
+    if (
+      namesOuting(request) ||
+      (!meansItem &&
+        !says(request, ['move my', 'move our', 'reschedule my']) &&
+        activitiesAsked(request, scene).length > 0)
+    )
       return addCalls(request, scene);
     if (
       !meansItem &&
@@ -101,6 +107,18 @@ export function resizeCalls(request: Request, scene: Scene): EditCall[] {
       ? { ...call, direction: 'exactly', minutes }
       : { ...call, direction: request.intent, minutes: isComplaint ? undefined : minutes };
   });
+}
+
+/** In "put the zoo with the park", the park only says which day. */
+function markCompanion(request: Request): Request {
+  if (!says(request, ['with @item', 'with the @item'])) return request;
+  const mentions = request.mentions.map((each) =>
+    each.type === 'item' && each.role === 'to' ? { ...each, role: 'beside' as const } : each,
+  );
+  return mentionsOf({ mentions }, 'item').some(({ role }) => role === 'main') &&
+    !says(request, ['start', 'begin', 'open', 'lead', 'end', 'finish', 'off'])
+    ? { ...request, mentions }
+    : request;
 }
 
 /** "The zoo first and then the park": two items, and no word of when. */

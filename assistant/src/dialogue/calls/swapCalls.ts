@@ -92,7 +92,11 @@ export function exchangeCalls(request: Request, scene: Scene): EditCall[] {
     ...subjects.flatMap((mention) => itemsMeant(mention, request, scene)),
   ]);
   if (item && other) return [{ tool: 'exchangeItems', itemId: item.id, otherItemId: other.id }];
-  if (item && request.intent === 'exchange' && activitiesAsked(request, scene, subjects).length > 0)
+  if (
+    item &&
+    request.intent === 'exchange' &&
+    !says(request, ['places', 'order', 'round', 'around'])
+  )
     return swapCalls({ ...request, intent: 'swap' }, scene);
   if (item)
     throw new Unclear({ text: `What should ${item.title} trade places with?`, wants: 'thing' });

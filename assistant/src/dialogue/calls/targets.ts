@@ -11,7 +11,7 @@ import { dateInMind, daysAsked, tripDates } from './dates';
 import { itemsMeant, listedAt, startsIn } from './items';
 import { minutesOf, partAsked, timeAsked, USUAL_TIMES } from './times';
 
-const BYSTANDERS: Role[] = ['before', 'after', 'near', 'beside', 'except'];
+const BYSTANDERS: Role[] = ['before', 'after', 'near', 'beside', 'except', 'until'];
 export const PRONOUNS = phrases('it, that, this, there, them, those, both, they, one');
 const PLURAL_PRONOUNS = phrases('them, those, both, they, all');
 const THE_NEXT = phrases('next stop, next sight, next one, next thing, next place');
@@ -74,7 +74,14 @@ export function targetsOf(request: Request, scene: Scene): PlanItem[] {
   );
   if (items.length > 0) return [...new Set(items)];
 
-  const stranger = mentionsOf(request, 'venue', 'outing', 'town', 'area').find(isSubject);
+  // In a swap, a name that is not in the plan is the replacement.
+  const stranger = mentionsOf(request, 'venue', 'outing', 'town', 'area').find(
+    (each) =>
+      isSubject(each) &&
+      (request.intent !== 'swap' ||
+        each.role === 'instead' ||
+        (each.role === 'main' && says(request, ['@venue for', '@venue with']))),
+  );
   const implied = stranger ? [] : impliedItems(request, scene);
   if (implied.length > 0) return implied;
   const date = dateInMind(scene);

@@ -30,6 +30,18 @@ const RULES: Rule[] = [
     unless: ['@errand'],
     weight: 0.05,
   },
+  {
+    intents: ['late-start', 'early-start', 'early-finish', 'slower', 'fuller', 'free'],
+    when: ['@item'],
+    unless: ['@day'],
+    weight: 0.3,
+  },
+  {
+    intents: ['route', 'walking', 'find-hotels'],
+    when: phrases('@food, @diet'),
+    unless: phrases('hotel, hotels, room, rooms, stay, bed'),
+    weight: 0.2,
+  },
   { intents: ['find-hotels'], when: ['@stars'], weight: 5 },
   { intents: ['out-of-scope'], when: phrases('@item, @venue, @outing, @stay, @nth'), weight: 0.1 },
 ];

@@ -4,7 +4,7 @@ import { phrases } from '../text/phrases';
 import { isFragment } from './fragments';
 import type { Message } from './message';
 import type { Range } from './segments';
-import { hasCommand } from './stance';
+import { hasCommand, hasEditVerb, isInterrogative } from './stance';
 
 /** A stretch that asks for one thing. A gapped one takes its verb from the clause before. */
 export type Clause = { range: Range; guesses: Guess[]; isGapped?: boolean };
@@ -30,6 +30,18 @@ const ITEM_EDITS = editIntentSchema.extract([
   'closed',
 ]).options;
 const DAY_EDITS = editIntentSchema.exclude(ITEM_EDITS).options;
+const RESIZES: Intent[] = ['longer', 'shorter', 'length'];
+/** Questions that are never the reason for an edit in the same message. */
+const SEPARATE_QUESTIONS: Intent[] = [
+  'weather',
+  'packing',
+  'visa',
+  'plugs',
+  'money',
+  'phrases',
+  'time-zone',
+  'schedule',
+];
 /** These run over commas and "and" as a matter of course. */
 const UNSPLIT: Intent[] = ['booking', 'note', 'plan-around', 'find-hotels', 'musing'];
 
@@ -55,7 +67,10 @@ export function findClauses(message: Message): Clause[] {
     return [{ range: message.whole, guesses: [{ intent: 'keep', chance: 1 }] }];
 
   const asked = clauses.filter(
-    (clause) => edits.includes(clause) || chanceOf(clause, ['keep']) > LIKELY,
+    (clause) =>
+      edits.includes(clause) ||
+      chanceOf(clause, ['keep']) > LIKELY ||
+      isSeparateQuestion(message, clause.range),
   );
   if (asked.length > 1) return asked;
   return [{ range: message.whole, guesses: blend(whole.guesses, edits[0]?.guesses ?? []) }];
@@ -75,7 +90,7 @@ function asksForEdit(message: Message, clause: Clause): boolean {
   const isOfThing = message.isAbout(clause.range, [...PLANNED, '@venue']);
   // Without a verb, a comment on a sight or a day is easily taken for a removal or a reshape.
   const mayBeComment =
-    ['remove', ...DAY_EDITS].includes(best.intent) && !clause.isGapped && !hasCommand(symbols);
+    ['remove', ...DAY_EDITS].includes(best.intent) && !clause.isGapped && !hasEditVerb(symbols);
   if (mayBeComment) return best.chance > PROBABLE;
   return (
     best.chance + (isOfThing && next && isEdit(next.intent) ? next.chance : 0) >
@@ -98,7 +113,9 @@ function groupBySubject(message: Message): Range[] {
     const group = groups.at(-1);
     const next = message.segments[i + 1];
     const isHeading = isHeadingOf(message, segment, next);
-    const hasOwn = hasSubject(message, segment);
+    const hasOwn =
+      hasSubject(message, segment) ||
+      (group !== undefined && isFurtherRequest(message, group, segment));
     if (!group || (!isOpenToSubject && (hasOwn || isHeading))) {
       groups.push([...segment]);
       isOpenToSubject = !hasOwn;
@@ -108,6 +125,34 @@ function groupBySubject(message: Message): Range[] {
     }
   });
   return groups;
+}
+
+/** The "make it shorter" of "move the zoo to Friday and make it shorter": a second request with no new subject. */
+function isFurtherRequest(message: Message, group: Range, segment: Range): boolean {
+  const [previous] = message.guesses(group);
+  const [next] = message.guesses(segment);
+  if (
+    !previous ||
+    !next ||
+    !isEdit(previous.intent) ||
+    Math.min(previous.chance, next.chance) < SURE
+  )
+    return false;
+  if (!hasCommand(message.symbols(group))) return false;
+  if (isSeparateQuestion(message, segment)) return true;
+  if (RESIZES.includes(next.intent)) return previous.intent === 'move';
+  return (
+    message.chance(group, ITEM_EDITS) > SURE &&
+    message.chance(segment, DAY_EDITS) > SURE &&
+    message.symbols(segment).includes('@day')
+  );
+}
+
+/** The "what's the weather like" of "drop the zoo, and what's the weather like". */
+function isSeparateQuestion(message: Message, range: Range): boolean {
+  return (
+    message.chance(range, SEPARATE_QUESTIONS) > SURE && isInterrogative(message.symbols(range))
+  );
 }
 
 /** The "on Friday" of "…, and on Friday, add the zoo". */
@@ -182,7 +227,7 @@ function isOneRequest(message: Message, first: Range, second: Range): boolean {
     isSwap &&
     !keepsFirst &&
     newThings < 2 &&
-    !hasOwnTime(second) &&
+    !hasOwnTime(message.isAbout(first, ['@venue']) ? both : second) &&
     message.chance(both, ['swap', 'closed']) > LIKELY
   )
     return true;

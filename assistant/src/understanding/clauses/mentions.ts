@@ -9,6 +9,7 @@ import type { Range } from './segments';
 
 const MOST_MENTIONS = 24;
 const MOST_SEGMENTS_RANKED = 8;
+const CONCLUSION_BONUS = 0.5;
 const SECOND_THOUGHTS = phrases('no, actually, sorry, mean, meant, wait, oops, scratch');
 const AROUND_SECOND_THOUGHTS = [
   ',',
@@ -51,9 +52,11 @@ function rankSegments(message: Message, { range, guesses: [best] }: Clause): Ran
     .segmentsIn(range)
     .filter((segment) => message.terms.slice(...segment).some(({ entity }) => entity));
   if (!best || segments.length < 2 || segments.length > MOST_SEGMENTS_RANKED) return [range];
-  return segments.toSorted(
-    (a, b) => message.chance(b, [best.intent]) - message.chance(a, [best.intent]),
-  );
+  // What follows "so" is the request, and what precedes it is only the reason.
+  const getScore = (segment: Range): number =>
+    message.chance(segment, [best.intent]) +
+    (message.terms[segment[0] - 1]?.symbol === 'so' ? CONCLUSION_BONUS : 0);
+  return segments.toSorted((a, b) => getScore(b) - getScore(a));
 }
 
 /** In "out late on Tuesday, so a lie-in the next day", the next day is Wednesday. */

@@ -3,10 +3,15 @@ import { roleAfter } from '../entities/roles';
 import type { Intent } from '../intents';
 import { type Input, toInputs } from '../model/features';
 import { classify, type Guess, type Model } from '../model/model';
+import { phrases } from '../text/phrases';
 import { weighByEntities } from './evidence';
 import { phraseIn } from './phrase';
 import { type Range, splitSegments } from './segments';
 import { weighByStance } from './stance';
+
+const ADDABLE = phrases(
+  '@item, @venue, @outing, @town, @kind, @food, @meal, @choice, @nth, @sights, one, that, there, something, anything',
+);
 
 /** A message's terms, any stretch of which can be classified. */
 export class Message {
@@ -56,12 +61,16 @@ export class Message {
     return this.symbols([from, to]).some(
       (symbol, i) =>
         wanted.includes(symbol) &&
-        !['before', 'after', 'near', 'beside'].includes(roleAfter(this.symbols([from, from + i]))),
+        !['before', 'after', 'near', 'beside', 'until'].includes(
+          roleAfter(this.symbols([from, from + i])),
+        ),
     );
   }
 
   phrase([from, to]: Range): Range | undefined {
-    const found = phraseIn(this.inputs.slice(from, to), this.model);
+    const isRequired =
+      this.guesses([from, to])[0]?.intent === 'add' && !this.isAbout([from, to], ADDABLE);
+    const found = phraseIn(this.inputs.slice(from, to), this.model, isRequired);
     return found && [from + found[0], from + found[1]];
   }
 

@@ -4,13 +4,14 @@ import { type Guess, reweigh } from '../model/model';
 import { phrases } from '../text/phrases';
 
 /** What is left of an edit's chance when the grammar says that it was not asked for. */
-const NOT_ASKED = 0.02;
+const NOT_ASKED = 0.004;
 const REACH_OF_NEGATION = 5;
 
 const VERBS = new Map<string | undefined, Intent[]>([
   ['#remove', ['remove', 'cancel-day-trip']],
   ['#add', ['add']],
   ['#put', []],
+  ['#booked', ['booking']],
   ['#move', ['move', 'earlier', 'later']],
   ['#swap', ['swap', 'exchange']],
 ]);
@@ -26,9 +27,15 @@ const SUGGESTS =
 const NARRATORS = phrases(
   'he, she, they, friend, friends, sister, brother, parents, colleague, neighbour, cousin, who',
 );
+/** Before a verb, these mark an edit that was considered and not chosen. */
+const ABANDONED =
+  phrases(`was going to, were going to, was about to, were about to, nearly, almost, toy with, toyed with,
+  thought about, thought of, considered, was tempted to, were tempted to, nobody is, no one is, nobody said, would have`);
 const REPORTS = phrases('said, says, saying, told, tells, suggested, suggests, thinks, reckons');
 const REJECTIONS = phrases('no, nope, nah, wrong, disagree, nonsense');
-const ORDERS = phrases('it, that, them, fix, please, change, make');
+const IMPERATIVES = phrases(
+  'fix, please, change, make, do, get, just, give, set, sort, go, book, lighten, fill, can, could, let, find, if, pick, more, less',
+);
 
 /** The classifier sees "remove" and a sight. This sees "did you remove", "never remove" and "he says remove, but no". */
 export function weighByStance(guesses: Guess[], segments: string[][]): Guess[] {
@@ -60,12 +67,17 @@ export function weighByStance(guesses: Guess[], segments: string[][]): Guess[] {
 
 /** Whether a stretch tells the Assistant to do something, in so many words. */
 export function hasCommand(symbols: string[]): boolean {
-  return symbols.some(
-    (word) =>
-      VERBS.has(cueOf(word)) ||
-      cueOf(word) === '#want' ||
-      ['like', 'love', 'let', 'book', 'make', 'give'].includes(word),
+  return (
+    hasEditVerb(symbols) ||
+    symbols.some(
+      (word) =>
+        cueOf(word) === '#want' || ['like', 'love', 'let', 'book', 'make', 'give'].includes(word),
+    )
   );
+}
+
+export function hasEditVerb(symbols: string[]): boolean {
+  return symbols.some((word) => VERBS.has(cueOf(word)) || word === 'cut' || word === 'take');
 }
 
 function isLive(segment: string[], at: number): boolean {
@@ -74,7 +86,8 @@ function isLive(segment: string[], at: number): boolean {
     /\b(not|never|no need)( (ever|to|you|want|dare|going|need|even))*$/.test(lead.join(' ')) &&
     !lead.includes('why');
   const isNarrated = (segment[at] ?? '').endsWith('ed') && NARRATORS.includes(lead.at(-1) ?? '');
-  return !isNegated && !isNarrated && !isQuestion(segment);
+  const isAbandoned = ABANDONED.some((phrase) => ` ${lead.join(' ')} `.includes(` ${phrase} `));
+  return !isNegated && !isNarrated && !isAbandoned && !isInterrogative(segment);
 }
 
 function isDisowned(lead: string[], later: string[][]): boolean {
@@ -82,7 +95,7 @@ function isDisowned(lead: string[], later: string[][]): boolean {
   return lead.some((word) => REPORTS.includes(word)) && REJECTIONS.includes(last.at(-1) ?? '');
 }
 
-function isQuestion(segment: string[]): boolean {
+export function isInterrogative(segment: string[]): boolean {
   const opens = (openers: string[]): boolean =>
     openers.some((opener) => `${segment.join(' ')} `.startsWith(`${opener} `));
   return opens(ASKS) && !opens(SUGGESTS);
@@ -92,7 +105,7 @@ function asksOnly(segments: string[][]): boolean {
   if (segments.length > 1 && ['right', 'correct'].includes(segments.at(-1)?.join() ?? ''))
     return true;
   const telling = segments.filter((segment) => segment.some((symbol) => symbol.startsWith('@')));
-  return telling.length > 0 && telling.every(isQuestion) && !hasLaterOrder(segments);
+  return telling.length > 0 && telling.every(isInterrogative) && !hasLaterOrder(segments);
 }
 
 /** The "put it on Friday" of "Why did you move it? Put it on Friday". */
@@ -100,10 +113,7 @@ function hasLaterOrder(segments: string[][]): boolean {
   return segments
     .slice(1)
     .some(
-      (segment) =>
-        !isQuestion(segment) &&
-        !['i', 'we', 'it', 'leave', 'keep', 'regretted', 'loved'].includes(segment[0] ?? '') &&
-        segment.length > 1 &&
-        segment.some((word) => ORDERS.includes(word)),
+      ([first = '', second]) =>
+        second !== 'not' && (hasEditVerb([first]) || IMPERATIVES.includes(first)),
     );
 }

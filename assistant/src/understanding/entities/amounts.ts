@@ -36,6 +36,8 @@ const CHOICE_NOUNS = phrases(
 const WORDS_AFTER_CHOICE = phrases(
   'for, please, on, to, sounds, looks, seems, will, would, is, it, works, then, as, in, at, of those, of them, of these, you',
 );
+/** These stay words, so that the classifier can learn them. */
+const EMERGENCY_NUMBERS = phrases('911, 999, 112');
 const CURRENCY_SIGNS = phrases('€, $, £, ¥');
 
 export const CURRENCIES =
@@ -65,6 +67,7 @@ export function findAmount(cursor: Cursor): Entity | undefined {
     cursor.take(['a day']);
     return { type: 'days', amount: 1 };
   }
+  if (cursor.sees(EMERGENCY_NUMBERS)) return undefined;
   const isPronoun = cursor.peek() === 'one';
   const hasSign = cursor.take(CURRENCY_SIGNS);
   const amount = takeNumber(cursor);
@@ -86,6 +89,10 @@ export function findAmount(cursor: Cursor): Entity | undefined {
 export function findPosition(cursor: Cursor): Entity | undefined {
   const isDefinite = ['the', 'our', 's', 'that', 'my'].includes(cursor.peek(-1));
   if (cursor.sees(['first thing', 'last thing']) && !isDefinite) return undefined;
+  if (cursor.take(['top one', 'top option', 'top result', 'top suggestion', 'top pick']))
+    return { type: 'choice', index: 0 };
+  if (cursor.take(['middle one'])) return { type: 'choice', index: 1 };
+  if (cursor.take(['bottom one'])) return { type: 'choice', index: -1 };
   const index = takeIndex(cursor);
   if (index === undefined) return findNumberedPosition(cursor);
   if (cursor.take(SIGHT_NOUNS)) return { type: 'nth', index };

@@ -7,6 +7,7 @@ import {
 } from '@daymark/core/time/dates';
 
 import { phrases } from '../text/phrases';
+import { isWord } from '../text/tokens';
 import type { Calendar } from './calendar';
 import type { Cursor } from './cursor';
 import type { Entity } from './entity';
@@ -117,10 +118,16 @@ function takeDayAlone(
   const hasArticle = Boolean(cursor.take(['the']));
   const isInFigures = /^\d/.test(cursor.peek());
   const ordinal = takeOrdinal(cursor);
-  const day = ordinal ?? (weekday && takeNumber(cursor));
+  const day = ordinal ?? (weekday || (hasArticle && isInFigures) ? takeNumber(cursor) : undefined);
   if (!day || cursor.sees(COUNTED_NOUNS)) return undefined;
 
   const inTrip = calendar.all.find((date) => Number(date.slice(8)) === day);
+  // "The 12" is a date only when no noun follows, as in "the 12 bus".
+  if (!ordinal && !weekday)
+    return !isWord(cursor.peek()) ||
+      cursor.sees(['please', 'at', 'in', 'and', 'is', 'we', 'not', 'instead'])
+      ? inTrip
+      : undefined;
   if (!ordinal)
     return inTrip &&
       weekdayOf(inTrip) === weekday &&

@@ -40,9 +40,13 @@ const ANY_DAY = phrases('any day, whichever day, whatever day');
 /** "Day 3", "days 2 and 4", "days 2-4". */
 export function findNumberedDay(cursor: Cursor, { all, today }: Calendar): Entity | undefined {
   const isRate = ['a', 'per', 'lazy', 'each', 'every', 'that'].includes(cursor.peek(-1));
+  const hasArticle = cursor.peek(-1) === 'the';
   const noun = cursor.take(['day number', 'days', 'day', 'd']);
   const first = noun && !isRate ? takeDayNumber(cursor) : undefined;
   if (first === undefined) return undefined;
+  // Speakers of many languages say "the day 13" for the 13th.
+  const dayOfMonth = all.find((date) => Number(date.slice(-2)) === first);
+  if (hasArticle && first > all.length && dayOfMonth) return day([dayOfMonth]);
   const numbers = [first];
   const joiners = noun === 'days' ? [',', 'and', '-', 'to', 'through'] : ['and'];
   for (;;) {

@@ -7,17 +7,17 @@ const CUES = phraseTable<Role>({
   to: 'to, into, onto, for, with, ->, towards',
   from: 'from, off, out of, between, currently on, leaving',
   before:
-    'before, between @item and, between @meal and, ahead of, prior to, in front of, earlier than, precede, precedes, on the way to, on our way to, before we go to, before going to, before we see, before we do, before visiting, before we have',
+    'before, pre, between @item and, between @meal and, ahead of, prior to, in front of, earlier than, precede, precedes, on the way to, on our way to, before we go to, before going to, before we see, before we do, before visiting, before we have',
   after: `after, following, behind, later than, follow, follows, post, done with, done at, finish, finish at, finished with, finished at,
     after we see, after we visit, after visiting, after seeing, after we have had, after we have seen, after we leave, after we have done`,
-  near: 'near, near to, near of, nearby, around, round, close to, close by, closer to, next to, beside, area of, distance of, walk of, walk from, stroll of, stroll from, reach of, throw of, throw from, blocks of, steps from, vicinity of, corner from, @minutes of, distance from, distance to, far from, opposite, along, overlooking, @kind on, @kind at, @kind by, @food by, @food at',
+  near: 'near, near to, near of, nearby, around, round, close to, closest to, nearest, nearest to, close by, closer to, next to, beside, area of, distance of, walk of, walk from, stroll of, stroll from, reach of, throw of, throw from, blocks of, steps from, vicinity of, corner from, @minutes of, distance from, distance to, far from, opposite, along, overlooking, @kind on, @kind at, @kind by, @food by, @food at',
   beside:
     'day as, day with, morning as, afternoon as, together with, alongside, day we see, day we do, day we visit, day we go to, day of, day we are at',
   instead:
     'instead of, in place of, in lieu of, than, not, not on, not at, rather than on, rather than at, instead of on, instead of at, than go to, than see, than do, instead of going to, instead of visiting, place of',
   except:
     'except, except for, except on, apart from, other than, but not, but not on, just not, just not on, hands off, not touch, without touching, without losing, without dropping, anything but, @day but, avoid, keep, keeping, aside from',
-  until: 'until, up to, through, @time -, @time to, between @time and',
+  until: 'until, @time up to, @time through, @time -, @time to, between @time and',
   by: 'by',
 });
 

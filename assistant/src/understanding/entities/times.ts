@@ -35,7 +35,7 @@ const FRACTIONS = new Map(
 
 /** A bare number is a time when one of these leads to it and no noun follows. */
 const LEADS =
-  phrases(`at, to, by, until, before, after, from, around, about, than, past, between, say, for, it, that, be,
+  phrases(`at, to, by, until, before, pre, after, post, from, around, about, than, past, between, say, for, it, that, be,
   is, actually, maybe, not, like, lunch, dinner, dinners, start, ->, -`);
 const TRAILS =
   phrases(`on, in, at, and, or, but, so, please, instead, then, sharp, this, that, the, every, each, any,

@@ -9,10 +9,10 @@ const CUES = phraseTable({
     trash, junk, zap, rid, strike, scrub, abandon, forgo, unschedule, toss, veto, purge, cull, boot, shelve, jettison, bail, sack, banish,
     descope, deprioritise, deprioritize, chop, scratch, discard, expunge, excise, withdraw, annul, suppress, obliterate, evict, eject, unbook, dispense, forego, retire, strip`,
   add: 'add, include, insert, squeeze, fit, pencil, incorporate, sneak, wedge, tack, append, shoehorn, weave, slip',
-  put: 'put, stick, pop, throw, chuck, bung, plonk, whack, slap, schedule',
+  put: 'put, stick, pop, throw, chuck, bung, plonk, whack, schedule',
   move: 'move, shift, reschedule, bump, transfer, shunt, slide, relocate, punt, drag, shove, retime, nudge, push, shuffle, reassign, scoot, migrate',
   delay: 'postpone, delay, defer',
-  swap: 'swap, replace, switch, substitute, sub, trade, exchange, replacement, swop, alternative, backfill, supersede, substitution',
+  swap: 'swap, replace, switch, substitute, sub, trade, exchange, replacement, swop, alternative, backfill, supersede, substitution, overwrite, override, supplant',
   flip: 'flip, reverse, invert, interchange, transpose, versa',
   instead: 'instead, rather, lieu, prefer, stead, favour, favor',
   extend: 'extend, lengthen, prolong, stretch, expand, longer, linger, dawdle, savour',
@@ -22,7 +22,7 @@ const CUES = phraseTable({
   want: 'want, need, wish, fancy, keen, dying, desperate, eager',
   dislike: 'hate, dislike, detest, loathe, despise, dread, abhor, refuse, resent',
   bad: 'boring, dull, awful, overrated, rubbish, terrible, lame, overpriced, trap, waste, tacky, pointless, tedious, naff, crap, garbage, suck, overhyped, snooze, horrible, dreadful, ghastly, dreary, grim, cringe, mid, meh, gross, hideous, miserable, nightmare, torture, bore, ripoff, depressing, useless, stupid, dumb, ugly, underwhelming, uninteresting, ick, yawn, horrid, dire, cheesy, touristy',
-  good: 'great, perfect, lovely, brilliant, awesome, wonderful, fantastic, amazing, excellent, superb, fab',
+  good: 'great, perfect, lovely, brilliant, awesome, wonderful, fantastic, amazing, excellent, superb, fab, delightful, splendid, marvellous, terrific, gorgeous, ideal, flawless, glad, thrilled, delighted, stoked',
   full: 'busy, packed, hectic, crammed, intense, ambitious, exhausting, overloaded, rammed, brutal, relentless, overwhelming, overstuffed, gruelling, frantic, manic, overbooked, punishing, marathon, slog, insane, tiring, strenuous, dense, jammed, overscheduled, oversubscribed, stacked, grueling, knackering',
   ease: 'lighter, easier, slower, calmer, gentler, relaxed, chill, leisurely, lazy, mellow, lighten, ease, gentle, calm, restful, unhurried',
   sparse: 'empty, sparse, bare, thin, skimpy, underfilled, barren',
@@ -46,7 +46,7 @@ const CUES = phraseTable({
   suppose:
     'hypothetically, hypothetical, theoretically, theory, suppose, supposing, curiosity, curious',
   event:
-    'class, lesson, workshop, course, masterclass, tasting, tour, ceremony, appointment, meeting, concert, gig, match, session, crawl, recital, performance, festival, experience',
+    'class, lesson, workshop, course, masterclass, tasting, tour, ceremony, appointment, meeting, concert, gig, match, session, crawl, recital, performance, festival, experience, fado, flamenco, karaoke, opera, ballet, massage, picnic, yoga, musical, cabaret',
   must: 'must, should, ought, shall',
   tired:
     'tired, exhausted, knackered, shattered, wrecked, hungover, jetlagged, drained, weary, pooped, cranky',

@@ -56,12 +56,13 @@ export function reweigh(guesses: Guess[], weightOf: (intent: Intent) => number):
     .sort((a, b) => b.chance - a.chance);
 }
 
-/** The run of terms most like a title, a dish or a note, if any is. */
+/** The run of terms most like a title, a dish or a note, if its log-odds exceed `minScore`. */
 export function findPhrase(
   tagger: LinearModel,
   inputs: readonly Input[],
+  minScore: number,
 ): [from: number, to: number] | undefined {
-  let best: { range?: [number, number]; total: number } = { total: 0 };
+  let best: { range?: [number, number]; total: number } = { total: minScore };
   let run = { from: 0, total: 0 };
   inputs.forEach((_, at) => {
     const [outside = 0, inside = 0] = scoreLinear(tagger, termFeatures(inputs, at));

@@ -4,8 +4,8 @@ import type { Vocabulary } from '../model/vocabulary';
 import { isCapitalised, isWord, spellOut, type Token } from './tokens';
 
 const SHORTEST_REPAIRED = 3;
-/** A word this rare, such as "strat", is more likely a slip for a word of the examples. */
-const RARE_RANK = 20_000;
+/** A word more common than this is never treated as a typo. */
+const COMMON_RANK = 8000;
 const SMALL_SLIP = 0.7;
 const ONE_SLIP = 1;
 const TWO_SLIPS = 1.7;
@@ -27,12 +27,22 @@ export function repairSpelling(
       nameWords.has(word);
     const rank = vocabulary.rankOf(word);
     const isProperNoun = position > 0 && isCapitalised(token) && rank < Infinity;
-    if (isSound || isProperNoun || rank < RARE_RANK) return [token];
+    if (isSound || isProperNoun || rank < COMMON_RANK) return [token];
 
     const candidates = [...vocabulary.familiarLike(word), ...nameWords];
-    const repaired = nearest(word, candidates, slipAllowed(word, rank < Infinity));
+    // A real word, such as "faro", is repaired only to a word with the same letters, as "frist" is to "first".
+    const plausible =
+      rank < Infinity ? candidates.filter((each) => hasSameLetters(word, each)) : candidates;
+    const repaired = nearest(word, plausible, slipAllowed(word, rank < Infinity));
     return repaired ? spellOut(repaired).map((each) => ({ ...token, word: each })) : [token];
   });
+}
+
+function hasSameLetters(word: string, other: string): boolean {
+  return (
+    [...word].every((letter) => other.includes(letter)) &&
+    [...other].every((letter) => word.includes(letter))
+  );
 }
 
 function slipAllowed(word: string, isInDictionary: boolean): number {

@@ -16,8 +16,8 @@ const PIECE = new RegExp(
     String.raw`[ap]\.m\b\.?|u\.[sk]\b\.?`,
     // A flight or train number, which "at9" and "d3" are not.
     String.raw`(?!(?:at|to|by|on|d)\d{1,2}(?!\d))[a-z]{1,2}\d{1,4}\b`,
-    String.raw`[\p{L}\p{M}]+(?:['’]\p{L}+)*`,
-    String.raw`<[-=]?>|-{0,2}>|=>|[→➡↔⇄,.?!;:+&@#€$£¥\n…•–—()-]`,
+    String.raw`\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)*`,
+    String.raw`<[-=]?>|-{0,2}>|=>|[🗑👎❌🚫👍✅→➡↔⇄,.?!;:+&@#€$£¥\n…•–—()-]`,
   ].join('|'),
   'giu',
 );
@@ -39,9 +39,13 @@ export function tokenise(text: string): Token[] {
     const isHyphen = typed === '-' && /^[\p{L}\d]-\p{L}$/u.test(text.slice(start - 1, end + 1));
     const endsAbbreviation =
       typed === '.' && ABBREVIATIONS.has(pieces[position - 1]?.[0].toLowerCase() ?? '');
+    // The sign of "+30 min".
+    const sign =
+      /^\s[+-]\d+ ?[mh]/i.test(text.slice(start - 1, end + 5)) &&
+      (typed === '+' ? 'extra' : 'minus');
     return isHyphen || endsAbbreviation
       ? []
-      : wordsIn(typed).map((word) => ({ word, typed, start, end }));
+      : wordsIn(sign || typed).map((word) => ({ word, typed, start, end }));
   });
 }
 
@@ -55,7 +59,7 @@ function wordsIn(typed: string): string[] {
   if (typed === '\n') return ['.'];
   if (/^\d/.test(typed)) return [typed.toLowerCase().replaceAll(',', '')];
   const word = foldText(typed).replaceAll(' ', '');
-  if (!word) return [SIGNS.get(typed) ?? typed];
+  if (!word) return (SIGNS.get(typed) ?? typed).split(' ');
   if (SHORTHAND.has(word)) return spellOut(word);
   const [stem = '', ending = ''] = typed.toLowerCase().split(/['’](?=\p{L}+$)/u);
   const clitic = CLITICS.get(ending);

@@ -53,7 +53,9 @@ export function safety(question: Question): Said {
       facts.safety.overview,
     ]);
 
-  const wantsTips = mentions('watch out, look out, careful, avoid, beware, aware, scam*, tips');
+  const wantsTips = mentions(
+    'watch out, look out, careful, avoid, beware, aware, scam*, tips, nick*, pinch*, steal*, stolen, rob*, snatch*, mugg*',
+  );
   return fromFacts(
     question,
     'safety',

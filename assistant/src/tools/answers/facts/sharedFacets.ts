@@ -41,7 +41,10 @@ export function emergencyFacet(question: Question): Said | undefined {
 
 export function waterFacet(question: Question): Said | undefined {
   const { mentions } = question;
-  if (!mentions('water, bottled, ice cubes, the tap, faucet') || mentions('swim*, sea'))
+  if (
+    !mentions('water, bottled, ice cubes, the tap, tap ok, or tap, faucet, sink, refill*') ||
+    mentions('swim*, sea')
+  )
     return undefined;
   return fromFacts(question, 'tap water', ({ health }) => [health.water]);
 }

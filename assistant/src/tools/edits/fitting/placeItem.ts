@@ -87,7 +87,11 @@ export function startsOn(draft: Draft, day: Day, item: PlanItem): Span[] {
 export function startsAsked({ time, partOfDay }: When, day: Day, item: PlanItem): Span | undefined {
   if (time) return [typedStart(time, item.kind), typedStart(time, item.kind)];
   if (!partOfDay) return undefined;
-  const [from, to] = spanOfPart(partOfDay, day);
+  // A sight "at night" is seen after dark, whereas a show "on Friday night" is in the evening.
+  const [from, to] = spanOfPart(
+    partOfDay === 'night' && !item.sightId ? 'evening' : partOfDay,
+    day,
+  );
   return [
     partOfDay === 'sunset' ? Math.min(from, to - durationOf(item)) : from,
     to - LEAST_MINUTES_IN_PART,

@@ -32,7 +32,12 @@ export function sayKnockOns(draft: Draft, pushedOut: PlanItem[]): string {
   );
   const changedDayIds = new Set(
     planned
-      .filter((item) => draft.holds.has(item.id) || rehomed.includes(item))
+      .filter(
+        (item) =>
+          draft.holds.has(item.id) ||
+          rehomed.includes(item) ||
+          draft.shapedDayIds.includes(item.dayId),
+      )
       .map(({ dayId }) => dayId),
   );
   const details = changes.flatMap((change) => {
