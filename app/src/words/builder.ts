@@ -24,7 +24,21 @@ export const builderWords = {
   ageNotGiven: 'Not given',
   picksNeedPremium: 'Your picks need Premium. Clear them to build without it.',
   clearPicks: 'Clear picks',
-  hasErrors: 'Check the marked answers above.',
+  errorSummary: {
+    message: (labels: string[]) => `Check your ${joinWithAnd(labels)}.`,
+    fields: {
+      place: 'destination',
+      laterStops: 'stops',
+      dates: 'dates',
+      month: 'month',
+      nights: 'nights',
+      adults: 'number of adults',
+      children: 'number of children',
+      selection: 'picks',
+      bookings: 'bookings',
+      departureTime: 'times under Stay and arrival',
+    },
+  },
   datesPassed: 'These dates have passed. Choose new ones',
   monthPassed: 'That month has passed. Choose another',
   outlineOnly: (name: string) =>

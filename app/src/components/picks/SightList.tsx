@@ -21,7 +21,7 @@ import { pickWords } from '@/words/picks';
 import type { PickerStop } from './pickerStops';
 import { OwnPickRow, PickRow } from './PickRow';
 import { ALL_SIGHTS_FILTER, listSightFilters, type SightFilter } from './sightFilters';
-import { usePickableSights } from './usePickableSights';
+import { type PickableSight, usePickableSights } from './usePickableSights';
 
 const ROW_HEIGHTS = [76, 76, 76, 76];
 
@@ -129,7 +129,7 @@ export function SightList({
           ))}
         </Strip>
       )}
-      <SheetList<Sight | OwnSight>
+      <SheetList<PickableSight | OwnSight>
         key={filter.id}
         items={rows}
         header={header}

@@ -5,6 +5,7 @@ import { BookingDatesNotice } from '@/components/builder/BookingDatesNotice';
 import { BookingsRow } from '@/components/builder/BookingsRow';
 import { DatesFields } from '@/components/builder/DatesFields';
 import { DestinationField } from '@/components/builder/DestinationField';
+import { ErrorSummary } from '@/components/builder/ErrorSummary';
 import { LogisticsRow } from '@/components/builder/LogisticsRow';
 import { PartyFields } from '@/components/builder/PartyFields';
 import { PicksRow } from '@/components/builder/PicksRow';
@@ -17,7 +18,6 @@ import { Button } from '@/components/buttons/Button';
 import { PageTitle } from '@/components/headers/PageTitle';
 import { TopBar } from '@/components/headers/TopBar';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
-import { Notice } from '@/components/views/Notice';
 import { RowGroup } from '@/components/views/RowGroup';
 import { Screen } from '@/components/views/Screen';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -26,7 +26,7 @@ import { builderWords } from '@/words/builder';
 import { useBuilder } from './useBuilder';
 
 export function BuilderScreen(): ReactNode {
-  const { section, today, error, hasFieldErrors, isBuilding, handleBuild } = useBuilder();
+  const { section, today, error, isBuilding, handleBuild } = useBuilder();
   const isOnline = useIsOnline();
   return (
     <Screen
@@ -37,7 +37,7 @@ export function BuilderScreen(): ReactNode {
       }
       footer={
         <>
-          {hasFieldErrors && <Notice isError message={builderWords.hasErrors} />}
+          <ErrorSummary {...section} />
           <BookingDatesNotice {...section} />
           <QuotaNotice />
           <PicksTierNotice {...section} />

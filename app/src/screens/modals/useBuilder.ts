@@ -21,7 +21,6 @@ type Builder = {
   today: CalendarDate;
   /** A failure that no field or gate notice shows. */
   error: unknown;
-  hasFieldErrors: boolean;
   isBuilding: boolean;
   handleBuild: () => void;
 };
@@ -65,7 +64,6 @@ export function useBuilder(): Builder {
     section: { control: form.control, draft, onChange: form.setValues },
     today,
     error: isGateError(error) || listFieldErrors(error).length > 0 ? null : error,
-    hasFieldErrors: Object.keys(form.formState.errors).length > 0,
     isBuilding: isPending,
     handleBuild: () => void form.handleSubmit(submitDraft)(),
   };
