@@ -15,8 +15,9 @@ export type Town = Place & { population: number };
 
 /** What Daymark knows of the world. Every answer is local and immediate. */
 export type Atlas = {
-  /** Every place with a guide. */
+  /** Every place with a shipped guide. */
   destinations: Place[];
+  listImportedPlaces(): Place[];
   findGuide(placeId: string): Guide | undefined;
   /** Other places with a guide that are within a day trip's reach, nearest first. */
   guidesNear(place: Place): Place[];

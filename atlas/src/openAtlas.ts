@@ -40,6 +40,7 @@ export function openAtlas(dir: string): Atlas {
 
   return {
     destinations,
+    listImportedPlaces: () => [],
     findPlace,
     findGuide(placeId) {
       const place = findPlace(placeId);

@@ -5,12 +5,7 @@ import { basename } from 'node:path';
 import { isNode, LineCounter, parseDocument } from 'yaml';
 import { z } from 'zod';
 
-/** What is wrong with a data file, one line a fault. */
-export class DataFileError extends Error {
-  constructor(faults: string[]) {
-    super(faults.join('\n'));
-  }
-}
+import { DataFileError } from './dataFileError';
 
 /** Reads a YAML file against a schema. A fault names the file, the line and the field. */
 export function readYamlFile<Schema extends z.ZodType>(

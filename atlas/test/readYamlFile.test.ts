@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
 
-import { DataFileError, readYamlFile } from '../src/readYamlFile';
+import { DataFileError } from '../src/dataFileError';
+import { readYamlFile } from '../src/readYamlFile';
 import { scratchFolder } from './support/scratchFolder';
 
 const schema = z.strictObject({

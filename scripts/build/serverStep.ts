@@ -21,7 +21,8 @@ export const serverStep: Step = {
   code: ['./scripts/build/serverStep.ts', ...Object.values(entryPoints)],
   files: [MIGRATIONS, POSTERS],
   async build(outDir) {
-    await build({ ...BUNDLING, entryPoints, outdir: outDir });
+    // Without splitting, the libraries behind a dynamic import would be loaded at start-up.
+    await build({ ...BUNDLING, entryPoints, splitting: true, outdir: outDir });
     await cp(join(ROOT, MIGRATIONS), join(outDir, 'migrations'), { recursive: true });
     await cp(join(ROOT, POSTERS), join(outDir, 'posters'), { recursive: true });
   },

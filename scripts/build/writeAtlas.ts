@@ -1,5 +1,5 @@
 import { buildAtlas } from '@daymark/atlas/build/buildAtlas';
-import { DataFileError } from '@daymark/atlas/readYamlFile';
+import { DataFileError } from '@daymark/atlas/dataFileError';
 
 import { DESTINATIONS_FILE } from '../paths';
 

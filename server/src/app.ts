@@ -13,6 +13,7 @@ import { bookingAidRoutes, bookingRoutes } from './features/bookings/routes';
 import { chatRoutes } from './features/chat/routes';
 import { createChatService } from './features/chat/service';
 import { addCheckout } from './features/checkout/addCheckout';
+import { createGuideDrafter, type DraftGuide } from './features/generation/guideDrafter';
 import type { Planner } from './features/generation/plannerPool';
 import { generationRoutes } from './features/generation/routes';
 import { startRunner } from './features/generation/runner';
@@ -44,6 +45,7 @@ export type AppParts = HttpOptions & {
   blobs: BlobStore;
   atlas: Atlas;
   planner: Planner;
+  draftGuide?: DraftGuide;
   accounts: AccountParts;
   assistant: Assistant;
   posterDirectory: string;
@@ -65,6 +67,7 @@ export async function createApp({
   blobs,
   atlas,
   planner,
+  draftGuide,
   accounts,
   assistant,
   posterDirectory,
@@ -79,7 +82,8 @@ export async function createApp({
   const plans = createPlanService(db, trips);
   const changes = createTripChangeService({ db, atlas, trips });
   const hotels = createHotelService(hotelParts.supplier, options.log);
-  const runner = startRunner({ db, atlas, trips, planner, log: options.log });
+  const draftMissingGuides = draftGuide && createGuideDrafter(atlas, draftGuide);
+  const runner = startRunner({ db, atlas, trips, planner, draftMissingGuides, log: options.log });
   const generation = createGenerationService({ db, atlas, trips, runner });
 
   const route = createRouter(http, sessions.authenticate);

@@ -1,11 +1,13 @@
 import { join } from 'node:path';
 
 import { openAssistant } from '@daymark/assistant/assistant';
+import { extendAtlas } from '@daymark/atlas/additions/extendAtlas';
 import { openAtlas } from '@daymark/atlas/openAtlas';
 import closeWithGrace from 'close-with-grace';
 
 import { accountParts } from './accounts/parts';
 import { type App, createApp } from './app';
+import { getAtlasDirectories } from './atlasDirectories';
 import type { Database } from './db/database';
 import { getMigrationsDirectory } from './db/migrations';
 import { openDatabase } from './db/openDatabase';
@@ -53,15 +55,16 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
   const log = createLog(settings.LOG_LEVEL);
   const hotelParts = createHotelParts(settings);
   const { searchHotels } = createHotelService(hotelParts.supplier, log);
-  const atlasDir = join(distDir, 'atlas');
-  const atlas = openAtlas(atlasDir);
-  const model = await openLanguageModel(settings, log);
+  const { atlasDirectory, additionsDirectory } = getAtlasDirectories(distDir, settings);
+  const atlas = extendAtlas(openAtlas(atlasDirectory), additionsDirectory);
+  const { model, draftGuide } = await openLanguageModel(settings, additionsDirectory, log);
 
   // Started first, so that its threads warm up while the database opens.
   const workerFile = join(distDir, 'server', 'worker.js');
   const planner = startPlannerPool({
     workerFile,
-    atlasDir,
+    atlasDir: atlasDirectory,
+    additionsDirectory,
     threads: settings.PLANNER_THREADS,
   });
 
@@ -72,6 +75,7 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
     blobs,
     atlas,
     planner,
+    draftGuide,
     assistant: openAssistant(join(distDir, 'assistant'), { model, searchHotels }),
     accounts,
     log,

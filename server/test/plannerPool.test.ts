@@ -18,7 +18,13 @@ await writeFile(
     return { days: [], unplaced: [] };
   };`,
 );
-const pool = startPlannerPool({ workerFile, atlasDir: '', threads: 1, timeLimitMs: 3000 });
+const pool = startPlannerPool({
+  workerFile,
+  atlasDir: '',
+  additionsDirectory: '',
+  threads: 1,
+  timeLimitMs: 3000,
+});
 afterAll(() => pool.close());
 
 test.each(['throws', 'dies', 'spins'])('a plan that %s fails alone', async (id) => {

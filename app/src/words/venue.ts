@@ -2,6 +2,15 @@ import type { Diet, SightCategory } from '@daymark/core/places/venue';
 
 export const venueWords = {
   modelWritten: 'This guide is model-written. Check hours and prices before you go.',
+  unverified:
+    'Unverified: a language model drafted this guide and nobody has checked it. Make sure that this place exists and is open before you go.',
+  wikivoyage: {
+    credit:
+      'Adapted from Wikivoyage, by its contributors. The price band and visit length are estimates.',
+    assumedHours: 'The real hours are not known, so these are a guess. Check before you go.',
+    article: 'Wikivoyage',
+    licence: 'CC BY-SA 4.0',
+  },
   whyGo: 'Why go',
   tip: 'Tip',
   usualHours: 'Usual hours',

@@ -1,5 +1,5 @@
 import { draftGuideSchema, saveDraftGuide } from '@daymark/atlas/additions/saveDraftGuide';
-import { DataFileError } from '@daymark/atlas/readYamlFile';
+import { DataFileError } from '@daymark/atlas/dataFileError';
 import type { Place } from '@daymark/core/places/place';
 import { generateText, type ModelMessage, Output } from 'ai';
 import { z } from 'zod';

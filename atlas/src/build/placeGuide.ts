@@ -1,7 +1,7 @@
 import { distanceKm } from '@daymark/core/geo/point';
 
 import type { Guide } from '../guides/guide';
-import { DataFileError } from '../readYamlFile';
+import { DataFileError } from '../dataFileError';
 import { keysOfName } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { type Entry, mostProminent, sharesKey } from './entry';

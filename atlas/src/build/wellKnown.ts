@@ -1,7 +1,7 @@
 import { latitudeSchema, longitudeSchema } from '@daymark/core/geo/point';
 import { z } from 'zod';
 
-import { DataFileError } from '../readYamlFile';
+import { DataFileError } from '../dataFileError';
 import { keysOfName, wordsOf } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { type Entry, mostProminent, sharesKey } from './entry';

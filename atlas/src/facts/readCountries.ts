@@ -5,7 +5,8 @@ import { fileURLToPath } from 'node:url';
 import { type Country, countryFactsSchema } from '@daymark/core/places/country';
 import { countries, getCountryDataList, languages } from 'countries-list';
 
-import { DataFileError, readYamlFile } from '../readYamlFile';
+import { DataFileError } from '../dataFileError';
+import { readYamlFile } from '../readYamlFile';
 import {
   electricityFileSchema,
   entryFileSchema,

@@ -1,6 +1,7 @@
 import { basename } from 'node:path';
 
-import { DataFileError, readYamlFile } from '../readYamlFile';
+import { DataFileError } from '../dataFileError';
+import { readYamlFile } from '../readYamlFile';
 import { compileGuide } from './compileGuide';
 import type { Guide } from './guide';
 import { guideFileSchema } from './guideFile';

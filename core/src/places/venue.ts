@@ -68,6 +68,15 @@ export const servingSchema = z.enum(['breakfast', 'lunch', 'dinner', 'snack', 'd
 /** 0 is free, and 4 is a splurge. */
 export const priceBandSchema = z.int().min(0).max(4);
 
+const venueSourceSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('wikivoyage'),
+    url: z.url({ protocol: /^https$/ }),
+    hasAssumedHours: z.boolean(),
+  }),
+  z.object({ kind: z.literal('draft') }),
+]);
+
 const venueFields = {
   id: z.string(),
   name: z.string(),
@@ -81,6 +90,8 @@ const venueFields = {
   /** A few words on why to go, short enough for a row of the plan. */
   why: z.string(),
   tip: z.string().optional(),
+  /** Absent for the guides that ship with Daymark. */
+  source: venueSourceSchema.optional(),
 };
 
 export const sightSchema = z.object({

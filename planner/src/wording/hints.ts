@@ -16,6 +16,8 @@ export function hasDoor({ hours }: Venue): boolean {
 /** What to do about a place comes before why to go, since a row may cut off the end. */
 export function venueHint(venue: Venue, { holiday }: Day, remark?: string | false): string {
   const warnings = joinHints(
+    venue.source?.kind === 'draft' && 'Unverified',
+    venue.source?.kind === 'wikivoyage' && venue.source.hasAssumedHours && 'Hours not known',
     holiday !== null && hasDoor(venue) && HOLIDAY_HINT,
     venue.bookAhead !== 'no' && 'Book ahead',
   );

@@ -1,3 +1,4 @@
+import { type AtlasDirectories, getAtlasDirectories } from '../atlasDirectories';
 import type { Connection } from '../db/database';
 import { getMigrationsDirectory } from '../db/migrations';
 import { openDatabase } from '../db/openDatabase';
@@ -6,7 +7,7 @@ import { createBlobStore } from '../features/attachments/settings';
 import { createLog } from '../log';
 import { readSettings } from '../settings';
 
-export type CommandContext = {
+export type CommandContext = AtlasDirectories & {
   migrationsDirectory: string;
   connect(migrationsDirectory?: string): Promise<Connection>;
   blobs: BlobStore;
@@ -20,6 +21,7 @@ export function createCommandContext(
   const settings = readSettings(env);
   const migrationsDirectory = getMigrationsDirectory(distDirectory);
   return {
+    ...getAtlasDirectories(distDirectory, settings),
     migrationsDirectory,
     connect: (directory = migrationsDirectory) =>
       openDatabase(settings, directory, createLog('error')),

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 
+import { DataFileError } from '@daymark/atlas/dataFileError';
 import { Command } from 'commander';
 
 import { version } from '../../../package.json';
@@ -11,6 +12,7 @@ import { StartupError } from '../startupError';
 import { runBackup, runRestore } from './backup';
 import { type CommandContext, createCommandContext } from './commandContext';
 import { runGrant } from './grant';
+import { runVisaImport, runWikivoyageImport } from './import';
 
 const USAGE_EXIT_CODE = 2;
 
@@ -33,7 +35,11 @@ async function runCommand(command: (context: CommandContext) => Promise<string>)
     console.log(await command(createCommandContext(distDir, process.env)));
   } catch (error) {
     const isSystemError = error instanceof Error && 'syscall' in error;
-    console.error(error instanceof StartupError || isSystemError ? error.message : error);
+    console.error(
+      error instanceof StartupError || error instanceof DataFileError || isSystemError
+        ? error.message
+        : error,
+    );
     process.exitCode = 1;
   }
 }
@@ -68,6 +74,25 @@ program
   .description('give an account Premium to the end of a date (YYYY-MM-DD)')
   .action((email: string, date: string) =>
     runCommand((context) => runGrant([email, date], context)),
+  );
+
+const importCommand = program
+  .command('import')
+  .description('add to the atlas: import wikivoyage <dump>, or import visas <file>');
+
+importCommand
+  .command('wikivoyage <dump>')
+  .description(
+    'make guides, for places that have none, from an English Wikivoyage dump (.xml or .xml.bz2)',
+  )
+  .action((path: string) => runCommand((context) => runWikivoyageImport(path, context)));
+
+importCommand
+  .command('visas <file>')
+  .description('load entry rules from a Passport Index table (CSV)')
+  .option('--as-of <month>', "the month of the table, as YYYY-MM (default: the file's date)")
+  .action((path: string, { asOf }: { asOf?: string }) =>
+    runCommand((context) => runVisaImport(path, asOf, context)),
   );
 
 await program.parseAsync();

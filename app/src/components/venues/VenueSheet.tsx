@@ -6,7 +6,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Sheet } from '@/components/sheets/Sheet';
-import { Footnote } from '@/components/text/Footnote';
 import { Remark } from '@/components/text/Remark';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
@@ -17,6 +16,7 @@ import { venueWords } from '@/words/venue';
 import { DirectionsButton } from './DirectionsButton';
 import { HoursCard } from './HoursCard';
 import { VenueChips } from './VenueChips';
+import { VenueCredit } from './VenueCredit';
 
 type Props = PropsWithChildren<{
   venue: Venue;
@@ -49,7 +49,7 @@ export function VenueSheet({ venue, date, subtitle, onClose, children }: Props):
       </Card>
       <HoursCard hours={venue.hours} date={date ?? today} />
       <DirectionsButton to={venue} />
-      <Footnote>{venueWords.modelWritten}</Footnote>
+      <VenueCredit source={venue.source} />
     </Sheet>
   );
 }

@@ -1,22 +1,29 @@
 import type { LanguageModel } from '@daymark/assistant/assistant';
+import type { ModelSettings } from '@daymark/assistant/model/openModel';
 import type { FastifyBaseLogger } from 'fastify';
 
-import type { Settings } from '../../settings';
-import { StartupError } from '../../startupError';
+import { requireSetting, type Settings } from '../../settings';
+import type { DraftGuide } from '../generation/guideDrafter';
 
-/** Returns undefined unless MODEL_URL is set. The SDK is imported lazily to keep startup fast. */
+/** Returns neither function unless MODEL_URL is set. The SDK is imported lazily to keep startup fast. */
 export async function openLanguageModel(
-  { MODEL_URL, MODEL_NAME, MODEL_API_KEY, MODEL_TIMEOUT_MS }: Settings,
+  settings: Settings,
+  additionsDirectory: string,
   log: FastifyBaseLogger,
-): Promise<LanguageModel | undefined> {
-  if (!MODEL_URL) return undefined;
-  if (!MODEL_NAME) throw new StartupError('The setting MODEL_NAME is required with MODEL_URL.');
+): Promise<{ model?: LanguageModel; draftGuide?: DraftGuide }> {
+  if (!settings.MODEL_URL) return {};
+  const modelSettings: ModelSettings = {
+    url: settings.MODEL_URL,
+    name: requireSetting(settings, 'MODEL_NAME', 'MODEL_URL'),
+    apiKey: settings.MODEL_API_KEY,
+    timeoutMs: settings.MODEL_TIMEOUT_MS,
+    onFailure: (reason) =>
+      log.warn({ reason }, 'The model failed, so the built-in result was used'),
+  };
   const { openModel } = await import('@daymark/assistant/model/openModel');
-  return openModel({
-    url: MODEL_URL,
-    name: MODEL_NAME,
-    apiKey: MODEL_API_KEY,
-    timeoutMs: MODEL_TIMEOUT_MS,
-    onFailure: (reason) => log.warn({ reason }, 'The model failed, so the built-in reply was used'),
-  });
+  const { draftGuide } = await import('@daymark/assistant/model/draftGuide');
+  return {
+    model: openModel(modelSettings),
+    draftGuide: (place) => draftGuide(modelSettings, additionsDirectory, place),
+  };
 }

@@ -9,7 +9,7 @@ const TIME_LIMIT_MS = 30_000;
 
 export type PlanTask = { brief: Brief; previous?: Plan };
 export type WorkerTask = PlanTask & { stages: MessagePort };
-export type WorkerSetup = { atlasDir: string };
+export type WorkerSetup = { atlasDir: string; additionsDirectory: string };
 
 export type Planner = {
   /** How many plans it can work on at once. */
@@ -26,10 +26,16 @@ type PoolOptions = WorkerSetup & {
 
 /** Plans in worker threads, so that requests are answered meanwhile. A thread that overruns is replaced. */
 export function startPlannerPool(options: PoolOptions): Planner {
-  const { workerFile, atlasDir, threads, timeLimitMs = TIME_LIMIT_MS } = options;
+  const {
+    workerFile,
+    atlasDir,
+    additionsDirectory,
+    threads,
+    timeLimitMs = TIME_LIMIT_MS,
+  } = options;
   const pool = new Piscina<WorkerTask, PlannedTrip>({
     filename: workerFile,
-    workerData: { atlasDir } satisfies WorkerSetup,
+    workerData: { atlasDir, additionsDirectory } satisfies WorkerSetup,
     minThreads: threads,
     maxThreads: threads,
     // The worker is a bundle, and needs no loader that this process was started with.

@@ -50,7 +50,7 @@ export function checkStays(stays: StayInput[], dates: TripDates): void {
 
 /** A place with no guide borrows the sights of those that are a day trip away. */
 function sightIdsWithinReach(atlas: Atlas, place: Place): string[] {
-  return (place.guide ? [place] : atlas.guidesNear(place))
+  return (atlas.findGuide(place.id) ? [place] : atlas.guidesNear(place))
     .flatMap(({ id }) => atlas.findGuide(id) ?? [])
     .flatMap(venuesOf)
     .flatMap(({ kind, id }) => (kind === 'sight' ? id : []));

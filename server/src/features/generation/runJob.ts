@@ -9,6 +9,8 @@ import { hasPlan, replacePlan } from '../plans/store';
 import { releasePlan } from '../quota/store';
 import type { TripService } from '../trips/service';
 import { reviseTrip } from '../trips/store';
+import { withTransport } from '../trips/surroundings';
+import type { GuideDrafter } from './guideDrafter';
 import type { Planner, PlanTask } from './plannerPool';
 import { endJob, type Job, LEASE_MS, renewLease, saveStage } from './store';
 
@@ -21,6 +23,7 @@ export type JobTools = {
   atlas: Atlas;
   trips: Pick<TripService, 'read'>;
   planner: Planner;
+  draftMissingGuides?: GuideDrafter;
   log: Log;
 };
 
@@ -42,8 +45,12 @@ export async function runJob(tools: JobTools, job: Job): Promise<void> {
   }
 }
 
-async function generate({ db, atlas, trips, planner, log }: JobTools, job: Job): Promise<void> {
+async function generate(
+  { db, atlas, trips, planner, draftMissingGuides, log }: JobTools,
+  job: Job,
+): Promise<void> {
   const trip = await trips.read({ id: job.tripId, ownerId: job.userId });
+  await draftMissingGuides?.(trip.places);
 
   let stagesSaved = Promise.resolve();
   let currentStage: Stage | undefined;
@@ -54,8 +61,9 @@ async function generate({ db, atlas, trips, planner, log }: JobTools, job: Job):
       .then(() => (stage === currentStage ? saveStage(db, job, stage) : undefined))
       .catch((err: unknown) => log.warn({ err }, 'A stage was not saved'));
   };
+  // A guide that was just drafted changes its stop's transport.
   const planned = await planner
-    .plan(toTask(trip), onStage)
+    .plan(toTask({ ...trip, stops: withTransport(atlas, trip.stops) }), onStage)
     .catch((err: unknown) => log.error({ err }, 'A trip could not be planned'));
   currentStage = undefined;
   await stagesSaved;

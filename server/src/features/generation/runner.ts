@@ -1,3 +1,4 @@
+import { MAX_DRAFTING_JOBS } from './guideDrafter';
 import { type JobTools, runJob } from './runJob';
 import { claimJob } from './store';
 
@@ -13,6 +14,8 @@ export type Runner = {
 /** Works through the stored jobs, as many at a time as the planner has threads. */
 export function startRunner(tools: JobTools): Runner {
   const lanes = new Set<Promise<void>>();
+  const maxConcurrentJobs =
+    tools.planner.threads + (tools.draftMissingGuides ? MAX_DRAFTING_JOBS : 0);
   let isStopped = false;
   let owesWake = false;
 
@@ -26,7 +29,7 @@ export function startRunner(tools: JobTools): Runner {
 
   function wake(): void {
     // A lane may have just found nothing and be about to end, so a call with none free is remembered.
-    owesWake = lanes.size >= tools.planner.threads;
+    owesWake = lanes.size >= maxConcurrentJobs;
     if (owesWake || isStopped) return;
     const lane = drain()
       .catch((err: unknown) => tools.log.error({ err }, 'A generation was cut short'))

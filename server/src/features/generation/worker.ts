@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { extendAtlas } from '@daymark/atlas/additions/extendAtlas';
 import { openAtlas } from '@daymark/atlas/openAtlas';
 import { daySchema, everyDay, toPlan } from '@daymark/core/plan/day';
 import { addDays } from '@daymark/core/time/dates';
@@ -14,8 +15,8 @@ import type { WorkerSetup, WorkerTask } from './plannerPool';
 
 const WARM_UP_NIGHTS = 3;
 
-const { atlasDir }: WorkerSetup = workerData;
-const atlas = openAtlas(atlasDir);
+const { atlasDir, additionsDirectory }: WorkerSetup = workerData;
+const atlas = extendAtlas(openAtlas(atlasDir), additionsDirectory);
 warmUp();
 
 export default function plan({ brief, previous, stages }: WorkerTask): PlannedTrip {

@@ -13,5 +13,7 @@ export function placeRoutes(route: Router, atlas: Atlas): void {
   route(endpoints.listDayTripSights, ({ params }) => ({
     sights: listDayTripSights(atlas, params.id),
   }));
-  route(endpoints.listDestinations, () => ({ destinations: atlas.destinations }));
+  route(endpoints.listDestinations, () => ({
+    destinations: [...atlas.destinations, ...atlas.listImportedPlaces()],
+  }));
 }

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+import { DataFileError } from '../dataFileError';
+
+const FORMAT_VERSION = 1;
+
+export type GuideOrigin = 'imported' | 'drafted';
+
+export function getGuidePath(
+  additionsDirectory: string,
+  origin: GuideOrigin,
+  placeId: string,
+): string {
+  return join(additionsDirectory, origin, `${placeId}.json`);
+}
+
+export function getEntryPoliciesPath(additionsDirectory: string): string {
+  return join(additionsDirectory, 'entry-policies.json');
+}
+
+/** Returns undefined if `path` does not exist. Throws if a newer release wrote it. */
+export function readAdditionFile(path: string): unknown {
+  if (!existsSync(path)) return undefined;
+  const { formatVersion, contents } = JSON.parse(readFileSync(path, 'utf8'));
+  if (formatVersion > FORMAT_VERSION) {
+    throw new DataFileError([
+      `${path} has format version ${formatVersion}, and this release reads up to ${FORMAT_VERSION}. Upgrade Daymark.`,
+    ]);
+  }
+  return contents;
+}
+
+/** Replaces `path` atomically, unless a newer release wrote it. */
+export async function writeAdditionFile(path: string, contents: unknown): Promise<void> {
+  readAdditionFile(path);
+  const temporaryPath = `${path}.${randomUUID()}.tmp`;
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(temporaryPath, JSON.stringify({ formatVersion: FORMAT_VERSION, contents }), {
+    flush: true,
+  });
+  await rename(temporaryPath, path);
+}
