@@ -5,8 +5,7 @@ import { replySchema } from '@daymark/core/chat/message';
 
 import { booking, stay, tripFor, type Wish } from '../../../planner/test/support/trips';
 import type { Situation, Traveller } from '../../src/situation';
-import type { AnswerCall } from '../../src/tools/answers/answerCall';
-import { runAnswer } from '../../src/tools/answers/runAnswer';
+import { type LocalAnswerCall, runAnswer } from '../../src/tools/answers/runAnswer';
 
 export const atlas = openAtlas(fileURLToPath(new URL('../../../dist/atlas', import.meta.url)));
 
@@ -87,7 +86,7 @@ export function at(situation: Situation, instant: string): Situation {
   return { ...situation, now: new Date(instant) };
 }
 
-export function ask(situation: Situation, call: AnswerCall) {
+export function ask(situation: Situation, call: LocalAnswerCall) {
   const answer = runAnswer(situation, call);
   replySchema.parse(answer);
   return answer;

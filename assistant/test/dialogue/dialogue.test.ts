@@ -1,0 +1,116 @@
+import { findItem } from '@daymark/core/plan/day';
+import { describe, expect, it } from 'vitest';
+
+import { paris, tour } from '../answers/situations';
+import {
+  applyProposal,
+  findMeal,
+  findUnplannedSight,
+  listSights,
+  sendMessages,
+} from '../support/conversation';
+
+const sight = listSights(paris, 1)[0]!;
+const otherSight = listSights(paris, 2)[0]!;
+const newSight = findUnplannedSight(paris);
+
+async function sendAndApply(...messages: [string, ...string[]]) {
+  return applyProposal(paris, (await sendMessages(paris, ...messages)).reply);
+}
+
+describe('one message', () => {
+  it.each([
+    `drop ${sight.title}`,
+    `pls remvoe ${sight.title.toLowerCase()}`,
+    `${sight.title} 👎`,
+    `hello comma we have decided against ${sight.title} full stop`,
+    `we love ${otherSight.title}, but take ${sight.title} out`,
+  ])('removes only the sight in "%s"', async (text) => {
+    const { trip } = await sendAndApply(text);
+    expect([findItem(trip, sight.id), findItem(trip, otherSight.id)]).toEqual([
+      undefined,
+      otherSight,
+    ]);
+  });
+
+  it.each([
+    `don't remove ${sight.title}`,
+    `did you remove ${sight.title}?`,
+    `what would happen if we skipped ${sight.title}`,
+    `I was going to cancel ${sight.title}, but my wife wants it`,
+    'I almost booked a flight to Berlin on Saturday at 6am',
+    'write me a poem about cats',
+    'qwerty zxcv',
+  ])('proposes nothing for "%s"', async (text) => {
+    expect((await sendMessages(paris, text)).reply.proposal).toBeUndefined();
+  });
+
+  it.each([
+    ['dinner on tuesday at half past eight', '20:30'],
+    ['day 2 dinner 20h15', '20:15'],
+    ['make dinner on the 11th 9pm, no wait, 8:45', '20:45'],
+  ])('reads the day and time of "%s"', async (text, expectedTime) => {
+    expect(findMeal(await sendAndApply(text), 1, 'dinner').startTime).toBe(expectedTime);
+  });
+
+  it('resolves "that day" from the previous clause', async () => {
+    const result = await sendAndApply(`remove ${sight.title}, and dinner that day at 9pm`);
+    expect(findMeal(result, 1, 'dinner').startTime).toBe('21:00');
+  });
+
+  it('answers a question that comes with an edit', async () => {
+    const { reply } = await sendMessages(
+      paris,
+      `remove ${sight.title}, and what's the weather like?`,
+    );
+    expect(reply).toMatchObject({
+      proposal: { kind: 'edit' },
+      text: expect.stringContaining('°C'),
+    });
+  });
+
+  it('says when each stop of a tour starts', async () => {
+    const { reply } = await sendMessages(tour, 'when do we go to Rome?');
+    expect(reply.text).toContain('3 in Rome from Wednesday 12 May');
+  });
+});
+
+describe('a conversation', () => {
+  it('resolves "it" to the sight last discussed', async () => {
+    const result = await sendAndApply(`when is ${sight.title}?`, `swap it for ${newSight.name}`);
+    expect(findItem(result.trip, sight.id)).toBeUndefined();
+  });
+
+  it('corrects the day of a pending proposal', async () => {
+    const result = await sendAndApply(`add ${newSight.name} on Tuesday`, 'no, Thursday');
+    expect(listSights(result, 3).map(({ sightId }) => sightId)).toContain(newSight.id);
+  });
+
+  it('asks for a missing day with a button for each', async () => {
+    const { reply } = await sendMessages(paris, 'move dinner to 9pm');
+    expect(reply.choices).toHaveLength(paris.trip.days.length);
+  });
+
+  it('completes a request with the answer to its question', async () => {
+    const result = await sendAndApply('move dinner to 9pm', 'Wednesday 12 May');
+    expect(findMeal(result, 2, 'dinner').startTime).toBe('21:00');
+  });
+
+  it('resolves "the second one" to a search result', async () => {
+    const { reply: results } = await sendMessages(paris, 'restaurants near the hotel');
+    const { reply } = await sendMessages(
+      paris,
+      'restaurants near the hotel',
+      'tell me about the second one',
+    );
+    expect(reply.text).toContain(results.places![1]!.venue.name);
+  });
+
+  it.each([
+    ['yes', 'apply'],
+    ['no thanks', 'discard'],
+    ['undo that', 'undo'],
+  ])('takes "%s" after a proposal as %s', async (text, expectedAct) => {
+    expect((await sendMessages(paris, `drop ${sight.title}`, text)).act).toBe(expectedAct);
+  });
+});
