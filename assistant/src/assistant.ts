@@ -1,11 +1,13 @@
+import type { Atlas } from '@daymark/atlas/atlas';
 import type { Reply } from '@daymark/core/chat/message';
 
+import { createDestinationSuggester, type SuggestDestinations } from './destinations/suggester';
 import type { Decision } from './dialogue/decide';
 import { passportTold } from './dialogue/calls/factCalls';
 import { callsOf, interpret } from './dialogue/interpret';
 import type { DialogueMemory } from './dialogue/memory';
 import { rememberQuestion, rememberReply, rememberTalk } from './dialogue/remember';
-import { runCalls, type SearchHotels } from './dialogue/runCalls';
+import { runCalls, type SearchHotels, type ToolServices } from './dialogue/runCalls';
 import { type Scene, sceneOf } from './dialogue/scene';
 import {
   type Act,
@@ -47,24 +49,43 @@ export type Assistant = {
   reply(situation: Situation, text: string, memory: DialogueMemory): Promise<Turn>;
 };
 
+export type LoadedAssistant = Assistant & {
+  /** Help me choose, which shares the Assistant's word vectors. It is built once for each atlas. */
+  getDestinationSuggester(atlas: Atlas): SuggestDestinations;
+};
+
 export type AssistantOptions = { searchHotels?: SearchHotels; model?: LanguageModel };
 
 /** Opens what `buildAssistant` wrote. */
 export function openAssistant(
   dir: string,
   { searchHotels, model }: AssistantOptions = {},
-): Assistant {
+): LoadedAssistant {
   const understanding = loadModel(dir);
+  const suggesters = new WeakMap<Atlas, SuggestDestinations>();
+
+  function getDestinationSuggester(atlas: Atlas): SuggestDestinations {
+    const suggester =
+      suggesters.get(atlas) ?? createDestinationSuggester(atlas, understanding.vocabulary);
+    suggesters.set(atlas, suggester);
+    return suggester;
+  }
+
   return {
+    getDestinationSuggester,
     async reply(situation, text, memory) {
+      const services: ToolServices = {
+        searchHotels,
+        suggestDestinations: (request) => getDestinationSuggester(situation.atlas)(request),
+      };
       const scene = sceneOf(situation, memory);
       const decisions = interpret(understanding, scene, text);
       const isUnsure = decisions.some(({ confidence }) => confidence < SURE);
       const calls = isUnsure
         ? await model?.(situation, text, memory).catch(() => undefined)
         : undefined;
-      if (!calls?.length) return takeTurn(decisions, scene, searchHotels);
-      const { reply } = await runCalls(situation, calls, searchHotels);
+      if (!calls?.length) return takeTurn(decisions, scene, services);
+      const { reply } = await runCalls(situation, calls, services);
       return { reply, memory: rememberReply([], calls, reply, scene) };
     },
   };
@@ -73,7 +94,7 @@ export function openAssistant(
 async function takeTurn(
   decisions: Decision[],
   scene: Scene,
-  searchHotels: SearchHotels,
+  services: ToolServices,
 ): Promise<Turn> {
   const [first] = decisions;
   const isActUnsure =
@@ -97,7 +118,7 @@ async function takeTurn(
       memory: rememberTalk(first.request, scene),
     };
 
-  const { reply, wants } = await runCalls(scene, calls, searchHotels);
+  const { reply, wants } = await runCalls(scene, calls, services);
   const requests = decisions.map(({ request }) => request);
   // A "thanks" between a proposal and its correction does not break the thread.
   const memory =

@@ -7,6 +7,8 @@ import type { Span } from '@daymark/core/time/clock';
 import type { CalendarDate } from '@daymark/core/time/dates';
 
 import type { Guide } from './guides/guide';
+import type { GuideIndex } from './search/guideIndex';
+import type { SearchResult } from './search/searchPlaces';
 
 /** The usual earliest and latest times to sit down, in minutes since midnight. */
 export type MealTimes = { lunch: Span; dinner: Span };
@@ -23,6 +25,9 @@ export type Atlas = {
   guidesNear(place: Place): Place[];
   findPlace(placeId: string): Place | undefined;
   searchPlaces(text: string): Place[];
+  /** The same places, with how each one matched. */
+  listSearchResults(text: string): SearchResult[];
+  getGuideIndex(): GuideIndex;
   /** Towns in their own right (not districts) within a distance, largest first. */
   townsNear(point: Point, km: number): Town[];
   /** Airports, stations, ports and towns that match what was typed, those that suit the transport first. */

@@ -9,6 +9,7 @@ import type { HolidayRegions } from './countries/holidays';
 import type { Guide } from './guides/guide';
 import type { Land } from './places/land';
 import type { PlaceTable } from './places/placeTable';
+import type { GuideIndex } from './search/guideIndex';
 import type { SearchIndex } from './search/searchIndex';
 import type { ListedTerminal } from './travel/terminals';
 
@@ -17,6 +18,7 @@ export type AtlasFiles = {
   destinations: Place[];
   places: PlaceTable;
   search: SearchIndex;
+  guideIndex: GuideIndex;
   terminals: ListedTerminal[];
   airlines: Map<string, string>;
   countries: Map<string, Country>;

@@ -8,7 +8,7 @@ import type { Guide } from './guides/guide';
 import { lazy } from './lazy';
 import { townsNear, withinDayTrip } from './places/nearby';
 import { findRow, placeAt } from './places/placeTable';
-import { searchPlaces, searchTownOfStop } from './search/searchPlaces';
+import { listSearchResults, searchPlaces, searchTownOfStop } from './search/searchPlaces';
 import { airportsNear, findAirport, searchTerminals } from './travel/terminals';
 
 const GUIDES_KEPT_IN_MEMORY = 40;
@@ -48,6 +48,8 @@ export function openAtlas(dir: string): Atlas {
     },
     guidesNear: (place) => withinDayTrip(land(), place, destinations),
     searchPlaces: (text) => searchPlaces({ index: search(), table: places() }, text),
+    listSearchResults: (text) => listSearchResults({ index: search(), table: places() }, text),
+    getGuideIndex: onFirstUse('guideIndex'),
     townsNear: (point, km) => townsNear(places(), land(), point, km),
     searchTerminals(text, type) {
       const towns = searchTownOfStop({ index: search(), table: places() }, text);

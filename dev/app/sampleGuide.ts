@@ -91,6 +91,8 @@ export const tavern: Eatery = {
   children: 'fine',
 };
 
+export const lisbonSights: Sight[] = [castle, viewpoint, cathedral, fadoMuseum];
+
 /** Also stands in for the bundled destinations in the app's tests. */
 export const sampleDestinations: Destination[] = [
   {
@@ -111,7 +113,6 @@ export const sampleDestinations: Destination[] = [
     bestMonths: [4, 5, 6, 9],
     nights: [3, 5],
     climate: MILD,
-    topSights: [castle, viewpoint, cathedral, fadoMuseum],
   },
   {
     id: 'kyoto',
@@ -131,9 +132,29 @@ export const sampleDestinations: Destination[] = [
     bestMonths: [3, 4, 11],
     nights: [3, 5],
     climate: MILD,
-    topSights: [],
   },
 ];
+
+/** A short guide, which the app does not bundle. */
+export const coimbra: Destination = {
+  id: 'coimbra',
+  name: 'Coimbra',
+  regionName: null,
+  country: 'PT',
+  countryName: 'Portugal',
+  lat: 40.2089,
+  lng: -8.4263,
+  timeZone: 'Europe/Lisbon',
+  guide: 'short',
+  region: 'europe',
+  categories: ['city'],
+  tagline: 'A university town above the Mondego',
+  expect: 'Students in black capes, and a steep climb to every sight.',
+  highlights: ['The Joanina Library'],
+  bestMonths: [5, 6, 9],
+  nights: [2, 2],
+  climate: MILD,
+};
 
 export const samplePlaces: Place[] = [
   ...sampleDestinations.map((destination) => placeSchema.parse(destination)),

@@ -1,4 +1,5 @@
 import type { Assistant } from '@daymark/assistant/assistant';
+import type { SuggestDestinations } from '@daymark/assistant/destinations/suggester';
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { FastifyInstance } from 'fastify';
 
@@ -24,7 +25,7 @@ import type { HotelParts } from './features/hotels/parts';
 import { registerHotelRoutes } from './features/hotels/routes';
 import { createHotelService } from './features/hotels/service';
 import { countryRoutes } from './features/info/routes';
-import { placeRoutes } from './features/places/routes';
+import { registerPlaceRoutes } from './features/places/routes';
 import { planRoutes } from './features/plans/routes';
 import { createPlanService } from './features/plans/service';
 import { quotaRoutes } from './features/quota/routes';
@@ -48,6 +49,7 @@ export type AppParts = HttpOptions & {
   draftGuide?: DraftGuide;
   accounts: AccountParts;
   assistant: Assistant;
+  suggestDestinations: SuggestDestinations;
   posterDirectory: string;
   hotelParts?: HotelParts;
   metricsToken?: string;
@@ -70,6 +72,7 @@ export async function createApp({
   draftGuide,
   accounts,
   assistant,
+  suggestDestinations,
   posterDirectory,
   hotelParts = {},
   metricsToken,
@@ -93,7 +96,7 @@ export async function createApp({
   userRoutes(route, db, atlas);
   addAccounts({ ...options, http, route, db, trips }, accounts);
   quotaRoutes(route, db);
-  placeRoutes(route, atlas);
+  registerPlaceRoutes(route, atlas, suggestDestinations);
   countryRoutes(route, atlas);
   tripRoutes(route, trips);
   planRoutes(route, plans);

@@ -25,6 +25,7 @@ const SHUTDOWN_LIMIT_MS = 10_000;
 
 /** Misspelt, so that every part of the search is loaded. */
 const WARM_UP_SEARCH = 'Lisbno';
+const WARM_UP_MOOD = 'cheap beches and kiteboarding in May, not Spain';
 
 export type ServeOptions = {
   /** What `npm run build` made. */
@@ -70,13 +71,17 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
 
   const connection = await openDatabase(settings, getMigrationsDirectory(distDir), log);
 
+  const assistant = openAssistant(join(distDir, 'assistant'), { model, searchHotels });
+  const suggestDestinations = assistant.getDestinationSuggester(atlas);
+
   const app = await createApp({
     db: connection.db,
     blobs,
     atlas,
     planner,
     draftGuide,
-    assistant: openAssistant(join(distDir, 'assistant'), { model, searchHotels }),
+    assistant,
+    suggestDestinations,
     accounts,
     log,
     hotelParts,
@@ -89,6 +94,12 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
   });
   extend?.(app, { db: connection.db, sellers: accounts.sellers });
   atlas.searchPlaces(WARM_UP_SEARCH);
+  suggestDestinations({
+    text: WARM_UP_MOOD,
+    homeTimeZone: 'Europe/London',
+    units: 'metric',
+    now: new Date(),
+  });
 
   const close = async (): Promise<void> => {
     await app.close();

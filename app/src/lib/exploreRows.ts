@@ -2,12 +2,14 @@ import type { Destination, DestinationCategory, Region } from '@daymark/core/pla
 
 import { exploreWords } from '@/words/explore';
 
+import { destinations } from './destinations';
 import { monthName } from './format';
+import { matchesSearch } from './search';
 
-const MONTHS_A_YEAR = 12;
+const MONTH_COUNT = 12;
 
-/** Posters a row, over and over: a wide one, then two pairs. */
-const RHYTHM = [1, 2, 2];
+/** The number of posters in each row, repeating. */
+const ROW_SIZES = [1, 2, 2];
 
 export type ExploreFilter = { region: Region | 'all'; category: DestinationCategory | null };
 
@@ -19,29 +21,55 @@ export type ExploreRow = {
 };
 
 /** Leads with the places that are at their best this month or, failing any, in the soonest month that has some. */
-export function exploreRowsOf(shown: Destination[], thisMonth: number): ExploreRow[] {
-  const comingMonths = Array.from(
-    { length: MONTHS_A_YEAR },
-    (_, ahead) => ((thisMonth - 1 + ahead) % MONTHS_A_YEAR) + 1,
+export function listFilteredRows(
+  { region, category }: ExploreFilter,
+  currentMonth: number,
+): ExploreRow[] {
+  const matches = destinations.filter(
+    (destination) =>
+      (region === 'all' || destination.region === region) &&
+      (!category || destination.categories.includes(category)),
   );
-  const month =
-    comingMonths.find((each) => shown.some(({ bestMonths }) => bestMonths.includes(each))) ??
-    thisMonth;
-  const best = shown.filter(({ bestMonths }) => bestMonths.includes(month));
-  const others = shown.filter((destination) => !best.includes(destination));
+  const upcomingMonths = Array.from(
+    { length: MONTH_COUNT },
+    (_, offset) => ((currentMonth - 1 + offset) % MONTH_COUNT) + 1,
+  );
+  const featuredMonth =
+    upcomingMonths.find((month) => matches.some(({ bestMonths }) => bestMonths.includes(month))) ??
+    currentMonth;
+  const featured = matches.filter(({ bestMonths }) => bestMonths.includes(featuredMonth));
+  const others = matches.filter((destination) => !featured.includes(destination));
   return [
-    ...layOut(exploreWords.atTheirBest(monthName(month)), best, month),
-    ...layOut(exploreWords.more, others, thisMonth),
+    ...splitIntoRows(featured, featuredMonth, exploreWords.atTheirBest(monthName(featuredMonth))),
+    ...splitIntoRows(others, currentMonth, exploreWords.more),
   ];
 }
 
-function layOut(heading: string, section: Destination[], month: number): ExploreRow[] {
-  const waiting = [...section];
+/** Destinations whose name or country matches, then those whose tagline or one highlight does. */
+export function searchDestinations(query: string): Destination[] {
+  const byName = destinations.filter(({ name, countryName }) =>
+    matchesSearch(query, [name, countryName]),
+  );
+  const byDescription = destinations.filter(({ tagline, highlights }) =>
+    [tagline, ...highlights].some((text) => matchesSearch(query, [text])),
+  );
+  return [...new Set([...byName, ...byDescription])];
+}
+
+export function splitIntoRows(
+  section: Destination[],
+  month: number,
+  heading?: string,
+): ExploreRow[] {
+  const remaining = [...section];
   const rows: ExploreRow[] = [];
-  while (waiting[0]) {
-    const key = waiting[0].id;
-    const destinations = waiting.splice(0, RHYTHM[rows.length % RHYTHM.length]);
-    rows.push({ key, heading: rows.length === 0 ? heading : undefined, destinations, month });
+  while (remaining[0]) {
+    rows.push({
+      key: remaining[0].id,
+      heading: rows.length === 0 ? heading : undefined,
+      destinations: remaining.splice(0, ROW_SIZES[rows.length % ROW_SIZES.length]),
+      month,
+    });
   }
   return rows;
 }

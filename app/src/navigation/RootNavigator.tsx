@@ -13,6 +13,7 @@ import { ConfirmationScreen } from '@/screens/checkout/ConfirmationScreen';
 import { StayScreen } from '@/screens/checkout/StayScreen';
 import { StaysScreen } from '@/screens/checkout/StaysScreen';
 import { DestinationScreen } from '@/screens/explore/DestinationScreen';
+import { HelpMeChooseScreen } from '@/screens/explore/HelpMeChooseScreen';
 import { HotelScreen } from '@/screens/hotels/HotelScreen';
 import { HotelSearchScreen } from '@/screens/hotels/HotelSearchScreen';
 import { BuilderScreen } from '@/screens/modals/BuilderScreen';
@@ -25,6 +26,7 @@ import { accountWords } from '@/words/account';
 import { builderWords } from '@/words/builder';
 import { checkoutWords, stayWords } from '@/words/checkout';
 import { commonWords } from '@/words/common';
+import { helpMeChooseWords } from '@/words/explore';
 import { dotted } from '@/words/grammar';
 import { hotelSearchWords } from '@/words/hotels';
 import { paywallWords } from '@/words/paywall';
@@ -71,6 +73,11 @@ export function RootNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Destination" component={DestinationScreen} />
+        <Stack.Screen
+          name="HelpMeChoose"
+          component={HelpMeChooseScreen}
+          options={{ title: helpMeChooseWords.title }}
+        />
         <Stack.Screen name="Trip" component={TripScreen} getId={({ params }) => params.tripId} />
         <Stack.Screen name="Shared" component={SharedScreen} getId={({ params }) => params.token} />
         <Stack.Screen

@@ -20,6 +20,7 @@ export const linking: LinkingOptions<StackRoutes> = {
     screens: {
       Tabs: { screens: { Explore: 'explore', Trips: 'trips', Account: 'account' } },
       Destination: 'explore/:destinationId',
+      HelpMeChoose: 'choose',
       Builder: 'plan',
       Trip: 'trips/:tripId',
       HotelSearch: 'hotels',

@@ -11,6 +11,7 @@ export type TabRoutes = { Explore: undefined; Trips: undefined; Account: undefin
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Destination: { destinationId: string };
+  HelpMeChoose: undefined;
   Builder: undefined;
   Trip: { tripId: string; tab?: string; day?: CalendarDate };
   HotelSearch:

@@ -29,6 +29,37 @@ export const exploreWords = {
     message: 'Try another region or kind of trip.',
     action: 'Show everywhere',
   },
+  search: {
+    open: 'Search',
+    close: 'Close search',
+    label: 'Search places and sights',
+    elsewhere: 'More places',
+    shortGuide: 'Short guide',
+    planHere: 'Plan a trip',
+    offlineAdvice: 'Only places with a full guide can be found.',
+    noMatch: {
+      title: 'No place found',
+      message: 'Check the spelling, or describe the trip you have in mind.',
+    },
+  },
+};
+
+export const helpMeChooseWords = {
+  title: 'Help me choose',
+  placeholder: 'Somewhere warm and slow, with great food…',
+  inputLabel: 'What kind of trip are you after?',
+  submit: 'Suggest places',
+  examplesHeading: 'Or start from one of these',
+  examples: [
+    'Somewhere warm and slow, with great food',
+    'Big mountains and long hikes in September',
+    'A cheap city break in Europe, without the crowds',
+    'Wildlife and beaches with the kids',
+    'Romantic, but not Paris or Venice',
+  ],
+  resultCount: (count: number) => `${counted(count, 'place')} for you`,
+  fallbackHeading: 'In season',
+  offlineAdvice: 'Suggestions need a connection. You can still browse Explore.',
 };
 
 export const destinationWords = {
@@ -39,6 +70,8 @@ export const destinationWords = {
   bestMonths: 'Best months',
   highlights: 'Highlights',
   topSights: 'Top sights',
+  sightsOfflineAdvice: 'Sights and their hours need a connection.',
+  offlineAdvice: "This guide will open when you're back online.",
   whenToGo: 'When to go',
   averageTemperatures: 'Average high and low',
   rainyDays: 'Days with rain',

@@ -1,7 +1,9 @@
 import type { Reply } from '@daymark/core/chat/message';
 
 import { offerBooking } from '../bookings/offerBooking';
+import type { SuggestDestinations } from '../destinations/suggester';
 import type { Situation } from '../situation';
+import { chooseDestination } from '../tools/answers/chooseDestination';
 import { runAnswer } from '../tools/answers/runAnswer';
 import type { EditCall } from '../tools/edits/editCall';
 import { runEdits } from '../tools/edits/runEdits';
@@ -12,6 +14,9 @@ import { isEditCall, type ToolCall } from './toolCall';
 
 export type SearchHotels = Parameters<typeof findHotels>[2];
 
+/** What some tools need besides the situation. */
+export type ToolServices = { searchHotels: SearchHotels; suggestDestinations: SuggestDestinations };
+
 /** A reply, and what its tool still has to be told. */
 export type Result = { reply: Reply; wants?: Want };
 
@@ -19,11 +24,11 @@ export type Result = { reply: Reply; wants?: Want };
 export async function runCalls(
   situation: Situation,
   calls: ToolCall[],
-  searchHotels: SearchHotels,
+  services: ToolServices,
 ): Promise<Result> {
   const edits = calls.filter(isEditCall);
   const answers = await Promise.all(
-    calls.flatMap((call) => (isEditCall(call) ? [] : runCall(situation, call, searchHotels))),
+    calls.flatMap((call) => (isEditCall(call) ? [] : runCall(situation, call, services))),
   );
   const results: Result[] =
     edits.length > 0 ? [{ reply: runEdits(situation, edits) }, ...answers] : answers;
@@ -40,9 +45,11 @@ export async function runCalls(
 async function runCall(
   situation: Situation,
   call: Exclude<ToolCall, EditCall>,
-  searchHotels: SearchHotels,
+  { searchHotels, suggestDestinations }: ToolServices,
 ): Promise<Result> {
   if (call.tool === 'findHotels') return { reply: await findHotels(situation, call, searchHotels) };
+  if (call.tool === 'chooseDestination')
+    return { reply: chooseDestination(situation, call, suggestDestinations) };
   if (call.tool === 'offerBooking') {
     const { isIncomplete, ...reply } = offerBooking(situation, call);
     return { reply, wants: isIncomplete ? 'booking' : undefined };

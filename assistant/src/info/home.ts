@@ -1,5 +1,6 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { Country } from '@daymark/core/places/country';
+import type { Place } from '@daymark/core/places/place';
 import { IANAZone } from 'luxon';
 
 import type { Traveller } from '../situation';
@@ -11,15 +12,19 @@ export function cityOfZone(zone: string): string {
   return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
+/** The city that a time zone is named after. */
+export function findHomeCity(atlas: Atlas, homeTimeZone: string): Place | undefined {
+  return atlas
+    .searchPlaces(cityOfZone(homeTimeZone))
+    .find(({ timeZone }) => canonicalZone(timeZone) === canonicalZone(homeTimeZone));
+}
+
 /** Where they live, and so whose plugs they own. Their clock says it better than their passport. */
 export function homeCountryOf(
   atlas: Atlas,
   { passport, homeTimeZone }: Origin,
 ): Country | undefined {
-  const city = atlas
-    .searchPlaces(cityOfZone(homeTimeZone))
-    .find(({ timeZone }) => canonicalZone(timeZone) === canonicalZone(homeTimeZone));
-  const code = city?.country ?? passport;
+  const code = findHomeCity(atlas, homeTimeZone)?.country ?? passport;
   return code ? atlas.findCountry(code) : undefined;
 }
 

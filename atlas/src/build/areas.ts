@@ -90,16 +90,18 @@ function listRegions(regions: Region[], byRegion: Map<string, Entry[]>): Area[] 
       ? KNOWN_REGIONS.score
       : Math.max(0, Math.min(largest - REGION_PENALTY, KNOWN_REGIONS.score));
     // Someone who types Leiria means the town, and not the best beach in its district.
-    const isNamedAfterPlace = places.some(
+    // A region that is a landmark too, such as Tuscany, does offer its best places.
+    const namesakes = places.filter(
       (place) => place.prominence >= PROMINENCE.town && sharesKey(mainKeys, place.mainKeys),
     );
+    const isLandmark = namesakes.some(({ landmarkId, guide }) => landmarkId && !guide);
     return {
       id,
       mainKeys,
       otherKeys: [],
       codeKeys: /^[A-Z]{2,}$/.test(code) ? keysOfName(code) : [],
-      score,
-      best: isNamedAfterPlace ? [] : bestOf(places),
+      score: isLandmark ? KNOWN_REGIONS.score : score,
+      best: isLandmark || namesakes.length === 0 ? bestOf(places) : [],
     };
   });
 }

@@ -2,15 +2,14 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { serialize } from 'node:v8';
 
-import { type Destination, destinationSchema } from '@daymark/core/places/destination';
-
 import { atlasFilePath, type AtlasFiles } from '../atlasFiles';
 import { holidayRegionKey, type HolidayRegions } from '../countries/holidays';
 import { readCountries } from '../facts/readCountries';
-import type { Guide } from '../guides/guide';
+import { toDestination } from '../guides/guide';
 import { readGuide } from '../guides/readGuide';
 import { shippedGuideFiles } from '../guides/shippedGuideFiles';
 import { listAreas } from './areas';
+import { buildGuideIndex } from './buildGuideIndex';
 import { buildLand } from './buildLand';
 import { buildPlaceTable } from './buildPlaceTable';
 import { buildSearchIndex } from './buildSearchIndex';
@@ -23,8 +22,6 @@ import { readAirports } from './readAirports';
 import { readGeoNames } from './readGeoNames';
 import { readRegions, type Region } from './regions';
 import { markWellKnownTowns, readLandmarks } from './wellKnown';
-
-const TOP_SIGHTS = 6;
 
 export type BuildOptions = {
   /** The folder that `openAtlas` will read. */
@@ -53,6 +50,7 @@ export async function buildAtlas({
   const airports = await readAirports(grid);
   const airlines = readAirlines();
   const areas = listAreas(entries, regions);
+  const guideIndex = buildGuideIndex(guides);
 
   const write = <Name extends keyof AtlasFiles>(
     name: Name,
@@ -61,6 +59,7 @@ export async function buildAtlas({
   for (const guide of guides) await write(`guides/${guide.place.id}`, guide);
   await Promise.all([
     write('search', buildSearchIndex(entries, areas, airports)),
+    write('guideIndex', guideIndex),
     write('places', buildPlaceTable(entries)),
     write('terminals', listTerminals(airports, guides)),
     write('airlines', airlines),
@@ -73,13 +72,11 @@ export async function buildAtlas({
     'destinations',
     guides.map(({ place }) => place),
   );
-  const summaries = guides.filter(({ place }) => place.guide === 'full').map(toDestination);
+  const summaries = guideIndex.profiles
+    .flatMap((profile) => guides.find(({ place }) => place.id === profile.place.id) ?? [])
+    .filter(({ place }) => place.guide === 'full')
+    .map(toDestination);
   await writeAtomically(destinationsFile, JSON.stringify(summaries));
-}
-
-function toDestination(guide: Guide): Destination {
-  const topSights = guide.sights.slice(0, TOP_SIGHTS);
-  return destinationSchema.parse({ ...guide, ...guide.place, topSights });
 }
 
 function toHolidayRegions(regions: Region[]): HolidayRegions {

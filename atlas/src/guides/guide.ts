@@ -1,6 +1,6 @@
 import type { Point } from '@daymark/core/geo/point';
 import type { Transport, TravelMode } from '@daymark/core/geo/travel';
-import type { Destination } from '@daymark/core/places/destination';
+import { type Destination, destinationSchema } from '@daymark/core/places/destination';
 import type { Place } from '@daymark/core/places/place';
 import type { Diet, Eatery, Sight } from '@daymark/core/places/venue';
 
@@ -33,7 +33,7 @@ export type DayTrip = Area & {
 };
 
 /** Everything that Daymark knows of one destination. Sights and day trips come best first. */
-export type Guide = Omit<Destination, keyof Place | 'topSights'> & {
+export type Guide = Omit<Destination, keyof Place> & {
   place: Place;
   aliases: string[];
   rhythm: 'city' | 'beach' | 'nature';
@@ -46,6 +46,10 @@ export type Guide = Omit<Destination, keyof Place | 'topSights'> & {
   eateries: Eatery[];
   dayTrips: DayTrip[];
 };
+
+export function toDestination(guide: Guide): Destination {
+  return destinationSchema.parse({ ...guide, ...guide.place });
+}
 
 /** A guide's sights and places to eat, those of its day trips included. */
 export function venuesOf(guide: Guide): (Sight | Eatery)[] {

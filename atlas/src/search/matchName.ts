@@ -14,14 +14,11 @@ const CROWDED_START = 3000;
 /** How much a match forgives. Each takes in those before it. */
 export type Leniency = 'whole' | 'begun' | 'misspelt';
 
-/** `isAreaName` is true if the words name the place's country or region, and not the place. */
-export type NameMatch = Match & { isAreaName: boolean };
-
 /** The places that go by these words. One place may be matched more than once. */
-export function matchName(index: SearchIndex, words: string[], leniency: Leniency): NameMatch[] {
+export function matchName(index: SearchIndex, words: string[], leniency: Leniency): Match[] {
   const scoreIn = (scores: Uint16Array, position: number): number =>
     (scores[position] ?? 0) / STEPS_A_POINT;
-  const matches: NameMatch[] = [];
+  const matches: Match[] = [];
   const add = (position: number, score: number): void => {
     const isAreaName = index.isAreaName[position] === 1;
     if (score > 0) matches.push({ row: index.rows[position] ?? 0, score, isAreaName });

@@ -2,7 +2,7 @@ import { distanceKm } from '@daymark/core/geo/point';
 
 import { localeAt, pointAt } from '../places/placeTable';
 import { findBegun, findMisspelt, findWhole } from './keyList';
-import { type Leniency, matchName, type NameMatch } from './matchName';
+import { type Leniency, matchName } from './matchName';
 import { isNameLength, keysOf } from './nameKeys';
 import { type Match, PROMINENCE, type Searchable } from './searchIndex';
 
@@ -15,7 +15,7 @@ type RowTest = (row: number) => boolean;
 
 /** Reads the words as a name and where it is: "Paris Texas", "Portland OR USA", "Italy Florence". */
 export function matchQualified(atlas: Searchable, words: string[], leniency: Leniency): Match[] {
-  const matchWithin = (name: string[], isThere: RowTest | undefined, how: Leniency): NameMatch[] =>
+  const matchWithin = (name: string[], isThere: RowTest | undefined, how: Leniency): Match[] =>
     isThere ? matchName(atlas.index, name, how).filter(({ row }) => isThere(row)) : [];
 
   return splitsOf(words)

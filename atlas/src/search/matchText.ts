@@ -115,5 +115,5 @@ function atLeast(leastScore: number, matches: Match[]): Match[] {
 }
 
 function raisedBy(points: number, matches: Match[]): Match[] {
-  return matches.map(({ row, score }) => ({ row, score: score + points }));
+  return matches.map((match) => ({ ...match, score: match.score + points }));
 }

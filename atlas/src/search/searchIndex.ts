@@ -25,6 +25,7 @@ export type SearchIndex = {
   codes: Map<string, Match>;
 };
 
-export type Match = { row: number; score: number };
+/** `isAreaName` is true if the text names the place's country or region, and not the place. */
+export type Match = { row: number; score: number; isAreaName?: boolean };
 
 export type Searchable = { index: SearchIndex; table: PlaceTable };

@@ -3,6 +3,7 @@ import type { Place } from '@daymark/core/places/place';
 
 import { placeAt, type PlaceTable } from '../places/placeTable';
 import { matchText } from './matchText';
+import { wordsOf } from './nameKeys';
 import { type Match, PROMINENCE, type Searchable } from './searchIndex';
 import { isFiller, STOP_WORDS } from './vocabulary';
 
@@ -12,10 +13,19 @@ const SAME_PLACE_KM = 40;
 /** `isNotable` tells whether the first is well enough known to be what was meant. */
 export type TownsOfStop = { towns: Place[]; isNotable: boolean };
 
+/** `isAreaMatch` is true if the text names the place's country or region, and not the place. */
+export type SearchResult = { place: Place; isAreaMatch: boolean; score: number };
+
 /** The places that someone may mean by what they typed, the likeliest first. */
 export function searchPlaces(atlas: Searchable, text: string): Place[] {
+  return listSearchResults(atlas, text).map(({ place }) => place);
+}
+
+export function listSearchResults(atlas: Searchable, text: string): SearchResult[] {
   const reading = { isSpare: isFiller, leastMentionScore: PROMINENCE.notable };
-  return bestPlaces(atlas.table, matchText(atlas, text, reading));
+  const results = selectResults(atlas.table, matchText(atlas, text, reading));
+  const hasNotableResult = results.some(({ score }) => score >= PROMINENCE.notable);
+  return hasNotableResult ? results.filter((result) => !isObscureAlias(result, text)) : results;
 }
 
 /** The towns in which a stop may be. A stop's name is likely to hold a town's, however small. */
@@ -23,17 +33,26 @@ export function searchTownOfStop(atlas: Searchable, text: string): TownsOfStop {
   const isSpare = (word: string): boolean => isFiller(word) || STOP_WORDS.has(word);
   const matches = matchText(atlas, text, { isSpare, leastMentionScore: 0 });
   const isNotable = matches.some(({ score }) => score >= PROMINENCE.notable);
-  return { towns: bestPlaces(atlas.table, matches), isNotable };
+  return { towns: selectResults(atlas.table, matches).map(({ place }) => place), isNotable };
 }
 
-function bestPlaces(table: PlaceTable, matches: Match[]): Place[] {
-  const places: Place[] = [];
-  for (const { row } of matches.sort((one, other) => other.score - one.score)) {
+function selectResults(table: PlaceTable, matches: Match[]): SearchResult[] {
+  const results: SearchResult[] = [];
+  matches.sort((left, right) => right.score - left.score);
+  for (const { row, score, isAreaName = false } of matches) {
     const place = placeAt(table, row);
-    if (!places.some((listed) => looksTheSame(listed, place))) places.push(place);
-    if (places.length === MOST_RESULTS) break;
+    if (!results.some((result) => looksTheSame(result.place, place)))
+      results.push({ place, isAreaMatch: isAreaName, score });
+    if (results.length === MOST_RESULTS) break;
   }
-  return places;
+  return results;
+}
+
+/** True of a minor place that matched by a name that the list does not show, as Tamási does "pari". */
+function isObscureAlias({ place, isAreaMatch, score }: SearchResult, text: string): boolean {
+  if (isAreaMatch || score >= PROMINENCE.town) return false;
+  const name = wordsOf(place.name).join('');
+  return !wordsOf(text).some((word) => name.includes(word));
 }
 
 /** True of one place matched twice, and of an island and its chief town of the same name. */

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
 import { pointSchema } from '../geo/point';
+import { destinationSchema } from '../places/destination';
 import { monthClimateSchema, placeIdSchema, placeSchema } from '../places/place';
+import { routeAreaSchema } from '../places/route';
+import { MAX_MOOD_LENGTH, suggestionResultSchema } from '../places/suggestion';
 import { sightSchema } from '../places/venue';
 import { typedText } from '../text';
 import { calendarDateSchema } from '../time/dates';
@@ -16,7 +19,11 @@ export const placeEndpoints = {
     path: '/places',
     access: 'guest',
     query: z.object({ q: typedText(200) }),
-    reply: z.object({ places: z.array(placeSchema) }),
+    reply: z.object({
+      places: z.array(placeSchema),
+      /** Present when the text names a country or region that has several guides. */
+      area: routeAreaSchema.optional(),
+    }),
   },
   getPlace: {
     summary: 'One place',
@@ -65,5 +72,24 @@ export const placeEndpoints = {
     path: '/destinations',
     access: 'guest',
     reply: z.object({ destinations: z.array(placeSchema) }),
+  },
+  getDestination: {
+    summary: "The summary of a place's guide",
+    method: 'GET',
+    path: '/destinations/:id',
+    access: 'guest',
+    params: placeParamsSchema,
+    reply: destinationSchema,
+  },
+  suggestDestinations: {
+    summary: 'Help me choose: 3 to 6 destinations that suit a mood, each with a reason',
+    method: 'POST',
+    path: '/destinations/suggest',
+    access: 'guest',
+    body: z.object({
+      text: typedText(MAX_MOOD_LENGTH).min(1, 'Say what kind of trip you would like'),
+      units: z.enum(['metric', 'imperial']).default('metric'),
+    }),
+    reply: suggestionResultSchema,
   },
 } as const satisfies Endpoints;

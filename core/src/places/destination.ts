@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { monthClimateSchema, placeSchema } from './place';
-import { sightSchema } from './venue';
 
 export const regionSchema = z.enum([
   'europe',
@@ -14,7 +13,7 @@ export const regionSchema = z.enum([
 ]);
 export const destinationCategorySchema = z.enum(['beach', 'city', 'adventure', 'hidden-gems']);
 
-/** The summary of a full guide that is bundled with the app. */
+/** The summary of a guide. Those of the full guides are bundled with the app. */
 export const destinationSchema = placeSchema.extend({
   region: regionSchema,
   categories: z.array(destinationCategorySchema),
@@ -25,7 +24,6 @@ export const destinationSchema = placeSchema.extend({
   /** The fewest and the most nights that suit a first visit. */
   nights: z.tuple([z.int(), z.int()]),
   climate: z.array(monthClimateSchema),
-  topSights: z.array(sightSchema),
 });
 
 export type Region = z.infer<typeof regionSchema>;

@@ -1,5 +1,8 @@
 import { join } from 'node:path';
 
+import { openAssistant } from '@daymark/assistant/assistant';
+import type { SuggestDestinations } from '@daymark/assistant/destinations/suggester';
+import { lazy } from '@daymark/atlas/lazy';
 import { openAtlas } from '@daymark/atlas/openAtlas';
 import type { Tier } from '@daymark/core/accounts/user';
 import { afterAll, afterEach, vi } from 'vitest';
@@ -19,6 +22,10 @@ import { createStorage, scratchFolder } from './storage';
 
 export const atlas = openAtlas(join(DIST, 'atlas'));
 
+const getAssistant = lazy(() => openAssistant(join(DIST, 'assistant')));
+const suggestDestinations: SuggestDestinations = (request) =>
+  getAssistant().getDestinationSuggester(atlas)(request);
+
 export const PUBLIC_URL = 'https://daymark.test';
 
 export const accountsWith = (settings: NodeJS.ProcessEnv = {}) =>
@@ -35,6 +42,7 @@ export async function useTestServer(options: Partial<AppParts> = {}) {
     atlas,
     planner,
     assistant,
+    suggestDestinations,
     log,
     accounts: accountsWith(),
     blobs: createDiskStore(await scratchFolder()),

@@ -1,5 +1,5 @@
 import type { Destination } from '@daymark/core/places/destination';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/buttons/Tappable';
@@ -11,11 +11,15 @@ import { dotted, spoken } from '@/words/grammar';
 
 type Props = { row: ExploreRow; onOpen: (destination: Destination) => void };
 
-export function PosterRow({ row: { heading, destinations, month }, onOpen }: Props): ReactNode {
+/** Memoised, because the list renders its mounted rows again whenever its window moves. */
+export const PosterRow = memo(function PosterRow({
+  row: { heading, destinations, month },
+  onOpen,
+}: Props): ReactNode {
   const format = useFormat();
   return (
     <View className="gap-3">
-      {heading && <SectionHeading>{heading}</SectionHeading>}
+      {!!heading && <SectionHeading>{heading}</SectionHeading>}
       <View className="flex-row gap-3">
         {destinations.map((destination) => {
           const { id, name, countryName, tagline, climate } = destination;
@@ -43,4 +47,4 @@ export function PosterRow({ row: { heading, destinations, month }, onOpen }: Pro
       </View>
     </View>
   );
-}
+});

@@ -8,21 +8,32 @@ import { Button } from '@/components/buttons/Button';
 import { TextButton } from '@/components/buttons/TextButton';
 import { DestinationGuide } from '@/components/explore/DestinationGuide';
 import { TopBar } from '@/components/headers/TopBar';
+import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { EmptyState } from '@/components/views/EmptyState';
 import { Screen } from '@/components/views/Screen';
+import { Skeleton } from '@/components/views/Skeleton';
 import { usePlanTripTo } from '@/hooks/usePlanTripTo';
-import { findDestination } from '@/lib/destinations';
 import type { ScreenProps } from '@/navigation/routes';
 import { useScreenTitle } from '@/navigation/useScreenTitle';
+import { isRefusal } from '@/services/api/problem';
 import { destinationWords } from '@/words/explore';
 import { hotelSearchWords } from '@/words/hotels';
 
+import { useDestination } from './useDestination';
+
+const SKELETON_HEIGHTS = [280, 68, 160];
+
 export function DestinationScreen({ route, navigation }: ScreenProps<'Destination'>): ReactNode {
   const planTripTo = usePlanTripTo();
-  const destination = findDestination(route.params.destinationId);
+  const {
+    data: destination,
+    error,
+    isFetching,
+    refetch,
+  } = useDestination(route.params.destinationId);
   useScreenTitle(destination?.name);
 
-  if (!destination) {
+  if (isRefusal(error)) {
     const { missing } = destinationWords;
     return (
       <Screen header={<TopBar />}>
@@ -34,6 +45,19 @@ export function DestinationScreen({ route, navigation }: ScreenProps<'Destinatio
             onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
           }}
         />
+      </Screen>
+    );
+  }
+
+  if (!destination) {
+    return (
+      <Screen header={<TopBar />}>
+        <ConnectionNotice
+          offlineAdvice={destinationWords.offlineAdvice}
+          error={error}
+          onRetry={() => void refetch()}
+        />
+        {isFetching && <Skeleton heights={SKELETON_HEIGHTS} />}
       </Screen>
     );
   }

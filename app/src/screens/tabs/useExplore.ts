@@ -1,43 +1,64 @@
-import type { Destination } from '@daymark/core/places/destination';
+import type { Place } from '@daymark/core/places/place';
 import { monthOf } from '@daymark/core/time/dates';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
+import { type ExploreSearch, useExploreSearch } from '@/components/explore/useExploreSearch';
 import { usePhoneDate } from '@/hooks/useNow';
-import { destinations } from '@/lib/destinations';
-import { type ExploreFilter, type ExploreRow, exploreRowsOf } from '@/lib/exploreRows';
+import { usePlanTripTo } from '@/hooks/usePlanTripTo';
+import {
+  type ExploreFilter,
+  type ExploreRow,
+  listFilteredRows,
+  splitIntoRows,
+} from '@/lib/exploreRows';
 
 const NO_FILTER: ExploreFilter = { region: 'all', category: null };
 
 type Explore = {
   rows: ExploreRow[];
   filter: ExploreFilter;
+  /** Null while the search box is closed. */
+  searchText: string | null;
+  /** Null while there is nothing to search for. */
+  search: ExploreSearch | null;
   handleFilter: (filter: ExploreFilter) => void;
   handleClearFilter: () => void;
-  handleOpen: (destination: Destination) => void;
+  handleSearchText: (text: string) => void;
+  handleToggleSearch: () => void;
+  handleOpenGuide: (place: Place) => void;
+  handleOpenPlace: (place: Place) => void;
+  handleHelpMeChoose: () => void;
   handlePlan: () => void;
 };
 
 export function useExplore(): Explore {
   const navigation = useNavigation();
+  const planTripTo = usePlanTripTo();
   const month = monthOf(usePhoneDate());
   const [filter, setFilter] = useState(NO_FILTER);
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const query = searchText?.trim() ?? '';
+  const search = useExploreSearch(query);
+  const filteredRows = useMemo(() => listFilteredRows(filter, month), [filter, month]);
 
-  const rows = useMemo(() => {
-    const shown = destinations.filter(
-      ({ region, categories }) =>
-        (filter.region === 'all' || region === filter.region) &&
-        (!filter.category || categories.includes(filter.category)),
-    );
-    return exploreRowsOf(shown, month);
-  }, [filter, month]);
+  const handleOpenGuide = useCallback(
+    ({ id }: Place) => navigation.navigate('Destination', { destinationId: id }),
+    [navigation],
+  );
 
   return {
-    rows,
+    rows: query ? splitIntoRows(search.destinations, month) : filteredRows,
     filter,
+    searchText,
+    search: query ? search : null,
     handleFilter: setFilter,
     handleClearFilter: () => setFilter(NO_FILTER),
-    handleOpen: ({ id }) => navigation.navigate('Destination', { destinationId: id }),
+    handleSearchText: setSearchText,
+    handleToggleSearch: () => setSearchText(searchText === null ? '' : null),
+    handleOpenGuide,
+    handleOpenPlace: (place) => (place.guide ? handleOpenGuide(place) : planTripTo(place)),
+    handleHelpMeChoose: () => navigation.navigate('HelpMeChoose'),
     handlePlan: () => navigation.navigate('Builder'),
   };
 }

@@ -1,3 +1,4 @@
+import { getStems } from '@daymark/atlas/search/stems';
 import { foldText } from '@daymark/core/text';
 
 /** Whether the words hold any of these comma-separated cues. One that ends in * may be a word's start. */
@@ -13,8 +14,5 @@ export function mentionsIn(text: string): Mentions {
 
 /** Folded words with their plural endings off, so that "bakeries" meets "bakery". */
 export function stemsOf(text: string): string[] {
-  return foldText(text)
-    .split(' ')
-    .filter(Boolean)
-    .map((word) => word.replace(/ies?$/, 'y').replace(/(?<=[cs]h)es$|(?<=..[^s])s$/, ''));
+  return getStems(text);
 }

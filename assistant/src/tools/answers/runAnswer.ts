@@ -2,7 +2,6 @@ import type { Situation } from '../../situation';
 import type { Answer } from './answer';
 import type { AnswerCall } from './answerCall';
 import { chat } from './chat';
-import { chooseDestination } from './chooseDestination';
 import { answerFact } from './facts/answerFact';
 import { findErrand } from './finds/findErrand';
 import { findFood } from './finds/findFood';
@@ -12,8 +11,11 @@ import { aboutThing } from './plan/aboutThing';
 import { aboutTrip } from './plan/aboutTrip';
 import { route } from './plan/route';
 
+/** A call that needs nothing but the situation. */
+export type LocalAnswerCall = Exclude<AnswerCall, { tool: 'chooseDestination' }>;
+
 /** Runs one of the tools that change nothing, and words its result. */
-export function runAnswer(situation: Situation, call: AnswerCall): Answer {
+export function runAnswer(situation: Situation, call: LocalAnswerCall): Answer {
   switch (call.tool) {
     case 'findFood':
       return { topic: 'find-food', ...findFood(situation, call) };
@@ -31,8 +33,6 @@ export function runAnswer(situation: Situation, call: AnswerCall): Answer {
       return { topic: 'getting-around', ...route(situation, call) };
     case 'fact':
       return { topic: call.topic, ...answerFact(situation, call) };
-    case 'chooseDestination':
-      return { topic: 'choose-destination', ...chooseDestination(situation, call) };
     case 'chat':
       return {
         topic: call.is === 'out-of-scope' ? 'other' : 'small-talk',

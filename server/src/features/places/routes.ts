@@ -1,11 +1,22 @@
+import type { SuggestDestinations } from '@daymark/assistant/destinations/suggester';
 import type { Atlas } from '@daymark/atlas/atlas';
 import { endpoints } from '@daymark/core/api/endpoints';
 
 import type { Router } from '../../http/router';
-import { describePlace, listDayTripSights, listSights } from './service';
+import {
+  describePlace,
+  getDestination,
+  listDayTripSights,
+  listSights,
+  searchPlaces,
+} from './service';
 
-export function placeRoutes(route: Router, atlas: Atlas): void {
-  route(endpoints.searchPlaces, ({ query }) => ({ places: atlas.searchPlaces(query.q) }));
+export function registerPlaceRoutes(
+  route: Router,
+  atlas: Atlas,
+  suggestDestinations: SuggestDestinations,
+): void {
+  route(endpoints.searchPlaces, ({ query }) => searchPlaces(atlas, query.q));
   route(endpoints.getPlace, ({ params }) => describePlace(atlas, params.id));
   route(endpoints.listSights, ({ params, query }) => ({
     sights: listSights(atlas, params.id, query.date),
@@ -16,4 +27,8 @@ export function placeRoutes(route: Router, atlas: Atlas): void {
   route(endpoints.listDestinations, () => ({
     destinations: [...atlas.destinations, ...atlas.listImportedPlaces()],
   }));
+  route(endpoints.getDestination, ({ params }) => getDestination(atlas, params.id));
+  route(endpoints.suggestDestinations, ({ body, user }) =>
+    suggestDestinations({ ...body, homeTimeZone: user.homeTimeZone, now: new Date() }),
+  );
 }

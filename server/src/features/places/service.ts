@@ -1,6 +1,9 @@
 import type { Atlas } from '@daymark/atlas/atlas';
+import { toDestination } from '@daymark/atlas/guides/guide';
+import { findRouteArea } from '@daymark/atlas/search/routeArea';
 import type { ReplyOf } from '@daymark/core/api/endpoint';
 import type { endpoints } from '@daymark/core/api/endpoints';
+import type { Destination } from '@daymark/core/places/destination';
 import { openSpansOn } from '@daymark/core/places/hours';
 import type { Place } from '@daymark/core/places/place';
 import type { Sight } from '@daymark/core/places/venue';
@@ -8,6 +11,17 @@ import { type ClockTime, MINUTES_A_DAY, type Span, toClockTime } from '@daymark/
 import type { CalendarDate } from '@daymark/core/time/dates';
 
 import { notFound } from '../../http/apiError';
+
+export function searchPlaces(atlas: Atlas, text: string): ReplyOf<typeof endpoints.searchPlaces> {
+  const results = atlas.listSearchResults(text);
+  return { places: results.map(({ place }) => place), area: findRouteArea(atlas, results) };
+}
+
+export function getDestination(atlas: Atlas, placeId: string): Destination {
+  const guide = atlas.findGuide(placeId);
+  if (!guide) throw notFound('guide');
+  return toDestination(guide);
+}
 
 export function describePlace(atlas: Atlas, placeId: string): ReplyOf<typeof endpoints.getPlace> {
   const place = requirePlace(atlas, placeId);
@@ -35,15 +49,13 @@ export function listDayTripSights(atlas: Atlas, placeId: string): Sight[] {
   const place = requirePlace(atlas, placeId);
   const guide = atlas.findGuide(place.id);
   if (guide) return guide.dayTrips.flatMap(({ sights }) => sights);
-  return atlas
-    .guidesNear(place)
-    .flatMap(({ id, name }) =>
-      (atlas.findGuide(id)?.sights ?? []).map((sight) => ({
-        ...sight,
-        areaId: id,
-        areaName: name,
-      })),
-    );
+  return atlas.guidesNear(place).flatMap(({ id, name }) =>
+    (atlas.findGuide(id)?.sights ?? []).map((sight) => ({
+      ...sight,
+      areaId: id,
+      areaName: name,
+    })),
+  );
 }
 
 function requirePlace(atlas: Atlas, placeId: string): Place {

@@ -1,0 +1,46 @@
+import { stemWord } from '@daymark/atlas/search/stems';
+
+import { phrases } from '../understanding/text/phrases';
+import { isCapitalised, type Token } from '../understanding/text/tokens';
+import type { Lexicon, Meaning } from './lexicon';
+
+const MAX_PHRASE_TOKENS = 4;
+
+/** Names of places that are more often ordinary words. */
+const AMBIGUOUS_NAMES = new Set(
+  phrases(
+    'nice, bath, split, male, hue, cork, us, la, phoenix, victoria, chad, jersey, reunion, savannah, salvador',
+  ),
+);
+
+/** A run of tokens that is in the lexicon, or a single token that is not and has no meanings. */
+export type Phrase = { text: string; meanings: Meaning[] };
+
+/** Splits `tokens` into phrases by longest match. */
+export function findPhrases(tokens: Token[], lexicon: Lexicon): Phrase[] {
+  const words = tokens.map(({ word }) => word);
+  const found: Phrase[] = [];
+  let index = 0;
+  while (index < words.length) {
+    const phrase = matchLongestPhrase(words.slice(index, index + MAX_PHRASE_TOKENS), lexicon);
+    const isOrdinaryWord = AMBIGUOUS_NAMES.has(phrase.text) && !isUsedAsName(tokens, index);
+    found.push(isOrdinaryWord ? { ...phrase, meanings: [] } : phrase);
+    index += phrase.text.split(' ').length;
+  }
+  return found;
+}
+
+function matchLongestPhrase(words: string[], lexicon: Lexicon): Phrase {
+  const text = words.join(' ');
+  const meanings =
+    lexicon.get(text) ?? lexicon.get(stemWord(text)) ?? lexicon.get(text.replace(/(?<=...)s$/, ''));
+  if (meanings || words.length === 1) return { text, meanings: meanings ?? [] };
+  return matchLongestPhrase(words.slice(0, -1), lexicon);
+}
+
+function isUsedAsName(tokens: Token[], index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (!previous || !token || previous.word === '.') return false;
+  const isAllCapitalised = !tokens.some(({ typed }) => /^\p{Ll}/u.test(typed));
+  return isCapitalised(token) && !isAllCapitalised;
+}

@@ -1,0 +1,139 @@
+import { groupBy } from '@daymark/atlas/build/groupBy';
+import {
+  findPassagesByFacet,
+  findPassagesByPhrase,
+  type GuideIndex,
+  type GuideProfile,
+  type Passage,
+} from '@daymark/atlas/search/guideIndex';
+
+import { phrases } from '../understanding/text/phrases';
+import type { Keyword, Mood } from './mood';
+import { INFERRED_CONFIDENCE } from './readThemes';
+import type { Theme } from './themes/theme';
+import { THEMES } from './themes/themes';
+
+/** The parts of a theme's strength: being listed in reputations.yaml, the rank there, and the guide's text. */
+const STRENGTH_SHARES = { listed: 0.5, rank: 0.25, evidence: 0.25, evidenceAlone: 0.45 };
+/** The share of a guide, by passage weight, at which the evidence for a theme counts as half. */
+const HALF_EVIDENCE_SHARE = 0.1;
+/** The passage weight at which a keyword's strength is half. */
+const HALF_KEYWORD_WEIGHT = 2.5;
+/** A keyword in more guides than this share does not tell them apart. */
+const MAX_KEYWORD_GUIDE_SHARE = 0.15;
+/** A keyword that is not a theme's term needs at least one passage as central as this. */
+const MIN_KEYWORD_PASSAGE_WEIGHT = 2;
+const KEYWORD_WEIGHTS = { term: 0.9, other: 0.5 };
+const CONFLICT_WEIGHT = 0.4;
+
+/** One thing that the guides are scored on. */
+export type Interest = Pick<Theme, 'label' | 'season' | 'minHighC'> & {
+  kind: 'theme' | 'term' | 'keyword';
+  weight: number;
+  /** From 0 to 1. */
+  getStrength(profile: GuideProfile): number;
+  /** The passages that support it, the most relevant first. */
+  listEvidence(profile: GuideProfile): Passage[];
+};
+
+export type Interests = { likes: Interest[]; dislikes: Interest[] };
+
+export function listInterests(index: GuideIndex, mood: Mood): Interests {
+  const likedThemes = new Map([...listExampleThemes(index, mood), ...mood.likedThemes]);
+  const conflictIds = [...mood.likedThemes]
+    .filter(([, confidence]) => confidence === 1)
+    .flatMap(([themeId]) => getTheme(themeId).conflicts ?? [])
+    .filter((themeId) => !likedThemes.has(themeId));
+  const dislikeWeights = new Map([
+    ...conflictIds.map((themeId) => [themeId, CONFLICT_WEIGHT] as const),
+    ...mood.dislikedThemeIds.map((themeId) => [themeId, 1] as const),
+  ]);
+  return {
+    likes: [
+      ...mood.keywords.flatMap((keyword) => createKeywordInterest(index, keyword) ?? []),
+      ...[...likedThemes].map(([themeId, confidence]) =>
+        createThemeInterest(index, themeId, confidence * (getTheme(themeId).weight ?? 1)),
+      ),
+    ],
+    dislikes: [...dislikeWeights].map(([themeId, weight]) =>
+      createThemeInterest(index, themeId, weight),
+    ),
+  };
+}
+
+export function getTheme(themeId: string): Theme {
+  const theme = THEMES.get(themeId);
+  if (!theme) throw new RangeError(`Unknown themeId "${themeId}"`);
+  return theme;
+}
+
+/** The themes that the best-known guide in each example area is known for. */
+function listExampleThemes({ profiles }: GuideIndex, { exampleAreas }: Mood): [string, number][] {
+  return exampleAreas
+    .flatMap((area) => [...(profiles.find(area.contains)?.reputations ?? [])])
+    .filter(([themeId]) => themeId !== 'crowds')
+    .map(([themeId, rank]) => [themeId, INFERRED_CONFIDENCE * rank]);
+}
+
+function createThemeInterest(index: GuideIndex, themeId: string, weight: number): Interest {
+  const { label, terms = '', facets = [], season, minHighC } = getTheme(themeId);
+  const evidence = groupByProfile([
+    ...sortByWeight(phrases(terms).flatMap((term) => findPassagesByPhrase(index, term))),
+    ...sortByWeight(facets.flatMap((facet) => findPassagesByFacet(index, facet))),
+  ]);
+  const listEvidence = (profile: GuideProfile): Passage[] => evidence.get(profile) ?? [];
+
+  function getStrength(profile: GuideProfile): number {
+    const share = sumWeights(listEvidence(profile)) / profile.totalPassageWeight;
+    const evidenceScore = saturate(share, HALF_EVIDENCE_SHARE);
+    const rank = profile.reputations.get(themeId);
+    if (rank === undefined) return STRENGTH_SHARES.evidenceAlone * evidenceScore;
+    return (
+      STRENGTH_SHARES.listed +
+      STRENGTH_SHARES.rank * rank +
+      STRENGTH_SHARES.evidence * evidenceScore
+    );
+  }
+
+  return { kind: 'theme', label, weight, season, minHighC, getStrength, listEvidence };
+}
+
+function createKeywordInterest(
+  index: GuideIndex,
+  { phrase, themeId }: Keyword,
+): Interest | undefined {
+  const passages = sortByWeight(findPassagesByPhrase(index, phrase));
+  const evidence = groupByProfile(passages);
+  const isCentral = passages.some(({ weight }) => themeId || weight >= MIN_KEYWORD_PASSAGE_WEIGHT);
+  if (!isCentral || evidence.size > MAX_KEYWORD_GUIDE_SHARE * index.profiles.length)
+    return undefined;
+
+  const listEvidence = (profile: GuideProfile): Passage[] => evidence.get(profile) ?? [];
+  const theme = themeId ? getTheme(themeId) : undefined;
+  return {
+    kind: theme ? 'term' : 'keyword',
+    label: phrase,
+    weight: KEYWORD_WEIGHTS[theme ? 'term' : 'other'],
+    season: theme?.season,
+    minHighC: theme?.minHighC,
+    getStrength: (profile) => saturate(sumWeights(listEvidence(profile)), HALF_KEYWORD_WEIGHT),
+    listEvidence,
+  };
+}
+
+function groupByProfile(passages: Passage[]): Map<GuideProfile, Passage[]> {
+  return groupBy([...new Set(passages)], ({ profile }) => profile);
+}
+
+function sortByWeight(passages: Passage[]): Passage[] {
+  return passages.toSorted((left, right) => right.weight - left.weight);
+}
+
+function sumWeights(passages: Passage[]): number {
+  return passages.reduce((total, { weight }) => total + weight, 0);
+}
+
+/** Maps 0 to 0, `halfValue` to 0.5 and infinity to 1. */
+function saturate(value: number, halfValue: number): number {
+  return value / (value + halfValue);
+}

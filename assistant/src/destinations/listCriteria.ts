@@ -1,0 +1,30 @@
+import { MONTH_NAMES } from '../wording/days';
+import { capitalise, sayCount, sayList } from '../wording/sentences';
+import { getTheme, type Interest } from './interests';
+import type { Budget, Mood } from './mood';
+
+const BUDGET_LABELS: Record<Budget, string> = { low: 'low prices', high: 'luxury' };
+
+/** A label for each thing that was understood, so that the traveller can see a misreading. */
+export function listCriteria(mood: Mood, likes: Interest[]): string[] {
+  const { flightLimit, budget, months } = mood;
+  const labels = [
+    ...[...mood.likedThemes.keys()].map((themeId) => getTheme(themeId).label),
+    ...likes.filter(({ kind }) => kind === 'keyword').map(({ label }) => label),
+    ...mood.exampleAreas.map(({ name }) => `like ${name}`),
+    ...mood.includedAreas.map(({ name }) => name),
+    ...mood.weather,
+    sayList(
+      months.flatMap((month) => MONTH_NAMES[month - 1] ?? []),
+      'or',
+    ),
+    budget && BUDGET_LABELS[budget],
+    flightLimit &&
+      `within ${sayCount(flightLimit.maxHours, 'hour')} of ${flightLimit.origin.name} by air`,
+    ...mood.dislikedThemeIds.map((themeId) => `not ${getTheme(themeId).label}`),
+    ...mood.excludedAreas
+      .filter(({ name }) => name !== flightLimit?.origin.name)
+      .map(({ name }) => `not ${name}`),
+  ];
+  return [...new Set(labels.flatMap((label) => (label ? capitalise(label) : [])))];
+}

@@ -1,0 +1,37 @@
+import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
+import type { Place } from '@daymark/core/places/place';
+
+export type Weather = 'hot' | 'warm' | 'mild' | 'cool' | 'cold' | 'dry';
+export type Season = 'spring' | 'summer' | 'autumn' | 'winter';
+export type Budget = 'low' | 'high';
+
+/** Anything that a place name can stand for, from one destination to a hemisphere. */
+export type Area = {
+  name: string;
+  kind: 'destination' | 'country' | 'region';
+  contains: (profile: GuideProfile) => boolean;
+};
+
+/** A word or phrase to look for in the text of the guides. */
+export type Keyword = {
+  phrase: string;
+  /** Set if the phrase is one of a theme's terms. */
+  themeId?: string;
+};
+
+/** What a traveller's description asks for. */
+export type Mood = {
+  /** By theme id, with a confidence from 0 to 1. */
+  likedThemes: Map<string, number>;
+  dislikedThemeIds: string[];
+  keywords: Keyword[];
+  includedAreas: Area[];
+  excludedAreas: Area[];
+  /** Areas that the suggestions should resemble, as in "somewhere like Lisbon". */
+  exampleAreas: Area[];
+  /** From 1 to 12. Empty if no time was given. */
+  months: number[];
+  weather: Weather[];
+  budget?: Budget;
+  flightLimit?: { origin: Place; maxHours: number };
+};

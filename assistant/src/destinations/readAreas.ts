@@ -1,0 +1,41 @@
+import { filterMentions, type Mention } from './mentions';
+import type { Area, Mood } from './mood';
+import type { Scope } from './resolveScopes';
+
+/** A nationality beside these words says where the travellers are from. */
+const BEFORE_OWN_NATIONALITY = /^(am|are|as|two)$/;
+const AFTER_OWN_NATIONALITY =
+  /^(passport|citizen|couple|family|student|here|winter|weather|rain|guy|girl)s?$/;
+const LOCATIVE_PREPOSITION = /^(in|within|around|across)$/;
+
+type Areas = Pick<Mood, 'includedAreas' | 'excludedAreas' | 'exampleAreas'> & { originArea?: Area };
+
+export function readAreas(mentions: Mention[]): Areas {
+  const areaMentions = filterMentions(mentions, 'area');
+  const listAreas = (scope: Scope): Area[] =>
+    areaMentions.filter((mention) => getScope(mention, mentions) === scope).map(({ area }) => area);
+
+  const exampleAreas = listAreas('example');
+  const originAreas = listAreas('origin');
+  const homeTowns = originAreas.filter(({ kind }) => kind === 'destination');
+  return {
+    includedAreas: listAreas('affirmed'),
+    excludedAreas: [...listAreas('negated'), ...homeTowns],
+    exampleAreas,
+    originArea: originAreas[0],
+  };
+}
+
+function getScope(mention: Extract<Mention, { type: 'area' }>, mentions: Mention[]): Scope {
+  const { isAdjective, scope, text, previousText, nextText } = mention;
+  const isOwnNationality =
+    isAdjective && (/[^s]s$/.test(text) || BEFORE_OWN_NATIONALITY.test(previousText));
+  const isHomeWeather =
+    (isAdjective || scope === 'negated') && AFTER_OWN_NATIONALITY.test(nextText);
+  if (isOwnNationality || isHomeWeather) return 'origin';
+
+  // In "no crowds in Italy" the negation is spent on the crowds.
+  const previous = mentions[mentions.indexOf(mention) - 1];
+  const isLocation = LOCATIVE_PREPOSITION.test(previousText) && previous?.type !== 'operator';
+  return isLocation && previous?.type !== 'area' ? 'affirmed' : scope;
+}

@@ -1,0 +1,69 @@
+import { filterMentions, type Mention } from './mentions';
+import { addMonths, toLocalMonths } from './months';
+import type { Mood, Season, Weather } from './mood';
+
+const NORTHERN_MONTHS: Record<Season, number[]> = {
+  spring: [3, 4, 5],
+  summer: [6, 7, 8],
+  autumn: [9, 10, 11],
+  winter: [12, 1, 2],
+};
+
+const NEGATED_WEATHER: Record<Weather, Weather[]> = {
+  hot: ['mild'],
+  warm: ['cool'],
+  mild: [],
+  cool: ['warm'],
+  cold: ['warm'],
+  dry: [],
+};
+
+const SEASON_WEATHER: Partial<Record<Season, Weather>> = { summer: 'warm', winter: 'cold' };
+
+type Context = {
+  currentMonth: number;
+  /** The latitude at which a season's name is read. */
+  latitude: number;
+};
+
+export function readClimate(
+  mentions: Mention[],
+  context: Context,
+): Pick<Mood, 'months' | 'weather'> {
+  const namedMonths = [
+    ...filterMentions(mentions, 'month')
+      .filter(
+        ({ scope, previousText }) =>
+          scope !== 'negated' || !/^(not|except|avoid|but|or)$/.test(previousText),
+      )
+      .map(({ month }) => month),
+    ...filterMentions(mentions, 'relative-month').map(({ offset }) =>
+      addMonths(context.currentMonth, offset),
+    ),
+  ];
+  const seasons = filterMentions(mentions, 'season');
+  const seasonMonths = seasons.flatMap(({ season }) =>
+    toLocalMonths(NORTHERN_MONTHS[season], context.latitude),
+  );
+  const months = namedMonths.length > 0 ? namedMonths : seasonMonths;
+
+  // A season is a kind of weather in "escape the winter" and in "Christmas in summer".
+  const isOutOfSeason = !months.some((month) => seasonMonths.includes(month));
+  const seasonWeather = seasons.flatMap(({ season, scope }) => {
+    const weather = SEASON_WEATHER[season];
+    return weather && (isOutOfSeason || scope === 'negated') ? [{ weather, scope }] : [];
+  });
+  const weather = [...filterMentions(mentions, 'weather'), ...seasonWeather].flatMap((mention) =>
+    mention.scope === 'negated' ? NEGATED_WEATHER[mention.weather] : [mention.weather],
+  );
+  if (filterMentions(mentions, 'rain').some(({ scope }) => scope === 'negated'))
+    weather.push('dry');
+
+  return { months: [...new Set(months)], weather: dropComplaints([...new Set(weather)]) };
+}
+
+/** In "it's freezing, I need sun", the cold is the weather at home. */
+function dropComplaints(weather: Weather[]): Weather[] {
+  const wantsWarmth = weather.includes('warm') || weather.includes('hot');
+  return weather.filter((kind) => !(wantsWarmth && kind === 'cold'));
+}

@@ -1,0 +1,49 @@
+import { filterMentions, type Mention } from './mentions';
+import type { Mood } from './mood';
+import type { ScopedPhrase } from './resolveScopes';
+import { NEGATION_EFFECTS } from './themes/themes';
+import type { ThemeMatcher } from './themeVectors';
+
+/** The confidence in a theme that the text implies and does not name. */
+export const INFERRED_CONFIDENCE = 0.35;
+
+type Themes = Pick<Mood, 'likedThemes' | 'dislikedThemeIds' | 'keywords'>;
+
+/** `rareWords` are the uncommon words of the text that are not in the lexicon. */
+export function readThemes(
+  mentions: Mention[],
+  rareWords: ScopedPhrase[],
+  matchTheme: ThemeMatcher,
+): Themes {
+  const themes: Themes = { likedThemes: new Map(), dislikedThemeIds: [], keywords: [] };
+
+  for (const { text } of rareWords.filter(({ scope }) => scope !== 'negated')) {
+    themes.keywords.push({ phrase: text });
+    const themeId = matchTheme(text);
+    if (themeId) themes.likedThemes.set(themeId, INFERRED_CONFIDENCE);
+  }
+
+  for (const { themeId, role, scope, text } of filterMentions(mentions, 'theme')) {
+    const isNegated = scope === 'negated';
+    if (role === 'antonyms') {
+      if (isNegated) themes.likedThemes.set(themeId, 1);
+    } else if (isNegated) {
+      addDislike(themes, themeId);
+    } else {
+      themes.likedThemes.set(themeId, 1);
+      if (role === 'terms') themes.keywords.push({ phrase: text, themeId });
+    }
+  }
+
+  // "Beaches but no sunbathing" is still about beaches.
+  const dislikedThemeIds = themes.dislikedThemeIds.filter((id) => themes.likedThemes.get(id) !== 1);
+  for (const themeId of dislikedThemeIds) themes.likedThemes.delete(themeId);
+  return { ...themes, dislikedThemeIds: [...new Set(dislikedThemeIds)] };
+}
+
+function addDislike({ likedThemes, dislikedThemeIds }: Themes, themeId: string): void {
+  const effect = NEGATION_EFFECTS[themeId];
+  dislikedThemeIds.push(themeId);
+  if (effect?.dislikes) dislikedThemeIds.push(effect.dislikes);
+  if (effect && !likedThemes.has(effect.likes)) likedThemes.set(effect.likes, INFERRED_CONFIDENCE);
+}

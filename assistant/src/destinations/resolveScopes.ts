@@ -1,0 +1,94 @@
+import type { Phrase } from './findPhrases';
+import type { Operator } from './phraseTables';
+
+/** An operator stops applying after this many consecutive words that have no meaning. */
+const MAX_GAP_WORDS = { affirmed: Infinity, negated: 5, origin: 1, example: 2 };
+const CLAUSE_END = /^[.;:?(),-]$/;
+
+export type Scope = keyof typeof MAX_GAP_WORDS;
+
+export type ScopedPhrase = Phrase & { scope: Scope };
+
+const FORWARD_SCOPES: Partial<Record<Operator, Scope>> = {
+  negate: 'negated',
+  origin: 'origin',
+  example: 'example',
+  reset: 'affirmed',
+};
+const BACKWARD_SCOPES: Partial<Record<Operator, Scope>> = {
+  'negate-previous': 'negated',
+  'example-previous': 'example',
+};
+
+/** Marks each phrase with the operator that governs it, such as "not", "from" or "like". */
+export function resolveScopes(phrases: Phrase[]): ScopedPhrase[] {
+  const resolved: ScopedPhrase[] = [];
+  const clauses = splitClauses(phrases);
+  let scope: Scope = 'affirmed';
+  for (const [index, clause] of clauses.entries()) {
+    const isListContinued = scope === 'negated' && continuesList(clauses, index);
+    const scoped = applyForwardOperators(clause, isListContinued ? 'negated' : 'affirmed');
+    scope = scoped.at(-1)?.scope ?? 'affirmed';
+    resolved.push(...applyBackwardOperators(scoped));
+  }
+  return resolved;
+}
+
+/** Each clause ends with its punctuation. */
+function splitClauses(phrases: Phrase[]): Phrase[][] {
+  const clauses: Phrase[][] = [[]];
+  for (const phrase of phrases) {
+    clauses.at(-1)?.push(phrase);
+    if (CLAUSE_END.test(phrase.text)) clauses.push([]);
+  }
+  return clauses;
+}
+
+/** A negation crosses the commas of "not Paris, Rome or Venice", but not that of "no beaches, museums". */
+function continuesList(clauses: Phrase[][], index: number): boolean {
+  const [previousItem, separator] = clauses[index - 1]?.slice(-2) ?? [];
+  const [item, conjunction] = clauses[index] ?? [];
+  if (separator?.text !== ',') return false;
+  const areaKind = getAreaKind(item);
+  if (areaKind) return areaKind === getAreaKind(previousItem) || conjunction?.text === 'or';
+  return conjunction?.text === 'or';
+}
+
+function applyForwardOperators(clause: Phrase[], initialScope: Scope): ScopedPhrase[] {
+  let scope = initialScope;
+  let gapWordCount = 0;
+  return clause.map((phrase, index) => {
+    const nextScope = FORWARD_SCOPES[getOperator(phrase)];
+    // "Nowhere like Ibiza" stays negated.
+    if (nextScope && !(scope === 'negated' && nextScope === 'example')) scope = nextScope;
+    gapWordCount = phrase.meanings.length > 0 ? 0 : gapWordCount + 1;
+    if (gapWordCount > MAX_GAP_WORDS[scope]) scope = 'affirmed';
+
+    const isNegated = ['negate-next', 'negate-previous'].includes(getOperator(clause[index - 1]));
+    const scoped: ScopedPhrase = { ...phrase, scope: isNegated ? 'negated' : scope };
+    if (scope === 'origin' && !nextScope && phrase.meanings.length > 0) scope = 'affirmed';
+    return scoped;
+  });
+}
+
+function applyBackwardOperators(clause: ScopedPhrase[]): ScopedPhrase[] {
+  const operatorIndex = clause.findIndex((phrase) => BACKWARD_SCOPES[getOperator(phrase)]);
+  const scope = BACKWARD_SCOPES[getOperator(clause[operatorIndex])];
+  if (!scope) return clause;
+  const startIndex = clause
+    .slice(0, operatorIndex)
+    .findLastIndex((phrase) => getOperator(phrase) === 'reset');
+  return clause.map((phrase, index) =>
+    index > startIndex && index < operatorIndex && phrase.scope === 'affirmed'
+      ? { ...phrase, scope }
+      : phrase,
+  );
+}
+
+function getOperator(phrase: Phrase | undefined): Operator {
+  return phrase?.meanings.find((meaning) => meaning.type === 'operator')?.operator ?? 'ignore';
+}
+
+function getAreaKind(phrase: Phrase | undefined): string | undefined {
+  return phrase?.meanings.find((meaning) => meaning.type === 'area')?.area.kind;
+}

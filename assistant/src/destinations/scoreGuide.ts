@@ -1,0 +1,120 @@
+import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
+import type { MonthClimate } from '@daymark/core/places/place';
+
+import type { Interest, Interests } from './interests';
+import { addMonths, toLocalMonths } from './months';
+import type { Budget, Mood, Weather } from './mood';
+
+/** What each part adds to or takes from a score. A perfect match of the interests adds 1. */
+const WEIGHTS = {
+  dislike: 0.8,
+  weather: 0.9,
+  namedSeason: 0.14,
+  currentSeason: 0.03,
+  popularity: 0.1,
+};
+
+/** By cost level, from 1 to 5. */
+const BUDGET_PENALTIES: Record<Budget, number[]> = {
+  low: [0, 0.03, 0.25, 0.6, 0.9],
+  high: [0.2, 0.15, 0.1, 0.03, 0],
+};
+
+const HIGH_RANGES_C: Record<Exclude<Weather, 'dry'>, [min: number, max: number]> = {
+  hot: [28, 37],
+  warm: [23, 33],
+  mild: [17, 25],
+  cool: [8, 21],
+  cold: [-30, 4],
+};
+/** This far outside a range of highs, a place does not fit at all. */
+const TOLERANCE_C = 8;
+const RAIN_DAYS = { dry: 5, wet: 17 };
+/** How much rain matters to someone who asked only for sun or a beach. */
+const IMPLIED_RAIN_FACTOR = 0.3;
+const OUT_OF_SEASON_FACTOR = 0.15;
+
+export type ScoredGuide = {
+  profile: GuideProfile;
+  score: number;
+  /** How well it matches the interests, from 0 to 1. */
+  interestFit: number;
+  /** The month that it was scored for. */
+  month: number;
+};
+
+/** Scores a guide for the best of the months asked for or, if there are none, for next month. */
+export function scoreGuide(
+  profile: GuideProfile,
+  mood: Mood,
+  { likes, dislikes }: Interests,
+  currentMonth: number,
+): ScoredGuide {
+  const hasMonths = mood.months.length > 0;
+  const totalWeight = Math.max(1, sum(likes.map(({ weight }) => weight)));
+  const dislikeFit = sum(dislikes.map((dislike) => dislike.weight * dislike.getStrength(profile)));
+  const budgetPenalty = mood.budget
+    ? (BUDGET_PENALTIES[mood.budget][profile.costLevel - 1] ?? 0)
+    : 0;
+  const baseScore =
+    WEIGHTS.popularity * profile.popularity - WEIGHTS.dislike * dislikeFit - budgetPenalty;
+  const seasonWeight =
+    hasMonths || likes.length === 0 ? WEIGHTS.namedSeason : WEIGHTS.currentSeason;
+
+  function scoreMonth(month: number): ScoredGuide {
+    const strengths = likes.map((like) => {
+      const availability = hasMonths ? getAvailability(like, profile, month) : 1;
+      return like.weight * like.getStrength(profile) * availability;
+    });
+    const interestFit = sum(strengths) / totalWeight;
+    const weatherMisfit = sum(
+      mood.weather.map((weather) => getWeatherMisfit(weather, getClimate(profile, month))),
+    );
+    const seasonBonus = profile.bestMonths.includes(month) ? seasonWeight : 0;
+    const score = baseScore + interestFit + seasonBonus - WEIGHTS.weather * weatherMisfit;
+    return { profile, score, interestFit, month };
+  }
+
+  const months = hasMonths ? mood.months : [addMonths(currentMonth, 1)];
+  return months.map(scoreMonth).reduce((best, next) => (next.score > best.score ? next : best));
+}
+
+export function getClimate({ place, climate }: GuideProfile, month: number): MonthClimate {
+  const monthClimate = climate[month - 1];
+  if (!monthClimate) throw new RangeError(`Guide "${place.id}" has no climate for month ${month}`);
+  return monthClimate;
+}
+
+/** How far an interest can be enjoyed at a place in a month, from 0 to 1. */
+export function getAvailability(
+  { season, minHighC }: Interest,
+  profile: GuideProfile,
+  month: number,
+): number {
+  if (season && !toLocalMonths(season, profile.place.lat).includes(month))
+    return OUT_OF_SEASON_FACTOR;
+  if (minHighC === undefined) return 1;
+  const climate = getClimate(profile, month);
+  const warmth = 1 - clampToUnit((minHighC - climate.highC) / TOLERANCE_C);
+  return warmth * (1 - IMPLIED_RAIN_FACTOR * getWetness(climate));
+}
+
+export function getWeatherMisfit(weather: Weather, climate: MonthClimate): number {
+  if (weather === 'dry') return getWetness(climate);
+  const [minC, maxC] = HIGH_RANGES_C[weather];
+  const misfit = Math.max(0, minC - climate.highC, climate.highC - maxC) / TOLERANCE_C;
+  const wantsSun = weather === 'hot' || weather === 'warm';
+  return misfit + (wantsSun ? IMPLIED_RAIN_FACTOR * getWetness(climate) : 0);
+}
+
+function getWetness({ rainDays }: MonthClimate): number {
+  return clampToUnit((rainDays - RAIN_DAYS.dry) / (RAIN_DAYS.wet - RAIN_DAYS.dry));
+}
+
+function clampToUnit(value: number): number {
+  return Math.min(1, Math.max(0, value));
+}
+
+function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
