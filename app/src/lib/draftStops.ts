@@ -1,10 +1,12 @@
 import type { Place } from '@daymark/core/places/place';
+import { planRoute, type RouteArea, type Stop } from '@daymark/core/places/route';
 import { MAX_NIGHTS, MAX_NIGHTS_TO_PICK } from '@daymark/core/trips/limits';
 
-import { addNights, limitNights, moveStop, type Stop, sumNights, transferNights } from './stops';
+import { addNights, limitNights, moveStop, sumNights, transferNights } from './stops';
 import { getFixedDates, getStops, getTotalNights, type TripDraft } from './tripDraft';
 
 const DEFAULT_STOP_NIGHTS = 2;
+const DEFAULT_ROUTE_NIGHTS = 12;
 
 type StopFields = Pick<TripDraft, 'place' | 'laterStops' | 'nights'>;
 
@@ -14,6 +16,17 @@ export function addStop(draft: TripDraft, place: Place): StopFields {
   const equalShare = Math.max(1, Math.floor(getTotalNights(draft) / (stops.length + 1)));
   const nights = getFixedDates(draft) ? equalShare : DEFAULT_STOP_NIGHTS;
   return toStopFields(limitNights([...stops, { place, nights }], getMaxTotalNights(draft)));
+}
+
+/** A route that fills the draft's fixed dates or, without any, takes the nights that it needs. */
+export function planDraftRoute(draft: TripDraft, area: RouteArea): Stop[] {
+  if (!getFixedDates(draft)) return planRoute(area.stops, DEFAULT_ROUTE_NIGHTS);
+  const totalNights = getTotalNights(draft);
+  let route = planRoute(area.stops, totalNights);
+  const spareNights = totalNights - sumNights(route);
+  for (let night = 0; night < spareNights; night++)
+    route = addNights(route, night % route.length, 1);
+  return route;
 }
 
 export function removeStop(draft: TripDraft, index: number): StopFields {
@@ -47,7 +60,7 @@ function getMaxTotalNights(draft: TripDraft): number {
   return draft.timing === 'flexible' ? MAX_NIGHTS_TO_PICK : MAX_NIGHTS;
 }
 
-function toStopFields(stops: Stop[]): StopFields {
+export function toStopFields(stops: Stop[]): StopFields {
   const [firstStop, ...laterStops] = mergeRepeatedStops(stops);
   return { place: firstStop?.place ?? null, laterStops, nights: sumNights(stops) };
 }

@@ -1,12 +1,7 @@
-import { placeSchema } from '@daymark/core/places/place';
+import type { Stop } from '@daymark/core/places/route';
 import { addDays, type CalendarDate } from '@daymark/core/time/dates';
-import { z } from 'zod';
 
 import type { DateRange } from './calendar';
-
-export const stopSchema = z.object({ place: placeSchema, nights: z.int() });
-
-export type Stop = z.infer<typeof stopSchema>;
 
 export function sumNights(stops: Stop[]): number {
   return stops.reduce((sum, { nights }) => sum + nights, 0);

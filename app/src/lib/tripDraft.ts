@@ -1,5 +1,6 @@
 import { bookingDraftSchema, stayDraftSchema } from '@daymark/core/bookings/tripChange';
 import { type Place, placeSchema } from '@daymark/core/places/place';
+import { type Stop, stopSchema } from '@daymark/core/places/route';
 import {
   type CalendarDate,
   calendarDateSchema,
@@ -16,7 +17,7 @@ import { builderWords } from '@/words/builder';
 
 import { monthKeyOf } from './calendar';
 import { selectionSchema, toPicks } from './selection';
-import { limitNights, type Stop, stopSchema, sumNights } from './stops';
+import { limitNights, sumNights } from './stops';
 
 /** The builder's form values, complete or not. */
 export const tripDraftSchema = preferencesSchema.omit({ stayAreaIds: true }).extend({

@@ -87,6 +87,10 @@ export const builderWords = {
     suggestions: 'With a full guide',
     nearest: (name: string) => `Guides nearest ${name}`,
     hasGuide: 'Guide',
+    route: (areaName: string) => `${areaName} in one trip`,
+    routeLength: (stopCount: number, nightCount: number) =>
+      `${counted(stopCount, 'stop')}, ${counted(nightCount, 'night')}`,
+    singlePlace: 'Or stay in one place',
     offlineAdvice: 'Only places with a full guide can be found.',
     noMatch: { title: 'No place found', message: 'Check the spelling, or try the nearest town.' },
   },

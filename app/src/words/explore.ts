@@ -34,8 +34,6 @@ export const exploreWords = {
     close: 'Close search',
     label: 'Search places and sights',
     elsewhere: 'More places',
-    shortGuide: 'Short guide',
-    planHere: 'Plan a trip',
     offlineAdvice: 'Only places with a full guide can be found.',
     noMatch: {
       title: 'No place found',

@@ -1,4 +1,5 @@
 import type { Place } from '@daymark/core/places/place';
+import type { Stop } from '@daymark/core/places/route';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
@@ -11,7 +12,7 @@ import { Text } from '@/components/text/Text';
 import { Icon } from '@/components/views/Icon';
 import { IconBadge } from '@/components/views/IconBadge';
 import { Poster } from '@/components/views/Poster';
-import { addStop } from '@/lib/draftStops';
+import { addStop, planDraftRoute, toStopFields } from '@/lib/draftStops';
 import { describeWhere } from '@/lib/format';
 import { getPlaces, getStops } from '@/lib/tripDraft';
 import { builderWords } from '@/words/builder';
@@ -19,6 +20,7 @@ import { dotted } from '@/words/grammar';
 
 import { NoGuideNotice } from './NoGuideNotice';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
+import { RouteOffer } from './RouteOffer';
 import { StopList } from './StopList';
 import type { BuilderSectionProps } from './types';
 
@@ -30,6 +32,11 @@ export function DestinationField(props: BuilderSectionProps): ReactNode {
   const handleAdd = (): void => setSearchMode('add');
   const handleClose = (): void => setSearchMode(null);
   const stops = getStops(draft);
+
+  function handleChooseRoute(route: Stop[]): void {
+    handleClose();
+    onChange(toStopFields(route));
+  }
 
   return (
     <>
@@ -51,6 +58,13 @@ export function DestinationField(props: BuilderSectionProps): ReactNode {
       {searchMode === 'replace' && (
         <PlaceSearchSheet
           title={builderWords.whereTo}
+          renderRoute={(area) => (
+            <RouteOffer
+              areaName={area.name}
+              route={planDraftRoute(draft, area)}
+              onChoose={handleChooseRoute}
+            />
+          )}
           onChoose={(place) => onChange({ place })}
           onClose={handleClose}
         />

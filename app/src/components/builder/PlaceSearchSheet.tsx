@@ -1,6 +1,5 @@
 import type { Place } from '@daymark/core/places/place';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import type { RouteArea } from '@daymark/core/places/route';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 
@@ -10,12 +9,10 @@ import { SheetList } from '@/components/sheets/SheetList';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { EmptyState } from '@/components/views/EmptyState';
-import { ResultRow } from '@/components/views/ResultRow';
 import { Skeleton } from '@/components/views/Skeleton';
-import { describeWhere } from '@/lib/format';
 import { builderWords } from '@/words/builder';
-import { dotted } from '@/words/grammar';
 
+import { PlaceRow } from './PlaceRow';
 import { usePlaceSearch } from './usePlaceSearch';
 
 const ROW_HEIGHTS = [62, 62, 62];
@@ -24,15 +21,24 @@ type Props = {
   title: string;
   /** The previous stop. Suggestions are sorted by their distance from it. */
   origin?: Place;
+  /** Drawn above the results when the text names a country or region. */
+  renderRoute?: (area: RouteArea) => ReactNode;
   onChoose: (place: Place) => void;
   onClose: () => void;
 };
 
-export function PlaceSearchSheet({ title, origin, onChoose, onClose }: Props): ReactNode {
+export function PlaceSearchSheet({
+  title,
+  origin,
+  renderRoute,
+  onChoose,
+  onClose,
+}: Props): ReactNode {
   return (
     <Sheet title={title} isTall onClose={onClose}>
       <PlaceSearch
         origin={origin}
+        renderRoute={renderRoute}
         onChoose={(place) => {
           onClose();
           onChoose(place);
@@ -42,9 +48,13 @@ export function PlaceSearchSheet({ title, origin, onChoose, onClose }: Props): R
   );
 }
 
-function PlaceSearch({ origin, onChoose }: Pick<Props, 'origin' | 'onChoose'>): ReactNode {
+function PlaceSearch({
+  origin,
+  renderRoute,
+  onChoose,
+}: Omit<Props, 'title' | 'onClose'>): ReactNode {
   const [text, setText] = useState('');
-  const { places, isSettled, error, retry } = usePlaceSearch(text, origin);
+  const { places, area, isSettled, error, retry } = usePlaceSearch(text, origin);
   const words = builderWords.search;
   const isEmpty = places.length === 0 && !error;
 
@@ -62,6 +72,7 @@ function PlaceSearch({ origin, onChoose }: Pick<Props, 'origin' | 'onChoose'>): 
         header={
           <>
             <ConnectionNotice offlineAdvice={words.offlineAdvice} error={error} onRetry={retry} />
+            {area && renderRoute?.(area)}
             {text.trim() === '' && (
               <SectionHeading>
                 {origin ? words.nearest(origin.name) : words.suggestions}
@@ -75,16 +86,7 @@ function PlaceSearch({ origin, onChoose }: Pick<Props, 'origin' | 'onChoose'>): 
               ))}
           </>
         }
-        renderRow={(place) => (
-          <ResultRow
-            title={place.name}
-            detail={dotted(describeWhere(place), place.guide && words.hasGuide)}
-            emblem={
-              place.guide ? { icon: BookOpen, tone: 'accent' } : { icon: MapPin, tone: 'travel' }
-            }
-            onPress={() => onChoose(place)}
-          />
-        )}
+        renderRow={(place) => <PlaceRow place={place} onPress={() => onChoose(place)} />}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { distanceKm } from '@daymark/core/geo/point';
 import { type Place, placeSchema } from '@daymark/core/places/place';
+import type { RouteArea } from '@daymark/core/places/route';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -11,7 +12,13 @@ import { useApi } from '@/providers/ServicesProvider';
 const DEBOUNCE_MS = 120;
 const MAX_NEAREST_PLACES = 12;
 
-type PlaceSearch = { places: Place[]; isSettled: boolean; error: unknown; retry: () => void };
+type PlaceSearch = {
+  places: Place[];
+  area?: RouteArea;
+  isSettled: boolean;
+  error: unknown;
+  retry: () => void;
+};
 
 /** The bundled destinations answer at once, and with no network. The server knows everywhere else. */
 export function usePlaceSearch(text: string, origin?: Place): PlaceSearch {
@@ -32,9 +39,11 @@ export function usePlaceSearch(text: string, origin?: Place): PlaceSearch {
   });
   const suggestions =
     origin && !typed ? listNearestPlaces(origin, guided?.destinations ?? bundled) : bundled;
+  const reply = typed && q && !isPaused ? data : undefined;
 
   return {
-    places: typed && q && data && !isPaused ? data.places : suggestions,
+    places: reply?.places ?? suggestions,
+    area: reply?.area,
     isSettled: q === typed && !isFetching,
     error,
     retry: () => void refetch(),

@@ -1,6 +1,4 @@
 import type { Place } from '@daymark/core/places/place';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,12 +6,10 @@ import { View } from 'react-native';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { EmptyState } from '@/components/views/EmptyState';
-import { ResultRow } from '@/components/views/ResultRow';
+import { PlaceRow } from '@/components/builder/PlaceRow';
 import { RowGroup } from '@/components/views/RowGroup';
 import { Skeleton } from '@/components/views/Skeleton';
-import { describeWhere } from '@/lib/format';
 import { exploreWords, helpMeChooseWords } from '@/words/explore';
-import { dotted } from '@/words/grammar';
 
 import type { ExploreSearch } from './useExploreSearch';
 
@@ -43,15 +39,7 @@ export function OtherPlaces({ search, onOpen, onHelpMeChoose }: Props): ReactNod
       )}
       <RowGroup>
         {otherPlaces.map((place) => (
-          <ResultRow
-            key={place.id}
-            title={place.name}
-            detail={dotted(describeWhere(place), place.guide ? words.shortGuide : words.planHere)}
-            emblem={
-              place.guide ? { icon: BookOpen, tone: 'accent' } : { icon: MapPin, tone: 'travel' }
-            }
-            onPress={() => onOpen(place)}
-          />
+          <PlaceRow key={place.id} place={place} onPress={() => onOpen(place)} />
         ))}
       </RowGroup>
     </View>

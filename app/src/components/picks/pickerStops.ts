@@ -2,7 +2,8 @@ import type { Place } from '@daymark/core/places/place';
 import { addDays, type CalendarDate, listDates } from '@daymark/core/time/dates';
 
 import { addMonths, type MonthKey } from '@/lib/calendar';
-import { getStopDateRange, type Stop, sumNights } from '@/lib/stops';
+import type { Stop } from '@daymark/core/places/route';
+import { getStopDateRange, sumNights } from '@/lib/stops';
 
 export type PickerStop = {
   place: Place;
