@@ -24,7 +24,7 @@ import { isEdit } from './understanding/intents';
 import { loadModel } from './understanding/model/model';
 
 /** Below this confidence an edit is asked about before it is proposed, and a language model is consulted. */
-const SURE = 0.5;
+const SURE = 0.55;
 /** Below this, the Assistant says that it did not understand. */
 const PLAUSIBLE = 0.2;
 

@@ -12,10 +12,12 @@ import { shuffle } from './templates';
 const SEED = 1;
 const EPOCH_COUNT = 5;
 /** A sample with a larger squared error is repeated in the next epoch, so that rare phrasings are learnt. */
-const REPLAY_ERROR = 0.1;
+const REPLAY_ERROR = 0.25;
 const FEATURE_DROPOUT = 0.5;
 /** Most terms are outside any phrase, so each of those counts for less. */
-const OUTSIDE_PHRASE_WEIGHT = 0.4;
+const OUTSIDE_PHRASE_WEIGHT = 0.6;
+/** The fraction of the samples with no phrase on which the tagger trains. */
+const NO_PHRASE_SAMPLE_RATE = 0.4;
 const CLASSIFIER = {
   outputCount: INTENTS.length,
   bucketCount: 131_071,
@@ -59,9 +61,10 @@ export function train(
       // Constant for the first half of training, then a linear decay to zero.
       const rateScale = Math.min(1, 2 * (1 - (epoch + step / samples.length) / EPOCH_COUNT));
       const error = learnIntent(classifier, sample, rateScale, random);
-      const taggerError = TAGGED.includes(sample.intent)
-        ? learnPhrase(tagger, sample, rateScale)
-        : 0;
+      const trainsTagger =
+        TAGGED.includes(sample.intent) &&
+        (sample.terms.some(({ isInPhrase }) => isInPhrase) || random.chance(NO_PHRASE_SAMPLE_RATE));
+      const taggerError = trainsTagger ? learnPhrase(tagger, sample, rateScale) : 0;
       if (Math.max(error, taggerError) > REPLAY_ERROR) hardSamples.push(sample);
     }
   }

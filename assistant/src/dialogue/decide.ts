@@ -3,6 +3,8 @@ import { mentionsOf, type Request } from '../understanding/request';
 import type { Reading } from '../understanding/understand';
 import { editCalls } from './calls/editCalls';
 import { questionCall } from './calls/questionCalls';
+import { isSubject } from './calls/targets';
+import { isBlank } from './calls/when';
 import type { Scene } from './scene';
 import type { ToolCall } from './toolCall';
 import { type Question, Unclear } from './unclear';
@@ -17,8 +19,8 @@ export type Decision = {
 
 const GUESSES_TRIED = 5;
 const LEAST_CHANCE_TRIED = 0.015;
-/** A guess that finds nothing to act on is this much less likely to be what was meant. */
-const WITHOUT_SUBJECT = 0.15;
+/** Multiplies the chance of a guess that has nothing to act on, or that ignores a named item. */
+const POOR_FIT_WEIGHT = 0.15;
 
 export function resolve(request: Request, scene: Scene, confidence = 1): Decision {
   const { intent } = request;
@@ -49,7 +51,8 @@ export function decide({ guesses, ...said }: Reading, scene: Scene): Decision {
   for (const { intent, chance } of tried) {
     const resolved = resolve({ ...said, intent }, scene);
     const lacksSubject = resolved.question?.wants === 'thing' && !resolved.question.about;
-    const decision = { ...resolved, confidence: lacksSubject ? chance * WITHOUT_SUBJECT : chance };
+    const isPoorFit = lacksSubject || addsDespiteNamedItem(resolved);
+    const decision = { ...resolved, confidence: isPoorFit ? chance * POOR_FIT_WEIGHT : chance };
     total -= chance - decision.confidence;
     const outcome = JSON.stringify([
       decision.calls,
@@ -66,4 +69,13 @@ export function decide({ guesses, ...said }: Reading, scene: Scene): Decision {
     each.confidence > most.confidence ? each : most,
   );
   return { ...best, confidence: best.confidence / total };
+}
+
+/** An addition with no day or position makes no use of a planned item that the clause names. */
+function addsDespiteNamedItem({ request, calls }: Decision): boolean {
+  return (
+    mentionsOf(request, 'item').some(isSubject) &&
+    (request.phrase !== undefined || mentionsOf(request, 'venue', 'kind').length > 0) &&
+    calls.some((call) => call.tool === 'add' && isBlank(call.when))
+  );
 }

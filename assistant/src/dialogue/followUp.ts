@@ -1,4 +1,5 @@
 import { isFragment } from '../understanding/clauses/fragments';
+import { hasEditVerb } from '../understanding/clauses/stance';
 import type { EntityType, Mention } from '../understanding/entities/entity';
 import { type Intent, isEdit } from '../understanding/intents';
 import { mentionsOf, type Request, says } from '../understanding/request';
@@ -16,7 +17,7 @@ const MOST_SEEN = 40;
 
 const REPLIES: Intent[] = ['amend', 'remark', 'yes'];
 const SEARCHES: Intent[] = ['find-food', 'find-sights', 'find-hotels'];
-const AS_WELL = phrases('too, also, as well, same for, same with, the same, ditto, likewise');
+const AS_WELL = phrases('too, also, as well, same, ditto, likewise');
 const REFINEMENT_WORDS = phrases(
   'what, how, about, near, nearer, close, closer, around, instead, any, anything, only, or, but',
 );
@@ -45,14 +46,17 @@ export function followUp(reading: Reading, scene: Scene): Request[] | undefined 
         each.mentions.some((old) => familyOf(old) === familyOf(mention)),
       ),
     ) ?? requests.at(-1);
-  if (!last) return undefined;
+  // A guess that the traveller has not confirmed is not something to build on.
+  if (!last || asked?.wants === 'consent') return undefined;
   if (intentOf(reading) === 'others' && SEARCHES.includes(last.intent)) {
     const shown = scene.memory.listed.flatMap((anchor) =>
       anchor.is === 'venue' ? anchor.venueId : [],
     );
     return [{ ...last, seenVenueIds: [...(last.seenVenueIds ?? []), ...shown].slice(-MOST_SEEN) }];
   }
-  const amended = isAmendment(reading, last) ? amend(last, reading, scene) : undefined;
+  const amended = isAmendment(reading, last)
+    ? amend(last, reading, scene)
+    : shiftPendingTime(last, reading, scene);
   if (!amended) return undefined;
   // Once the trip has changed, the earlier edits have been applied, and are not made again.
   if (!isEdit(last.intent) || scene.memory.revision !== scene.trip.revision) return [amended];
@@ -65,6 +69,31 @@ export function followUp(reading: Reading, scene: Scene): Request[] | undefined 
     : requests.map((each) => (each === last ? amended : each));
 }
 
+/** "Half an hour later" counts from the time that was just proposed, not from the one in the plan. */
+function shiftPendingTime(
+  last: Request,
+  reading: Reading,
+  { memory, trip }: Scene,
+): Request | undefined {
+  const intent = intentOf(reading);
+  const [time] = mentionsOf(last, 'time');
+  const [shift, ...others] = reading.mentions;
+  const isPending = memory.hasProposed && memory.revision === trip.revision && isEdit(last.intent);
+  if (
+    !isPending ||
+    !['earlier', 'later'].includes(intent) ||
+    !time?.minutes ||
+    shift?.type !== 'minutes' ||
+    others.length > 0
+  )
+    return undefined;
+  const minutes = Math.max(0, time.minutes + (intent === 'later' ? shift.amount : -shift.amount));
+  return {
+    ...last,
+    mentions: last.mentions.map((each) => (each === time ? { ...time, minutes } : each)),
+  };
+}
+
 function intentOf({ guesses }: Reading): Intent {
   return guesses[0]?.intent ?? 'remark';
 }
@@ -72,6 +101,8 @@ function intentOf({ guesses }: Reading): Intent {
 function isAmendment(reading: Reading, last: Request): boolean {
   const intent = intentOf(reading);
   const families = new Set(reading.mentions.map(familyOf));
+  if (!isEdit(last.intent) && last.intent !== 'booking' && hasEditVerb(reading.gist.split(' ')))
+    return false;
   if (
     ['when', 'how-long', 'why'].includes(last.intent) &&
     !families.has('thing') &&

@@ -1,3 +1,4 @@
+import { hasEditVerb } from '../understanding/clauses/stance';
 import type { Mention } from '../understanding/entities/entity';
 import type { Intent } from '../understanding/intents';
 import { type Model, reweigh } from '../understanding/model/model';
@@ -87,6 +88,13 @@ function inContext(reading: Reading, scene: Scene): Reading {
   const { hasProposed, asked, listed } = scene.memory;
   const getWeight = (intent: Intent): number => {
     if (intent === 'yes' || intent === 'no') return hasProposed || asked ? 1 : UNLIKELY;
+    if (
+      intent === 'amend' &&
+      !hasProposed &&
+      !asked &&
+      hasEditVerb(reading.gist.split(' ').slice(0, 1))
+    )
+      return UNLIKELY;
     if (intent === 'amend')
       return hasProposed ||
         (scene.memory.requests.length > 0 && reading.gist.split(' ').length <= MAX_FOLLOW_UP_TERMS)

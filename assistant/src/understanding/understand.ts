@@ -63,7 +63,16 @@ export function readTerms(vocabulary: Vocabulary, situation: Situation, text: st
     ]),
     townFinder(situation.atlas, vocabulary),
   ];
-  return findTerms(repairSpelling(tokens, vocabulary, gazetteer.words), finders);
+  return findTerms(repairSpelling(tokens, vocabulary, gazetteer.words), finders).map(
+    resolveMealEllipsis,
+  );
+}
+
+/** In "Tuesday's dinner at 7 and the Thursday one at 9", "one" stands for the dinner. */
+function resolveMealEllipsis(term: Term, index: number, terms: Term[]): Term {
+  if (term.symbol !== 'one' || terms[index - 1]?.symbol !== '@day') return term;
+  const meal = terms.slice(0, index).findLast(({ symbol }) => symbol === '@meal');
+  return meal ? { ...meal, start: term.start, end: term.end } : term;
 }
 
 /** The day last named before a clause, or else first named after it. */

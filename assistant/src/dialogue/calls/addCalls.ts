@@ -9,6 +9,7 @@ import { Unclear, whichDay } from '../unclear';
 import { activitiesAsked } from './activities';
 import { dateInMind, daysAsked, isAnyDay, tripDates } from './dates';
 import { dayTripCalls, namesOuting } from './dayTripCalls';
+import { listedAt } from './items';
 import { isSubject, PRONOUNS, targetsOf } from './targets';
 import { clampLength, lengthAsked, spanAsked } from './times';
 import { isBlank, usualTime, whenAsked } from './when';
@@ -35,7 +36,13 @@ export function addCalls(request: Request, scene: Scene): EditCall[] {
     says(request, PRONOUNS) &&
     !says(request, ANYTHING) &&
     plannedItems(scene.memory.focus, scene).length > 0;
-  if (isPlanned || meansFocus) return addPlanned(request, scene);
+  const isPlannedChoice =
+    !asMeal &&
+    plannedItems(
+      mentionsOf(request, 'choice').flatMap((each) => listedAt(each, scene) ?? []),
+      scene,
+    ).length > 0;
+  if (isPlanned || meansFocus || isPlannedChoice) return addPlanned(request, scene);
   if (asMeal) return placeActivity({ is: 'food', ...foodAsked(request) }, request, scene);
   if (says(request, ANYTHING)) return placeActivity({ is: 'anything' }, request, scene);
   throw new Unclear({ text: 'What would you like to add?', wants: 'phrase' });

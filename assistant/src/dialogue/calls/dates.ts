@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '@daymark/core/time/dates';
+import { addDays, type CalendarDate, weekdayOf } from '@daymark/core/time/dates';
 
 import type { Mention } from '../../understanding/entities/entity';
 import { foremost, mentionsOf, type Request } from '../../understanding/request';
@@ -42,6 +42,8 @@ export function tripDates(day: Mention<'day'>, scene: Scene, base?: CalendarDate
   const dates = named.filter((date) => scene.calendar.all.includes(date));
   if (dates.length === 0) throw outsideTrip(scene, day);
   if (!day.isOneOf || dates.length === 1 || isAnyDay(day, scene)) return dates;
+  // With "Tuesday or Wednesday" either will do, whereas "Tuesday" on a long trip is ambiguous.
+  if (new Set(dates.map(weekdayOf)).size === dates.length) return dates.slice(0, 1);
   if (scene.memory.date && dates.includes(scene.memory.date)) return [scene.memory.date];
   throw new Unclear({
     text: 'Which of these days do you mean?',

@@ -1,5 +1,6 @@
 import { distanceKm } from '@daymark/core/geo/point';
 import { everyItem } from '@daymark/core/plan/day';
+import { foldText } from '@daymark/core/text';
 
 import type { Anchor } from '../../tools/arguments';
 import type { EditCall } from '../../tools/edits/editCall';
@@ -30,7 +31,10 @@ export function dayTripCalls(request: Request, scene: Scene): EditCall[] {
   const dayTripId = anchors.map((anchor) => findOuting(anchor, scene)?.id).find(Boolean);
   if (dayTripId) return [{ tool: 'dayTrip', dayTripId, date }];
   const placeId = nearestPlaceId(
-    named.find(({ type }) => type === 'town')?.anchors ?? anchors,
+    named.find(({ type }) => type === 'town')?.anchors ?? [
+      ...anchors,
+      ...findPlacesNamed(request.phrase, scene),
+    ],
     scene,
   );
   return [
@@ -65,6 +69,15 @@ export function cancelDayTripCalls(request: Request, scene: Scene): EditCall[] {
       ? "That day trip isn't in your plan. Which part of the plan do you mean?"
       : "Which day's trip do you mean?";
   throw new Unclear({ text, wants: 'day', options: dayOptions(dates, scene) });
+}
+
+/** For a town whose name is also a common word, such as Bath, and so was read as free text. */
+function findPlacesNamed(phrase: string | undefined, { atlas }: Scene): Anchor[] {
+  if (!phrase) return [];
+  return atlas
+    .searchPlaces(phrase)
+    .filter(({ name }) => foldText(name) === foldText(phrase))
+    .map(({ id }) => ({ is: 'place', placeId: id }));
 }
 
 /** Of namesakes, the one nearest to the trip. */

@@ -59,7 +59,9 @@ export function planQuestion(
   const thing =
     scopes.thing &&
     thingAsked(request, scene, isOnlyOfThings || (dates.length > 0 ? false : undefined));
-  if (scopes.thing && thing) return { tool: 'aboutThing', asks: scopes.thing, thing, date: named };
+  const isHotelOnDay = thing && thing.is === 'stay' && named && scopes.day;
+  if (scopes.thing && thing && !isHotelOnDay)
+    return { tool: 'aboutThing', asks: scopes.thing, thing, date: named };
 
   const moment = {
     time: clockTimeAsked(request, USUAL_TIMES.sightseeing),

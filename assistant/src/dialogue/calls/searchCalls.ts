@@ -23,6 +23,9 @@ const SERVINGS = phraseTable<Eatery['serves'][number]>({
 const THEREABOUTS = phrases(
   'near there, around there, near it, near that, close to it, close to there, close to that, nearby, next to it, close by, from there',
 );
+const MEDICINES = phrases(
+  'medicine, medicines, medication, medicaments, painkillers, aspirin, paracetamol, ibuprofen, tablets, pills, plasters, prescription',
+);
 const BEST_RATED = phrases('best, reviews, reviewed, rated, rating, ratings, top');
 const NEAREST = phrases('near, nearest, closest, close, walk, walking, central, centre, next to');
 /** A smaller number after "under" is more likely a count of minutes or people than a price. */
@@ -53,7 +56,10 @@ export function sightsCall(request: Request, scene: Scene): AnswerCall {
 }
 
 export function errandCall(request: Request, scene: Scene): AnswerCall {
-  const words = mentionsOf(request, 'errand')[0]?.words ?? request.phrase ?? request.text;
+  const words =
+    mentionsOf(request, 'errand')[0]?.words ??
+    (says(request, MEDICINES) ? 'pharmacy' : request.phrase) ??
+    request.text;
   return { tool: 'findErrand', words, ...search(request, scene) };
 }
 

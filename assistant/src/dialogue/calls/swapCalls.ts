@@ -4,15 +4,16 @@ import type { Activity, EditCall } from '../../tools/edits/editCall';
 import type { Mention } from '../../understanding/entities/entity';
 import { mentionsOf, type Request, says } from '../../understanding/request';
 import { phrases } from '../../understanding/text/phrases';
-import { dateOf, findOuting, plannedItems, type Scene } from '../scene';
+import { dateOf, findOuting, isSight, itemsOn, plannedItems, type Scene } from '../scene';
 import { Unclear, whichDay } from '../unclear';
 import { activitiesAsked } from './activities';
-import { dateInMind, daysAsked, tripDates } from './dates';
+import { dateIfAny, dateInMind, daysAsked, tripDates } from './dates';
 import { cancelDayTripCalls, dayTripCalls, namesOuting } from './dayTripCalls';
 import { itemsMeant } from './items';
 import { currentItem, PRONOUNS, subjectsOf, targetsOf } from './targets';
 import { foodAsked } from './wishes';
 
+const FIRST_TWO = phrases('first @sights, first @number');
 const REPLACES = phrases('replace, instead, place of, than, drop, ditch');
 
 export function removeCalls(request: Request, scene: Scene): EditCall[] {
@@ -24,6 +25,8 @@ export function removeCalls(request: Request, scene: Scene): EditCall[] {
 }
 
 export function swapCalls(request: Request, scene: Scene): EditCall[] {
+  if (says(request, FIRST_TWO) && !says(request, [...REPLACES, 'with', 'something']))
+    return exchangeCalls(request, scene);
   const subjects = subjectsOf(request, scene);
   const outgoing =
     subjects.find(({ role }) => role === 'instead') ??
@@ -87,7 +90,11 @@ export function exchangeCalls(request: Request, scene: Scene): EditCall[] {
   const subjects = subjectsOf({ ...request, intent: 'exchange' }, scene);
   const inFocus =
     subjects.length < 2 && says(request, PRONOUNS) ? plannedItems(scene.memory.focus, scene) : [];
+  const dates = says(request, FIRST_TWO)
+    ? [dateIfAny(request, scene) ?? dateInMind(scene) ?? []].flat()
+    : [];
   const [item, other] = new Set([
+    ...itemsOn(dates, scene).filter(isSight),
     ...inFocus,
     ...subjects.flatMap((mention) => itemsMeant(mention, request, scene)),
   ]);

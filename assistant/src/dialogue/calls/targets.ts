@@ -46,7 +46,11 @@ export function subjectsOf(request: Request, scene: Scene): Mention[] {
   const hasName = all.some(({ type }) => type === 'item');
   // In "make the zoo the first stop", the first stop is only a position.
   const named = all.filter(
-    ({ type }) => type !== 'nth' || !hasName || ['exchange', 'swap'].includes(request.intent),
+    ({ type }) =>
+      !hasName ||
+      (type === 'choice'
+        ? scene.memory.listed.length > 0
+        : type !== 'nth' || ['exchange', 'swap'].includes(request.intent)),
   );
   if (named.length > 0) return named;
   const kinds = mentionsOf(request, 'kind').filter(
@@ -133,15 +137,17 @@ function impliedItems(request: Request, scene: Scene): PlanItem[] {
     dates &&
     request.intent !== 'move' &&
     !focus.some((item) => dates.includes(dateOf(item, scene)));
-  const namesSomethingElse = /\bthe (?!@|plan|list|itinerary|schedule|trip|time|day|visit)/.test(
-    request.gist,
-  );
+  const namesSomethingElse =
+    /\bthe (?!@|plan|list|itinerary|schedule|trip|time|day|visit|same|duration|slot)/.test(
+      request.gist,
+    );
   if (focus.length > 0 && (says(request, PRONOUNS) || !namesSomethingElse) && !isElsewhere) {
     if (focus.length > 1 && !says(request, PLURAL_PRONOUNS))
       throw whichOne(itemOptions(focus, scene));
     return focus;
   }
   if (!dates) return [];
+  if (says(request, ['meals'])) return itemsOn(dates, scene).filter(({ meal }) => meal);
   if (says(request, MEAL_WORDS))
     return itemsOn(dates, scene).filter(({ meal }) => meal === inferMeal(request));
 
@@ -151,6 +157,13 @@ function impliedItems(request: Request, scene: Scene): PlanItem[] {
   const index = [...POSITIONS].find(([phrase]) => says(request, [phrase]))?.[1];
   const sightAtIndex = index === undefined ? undefined : sights.at(Number(index));
   if (sightAtIndex) return [sightAtIndex];
+  if (request.intent === 'remove' && says(request, ['everything'])) {
+    const exceptions = plannedItems(
+      mentionsOf(request, 'item').flatMap(({ anchors }) => anchors),
+      scene,
+    );
+    return sights.filter((item) => !exceptions.includes(item));
+  }
   if (sights.length > 1) throw whichOne(itemOptions(sights, scene));
   return sights;
 }

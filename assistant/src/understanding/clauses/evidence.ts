@@ -18,6 +18,20 @@ const RULES: Rule[] = [
     unless: ['@item'],
     weight: 0.1,
   },
+  {
+    intents: ['move'],
+    when: ['@time'],
+    unless: phrases(
+      '@item, @venue, @meal, @nth, @kind, @food, @choice, it, that, one, eat, table, restaurant, meal, feed, food, reservation',
+    ),
+    weight: 0.2,
+  },
+  {
+    intents: ['swap'],
+    when: phrases('time, timing, date'),
+    unless: phrases('@venue, @kind, @food, a, something, else, instead, another, replace, swap'),
+    weight: 0.01,
+  },
   { intents: ['remove'], when: ['@venue'], weight: 0.3 },
   {
     intents: ['plan-around'],
@@ -38,8 +52,8 @@ const RULES: Rule[] = [
   },
   {
     intents: ['route', 'walking', 'find-hotels'],
-    when: phrases('@food, @diet'),
-    unless: phrases('hotel, hotels, room, rooms, stay, bed'),
+    when: phrases('@food, @diet, restaurant, restaurants, eat'),
+    unless: phrases('hotel, hotels, room, rooms, bed'),
     weight: 0.2,
   },
   { intents: ['find-hotels'], when: ['@stars'], weight: 5 },

@@ -2,6 +2,7 @@ import { editIntentSchema, type Intent, isEdit, isQuestion } from '../intents';
 import type { Guess } from '../model/model';
 import { phrases } from '../text/phrases';
 import { isFragment } from './fragments';
+import { isSelfCorrection } from './mentions';
 import type { Message } from './message';
 import type { Range } from './segments';
 import { hasCommand, hasEditVerb, isInterrogative } from './stance';
@@ -62,7 +63,8 @@ export function findClauses(message: Message): Clause[] {
 
   const clauses = withGapping(message, rejoin(message, groupBySubject(message)));
   const edits = clauses.filter((clause) => asksForEdit(message, clause));
-  if (edits.length === 0) return [whole, ...furtherQuestions(message, whole)];
+  if (edits.length === 0)
+    return [findFinalCommand(message) ?? whole, ...furtherQuestions(message, whole)];
   if (isRetracted(message))
     return [{ range: message.whole, guesses: [{ intent: 'keep', chance: 1 }] }];
 
@@ -74,6 +76,20 @@ export function findClauses(message: Message): Clause[] {
   );
   if (asked.length > 1) return asked;
   return [{ range: message.whole, guesses: blend(whole.guesses, edits[0]?.guesses ?? []) }];
+}
+
+/** The last segment of "no, that one stays, cancel the zoo", which the words before it would outweigh. */
+function findFinalCommand(message: Message): Clause | undefined {
+  const range = message.segments.at(-1);
+  if (!range || message.chance(message.whole, ['keep', 'no', 'remark']) < LIKELY) return undefined;
+  const isCommand =
+    hasEditVerb(message.symbols(range).slice(0, 1)) && message.isAbout(range, PLANNED);
+  const isNegated = message
+    .symbols([0, range[0]])
+    .some((word) => word === 'not' || word === 'never');
+  return isCommand && !isNegated && message.chance(range, ITEM_EDITS) > SURE
+    ? { range, guesses: message.guesses(range) }
+    : undefined;
 }
 
 /** Among several, a clause is an edit only if it is plainly one. "We'll be full from breakfast" adds no breakfast. */
@@ -202,6 +218,16 @@ function rejoin(message: Message, groups: Range[]): Range[] {
 
 function isOneRequest(message: Message, first: Range, second: Range): boolean {
   const both: Range = [first[0], second[1]];
+  const lastIndex = message.terms.findLastIndex(({ entity }, index) => entity && index < first[1]);
+  const nextIndex = message.terms.findIndex(({ entity }, index) => entity && index >= second[0]);
+  const hasSameType = message.terms[lastIndex]?.symbol === message.terms[nextIndex]?.symbol;
+  if (
+    hasSameType &&
+    isFragment(message.symbols(second)) &&
+    isSelfCorrection(message.symbols([lastIndex + 1, nextIndex]))
+  )
+    return true;
+
   const hasOwnTime = (range: Range): boolean =>
     message
       .symbols(range)
@@ -216,7 +242,13 @@ function isOneRequest(message: Message, first: Range, second: Range): boolean {
     hasOwnTime(day) &&
     !message.isAbout(day, SUBJECTS) &&
     message.isAbout(move, PLANNED) &&
-    !hasOwnTime(move);
+    message.chance(move, ['remove', ...RESIZES]) < PROBABLE &&
+    (!hasOwnTime(move) ||
+      (!hasEditVerb(message.symbols(move)) &&
+        message.chance(day, DAY_EDITS) < 1 - SURE &&
+        !hasCommand(message.symbols(day)) &&
+        day === second &&
+        message.symbols(day).includes('is')));
   if (
     (isDestinationOf(first, second) || isDestinationOf(second, first)) &&
     message.chance(both, ['move']) > PROBABLE

@@ -77,17 +77,12 @@ function append(
   following: string | undefined,
 ): void {
   const previous = mentions.at(-1);
-  const isSecondThought =
-    between.some((word) => SECOND_THOUGHTS.includes(word)) &&
-    between.every(
-      (word) => SECOND_THOUGHTS.includes(word) || AROUND_SECOND_THOUGHTS.includes(word),
-    );
   const joiner = between.join(' ');
   const isListed =
-    ['and', 'or', '+'].includes(joiner) ||
+    ['and', 'or', '+', 'and also', 'as well as'].includes(joiner) ||
     (joiner === ',' && [',', 'and', 'or'].includes(following ?? ''));
 
-  if (previous?.type === mention.type && isSecondThought) {
+  if (previous?.type === mention.type && isSelfCorrection(between)) {
     mentions.splice(-1, 1, { ...mention, role: previous.role, rank: previous.rank });
   } else if (
     previous?.type === 'day' &&
@@ -97,6 +92,14 @@ function append(
   ) {
     const dates = [...new Set([...previous.dates, ...mention.dates])];
     mentions.splice(-1, 1, { ...previous, dates, isOneOf: joiner === 'or' || previous.isOneOf });
+  } else if (
+    previous?.type === 'day' &&
+    previous.offset &&
+    mention.type === 'item' &&
+    ['', 'the', 'we see', 'we do'].includes(joiner)
+  ) {
+    // In "the day after the zoo", the zoo only says which day.
+    mentions.push({ ...mention, role: 'beside' });
   } else {
     mentions.push(
       previous?.type === mention.type && isListed && mention.role === 'main'
@@ -104,4 +107,16 @@ function append(
         : mention,
     );
   }
+}
+
+/** Whether the words between two mentions retract the first, as "no wait" does. */
+export function isSelfCorrection(between: string[]): boolean {
+  const words = between
+    .join(' ')
+    .replace(/ not that( one)?/, '')
+    .split(' ');
+  return (
+    words.some((word) => SECOND_THOUGHTS.includes(word)) &&
+    words.every((word) => SECOND_THOUGHTS.includes(word) || AROUND_SECOND_THOUGHTS.includes(word))
+  );
 }

@@ -34,10 +34,18 @@ export function splitSegments(terms: readonly Term[]): Range[] {
   };
   symbols.forEach((symbol, at) => {
     if (BREAKS.has(symbol) && !joinsList(symbols, at)) cut(at, at + 1);
-    else if (COMMANDS.includes(symbol) && symbols[at - 1]?.startsWith('@')) cut(at, at);
+    else if (COMMANDS.includes(symbol) && startsNewCommand(symbols.slice(from, at))) cut(at, at);
   });
   cut(symbols.length, symbols.length);
   return segments;
+}
+
+/** Whether a command verb after `lead` begins a second request. */
+function startsNewCommand(lead: string[]): boolean {
+  if (lead.at(-1)?.startsWith('@')) return true;
+  return (
+    lead.at(-1) !== 'to' && lead.includes('@item') && lead.some((word) => COMMANDS.includes(word))
+  );
 }
 
 function joinsList(symbols: string[], at: number): boolean {

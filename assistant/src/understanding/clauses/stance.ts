@@ -5,6 +5,7 @@ import { phrases } from '../text/phrases';
 
 /** What is left of an edit's chance when the grammar says that it was not asked for. */
 const NOT_ASKED = 0.004;
+const MIN_KEEP_CHANCE = 0.01;
 const REACH_OF_NEGATION = 5;
 
 const VERBS = new Map<string | undefined, Intent[]>([
@@ -30,7 +31,7 @@ const NARRATORS = phrases(
 /** Before a verb, these mark an edit that was considered and not chosen. */
 const ABANDONED =
   phrases(`was going to, were going to, was about to, were about to, nearly, almost, toy with, toyed with,
-  thought about, thought of, considered, was tempted to, were tempted to, nobody is, no one is, nobody said, would have`);
+  thought about, thought of, considered, considering, was tempted to, were tempted to, nobody is, no one is, nobody said, would have`);
 const REPORTS = phrases('said, says, saying, told, tells, suggested, suggests, thinks, reckons');
 const REJECTIONS = phrases('no, nope, nah, wrong, disagree, nonsense');
 const IMPERATIVES = phrases(
@@ -62,7 +63,14 @@ export function weighByStance(guesses: Guess[], segments: string[][]): Guess[] {
       (own.length > 0 && !own.some((verb) => verb.isLive) && !hasLaterOrder(segments))
     );
   };
-  return reweigh(guesses, (intent) => (isUnasked(intent) ? NOT_ASKED : 1));
+  // The classifier may have given "keep" no chance at all, and then no reweighing could raise it.
+  const isDeclined = guesses[0] !== undefined && isUnasked(guesses[0].intent) && !isOnlyAsking;
+  const floored = guesses.map((guess) =>
+    isDeclined && guess.intent === 'keep'
+      ? { ...guess, chance: Math.max(guess.chance, MIN_KEEP_CHANCE) }
+      : guess,
+  );
+  return reweigh(floored, (intent) => (isUnasked(intent) ? NOT_ASKED : 1));
 }
 
 /** Whether a stretch tells the Assistant to do something, in so many words. */

@@ -104,7 +104,7 @@ export function findPosition(cursor: Cursor): Entity | undefined {
 
 function findNumberedPosition(cursor: Cursor): Entity | undefined {
   const noun = cursor.take(['sight', 'stop', 'item', 'activity', 'attraction', 'option']);
-  const hasSign = cursor.take(['number']);
+  const hasSign = cursor.take(noun ? ['number', 'no', 'nr'] : ['number']);
   const position = noun || hasSign ? takeNumber(cursor) : undefined;
   if (!position || !Number.isInteger(position) || position > 9) return undefined;
   return { type: noun && noun !== 'option' ? 'nth' : 'choice', index: position - 1 };

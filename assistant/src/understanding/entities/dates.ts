@@ -72,6 +72,7 @@ function takeDates(
 ): CalendarDate[] | undefined {
   const single =
     cursor.attempt(() => takeNumericDate(cursor, calendar)) ??
+    cursor.attempt(() => takeDottedDate(cursor, calendar, weekday)) ??
     cursor.attempt(() => takeMonthFirst(cursor, calendar));
   if (single) return [single];
   const dates = cursor.attempt(() => takeDayFirst(cursor, calendar));
@@ -89,6 +90,28 @@ function takeNumericDate(cursor: Cursor, calendar: Calendar): CalendarDate | und
     [dateOf(calendar, second, first), dateOf(calendar, first, second)],
     calendar,
   );
+}
+
+/** "11.05" is a date if it is a day of the trip and nothing marks it as a time. */
+function takeDottedDate(
+  cursor: Cursor,
+  { all }: Calendar,
+  weekday?: number,
+): CalendarDate | undefined {
+  if (['at', 'until', 'by', 'departure', 'departs', 'leaves', 'dep'].includes(cursor.peek(-1)))
+    return undefined;
+  const expectedWeekday = weekday ?? WEEKDAYS.get(cursor.peek(-1));
+  const [day, month] = cursor.match(/^(\d{1,2})\.(\d{1,2})$/)?.map(Number) ?? [];
+  if (
+    !day ||
+    !month ||
+    cursor.sees(['am', 'pm', 'h', 'hours', 'oclock', 'train', 'bus', 'flight', 'ferry'])
+  )
+    return undefined;
+  const date = all.find((each) => each.endsWith(`-${twoDigits(month)}-${twoDigits(day)}`));
+  if (!date || (expectedWeekday && expectedWeekday !== weekdayOf(date))) return undefined;
+  cursor.take([`. ${date.slice(0, 4)}`]);
+  return date;
 }
 
 function takeMonthFirst(cursor: Cursor, calendar: Calendar): CalendarDate | undefined {

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate, weekdayOf } from '@daymark/core/time/dates';
 
-import { phrases } from '../text/phrases';
+import { phrases, phraseTable } from '../text/phrases';
 import type { Calendar } from './calendar';
 import type { Cursor } from './cursor';
 import { WEEKDAYS } from './dates';
@@ -31,6 +31,13 @@ const ARRIVAL = phrases(
 const DEPARTURE =
   phrases(`departure day, day we leave, day i leave, day of departure, day we fly home,
   day we go home, day we fly out, day we check out, check out day, leaving day`);
+/** Maps a phrase to an index into the numbered days. */
+const DAY_INDEXES = phraseTable({
+  '0': 'start of the trip, start of the week, beginning of the trip, beginning of the week',
+  '1': 'day after we arrive, day after we land, day after arrival',
+  '-1': 'end of the trip, end of the week, end of our stay, day before we leave, day before i leave, day before we fly home, day before we go home, day before departure',
+});
+const MIDDLE = phrases('midweek, mid week, middle of the week, middle of the trip, middle day');
 const EVERY_DAY =
   phrases(`every day, each day, every single day, all days, all the days, all our days, daily,
   whole trip, entire trip, whole week, entire week, all week, all trip, whole stay, whole holiday`);
@@ -42,7 +49,7 @@ export function findNumberedDay(cursor: Cursor, { all, today }: Calendar): Entit
   const isRate = ['a', 'per', 'lazy', 'each', 'every', 'that'].includes(cursor.peek(-1));
   const hasArticle = cursor.peek(-1) === 'the';
   const noun = cursor.take(['day number', 'days', 'day', 'd']);
-  const first = noun && !isRate ? takeDayNumber(cursor) : undefined;
+  const first = noun && !isRate ? takeDayNumber(cursor, noun === 'd') : undefined;
   if (first === undefined) return undefined;
   // Speakers of many languages say "the day 13" for the 13th.
   const dayOfMonth = all.find((date) => Number(date.slice(-2)) === first);
@@ -61,6 +68,9 @@ export function findNumberedDay(cursor: Cursor, { all, today }: Calendar): Entit
 /** "Our last full day", "the first two days", "the second Tuesday", "the day we arrive". */
 export function findCountedDay(cursor: Cursor, { numbered, all }: Calendar): Entity | undefined {
   const hasArticle = Boolean(cursor.take(['the', 'our', 'my']));
+  const fixedIndex = cursor.lookUp(DAY_INDEXES, 5);
+  if (fixedIndex !== undefined) return day([numbered.at(Number(fixedIndex))]);
+  if (cursor.take(MIDDLE)) return day([numbered[Math.floor(numbered.length / 2)]]);
   if (cursor.take(ARRIVAL)) return day(all.slice(0, 1));
   if (cursor.take(DEPARTURE)) return day(all.slice(-1));
   if (!hasArticle && cursor.sees(['last night']) && cursor.peek(-1) !== 'on') return undefined;
@@ -118,9 +128,11 @@ export function findManyDays(
   return cursor.take(['every', 'each']) && cursor.sees(PARTS_AND_MEALS) ? day(numbered) : undefined;
 }
 
-function takeDayNumber(cursor: Cursor): number | undefined {
+function takeDayNumber(cursor: Cursor, isCertain = false): number | undefined {
   const value = takeNumber(cursor);
-  const isDay = Number.isInteger(value) && !cursor.sees(['am', 'pm', 'hours', 'minutes', 'more']);
+  const isDay =
+    Number.isInteger(value) &&
+    (isCertain || !cursor.sees(['am', 'pm', 'hours', 'minutes', 'more']));
   return isDay && value !== undefined && value <= HIGHEST_DAY_NUMBER ? value : undefined;
 }
 

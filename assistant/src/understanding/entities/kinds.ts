@@ -37,7 +37,7 @@ export const KINDS: [names: string, traits: Traits][] = [
   ],
   ['flea market, antique market, vintage market', of(['market'], ['shopping'])],
   ['shop, store, mall, department store, boutique', of(['shop'])],
-  ['shopping', about('shopping')],
+  ['shopping', of(['shop', 'market'], ['shopping'])],
   ['zoo', of(['zoo'])],
   ['aquarium', of(['aquarium'])],
   ['theme park, amusement park, funfair', of(['theme-park'])],

@@ -10,7 +10,7 @@ const CUES = phraseTable<Role>({
     'before, pre, between @item and, between @meal and, ahead of, prior to, in front of, earlier than, precede, precedes, on the way to, on our way to, before we go to, before going to, before we see, before we do, before visiting, before we have',
   after: `after, following, behind, later than, follow, follows, post, done with, done at, finish, finish at, finished with, finished at,
     after we see, after we visit, after visiting, after seeing, after we have had, after we have seen, after we leave, after we have done`,
-  near: 'near, near to, near of, nearby, around, round, close to, closest to, nearest, nearest to, close by, closer to, next to, beside, area of, distance of, walk of, walk from, stroll of, stroll from, reach of, throw of, throw from, blocks of, steps from, vicinity of, corner from, @minutes of, distance from, distance to, far from, opposite, along, overlooking, @kind on, @kind at, @kind by, @food by, @food at',
+  near: 'near, near to, near of, nearby, around, round, close to, closest to, nearest, nearest to, close by, closer to, next to, beside, area of, distance of, walk of, walk from, stroll of, stroll from, reach of, throw of, throw from, blocks of, steps from, vicinity of, surroundings of, proximity of, zone of, corner from, @minutes of, distance from, distance to, far from, opposite, along, overlooking, @kind on, @kind at, @kind by, @food by, @food at',
   beside:
     'day as, day with, morning as, afternoon as, together with, alongside, day we see, day we do, day we visit, day we go to, day of, day we are at',
   instead:

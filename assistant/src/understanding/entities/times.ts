@@ -46,9 +46,18 @@ const TAKES_A_PARTY = phrases(
 
 /** "8:30", "20h45", "7pm", "quarter to two", "nine fifteen", "at 4". */
 export function findTime(cursor: Cursor): Entity | undefined {
+  // "Friday PM" and "D2 AM" name a part of the day.
+  const followsDay = WEEKDAYS.has(cursor.peek(-1)) || ['d', 'day'].includes(cursor.peek(-2));
+  const halfOfDay =
+    followsDay && cursor.peek(-1) !== 'i' && cursor.peek(1) !== 'i' && cursor.take(['am', 'pm']);
+  if (halfOfDay) return { type: 'part', partOfDay: halfOfDay === 'am' ? 'morning' : 'afternoon' };
+
   const named = cursor.lookUp(NAMED, 2);
   if (named !== undefined) return { type: 'time', minutes: named, isExact: true };
 
+  // The pronoun of "the Thursday one".
+  if (cursor.peek() === 'one' && cursor.peek(-2) === 'the' && WEEKDAYS.has(cursor.peek(-1)))
+    return undefined;
   const isLedTo = isLedToTime(cursor);
   const reading = cursor.attempt(takeFigures) ?? cursor.attempt(takeFraction) ?? takeSpoken(cursor);
   if (!reading) return undefined;
@@ -70,6 +79,7 @@ function isLedToTime(cursor: Cursor): boolean {
   if (cursor.peek() === 'one' && !['at', 'to', 'until', 'by'].includes(lead)) return false;
   return (
     LEADS.includes(lead) ||
+    (WEEKDAYS.has(lead) && /^\d{3}[05]$/.test(cursor.peek())) ||
     (lead === 'and' && (cursor.peek(-3) === 'between' || cursor.peek(1) === 'on'))
   );
 }

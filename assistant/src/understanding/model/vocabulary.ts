@@ -1,3 +1,8 @@
+import { getPhoneticKey } from '../text/phonetics';
+
+/** Only the commonest words of the examples are matched by sound, so that names are left alone. */
+const PHONETIC_WORD_COUNT = 400;
+
 export const DIMENSIONS = 100;
 /** Vectors have length 1, and are stored as bytes after multiplying by this. */
 export const VECTOR_SCALE = 254;
@@ -17,11 +22,18 @@ export class Vocabulary {
   private readonly vectors: Int8Array;
   private readonly familiarByInitial = new Map<string, string[]>();
   private readonly vectorCache = new Map<string, Float32Array>();
+  private readonly familiarBySound: Map<string, string>;
 
   constructor({ words, vectors, familiar }: VocabularyData) {
     this.familiar = new Set(familiar);
     this.ranks = new Map(words.map((word, rank) => [word, rank]));
     this.vectors = vectors;
+    this.familiarBySound = new Map(
+      familiar
+        .slice(0, PHONETIC_WORD_COUNT)
+        .reverse()
+        .map((word) => [getPhoneticKey(word), word]),
+    );
     for (const word of familiar) {
       if (!this.familiarByInitial.get(word.charAt(0))?.push(word))
         this.familiarByInitial.set(word.charAt(0), [word]);
@@ -38,6 +50,10 @@ export class Vocabulary {
     return [...new Set(word.slice(0, 2))].flatMap(
       (letter) => this.familiarByInitial.get(letter) ?? [],
     );
+  }
+
+  findHomophone(word: string): string | undefined {
+    return this.familiarBySound.get(getPhoneticKey(word));
   }
 
   /** The mean of the words' vectors. Unknown words count as zero. The caller must not modify the result. */

@@ -33,7 +33,13 @@ export function repairSpelling(
     // A real word, such as "faro", is repaired only to a word with the same letters, as "frist" is to "first".
     const plausible =
       rank < Infinity ? candidates.filter((each) => hasSameLetters(word, each)) : candidates;
-    const repaired = nearest(word, plausible, slipAllowed(word, rank < Infinity));
+    const repaired =
+      nearest(word, plausible, slipAllowed(word, rank < Infinity)) ??
+      (rank === Infinity &&
+      !/^\p{Lu}{2}/u.test(token.typed) &&
+      (position === 0 || !isCapitalised(token))
+        ? vocabulary.findHomophone(word)
+        : undefined);
     return repaired ? spellOut(repaired).map((each) => ({ ...token, word: each })) : [token];
   });
 }

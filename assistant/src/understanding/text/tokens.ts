@@ -17,12 +17,15 @@ const PIECE = new RegExp(
     // A flight or train number, which "at9" and "d3" are not.
     String.raw`(?!(?:at|to|by|on|d)\d{1,2}(?!\d))[a-z]{1,2}\d{1,4}\b`,
     String.raw`\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)*`,
-    String.raw`<[-=]?>|-{0,2}>|=>|[🗑👎❌🚫👍✅→➡↔⇄,.?!;:+&@#€$£¥\n…•–—()-]`,
+    String.raw`<[-=]?>|-{0,2}>|=>|(?<=\d)\*|(?<=\s)[/|](?=\s)|[🗑👎❌🚫👍✅→➡↔⇄,.?!;:+&@#€$£¥\n…•–—()-]`,
   ].join('|'),
   'giu',
 );
 
 const ABBREVIATIONS = new Set(phrases('st, mt, dr, dep, arr, approx, min, mins, hr, hrs, vs'));
+
+/** Directly after a digit, as in "8a", "45m" and "4*". */
+const UNIT_SUFFIXES = new Map(Object.entries({ a: 'am', p: 'pm', m: 'minutes', '*': 'star' }));
 
 export function isWord(word: string): boolean {
   return /^\p{L}+$/u.test(word);
@@ -38,14 +41,17 @@ export function tokenise(text: string): Token[] {
     const end = start + typed.length;
     const isHyphen = typed === '-' && /^[\p{L}\d]-\p{L}$/u.test(text.slice(start - 1, end + 1));
     const endsAbbreviation =
-      typed === '.' && ABBREVIATIONS.has(pieces[position - 1]?.[0].toLowerCase() ?? '');
+      typed === '.' &&
+      (ABBREVIATIONS.has(pieces[position - 1]?.[0].toLowerCase() ?? '') ||
+        /^[a-z] no\. ?\d\b/i.test(text.slice(start - 4, end + 3)));
     // The sign of "+30 min".
     const sign =
       /^\s[+-]\d+ ?[mh]/i.test(text.slice(start - 1, end + 5)) &&
       (typed === '+' ? 'extra' : 'minus');
+    const unit = /\d/.test(text.charAt(start - 1)) && UNIT_SUFFIXES.get(typed.toLowerCase());
     return isHyphen || endsAbbreviation
       ? []
-      : wordsIn(sign || typed).map((word) => ({ word, typed, start, end }));
+      : wordsIn(sign || unit || typed).map((word) => ({ word, typed, start, end }));
   });
 }
 

@@ -22,6 +22,7 @@ import { type Act, ACTS, type ApplyOptions } from './proposals';
 import {
   findReplyTo,
   findTripOfMessage,
+  lockTripRow,
   readMemory,
   readMessage,
   readMessages,
@@ -118,12 +119,15 @@ async function converse(
   return db.transaction(async (tx) => {
     const hasNewPassport = turn.passport !== undefined && turn.passport !== passport;
     if (hasNewPassport) await updateUser(tx, user.id, { passport: turn.passport });
-    const desk = await openDesk(parts, tx, request);
+    // Most replies change nothing, so the whole trip is read again only where it is needed.
+    await lockTripRow(tx, { id: tripId, ownerId: user.id });
     const answeredMeanwhile = await findReplyTo(tx, tripId, key);
     if (answeredMeanwhile) return answeredMeanwhile;
-    if (hasNewPassport) await refreshTripInfo(tx, atlas, desk.trip);
+    if (hasNewPassport) await refreshTripInfo(tx, atlas, await trips.read(trip, tx));
 
-    const { reply, actedOn }: Outcome = turn.act ? await carryOut(desk, turn.act) : turn;
+    const { reply, actedOn }: Outcome = turn.act
+      ? await carryOut(await openDesk(parts, tx, request), turn.act)
+      : turn;
     return {
       ...(await saveExchange(tx, tripId, { question: text, reply, memory: turn.memory, key })),
       actedOn,

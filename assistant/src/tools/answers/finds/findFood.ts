@@ -1,4 +1,5 @@
 import type { Diet, Eatery } from '@daymark/core/places/venue';
+import { everyItem } from '@daymark/core/plan/day';
 import { bestOf, sumOf } from '@daymark/planner/collections';
 
 import type { Situation } from '../../../situation';
@@ -21,6 +22,7 @@ const MERIT = {
   localCooking: 10,
   partyDiet: 20,
   notForChildren: -25,
+  alreadyPlanned: -10,
 };
 
 export function findFood(situation: Situation, call: Call): Said {
@@ -94,6 +96,7 @@ function meritOf(
   const cuisines = ground.eateries.flatMap((eatery) => eatery.cuisines[0] ?? []);
   const localCuisine =
     wantsLocal && bestOf(cuisines, (cuisine) => cuisines.filter((each) => each === cuisine).length);
+  const plannedIds = new Set(everyItem(trip).map(({ eateryId }) => eateryId));
 
   return (eatery) => {
     const reasons: [holds: unknown, merit: number][] = [
@@ -105,6 +108,7 @@ function meritOf(
       [localCuisine && eatery.cuisines.includes(localCuisine), MERIT.localCooking],
       [caters(eatery, trip.preferences.diets), MERIT.partyDiet],
       [trip.children > 0 && eatery.children === 'no', MERIT.notForChildren],
+      [plannedIds.has(eatery.id), MERIT.alreadyPlanned],
     ];
     return (
       sumOf(reasons, ([holds, merit]) => (holds ? merit : 0)) +
