@@ -3,6 +3,7 @@ import type { Stage } from '@daymark/core/trips/trip';
 
 import type { Candidate, Step } from './choosing/candidate';
 import { chooseSteps } from './choosing/chooseSteps';
+import { fillEmptyDays, type ListCandidates } from './choosing/fillEmptyDays';
 import { stretchForMeal } from './choosing/meals';
 import { type Ration, rationOf } from './choosing/ration';
 import { suitabilityOf } from './choosing/worth';
@@ -89,8 +90,13 @@ function route(setting: Setting, jobs: Job[], supply: Supply): Timetable[] {
       })),
   );
   const ration = rationOf(setting, ground, stretches);
-  const candidates = [...meals, ...supply.candidates(ground, stretches, ration)];
-  const chosen = chooseSteps(setting, stretches, candidates, ration);
+  const listCandidates: ListCandidates = (days, dayRation) => [
+    ...meals,
+    ...supply.candidates(ground, days, dayRation),
+  ];
+  const candidates = listCandidates(stretches, ration);
+  const solved = chooseSteps(setting, stretches, candidates, ration);
+  const chosen = fillEmptyDays(setting, stretches, solved, ration, listCandidates);
   const timetables = stretches.map((stretch, index) =>
     resumeAfterLunch(setting, arrange(setting, stretch, chosen[index] ?? [])),
   );

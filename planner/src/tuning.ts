@@ -65,6 +65,8 @@ export const LONG_STAY = {
   leastHeartMinutes: 40,
 };
 
+export const EMPTY_DAY = { minSightMinutes: 90, scoreFactor: 6 };
+
 export const NIGHTS_OUT = {
   everyNthEvening: { relaxed: 3, balanced: 2, full: 2 },
   withChildren: 3,

@@ -169,3 +169,14 @@ describe('a place with no guide', () => {
     expect(titles).not.toMatch(/sunset/i);
   });
 });
+
+describe('a guide with little open', () => {
+  it.each([
+    ['yellowstone', '2028-04-24'],
+    ['interlaken', '2028-01-16'],
+    ['lofoten', '2028-11-25'],
+  ])('has something to do on each of seven days in %s from %s', (placeId, startDate) => {
+    const { days } = tripFor(atlas, { stops: [[placeId, 7]], startDate, adults: 6 });
+    expect(days.filter(({ items }) => !items.some(({ kind }) => kind === 'sight'))).toEqual([]);
+  });
+});

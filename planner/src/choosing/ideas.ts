@@ -7,7 +7,17 @@ import type { Stretch } from '../frames/frame';
 import type { Setting } from '../setting/setting';
 import { sunsetOf } from '../setting/sun';
 import { DAY, WORTH } from '../tuning';
-import { AFTERNOONS, AWAY, EXTRAS, type Idea, MORNINGS, QUIET_DAY, SKIES } from '../wording/ideas';
+import {
+  AFTERNOONS,
+  AWAY,
+  EXTRAS,
+  type Idea,
+  MORNINGS,
+  QUIET_DAY,
+  RURAL_AFTERNOONS,
+  RURAL_MORNINGS,
+  SKIES,
+} from '../wording/ideas';
 import type { Candidate } from './candidate';
 import { plainActivity, visitWindows } from './windows';
 
@@ -25,10 +35,16 @@ export function ideaCandidates(setting: Setting, stretches: Stretch[]): Candidat
   return stretches
     .filter(({ sightMinutes, hours }) => sightMinutes > 0 && hours[0] < DAY.eveningStarts)
     .flatMap((stretch, turn) =>
-      ideasFor(stretch, turn === 0 ? 0 : turn + (setting.variation % MORNINGS.length)).flatMap(
-        ([idea, hours]) => (idea ? toCandidate(setting, stretch, idea, hours) : []),
+      ideasFor(stretch, getIdeaIndex(setting, stretch, turn)).flatMap(([idea, hours]) =>
+        idea ? toCandidate(setting, stretch, idea, hours) : [],
       ),
     );
+}
+
+/** Index 0 is the orientation walk, which suits only the first day in a place with no guide. */
+function getIdeaIndex({ variation }: Setting, { locale }: Stretch, dayIndex: number): number {
+  const index = locale.guide ? dayIndex + 1 : dayIndex;
+  return index === 0 ? 0 : index + (variation % MORNINGS.length);
 }
 
 function ideasFor(stretch: Stretch, turn: number): [Idea | undefined, Span][] {
@@ -44,11 +60,17 @@ function ideasFor(stretch: Stretch, turn: number): [Idea | undefined, Span][] {
   const isLitAt = (time: number): boolean => sunrise <= time && time <= sunset;
   const fitting = (ideas: Idea[], time: number): Idea[] =>
     ideas.filter(({ needsDaylight }) => !needsDaylight || isLitAt(time));
-  const morning = inTurn(fitting(MORNINGS, DAY.latestStart), turn);
+  const isRural = (locale.guide?.rhythm ?? 'city') !== 'city';
+  const morning = inTurn(fitting(isRural ? RURAL_MORNINGS : MORNINGS, DAY.latestStart), turn);
+  const afternoon = inTurn(
+    fitting(isRural ? RURAL_AFTERNOONS : AFTERNOONS, DAY.midAfternoon),
+    turn,
+  );
+  const extra = isRural ? undefined : inTurn(EXTRAS, (turn - 1) / 2);
   return [
     [morning, hours[0] < DAY.lateMorning ? MORNING : daytime],
-    [inTurn(fitting(AFTERNOONS, DAY.midAfternoon), turn), AFTERNOON],
-    turn % 2 === 0 ? skyIdea(daylight, turn / 2) : [inTurn(EXTRAS, (turn - 1) / 2), TEATIME],
+    [afternoon, AFTERNOON],
+    turn % 2 === 0 ? skyIdea(daylight, turn / 2) : [extra, TEATIME],
   ];
 }
 

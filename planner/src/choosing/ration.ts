@@ -1,3 +1,4 @@
+import { openSpansOn } from '@daymark/core/places/hours';
 import type { Sight } from '@daymark/core/places/venue';
 import { sightLoad } from '@daymark/core/trips/capacity';
 
@@ -24,7 +25,11 @@ export type Ration = {
 export function rationOf(setting: Setting, ground: Ground, stretches: Stretch[]): Ration {
   const fullDay = Math.max(1, ...stretches.map(({ sightMinutes }) => sightMinutes));
   const days = Math.max(1, sumOf(stretches, ({ sightMinutes }) => sightMinutes) / fullDay);
-  const sights = ground.sights.filter((sight) => worthOf(setting, ground, sight) > 0);
+  const opensDuringStay = ({ hours }: Sight): boolean =>
+    stretches.some(({ day }) => openSpansOn(hours, day.date).length > 0);
+  const sights = ground.sights.filter(
+    (sight) => worthOf(setting, ground, sight) > 0 && opensDuringStay(sight),
+  );
   const evenShare = (sumOf(sights, (sight) => sightLoad(sight, fullDay)) / days) * SHARE.spread;
   const isScarce = ground.areas.length > 0 && evenShare < fullDay;
   const isOuting = stretches.every(({ locale }) => locale.town !== ground);

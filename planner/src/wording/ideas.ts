@@ -49,6 +49,25 @@ export const AFTERNOONS = [
   idea(120, 'Try a class or a tasting', 'something new', 'These usually need booking'),
 ];
 
+/** For guides whose rhythm is `beach` or `nature`, where there may be no town. */
+export const RURAL_MORNINGS = [
+  outdoors(120, 'A walk on a marked trail', 'a local trail', 'Ask which paths are open today'),
+  idea(120, 'Go back to a favourite spot', 'a second look', 'It looks different at another hour'),
+  idea(
+    150,
+    'An outing with a local guide',
+    'a guided outing',
+    'Ask a day ahead what runs this season',
+  ),
+  outdoors(105, 'Look for birds and wildlife', 'wildlife', 'They are most active early'),
+];
+
+export const RURAL_AFTERNOONS = [
+  idea(105, 'A swim, a sauna or a massage', 'a rest for the legs', 'Ask at your hotel'),
+  outdoors(90, 'Find a view and stay a while', 'a quiet view', 'Bring a book and a drink'),
+  idea(90, 'Look for local produce or crafts', 'local makers', 'Ask what is made nearby'),
+];
+
 export const EXTRAS = [
   idea(60, 'Try a local speciality', 'a local treat', 'Ask a baker or a stallholder'),
   idea(60, 'Explore the side streets', 'side streets', 'Leave the map in your pocket'),
@@ -89,7 +108,15 @@ export const AWAY = {
 
 /** The theme of the idea that an item's title came from, if it came from one. */
 export function themeOf(title: string, town: string): string | undefined {
-  return [MORNINGS, AFTERNOONS, EXTRAS, QUIET_DAY, ...Object.values(SKIES)]
+  return [
+    MORNINGS,
+    AFTERNOONS,
+    RURAL_MORNINGS,
+    RURAL_AFTERNOONS,
+    EXTRAS,
+    QUIET_DAY,
+    ...Object.values(SKIES),
+  ]
     .flat()
     .find((each) => each.title.replace('{town}', town) === title)?.theme;
 }
