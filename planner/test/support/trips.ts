@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Atlas } from '@daymark/atlas/atlas';
-import type { Stay } from '@daymark/core/bookings/stay';
+import { BOOKED_ELSEWHERE, type Stay } from '@daymark/core/bookings/stay';
 import type { TransportBooking, TransportType } from '@daymark/core/bookings/transport';
 import type { Point } from '@daymark/core/geo/point';
 import { TAXI_TRANSPORT } from '@daymark/core/geo/travel';
@@ -101,12 +101,6 @@ export function stay(hotelName: string, checkIn: string, checkOut: string, at?: 
     checkOut,
     lat: at?.lat ?? null,
     lng: at?.lng ?? null,
-    status: 'confirmed',
-    rooms: [],
-    hotelId: null,
-    totalPrice: null,
-    currency: null,
-    providerReservationId: null,
-    paymentId: null,
+    ...BOOKED_ELSEWHERE,
   };
 }
