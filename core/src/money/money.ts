@@ -77,6 +77,9 @@ export function formatMoney({ amount, currency }: Money, locale: string | undefi
 
 /** Trailing zeros are not counted. */
 function countDecimals(amount: string): number {
-  const [, fraction = ''] = amount.split('.');
-  return fraction.replace(/0+$/, '').length;
+  const pointIndex = amount.indexOf('.');
+  if (pointIndex === -1) return 0;
+  let lastIndex = amount.length - 1;
+  while (amount[lastIndex] === '0') lastIndex -= 1;
+  return lastIndex - pointIndex;
 }

@@ -18,7 +18,7 @@ import type { Ledger } from './ledger';
 import { findCheapestOffer, type Inventory, listRoomOffers, quoteRooms } from './offers';
 import { listRoomTypes } from './roomTypes';
 
-const PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 250;
 const PRICE_RISE_FACTOR = 1.1;
 
 export type ReservationEntry = {
@@ -93,7 +93,7 @@ export function createSandboxSupplier(
     searchHotels(request) {
       const hotels = catalogue.listHotels(request.place.id);
       const startIndex = Number(request.cursor ?? 0);
-      const endIndex = startIndex + PAGE_SIZE;
+      const endIndex = startIndex + Math.min(request.pageSize, MAX_PAGE_SIZE);
       return {
         hotels: hotels
           .slice(startIndex, endIndex)

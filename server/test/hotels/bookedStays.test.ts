@@ -1,5 +1,6 @@
 import { toMinorUnits } from '@daymark/core/money/money';
 import { everyItem } from '@daymark/core/plan/day';
+import { addDays } from '@daymark/core/time/dates';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 

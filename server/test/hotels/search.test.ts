@@ -16,7 +16,7 @@ import { atlas } from '../support/testServer';
 import { STAY_QUERY, useHotelServer } from './support';
 
 const { server, hotelParts, paymentSandbox, faults, createRequest } = await useHotelServer();
-const member = await server.login('free');
+const member = await server.login('premium');
 const trip = await member.build();
 const query = { ...STAY_QUERY, dest: 'lisbon' };
 const { hotels } = await member.searchHotels({ query: { ...query, tripId: trip.id } });
@@ -196,6 +196,8 @@ describe("the Assistant's findHotels", () => {
   it('searches the nights of a later stop', async () => {
     const placeId = atlas.searchPlaces('Porto')[0]!.id;
     const tripDetail = await member.build({ laterStops: [{ placeId, nights: 1 }] });
+    // The scripted planner puts every day at the first stop.
+    tripDetail.days.at(-1)!.placeId = placeId;
     const reply = await runTool({ near: { is: 'place', placeId } }, { tripDetail });
     expect(reply.hotels?.[0]).toMatchObject({
       placeId,

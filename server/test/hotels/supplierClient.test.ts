@@ -12,7 +12,7 @@ import type { SearchRequest } from '../../src/features/hotels/supplierProtocol';
 import { readSettings } from '../../src/settings';
 import { atlas } from '../support/testServer';
 
-const SEARCH: SearchRequest = {
+const SEARCH: Omit<SearchRequest, 'pageSize'> = {
   place: atlas.findPlace('lisbon')!,
   checkIn: '2031-05-06',
   checkOut: '2031-05-09',

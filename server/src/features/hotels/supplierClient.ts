@@ -29,7 +29,7 @@ export type Photo = { contentType: string; bytes: Buffer };
 
 /** Every method rejects on a timeout, an error status or a reply that violates the protocol. */
 export type SupplierClient = {
-  searchHotels(request: SearchRequest): Promise<HotelOffer[]>;
+  searchHotels(request: Omit<SearchRequest, 'pageSize' | 'cursor'>): Promise<HotelOffer[]>;
   findHotel(hotelId: string): Promise<Hotel | undefined>;
   findPhoto(photoId: string): Promise<Photo | undefined>;
   findRooms(hotelId: string, request: AvailabilityRequest): Promise<RoomOffer[][] | undefined>;
@@ -77,7 +77,10 @@ export function createSupplierClient(
       for (let pageIndex = 0; pageIndex < MAX_SEARCH_PAGES; pageIndex += 1) {
         const page = await fetchJson(
           { ...operations.searchHotels, reply: searchPageSchema },
-          { body: { ...request, cursor }, timeoutMs: Math.max(0, deadlineMs - Date.now()) },
+          {
+            body: { ...request, pageSize: MAX_SEARCH_RESULTS, cursor },
+            timeoutMs: Math.max(0, deadlineMs - Date.now()),
+          },
         );
         for (const offer of parseOffers(page.hotels)) offersById.set(offer.id, offer);
         if (!page.nextCursor || offersById.size >= MAX_SEARCH_RESULTS) break;

@@ -37,6 +37,7 @@ const searchRequestSchema = availabilityRequestSchema.extend({
     name: z.string(),
     country: z.string(),
   }),
+  pageSize: z.int().min(1).describe('The most hotels to return. A supplier may use smaller pages'),
   cursor: z.string().optional(),
 });
 
