@@ -272,7 +272,8 @@ hiddenGems: >-
 crowds: >-
   venice, santorini, barcelona, dubrovnik, paris, rome, amsterdam, mykonos, florence, amalfi-coast,
   cinque-terre, kyoto, bali, phuket, cancun, prague, london, new-york, las-vegas, ibiza, dubai,
-  orlando, bangkok, tokyo, pattaya, punta-cana, tulum, mallorca, honolulu, delhi, hong-kong
+  orlando, bangkok, tokyo, pattaya, punta-cana, tulum, mallorca, honolulu, delhi, hong-kong,
+  istanbul, lisbon, marrakesh, budapest, edinburgh, krakow
 families: >-
   orlando, algarve, mallorca, copenhagen, san-diego, singapore, london, tenerife, gold-coast,
   la-fortuna, honolulu, tokyo, lanzarote, vancouver, sydney, nadi, mauritius, dubai, cancun,

@@ -5,6 +5,7 @@ import { placeSchema } from '@daymark/core/places/place';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { findRouteArea } from '../src/search/routeArea';
 import { typoCost } from '../src/search/typoCost';
 import { atlas, namesOf, place } from './support/testAtlas';
 
@@ -52,6 +53,10 @@ describe('a destination as people type it', () => {
     (text) => expect(atlas.searchPlaces(text)).toEqual([]),
   );
 
+  it('leaves out a minor place that matches only by a name that is not shown', () => {
+    expect(namesOf(atlas.searchPlaces('pari'))).not.toContain('Tamási');
+  });
+
   it('answers any text with a few distinct places that can be found again', () => {
     const word = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[a-z]{1,6}$/));
     const property = fc.property(fc.array(word, { maxLength: 4 }), (words) => {
@@ -78,6 +83,35 @@ describe('a country', () => {
   it('leaves room for a namesake', () => {
     const countries = atlas.searchPlaces('Georgia').map(({ country }) => country);
     expect([...new Set(countries)]).toEqual(['GE', 'US']);
+  });
+});
+
+describe('a region that is also a landmark', () => {
+  it.each([
+    ['Tuscany', 'Florence'],
+    ['Sicily', 'Palermo'],
+    ['Hawaii', 'Honolulu'],
+  ])('%s comes first, and offers %s', (regionName, expectedName) => {
+    const [firstName, ...otherNames] = namesOf(atlas.searchPlaces(regionName));
+    expect(firstName).toBe(regionName);
+    expect(otherNames).toContain(expectedName);
+  });
+});
+
+describe('findRouteArea', () => {
+  it.each(['Portugal', 'portugul', 'two weeks in Portugal'])('lists the guides for %j', (text) => {
+    expect(findRouteArea(atlas, atlas.listSearchResults(text))).toMatchObject({
+      name: 'Portugal',
+      stops: [{ place: { id: 'lisbon' } }, { place: { id: 'silver-coast' } }],
+    });
+  });
+
+  it.each([
+    ['a town', 'Lisbon'],
+    ['a country with one guide', 'France'],
+    ['no match', 'qqqqqqqq'],
+  ])('finds no area for %s', (_, text) => {
+    expect(findRouteArea(atlas, atlas.listSearchResults(text))).toBeUndefined();
   });
 });
 

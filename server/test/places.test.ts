@@ -44,3 +44,31 @@ test.each(['atlantis', '../guides/lisbon'])('%s is not found', async (id) => {
     status: 404,
   });
 });
+
+test('a search for a country lists its guided places for a route', async () => {
+  const { area } = await guest.searchPlaces({ query: { q: 'Portugal' } });
+  expect(area?.name).toBe('Portugal');
+  expect(area?.stops[0]).toMatchObject({ place: { id: 'lisbon' }, nights: 3 });
+});
+
+test('a short guide has a summary', async () => {
+  const destination = await guest.getDestination({ params: { id: 'lyon' } });
+  expect(destination).toMatchObject({ guide: 'short', tagline: atlas.findGuide('lyon')!.tagline });
+});
+
+test('a place with no guide has no summary', async () => {
+  const town = atlas.searchPlaces('Torres Vedras')[0]!;
+  await expect(guest.getDestination({ params: town })).rejects.toMatchObject({ status: 404 });
+});
+
+test('a guest gets suggestions in the requested units', async () => {
+  const body = { text: 'somewhere hot in January', units: 'imperial' } as const;
+  const { suggestions } = await guest.suggestDestinations({ body });
+  expect(suggestions[0]?.reason).toMatch(/\d+°F in January/);
+});
+
+test.each(['  ', 'x'.repeat(501)])('an empty or overlong mood is refused (%#)', async (text) => {
+  await expect(guest.suggestDestinations({ body: { text } })).rejects.toMatchObject({
+    status: 400,
+  });
+});

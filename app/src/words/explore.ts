@@ -23,6 +23,8 @@ export const exploreWords = {
     'hidden-gems': 'Hidden gems',
   } satisfies Record<DestinationCategory, string>,
   atTheirBest: (month: string) => `At their best in ${month}`,
+  /** Non-breaking spaces keep a line from starting with the dot. */
+  countryAndHigh: (country: string, high: string) => `${country}\u00a0·\u00a0${high}`,
   more: 'More to explore',
   noMatch: {
     title: 'Nothing matches',

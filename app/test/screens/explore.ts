@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { launch, tap } from '../driver';
+import { launch, setConnected, tap, type } from '../driver';
 import { phone } from '../phone';
 
 describe('Explore', () => {
@@ -21,6 +21,43 @@ describe('Explore', () => {
     expect(screen.getByText('Nothing matches')).toBeOnTheScreen();
     await tap('Show everywhere');
     expect(screen.getByText('Kyoto')).toBeOnTheScreen();
+  });
+
+  it('searches the highlights of the bundled guides while offline', async () => {
+    await launch();
+    await setConnected(false);
+    await tap('Search');
+    await type('Search places and sights', 'fado');
+    expect(screen.getByText('Lisbon')).toBeOnTheScreen();
+    expect(screen.queryByText('Kyoto')).toBeNull();
+  });
+
+  it('opens the builder for a search result that has no guide', async () => {
+    await launch();
+    await tap('Search');
+    await type('Search places and sights', 'tomar');
+    await tap(/^Tomar/);
+    expect(screen.getByLabelText('Build my trip')).toBeOnTheScreen();
+  });
+});
+
+describe('Help me choose', () => {
+  it('leads from a mood to a short guide', async () => {
+    await launch();
+    await tap('Help me choose');
+    await type('What kind of trip are you after?', 'old libraries');
+    await tap('Suggest places');
+    await tap(/^Coimbra, Portugal, Students in black capes/);
+    expect(screen.getByText('The Joanina Library')).toBeOnTheScreen();
+  });
+
+  it('answers a mood sent offline once the connection is back', async () => {
+    await launch('choose');
+    await setConnected(false);
+    await tap('Romantic, but not Paris or Venice');
+    expect(screen.getByText(/Suggestions need a connection/)).toBeOnTheScreen();
+    await setConnected(true);
+    expect(screen.getByText('3 places for you')).toBeOnTheScreen();
   });
 });
 

@@ -6,10 +6,10 @@ import {
   type GuideProfile,
   type Passage,
 } from '@daymark/atlas/search/guideIndex';
+import { stemWord } from '@daymark/atlas/search/stems';
 
 import { phrases } from '../understanding/text/phrases';
-import type { Keyword, Mood } from './mood';
-import { INFERRED_CONFIDENCE } from './readThemes';
+import type { Area, Keyword, Mood } from './mood';
 import type { Theme } from './themes/theme';
 import { THEMES } from './themes/themes';
 
@@ -25,10 +25,14 @@ const MAX_KEYWORD_GUIDE_SHARE = 0.15;
 const MIN_KEYWORD_PASSAGE_WEIGHT = 2;
 const KEYWORD_WEIGHTS = { term: 0.9, other: 0.5 };
 const CONFLICT_WEIGHT = 0.4;
+const EXAMPLE_WEIGHT = 1;
+const SAME_REGION_BONUS = 0.2;
+/** Added to a passage's weight when its quote shows the term that matched. */
+const VISIBLE_TERM_BONUS = 2;
 
 /** One thing that the guides are scored on. */
 export type Interest = Pick<Theme, 'label' | 'season' | 'minHighC'> & {
-  kind: 'theme' | 'term' | 'keyword';
+  kind: 'theme' | 'term' | 'keyword' | 'example';
   weight: number;
   /** From 0 to 1. */
   getStrength(profile: GuideProfile): number;
@@ -39,9 +43,9 @@ export type Interest = Pick<Theme, 'label' | 'season' | 'minHighC'> & {
 export type Interests = { likes: Interest[]; dislikes: Interest[] };
 
 export function listInterests(index: GuideIndex, mood: Mood): Interests {
-  const likedThemes = new Map([...listExampleThemes(index, mood), ...mood.likedThemes]);
-  const conflictIds = [...mood.likedThemes]
-    .filter(([, confidence]) => confidence === 1)
+  const { likedThemes } = mood;
+  const conflictIds = [...likedThemes]
+    .filter(([, confidence]) => confidence >= 1)
     .flatMap(([themeId]) => getTheme(themeId).conflicts ?? [])
     .filter((themeId) => !likedThemes.has(themeId));
   const dislikeWeights = new Map([
@@ -50,6 +54,7 @@ export function listInterests(index: GuideIndex, mood: Mood): Interests {
   ]);
   return {
     likes: [
+      ...mood.exampleAreas.flatMap((area) => createExampleInterest(index, area) ?? []),
       ...mood.keywords.flatMap((keyword) => createKeywordInterest(index, keyword) ?? []),
       ...[...likedThemes].map(([themeId, confidence]) =>
         createThemeInterest(index, themeId, confidence * (getTheme(themeId).weight ?? 1)),
@@ -67,19 +72,30 @@ export function getTheme(themeId: string): Theme {
   return theme;
 }
 
-/** The themes that the best-known guide in each example area is known for. */
-function listExampleThemes({ profiles }: GuideIndex, { exampleAreas }: Mood): [string, number][] {
-  return exampleAreas
-    .flatMap((area) => [...(profiles.find(area.contains)?.reputations ?? [])])
-    .filter(([themeId]) => themeId !== 'crowds')
-    .map(([themeId, rank]) => [themeId, INFERRED_CONFIDENCE * rank]);
+/** Resemblance to the best-known guide in `area`: the cosine of their reputations, and their region. */
+function createExampleInterest({ profiles }: GuideIndex, area: Area): Interest | undefined {
+  const example = profiles.find(area.contains);
+  if (!example) return undefined;
+  const exampleThemeIds = [...example.reputations.keys()];
+  return {
+    kind: 'example',
+    label: area.name,
+    weight: EXAMPLE_WEIGHT,
+    getStrength({ reputations, region }) {
+      const sharedCount = exampleThemeIds.filter((themeId) => reputations.has(themeId)).length;
+      const cosine =
+        sharedCount / Math.sqrt(Math.max(1, exampleThemeIds.length * reputations.size));
+      return Math.min(1, cosine + (region === example.region ? SAME_REGION_BONUS : 0));
+    },
+    listEvidence: () => [],
+  };
 }
 
 function createThemeInterest(index: GuideIndex, themeId: string, weight: number): Interest {
   const { label, terms = '', facets = [], season, minHighC } = getTheme(themeId);
   const evidence = groupByProfile([
-    ...sortByWeight(phrases(terms).flatMap((term) => findPassagesByPhrase(index, term))),
-    ...sortByWeight(facets.flatMap((facet) => findPassagesByFacet(index, facet))),
+    ...findTermPassages(index, phrases(terms)),
+    ...facets.flatMap((facet) => sortByWeight(findPassagesByFacet(index, facet))),
   ]);
   const listEvidence = (profile: GuideProfile): Passage[] => evidence.get(profile) ?? [];
 
@@ -102,7 +118,7 @@ function createKeywordInterest(
   index: GuideIndex,
   { phrase, themeId }: Keyword,
 ): Interest | undefined {
-  const passages = sortByWeight(findPassagesByPhrase(index, phrase));
+  const passages = findTermPassages(index, [phrase]);
   const evidence = groupByProfile(passages);
   const isCentral = passages.some(({ weight }) => themeId || weight >= MIN_KEYWORD_PASSAGE_WEIGHT);
   if (!isCentral || evidence.size > MAX_KEYWORD_GUIDE_SHARE * index.profiles.length)
@@ -119,6 +135,20 @@ function createKeywordInterest(
     getStrength: (profile) => saturate(sumWeights(listEvidence(profile)), HALF_KEYWORD_WEIGHT),
     listEvidence,
   };
+}
+
+/** The passages that contain any of `terms`, the best to quote first. */
+function findTermPassages(index: GuideIndex, terms: string[]): Passage[] {
+  return terms
+    .flatMap((term) => {
+      const stem = stemWord(term);
+      return findPassagesByPhrase(index, term).map((passage) => {
+        const isVisible = passage.kind !== 'overview' && passage.quote.toLowerCase().includes(stem);
+        return { passage, relevance: passage.weight + (isVisible ? VISIBLE_TERM_BONUS : 0) };
+      });
+    })
+    .sort((left, right) => right.relevance - left.relevance)
+    .map(({ passage }) => passage);
 }
 
 function groupByProfile(passages: Passage[]): Map<GuideProfile, Passage[]> {

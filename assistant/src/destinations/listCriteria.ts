@@ -2,6 +2,7 @@ import { MONTH_NAMES } from '../wording/days';
 import { capitalise, sayCount, sayList } from '../wording/sentences';
 import { getTheme, type Interest } from './interests';
 import type { Budget, Mood } from './mood';
+import { NEGATION_EFFECTS } from './themes/themes';
 
 const BUDGET_LABELS: Record<Budget, string> = { low: 'low prices', high: 'luxury' };
 
@@ -21,7 +22,9 @@ export function listCriteria(mood: Mood, likes: Interest[]): string[] {
     budget && BUDGET_LABELS[budget],
     flightLimit &&
       `within ${sayCount(flightLimit.maxHours, 'hour')} of ${flightLimit.origin.name} by air`,
-    ...mood.dislikedThemeIds.map((themeId) => `not ${getTheme(themeId).label}`),
+    ...mood.dislikedThemeIds.map(
+      (themeId) => NEGATION_EFFECTS[themeId]?.label ?? `not ${getTheme(themeId).label}`,
+    ),
     ...mood.excludedAreas
       .filter(({ name }) => name !== flightLimit?.origin.name)
       .map(({ name }) => `not ${name}`),

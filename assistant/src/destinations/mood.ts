@@ -1,7 +1,7 @@
 import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
 import type { Place } from '@daymark/core/places/place';
 
-export type Weather = 'hot' | 'warm' | 'mild' | 'cool' | 'cold' | 'dry';
+export type Weather = 'hot' | 'warm' | 'mild' | 'not hot' | 'cool' | 'cold' | 'dry';
 export type Season = 'spring' | 'summer' | 'autumn' | 'winter';
 export type Budget = 'low' | 'high';
 
@@ -21,7 +21,7 @@ export type Keyword = {
 
 /** What a traveller's description asks for. */
 export type Mood = {
-  /** By theme id, with a confidence from 0 to 1. */
+  /** By theme id, with a confidence that is at least 1 if the text names the theme. */
   likedThemes: Map<string, number>;
   dislikedThemeIds: string[];
   keywords: Keyword[];

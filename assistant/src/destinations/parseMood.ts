@@ -3,14 +3,16 @@ import { stemWord } from '@daymark/atlas/search/stems';
 import type { Place } from '@daymark/core/places/place';
 import { foldText } from '@daymark/core/text';
 
+import { findHomeCity } from '../info/home';
 import type { Vocabulary } from '../understanding/model/vocabulary';
 import { repairSpelling } from '../understanding/text/spelling';
 import { isWord, type Token, tokenise } from '../understanding/text/tokens';
 import { findPhrases } from './findPhrases';
 import { buildLexicon } from './lexicon';
 import { filterMentions, type Mention } from './mentions';
-import type { Area, Mood } from './mood';
-import { readAreas } from './readAreas';
+import type { Mood } from './mood';
+import { EMOJI_WORDS } from './phraseTables';
+import { locateArea, readAreas } from './readAreas';
 import { readClimate } from './readClimate';
 import { readQuantities } from './readQuantities';
 import { readThemes } from './readThemes';
@@ -18,7 +20,7 @@ import { resolveScopes, type ScopedPhrase } from './resolveScopes';
 import { createThemeMatcher } from './themeVectors';
 
 /** Words more common than this say nothing about a destination unless the lexicon has them. */
-const MIN_RARE_WORD_RANK = 3000;
+const MIN_RARE_WORD_RANK = { withoutTheme: 4500, withTheme: 9000 };
 const MIN_RARE_WORD_LENGTH = 3;
 const MAX_RARE_WORDS = 12;
 const MAX_TOKENS = 120;
@@ -26,7 +28,7 @@ const MAX_TOKENS = 120;
 const GENERIC_WORD =
   /^(somewhere|anywhere|everywhere|someplace|vacation|holiday|getaway|destination|travell?(ing|er)|suggest(ion)?|recommend(ation)?|amazing|awesome|lovely|gorgeous|stunning|incredible|decent|proper(ly)?|obsessed|honestly|basically|literally|preferably|absolutely|definitely|whatever|hello|hey|thank|etc|mum|mom|dad|girlfriend|boyfriend|birthday|lunch|dinner|breakfast|surprise|nice|fun|stuff|ourselve|myself)$/;
 
-export type MoodContext = { currentMonth: number; homeCity?: Place };
+export type MoodContext = { currentMonth: number; homeTimeZone: string };
 
 export type MoodParser = (text: string, context: MoodContext) => Mood;
 
@@ -45,36 +47,40 @@ export function createMoodParser(atlas: Atlas, vocabulary: Vocabulary): MoodPars
     return isKnown ? [token] : repairSpelling([token], vocabulary, lexiconWords);
   }
 
-  function isRareWord({ text, meanings }: ScopedPhrase): boolean {
+  function isRareWord({ text, meanings }: ScopedPhrase, minRank: number): boolean {
     const isContentWord =
       isWord(text) && text.length >= MIN_RARE_WORD_LENGTH && !GENERIC_WORD.test(stemWord(text));
-    return meanings.length === 0 && isContentWord && vocabulary.rankOf(text) >= MIN_RARE_WORD_RANK;
-  }
-
-  /** The best-known place in an area. */
-  function locateArea(area: Area | undefined): Place | undefined {
-    return area && (profiles.find(area.contains)?.place ?? atlas.searchPlaces(area.name)[0]);
+    return meanings.length === 0 && isContentWord && vocabulary.rankOf(text) >= minRank;
   }
 
   /** A town that has no guide, as in "from Leeds". */
-  function findOriginTown(rareWords: ScopedPhrase[]): Place | undefined {
-    const townName = rareWords.find(({ scope }) => scope === 'origin')?.text;
+  function findOriginTown(phrases: ScopedPhrase[]): Place | undefined {
+    const townName = phrases.find(
+      (phrase) => phrase.scope === 'origin' && isRareWord(phrase, MIN_RARE_WORD_RANK.withoutTheme),
+    )?.text;
     if (!townName) return undefined;
     return atlas.searchPlaces(townName).find(({ name }) => foldText(name) === townName);
   }
 
-  return (text, { currentMonth, homeCity }) => {
-    const tokens = tokenise(text.normalize('NFKC').replace(/\p{Cf}/gu, ''))
-      .slice(0, MAX_TOKENS)
-      .flatMap(repairToken);
+  return (text, { currentMonth, homeTimeZone }) => {
+    const tokens = tokenise(normaliseText(text)).slice(0, MAX_TOKENS).flatMap(repairToken);
     const phrases = resolveScopes(findPhrases(tokens, lexicon));
     const mentions = listMentions(phrases, tokens);
-    const rareWords = phrases.filter(isRareWord).slice(0, MAX_RARE_WORDS);
+    const hasTheme = filterMentions(mentions, 'theme').some(({ scope }) => scope !== 'negated');
+    const minRank = MIN_RARE_WORD_RANK[hasTheme ? 'withTheme' : 'withoutTheme'];
+    const rareWords = phrases
+      .filter((phrase) => isRareWord(phrase, minRank))
+      .slice(0, MAX_RARE_WORDS);
 
     const { originArea, ...areas } = readAreas(mentions);
-    const origin = locateArea(originArea) ?? findOriginTown(rareWords) ?? homeCity;
-    const latitude = (locateArea(areas.includedAreas[0]) ?? origin)?.lat ?? 0;
     const maxHours = filterMentions(mentions, 'flight-limit').at(-1)?.maxHours;
+    const needsOrigin = maxHours !== undefined || filterMentions(mentions, 'season').length > 0;
+    const origin = needsOrigin
+      ? (locateArea(atlas, originArea) ??
+        findOriginTown(phrases) ??
+        findHomeCity(atlas, homeTimeZone))
+      : undefined;
+    const latitude = (locateArea(atlas, areas.includedAreas[0]) ?? origin)?.lat ?? 0;
     return {
       ...areas,
       ...readThemes(
@@ -87,6 +93,13 @@ export function createMoodParser(atlas: Atlas, vocabulary: Vocabulary): MoodPars
       flightLimit: origin && maxHours ? { origin, maxHours } : undefined,
     };
   };
+}
+
+function normaliseText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Extended_Pictographic}/gu, (emoji) => ` ${EMOJI_WORDS.get(emoji) ?? ''} `);
 }
 
 /** Quantities come last, so that "4 hours" overrides the flight time that "weekend" implies. */

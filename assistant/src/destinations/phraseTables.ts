@@ -33,17 +33,34 @@ export const OPERATORS = phraseTable<Operator>({
     why not, not get enough, never been, never been to, not been, not been to, never seen, not seen, never tried, never done,
     never visited, never had, not had, lots of, plenty of, good, great, has to, must`,
   ignore: `i may, we may, it may, may be, may have, fall asleep, couple of, hot chocolate, cold beer, cold drink, soak up,
-    rest of, party of, would be cool, cool stuff, cool things, flat white, warm welcome, warm people, sea level`,
+    hours away, rest of, party of, would be cool, cool stuff, cool things, flat white, warm welcome, warm people, sea level`,
 });
 
 export const WEATHER_PHRASES = phraseTable<Weather>({
   hot: 'hot, heat, scorching, boiling, baking, roasting, sweltering, heatwave, sweat, sweating, sweaty, humid, humidity, melt, melting',
   warm: `warm, warmer, warmth, but warmer, sun, sunny, sunshine, balmy, vitamin d, blue sky, shorts, t shirt, thaw, defrost,
-    winter blues, freezing here, cold here, am freezing, am cold, so cold, grey, gray, dreary, gloomy`,
+    winter blues, freezing here, cold here, am freezing, am cold, so cold, grey, gray, dreary`,
   mild: 'mild, temperate, pleasant, springlike, nice weather, good weather, decent weather',
   cool: 'cool, cooler, coolcation, chilly, crisp, jumper, sweater, burn easily',
   cold: 'cold, freezing, icy, frosty, wintry, sub zero',
   dry: 'dry, dry season',
+});
+
+export const EMOJI_WORDS = phraseTable({
+  beach: '🏖, 👙',
+  tropical: '🏝, 🌴, 🍹',
+  sun: '☀, 🌞',
+  mountains: '🏔, ⛰',
+  hiking: '🥾',
+  skiing: '⛷, 🎿, 🏂',
+  snow: '❄, ☃, ⛄',
+  surfing: '🏄',
+  diving: '🤿, 🐠',
+  safari: '🦁, 🦒, 🐘',
+  wine: '🍷',
+  beer: '🍺, 🍻',
+  food: '🍕, 🍝, 🍜, 🍣',
+  romance: '💍, 💕',
 });
 
 export const RAIN_PHRASES = 'rain, rainy, raining, rained, wet, monsoon, hurricane, typhoon, damp';
@@ -81,7 +98,8 @@ export const RELATIVE_MONTHS = phraseTable({
 
 /** By the longest flight that they imply, in hours. */
 export const FLIGHT_LIMITS = phraseTable({
-  1.5: 'by train, by rail, eurostar, no flying, without flying, not fly, no flights, no planes, driving distance, drivable',
-  3: 'weekend, nearby, near, close to, close by, not far, not too far, quick trip, hate flying',
+  1.5: `by train, by rail, eurostar, no flying, without flying, not fly, not want to fly, scared of flying, afraid of flying, fear of flying,
+    no flights, no planes, driving distance, drivable`,
+  3: 'weekend, weekend away, nearby, near, close to, close by, not far, not too far, quick trip, hate flying',
   4: 'short flight, short haul, short hop, quick flight, no long flight, no long haul, not long haul',
 });

@@ -1,3 +1,6 @@
+import type { Atlas } from '@daymark/atlas/atlas';
+import type { Place } from '@daymark/core/places/place';
+
 import { filterMentions, type Mention } from './mentions';
 import type { Area, Mood } from './mood';
 import type { Scope } from './resolveScopes';
@@ -26,6 +29,14 @@ export function readAreas(mentions: Mention[]): Areas {
   };
 }
 
+/** The best-known place in an area, with or without a guide. */
+export function locateArea(atlas: Atlas, area: Area | undefined): Place | undefined {
+  if (!area) return undefined;
+  return (
+    atlas.getGuideIndex().profiles.find(area.contains)?.place ?? atlas.searchPlaces(area.name)[0]
+  );
+}
+
 function getScope(mention: Extract<Mention, { type: 'area' }>, mentions: Mention[]): Scope {
   const { isAdjective, scope, text, previousText, nextText } = mention;
   const isOwnNationality =
@@ -34,8 +45,11 @@ function getScope(mention: Extract<Mention, { type: 'area' }>, mentions: Mention
     (isAdjective || scope === 'negated') && AFTER_OWN_NATIONALITY.test(nextText);
   if (isOwnNationality || isHomeWeather) return 'origin';
 
-  // In "no crowds in Italy" the negation is spent on the crowds.
-  const previous = mentions[mentions.indexOf(mention) - 1];
-  const isLocation = LOCATIVE_PREPOSITION.test(previousText) && previous?.type !== 'operator';
-  return isLocation && previous?.type !== 'area' ? 'affirmed' : scope;
+  const previousType = mentions[mentions.indexOf(mention) - 1]?.type;
+  if (!LOCATIVE_PREPOSITION.test(previousText)) return scope;
+  // "It's raining in Dublin" describes home.
+  const isAfterWeather = previousType === 'weather' || previousType === 'rain';
+  if (isAfterWeather && mention.area.kind === 'destination') return 'origin';
+  // In "no crowds in Italy" the negation applies to the crowds only.
+  return previousType === 'operator' || previousType === 'area' ? scope : 'affirmed';
 }

@@ -10,15 +10,19 @@ const NORTHERN_MONTHS: Record<Season, number[]> = {
 };
 
 const NEGATED_WEATHER: Record<Weather, Weather[]> = {
-  hot: ['mild'],
+  hot: ['not hot'],
   warm: ['cool'],
   mild: [],
+  'not hot': [],
   cool: ['warm'],
   cold: ['warm'],
   dry: [],
 };
 
 const SEASON_WEATHER: Partial<Record<Season, Weather>> = { summer: 'warm', winter: 'cold' };
+
+/** A month after one of these words is not when the trip is. */
+const BEFORE_OTHER_MONTH = /^(not|except|avoid|since|last)$/;
 
 type Context = {
   currentMonth: number;
@@ -32,10 +36,7 @@ export function readClimate(
 ): Pick<Mood, 'months' | 'weather'> {
   const namedMonths = [
     ...filterMentions(mentions, 'month')
-      .filter(
-        ({ scope, previousText }) =>
-          scope !== 'negated' || !/^(not|except|avoid|but|or)$/.test(previousText),
-      )
+      .filter(({ previousText }) => !BEFORE_OTHER_MONTH.test(previousText))
       .map(({ month }) => month),
     ...filterMentions(mentions, 'relative-month').map(({ offset }) =>
       addMonths(context.currentMonth, offset),
@@ -53,7 +54,7 @@ export function readClimate(
     const weather = SEASON_WEATHER[season];
     return weather && (isOutOfSeason || scope === 'negated') ? [{ weather, scope }] : [];
   });
-  const weather = [...filterMentions(mentions, 'weather'), ...seasonWeather].flatMap((mention) =>
+  const weather = [...listWeatherMentions(mentions, months), ...seasonWeather].flatMap((mention) =>
     mention.scope === 'negated' ? NEGATED_WEATHER[mention.weather] : [mention.weather],
   );
   if (filterMentions(mentions, 'rain').some(({ scope }) => scope === 'negated'))
@@ -62,8 +63,22 @@ export function readClimate(
   return { months: [...new Set(months)], weather: dropComplaints([...new Set(weather)]) };
 }
 
+/** Beside a theme and with no month, "cool" means fashionable. */
+function listWeatherMentions(
+  mentions: Mention[],
+  months: number[],
+): Extract<Mention, { type: 'weather' }>[] {
+  const isCoolFigurative = months.length === 0 && filterMentions(mentions, 'theme').length > 0;
+  return filterMentions(mentions, 'weather').filter(
+    ({ text }) => !(text === 'cool' && isCoolFigurative),
+  );
+}
+
 /** In "it's freezing, I need sun", the cold is the weather at home. */
 function dropComplaints(weather: Weather[]): Weather[] {
   const wantsWarmth = weather.includes('warm') || weather.includes('hot');
-  return weather.filter((kind) => !(wantsWarmth && kind === 'cold'));
+  const wantsRelief = weather.includes('cool') || weather.includes('not hot');
+  return weather.filter(
+    (kind) => !(wantsWarmth && kind === 'cold') && !(wantsRelief && kind === 'hot'),
+  );
 }

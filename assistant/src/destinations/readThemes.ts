@@ -4,8 +4,12 @@ import type { ScopedPhrase } from './resolveScopes';
 import { NEGATION_EFFECTS } from './themes/themes';
 import type { ThemeMatcher } from './themeVectors';
 
-/** The confidence in a theme that the text implies and does not name. */
-export const INFERRED_CONFIDENCE = 0.35;
+/** The confidence in a theme that only word vectors suggest. */
+const INFERRED_CONFIDENCE = 0.35;
+/** The confidence in a theme that follows from negating another. */
+const IMPLIED_CONFIDENCE = 0.6;
+/** Added for each further phrase that names the same theme. */
+const REPETITION_BONUS = 0.5;
 
 type Themes = Pick<Mood, 'likedThemes' | 'dislikedThemeIds' | 'keywords'>;
 
@@ -30,13 +34,16 @@ export function readThemes(
     } else if (isNegated) {
       addDislike(themes, themeId);
     } else {
-      themes.likedThemes.set(themeId, 1);
+      const earlierConfidence = themes.likedThemes.get(themeId) ?? 0;
+      themes.likedThemes.set(themeId, Math.max(1, earlierConfidence + REPETITION_BONUS));
       if (role === 'terms') themes.keywords.push({ phrase: text, themeId });
     }
   }
 
   // "Beaches but no sunbathing" is still about beaches.
-  const dislikedThemeIds = themes.dislikedThemeIds.filter((id) => themes.likedThemes.get(id) !== 1);
+  const dislikedThemeIds = themes.dislikedThemeIds.filter(
+    (id) => (themes.likedThemes.get(id) ?? 0) < 1,
+  );
   for (const themeId of dislikedThemeIds) themes.likedThemes.delete(themeId);
   return { ...themes, dislikedThemeIds: [...new Set(dislikedThemeIds)] };
 }
@@ -45,5 +52,5 @@ function addDislike({ likedThemes, dislikedThemeIds }: Themes, themeId: string):
   const effect = NEGATION_EFFECTS[themeId];
   dislikedThemeIds.push(themeId);
   if (effect?.dislikes) dislikedThemeIds.push(effect.dislikes);
-  if (effect && !likedThemes.has(effect.likes)) likedThemes.set(effect.likes, INFERRED_CONFIDENCE);
+  if (effect && !likedThemes.has(effect.likes)) likedThemes.set(effect.likes, IMPLIED_CONFIDENCE);
 }

@@ -24,6 +24,7 @@ const HIGH_RANGES_C: Record<Exclude<Weather, 'dry'>, [min: number, max: number]>
   hot: [28, 37],
   warm: [23, 33],
   mild: [17, 25],
+  'not hot': [-30, 23],
   cool: [8, 21],
   cold: [-30, 4],
 };
@@ -33,6 +34,8 @@ const RAIN_DAYS = { dry: 5, wet: 17 };
 /** How much rain matters to someone who asked only for sun or a beach. */
 const IMPLIED_RAIN_FACTOR = 0.3;
 const OUT_OF_SEASON_FACTOR = 0.15;
+const WEAKEST_THEME_SHARE = 0.2;
+const FULL_RELEVANCE_FIT = 0.3;
 
 export type ScoredGuide = {
   profile: GuideProfile;
@@ -51,32 +54,50 @@ export function scoreGuide(
   currentMonth: number,
 ): ScoredGuide {
   const hasMonths = mood.months.length > 0;
-  const totalWeight = Math.max(1, sum(likes.map(({ weight }) => weight)));
   const dislikeFit = sum(dislikes.map((dislike) => dislike.weight * dislike.getStrength(profile)));
   const budgetPenalty = mood.budget
     ? (BUDGET_PENALTIES[mood.budget][profile.costLevel - 1] ?? 0)
     : 0;
-  const baseScore =
-    WEIGHTS.popularity * profile.popularity - WEIGHTS.dislike * dislikeFit - budgetPenalty;
+  const penalty = WEIGHTS.dislike * dislikeFit + budgetPenalty;
   const seasonWeight =
     hasMonths || likes.length === 0 ? WEIGHTS.namedSeason : WEIGHTS.currentSeason;
 
   function scoreMonth(month: number): ScoredGuide {
-    const strengths = likes.map((like) => {
-      const availability = hasMonths ? getAvailability(like, profile, month) : 1;
-      return like.weight * like.getStrength(profile) * availability;
-    });
-    const interestFit = sum(strengths) / totalWeight;
+    const interestFit = getInterestFit(likes, profile, hasMonths ? month : undefined);
     const weatherMisfit = sum(
       mood.weather.map((weather) => getWeatherMisfit(weather, getClimate(profile, month))),
     );
     const seasonBonus = profile.bestMonths.includes(month) ? seasonWeight : 0;
-    const score = baseScore + interestFit + seasonBonus - WEIGHTS.weather * weatherMisfit;
+    // Fame and a good season only choose among places that have what was asked for.
+    const relevance = likes.length === 0 ? 1 : clampToUnit(interestFit / FULL_RELEVANCE_FIT);
+    const prior = relevance * (seasonBonus + WEIGHTS.popularity * profile.popularity);
+    const score = interestFit + prior - penalty - WEIGHTS.weather * weatherMisfit;
     return { profile, score, interestFit, month };
   }
 
   const months = hasMonths ? mood.months : [addMonths(currentMonth, 1)];
   return months.map(scoreMonth).reduce((best, next) => (next.score > best.score ? next : best));
+}
+
+/** The weighted mean strength, lowered for a place that lacks one of the main themes. */
+function getInterestFit(
+  likes: Interest[],
+  profile: GuideProfile,
+  month: number | undefined,
+): number {
+  const matches = likes.map((like) => {
+    const availability = month === undefined ? 1 : getAvailability(like, profile, month);
+    return {
+      kind: like.kind,
+      weight: like.weight,
+      strength: like.getStrength(profile) * availability,
+    };
+  });
+  const totalWeight = Math.max(1, sum(matches.map(({ weight }) => weight)));
+  const meanStrength = sum(matches.map(({ weight, strength }) => weight * strength)) / totalWeight;
+  const mainThemes = matches.filter(({ kind, weight }) => kind === 'theme' && weight >= 1);
+  const minStrength = Math.min(meanStrength, ...mainThemes.map(({ strength }) => strength));
+  return meanStrength - WEAKEST_THEME_SHARE * (meanStrength - minStrength);
 }
 
 export function getClimate({ place, climate }: GuideProfile, month: number): MonthClimate {

@@ -1,15 +1,16 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
+import type { Place } from '@daymark/core/places/place';
 import type { SuggestionResult } from '@daymark/core/places/suggestion';
 import { DateTime } from 'luxon';
 
-import { findHomeCity } from '../info/home';
 import type { Traveller } from '../situation';
 import type { Vocabulary } from '../understanding/model/vocabulary';
 import { type Interest, listInterests } from './interests';
 import { listCriteria } from './listCriteria';
 import type { Mood } from './mood';
 import { createMoodParser } from './parseMood';
+import { locateArea } from './readAreas';
 import { getClimate, getWeatherMisfit, type ScoredGuide, scoreGuide } from './scoreGuide';
 import {
   filterByLocation,
@@ -32,6 +33,8 @@ const CAVEATS = {
   poorFit: 'Nowhere that I know fits all of that. These come closest.',
 };
 
+type Selection = { guides: ScoredGuide[]; caveat: string | null };
+
 export type SuggestionRequest = Pick<Traveller, 'homeTimeZone' | 'units'> & {
   text: string;
   now: Date;
@@ -47,45 +50,65 @@ export function createDestinationSuggester(
 ): SuggestDestinations {
   const index = atlas.getGuideIndex();
   const parseMood = createMoodParser(atlas, vocabulary);
-  const isSafe = ({ place }: Pick<GuideProfile, 'place'>): boolean =>
-    (atlas.findCountry(place.country)?.facts?.advisory.score ?? 0) < MIN_UNSAFE_ADVISORY;
-  const safeProfiles = index.profiles.filter(isSafe);
+  const safeProfiles = index.profiles.filter(({ place }) => isSafe(atlas, place));
 
   return ({ text, now, homeTimeZone, units, excludedPlaceIds = [] }) => {
     const currentMonth = DateTime.fromJSDate(now, { zone: homeTimeZone }).month;
-    const mood = parseMood(text, { currentMonth, homeCity: findHomeCity(atlas, homeTimeZone) });
+    const mood = parseMood(text, { currentMonth, homeTimeZone });
     const interests = listInterests(index, mood);
-    const candidates = safeProfiles
-      .filter(
-        (profile) => !excludedPlaceIds.includes(profile.place.id) && !isExcluded(profile, mood),
-      )
+    const criteria = listCriteria(mood, interests.likes);
+    const scoredGuides = safeProfiles
+      .filter(({ place }) => !excludedPlaceIds.includes(place.id))
       .map((profile) => scoreGuide(profile, mood, interests, currentMonth));
 
-    const located = new Set(filterByLocation(index.profiles, mood));
-    const selected = selectVariedGuides(candidates.filter(({ profile }) => located.has(profile)));
-    const criteria = listCriteria(mood, interests.likes);
-    let caveat: string | null = null;
-
-    if (selected.length < MIN_SUGGESTIONS) {
-      const [area] = mood.includedAreas;
-      const centre =
-        [...located][0]?.place ??
-        (area ? atlas.searchPlaces(area.name)[0] : mood.flightLimit?.origin);
-      const others = candidates.filter(({ profile }) => !located.has(profile));
-      selected.push(...selectFallbackGuides(others, centre, MIN_SUGGESTIONS - selected.length));
-      caveat = centre && !isSafe({ place: centre }) ? CAVEATS.advisory : CAVEATS.fewGuides;
-    } else if (criteria.length === 0) {
-      caveat = CAVEATS.notUnderstood;
-    } else if (!selected.some((guide) => isGoodFit(guide, mood, interests.likes))) {
-      caveat = CAVEATS.poorFit;
-    }
-
-    const suggestions = selected.map((guide) => ({
+    const { guides, caveat } = selectGuides(atlas, scoredGuides, mood, interests.likes);
+    const suggestions = guides.map((guide) => ({
       ...guide.profile.place,
       reason: writeReason(guide, { mood, likes: interests.likes, units }),
     }));
-    return { suggestions, criteria, caveat };
+    return {
+      suggestions,
+      criteria,
+      caveat: criteria.length === 0 ? CAVEATS.notUnderstood : caveat,
+    };
   };
+}
+
+/** Relaxes the mood's locations if they leave too few guides, and says so in the caveat. */
+function selectGuides(
+  atlas: Atlas,
+  scoredGuides: ScoredGuide[],
+  mood: Mood,
+  likes: Interest[],
+): Selection {
+  const candidates = scoredGuides.filter(({ profile }) => !isExcluded(profile, mood));
+  if (candidates.length < MIN_SUGGESTIONS)
+    return { guides: selectVariedGuides(scoredGuides), caveat: CAVEATS.poorFit };
+
+  const inLocation = filterByLocation(atlas.getGuideIndex().profiles, mood);
+  const guides = selectVariedGuides(
+    candidates.filter(({ profile }) => inLocation.includes(profile)),
+  );
+  if (guides.length >= MIN_SUGGESTIONS) {
+    const hasGoodFit = guides.some((guide) => isGoodFit(guide, mood, likes));
+    return { guides, caveat: hasGoodFit ? null : CAVEATS.poorFit };
+  }
+
+  const centre = locateArea(atlas, mood.includedAreas[0]) ?? mood.flightLimit?.origin;
+  const others = candidates.filter((guide) => !guides.includes(guide));
+  return {
+    guides: [...guides, ...selectFallbackGuides(others, centre, MIN_SUGGESTIONS - guides.length)],
+    caveat: centre && !isSafe(atlas, centre) ? CAVEATS.advisory : getFewGuidesCaveat(mood),
+  };
+}
+
+/** Someone who asks "Lisbon or Porto?" needs no apology for a third idea. */
+function getFewGuidesCaveat({ includedAreas }: Mood): string | null {
+  return includedAreas.some(({ kind }) => kind === 'destination') ? null : CAVEATS.fewGuides;
+}
+
+function isSafe(atlas: Atlas, { country }: Place): boolean {
+  return (atlas.findCountry(country)?.facts?.advisory.score ?? 0) < MIN_UNSAFE_ADVISORY;
 }
 
 function isExcluded(profile: GuideProfile, { excludedAreas, exampleAreas }: Mood): boolean {

@@ -8,6 +8,7 @@ import type { Interest } from './interests';
 import type { Mood } from './mood';
 import { getAvailability, getClimate, type ScoredGuide } from './scoreGuide';
 
+const MAX_LABELS = 3;
 const MAX_QUOTES = 2;
 const MIN_QUOTED_STRENGTH = 0.2;
 const MIN_AVAILABILITY = 0.4;
@@ -34,21 +35,23 @@ export function writeReason(
     .filter((like) => like.getStrength(profile) >= MIN_QUOTED_STRENGTH)
     .filter((like) => !hasMonths || getAvailability(like, profile, month) >= MIN_AVAILABILITY);
 
+  const reputedLabels = matches
+    .filter((like) => like.kind === 'theme' && like.getStrength(profile) >= MIN_REPUTED_STRENGTH)
+    .slice(0, MAX_LABELS)
+    .map(({ label }) => label);
+
   const quoted: Passage[] = [];
-  const reputedLabels: string[] = [];
   for (const like of matches) {
     const evidence = like
       .listEvidence(profile)
       .filter(({ closedMonths }) => !hasMonths || !closedMonths.includes(month));
-    if (evidence.some((passage) => quoted.includes(passage))) continue;
-    if (evidence[0] && quoted.length < MAX_QUOTES) quoted.push(evidence[0]);
-    else if (like.kind === 'theme' && like.getStrength(profile) >= MIN_REPUTED_STRENGTH)
-      reputedLabels.push(like.label);
+    const isCovered = evidence.some((passage) => quoted.includes(passage));
+    if (evidence[0] && !isCovered && quoted.length < MAX_QUOTES) quoted.push(evidence[0]);
   }
 
   return sentences(
+    reputedLabels.length > 0 && `Good for ${sayList(reputedLabels)}`,
     ...(quoted.length > 0 ? quoted.map(({ quote }) => quote) : [profile.tagline]),
-    reputedLabels.length > 0 && `Good for ${sayList(reputedLabels.slice(0, MAX_QUOTES))}`,
     (hasMonths || mood.weather.length > 0) && describeClimate(profile, month, { mood, units }),
     mood.budget === 'low' && COST_DESCRIPTIONS[profile.costLevel - 1],
   );

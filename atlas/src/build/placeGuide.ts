@@ -1,4 +1,5 @@
 import { distanceKm } from '@daymark/core/geo/point';
+import type { Place } from '@daymark/core/places/place';
 
 import type { Guide } from '../guides/guide';
 import { DataFileError } from '../dataFileError';
@@ -22,10 +23,23 @@ export function placeGuide(written: Guide, entries: Entry[], grid: Grid): Guide 
   const place = { ...written.place, regionName: entry.locale.regionName };
   for (const twin of [entry, ...twins]) twin.guide = place;
   entry.name = place.name;
-  entry.mainKeys.push(...[place.name, ...written.aliases].flatMap(keysOfName));
+  entry.mainKeys.push(...keysOfName(place.name));
+  const reservedKeys = listDistantPlaceKeys(place, grid);
+  for (const key of written.aliases.flatMap(keysOfName)) {
+    const keys = reservedKeys.includes(key) ? entry.otherKeys : entry.mainKeys;
+    keys.push(key);
+  }
   entry.prominence =
     Math.max(entry.prominence, PROMINENCE.famous) + GUIDE_POINTS[place.guide ?? 'short'];
   return { ...written, place };
+}
+
+/** The names of well-known places some way off. Cusco's alias "Machu Picchu" must not outrank the site. */
+function listDistantPlaceKeys(place: Place, grid: Grid): string[] {
+  return grid(place, TWIN_KM.landmark)
+    .filter(({ listing, guide }) => listing !== undefined && guide !== place)
+    .filter((entry) => distanceKm(entry, place) > TWIN_KM.town)
+    .flatMap(({ mainKeys }) => mainKeys);
 }
 
 function findTwins({ place, aliases }: Guide, grid: Grid): Entry[] {

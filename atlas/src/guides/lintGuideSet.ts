@@ -5,8 +5,8 @@ import { groupBy } from '../build/groupBy';
 import { type Guide, venuesOf } from './guide';
 
 const MIN_GUIDE_SEPARATION_KM = 3;
-/** Two neighbouring guides may describe the same sight or dish in the same words. */
-const MAX_GUIDES_PER_SENTENCE = 2;
+/** A place and two guides that have it as a day trip may describe a sight in the same words. */
+const MAX_GUIDES_PER_SENTENCE = 3;
 
 /** The faults that only a comparison of guides shows: a place with two guides, and filler sentences. */
 export function lintGuideSet(guides: Guide[]): string[] {

@@ -25,7 +25,10 @@ export function listSearchResults(atlas: Searchable, text: string): SearchResult
   const reading = { isSpare: isFiller, leastMentionScore: PROMINENCE.notable };
   const results = selectResults(atlas.table, matchText(atlas, text, reading));
   const hasNotableResult = results.some(({ score }) => score >= PROMINENCE.notable);
-  return hasNotableResult ? results.filter((result) => !isObscureAlias(result, text)) : results;
+  if (!hasNotableResult) return results;
+  return results.filter(
+    (result) => !isObscureAlias(result, text) && !isNumberedDistrict(result, text),
+  );
 }
 
 /** The towns in which a stop may be. A stop's name is likely to hold a town's, however small. */
@@ -49,10 +52,15 @@ function selectResults(table: PlaceTable, matches: Match[]): SearchResult[] {
 }
 
 /** True of a minor place that matched by a name that the list does not show, as Tamási does "pari". */
-function isObscureAlias({ place, isAreaMatch, score }: SearchResult, text: string): boolean {
-  if (isAreaMatch || score >= PROMINENCE.town) return false;
+function isObscureAlias({ place, score }: SearchResult, text: string): boolean {
+  if (score >= PROMINENCE.town) return false;
   const name = wordsOf(place.name).join('');
   return !wordsOf(text).some((word) => name.includes(word));
+}
+
+/** True of "Lyon 03", unless the text has a number too. */
+function isNumberedDistrict({ place }: SearchResult, text: string): boolean {
+  return / \d/.test(place.name) && !/\d/.test(text);
 }
 
 /** True of one place matched twice, and of an island and its chief town of the same name. */

@@ -1,3 +1,4 @@
+import type { Stop } from '@daymark/core/places/route';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { Text } from '@/components/text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { DateRange } from '@/lib/calendar';
 import { describeWhere } from '@/lib/format';
-import type { Stop } from '@daymark/core/places/route';
 import { builderWords } from '@/words/builder';
 import { dotted, spoken } from '@/words/grammar';
 import { measureWords } from '@/words/measures';

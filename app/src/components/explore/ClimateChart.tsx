@@ -12,6 +12,7 @@ import { destinationWords } from '@/words/explore';
 
 const PLOT_HEIGHT = 84;
 const LABEL_HEIGHT = 18;
+const RAIN_HEIGHT_PER_DAY = 1.5;
 
 /** Twelve columns have no room to grow; each is read out in full instead. */
 const FIGURE = { variant: 'small', maxFontSizeMultiplier: 1.1 } as const;
@@ -71,6 +72,10 @@ export function ClimateChart({ climate, bestMonths }: Props): ReactNode {
                   {monthName(month, 'narrow')}
                 </Text>
               </View>
+              <View
+                className="w-2.5 rounded-b-sm bg-travel/50"
+                style={{ height: rainDays * RAIN_HEIGHT_PER_DAY }}
+              />
               <Text {...FIGURE} tone="travel">
                 {Math.round(rainDays)}
               </Text>

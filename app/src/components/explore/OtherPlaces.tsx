@@ -3,10 +3,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PlaceRow } from '@/components/builder/PlaceRow';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { EmptyState } from '@/components/views/EmptyState';
-import { PlaceRow } from '@/components/builder/PlaceRow';
 import { RowGroup } from '@/components/views/RowGroup';
 import { Skeleton } from '@/components/views/Skeleton';
 import { exploreWords, helpMeChooseWords } from '@/words/explore';

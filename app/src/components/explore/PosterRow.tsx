@@ -7,6 +7,7 @@ import { SectionHeading } from '@/components/text/SectionHeading';
 import { Poster } from '@/components/views/Poster';
 import { useFormat } from '@/hooks/useFormat';
 import type { ExploreRow } from '@/lib/exploreRows';
+import { exploreWords } from '@/words/explore';
 import { dotted, spoken } from '@/words/grammar';
 
 type Props = { row: ExploreRow; onOpen: (destination: Destination) => void };
@@ -23,7 +24,7 @@ export const PosterRow = memo(function PosterRow({
       <View className="flex-row gap-3">
         {destinations.map((destination) => {
           const { id, name, countryName, tagline, climate } = destination;
-          const weather = climate[month - 1];
+          const highC = climate[month - 1]?.highC ?? 0;
           return (
             <Tappable
               key={id}
@@ -35,8 +36,7 @@ export const PosterRow = memo(function PosterRow({
                 place={destination}
                 title={name}
                 subtitle={dotted(
-                  countryName,
-                  weather && format.temperature(weather.highC),
+                  exploreWords.countryAndHigh(countryName, format.temperature(highC)),
                   destinations.length === 1 && tagline,
                 )}
                 className="min-h-[220px] grow sm:min-h-[290px]"

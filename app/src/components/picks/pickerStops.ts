@@ -1,8 +1,8 @@
 import type { Place } from '@daymark/core/places/place';
+import type { Stop } from '@daymark/core/places/route';
 import { addDays, type CalendarDate, listDates } from '@daymark/core/time/dates';
 
 import { addMonths, type MonthKey } from '@/lib/calendar';
-import type { Stop } from '@daymark/core/places/route';
 import { getStopDateRange, sumNights } from '@/lib/stops';
 
 export type PickerStop = {

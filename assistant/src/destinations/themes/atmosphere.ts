@@ -4,14 +4,14 @@ import type { Theme } from './theme';
 export const ATMOSPHERE_THEMES: Record<string, Theme> = {
   bigCities: {
     label: 'big-city energy',
-    terms: 'skyscraper, skyline, neon, rooftop bar',
+    terms: 'skyscraper, skyline, neon',
     cues: `big city, huge city, megacity, metropolis, urban, buzz, buzzing, bustle, bustling, hustle, energy,
       never sleeps, bright lights, futuristic, future, cyberpunk, blade runner, high tech, modern, cosmopolitan,
       fast paced, traffic, noise, noisy, hectic, concrete`,
   },
   cityBreaks: {
     label: 'a city break',
-    cues: 'city, city break, weekend, walkable, wander, wandering, stroll, strolling, on foot, public transport',
+    cues: 'city, city break, weekend, weekend away, walkable, wander, wandering, stroll, strolling, on foot, public transport',
     weight: 0.6,
   },
   alternative: {

@@ -90,7 +90,7 @@ export const CULTURE_THEMES: Record<string, Theme> = {
       dim sum, paella, pho, pastry, croissant, olive oil`,
     cues: `food, foodie, eat, eating, cuisine, culinary, gastronomy, restaurant, cooking, cook, chef, delicious,
       hungry, feast, meal, bakery, bbq, stuff my face, carbs, stomach, belly`,
-    facets: ['tag:food', 'dish'],
+    facets: ['dish', 'tag:food'],
   },
   streetFood: {
     label: 'street food',
@@ -101,7 +101,7 @@ export const CULTURE_THEMES: Record<string, Theme> = {
   fineDining: {
     label: 'fine dining',
     cues: 'fine dining, michelin, michelin star, tasting menu, gourmet',
-    facets: ['tag:food', 'dish'],
+    facets: ['dish', 'tag:food'],
     weight: 1.5,
   },
   seafood: {
@@ -138,7 +138,7 @@ export const CULTURE_THEMES: Record<string, Theme> = {
   },
   nightlife: {
     label: 'nightlife',
-    terms: 'nightlife, nightclub, techno, bar',
+    terms: 'nightlife, nightclub, techno, bar, rooftop bar',
     cues: `party, partying, club, clubbing, rave, dj, dance all night, dancing till, dance until, night out, nights out,
       night life, drunk, booze, boozy, drinking, hangover, until dawn, until sunrise, wild night, hedonism, messy`,
     facets: ['category:nightlife'],
@@ -183,7 +183,7 @@ export const CULTURE_THEMES: Record<string, Theme> = {
   literature: {
     label: 'books and writers',
     terms: 'library, bookshop, writer, harry potter, jane austen',
-    cues: 'literary, literature, bookstore, bookworm, bookish, poet, poetry, author, dark academia, hogwarts',
+    cues: 'literary, literature, novel, bookstore, bookworm, bookish, poet, poetry, author, dark academia, hogwarts',
   },
   popCulture: {
     label: 'pop culture',

@@ -168,7 +168,7 @@ export const OUTDOOR_THEMES: Record<string, Theme> = {
   whales: { label: 'whale watching', terms: 'whale, dolphin, orca, humpback', weight: 2 },
   nature: {
     label: 'nature',
-    terms: 'national park, forest',
+    terms: 'national park, forest, lord of the rings, hobbit',
     cues: `nature, natural, outdoors, outdoor, outdoorsy, scenery, scenic, landscape, tree, woods, green,
       greenery, fresh air, clean air, breathe, camping, tent, awe, breathtaking, epic, feel small, wild`,
     facets: ['category:nature'],
@@ -187,14 +187,14 @@ export const OUTDOOR_THEMES: Record<string, Theme> = {
   },
   countryside: {
     label: 'countryside',
-    terms: 'countryside, rice terrace, rice field, paddy, lavender, olive grove',
+    terms: 'countryside, rice terrace, rice field, paddy, tea, lavender, olive grove',
     cues: 'rural, village, small town, rolling hills, farm, farmhouse, cottage, sheep, meadow, rustic, cottagecore, hill town',
     conflicts: ['bigCities'],
   },
   windswept: {
     label: 'wild coasts and moors',
     terms: 'moor, sea cliff',
-    cues: 'windswept, moody, misty, mist, fog, foggy, rugged, brooding, stormy, storm, bleak, dramatic, melancholy, drizzle',
+    cues: 'windswept, moody, gloomy, misty, mist, fog, foggy, rugged, brooding, stormy, storm, bleak, dramatic, melancholy, drizzle',
     facets: ['category:nature'],
   },
   adrenaline: {

@@ -8,9 +8,11 @@ export const THEMES: ReadonlyMap<string, Theme> = new Map(
   Object.entries({ ...OUTDOOR_THEMES, ...CULTURE_THEMES, ...ATMOSPHERE_THEMES }),
 );
 
+type NegationEffect = { label: string; likes: string; dislikes?: string };
+
 /** What negating a theme means, beyond avoiding it: "no crowds" asks for hidden gems. */
-export const NEGATION_EFFECTS: Partial<Record<string, { likes: string; dislikes?: string }>> = {
-  crowds: { likes: 'hiddenGems' },
-  cityBreaks: { likes: 'nature', dislikes: 'bigCities' },
-  bigCities: { likes: 'relaxation' },
+export const NEGATION_EFFECTS: Partial<Record<string, NegationEffect>> = {
+  crowds: { label: 'fewer crowds', likes: 'hiddenGems' },
+  cityBreaks: { label: 'no big cities', likes: 'nature', dislikes: 'bigCities' },
+  bigCities: { label: 'no big cities', likes: 'relaxation' },
 };

@@ -1,0 +1,185 @@
+import { fileURLToPath } from 'node:url';
+
+import { distanceKm } from '@daymark/core/geo/point';
+import { suggestionResultSchema } from '@daymark/core/places/suggestion';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { createDestinationSuggester, type SuggestionRequest } from '../src/destinations/suggester';
+import { NEGATION_EFFECTS, THEMES } from '../src/destinations/themes/themes';
+import { chooseDestination } from '../src/tools/answers/chooseDestination';
+import { loadModel } from '../src/understanding/model/model';
+import { atlas, paris } from './answers/situations';
+
+const { vocabulary } = loadModel(fileURLToPath(new URL('../../dist/assistant', import.meta.url)));
+const suggestDestinations = createDestinationSuggester(atlas, vocabulary);
+
+const DEFAULTS = {
+  now: new Date('2027-01-07T10:00Z'),
+  homeTimeZone: 'UTC',
+  units: 'metric',
+} as const;
+
+function getResult(text: string, overrides: Partial<SuggestionRequest> = {}) {
+  return suggestDestinations({ ...DEFAULTS, text, ...overrides });
+}
+
+function listSuggestedIds(text: string) {
+  return getResult(text).suggestions.map(({ id }) => id);
+}
+
+describe('the criteria read from a mood', () => {
+  it.each([
+    ['cheap beches in may', ['Beaches', 'May', 'Low prices']],
+    ['we may want wine', ['Wine']],
+    ['somewhere nice and warm', ['Warm']],
+    ['anywhere but Spain, Portugal or Greece', ['Not Spain', 'Not Portugal', 'Not Greece']],
+    ['no beaches, museums', ['Art and museums', 'Not beaches']],
+    ['museums bore me', ['Not art and museums']],
+    ['Bali is overrated', ['Not Bali']],
+    ["I've never been to Africa", ['Africa']],
+    ["we've been to Rome", ['Not Rome']],
+    ['no crowds in Italy', ['Fewer crowds', 'Italy']],
+    ['not too hot', ['Not hot']],
+    ['nothing expensive', ['Low prices']],
+    ['£40 a day', ['Low prices']],
+    ['with a five year old', ['Children']],
+    ["it's freezing, I need sun", ['Warm']],
+    ['summer in Australia', ['Australia', 'December, January or February']],
+    ["I'm Australian and want to escape our winter", ['Warm', 'June, July or August']],
+    ['next month', ['February']],
+    ['3 hours from Leeds', ['Within 3 hours of Leeds by air']],
+    ['somewhere like Lisbon', ['Like Lisbon']],
+    ["I'd like Peru", ['Peru']],
+    ['🏖️', ['Beaches']],
+  ])('%j gives %j', (text, expectedCriteria) => {
+    expect(getResult(text).criteria).toEqual(expectedCriteria);
+  });
+
+  it("reads a season in the traveller's own hemisphere", () => {
+    const { criteria } = getResult('in summer', { homeTimeZone: 'Australia/Sydney' });
+    expect(criteria).toEqual(['December, January or February']);
+  });
+
+  it('infers a theme from a word that is not in the lexicon', () => {
+    expect(getResult('chardonnay').criteria).toContain('Wine');
+  });
+
+  it.each([
+    'I DON’T WANT BEACHES, JUST CAFÉS',
+    " i don't want\u00a0beaches,\r\njust cafe\u0301s ",
+    "\ufeffI don't want bea\u200bches， just ｃａｆｅｓ",
+  ])('ignores the typography of %j', (text) => {
+    expect(getResult(text)).toEqual(getResult("I don't want beaches, just cafes"));
+  });
+});
+
+describe('suggestions', () => {
+  it('have the weather asked for in the month asked for', () => {
+    for (const id of listSuggestedIds('somewhere hot in January'))
+      expect(atlas.findGuide(id)!.climate[0]!.highC).toBeGreaterThanOrEqual(27);
+  });
+
+  it('follow a season into the southern hemisphere', () => {
+    expect(getResult('skiing in August').suggestions[0]!.lat).toBeLessThan(0);
+  });
+
+  it('stay in the country asked for', () => {
+    const countries = getResult('a Greek island').suggestions.map(({ country }) => country);
+    expect(new Set(countries)).toEqual(new Set(['GR']));
+  });
+
+  it('leave out a place that is ruled out', () => {
+    expect(listSuggestedIds('romantic')).toContain('paris');
+    expect(listSuggestedIds('romantic, but not Paris')).not.toContain('paris');
+  });
+
+  it('stay within a flight limit', () => {
+    for (const place of getResult('beaches, 3 hours from London').suggestions)
+      expect(distanceKm(place, atlas.findPlace('london')!)).toBeLessThanOrEqual(2000);
+  });
+
+  it('have low prices for a low budget', () => {
+    for (const { reason } of getResult('great food on a shoestring').suggestions)
+      expect(reason).toMatch(/Prices are (very )?low/);
+  });
+
+  it('come from several countries', () => {
+    const countries = getResult('art museums').suggestions.map(({ country }) => country);
+    expect(new Set(countries).size).toBeGreaterThanOrEqual(3);
+  });
+
+  it('quote the guide on the thing asked for', () => {
+    expect(getResult('penguins').suggestions[0]!.reason).toMatch(/penguin/i);
+  });
+
+  it('number 3 to 6 distinct places for any text', () => {
+    const word = fc.oneof(
+      fc.string({ unit: 'grapheme' }),
+      fc.constantFrom('not', 'from', 'like', 'Asia', 'Peru', 'Rome', 'ski', 'May', '1 hour', ','),
+    );
+    const property = fc.property(fc.array(word, { maxLength: 8 }), (words) => {
+      const { suggestions } = suggestionResultSchema.parse(getResult(words.join(' ')));
+      expect(new Set(suggestions.map(({ id }) => id)).size).toBe(suggestions.length);
+      expect([3, 4, 5, 6]).toContain(suggestions.length);
+    });
+    fc.assert(property, { seed: 1, numRuns: 100 });
+  });
+
+  it('are still given when the whole world is ruled out', () => {
+    const { suggestions, caveat } = getResult('not the northern hemisphere or southern hemisphere');
+    expect(suggestions.length).toBeGreaterThanOrEqual(3);
+    expect(caveat).toMatch(/^Nowhere/);
+  });
+});
+
+describe('the caveat', () => {
+  it.each([
+    ['asdf qwerty', /couldn't tell/],
+    ['northern lights in June', /^Nowhere/],
+    ['Liechtenstein', /few guides/],
+  ])('for %j matches %s', (text, expectedCaveat) => {
+    expect(getResult(text).caveat).toMatch(expectedCaveat);
+  });
+
+  it('is absent when the suggestions fit', () => {
+    expect(getResult('wine in France').caveat).toBeNull();
+  });
+
+  it('explains why a country with an advisory of 3 is left out', () => {
+    const italy = structuredClone(atlas.findCountry('IT')!);
+    italy.facts!.advisory.score = 3;
+    const findCountry = (code: string) => (code === 'IT' ? italy : atlas.findCountry(code));
+    const suggest = createDestinationSuggester({ ...atlas, findCountry }, vocabulary);
+
+    const { suggestions, caveat } = suggest({ ...DEFAULTS, text: 'art in Italy' });
+
+    expect(suggestions.map(({ country }) => country)).not.toContain('IT');
+    expect(caveat).toMatch(/advise against/);
+  });
+});
+
+describe('the themes', () => {
+  it('are those that reputations.yaml lists', () => {
+    const { profiles } = atlas.getGuideIndex();
+    const listedIds = profiles.flatMap(({ reputations }) => [...reputations.keys()]);
+    expect(new Set(listedIds)).toEqual(new Set(THEMES.keys()));
+  });
+
+  it('refer only to themes that exist', () => {
+    const referencedIds = [
+      ...[...THEMES.values()].flatMap(({ conflicts = [] }) => conflicts),
+      ...Object.values(NEGATION_EFFECTS).flatMap((effect) => [effect?.likes, effect?.dislikes]),
+    ];
+    expect(referencedIds.filter((id) => id && !THEMES.has(id))).toEqual([]);
+  });
+});
+
+describe('chooseDestination', () => {
+  it("suggests places other than the trip's own", () => {
+    const call = { tool: 'chooseDestination', mood: 'art in France' } as const;
+    const { text } = chooseDestination(paris, call, suggestDestinations);
+    expect(text).toMatch(/^• .+, France\./m);
+    expect(text).not.toMatch(/^• Paris/m);
+  });
+});
