@@ -9,10 +9,13 @@ export type ReadPoster = (place: PosterPlace | undefined) => Promise<Buffer>;
 
 export function createPosterReader(posterDirectory: string): ReadPoster {
   const fileNames = new Set(readdirSync(posterDirectory));
-  return (place) => {
+  const cache = new Map<string, Buffer>();
+  return async (place) => {
     const name =
       place && fileNames.has(`${place.id}.svg`) ? place.id : getFallbackPosterName(place);
-    return readFile(join(posterDirectory, `${name}.svg`));
+    const poster = cache.get(name) ?? (await readFile(join(posterDirectory, `${name}.svg`)));
+    cache.set(name, poster);
+    return poster;
   };
 }
 
