@@ -2,8 +2,8 @@ import type { Atlas } from '@daymark/atlas/atlas';
 import type { Reply } from '@daymark/core/chat/message';
 
 import { createDestinationSuggester, type SuggestDestinations } from './destinations/suggester';
-import type { Decision } from './dialogue/decide';
 import { passportTold } from './dialogue/calls/factCalls';
+import type { Decision } from './dialogue/decide';
 import { callsOf, interpret } from './dialogue/interpret';
 import type { DialogueMemory } from './dialogue/memory';
 import { rememberQuestion, rememberReply, rememberTalk } from './dialogue/remember';

@@ -50,7 +50,10 @@ export function decide({ guesses, ...said }: Reading, scene: Scene): Decision {
   let total = 1;
   for (const { intent, chance } of tried) {
     const resolved = resolve({ ...said, intent }, scene);
-    const lacksSubject = resolved.question?.wants === 'thing' && !resolved.question.about;
+    const lacksSubject =
+      resolved.question?.wants === 'thing' &&
+      !resolved.question.about &&
+      !(resolved.question.options?.length && mentionsOf(said, 'day').length > 0);
     const isPoorFit = lacksSubject || addsDespiteNamedItem(resolved);
     const decision = { ...resolved, confidence: isPoorFit ? chance * POOR_FIT_WEIGHT : chance };
     total -= chance - decision.confidence;

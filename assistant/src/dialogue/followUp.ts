@@ -101,7 +101,11 @@ function intentOf({ guesses }: Reading): Intent {
 function isAmendment(reading: Reading, last: Request): boolean {
   const intent = intentOf(reading);
   const families = new Set(reading.mentions.map(familyOf));
-  if (!isEdit(last.intent) && last.intent !== 'booking' && hasEditVerb(reading.gist.split(' ')))
+  if (
+    !isEdit(last.intent) &&
+    last.intent !== 'booking' &&
+    (intent === 'day-trip' || hasEditVerb(reading.gist.split(' ')))
+  )
     return false;
   if (
     ['when', 'how-long', 'why'].includes(last.intent) &&

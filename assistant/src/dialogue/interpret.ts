@@ -119,22 +119,30 @@ function standingAlone(reading: Reading, scene: Scene): Reading {
     if (
       isOfFocus &&
       (mentionsOf(reading, 'time', 'number').length > 0 ||
-        says(reading, [
-          'instead',
-          'make it',
-          'make that',
-          'better',
-          'no',
-          'not',
-          'rather',
-          'try',
-          'should',
-          'please',
-        ]))
+        (mentionsOf(reading, 'day', 'part').length > 0 &&
+          says(reading, [
+            'instead',
+            'make it',
+            'make that',
+            'better',
+            'no',
+            'not',
+            'rather',
+            'try',
+            'should',
+            'please',
+          ])))
+    )
+      return 'move';
+    if (
+      mentionsOf(reading, 'item').length === 1 &&
+      mentionsOf(reading, 'day').length > 0 &&
+      !reading.gist.endsWith('?')
     )
       return 'move';
     if (mentionsOf(reading, 'item', 'venue', 'outing', 'area', 'choice').length > 0) return 'what';
-    if (mentionsOf(reading, 'food', 'diet').length > 0) return 'find-food';
+    if (mentionsOf(reading, 'food', 'diet').length > 0 || says(reading, ['@nationality near']))
+      return 'find-food';
     if (mentionsOf(reading, 'kind').length > 0) return 'find-sights';
     return mentionsOf(reading, 'day').length > 0 ? 'schedule' : undefined;
   };

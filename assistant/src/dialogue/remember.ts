@@ -74,8 +74,14 @@ export function rememberQuestion(
 ): DialogueMemory {
   const options = (question.options ?? []).flatMap(({ anchor }) => anchor ?? []);
   const mention = waiting.request.mentions.findIndex((each) => each === question.about);
+  const named = mentionsOf(waiting.request, 'item', 'venue').flatMap(({ anchors }) =>
+    anchors.length === 1 ? anchors : [],
+  );
   return {
     ...memory,
+    ...(question.wants === 'consent' &&
+      named.length === 1 &&
+      memory.focus.length === 0 && { focus: named }),
     requests: bounded(decisions.map(({ request }) => request)),
     asked: {
       wants: question.wants,

@@ -48,6 +48,8 @@ describe('one message', () => {
   it.each([
     ['dinner on tuesday at half past eight', '20:30'],
     ['day 2 dinner 20h15', '20:15'],
+    ['move dinner on 11.05. to 20:10', '20:10'],
+    ['dinner Mon-Fri at 8:20p', '20:20'],
     ['make dinner on the 11th 9pm, no wait, 8:45', '20:45'],
   ])('reads the day and time of "%s"', async (text, expectedTime) => {
     expect(findMeal(await sendAndApply(text), 1, 'dinner').startTime).toBe(expectedTime);
@@ -84,6 +86,11 @@ describe('a conversation', () => {
   it('corrects the day of a pending proposal', async () => {
     const result = await sendAndApply(`add ${newSight.name} on Tuesday`, 'no, Thursday');
     expect(listSights(result, 3).map(({ sightId }) => sightId)).toContain(newSight.id);
+  });
+
+  it('shifts the time of a pending proposal', async () => {
+    const result = await sendAndApply('dinner on Tuesday at 8:15pm', 'half an hour later');
+    expect(findMeal(result, 1, 'dinner').startTime).toBe('20:45');
   });
 
   it('asks for a missing day with a button for each', async () => {

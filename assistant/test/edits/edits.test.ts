@@ -7,7 +7,7 @@ import { describe, expect, it } from 'vitest';
 import type { Situation } from '../../src/situation';
 import type { EditCall, Reshaping } from '../../src/tools/edits/editCall';
 import { runEdits } from '../../src/tools/edits/runEdits';
-import { at, paris, tour, TUESDAY } from '../answers/situations';
+import { at, paris, situationFor, tour, TUESDAY } from '../answers/situations';
 import { applyProposal, findMeal, findUnplannedSight, listSights } from '../support/conversation';
 
 const WEDNESDAY = '2027-05-12';
@@ -169,6 +169,16 @@ describe('a day trip', () => {
   it('is replaced by a day in town when cancelled', () => {
     const result = applyCalls(addVersailles(), { tool: 'cancelDayTrip', date: WEDNESDAY });
     expect(new Set(listSights(result, 2).map(({ dayTrip }) => dayTrip))).toEqual(new Set([false]));
+  });
+
+  it('leaves early when the place is distant', () => {
+    const rome = situationFor({ stops: [['rome', 4]] });
+    const result = applyCalls(rome, {
+      tool: 'dayTrip',
+      dayTripId: 'rome:pompeii',
+      date: WEDNESDAY,
+    });
+    expect(listTitles(result, 2)).toContain('Pompeii excavations');
   });
 
   it('is refused when the place is too far', () => {

@@ -29,8 +29,7 @@ export function sayOffer(
   const arrival = `${arrives.date === leaves.date ? '' : `on ${sayDay(arrives.date)} `}at ${about('arrival')}${sayTime(arrives.time, traveller)}`;
   return [
     `${sayBooking(booking)} leaves ${departure} and arrives ${arrival}${changesClock ? ' local time' : ''}`,
-    estimated &&
-      `the ${estimated} is my estimate, so correct it in Bookings if your ticket says otherwise`,
+    estimated && `the ${estimated} is my estimate, so change it if your ticket says otherwise`,
     (arrives.date < trip.startDate || leaves.date > trip.endDate) &&
       "that is outside this trip's dates",
   ];

@@ -1,4 +1,5 @@
 import { distanceKm } from '@daymark/core/geo/point';
+import type { Place } from '@daymark/core/places/place';
 import { everyItem } from '@daymark/core/plan/day';
 import { foldText } from '@daymark/core/text';
 
@@ -10,6 +11,9 @@ import { dayOptions, Unclear } from '../unclear';
 import { datesAsked } from './dates';
 import { isSubject, PRONOUNS } from './targets';
 import { whenAsked } from './when';
+
+const MAX_NEARBY_KM = 250;
+const MAX_TOWN_SEARCHES = 4;
 
 export function namesOuting(request: Request): boolean {
   const types = request.phrase ? (['outing'] as const) : (['outing', 'town'] as const);
@@ -33,7 +37,7 @@ export function dayTripCalls(request: Request, scene: Scene): EditCall[] {
   const placeId = nearestPlaceId(
     named.find(({ type }) => type === 'town')?.anchors ?? [
       ...anchors,
-      ...findPlacesNamed(request.phrase, scene),
+      ...findNearbyTowns(request, scene),
     ],
     scene,
   );
@@ -71,12 +75,18 @@ export function cancelDayTripCalls(request: Request, scene: Scene): EditCall[] {
   throw new Unclear({ text, wants: 'day', options: dayOptions(dates, scene) });
 }
 
-/** For a town whose name is also a common word, such as Bath, and so was read as free text. */
-function findPlacesNamed(phrase: string | undefined, { atlas }: Scene): Anchor[] {
-  if (!phrase) return [];
-  return atlas
-    .searchPlaces(phrase)
-    .filter(({ name }) => foldText(name) === foldText(phrase))
+/** Nearby towns that the entity stage missed: a common word such as Bath, or a name with no preposition. */
+function findNearbyTowns({ text, phrase }: Request, { atlas, trip }: Scene): Anchor[] {
+  const capitalisedWords = text.match(/(?<=\p{L} )\p{Lu}\p{Ll}{3,}/gu) ?? [];
+  const isNearby = (place: Place): boolean =>
+    trip.places.every(({ id }) => id !== place.id) &&
+    trip.places.some((stop) => distanceKm(stop, place) < MAX_NEARBY_KM);
+  return [phrase ?? [], capitalisedWords.slice(0, MAX_TOWN_SEARCHES)]
+    .flat()
+    .flatMap((word) =>
+      atlas.searchPlaces(word).filter(({ name }) => foldText(name) === foldText(word)),
+    )
+    .filter(isNearby)
     .map(({ id }) => ({ is: 'place', placeId: id }));
 }
 

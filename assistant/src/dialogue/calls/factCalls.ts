@@ -15,12 +15,16 @@ const OWN_COUNTRY = phrases(
 const SOMEONE_ELSE = phrases(
   'friend, wife, husband, partner, girlfriend, boyfriend, mother, father, colleague, he, she, his, her',
 );
+const PAST_VISIT = phrases('@town last, @town once, @town years ago');
 const OF_ONESELF = phrases('i, we, my, our, passport, passports');
 
 export function factCall(topic: FactCall['topic'], request: Request, scene: Scene): FactCall {
   const origin = originOf(request, scene);
   const about = mentionsOf(request, 'town', 'here', 'country').filter(
-    (each) => each !== origin && each.role !== 'from',
+    (each) =>
+      each !== origin &&
+      each.role !== 'from' &&
+      !(each.type === 'town' && says(request, PAST_VISIT)),
   );
   const placeId = about.map((mention) => placeIdOf(mention, scene)).find(Boolean);
   const country = placeId ? undefined : about.find((each) => each.type === 'country')?.country;

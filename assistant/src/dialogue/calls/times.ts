@@ -9,6 +9,8 @@ const HOUR = 60;
 const HALF_A_DAY = 12 * HOUR;
 const SHORTEST = 5;
 const LONGEST = 24 * HOUR;
+/** A longer duration outside the main clause, as in "after a 12 hour flight", is not the one requested. */
+const MAX_ASIDE_MINUTES = 5 * HOUR;
 
 /** The time of day near which a bare "8:30" is taken to lie. */
 export const USUAL_TIMES = {
@@ -74,7 +76,10 @@ export function partAsked(request: Request): PartOfDay | undefined {
 
 export function lengthAsked(request: Request): number | undefined {
   const length = foremost(
-    mentionsOf(request, 'minutes').filter(({ role }) => role !== 'from' && role !== 'instead'),
+    mentionsOf(request, 'minutes').filter(
+      ({ role, rank, amount }) =>
+        role !== 'from' && role !== 'instead' && (rank === 0 || amount <= MAX_ASIDE_MINUTES),
+    ),
   ).at(-1);
   return length && clampLength(length.amount);
 }

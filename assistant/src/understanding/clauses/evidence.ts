@@ -32,6 +32,14 @@ const RULES: Rule[] = [
     unless: phrases('@venue, @kind, @food, a, something, else, instead, another, replace, swap'),
     weight: 0.01,
   },
+  {
+    intents: ['safety'],
+    when: phrases('emergencies, ambulance, scam, scams, cons, pickpocket, pickpockets, 911'),
+    weight: 8,
+  },
+  { intents: ['money'], when: phrases('cash, tipping, gratuity, percent, plastic'), weight: 4 },
+  { intents: ['customs'], when: phrases('dress, etiquette, rude, manners'), weight: 4 },
+  { intents: ['booking'], when: phrases('@code, @hub, confirmed'), weight: 4 },
   { intents: ['remove'], when: ['@venue'], weight: 0.3 },
   {
     intents: ['plan-around'],

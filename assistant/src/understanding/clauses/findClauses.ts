@@ -48,6 +48,7 @@ const UNSPLIT: Intent[] = ['booking', 'note', 'plan-around', 'find-hotels', 'mus
 
 const PLANNED = phrases('@item, @meal, @nth');
 const SUBJECTS = [...PLANNED, ...phrases('@venue, @choice, @outing, @town, @kind, @food')];
+const RETRACTIONS = phrases('never mind, actually never mind, just kidding, jk, ignore that');
 const PRONOUNS = phrases('it, them, that, there');
 
 /** One clause for each thing asked. Reasons, courtesies and asides stay with the request that they go with. */
@@ -64,7 +65,10 @@ export function findClauses(message: Message): Clause[] {
   const clauses = withGapping(message, rejoin(message, groupBySubject(message)));
   const edits = clauses.filter((clause) => asksForEdit(message, clause));
   if (edits.length === 0)
-    return [findFinalCommand(message) ?? whole, ...furtherQuestions(message, whole)];
+    return [
+      findFinalCommand(message) ?? favourFinalQuestion(message, whole),
+      ...furtherQuestions(message, whole),
+    ];
   if (isRetracted(message))
     return [{ range: message.whole, guesses: [{ intent: 'keep', chance: 1 }] }];
 
@@ -76,6 +80,21 @@ export function findClauses(message: Message): Clause[] {
   );
   if (asked.length > 1) return asked;
   return [{ range: message.whole, guesses: blend(whole.guesses, edits[0]?.guesses ?? []) }];
+}
+
+/** A question that ends a message says more about the intent than the story that leads up to it. */
+function favourFinalQuestion(message: Message, whole: Clause): Clause {
+  const range = message.segments.at(-1);
+  if (!range || !isInterrogative(message.symbols(range))) return whole;
+  const guesses = message.guesses(range);
+  const [best] = guesses;
+  const isSpecific =
+    best &&
+    best.chance > SURE &&
+    isQuestion(best.intent) &&
+    !['out-of-scope', 'abilities', 'identity', 'next'].includes(best.intent);
+  const isEditLikely = chanceOf(whole, editIntentSchema.options) > LIKELY;
+  return isSpecific && !isEditLikely ? { ...whole, guesses: blend(whole.guesses, guesses) } : whole;
 }
 
 /** The last segment of "no, that one stays, cancel the zoo", which the words before it would outweigh. */
@@ -302,6 +321,8 @@ function isRetracted(message: Message): boolean {
   const tail = message.segments.find(([from]) => from > lastMention);
   if (!tail || lastMention < 0) return false;
   const range: Range = [tail[0], message.terms.length];
+  if (RETRACTIONS.includes(message.symbols(message.segments.at(-1) ?? range).join(' ')))
+    return true;
   return (
     message.chance(range, ['no']) > SURE && message.chance(message.whole, ['keep', 'no']) > 1 - SURE
   );

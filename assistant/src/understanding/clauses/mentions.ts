@@ -1,7 +1,7 @@
 import { addDays } from '@daymark/core/time/dates';
 
 import type { Mention } from '../entities/entity';
-import { roleAfter } from '../entities/roles';
+import { getRole } from '../entities/roles';
 import { phrases } from '../text/phrases';
 import type { Clause } from './findClauses';
 import type { Message } from './message';
@@ -32,7 +32,7 @@ export function readMentions(message: Message, clause: Clause): Mention[] {
     const mention = {
       ...entity,
       words: words.join(' '),
-      role: roleAfter(message.symbols([from, at])),
+      role: getRole(message.symbols([from, at]), message.symbols([at, to])),
       rank,
     };
     append(

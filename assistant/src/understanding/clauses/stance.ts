@@ -5,6 +5,7 @@ import { phrases } from '../text/phrases';
 
 /** What is left of an edit's chance when the grammar says that it was not asked for. */
 const NOT_ASKED = 0.004;
+const COMMANDED = 3;
 const MIN_KEEP_CHANCE = 0.01;
 const REACH_OF_NEGATION = 5;
 
@@ -47,6 +48,7 @@ export function weighByStance(guesses: Guess[], segments: string[][]): Guess[] {
         ? [
             {
               intents,
+              hasNamedObject: /^(the )?@(item|venue)/.test(segment.slice(at + 1, at + 3).join(' ')),
               isLive:
                 isLive(segment, at) && !isDisowned(segment.slice(0, at), segments.slice(place + 1)),
             },
@@ -70,7 +72,14 @@ export function weighByStance(guesses: Guess[], segments: string[][]): Guess[] {
       ? { ...guess, chance: Math.max(guess.chance, MIN_KEEP_CHANCE) }
       : guess,
   );
-  return reweigh(floored, (intent) => (isUnasked(intent) ? NOT_ASKED : 1));
+  const isCommanded = (intent: Intent): boolean =>
+    verbs.some((verb) => verb.isLive && verb.hasNamedObject && verb.intents.includes(intent));
+  // The boost is only against talk and questions: "drop the zoo for a park" is still a swap.
+  const hasCommandedEdit =
+    guesses.slice(0, 2).some(({ intent }) => isCommanded(intent)) && segments.length === 1;
+  return reweigh(floored, (intent) =>
+    isUnasked(intent) ? NOT_ASKED : hasCommandedEdit && isEdit(intent) ? COMMANDED : 1,
+  );
 }
 
 /** Whether a stretch tells the Assistant to do something, in so many words. */
@@ -85,7 +94,7 @@ export function hasCommand(symbols: string[]): boolean {
 }
 
 export function hasEditVerb(symbols: string[]): boolean {
-  return symbols.some((word) => VERBS.has(cueOf(word)) || word === 'cut' || word === 'take');
+  return symbols.some((word) => VERBS.has(cueOf(word)) || word === 'take');
 }
 
 function isLive(segment: string[], at: number): boolean {

@@ -1,3 +1,5 @@
+import { MINUTES_A_DAY } from '@daymark/core/time/clock';
+
 import { phrases } from '../text/phrases';
 import { isWord } from '../text/tokens';
 import type { Cursor } from './cursor';
@@ -55,7 +57,11 @@ export function findLength(cursor: Cursor): Entity | undefined {
     return undefined;
   const amount =
     cursor.lookUp(SET_LENGTHS, 5) ?? cursor.attempt(takeFigureLength) ?? takeCountedLength(cursor);
-  return amount === undefined ? undefined : { type: 'minutes', amount: Math.round(amount) };
+  if (amount === undefined) return undefined;
+  // "48 hours" is two days.
+  return amount > 0 && amount % MINUTES_A_DAY === 0
+    ? { type: 'days', amount: amount / MINUTES_A_DAY }
+    : { type: 'minutes', amount: Math.round(amount) };
 }
 
 /** A number, with what it counts if that matters. */

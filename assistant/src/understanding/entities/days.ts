@@ -94,7 +94,7 @@ export function findCountedDay(cursor: Cursor, { numbered, all }: Calendar): Ent
 }
 
 /** "Tomorrow", "this afternoon", "that day", "the next morning". */
-export function findRelativeDay(cursor: Cursor, { today }: Calendar): Entity | undefined {
+export function findRelativeDay(cursor: Cursor, { today, all }: Calendar): Entity | undefined {
   const hasArticle = Boolean(cursor.take(['the']));
   const fromToday = cursor.lookUp(FROM_TODAY, 3);
   if (fromToday !== undefined) return day([addDays(today, fromToday)]);
@@ -103,7 +103,8 @@ export function findRelativeDay(cursor: Cursor, { today }: Calendar): Entity | u
   if (hasArticle && cursor.sees(['morning after'])) return relative(1);
 
   const pointer = cursor.take(DEMONSTRATIVES);
-  if (pointer === 'this' && cursor.sees(PARTS)) return day([today]);
+  if (pointer === 'this' && cursor.sees(PARTS))
+    return all.includes(today) ? day([today]) : relative(0);
   if (!pointer || !(cursor.take(['day']) ?? cursor.sees(PARTS))) return undefined;
   if (
     pointer === 'same' &&
@@ -126,6 +127,15 @@ export function findManyDays(
   if (cursor.take(['the weekend', 'this weekend']))
     return day(all.filter((date) => weekdayOf(date) >= SATURDAY).slice(0, 2));
   return cursor.take(['every', 'each']) && cursor.sees(PARTS_AND_MEALS) ? day(numbered) : undefined;
+}
+
+/** "Monday through Friday", "Mon-Fri". */
+export function findWeekdayRange(cursor: Cursor, { all }: Calendar): Entity | undefined {
+  const first = cursor.lookUp(WEEKDAYS);
+  const last = first && cursor.take(['through', '-']) && cursor.lookUp(WEEKDAYS);
+  if (!first || !last) return undefined;
+  const getOffset = (weekday: number): number => (weekday - first + DAYS_A_WEEK) % DAYS_A_WEEK;
+  return day(all.filter((date) => getOffset(weekdayOf(date)) <= getOffset(last)));
 }
 
 function takeDayNumber(cursor: Cursor, isCertain = false): number | undefined {

@@ -4,7 +4,13 @@ import type { Calendar } from './calendar';
 import { findCountry } from './countries';
 import { Cursor, type Finder } from './cursor';
 import { findDate, findMonth } from './dates';
-import { findCountedDay, findManyDays, findNumberedDay, findRelativeDay } from './days';
+import {
+  findCountedDay,
+  findManyDays,
+  findNumberedDay,
+  findRelativeDay,
+  findWeekdayRange,
+} from './days';
 import type { Entity } from './entity';
 import { findEverydayWord } from './lexicon';
 import { findStay } from './names';
@@ -22,7 +28,14 @@ export type Term = {
 
 /** Every finder, in order of precedence. `nameFinders` know the names of one trip. */
 export function allFinders(calendar: Calendar, nameFinders: Finder[]): Finder[] {
-  const dayFinders = [findNumberedDay, findCountedDay, findRelativeDay, findManyDays, findDate];
+  const dayFinders = [
+    findNumberedDay,
+    findCountedDay,
+    findRelativeDay,
+    findManyDays,
+    findWeekdayRange,
+    findDate,
+  ];
   return [
     findPosition,
     ...dayFinders.map(

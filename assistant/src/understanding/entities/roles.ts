@@ -21,6 +21,10 @@ const CUES = phraseTable<Role>({
   by: 'by',
 });
 
+const EXCLUDED_DAY = phrases(
+  'is locked, is fixed, is sacred, is off limits, is spoken for, is taken, stays as, must stay as, untouched',
+);
+
 /** Words that may stand between a cue and what it governs. */
 const PASSED_OVER = new Set(
   phrases('the, a, an, our, my, that, this, some, about, nice, good, like, least'),
@@ -37,4 +41,12 @@ export function roleAfter(symbols: readonly string[]): Role {
     if (role) return role;
   }
   return 'main';
+}
+
+/** The role of the mention that starts `rest`, from the symbols on both sides of it. */
+export function getRole(lead: readonly string[], rest: readonly string[]): Role {
+  const text = `${rest.join(' ')} `;
+  return EXCLUDED_DAY.some((phrase) => text.startsWith(`@day ${phrase} `))
+    ? 'except'
+    : roleAfter(lead);
 }

@@ -5,7 +5,7 @@ import { phraseTable } from '../text/phrases';
  * A cue decides nothing: it is one more feature, so that what is learnt of "drop" holds for "bin".
  */
 const CUES = phraseTable({
-  remove: `remove, delete, drop, cancel, skip, ditch, scrap, axe, bin, nix, kill, lose, dump, erase, omit, exclude, eliminate, yeet, nuke,
+  remove: `remove, delete, cut, drop, cancel, skip, ditch, scrap, axe, bin, nix, kill, lose, dump, erase, omit, exclude, eliminate, yeet, nuke,
     trash, junk, zap, rid, strike, scrub, abandon, forgo, unschedule, toss, veto, purge, cull, boot, shelve, jettison, bail, sack, banish,
     descope, deprioritise, deprioritize, chop, scratch, discard, expunge, excise, withdraw, annul, suppress, obliterate, evict, eject, unbook, dispense, forego, retire, strip`,
   add: 'add, include, insert, squeeze, fit, pencil, incorporate, sneak, wedge, tack, append, shoehorn, weave, slip',
@@ -33,7 +33,7 @@ const CUES = phraseTable({
   eat: 'eat, restaurant, food, hungry, starving, peckish, famished, bite, eatery, dining, cuisine, meal, grub, craving, ravenous',
   hotel:
     'hotel, hostel, vacancy, accommodation, lodging, motel, guesthouse, suite, airbnb, resort, inn, ryokan, digs, pension',
-  ride: 'flight, train, bus, ferry, coach, plane, sleeper, cruise, eurostar, shinkansen, tgv, flixbus, amtrak, hydrofoil, frecciarossa, italo, ouigo, thalys, nozomi, ave, nightjet',
+  ride: 'flight, train, bus, ferry, coach, plane, sleeper, cruise, eurostar, shinkansen, tgv, flixbus, amtrak, hydrofoil, frecciarossa, italo, ouigo, thalys, nozomi, ave, nightjet, acela, megabus, greyhound, renfe, trenitalia, hikari',
   booked: 'booked, reserved, bought, purchased, paid',
   taxi: 'taxi, cab, uber, lyft, minicab',
   bag: 'luggage, baggage, bag, suitcase',

@@ -17,7 +17,7 @@ const PIECE = new RegExp(
     // A flight or train number, which "at9" and "d3" are not.
     String.raw`(?!(?:at|to|by|on|d)\d{1,2}(?!\d))[a-z]{1,2}\d{1,4}\b`,
     String.raw`\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)*`,
-    String.raw`<[-=]?>|-{0,2}>|=>|(?<=\d)\*|(?<=\s)[/|](?=\s)|[🗑👎❌🚫👍✅→➡↔⇄,.?!;:+&@#€$£¥\n…•–—()-]`,
+    String.raw`<[-=]?>|-{0,2}>|=>|(?<=\d)\*|(?<=\s)[/|](?=\s)|[🗑👎❌🚫👍✅→➡↔⇄,.?!;:+&%@#€$£¥\n…•–—()-]`,
   ].join('|'),
   'giu',
 );

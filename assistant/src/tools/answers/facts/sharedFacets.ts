@@ -54,9 +54,10 @@ export function tippingFacet(question: Question): Said | undefined {
   const isAdvice = mentions('any tips, some tips, tips on, tips about, etiquette tips, money tips');
   if (
     isAdvice ||
-    !mentions(
-      'tip, tips, tipp*, gratuit*, service charge*, service included, on top of the bill, waiter*, waitress*',
-    )
+    (!/\d ?(%|percent)/.test(question.text) &&
+      !mentions(
+        'tip, tips, tipp*, gratuit*, service charge*, service included, on top of the bill, waiter*, waitress*',
+      ))
   )
     return undefined;
   return fromFacts(question, 'tipping', ({ tipping }) => {

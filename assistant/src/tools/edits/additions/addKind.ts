@@ -1,5 +1,6 @@
 import { sentences } from '../../../wording/sentences';
 import type { SightKind } from '../../arguments';
+import { ideaFor } from '../choosing/ideas';
 import { ownItem } from '../choosing/ownItem';
 import { ANY_SIGHT, byMerit, suggestSights, tasteFor, visitTo } from '../choosing/sights';
 import { dayOf, type Draft, itemsOf, openDays, type Outcome } from '../draft/draft';
@@ -8,7 +9,6 @@ import { leastHarmful } from '../fitting/leastHarmful';
 import { dayNamed, startsAsked, startsOn } from '../fitting/placeItem';
 import { clip } from '../fitting/windows';
 import { sayDate, sayItem, sayItems } from '../wording/say';
-import { ideaFor } from '../choosing/ideas';
 import { put, type Slot } from './put';
 
 const MOST_TRIED = 3;

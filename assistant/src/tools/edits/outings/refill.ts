@@ -1,8 +1,9 @@
 import type { Day } from '@daymark/core/plan/day';
 import { type PlanItem, startOf } from '@daymark/core/plan/item';
 import { freshSupply } from '@daymark/planner/choosing/freshSupply';
-import { toItem } from '@daymark/planner/draft';
+import { type Draft as PlannerDraft, toItem } from '@daymark/planner/draft';
 import { fillDays, type Supply } from '@daymark/planner/fillDays';
+import type { Frame, Stretch } from '@daymark/planner/frames/frame';
 import { isFrameItem } from '@daymark/planner/repair/itemKinds';
 import type { Outing } from '@daymark/planner/setting/locale';
 
@@ -10,6 +11,9 @@ import { type Draft, takenVenueIds, withDay } from '../draft/draft';
 import { frameOf } from '../draft/grounds';
 import { fitFirmly } from '../fitting/fitDay';
 import { settle } from '../fitting/settle';
+
+/** Tried in order, since a distant day trip may fit only with an earlier start than usual. */
+const MINUTES_EARLIER = [0, 75, 120];
 
 /** `staying` are the items that the new day is fitted round, and `sightId` a sight that it must have. */
 type Wish = { staying: PlanItem[]; outing?: Outing; sightId?: string };
@@ -39,8 +43,15 @@ export function refill(
       fresh.candidates(...where).filter(({ entry }) => !taken.has(entry.sightId ?? '')),
   };
   const outings = new Map(outing ? [[day.id, outing]] : []);
-  const filling = fillDays(setting, [frameOf(draft, day)], outings, supply).get(day.id) ?? [];
-  if (outing && !filling.some(({ entry }) => entry.role === 'outing')) return undefined;
+  const fillFrame = (frame: Frame): PlannerDraft[] | undefined => {
+    const drafts =
+      fillDays(setting, [frame], outings, { ...supply, taken: new Set(taken) }).get(day.id) ?? [];
+    return !outing || drafts.some(({ entry }) => entry.role === 'outing') ? drafts : undefined;
+  };
+  let filling: PlannerDraft[] | undefined;
+  for (const minutes of MINUTES_EARLIER)
+    filling ??= fillFrame(startEarlier(frameOf(draft, day), minutes));
+  if (!filling) return undefined;
 
   // A dinner in town is kept, and found another table only if the new day leaves it out of the way.
   const isDinnerInTown = ({ meal, dayTrip }: Partial<PlanItem>): boolean =>
@@ -58,4 +69,12 @@ export function refill(
     });
   const items = [...kept, ...written].sort((one, other) => startOf(one) - startOf(other));
   return settle(fitFirmly(withDay(draft, { ...day, items }), day.id));
+}
+
+function startEarlier(frame: Frame, minutes: number): Frame {
+  const stretches = frame.stretches.map(({ hours: [start, end], ...stretch }): Stretch => ({
+    ...stretch,
+    hours: [Math.max(stretch.span[0], start - minutes), end],
+  }));
+  return { ...frame, stretches };
 }
