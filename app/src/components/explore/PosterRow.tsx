@@ -1,6 +1,6 @@
 import type { Destination } from '@daymark/core/places/destination';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '@/components/buttons/Tappable';
 import { SectionHeading } from '@/components/text/SectionHeading';
@@ -10,6 +10,9 @@ import type { ExploreRow } from '@/lib/exploreRows';
 import { exploreWords } from '@/words/explore';
 import { dotted, spoken } from '@/words/grammar';
 
+/** Below this window width, a name such as Copenhagen does not fit on half a row. */
+const MIN_FULL_TITLE_WIDTH = 390;
+
 type Props = { row: ExploreRow; onOpen: (destination: Destination) => void };
 
 /** Memoised, because the list renders its mounted rows again whenever its window moves. */
@@ -18,6 +21,8 @@ export const PosterRow = memo(function PosterRow({
   onOpen,
 }: Props): ReactNode {
   const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = destinations.length > 1 && width / fontScale < MIN_FULL_TITLE_WIDTH;
   return (
     <View className="gap-3">
       {!!heading && <SectionHeading>{heading}</SectionHeading>}
@@ -39,6 +44,7 @@ export const PosterRow = memo(function PosterRow({
                   exploreWords.countryAndHigh(countryName, format.temperature(highC)),
                   destinations.length === 1 && tagline,
                 )}
+                isNarrow={isNarrow}
                 className="min-h-[220px] grow sm:min-h-[290px]"
               />
             </Tappable>

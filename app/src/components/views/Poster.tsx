@@ -13,11 +13,22 @@ type Props = PropsWithChildren<{
   title: string;
   subtitle?: string;
   isLarge?: boolean;
+  /** For a poster so narrow that a long name would break mid-word. */
+  isNarrow?: boolean;
   className: string;
 }>;
 
 /** A place's picture with its name. Children sit along the top. */
-export function Poster({ place, title, subtitle, isLarge, className, children }: Props): ReactNode {
+export function Poster({
+  place,
+  title,
+  subtitle,
+  isLarge,
+  isNarrow,
+  className,
+  children,
+}: Props): ReactNode {
+  const regularVariant = isNarrow ? 'heading' : 'title';
   return (
     <View className={`justify-between overflow-hidden rounded-poster bg-scrim ${className}`}>
       <Image
@@ -30,7 +41,7 @@ export function Poster({ place, title, subtitle, isLarge, className, children }:
       <View className="flex-row flex-wrap gap-1.5 p-3 pr-14">{children}</View>
       <LinearGradient colors={gradients.posterShade}>
         <View className="px-4 pb-3.5 pt-10">
-          <Text variant={isLarge ? 'display' : 'title'} tone="onPoster" numberOfLines={2}>
+          <Text variant={isLarge ? 'display' : regularVariant} tone="onPoster" numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && (
