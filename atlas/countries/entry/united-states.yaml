@@ -1,4 +1,4 @@
-in: US
+in: US PR VI
 source: { name: US Department of State, url: "https://travel.state.gov/content/travel/en/us-visas/tourism-visit.html", asOf: 2026-02 }
 rules:
   - entry: visa-free
@@ -6,7 +6,7 @@ rules:
     note: Canadians need no ESTA, but may have to register for a stay of 30 days or more.
     passports: CA
   - entry: visa-free
-    passports: FM MH PW
+    passports: FM MH PW US
   - entry: eta
     days: 90
     note: >-

@@ -1,0 +1,6 @@
+in: BB
+source: { name: Barbados Immigration Department, url: "https://immigration.gov.bb", asOf: 2026-02 }
+rules:
+  - entry: visa-free
+    note: Fill in the online arrival form before you fly. Have a return or onward ticket to show.
+    passports: eu AU BR CA CH CN GB IN JP KR MX NO NZ SG US ZA

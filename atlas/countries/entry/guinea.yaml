@@ -1,0 +1,6 @@
+in: GN
+source: { name: Guinea border police, url: "https://www.paf.gov.gn", asOf: 2026-02 }
+rules:
+  - entry: e-visa
+    note: Apply on the official site before you travel.
+    passports: eu AU BR CA CH CN GB IN JP KR MX NO NZ US ZA

@@ -1,0 +1,9 @@
+in: WS
+source: { name: Samoa Immigration, url: "https://mpmc.gov.ws", asOf: 2026-02 }
+rules:
+  - entry: on-arrival
+    note: The visitor permit is free. Have a return or onward ticket to show.
+    passports: AU BR CA GB IN JP KR MX NZ SG US ZA
+  - entry: visa-free
+    days: 90
+    passports: AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IT LT LU LV MT NL PL PT RO SE SI SK

@@ -1,0 +1,6 @@
+in: SS
+source: { name: South Sudan eVisa, url: "https://www.evisa.gov.ss", asOf: 2026-02 }
+rules:
+  - entry: e-visa
+    note: Apply on the official site before you travel.
+    passports: eu AU BR CA CH CN GB IN JP KR MX NO NZ SG US ZA
