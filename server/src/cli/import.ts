@@ -29,6 +29,7 @@ export async function runWikivoyageImport(
   });
   return [
     `Articles read: ${counts.pages}`,
+    `Skipped because no listing has coordinates: ${counts.pagesWithoutListings}`,
     `Skipped because the place has a guide: ${counts.pagesWithShippedGuide}`,
     `Skipped because the place is not in the atlas: ${counts.unmatchedPages}`,
     `Guides imported: ${counts.guides}. ${counts.guides > 0 ? RESTART_NOTICE : ''}`,

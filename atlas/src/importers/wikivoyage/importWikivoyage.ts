@@ -24,6 +24,7 @@ export type ImportOptions = {
 
 export type ImportCounts = {
   pages: number;
+  pagesWithoutListings: number;
   pagesWithShippedGuide: number;
   unmatchedPages: number;
   guides: number;
@@ -53,11 +54,14 @@ async function spoolListings(
   { atlas, onProgress, onWarning }: ImportOptions,
 ): Promise<Omit<ImportCounts, 'guides'>> {
   const { size } = await stat(path);
-  const counts = { pages: 0, pagesWithShippedGuide: 0, unmatchedPages: 0 };
+  const counts = { pages: 0, pagesWithoutListings: 0, pagesWithShippedGuide: 0, unmatchedPages: 0 };
   for await (const page of readDumpPages(path, (byteCount) => onProgress(byteCount / size))) {
     counts.pages += 1;
     const listings = hasListings(page) ? parseListings(page, onWarning) : [];
-    if (listings.length === 0) continue;
+    if (listings.length === 0) {
+      counts.pagesWithoutListings += 1;
+      continue;
+    }
 
     const place = findPlaceOfPage(atlas, page.title, listings);
     if (!place) counts.unmatchedPages += 1;

@@ -37,7 +37,7 @@ export async function* readDumpPages(
     parser.close();
   } catch (error) {
     throw new DataFileError([
-      `${basename(path)} cannot be read as a MediaWiki export: ${error instanceof Error ? error.message : String(error)}`,
+      `${basename(path)} is incomplete, damaged or not a MediaWiki export: ${error instanceof Error ? error.message : String(error)}`,
     ]);
   }
 }
