@@ -1,4 +1,4 @@
-in: AT BE BG CZ DE DK EE ES FI FR GR HR HU IT LT LU LV MT NL PL PT RO SE SI SK efta
+in: AT AX BE BG CZ DE DK EE ES FI FR GR HR HU IT LT LU LV MT NL PL PT RO SE SI SK efta
 source: { name: European Commission, url: "https://home-affairs.ec.europa.eu/policies/schengen/visa-policy_en", asOf: 2026-02 }
 rules:
   - entry: visa-free

@@ -8,7 +8,7 @@ tipping:
   restaurants: Tipping is optional, and 5 to 10% is generous in a restaurant.
   taxis: Taxi drivers do not expect a tip.
   hotels: Give a porter 5 to 10 bolivianos.
-emergency: { police: "110", ambulance: "118", fire: "119" }
+emergency: { police: "110", ambulance: "118", fire: "119", note: "If there is no answer, try 911." }
 health:
   isTapWaterSafe: false
   water: Drink bottled or purified water, and avoid ice unless you know where it came from.

@@ -7,7 +7,7 @@ tipping:
   restaurants: Leave 5 to 10% in restaurants.
   taxis: An agreed taxi fare needs no tip.
   hotels: A small note is enough for a porter.
-emergency: { police: "991", ambulance: "907", fire: "939" }
+emergency: { police: "991", ambulance: "907", fire: "939", note: "If there is no answer, try 911." }
 health:
   isTapWaterSafe: false
   water: Drink bottled or purified water, and avoid ice unless you know where it came from.

@@ -7,7 +7,7 @@ tipping:
   restaurants: Tipping is not expected.
   taxis: Taxi drivers do not expect a tip.
   hotels: Many resorts have a shared staff fund instead of tips.
-emergency: { police: "917", ambulance: "911", fire: "910" }
+emergency: { police: "911", ambulance: "911", fire: "911" }
 health:
   isTapWaterSafe: false
   water: Drink bottled or boiled water, above all outside Suva and Nadi.

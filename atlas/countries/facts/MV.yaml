@@ -8,7 +8,7 @@ tipping:
   restaurants: A 10% service charge is added by law.
   taxis: Taxi drivers expect no tip, but boat crews welcome a few dollars.
   hotels: Give a room attendant about US$5 a day.
-emergency: { police: "119", ambulance: "102", fire: "118" }
+emergency: { police: "911", ambulance: "911", fire: "911", note: "The police also answer on 119. At a resort, ring reception first." }
 health:
   isTapWaterSafe: false
   water: Drink bottled water or the resort's own purified water.

@@ -9,7 +9,7 @@ tipping:
   restaurants: Leave about 10% in smarter restaurants.
   taxis: Taxi drivers do not expect a tip.
   hotels: Give a hotel porter about five soles. Trek porters and guides rely on tips.
-emergency: { police: "105", ambulance: "106", fire: "116" }
+emergency: { police: "105", ambulance: "106", fire: "116", note: "If there is no answer, try 911." }
 health:
   isTapWaterSafe: false
   water: Drink bottled or purified water, and avoid ice unless you know where it came from.

@@ -8,7 +8,7 @@ tipping:
   restaurants: Restaurants usually add about 10%.
   taxis: An agreed taxi fare needs no tip.
   hotels: Give a porter about one US dollar a bag.
-emergency: { police: "102", ambulance: "103", fire: "101", note: 112 also works. }
+emergency: { police: "112", ambulance: "112", fire: "112" }
 health:
   isTapWaterSafe: false
   water: Drink bottled or purified water, and avoid ice unless you know where it came from.
