@@ -23,6 +23,9 @@ import type { ShareService } from './service';
 const HTML_TYPE = 'text/html; charset=utf-8';
 const PREVIEW_FILE_NAME = 'preview.jpg';
 
+/** Up to this size, one synchronous gzip call takes less time than a compression stream. */
+const MAX_SYNC_GZIP_BYTES = 256 * 1024;
+
 /** Link-preview crawlers often accept any type, which would otherwise select JSON. */
 const PREVIEW_CRAWLER_PATTERN = /bot|facebookexternalhit|whatsapp|preview/i;
 
@@ -43,7 +46,11 @@ export async function registerPublicShareRoutes(
   { shares, hotels, readPoster }: Dependencies,
 ): Promise<void> {
   await http.register(accepts);
-  await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await http.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_GZIP_BYTES,
+  });
 
   async function renderPage(request: TokenRequest): Promise<string> {
     const { token } = request.params;
