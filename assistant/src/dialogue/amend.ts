@@ -43,7 +43,7 @@ export function amend(request: Request, correction: Reading, scene: Scene): Requ
       mentions.filter(
         (each) =>
           request.mentions.includes(each) &&
-          !(request.intent === 'swap' && isPlanned(each) && !isPlanned(mention)),
+          !(getAmendedIntent(request, given) === 'swap' && isPlanned(each) && !isPlanned(mention)),
       ),
       isSearch,
     );
@@ -77,6 +77,12 @@ function getAmendedIntent(request: Request, given: Mention[]): Intent {
   if (request.intent === 'what' && isOnlyWhen && mentionsOf(request, 'venue', 'outing').length > 0)
     return 'add';
   if (request.intent === 'slower' && given.some(({ type }) => type === 'item')) return 'remove';
+  if (
+    request.intent === 'remove' &&
+    mentionsOf(request, 'item').length > 0 &&
+    given.some(({ type }) => type === 'venue')
+  )
+    return 'swap';
   return request.intent;
 }
 

@@ -123,6 +123,7 @@ function standingAlone(reading: Reading, scene: Scene): Reading {
           says(reading, [
             'instead',
             'make it',
+            'it be',
             'make that',
             'better',
             'no',

@@ -4,7 +4,7 @@ import { toClockTime } from '@daymark/core/time/clock';
 import type { Activity, EditCall, When } from '../../tools/edits/editCall';
 import { foremost, mentionsOf, type Request, says } from '../../understanding/request';
 import { phrases } from '../../understanding/text/phrases';
-import { plannedItems, type Scene } from '../scene';
+import { dateOf, plannedItems, type Scene } from '../scene';
 import { Unclear, whichDay } from '../unclear';
 import { activitiesAsked } from './activities';
 import { dateInMind, daysAsked, isAnyDay, tripDates } from './dates';
@@ -19,6 +19,8 @@ const ANYTHING = phrases(
   'something, anything, another, one more, whatever, a sight, an activity, @sights',
 );
 
+/** The tokeniser expands "its" to "it is". */
+const VACATED_SLOT = phrases('it is place, it is slot, it is spot, it is old, where it was');
 const SAME_DAY = phrases('to that, to it, in there, into that, onto that, the gap');
 
 export function addCalls(request: Request, scene: Scene): EditCall[] {
@@ -77,8 +79,10 @@ function placeActivity(activity: Activity, request: Request, scene: Scene): Edit
   return dates.map((date) => {
     // A time or a meal is no use without its day, whereas "add the zoo" can go wherever it fits.
     const needsDay = asMeal ?? (activity.is === 'own' && when.time);
+    const [vacated] = says(request, VACATED_SLOT) ? plannedItems(scene.memory.focus, scene) : [];
     const settled =
       date ??
+      (vacated && dateOf(vacated, scene)) ??
       (needsDay || when.time || when.partOfDay || says(request, SAME_DAY)
         ? dateInMind(scene)
         : undefined);

@@ -20,7 +20,11 @@ const NOTE = /["“](.+)["”]|(?::\s|\s[-–—]\s|\b(?:saying|that says|to say
 export function editCalls(intent: EditIntent, request: Request, scene: Scene): EditCall[] {
   switch (intent) {
     case 'add':
-      return addCalls(request, scene);
+      // "Book a table at 9" sets the time of a meal, and adds no item called Table.
+      return /^(table|reservation)$/i.test(request.phrase ?? '') &&
+        mentionsOf(request, 'venue', 'food').length === 0
+        ? moveCalls({ ...request, intent: 'move', phrase: undefined }, scene)
+        : addCalls(request, scene);
     case 'swap':
     case 'closed':
       return swapCalls(request, scene);

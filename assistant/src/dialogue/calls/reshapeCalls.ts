@@ -11,6 +11,9 @@ import { clockTimeAsked, USUAL_TIMES } from './times';
 const WHOLE_TRIP = phrases(
   'trip, week, itinerary, days, overall, everything, whole thing, holiday, vacation, throughout, never, always',
 );
+const VAGUE_TIMES = new Map(
+  Object.entries({ lunch: '13:00', lunchtime: '13:00', afternoon: '15:00' }),
+);
 /** Nobody means these for every day unless they say so. */
 const FOR_ONE_DAY: Reshaping['is'][] = ['free', 'rain', 'different'];
 
@@ -66,11 +69,16 @@ function reshapings(is: Reshaping['is'], request: Request): Reshaping[] {
       return [{ is, mostSights: limit && !isComplaint ? Math.round(limit.amount) : undefined }];
     }
     case 'late-start':
-      return [{ is, time: clockTimeAsked(request, USUAL_TIMES.midday) }];
+      return [{ is, time: clockTimeAsked(request, USUAL_TIMES.midday) ?? getVagueTime(request) }];
     case 'early-start':
       return [{ is, time: clockTimeAsked(request, USUAL_TIMES.morning) }];
     case 'early-finish':
-      return [{ is, time: clockTimeAsked(request, USUAL_TIMES.afternoon + 2 * 60) }];
+      return [
+        {
+          is,
+          time: clockTimeAsked(request, USUAL_TIMES.afternoon + 2 * 60) ?? getVagueTime(request),
+        },
+      ];
     case 'early-night':
       return [{ is, time: clockTimeAsked(request, USUAL_TIMES.night) }];
     case 'free': {
@@ -99,4 +107,14 @@ function reshapings(is: Reshaping['is'], request: Request): Reshaping[] {
     default:
       return [{ is }];
   }
+}
+
+/** The time of "after lunch" or "by mid afternoon". */
+function getVagueTime(request: Request): string | undefined {
+  const isBound = says(request, ['after', 'by', 'until', 'before']);
+  return isBound
+    ? mentionsOf(request, 'meal', 'part')
+        .map(({ words }) => VAGUE_TIMES.get(words))
+        .find(Boolean)
+    : undefined;
 }

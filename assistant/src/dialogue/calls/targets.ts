@@ -17,6 +17,10 @@ const PLURAL_PRONOUNS = phrases('them, those, both, they, all');
 const THE_NEXT = phrases('next stop, next sight, next one, next thing, next place');
 
 const LATEST_LUNCH = toMinutes('16:30');
+const APPROVED_EXCEPT = ['great', 'good', 'fine', 'perfect', 'ok'].flatMap((word) => [
+  `${word} except`,
+  `${word} apart`,
+]);
 const MEAL_WORDS = phrases('restaurant, table, meal, eat, eating, feed, food');
 /** Maps a phrase to an index into a day's sights. */
 const POSITIONS = phraseTable({
@@ -65,7 +69,9 @@ export function subjectsOf(request: Request, scene: Scene): Mention[] {
   // In "no more walking round the zoo", the only item named is the subject despite its preposition.
   const items = mentionsOf(request, 'item');
   const isOverruled = ({ role }: Mention): boolean =>
-    role === 'near' || (role === 'except' && !['remove', 'swap'].includes(request.intent));
+    role === 'near' ||
+    (role === 'except' &&
+      (!['remove', 'swap'].includes(request.intent) || says(request, APPROVED_EXCEPT)));
   return items.length === 1 && scene.memory.focus.length === 0 ? items.filter(isOverruled) : [];
 }
 

@@ -6,7 +6,7 @@ import { phrases } from '../text/phrases';
 /** What is left of an edit's chance when the grammar says that it was not asked for. */
 const NOT_ASKED = 0.004;
 const COMMANDED = 3;
-const MIN_KEEP_CHANCE = 0.01;
+const MIN_FALLBACK_CHANCE = 0.01;
 const REACH_OF_NEGATION = 5;
 
 const VERBS = new Map<string | undefined, Intent[]>([
@@ -65,11 +65,13 @@ export function weighByStance(guesses: Guess[], segments: string[][]): Guess[] {
       (own.length > 0 && !own.some((verb) => verb.isLive) && !hasLaterOrder(segments))
     );
   };
-  // The classifier may have given "keep" no chance at all, and then no reweighing could raise it.
-  const isDeclined = guesses[0] !== undefined && isUnasked(guesses[0].intent) && !isOnlyAsking;
+  // The classifier may have given the right intent no chance at all, and then no reweighing could raise it.
+  const asksAboutPast = ['has', 'did', 'was'].includes(segments[0]?.[0] ?? '');
+  const fallback =
+    guesses[0] && isUnasked(guesses[0].intent) && (isOnlyAsking ? asksAboutPast && 'when' : 'keep');
   const floored = guesses.map((guess) =>
-    isDeclined && guess.intent === 'keep'
-      ? { ...guess, chance: Math.max(guess.chance, MIN_KEEP_CHANCE) }
+    guess.intent === fallback
+      ? { ...guess, chance: Math.max(guess.chance, MIN_FALLBACK_CHANCE) }
       : guess,
   );
   const isCommanded = (intent: Intent): boolean =>

@@ -17,6 +17,7 @@ const SET_LENGTHS = new Map(
     'three quarters of an hour': 45,
     'an hour and a half': 90,
     'hour and a half': 90,
+    'an hour and a quarter': 75,
     'couple of hours': 120,
     'couple hours': 120,
     'few hours': 180,

@@ -70,7 +70,11 @@ function matchWhole(
     if (!entries) continue;
     const bearers = entries.filter(({ keys }) => keys[0] === key);
     const isOwnName = bearers.some(({ type }) => type === 'item' || type === 'here');
-    const isEveryday = words.every((word) => vocabulary.familiar.has(word));
+    const isEveryday = words.every(
+      (word) =>
+        vocabulary.familiar.has(word) &&
+        !(COUNTRIES.has(word) && bearers.some(({ type }) => type === 'outing')),
+    );
     // "A boat trip" is any boat trip, and "born" is no neighbourhood.
     const isAnyOne = INDEFINITE.includes(cursor.peek(-1)) && !hasCapital(cursor, 0);
     if (isEveryday && (isAnyOne || (length === 1 && !isOwnName && !isMarked(cursor, 0)))) continue;

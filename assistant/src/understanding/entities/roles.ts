@@ -14,7 +14,7 @@ const CUES = phraseTable<Role>({
   beside:
     'day as, day with, morning as, afternoon as, together with, alongside, day we see, day we do, day we visit, day we go to, day of, day we are at',
   instead:
-    'instead of, in place of, in lieu of, than, not, not on, not at, rather than on, rather than at, instead of on, instead of at, than go to, than see, than do, instead of going to, instead of visiting, place of',
+    'instead of, in place of, in lieu of, than, something less, somewhere less, not, not on, not at, rather than on, rather than at, instead of on, instead of at, than go to, than see, than do, instead of going to, instead of visiting, place of',
   except:
     'except, except for, except on, apart from, other than, but not, but not on, just not, just not on, hands off, not touch, without touching, without losing, without dropping, anything but, @day but, avoid, keep, keeping, aside from',
   until: 'until, @time up to, @time through, @time -, @time to, between @time and',

@@ -24,6 +24,8 @@ const PIECE = new RegExp(
 
 const ABBREVIATIONS = new Set(phrases('st, mt, dr, dep, arr, approx, min, mins, hr, hrs, vs'));
 
+/** A hyphen between two of these is a range, as in "Mon-Fri". */
+const WEEKDAY = /^(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?$/i;
 /** Directly after a digit, as in "8a", "45m" and "4*". */
 const UNIT_SUFFIXES = new Map(Object.entries({ a: 'am', p: 'pm', m: 'minutes', '*': 'star' }));
 
@@ -39,7 +41,10 @@ export function tokenise(text: string): Token[] {
   const pieces = [...text.matchAll(PIECE)];
   return pieces.flatMap(({ 0: typed, index: start }, position) => {
     const end = start + typed.length;
-    const isHyphen = typed === '-' && /^[\p{L}\d]-\p{L}$/u.test(text.slice(start - 1, end + 1));
+    const isHyphen =
+      typed === '-' &&
+      /^[\p{L}\d]-\p{L}$/u.test(text.slice(start - 1, end + 1)) &&
+      ![position - 1, position + 1].every((index) => WEEKDAY.test(pieces[index]?.[0] ?? ''));
     const endsAbbreviation =
       typed === '.' &&
       (ABBREVIATIONS.has(pieces[position - 1]?.[0].toLowerCase() ?? '') ||

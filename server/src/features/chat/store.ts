@@ -4,7 +4,7 @@ import {
   EMPTY_MEMORY,
 } from '@daymark/assistant/dialogue/memory';
 import type { ChatMessage, Reply } from '@daymark/core/chat/message';
-import { and, desc, eq, isNotNull, lt, lte, max } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, lt, lte, max } from 'drizzle-orm';
 
 import { type Database, onlyRow, type Transaction } from '../../db/database';
 import { notFound } from '../../http/apiError';
@@ -13,6 +13,9 @@ import { trips } from '../trips/tables';
 import { dialogues, messages } from './tables';
 
 export const MAX_MESSAGES_KEPT = 5000;
+
+/** A proposal can be hundreds of kilobytes, so an insert does not read it back. */
+const { content: _content, ...COLUMNS_WITHOUT_CONTENT } = getTableColumns(messages);
 
 export type MessageRow = typeof messages.$inferSelect;
 
@@ -129,7 +132,7 @@ export async function saveExchange(
       { tripId, position, role: 'assistant', content: reply, key, ...proposed },
       { tripId, position: position - 1, role: 'user', content: { text: question } },
     ])
-    .returning();
+    .returning(COLUMNS_WITHOUT_CONTENT);
   await tx
     .insert(dialogues)
     .values({ tripId, memory })
@@ -139,5 +142,5 @@ export async function saveExchange(
       .delete(messages)
       .where(and(isInTrip, lte(messages.position, position - MAX_MESSAGES_KEPT)));
   }
-  return toMessage(onlyRow(rows.filter(({ role }) => role === 'assistant')));
+  return toMessage({ ...onlyRow(rows.filter(({ role }) => role === 'assistant')), content: reply });
 }

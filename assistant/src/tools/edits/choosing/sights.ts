@@ -12,7 +12,7 @@ import { seasonFactor, suitabilityOf } from '@daymark/planner/choosing/worth';
 import { DAY } from '@daymark/planner/tuning';
 import { venueHint } from '@daymark/planner/wording/hints';
 
-import { stemsOf } from '../../answers/cues';
+import { mentionsIn, stemsOf } from '../../answers/cues';
 import type { SightKind } from '../../arguments';
 import { isOfKind } from '../../sightKinds';
 import { type Draft, takenVenueIds } from '../draft/draft';
@@ -24,11 +24,19 @@ const MERIT = {
   eachFame: 16,
   eachKm: -11,
   namedSo: 45,
+  selfExplanatory: 25,
   ofKind: 1,
   alike: -14,
   overrunMinute: -0.4,
   unusedMinute: -0.12,
   wrongEndOfDay: -70,
+};
+
+/** A sight whose name says what it is makes a preview that needs no explaining. */
+const NAME_CUES: Partial<Record<Sight['category'], string>> = {
+  market: 'market*, marche, merca*, markt, bazaar',
+  park: 'park, parc*, parque',
+  garden: 'garden*, jardi*, giardin*',
 };
 
 /** How well a sight answers a request: 0 or less if it does not. */
@@ -49,8 +57,10 @@ export function tasteFor(kind: SightKind): Taste {
   return (sight) => {
     if (!isOfKind(sight, kind)) return 0;
     const names = stemsOf([sight.name, sight.category, ...sight.aliases].join(' '));
-    if (words.every((word) => names.includes(word))) return MERIT.namedSo;
-    return isVague ? 0 : MERIT.ofKind;
+    const nameCues = NAME_CUES[sight.category];
+    const bonus = nameCues && mentionsIn(sight.name)(nameCues) ? MERIT.selfExplanatory : 0;
+    if (words.every((word) => names.includes(word))) return MERIT.namedSo + bonus;
+    return isVague ? 0 : MERIT.ofKind + (kind.categories.length > 0 ? bonus : 0);
   };
 }
 
