@@ -149,7 +149,7 @@ sights:
       why: "Cinema history beside the IJ", about: "An angular white building with old cameras, exhibitions on directors and a stepped café." }
   - { name: Noordermarkt, is: market, area: Jordaan, at: [52.3796, 4.8864], fame: 3, minutes: 50, tags: [food, shopping, local-life], setting: outdoor, price: 0, hours: "Mo 09:00-13:00; Sa 09:00-16:00; Jan 1,Apr 27,Dec 25,Dec 26 off", best: morning,
       why: "Farm cheese and second-hand finds", about: "Organic growers ring the church on Saturdays, and dealers in clothes and bric-a-brac on Mondays." }
-  - { name: Concertgebouw, aka: [Royal Concertgebouw], is: show, area: Museum Quarter, at: [52.3563, 4.8791], fame: 3, minutes: 135, tags: [music], setting: indoor, price: 3, hours: "20:00-22:45", best: evening, kids: dull, book: required,
+  - { name: Concertgebouw, aka: [Royal Concertgebouw], is: show, area: Museum Quarter, at: [52.3563, 4.8791], fame: 3, minutes: 135, tags: [music], setting: indoor, price: 3, hours: "20:00-22:30", best: evening, kids: dull, book: required,
       why: "A hall that orchestras travel to play", about: "The concert house of 1888, known for warm acoustics and a long Mahler tradition.", tip: "There is music on most nights, but check the programme for your date." }
   - { name: STRAAT Museum, is: gallery, area: NDSM, at: [52.4020, 4.8938], fame: 3, minutes: 90, tags: [art], setting: indoor, price: 2, hours: "10:00-17:00; Mo 12:00-17:00; Jan 1,Apr 27,Dec 25 off", kids: great,
       why: "House-sized street art in a shed", about: "More than 150 works painted on the spot in a former welding hall.", tip: "The hall is unheated, so keep your coat on in winter." }
@@ -191,7 +191,7 @@ sights:
       why: "Workers' flats as brick sculpture", about: "Michel de Klerk's housing block of 1921, the high point of the Amsterdam School.", tip: "Join the included tour to see the post office and a furnished flat." }
   - { name: Tuschinski Theatre, aka: [Koninklijk Theater Tuschinski, Pathé Tuschinski], is: show, area: Canal Ring, at: [52.3665, 4.8946], fame: 2, minutes: 135, tags: [architecture, art], setting: indoor, price: 2, hours: "18:00-23:45", best: evening, book: advised,
       why: "A film in an art deco picture palace", about: "A cinema of 1921 with peacock murals and private boxes, showing most films in their own language.", tip: "Choose whatever is playing in Zaal 1." }
-  - { name: Bimhuis, is: show, area: Oosterdok, at: [52.3783, 4.9130], fame: 2, minutes: 120, tags: [music, nightlife], setting: indoor, price: 3, hours: "Th-Sa 20:30-23:00; Jul-Aug off; Dec 24-Jan 1 off", best: evening, kids: dull, book: advised,
+  - { name: Bimhuis, is: show, area: Oosterdok, at: [52.3783, 4.9130], fame: 2, minutes: 120, tags: [music, nightlife], setting: indoor, price: 3, hours: "Th-Sa 20:15-22:30; Jul-Aug off; Dec 24-Jan 1 off", best: evening, kids: dull, book: advised,
       why: "Jazz with the skyline behind the band", about: "A black box for improvised music that juts from the Muziekgebouw." }
   - { name: This is Holland, is: ride, area: Noord, at: [52.3846, 4.9030], fame: 2, minutes: 60, tags: [adventure, views], setting: indoor, price: 3, hours: "11:00-17:00; Apr 27 off", kids: great,
       why: "A simulated flight over the dykes", about: "Moving seats hang before a domed screen, with wind and mist.", tip: "Riders must be at least four years old and 102 cm tall." }
@@ -242,8 +242,6 @@ eateries:
       why: "Twenty kitchens in a tram shed" }
   - { name: Café Loetje, area: Museum Quarter, at: [52.3545, 4.8838], cuisine: [dutch, steak], price: 3, serves: [lunch, dinner], hours: "11:30-22:00",
       why: "Steak in gravy with white bread" }
-  - { name: Sama Sebo, area: Museum Quarter, at: [52.3610, 4.8830], cuisine: [indonesian], price: 3, serves: [lunch, dinner], hours: "Mo-Sa 12:00-15:00,17:00-22:00", book: advised,
-      why: "Rice tables near the Rijksmuseum" }
   - { name: De Waaghals, area: De Pijp, at: [52.3573, 4.8888], cuisine: [vegetarian], price: 2, serves: [dinner], diets: [vegetarian, vegan], hours: "Tu-Su 17:30-21:30",
       why: "Meat-free cooking since the 1980s" }
   - { name: De Plantage, area: Plantage, at: [52.3666, 4.9127], cuisine: [mediterranean], price: 3, serves: [lunch, dinner], diets: [vegetarian], hours: "11:30-22:00",
@@ -300,3 +298,13 @@ dayTrips:
           why: "Stand on a dune in 1881", about: "A circular painting of Scheveningen, 120 metres round, with real sand in the foreground." }
       - { name: Madurodam, is: theme-park, at: [52.0994, 4.2975], fame: 3, minutes: 120, tags: [architecture, science], setting: outdoor, price: 3, hours: "11:00-17:00; Apr-Oct 10:00-18:00", kids: great,
           why: "The Netherlands at 1 to 25", about: "A model country where children work the locks and load the ships." }
+  - name: Keukenhof
+    aka: [Lisse]
+    at: [52.2690, 4.5480]
+    by: bus
+    minutes: 75
+    how: "Book a combined ticket for the shuttle bus from RAI, beside Europaplein on metro 52, or from Schiphol."
+    about: "The bulb growers' show garden among the tulip fields, open for only eight weeks each spring."
+    sights:
+      - { name: Keukenhof gardens, aka: [Keukenhof], is: garden, at: [52.2690, 4.5480], fame: 5, minutes: 210, tags: [nature], setting: outdoor, price: 2, hours: "Mar 21-May 9 08:00-19:00", best: morning, kids: great, book: required,
+          why: "Seven million bulbs in flower", about: "Tulips, hyacinths and daffodils fill a wooded park, usually at their peak in the second half of April." }

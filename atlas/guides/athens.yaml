@@ -131,7 +131,7 @@ sights:
       why: "A shipowner's Van Goghs and Picasso", about: "Two floors of European moderns and two of Greek painters." }
   - { name: Psyrri at night, aka: [Psyri, Psiri, Iroon Square], is: nightlife, area: Monastiraki, at: [37.9785, 23.7238], fame: 3, minutes: 85, tags: [nightlife, music], setting: mixed, price: 2, hours: "19:00-02:00", best: evening, kids: dull,
       why: "Bouzouki players between the tables", about: "Leather workers' lanes around Iroon Square turn into bars and music tavernas after dark." }
-  - { name: Cine Thisio, aka: [Cine Thission], is: show, area: Thissio, at: [37.9727, 23.7198], fame: 3, minutes: 130, tags: [local-life, views], setting: outdoor, price: 1, hours: "May-Sep 20:30-01:00", best: evening,
+  - { name: Cine Thisio, aka: [Cine Thission], is: show, area: Thissio, at: [37.9727, 23.7198], fame: 3, minutes: 130, tags: [local-life, views], setting: outdoor, price: 1, hours: "May-Sep 20:40-23:00", best: evening,
       why: "A garden cinema open since 1935", about: "Films run in their own language, with canvas chairs and the floodlit Acropolis to one side." }
   - { name: Areopagitou promenade, aka: [Dionysiou Areopagitou Street, Grand Promenade], is: quarter, area: Acropolis, at: [37.9697, 23.7250], fame: 3, minutes: 45, tags: [views, local-life], setting: outdoor, price: 0, hours: "24/7", best: evening,
       why: "The evening stroll below the walls", about: "A car-free street of buskers that passes the arches of the Odeon of Herodes Atticus." }

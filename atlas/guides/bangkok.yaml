@@ -213,7 +213,7 @@ sights:
       why: "Jazz and blues nightly since 1987", about: "Thai house bands play at arm's length in a brick and timber room by Victory Monument." }
   - { name: Soi Nana bars in Chinatown, is: nightlife, area: Chinatown, at: [13.7399, 100.5141], fame: 2, minutes: 90, tags: [nightlife, music], setting: indoor, price: 2, hours: "19:00-24:00", best: evening, kids: no,
       why: "Gin and folk music in shophouses", about: "A short lane of small bars, unrelated to the red-light street of the same name on Sukhumvit." }
-  - { name: Calypso Cabaret, is: show, area: Riverside, at: [13.7040, 100.5040], fame: 2, minutes: 75, tags: [music, nightlife], setting: indoor, price: 3, hours: "19:30-22:15", best: evening, book: advised,
+  - { name: Calypso Cabaret, is: show, area: Riverside, at: [13.7040, 100.5040], fame: 2, minutes: 75, tags: [music, nightlife], setting: indoor, price: 3, hours: "19:20-20:45,20:50-22:15", best: evening, book: advised,
       why: "Feathers, sequins and lip-synching", about: "A long-running revue by transgender performers in a theatre at Asiatique." }
   - { name: Sri Maha Mariamman Temple, aka: [Wat Khaek], is: temple, area: Silom, at: [13.7243, 100.5229], fame: 2, minutes: 20, tags: [religion, architecture], setting: mixed, price: 0, hours: "06:00-20:00",
       why: "A Tamil gate tower on Silom Road", about: "A 19th-century Hindu temple crowded with Thai devotees, where photography is forbidden inside." }
@@ -235,8 +235,6 @@ sights:
       why: "A different city on each floor", about: "An airport-themed mall of small Thai labels, topped by a very cheap food court." }
   - { name: "Children's Discovery Museum", is: museum, area: Chatuchak, at: [13.8034, 100.5508], fame: 1, minutes: 100, tags: [science], setting: mixed, price: 0, hours: "Tu-Su 10:00-16:00", kids: great,
       why: "A dinosaur dig and water jets", about: "Free play halls for young children next to the weekend market.", tip: "Adults need a passport to sign in." }
-  - { name: Bangkok Planetarium, aka: [Science Centre for Education], is: museum, area: Sukhumvit, at: [13.7197, 100.5830], fame: 1, minutes: 80, tags: [science], setting: indoor, price: 1, hours: "Tu-Su 09:00-16:00",
-      why: "Star shows under a 1960s dome", about: "An old-fashioned science park by Ekkamai station, with most narration in Thai." }
   - { name: Wat Intharawihan, aka: [Standing Buddha], is: temple, area: Banglamphu, at: [13.7667, 100.5028], fame: 1, minutes: 25, tags: [religion], setting: outdoor, price: 1, hours: "08:30-17:00",
       why: "A standing Buddha 32 metres tall", about: "Garlands are laid on the toes of a gold-mosaic figure that took 60 years to finish." }
   - { name: Phahurat, aka: [Little India], is: quarter, area: Chinatown, at: [13.7445, 100.5005], fame: 1, minutes: 40, tags: [shopping, local-life], setting: mixed, price: 0, hours: "09:00-17:30",

@@ -65,7 +65,7 @@ sights:
       why: "Cixi's lake, hill and marble boat", about: "A painted corridor 728 metres long follows the shore, and boats cross the lake in the warmer months." }
   - { name: Tiananmen Square, is: square, area: Imperial City, at: [39.9032, 116.3915], fame: 4, minutes: 75, tags: [history, architecture], setting: outdoor, price: 0, hours: "07:00-17:00", book: required,
       why: "Mao's portrait over a vast parade ground", about: "The People's Republic was proclaimed here in 1949; nothing marks the protests crushed in 1989.", tip: "Reserve at least a day ahead and allow for slow security checks." }
-  - { name: Lama Temple, aka: [Yonghe Temple], is: temple, area: Yonghegong, at: [39.9445, 116.4110], fame: 4, minutes: 80, tags: [religion, architecture], setting: mixed, price: 1, hours: "09:00-16:30", book: advised,
+  - { name: Lama Temple, aka: [Yonghe Temple], is: temple, area: Yonghegong, at: [39.9445, 116.4110], fame: 4, minutes: 80, tags: [religion, architecture], setting: mixed, price: 1, hours: "Tu-Su 09:00-16:30", book: advised,
       why: "An 18-metre sandalwood Buddha", about: "A prince's mansion that became a Tibetan Buddhist monastery in 1744." }
   - { name: Jingshan Park, aka: [Coal Hill], is: viewpoint, area: Imperial City, at: [39.9225, 116.3904], fame: 4, minutes: 50, tags: [views, history], setting: outdoor, price: 1, hours: "06:30-20:00", best: sunset, effort: moderate, daylight: true,
       why: "All the yellow roofs at once", about: "A hill made of earth from the moat, opposite the palace's north gate." }
@@ -95,7 +95,7 @@ sights:
       why: "Beads, scrolls and cheerful fakes", about: "Thousands of curio dealers spread their wares here, in greatest number at weekends." }
   - { name: Wangfujing Street, is: shop, area: Wangfujing, at: [39.9110, 116.4052], fame: 3, minutes: 60, tags: [shopping], setting: mixed, price: 0, hours: "10:00-22:00", best: evening,
       why: "The capital's main shopping parade", about: "A broad pedestrian street that runs north to the floodlit St Joseph's Church." }
-  - { name: Lao She Teahouse, is: show, area: Qianmen, at: [39.8985, 116.3870], fame: 2, minutes: 90, tags: [music, history], setting: indoor, price: 3, hours: "19:45-21:30", best: evening, book: advised,
+  - { name: Lao She Teahouse, is: show, area: Qianmen, at: [39.8985, 116.3870], fame: 2, minutes: 90, tags: [music, history], setting: indoor, price: 3, hours: "19:40-21:20", best: evening, book: advised,
       why: "Opera extracts over jasmine tea", about: "A variety bill of arias, conjuring and face-changing, watched from square tables." }
   - { name: Sanlitun, aka: [Taikoo Li], is: nightlife, area: Chaoyang, at: [39.9340, 116.4485], fame: 3, minutes: 90, tags: [nightlife, shopping], setting: mixed, price: 0, hours: "10:00-24:00", best: evening, kids: dull,
       why: "Where young Beijing dresses up", about: "Open-air blocks of flagship shops with cocktail bars in the streets around." }
@@ -153,7 +153,7 @@ eateries:
   - { name: Jubaoyuan, area: Qianmen, at: [39.8857, 116.3570], cuisine: [hotpot], price: 2, serves: [lunch, dinner], diets: [halal], hours: "11:00-21:30", why: "Ox Street hotpot and sesame buns" }
   - { name: Shaguoju, area: Xicheng, at: [39.9188, 116.3675], cuisine: [pekingese], price: 2, serves: [lunch, dinner], hours: "11:00-14:00,17:00-21:00", why: "Pork and pickled cabbage casseroles" }
   - { name: Baoyuan Dumplings, area: Chaoyang, at: [39.9455, 116.4630], cuisine: [dumplings], price: 1, serves: [lunch, dinner], diets: [vegetarian], hours: "11:00-21:30", kids: great, why: "Purple, green and orange jiaozi" }
-  - { name: Tingliguan, area: Haidian, at: [39.9972, 116.2645], cuisine: [imperial], price: 3, serves: [lunch], hours: "11:00-14:30", book: advised, why: "Court dishes in the Summer Palace" }
+  - { name: Tingliguan, area: Haidian, at: [39.9972, 116.2645], cuisine: [imperial], price: 3, serves: [lunch], hours: "11:00-14:30", book: advised, why: "Court dishes in the Summer Palace", tip: "It is inside the grounds, so you need a Summer Palace ticket." }
 dayTrips:
   - { name: Mutianyu, at: [40.4310, 116.5640], by: bus, minutes: 100, around: taxi,
       how: "Book a direct tourist coach or a driver; a shuttle links the car park to the lifts.", about: "A restored length of the Great Wall on forested ridges, less crowded than Badaling.",

@@ -122,15 +122,15 @@ sights:
       why: "Kites and skates on the airlift runways", about: "An entire airfield left open by public vote, with allotments and skylarks.", tip: "There is almost no shade or shelter." }
   - { name: Mauerpark flea market, aka: [Mauerpark], is: market, area: Prenzlauer Berg, at: [52.5416, 13.4023], fame: 3, minutes: 100, tags: [shopping, music, local-life], setting: outdoor, price: 0, hours: "Su 10:00-17:00; Dec 25-Jan 1 off",
       why: "Sunday stalls, buskers and karaoke", about: "Second-hand goods and street food on the old border strip, with open-air singing in fine weather." }
-  - { name: Natural History Museum, aka: [Museum für Naturkunde], is: museum, area: Scheunenviertel, at: [52.5300, 13.3795], fame: 3, minutes: 110, tags: [science, animals], setting: indoor, price: 2, hours: "Tu-Su 10:00-18:00; Dec 25,Dec 31 off", kids: great, book: advised,
-      why: "A dinosaur thirteen metres tall", about: "Giraffatitan, the best Archaeopteryx fossil and a glowing room of specimens in jars.", tip: "It is being rebuilt in phases, so check what is open before you go." }
+  - { name: German Spy Museum, aka: [Deutsches Spionagemuseum], is: museum, area: Tiergarten, at: [52.5089, 13.3793], fame: 3, minutes: 100, tags: [history, science], setting: indoor, price: 2, hours: "10:00-20:00", kids: great, book: advised,
+      why: "Bugs, ciphers and a laser maze", about: "Cold War gadgets and an Enigma machine, on a square that lay in the death strip." }
   - { name: German Museum of Technology, aka: [Deutsches Technikmuseum], is: museum, area: Kreuzberg, at: [52.4987, 13.3779], fame: 3, minutes: 165, tags: [science, history], setting: indoor, price: 2, hours: "Tu-Fr 09:00-17:30; Sa,Su 10:00-18:00; Dec 25,Dec 31 off", kids: great,
       why: "Engine sheds full of locomotives", about: "Trains, ships and aircraft on a former goods yard, under an airlift plane hung from the roof." }
   - { name: Neue Nationalgalerie, aka: [New National Gallery], is: gallery, area: Tiergarten, at: [52.5069, 13.3678], fame: 3, minutes: 90, tags: [art, architecture], setting: indoor, price: 2, hours: "Tu-Su 10:00-18:00",
       why: "Mies van der Rohe's glass hall", about: "A steel roof on eight columns, with 20th-century art on the floor below." }
   - { name: Hamburger Bahnhof, is: gallery, area: Scheunenviertel, at: [52.5283, 13.3722], fame: 3, minutes: 100, tags: [art], setting: indoor, price: 2, hours: "Tu-Fr 10:00-18:00; Sa,Su 11:00-18:00; Dec 31 off", kids: dull,
       why: "Beuys and newer art in a station", about: "The national contemporary collection fills a terminus of the 1840s and its freight sheds." }
-  - { name: Berlin Underworlds, aka: [Berliner Unterwelten], is: activity, area: Prenzlauer Berg, at: [52.5479, 13.3893], fame: 3, minutes: 100, tags: [history, adventure], setting: indoor, price: 2, hours: "Th-Mo 11:00-16:30; Dec 22-Dec 26,Jan 1 off", kids: no, effort: moderate, book: required,
+  - { name: Berlin Underworlds, aka: [Berliner Unterwelten], is: activity, area: Prenzlauer Berg, at: [52.5479, 13.3893], fame: 3, minutes: 100, tags: [history, adventure], setting: indoor, price: 2, hours: "Th-Mo 10:45-12:40; Dec 22-Dec 26,Jan 1 off", kids: no, effort: moderate, book: required,
       why: "Air-raid shelters behind a U-Bahn door", about: "Guided tours of wartime bunkers and escape tunnels around Gesundbrunnen station.", tip: "English tours run at set times, and under-sevens are not admitted." }
   - { name: Spree boat trip, is: boat, area: Museum Island, at: [52.5200, 13.4017], fame: 3, minutes: 70, tags: [views, architecture], setting: mixed, price: 2, hours: "Apr-Oct 10:30-18:00", kids: great,
       why: "The government quarter from the river", about: "An hour's loop from the cathedral past Museum Island, the Reichstag and the Chancellery." }
@@ -142,13 +142,13 @@ sights:
       why: "The old West's shopping boulevard", about: "Plane trees and shop windows, with bookshops and cafés up the side streets towards Savignyplatz." }
   - { name: Turkish Market, aka: [Wochenmarkt am Maybachufer, Türkenmarkt], is: market, area: Kreuzberg, at: [52.4953, 13.4222], fame: 3, minutes: 55, tags: [food, local-life], setting: outdoor, price: 0, hours: "Tu,Fr 11:00-18:30; Jan 1,May 1,Oct 3,Dec 25,Dec 26 off",
       why: "Gözleme and cloth beside the canal", about: "Twice a week, traders shout prices along the Maybachufer." }
-  - { name: Hohenschönhausen Memorial, aka: [Stasi Prison, Berlin-Hohenschönhausen Memorial], is: museum, area: Lichtenberg, at: [52.5416, 13.5010], fame: 3, minutes: 120, tags: [history], setting: indoor, price: 1, hours: "10:00-17:00; Dec 25,Dec 26,Dec 31,Jan 1 off", kids: no, book: required,
+  - { name: Hohenschönhausen Memorial, aka: [Stasi Prison, Berlin-Hohenschönhausen Memorial], is: museum, area: Lichtenberg, at: [52.5416, 13.5010], fame: 3, minutes: 120, tags: [history], setting: indoor, price: 1, hours: "10:25-12:40,14:25-16:40; Dec 25,Dec 26,Dec 31,Jan 1 off", kids: no, book: required,
       why: "The Stasi's remand prison", about: "Cells and interrogation rooms, seen on a tour that is sometimes led by a former inmate." }
   - { name: Oberbaum Bridge, aka: [Oberbaumbrücke], is: viewpoint, area: Friedrichshain, at: [52.5019, 13.4457], fame: 3, minutes: 20, tags: [views, architecture], setting: outdoor, price: 0, hours: "24/7", best: sunset,
       why: "Brick turrets and yellow trains", about: "A double-decked former border crossing with a view down the Spree to the TV Tower." }
   - { name: Oranienstrasse, aka: [Oranienstraße, SO36], is: nightlife, area: Kreuzberg, at: [52.5008, 13.4205], fame: 3, minutes: 100, tags: [nightlife, music, local-life], setting: mixed, price: 1, hours: "19:00-02:00", best: evening, kids: no,
       why: "Punk, queer and Turkish bars in a row", about: "Kreuzberg's main street after dark, home to the club SO36 since the 1970s." }
-  - { name: Berlin Philharmonie, aka: [Berliner Philharmonie], is: show, area: Tiergarten, at: [52.5100, 13.3698], fame: 3, minutes: 135, tags: [music, architecture], setting: indoor, price: 3, hours: "19:45-22:30; Jul-Aug off", best: evening, kids: dull, book: required,
+  - { name: Berlin Philharmonie, aka: [Berliner Philharmonie], is: show, area: Tiergarten, at: [52.5100, 13.3698], fame: 3, minutes: 135, tags: [music, architecture], setting: indoor, price: 3, hours: "Th,Fr 19:45-22:15; Sa 18:45-21:15; Jul-Aug off", best: evening, kids: dull, book: required,
       why: "An orchestra seated in the round", about: "Hans Scharoun's golden tent of 1963, whose terraced seating has been copied worldwide.", tip: "Weekend concerts often start at 19:00, so check your ticket." }
   - { name: Potsdamer Platz, is: square, area: Tiergarten, at: [52.5096, 13.3760], fame: 3, minutes: 30, tags: [architecture, history], setting: outdoor, price: 0, hours: "24/7",
       why: "A downtown built on the death strip", about: "Towers of the 1990s and a tented forum, with the line of the Wall set in the pavement." }
@@ -188,7 +188,7 @@ sights:
       why: "Photography shows until eight", about: "Changing retrospectives in the former American cultural centre by Zoo station." }
   - { name: Aquarium Berlin, aka: [Berlin Aquarium], is: aquarium, area: Charlottenburg, at: [52.5058, 13.3408], fame: 2, minutes: 85, tags: [animals], setting: indoor, price: 2, hours: "09:00-18:00", kids: great,
       why: "Jellyfish, sharks and leafcutter ants", about: "Three floors of fish, reptiles and insects in a building of 1913." }
-  - { name: Friedrichstadt-Palast, is: show, area: Scheunenviertel, at: [52.5239, 13.3884], fame: 2, minutes: 150, tags: [music, nightlife], setting: indoor, price: 4, hours: "Tu,Th-Sa 19:30-22:15; Jul 5-Sep 25 off", best: evening, book: required,
+  - { name: Friedrichstadt-Palast, is: show, area: Scheunenviertel, at: [52.5239, 13.3884], fame: 2, minutes: 150, tags: [music, nightlife], setting: indoor, price: 4, hours: "Tu,Th-Sa 19:15-22:00; Jul 5-Sep 25 off", best: evening, book: required,
       why: "A revue with a very long kick line", about: "Dancers and acrobats on an enormous stage, in shows that need no German." }
   - { name: RAW-Gelände, is: nightlife, area: Friedrichshain, at: [52.5075, 13.4535], fame: 2, minutes: 110, tags: [nightlife, music], setting: mixed, price: 2, hours: "Th-Sa 19:00-03:00", best: evening, kids: no,
       why: "Bars and gigs in a railway works", about: "Scruffy repair sheds off Revaler Strasse, used for concerts, clubs and beer gardens.", tip: "Pickpockets and dealers work the entrances late at night." }

@@ -127,7 +127,7 @@ sights:
       why: "The whole curve of the river", about: "Wooded paths climb to a Habsburg fort and a bronze woman holding up a palm leaf.", tip: "Bus 27 from Móricz Zsigmond körtér does most of the climb." }
   - { name: House of Terror, aka: [Terror Háza], is: museum, area: Andrássy Avenue, at: [47.5069, 19.0651], fame: 4, minutes: 100, tags: [history], setting: indoor, price: 2, hours: "Tu-Su 10:00-18:00; Jan 1,Nov 1,Dec 24-Dec 26 off", kids: no,
       why: "Cells used by two dictatorships", about: "A theatrical display in the headquarters of the fascist party and then the communist secret police.", tip: "Little is labelled in English, so take the audio guide." }
-  - { name: Hungarian State Opera, aka: [Magyar Állami Operaház, Hungarian State Opera House], is: landmark, area: Andrássy Avenue, at: [47.5026, 19.0584], fame: 4, minutes: 65, tags: [architecture, music], setting: indoor, price: 3, hours: "13:30-17:45; Jan 1,Dec 24-Dec 26,Dec 31 off", book: advised,
+  - { name: Hungarian State Opera, aka: [Magyar Állami Operaház, Hungarian State Opera House], is: landmark, area: Andrássy Avenue, at: [47.5026, 19.0584], fame: 4, minutes: 65, tags: [architecture, music], setting: indoor, price: 3, hours: "13:20-14:35,14:50-16:05,16:20-17:35; Jan 1,Dec 24-Dec 26,Dec 31 off", book: advised,
       why: "A gilded house tour that ends in song", about: "Miklós Ybl's theatre of 1884 was required to be smaller than Vienna's, but not plainer.", tip: "English tours usually start at 13:30, 15:00 and 16:30." }
   - { name: Vajdahunyad Castle, aka: [Vajdahunyad vára], is: castle, area: City Park, at: [47.5152, 19.0821], fame: 3, minutes: 40, tags: [architecture], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "A sampler of Hungarian buildings", about: "An exhibition mock-up so well liked that it was redone in stone, beside a lake that becomes a winter ice rink." }
@@ -167,7 +167,7 @@ sights:
       why: "An elephant house with tiled domes", about: "A compact zoo of 1866, whose art nouveau buildings draw as many looks as the animals." }
   - { name: Museum of Ethnography, aka: [Néprajzi Múzeum], is: museum, area: City Park, at: [47.5118, 19.0812], fame: 2, minutes: 100, tags: [history, architecture], setting: indoor, price: 2, hours: "Tu-Su 10:00-18:00; Jan 1,Dec 24,Dec 25 off",
       why: "Folk art below a roof you can climb", about: "Painted furniture, costumes and thousands of pots under two grassy ramps." }
-  - { name: Liszt Academy, aka: [Zeneakadémia, Franz Liszt Academy of Music], is: show, area: Andrássy Avenue, at: [47.5031, 19.0643], fame: 2, minutes: 130, tags: [music, architecture], setting: indoor, price: 2, hours: "Tu-Su 19:30-22:15; Jul 1-Sep 15,Dec 24-Jan 2 off", best: evening, kids: dull, book: required,
+  - { name: Liszt Academy, aka: [Zeneakadémia, Franz Liszt Academy of Music], is: show, area: Andrássy Avenue, at: [47.5031, 19.0643], fame: 2, minutes: 130, tags: [music, architecture], setting: indoor, price: 2, hours: "Tu-Su 19:15-21:40; Jul 1-Sep 15,Dec 24-Jan 2 off", best: evening, kids: dull, book: required,
       why: "A concert under gilded laurel leaves", about: "The conservatoire's art nouveau hall hosts orchestras and recitals on most nights in term." }
   - { name: Castle Garden Bazaar, aka: [Várkert Bazár], is: garden, area: Castle Hill, at: [47.4945, 19.0420], fame: 2, minutes: 30, tags: [architecture, views], setting: outdoor, price: 0, hours: "07:00-22:00",
       why: "The easy way up to the palace", about: "Restored riverside arcades and ramps, with a free escalator and lifts behind." }
@@ -240,8 +240,6 @@ eateries:
       why: "Paprikash in a 1970s-style canteen" }
   - { name: Hungarikum Bisztró, area: Lipótváros, at: [47.5033, 19.0478], cuisine: [hungarian], price: 2, serves: [lunch, dinner], hours: "12:00-14:30,18:00-22:00", book: required,
       why: "Duck leg and cabbage near Parliament" }
-  - { name: Café Kör, area: Lipótváros, at: [47.5018, 19.0527], cuisine: [hungarian], price: 2, serves: [lunch, dinner], hours: "Tu-Sa 12:00-22:00", book: advised,
-      why: "Specials on brown paper by the basilica" }
   - { name: Borkonyha, aka: [Borkonyha Winekitchen], area: Lipótváros, at: [47.4996, 19.0524], cuisine: [hungarian, fine-dining], price: 4, serves: [dinner], hours: "Mo-Sa 18:00-23:00", book: required, kids: no,
       why: "Duck liver and 200 Hungarian wines" }
   - { name: Rosenstein, area: Palace District, at: [47.4985, 19.0850], cuisine: [hungarian, jewish], price: 3, serves: [lunch, dinner], hours: "Tu-Sa 12:00-22:00", book: advised,

@@ -77,11 +77,11 @@ sights:
       why: "Calatrava's tango step over the dock", about: "The white swing bridge is the centrepiece of a long quayside walk." }
   - { name: National Museum of Fine Arts, aka: [Museo Nacional de Bellas Artes], is: gallery, area: Recoleta, at: [-34.5840, -58.3930], fame: 4, minutes: 95, tags: [art], setting: indoor, price: 0, hours: "Tu-Fr 11:00-19:30; Sa,Su 10:00-19:30",
       why: "Goya, Rodin and the Argentine masters", about: "Cattle fortunes furnished this former pumping station." }
-  - { name: Tango show at El Viejo Almacén, is: show, area: San Telmo, at: [-34.6170, -58.3703], fame: 4, minutes: 100, tags: [music, nightlife], setting: indoor, price: 4, hours: "21:30-23:45", best: evening, book: required,
+  - { name: Tango show at El Viejo Almacén, is: show, area: San Telmo, at: [-34.6170, -58.3703], fame: 4, minutes: 100, tags: [music, nightlife], setting: indoor, price: 4, hours: "21:40-23:40", best: evening, book: required,
       why: "Stage tango at close quarters", about: "The singer Edmundo Rivero opened this small corner house in 1969." }
   - { name: Obelisco, aka: [Obelisk of Buenos Aires], is: landmark, area: Centro, at: [-34.6037, -58.3816], fame: 4, minutes: 20, tags: [history], setting: outdoor, price: 0, hours: "24/7",
       why: "The spike in a very wide avenue", about: "Crossing 9 de Julio to reach it usually takes two changes of the lights." }
-  - { name: Palacio Barolo, is: viewpoint, area: Centro, at: [-34.6096, -58.3858], fame: 4, minutes: 95, tags: [architecture, views], setting: indoor, price: 3, hours: "We-Mo 10:00-19:00", book: required, effort: moderate,
+  - { name: Palacio Barolo, is: viewpoint, area: Centro, at: [-34.6096, -58.3858], fame: 4, minutes: 95, tags: [architecture, views], setting: indoor, price: 3, hours: "We-Mo 11:45-13:35,15:45-17:35", book: required, effort: moderate,
       why: "Dante's Comedy as an office block", about: "Tours rise from hell in the lobby to a lighthouse, the last floors by a tight stair." }
   - { name: La Bombonera, aka: [Museo de la Pasión Boquense], is: stadium, area: La Boca, at: [-34.6356, -58.3648], fame: 4, minutes: 70, tags: [sport], setting: mixed, price: 2, hours: "10:00-17:30", kids: great,
       why: "Boca Juniors' steep blue-and-gold box", about: "The club museum includes a look at the stands, except on match days." }
@@ -127,7 +127,7 @@ sights:
       why: "A first tango lesson, then the floor", about: "Beginners are welcome in the basement of the Armenian cultural centre." }
   - { name: La Catedral del Tango, is: nightlife, area: Almagro, at: [-34.6048, -58.4205], fame: 2, minutes: 110, tags: [music, nightlife], setting: indoor, price: 1, hours: "Tu-Sa 19:30-01:00", best: evening, kids: no,
       why: "Tango in trainers in an old granary", about: "A dim, junk-filled hall where nobody minds your mistakes." }
-  - { name: La Bomba de Tiempo, aka: [Ciudad Cultural Konex], is: show, area: Almagro, at: [-34.6063, -58.4105], fame: 3, minutes: 110, tags: [music, nightlife], setting: outdoor, price: 2, hours: "Mo 19:30-22:30", best: evening, book: advised, kids: no,
+  - { name: La Bomba de Tiempo, aka: [Ciudad Cultural Konex], is: show, area: Almagro, at: [-34.6063, -58.4105], fame: 3, minutes: 110, tags: [music, nightlife], setting: outdoor, price: 2, hours: "Mo 19:45-22:00", best: evening, book: advised, kids: no,
       why: "Monday's improvised drum party", about: "A conductor steers the percussionists by hand signals in a factory yard." }
   - { name: Florería Atlántico, is: nightlife, area: Retiro, at: [-34.5915, -58.3800], fame: 2, minutes: 70, tags: [nightlife], setting: indoor, price: 2, hours: "19:00-01:30", best: evening, kids: no,
       why: "Cocktails beneath a flower shop", about: "The way in is through the cold-room door." }
@@ -212,7 +212,7 @@ dayTrips:
   - { name: Colonia del Sacramento, at: [-34.4715, -57.8510], by: ferry, minutes: 170, around: taxi, how: "Fast ferries take 75 minutes; arrive well over an hour early with your passport.", about: "A Portuguese smugglers' port across the river in Uruguay.",
       sights: [
         { name: Colonia historic quarter, aka: [Calle de los Suspiros], is: quarter, at: [-34.4725, -57.8515], fame: 4, minutes: 130, tags: [history, architecture], setting: outdoor, price: 0, hours: "24/7", why: "Rough cobbles and low pink houses", about: "A drawbridge gate opens on a few sleepy blocks founded in 1680." },
-        { name: Colonia yacht harbour, is: viewpoint, at: [-34.4685, -57.8530], fame: 2, minutes: 35, tags: [views], setting: outdoor, price: 0, hours: "24/7", why: "A wooden pier on a river like a sea", about: "Locals bring flasks and mate to the benches." } ] }
+        { name: Colonia yacht harbour, is: viewpoint, at: [-34.4685, -57.8530], fame: 2, minutes: 35, tags: [views], setting: outdoor, price: 0, hours: "24/7", why: "A wooden pier on a river like a sea", about: "Locals bring flasks and mate to the benches.", daylight: true } ] }
   - { name: San Antonio de Areco, at: [-34.2440, -59.4730], by: car, minutes: 100, around: car, how: "Drive out on Route 8, or book a ranch day with a transfer.", about: "A pampas town that keeps up gaucho crafts.",
       sights: [
         { name: Areco old town, is: quarter, at: [-34.2440, -59.4728], fame: 3, minutes: 100, tags: [history, shopping], setting: outdoor, price: 0, hours: "24/7", why: "Silversmiths and corner saloons", about: "Workshops around the plaza close for a long siesta." },

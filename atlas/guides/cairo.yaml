@@ -57,12 +57,10 @@ dishes:
   - { name: om ali, for: snack, diets: [vegetarian], about: "Pastry baked in sweet milk with nuts." }
   - { name: karkadeh, for: drink, diets: [vegetarian, vegan], about: "Tart crimson hibiscus, hot or iced." }
 sights:
-  - { name: Pyramids of Giza, aka: [Giza pyramid complex, Great Pyramid of Giza], is: ruins, area: Giza, at: [29.9792, 31.1342], fame: 5, minutes: 180, tags: [history, architecture, views], setting: outdoor, price: 2, hours: "07:00-16:30", best: morning, kids: great, effort: moderate,
-      why: "Three royal tombs, 4,500 years old", about: "Shuttle buses link the pyramids and the panorama point; going inside costs extra and is hot and cramped.", tip: "The main entrance is now the visitor centre on the Fayoum road. Refuse anything offered as a gift." }
+  - { name: Pyramids of Giza, aka: [Giza pyramid complex, Great Pyramid of Giza, Great Sphinx, Great Sphinx of Giza], is: ruins, area: Giza, at: [29.9792, 31.1342], fame: 5, minutes: 220, tags: [history, architecture, views], setting: outdoor, price: 2, hours: "07:00-16:30", best: morning, kids: great, effort: moderate,
+      why: "Three royal tombs and the Great Sphinx", about: "Shuttle buses link the pyramids, the panorama point and the Sphinx on one entry; going inside costs extra and is hot and cramped.", tip: "The main entrance is now the visitor centre on the Fayoum road. Refuse anything offered as a gift." }
   - { name: Grand Egyptian Museum, aka: [GEM], is: museum, area: Giza, at: [29.9945, 31.1195], fame: 5, minutes: 225, tags: [history, art, architecture], setting: indoor, price: 3, hours: "09:00-18:00; We,Sa 09:00-21:00", kids: great, book: required,
       why: "Everything from Tutankhamun's tomb", about: "A staircase of colossi leads to twelve main galleries, and Khufu's cedar boat has its own hall.", tip: "Buy timed tickets only from the official website." }
-  - { name: Great Sphinx, aka: [Great Sphinx of Giza], is: ruins, area: Giza, at: [29.9753, 31.1376], fame: 5, minutes: 40, tags: [history], setting: outdoor, price: 0, hours: "07:00-16:30", kids: great,
-      why: "A lion-king cut from the bedrock", about: "It is reached through Khafre's granite valley temple.", tip: "The pyramids ticket covers it, but only on the same entry." }
   - { name: Khan el-Khalili, is: market, area: Islamic Cairo, at: [30.0477, 31.2623], fame: 5, minutes: 90, tags: [shopping, history, local-life], setting: mixed, price: 0, hours: "10:00-23:00; Fr 14:00-23:00",
       why: "Brass lamps under medieval gates", about: "The bazaar has traded since the 1380s, and first prices are an opening move; some shops shut on Sundays." }
   - { name: Egyptian Museum, aka: [Museum of Egyptian Antiquities], is: museum, area: Downtown, at: [30.0478, 31.2336], fame: 4, minutes: 135, tags: [history, art], setting: indoor, price: 2, hours: "09:00-17:00",
@@ -135,8 +133,6 @@ sights:
       why: "Mock caves with more bats than fish", about: "A khedive's folly of 1867 with tunnels and mounds for scrambling." }
   - { name: Wissa Wassef Art Centre, aka: [Ramses Wissa Wassef Art Center], is: gallery, area: Giza, at: [29.9680, 31.1700], fame: 2, minutes: 60, tags: [art, architecture], setting: mixed, price: 0, hours: "Tu-Th,Sa,Su 10:00-16:00", book: advised,
       why: "Tapestries woven without a sketch", about: "Villagers in Harraniya work in mud-brick studios with wool dyed from the garden." }
-  - { name: Pyramids Sound and Light Show, is: show, area: Giza, at: [29.9750, 31.1400], fame: 2, minutes: 60, tags: [history, views], setting: outdoor, price: 2, hours: "19:30-21:30", best: evening, book: advised,
-      why: "The Sphinx narrates after dark", about: "Coloured floodlights and a booming script, with English at varying times." }
   - { name: Cairo Jazz Club, is: nightlife, area: Zamalek, at: [30.0622, 31.2120], fame: 2, minutes: 110, tags: [music, nightlife], setting: indoor, price: 2, hours: "Tu-Su 20:00-02:00", best: evening, kids: no, book: required,
       why: "Egyptian bands, only sometimes jazz", about: "A small Agouza club for over-25s, with a choosy door." }
   - { name: Souq al-Fustat, is: shop, area: Coptic Cairo, at: [30.0085, 31.2315], fame: 1, minutes: 35, tags: [shopping, art], setting: mixed, price: 0, hours: "10:00-17:00",
@@ -148,11 +144,9 @@ eateries:
   - { name: Felfela, area: Downtown, at: [30.0463, 31.2383], cuisine: [egyptian], price: 2, serves: [lunch, dinner], diets: [vegetarian, halal], hours: "10:00-23:00", why: "Ful and taameya since 1959" }
   - { name: Café Riche, area: Downtown, at: [30.0470, 31.2383], cuisine: [egyptian, cafe], price: 2, serves: [lunch, dinner, drinks], hours: "10:00-23:00", why: "Beer where writers and plotters met" }
   - { name: El Abd, area: Downtown, at: [30.0498, 31.2400], cuisine: [bakery], price: 1, serves: [snack], diets: [vegetarian], hours: "09:00-23:00", kids: great, why: "Basbousa and mango ice cream" }
-  - { name: Fasahet Somaya, area: Downtown, at: [30.0455, 31.2400], cuisine: [egyptian], price: 1, serves: [dinner], diets: [halal], hours: "Mo-Th,Sa 17:00-19:00", why: "Whatever Somaya cooked today" }
   - { name: El Fishawy, area: Islamic Cairo, at: [30.0476, 31.2625], cuisine: [cafe], price: 1, serves: [snack], hours: "08:00-02:00", why: "Mint tea among clouded mirrors" }
   - { name: Naguib Mahfouz Café, aka: [Khan El Khalili Restaurant], area: Islamic Cairo, at: [30.0481, 31.2617], cuisine: [egyptian], price: 3, serves: [lunch, dinner], diets: [halal, vegetarian], hours: "10:00-24:00", why: "Cool and calm inside the bazaar" }
   - { name: Farahat, area: Islamic Cairo, at: [30.0467, 31.2615], cuisine: [egyptian, grill], price: 1, serves: [lunch, dinner], diets: [halal], hours: "12:00-24:00", why: "Stuffed pigeon at alley tables" }
-  - { name: Citadel View, aka: [Studio Misr], area: Islamic Cairo, at: [30.0425, 31.2660], cuisine: [egyptian, grill], price: 3, serves: [lunch, dinner], diets: [halal], hours: "12:00-22:00", why: "Grills on a terrace in Al-Azhar Park" }
   - { name: El Gahsh, area: Citadel quarter, at: [30.0305, 31.2455], cuisine: [egyptian], price: 1, serves: [breakfast, lunch], diets: [vegetarian], hours: "07:00-23:00", why: "Sayyida Zeinab's best-known beans" }
   - { name: Abou El Sid, area: Zamalek, at: [30.0595, 31.2240], cuisine: [egyptian], price: 3, serves: [lunch, dinner], diets: [vegetarian], hours: "13:00-24:00", book: advised, why: "Rabbit molokhia behind a huge door" }
   - { name: Zööba Zamalek, area: Zamalek, at: [30.0612, 31.2195], cuisine: [egyptian], price: 2, serves: [breakfast, lunch, dinner], diets: [vegetarian, vegan, halal], hours: "08:00-24:00", kids: great, why: "Street food from a spotless kitchen" }

@@ -151,8 +151,6 @@ sights:
       why: "Mats and a playground by the ponds", about: "The only real park within the moat fills its south-west corner." }
   - { name: Ang Kaew Reservoir, is: park, area: Suthep foothills, at: [18.8062, 98.9505], fame: 2, minutes: 45, tags: [views, nature], setting: outdoor, price: 0, hours: "06:00-20:00", best: sunset,
       why: "Dusk with the mountain reflected", about: "Students stroll along the dam on the university campus." }
-  - { name: Museum of World Insects, aka: [Museum of World Insects and Natural Wonders], is: museum, area: Nimman, at: [18.7960, 98.9707], fame: 1, minutes: 40, tags: [science, animals], setting: indoor, price: 1, hours: "09:30-15:30",
-      why: "A mosquito expert's odd hoard", about: "Two malaria researchers filled their house with beetles, fossils and handwritten musings." }
   - { name: Lanna Traditional House Museum, is: museum, area: Nimman, at: [18.8015, 98.9640], fame: 2, minutes: 55, tags: [architecture, history], setting: outdoor, price: 1, hours: "Tu-Fr 08:30-16:30",
       why: "Stilt homes and rice barns", about: "The university has re-erected a dozen timber buildings from around the north." }
 eateries:
@@ -189,7 +187,7 @@ dayTrips:
   - { name: Mae Taeng, at: [19.1500, 98.9600], by: car, minutes: 80, around: car,
       how: "The elephant park collects from hotels; add the waterfall only if you have your own driver.", about: "River valleys north of the city, home to many of its elephants.",
       sights: [
-        { name: Elephant Nature Park, is: activity, at: [19.2160, 98.8615], fame: 5, minutes: 210, tags: [animals, nature], setting: outdoor, price: 4, hours: "08:30-16:30", kids: great, book: required,
+        { name: Elephant Nature Park, is: activity, at: [19.2160, 98.8615], fame: 5, minutes: 210, tags: [animals, nature], setting: outdoor, price: 4, hours: "09:00-12:45,13:30-17:15", kids: great, book: required,
           why: "Rescued elephants, and no riding", about: "Guides walk you among animals retired from logging and trekking.", tip: "Places go weeks ahead, and a vegetarian lunch is included." },
         { name: Bua Tong Sticky Waterfall, aka: [Sticky Waterfall], is: nature, at: [19.0695, 99.0793], fame: 4, minutes: 95, tags: [adventure, nature], setting: outdoor, price: 0, hours: "08:30-16:30", kids: great, effort: moderate,
           why: "Climb a waterfall in bare feet", about: "Mineral deposits make the cream-coloured rock grip like pumice." } ] }
@@ -199,6 +197,6 @@ dayTrips:
         { name: Queen Sirikit Botanic Garden, is: garden, at: [18.8965, 98.8600], fame: 3, minutes: 135, tags: [nature, views], setting: mixed, price: 1, hours: "08:30-16:30", kids: great,
           why: "A steel walkway through the canopy", about: "Glasshouses of pitcher plants and water lilies stand high on a mountainside." },
         { name: Mon Jam, aka: [Mon Cham], is: viewpoint, at: [18.9360, 98.8225], fame: 3, minutes: 65, tags: [views, nature], setting: outdoor, price: 1, hours: "07:00-18:00",
-          why: "Strawberry terraces along a ridge", about: "Hmong farms and flower fields, at their brightest from November to February." },
+          why: "Strawberry terraces along a ridge", about: "Hmong farms and flower fields, at their brightest from November to February.", daylight: true },
         { name: Mae Sa Waterfall, is: nature, at: [18.9063, 98.8972], fame: 2, minutes: 75, tags: [nature], setting: outdoor, price: 1, hours: "08:30-16:30", effort: moderate,
           why: "Ten cascades on one forest path", about: "Picnickers settle by the lower tiers and leave the upper ones quiet." } ] }

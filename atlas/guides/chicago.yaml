@@ -74,6 +74,8 @@ sights:
       why: "The shoreline from the 94th floor", about: "The cross-braced black tower has a bar and windows that tilt outwards." }
   - { name: Wrigley Field, is: stadium, area: Lakeview, at: [41.9475, -87.6564], fame: 4, minutes: 90, tags: [sport, history], setting: outdoor, price: 3, hours: "Apr-Sep 10:00-15:00", book: required,
       why: "Ivy walls and a hand-turned scoreboard", about: "Tours of the Cubs' 1914 park run on most days, though a game is better still." }
+  - { name: Obama Presidential Center, aka: [Obama Center], is: museum, area: Hyde Park, at: [41.7850, -87.5860], fame: 4, minutes: 150, tags: [history, architecture], setting: mixed, price: 3, hours: "Tu-Su 10:00-17:00; Jan 1 off", book: required,
+      why: "Sit at the desk in a mock Oval Office", about: "A museum tower opened in Jackson Park in 2026, among free gardens and playgrounds." }
   - { name: Lincoln Park Zoo, is: zoo, area: Lincoln Park, at: [41.9211, -87.6340], fame: 3, minutes: 120, tags: [animals], setting: outdoor, price: 0, hours: "10:00-16:30", kids: great,
       why: "Lions and gorillas, free of charge", about: "A boardwalk round the pond to the south frames the skyline." }
   - { name: Chicago Cultural Center, is: landmark, area: The Loop, at: [41.8838, -87.6249], fame: 3, minutes: 35, tags: [architecture, art], setting: indoor, price: 0, hours: "10:00-17:00",
@@ -90,7 +92,7 @@ sights:
       why: "A 45-metre jet on the hour", about: "Grant Park's pink marble centrepiece was modelled on one at Versailles." }
   - { name: Buddy Guy's Legends, is: nightlife, area: The Loop, at: [41.8730, -87.6262], fame: 3, minutes: 110, tags: [music, nightlife], setting: indoor, price: 2, hours: "We-Su 18:00-24:00", best: evening, kids: no,
       why: "Electric blues in the guitarist's club", about: "Signed instruments cover the walls, and the owner sometimes drops in." }
-  - { name: The Second City, is: show, area: Lincoln Park, at: [41.9117, -87.6350], fame: 3, minutes: 120, tags: [nightlife], setting: indoor, price: 3, hours: "Tu-Su 19:00-22:30", best: evening, book: required, kids: no,
+  - { name: The Second City, is: show, area: Lincoln Park, at: [41.9117, -87.6350], fame: 3, minutes: 120, tags: [nightlife], setting: indoor, price: 3, hours: "Tu-Su 18:45-21:00", best: evening, book: required, kids: no,
       why: "Sketches where Murray and Fey began", about: "Scripted revues often finish with an improvised set." }
   - { name: Green Mill, aka: [Green Mill Cocktail Lounge], is: nightlife, area: Lakeview, at: [41.9692, -87.6599], fame: 3, minutes: 100, tags: [music, nightlife, history], setting: indoor, price: 2, hours: "17:00-01:00", best: evening, kids: no,
       why: "Jazz in Al Capone's old haunt", about: "It takes cash only, and talkers are told to hush." }

@@ -73,15 +73,15 @@ sights:
       why: "A modern temple carved all over", about: "Finished in 2005 on a plinth of stone elephants, with a ticketed boat ride and fountain show.", tip: "Phones and bags must be left in the cloakroom, and entry ends at 6.30." }
   - { name: Lotus Temple, is: temple, area: Kalkaji, at: [28.5535, 77.2588], fame: 4, minutes: 55, tags: [architecture, religion], setting: mixed, price: 0, hours: "Tu-Su 09:00-17:00",
       why: "Silence under 27 marble petals", about: "The Bahá'í house of worship has no images or sermons and admits everyone." }
-  - { name: Gandhi Smriti, aka: [Birla House], is: museum, area: "Lutyens' Delhi", at: [28.6018, 77.2143], fame: 4, minutes: 65, tags: [history], setting: mixed, price: 0, hours: "Tu-Su 10:00-17:00",
+  - { name: Gandhi Smriti, aka: [Birla House], is: museum, area: "Lutyens' Delhi", at: [28.6018, 77.2143], fame: 4, minutes: 65, tags: [history], setting: mixed, price: 0, hours: "Tu-Su 10:00-17:00; Jan 26,Aug 15 off",
       why: "Gandhi's last room and last steps", about: "Footprints cross the garden to the place where he was shot in January 1948.", tip: "It also closes on the second Saturday of the month." }
   - { name: Khari Baoli, aka: [Spice Market], is: market, area: Old Delhi, at: [28.6575, 77.2215], fame: 3, minutes: 45, tags: [food, local-life, shopping], setting: outdoor, price: 0, hours: "Mo-Sa 10:30-19:00", best: morning,
       why: "Chilli dust thick enough to cough on", about: "Porters haul sacks of turmeric and nuts along a street that has sold them since the 1600s." }
   - { name: Sunder Nursery, is: garden, area: Nizamuddin and Lodhi Road, at: [28.5958, 77.2452], fame: 3, minutes: 75, tags: [nature, history], setting: outdoor, price: 1, hours: "07:00-18:00", kids: great,
       why: "Peacocks among restored pavilions", about: "A government plant nursery remade as a park with fountains, a lake and a playground." }
-  - { name: Crafts Museum, aka: [National Crafts Museum, National Handicrafts and Handlooms Museum], is: museum, area: "Lutyens' Delhi", at: [28.6135, 77.2420], fame: 3, minutes: 90, tags: [art, local-life, shopping], setting: mixed, price: 1, hours: "Tu-Su 10:00-17:00", kids: great,
+  - { name: Crafts Museum, aka: [National Crafts Museum, National Handicrafts and Handlooms Museum], is: museum, area: "Lutyens' Delhi", at: [28.6135, 77.2420], fame: 3, minutes: 90, tags: [art, local-life, shopping], setting: mixed, price: 1, hours: "Tu-Su 10:00-17:00; Jan 26,Aug 15,Oct 2 off", kids: great,
       why: "Village huts and working artisans", about: "Textiles, carved house fronts and painted mud walls from every part of India." }
-  - { name: National Gallery of Modern Art, aka: [NGMA, Jaipur House], is: gallery, area: "Lutyens' Delhi", at: [28.6101, 77.2344], fame: 3, minutes: 95, tags: [art], setting: indoor, price: 1, hours: "Tu-Su 11:00-18:00", kids: dull,
+  - { name: National Gallery of Modern Art, aka: [NGMA, Jaipur House], is: gallery, area: "Lutyens' Delhi", at: [28.6101, 77.2344], fame: 3, minutes: 95, tags: [art], setting: indoor, price: 1, hours: "Tu-Su 11:00-18:00; Jan 26,Aug 15,Oct 2 off", kids: dull,
       why: "Amrita Sher-Gil and the Tagores", about: "Indian painting since the 1850s, in the grounds of the Maharaja of Jaipur's town house." }
   - { name: Agrasen ki Baoli, is: ruins, area: Connaught Place, at: [28.6261, 77.2250], fame: 3, minutes: 25, tags: [history, architecture], setting: outdoor, price: 0, hours: "09:00-17:00", effort: moderate,
       why: "A stepwell hidden among offices", about: "About a hundred stairs descend between arched niches full of pigeons." }
@@ -102,16 +102,16 @@ sights:
   - { name: "Safdarjung's Tomb", aka: [Tomb of Safdar Jang], is: landmark, area: Nizamuddin and Lodhi Road, at: [28.5893, 77.2120], fame: 3, minutes: 40, tags: [architecture, history], setting: outdoor, price: 1, hours: "07:00-17:30",
       why: "The last of the big Mughal tombs", about: "An onion-domed mausoleum of 1754 with palm avenues and few visitors." }
   - { name: Raj Ghat, is: landmark, area: Old Delhi, at: [28.6406, 77.2495], fame: 3, minutes: 35, tags: [history], setting: outdoor, price: 0, hours: "06:30-18:00",
-      why: "A black slab and a flame for Gandhi", about: "The place of his cremation, in a sunken lawn near the Yamuna." }
+      why: "A black slab and a flame for Gandhi", about: "The place of his cremation, in a sunken lawn near the Yamuna.", daylight: true }
   - { name: Rashtrapati Bhavan, aka: ["Viceroy's House"], is: palace, area: "Lutyens' Delhi", at: [28.6143, 77.1994], fame: 3, minutes: 80, tags: [architecture, history], setting: indoor, price: 1, hours: "Tu-Su 09:30-16:00; Jan 21-Jan 29,Aug 15,Oct 2 off", book: required, kids: dull,
       why: "State rooms of a 340-room palace", about: "Built for the viceroy and now the president's home, it is shown on escorted tours.", tip: "Apply online at least a week ahead and bring your passport." }
   - { name: Lodhi Art District, aka: [Lodhi Colony], is: quarter, area: Nizamuddin and Lodhi Road, at: [28.5850, 77.2240], fame: 2, minutes: 55, tags: [art, local-life], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Murals on civil servants' flats", about: "More than 50 large walls painted between Khanna and Meharchand markets." }
-  - { name: National Rail Museum, is: museum, area: Chanakyapuri, at: [28.5855, 77.1800], fame: 2, minutes: 100, tags: [history, science], setting: mixed, price: 1, hours: "Tu-Su 10:00-17:00", kids: great,
+  - { name: National Rail Museum, is: museum, area: Chanakyapuri, at: [28.5855, 77.1800], fame: 2, minutes: 100, tags: [history, science], setting: mixed, price: 1, hours: "Tu-Su 10:00-17:00; Jan 26,Aug 15,Oct 2 off", kids: great,
       why: "Maharajas' saloons and a toy train", about: "Steam engines stand on sidings across eleven acres." }
-  - { name: Indira Gandhi Memorial Museum, is: museum, area: "Lutyens' Delhi", at: [28.6000, 77.2060], fame: 2, minutes: 50, tags: [history], setting: mixed, price: 0, hours: "Tu-Su 09:30-16:45", kids: dull,
+  - { name: Indira Gandhi Memorial Museum, is: museum, area: "Lutyens' Delhi", at: [28.6000, 77.2060], fame: 2, minutes: 50, tags: [history], setting: mixed, price: 0, hours: "Tu-Su 09:30-16:45; Jan 26,Aug 15,Oct 2 off", kids: dull,
       why: "A prime minister's modest bungalow", about: "Her study is as she left it in 1984, and glass covers the path where her guards killed her." }
-  - { name: "Prime Ministers' Museum", aka: [Pradhanmantri Sangrahalaya, Teen Murti Bhavan], is: museum, area: "Lutyens' Delhi", at: [28.6026, 77.1988], fame: 2, minutes: 110, tags: [history], setting: indoor, price: 1, hours: "Tu-Su 10:00-18:00",
+  - { name: "Prime Ministers' Museum", aka: [Pradhanmantri Sangrahalaya, Teen Murti Bhavan], is: museum, area: "Lutyens' Delhi", at: [28.6026, 77.1988], fame: 2, minutes: 110, tags: [history], setting: indoor, price: 1, hours: "Tu-Su 10:00-18:00; Jan 26,Aug 15,Oct 2 off",
       why: "Nehru's house and his successors", about: "The first premier's residence adjoins a new hall of screens on India since 1947." }
   - { name: Laxminarayan Temple, aka: [Birla Mandir], is: temple, area: Connaught Place, at: [28.6327, 77.1990], fame: 2, minutes: 40, tags: [religion, architecture], setting: mixed, price: 0, hours: "06:00-13:30,14:30-21:00",
       why: "Red and cream spires of 1939", about: "Gandhi opened it on condition that every caste be let in." }

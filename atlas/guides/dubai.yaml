@@ -13,7 +13,7 @@ expect: >-
   Laws on drink, drugs, photography and public behaviour are strict, and hours shift in Ramadan. Conflict in the Gulf has disrupted flights and prompted official warnings, so read your government's current advice.
 highlights:
   - The view from the Burj Khalifa
-  - A one-dirham abra across the Creek
+  - A wooden abra across the Creek
   - Gold and spices in Deira
   - Sunset on the dunes
   - A day at Abu Dhabi's mosque and Louvre
@@ -72,8 +72,8 @@ sights:
       why: "Windows solid with bridal gold", about: "Hundreds of jewellers sell by the day's weight price, and only the making charge is negotiable." }
   - { name: Spice Souk, aka: [Dubai Spice Souk], is: market, area: Deira, at: [25.2676, 55.2969], fame: 4, minutes: 35, tags: [food, shopping], setting: mixed, price: 0, hours: "09:00-21:30; Fr 16:00-21:30", best: morning,
       why: "Frankincense, saffron and dried limes", about: "A few roofed lanes of very insistent sellers, across the road from the dhow wharf." }
-  - { name: Museum of the Future, is: museum, area: Zabeel, at: [25.2191, 55.2819], fame: 4, minutes: 120, tags: [science, architecture], setting: indoor, price: 3, hours: "09:30-19:30", kids: great, book: required,
-      why: "A steel ring cut with calligraphy", about: "Staged visions of life decades from now, with a play floor for young children.", tip: "The galleries are due for renewal, so confirm dates on the booking site." }
+  - { name: Museum of the Future, is: museum, area: Zabeel, at: [25.2191, 55.2819], fame: 3, minutes: 25, tags: [science, architecture], setting: outdoor, price: 0, hours: "24/7",
+      why: "A steel ring cut with calligraphy", about: "The windows of the hollow oval spell out the ruler's words, and are best seen from beside Emirates Towers.", tip: "This stop is for the outside. The galleries are due for renewal, so check the booking site before counting on going in." }
   - { name: Dubai Frame, is: viewpoint, area: Zabeel, at: [25.2355, 55.3004], fame: 4, minutes: 70, tags: [views, architecture], setting: indoor, price: 2, hours: "09:00-21:00", kids: great,
       why: "Old city on one side, new on the other", about: "A glass-floored bridge forms the top of a 150-metre gilded picture frame." }
   - { name: Souk Madinat Jumeirah, aka: [Madinat Jumeirah], is: shop, area: Umm Suqeim, at: [25.1335, 55.1853], fame: 4, minutes: 75, tags: [shopping, views], setting: mixed, price: 0, hours: "10:00-23:00",
@@ -171,7 +171,7 @@ dayTrips:
   - { name: The desert, aka: [Lahbab], at: [24.9000, 55.6700], by: car, minutes: 60, around: car,
       how: "Safari firms collect from hotels in the early afternoon and bring you back after dinner.", about: "Red dunes and a wildlife reserve inland towards Oman.",
       sights: [
-        { name: Desert safari at Lahbab, aka: [Red Dunes], is: activity, at: [24.9700, 55.7000], fame: 5, minutes: 210, tags: [adventure, nature], setting: outdoor, price: 3, hours: "15:00-21:00", best: sunset, book: required,
+        { name: Desert safari at Lahbab, aka: [Red Dunes], is: activity, at: [24.9700, 55.7000], fame: 5, minutes: 210, tags: [adventure, nature], setting: outdoor, price: 3, hours: "15:00-19:15", best: sunset, book: required,
           why: "Dune driving and a camp supper", about: "Four-wheel drives slide over the sand, with stops for boarding and the sunset.", tip: "The driving is too rough for small children, pregnancy or bad backs." },
         { name: Dubai Desert Conservation Reserve, is: nature, at: [24.8250, 55.6600], fame: 3, minutes: 150, tags: [animals, nature], setting: outdoor, price: 4, hours: "06:30-12:30", best: morning, book: required, kids: great,
           why: "Arabian oryx on a slow game drive", about: "Only a few licensed operators may enter this fenced tract of dunes and ghaf trees." } ] }

@@ -100,10 +100,10 @@ sights:
       why: "The shopping street that is also a stage", about: "Singers take turns between the college and the green, round the corner from Molly Malone's barrow." }
   - { name: Ha'penny Bridge, aka: [Liffey Bridge], is: viewpoint, area: Temple Bar, at: [53.3463, -6.2631], fame: 4, minutes: 15, tags: [views, history], setting: outdoor, price: 0, hours: "24/7", best: sunset,
       why: "A white iron arch over the Liffey", about: "The footbridge of 1816 is named after the toll that it charged for a century." }
-  - { name: Chester Beatty, aka: [Chester Beatty Library], is: museum, area: Temple Bar, at: [53.3421, -6.2673], fame: 3, minutes: 75, tags: [art, religion, history], setting: indoor, price: 0, hours: "Tu-Sa 10:00-17:00; Su 12:00-17:00; Jan 1 off",
-      why: "Korans, papyri and Japanese scrolls", about: "A mining magnate's manuscripts, beside the garden behind Dublin Castle.", tip: "State events in the castle grounds can close it, so check before going." }
-  - { name: Dublin Castle, is: castle, area: Temple Bar, at: [53.3430, -6.2673], fame: 3, minutes: 65, tags: [history, architecture], setting: indoor, price: 1, hours: "09:45-17:45; Dec 27,Jan 1 off", book: advised,
-      why: "The seat of British rule until 1922", about: "More Georgian palace than fortress, with a throne room and the hall where presidents are inaugurated.", tip: "Government business sometimes shuts it for long spells." }
+  - { name: Chester Beatty, aka: [Chester Beatty Library], is: museum, area: Temple Bar, at: [53.3421, -6.2673], fame: 3, minutes: 75, tags: [art, religion, history], setting: indoor, price: 0, hours: "Tu-Sa 10:00-17:00; Su 12:00-17:00; Jan off",
+      why: "Korans, papyri and Japanese scrolls", about: "A mining magnate's manuscripts, beside the garden behind Dublin Castle.", tip: "It closed with the castle for the 2026 EU presidency, so confirm that it has reopened." }
+  - { name: Dublin Castle, is: castle, area: Temple Bar, at: [53.3430, -6.2673], fame: 3, minutes: 65, tags: [history, architecture], setting: indoor, price: 1, hours: "09:45-17:45; Dec 27 off; Jan off", book: advised,
+      why: "The seat of British rule until 1922", about: "More Georgian palace than fortress, with a throne room and the hall where presidents are inaugurated.", tip: "It was shut for Ireland's EU presidency in 2026, so check that visits have resumed." }
   - { name: Jameson Distillery Bow St, aka: [Old Jameson Distillery], is: activity, area: Smithfield, at: [53.3484, -6.2773], fame: 3, minutes: 70, tags: [food, history], setting: indoor, price: 3, hours: "12:00-18:00", kids: no, book: advised,
       why: "A whiskey tasting on the original site", about: "Production moved to Cork in the 1970s, and the old buildings host a brisk guided show." }
   - { name: Phoenix Park deer meadows, aka: [Phoenix Park, Fifteen Acres], is: park, area: Phoenix Park, at: [53.3566, -6.3260], fame: 3, minutes: 100, tags: [nature, animals], setting: outdoor, price: 0, hours: "24/7", kids: great, effort: moderate,
@@ -150,7 +150,7 @@ sights:
       why: "A cascade hidden behind the terraces", about: "Sunken lawns and a small maze, entered from Clonmel Street and given over to concerts in July." }
   - { name: Grand Canal Dock, aka: [Samuel Beckett Bridge], is: quarter, area: Docklands, at: [53.3440, -6.2390], fame: 2, minutes: 45, tags: [architecture, views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
       why: "A harp-shaped bridge and open water", about: "Cross Calatrava's span to a basin ringed by technology offices and a Libeskind theatre." }
-  - { name: Abbey Theatre, is: show, area: O'Connell Street, at: [53.3486, -6.2572], fame: 2, minutes: 150, tags: [art, history], setting: indoor, price: 3, hours: "Mo-Sa 19:30-22:30", best: evening, kids: dull, book: required,
+  - { name: Abbey Theatre, is: show, area: O'Connell Street, at: [53.3486, -6.2572], fame: 2, minutes: 150, tags: [art, history], setting: indoor, price: 3, hours: "Mo-Sa 19:15-22:00", best: evening, kids: dull, book: required,
       why: "An Irish play at the national theatre", about: "Founded by Yeats and Lady Gregory in 1904, it mixes new writing with Synge and O'Casey.", tip: "The stage is dark between productions, so look at the dates." }
   - { name: War Memorial Gardens, aka: [Irish National War Memorial Gardens], is: garden, area: Kilmainham, at: [53.3442, -6.3170], fame: 1, minutes: 40, tags: [nature, history], setting: outdoor, price: 0, hours: "10:00-16:00; Apr-Sep 10:00-19:00",
       why: "Lutyens's sunken rose gardens", about: "Granite pergolas beside the Liffey remember the Irish dead of the First World War." }

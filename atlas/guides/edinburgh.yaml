@@ -122,7 +122,7 @@ sights:
       why: "Ghost stories in candlelit arches", about: "Walks from the Mercat Cross descend into damp chambers where the poorest once lodged." }
   - { name: Sandy Bell's, is: nightlife, area: Old Town, at: [55.9459, -3.1913], fame: 3, minutes: 85, tags: [music, nightlife, local-life], setting: indoor, price: 1, hours: "17:00-24:00", best: evening, kids: no,
       why: "Folk sessions in a very small bar", about: "Musicians have gathered at the back table since the 1940s, usually from about nine." }
-  - { name: The Stand Comedy Club, aka: [The Stand], is: show, area: New Town, at: [55.9560, -3.1920], fame: 2, minutes: 125, tags: [nightlife], setting: indoor, price: 2, hours: "Mo,Th-Sa 20:00-23:00; Dec 24,Jan 1 off", best: evening, kids: no, book: advised,
+  - { name: The Stand Comedy Club, aka: [The Stand], is: show, area: New Town, at: [55.9560, -3.1920], fame: 2, minutes: 125, tags: [nightlife], setting: indoor, price: 2, hours: "Mo,Th-Sa 20:00-22:35; Dec 24,Jan 1 off", best: evening, kids: no, book: advised,
       why: "The Fringe's spirit, all year", about: "A low basement on York Place where the front row can touch the microphone." }
   - { name: Georgian House, aka: [The Georgian House], is: museum, area: New Town, at: [55.9526, -3.2081], fame: 2, minutes: 55, tags: [history, architecture], setting: indoor, price: 2, hours: "Mar-Oct 10:00-16:30",
       why: "Upstairs and downstairs in 1796", about: "A furnished home in Robert Adam's Charlotte Square, next door to the First Minister." }

@@ -82,7 +82,7 @@ dishes:
   - { name: a Negroni, for: drink, about: "Gin, vermouth and Campari, first mixed here for a count around 1919." }
 sights:
   - { name: Uffizi Gallery, aka: [Galleria degli Uffizi, Uffizi], is: gallery, area: Signoria, at: [43.7685, 11.2556], fame: 5, minutes: 180, tags: [art, history], setting: indoor, price: 3, hours: "Tu-Su 08:15-18:30", best: morning, effort: moderate, book: required,
-      why: "Botticelli, Leonardo and Caravaggio", about: "The Medici's pictures hang in their former offices, in order from Giotto onwards.", tip: "The first entry of the day is calmest. Bring identification that matches the ticket." }
+      why: "Botticelli, Leonardo and Caravaggio", about: "The Medici's pictures hang in their former offices, in order from Giotto onwards.", tip: "The first entry is calmest. Bring identification that matches the ticket, and add the Vasari Corridor when you book." }
   - { name: Accademia Gallery, aka: [Galleria dell'Accademia, Michelangelo's David, David], is: gallery, area: San Marco, at: [43.7768, 11.2587], fame: 5, minutes: 75, tags: [art], setting: indoor, price: 2, hours: "Tu-Su 08:15-18:50", book: required,
       why: "David, five metres tall", about: "Michelangelo's unfinished Prisoners line the hall that leads to the statue he began at 26." }
   - { name: Florence Cathedral, aka: [Duomo, Santa Maria del Fiore], is: church, area: Duomo, at: [43.7731, 11.2557], fame: 5, minutes: 55, tags: [architecture, religion], setting: indoor, price: 0, hours: "Mo-Sa 10:15-15:45",
@@ -95,8 +95,8 @@ sights:
       why: "463 steps inside the largest brick dome", about: "A narrow stair passes under the frescoes and between the two shells to the lantern.", tip: "The same pass covers the bell tower, baptistery and museum. Leave bags at the cloakroom first." }
   - { name: Piazzale Michelangelo, is: viewpoint, area: San Miniato, at: [43.7629, 11.2650], fame: 4, minutes: 45, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset, effort: moderate,
       why: "The dome, the towers and the river", about: "A broad terrace of 1869 whose steps fill with people an hour before dusk." }
-  - { name: Palazzo Vecchio, aka: [Palazzo della Signoria], is: palace, area: Signoria, at: [43.7693, 11.2561], fame: 4, minutes: 105, tags: [history, art, architecture], setting: indoor, price: 2, hours: "09:00-19:00; Th 09:00-14:00", kids: great, effort: moderate,
-      why: "The fortress town hall of the republic", about: "Vasari's battle scenes cover the Hall of the Five Hundred, below the ducal rooms and a chamber of maps." }
+  - { name: Palazzo Vecchio, aka: [Palazzo della Signoria], is: palace, area: Signoria, at: [43.7693, 11.2561], fame: 4, minutes: 135, tags: [history, art, architecture], setting: indoor, price: 2, hours: "09:00-19:00; Th 09:00-14:00", kids: great, effort: moderate,
+      why: "The fortress town hall of the republic", about: "Vasari's battle scenes cover the Hall of the Five Hundred, below the ducal rooms and a chamber of maps.", tip: "The Arnolfo Tower needs its own timed ticket. It closes in rain, and under-sixes may not climb." }
   - { name: Basilica of Santa Croce, aka: [Santa Croce, Pazzi Chapel], is: church, area: Santa Croce, at: [43.7686, 11.2622], fame: 4, minutes: 80, tags: [art, history, religion], setting: indoor, price: 2, hours: "Mo-Sa 09:30-17:30; Su 12:30-17:30; Jun 13,Oct 4,Dec 26 off",
       why: "Tombs of Michelangelo and Galileo", about: "The Franciscans' great barn of a church, with chapels by Giotto and one by Brunelleschi in the cloister." }
   - { name: Pitti Palace, aka: [Palazzo Pitti, Palatine Gallery], is: palace, area: Oltrarno, at: [43.7652, 11.2500], fame: 4, minutes: 135, tags: [art, history], setting: indoor, price: 2, hours: "Tu-Su 08:15-18:30", kids: dull,
@@ -147,8 +147,6 @@ sights:
       why: "Friars' perfumes in frescoed rooms", about: "The Dominicans' dispensary has sold rose water and pot-pourri to the public since 1612." }
   - { name: Mercato Nuovo, aka: [Porcellino, Loggia del Mercato Nuovo], is: market, area: Signoria, at: [43.7699, 11.2542], fame: 3, minutes: 20, tags: [shopping], setting: mixed, price: 0, hours: "09:00-18:30", kids: great,
       why: "Rub the bronze boar's snout", about: "A 16th-century silk traders' loggia, now hung with bags and scarves." }
-  - { name: Vasari Corridor, aka: [Corridoio Vasariano], is: landmark, area: Signoria, at: [43.7680, 11.2550], fame: 3, minutes: 50, tags: [history, architecture, views], setting: indoor, price: 3, hours: "Tu-Su 10:15-16:30", kids: dull, book: required,
-      why: "The duke's private way over the river", about: "A raised passage of 1565 runs from the Uffizi across the Ponte Vecchio to Boboli.", tip: "It is sold only as a supplement to an Uffizi ticket for the same day." }
   - { name: La Specola, aka: [Museo La Specola], is: museum, area: Oltrarno, at: [43.7645, 11.2472], fame: 2, minutes: 85, tags: [science, animals], setting: indoor, price: 2, hours: "Tu-Su 09:00-17:00; May 1,Aug 15 off", kids: great,
       why: "A Medici hippo and wax anatomy", about: "A natural history museum open since 1775, with rooms of stuffed animals and crystals.", tip: "The anatomical waxes are graphic and need a guided visit." }
   - { name: Museo degli Innocenti, aka: [Ospedale degli Innocenti], is: museum, area: San Marco, at: [43.7763, 11.2612], fame: 2, minutes: 70, tags: [history, art, architecture], setting: indoor, price: 2, hours: "We-Mo 10:00-18:00",
@@ -213,8 +211,6 @@ sights:
       why: "A bookshop inside a 1920s cinema", about: "Shelves fill the stalls while films play on above them, watched from gold seats in the balcony." }
   - { name: San Niccolò wine bars, aka: [Via di San Niccolò, Porta San Miniato], is: nightlife, area: San Miniato, at: [43.7642, 11.2614], fame: 2, minutes: 70, tags: [nightlife, food], setting: mixed, price: 2, hours: "18:00-24:00", best: evening, kids: dull,
       why: "Chianti just inside the old gate", about: "A village-like corner that catches people coming down from the sunset." }
-  - { name: Arnolfo Tower, aka: [Torre di Arnolfo], is: viewpoint, area: Signoria, at: [43.7694, 11.2560], fame: 2, minutes: 45, tags: [views, history], setting: mixed, price: 2, hours: "09:00-17:00; Th 09:00-14:00", effort: hard, book: advised,
-      why: "Battlements facing the cathedral", about: "The climb up the town hall's tower passes the cell that held Cosimo de' Medici.", tip: "It closes in rain, and under-sixes are not admitted." }
   - { name: Badia Fiorentina, is: church, area: Signoria, at: [43.7705, 11.2576], fame: 1, minutes: 20, tags: [religion, art], setting: indoor, price: 0, hours: "Tu-Sa 09:00-12:00,15:00-17:30", kids: dull,
       why: "Silence and a Filippino Lippi", about: "The city's oldest abbey is kept for prayer, and visitors may stand quietly at the back." }
 eateries:

@@ -60,7 +60,7 @@ sights:
       why: "File past the embalmed president", about: "White-uniformed guards keep the line moving in silence, and knees and shoulders must be covered.", tip: "It shuts for about two months each summer or autumn, on dates that change." }
   - { name: Hoa Lo Prison, aka: [Hỏa Lò, Hanoi Hilton], is: museum, area: French Quarter, at: [21.0254, 105.8465], fame: 4, minutes: 80, tags: [history], setting: indoor, price: 1, hours: "08:00-17:00", kids: dull,
       why: "French shackles and a guillotine", about: "The colonial jail dwells on its Vietnamese inmates and gives a rosy account of the American pilots held later." }
-  - { name: Thang Long Water Puppet Theatre, is: show, area: Hoan Kiem, at: [21.0317, 105.8534], fame: 4, minutes: 60, tags: [music, art], setting: indoor, price: 1, hours: "15:00-21:00", best: evening, kids: great, book: advised,
+  - { name: Thang Long Water Puppet Theatre, is: show, area: Hoan Kiem, at: [21.0317, 105.8534], fame: 4, minutes: 60, tags: [music, art], setting: indoor, price: 1, hours: "18:15-19:30,19:45-21:00", best: evening, kids: great, book: advised,
       why: "Dragons and farmers on a pond", about: "Puppeteers stand waist-deep behind a screen to work a rice-village art form." }
   - { name: Vietnam Museum of Ethnology, is: museum, area: Cau Giay, at: [21.0405, 105.7986], fame: 4, minutes: 135, tags: [history, architecture, local-life], setting: mixed, price: 1, hours: "Tu-Su 08:30-17:30", kids: great,
       why: "Climb into highland longhouses", about: "Galleries on 54 peoples open on to a garden of full-size homes built by villagers." }
@@ -79,7 +79,7 @@ sights:
   - { name: "Ho Chi Minh's Stilt House", aka: [Presidential Palace Historical Site], is: museum, area: Ba Dinh, at: [21.0383, 105.8333], fame: 3, minutes: 50, tags: [history, nature], setting: outdoor, price: 1, hours: "08:00-11:00,13:30-16:00; Mo,Fr 08:00-11:00",
       why: "Two rooms beside a carp pond", about: "He chose this wooden house over the governor's yellow palace in the same grounds." }
   - { name: One Pillar Pagoda, aka: [Chùa Một Cột], is: temple, area: Ba Dinh, at: [21.0359, 105.8336], fame: 3, minutes: 20, tags: [religion, architecture], setting: outdoor, price: 0, hours: "07:00-18:00",
-      why: "A shrine shaped like a lotus", about: "First raised in 1049 in thanks for an heir, and rebuilt after it was blown up in 1954." }
+      why: "A shrine shaped like a lotus", about: "First raised in 1049 in thanks for an heir, and rebuilt after it was blown up in 1954.", daylight: true }
   - { name: Vietnam Fine Arts Museum, aka: [Vietnam National Museum of Fine Arts], is: gallery, area: Ba Dinh, at: [21.0306, 105.8370], fame: 3, minutes: 85, tags: [art], setting: indoor, price: 1, hours: "Tu-Su 08:30-17:00",
       why: "Paintings in lacquer and eggshell", about: "Pagoda carvings and 20th-century work on silk fill a former girls' boarding house." }
   - { name: Dong Xuan Market, aka: [Chợ Đồng Xuân], is: market, area: Old Quarter, at: [21.0381, 105.8495], fame: 3, minutes: 45, tags: [shopping, food, local-life], setting: indoor, price: 0, hours: "07:00-17:30", best: morning,
@@ -158,10 +158,8 @@ dayTrips:
   - { name: Ha Long Bay, aka: [Halong Bay], at: [20.9230, 106.9900], by: bus, minutes: 160, around: ferry,
       how: "Day cruises include an expressway transfer to Tuan Chau or Ha Long harbour, about 12 hours in all.", about: "Well over a thousand forested islets in the Gulf of Tonkin.",
       sights: [
-        { name: Ha Long Bay cruise, is: boat, at: [20.9230, 106.9900], fame: 5, minutes: 210, tags: [nature, views], setting: outdoor, price: 3, hours: "08:30-18:00", book: required, daylight: true, kids: great,
-          why: "Lunch afloat among the karsts", about: "Most boats stop for kayaking and for the climb up Ti Top island.", tip: "Summer storms rise fast and cancel sailings, so choose a well-run operator." },
-        { name: Sung Sot Cave, aka: [Surprise Cave], is: nature, at: [20.8443, 107.0913], fame: 3, minutes: 55, tags: [nature], setting: indoor, price: 0, hours: "08:30-16:30", effort: moderate,
-          why: "The bay's largest show cave", about: "Two floodlit chambers, visited as a stop on the standard cruise." } ] }
+        { name: Ha Long Bay cruise, is: boat, at: [20.9230, 106.9900], fame: 5, minutes: 255, tags: [nature, views], setting: outdoor, price: 3, hours: "11:45-16:30", book: required, daylight: true, kids: great,
+          why: "Lunch afloat among the karsts", about: "Boats leave about noon and stop for a show cave and kayaking; longer routes add Sung Sot Cave and Ti Top island.", tip: "Summer storms rise fast and cancel sailings, so choose a well-run operator." } ] }
   - { name: Bat Trang, aka: [Bát Tràng], at: [20.9770, 105.9130], by: taxi, minutes: 40, around: taxi,
       how: "Take a Grab car, or bus 47A from Long Bien.", about: "A Red River village that has made pottery for some 600 years.",
       sights: [

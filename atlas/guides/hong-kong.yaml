@@ -131,7 +131,7 @@ sights:
       why: "Wide sand and giant sea goddesses", about: "A netted swimming beach with showers and a mosaic shrine at its eastern end." }
   - { name: Ten Thousand Buddhas Monastery, aka: [Man Fat Sze], is: temple, area: Sha Tin, at: [22.3875, 114.1848], fame: 3, minutes: 90, tags: [religion, art], setting: outdoor, price: 0, hours: "09:00-17:00", effort: hard,
       why: "430 steps lined with golden monks", about: "No two life-size figures on the climb are alike, and small Buddhas cover the hall at the top.", tip: "The path starts behind the government offices; the grand gate nearby is a cemetery." }
-  - { name: Aqua Luna junk cruise, aka: [Aqua Luna], is: boat, area: Tsim Sha Tsui, at: [22.2930, 114.1697], fame: 3, minutes: 55, tags: [views], setting: outdoor, price: 3, hours: "16:30-21:15", best: sunset, book: advised,
+  - { name: Aqua Luna junk cruise, aka: [Aqua Luna], is: boat, area: Tsim Sha Tsui, at: [22.2930, 114.1697], fame: 3, minutes: 55, tags: [views], setting: outdoor, price: 3, hours: "17:15-18:20,19:15-20:20", best: sunset, book: advised,
       why: "A harbour turn under red sails", about: "A wooden replica junk motors round from the public pier with sofas on deck." }
   - { name: Lan Kwai Fong, aka: [LKF], is: nightlife, area: Central, at: [22.2809, 114.1556], fame: 3, minutes: 90, tags: [nightlife], setting: mixed, price: 2, hours: "18:00-02:00", best: evening, kids: no,
       why: "Drinks spilling down a steep lane", about: "An L-shaped street of bars that is quiet early in the week and jammed on Fridays." }

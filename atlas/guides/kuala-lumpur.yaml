@@ -72,7 +72,7 @@ sights:
       why: "The view that includes the twin towers", about: "A telecoms mast on a hill, with an open deck and glass boxes at 300 metres." }
   - { name: KL Bird Park, aka: [Kuala Lumpur Bird Park], is: zoo, area: Lake Gardens, at: [3.1430, 101.6885], fame: 4, minutes: 115, tags: [animals, nature], setting: outdoor, price: 2, hours: "09:00-17:30", kids: great,
       why: "Storks and peacocks under one net", about: "A whole valley is roofed with mesh, with hornbills and parrots in separate enclosures." }
-  - { name: Lake Symphony fountains, is: show, area: KLCC, at: [3.1567, 101.7131], fame: 4, minutes: 30, tags: [views, music], setting: outdoor, price: 0, hours: "20:00-22:15", best: evening, kids: great,
+  - { name: Lake Symphony fountains, is: show, area: KLCC, at: [3.1567, 101.7131], fame: 4, minutes: 30, tags: [views, music], setting: outdoor, price: 0, hours: "19:50-20:30,20:50-21:30", best: evening, kids: great,
       why: "Water jets below the floodlit towers", about: "Short displays set to music draw a crowd to the steps behind the Suria mall." }
   - { name: Central Market, aka: [Pasar Seni], is: market, area: Chinatown, at: [3.1455, 101.6955], fame: 4, minutes: 55, tags: [shopping, art], setting: indoor, price: 0, hours: "10:00-21:00",
       why: "Batik and kites in an art deco hall", about: "The wet market of 1937 now sells crafts from the peninsula and Borneo." }
@@ -126,8 +126,6 @@ sights:
       why: "Opera scenes in glazed pottery", about: "A Cantonese clan hall of 1906 with crowded friezes along its roof." }
   - { name: Old Kuala Lumpur railway station, aka: [Kuala Lumpur railway station], is: landmark, area: Lake Gardens, at: [3.1395, 101.6934], fame: 2, minutes: 20, tags: [architecture], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "White turrets for steam trains", about: "A. B. Hubback's 1910 station faces his equally fanciful railway offices." }
-  - { name: Bank Negara Museum, aka: [Bank Negara Malaysia Museum and Art Gallery, Sasana Kijang], is: museum, area: Colonial Quarter, at: [3.1573, 101.6905], fame: 1, minutes: 70, tags: [history, art], setting: indoor, price: 0, hours: "Tu-Su 10:00-17:00",
-      why: "Tin crocodiles once used as money", about: "The central bank shows coins, paintings and a tunnel lined with banknotes." }
   - { name: KL Butterfly Park, aka: [Kuala Lumpur Butterfly Park], is: zoo, area: Lake Gardens, at: [3.1455, 101.6890], fame: 2, minutes: 45, tags: [animals, nature], setting: outdoor, price: 1, hours: "09:00-16:30", kids: great,
       why: "Birdwings feeding on hibiscus", about: "A steamy netted garden with a room of giant beetles at the exit." }
   - { name: Sunway Lagoon, is: theme-park, area: Sunway, at: [3.0707, 101.6066], fame: 3, minutes: 330, tags: [adventure], setting: outdoor, price: 3, hours: "We-Mo 10:00-18:00", kids: great,

@@ -45,7 +45,7 @@ dishes:
 sights:
   - { name: Fountains of Bellagio, is: show, area: Centre Strip, at: [36.1127, -115.1738], fame: 5, minutes: 35, tags: [music, views], setting: outdoor, price: 0, hours: "15:00-24:00", best: evening, kids: great,
       why: "A thousand jets dancing to Sinatra", about: "They play every half hour, and every fifteen minutes after eight, unless it is windy." }
-  - { name: Sphere, is: show, area: Centre Strip, at: [36.1207, -115.1645], fame: 5, minutes: 110, tags: [art, science], setting: indoor, price: 4, hours: "11:00-22:00", book: required, kids: great,
+  - { name: Sphere, is: show, area: Centre Strip, at: [36.1207, -115.1645], fame: 5, minutes: 110, tags: [art, science], setting: indoor, price: 4, hours: "13:30-15:40,16:30-18:40", book: required, kids: great,
       why: "A screen that wraps over your head", about: "Films made for the giant globe run at set times on most days, between concert residencies.", tip: "The seating is very steep, and bags are restricted." }
   - { name: Fremont Street Experience, is: quarter, area: Downtown, at: [36.1707, -115.1440], fame: 5, minutes: 85, tags: [nightlife, music], setting: mixed, price: 0, hours: "18:00-02:00", best: evening, kids: no,
       why: "Old casinos under a video roof", about: "Zip-liners fly over free bands and barely dressed buskers." }
@@ -61,7 +61,7 @@ sights:
       why: "Where dead casinos' signs are relit", about: "The Stardust and the Moulin Rouge lie along a gravel path." }
   - { name: Mob Museum, is: museum, area: Downtown, at: [36.1728, -115.1412], fame: 4, minutes: 140, tags: [history], setting: indoor, price: 3, hours: "09:00-21:00", kids: dull,
       why: "Gangsters, in the court that heard them", about: "It has the St Valentine's Day Massacre wall and a speakeasy in the cellar." }
-  - { name: O by Cirque du Soleil, is: show, area: Centre Strip, at: [36.1138, -115.1770], fame: 4, minutes: 105, tags: [art, music], setting: indoor, price: 4, hours: "We-Su 18:30-23:00", best: evening, book: required,
+  - { name: O by Cirque du Soleil, is: show, area: Centre Strip, at: [36.1138, -115.1770], fame: 4, minutes: 105, tags: [art, music], setting: indoor, price: 4, hours: "We-Su 18:10-20:10,20:40-22:40", best: evening, book: required,
       why: "Acrobats on a stage that turns to water", about: "There are two performances a night at the Bellagio, for ages five and up." }
   - { name: High Roller, is: ride, area: Centre Strip, at: [36.1176, -115.1681], fame: 4, minutes: 55, tags: [views], setting: indoor, price: 3, hours: "14:00-24:00", best: sunset, kids: great,
       why: "The Strip from a 168-metre wheel", about: "One turn takes half an hour, at the end of the Linq's pedestrian street." }
@@ -83,9 +83,9 @@ sights:
       why: "Fifteen tons of the actual hull", about: "Luggage and crockery from the wreck lead to a rebuilt grand staircase." }
   - { name: Wynn atrium, is: landmark, area: North Strip, at: [36.1265, -115.1657], fame: 3, minutes: 35, tags: [architecture, shopping], setting: indoor, price: 0, hours: "24/7",
       why: "Flower baubles in an indoor grove", about: "The plushest public rooms on the Strip face a private waterfall." }
-  - { name: Absinthe, is: show, area: Centre Strip, at: [36.1155, -115.1738], fame: 3, minutes: 95, tags: [nightlife], setting: indoor, price: 4, hours: "19:00-23:30", best: evening, book: required, kids: no,
+  - { name: Absinthe, is: show, area: Centre Strip, at: [36.1155, -115.1738], fame: 3, minutes: 95, tags: [nightlife], setting: indoor, price: 4, hours: "19:40-21:30,21:40-23:30", best: evening, book: required, kids: no,
       why: "Filthy jokes and acrobats within reach", about: "An adults-only circus plays on a tiny stage in a tent outside Caesars." }
-  - { name: Mystère, is: show, area: Centre Strip, at: [36.1247, -115.1720], fame: 3, minutes: 100, tags: [art, music], setting: indoor, price: 4, hours: "Fr-Tu 18:30-23:00", best: evening, book: required, kids: great,
+  - { name: Mystère, is: show, area: Centre Strip, at: [36.1247, -115.1720], fame: 3, minutes: 100, tags: [art, music], setting: indoor, price: 4, hours: "Fr-Tu 18:10-20:05,20:40-22:35", best: evening, book: required, kids: great,
       why: "The Cirque show best for children", about: "Drummers, trapezes and a giant baby have filled Treasure Island's theatre since 1993." }
   - { name: Pinball Hall of Fame, is: museum, area: South Strip, at: [36.0870, -115.1720], fame: 3, minutes: 65, tags: [history], setting: indoor, price: 0, hours: "10:00-21:00", kids: great,
       why: "The best use of a quarter in town", about: "Hundreds of playable tables date back to the 1950s." }

@@ -11,7 +11,7 @@ expect: >-
   Los Angeles is dozens of towns spread between mountains and the Pacific, with the film industry, first-rate free museums and the country's best Mexican and Korean food.
   Crossing it can take ninety minutes, so keep each day to one side. Hollywood Boulevard is shabbier than its name, and homelessness is very visible there and downtown.
   The coast is often grey in May and June, and wildfires can close hill roads in autumn and winter.
-highlights: [Dusk at Griffith Observatory, A working studio backlot, Cycling from Santa Monica to Venice, Art and gardens at the Getty, Tacos and Korean barbecue]
+highlights: [Dusk at Griffith Observatory, A working studio backlot, Cycling from Santa Monica to Venice, Art and gardens at the Huntington, Tacos and Korean barbecue]
 bestMonths: [3, 4, 5, 9, 10, 11]
 nights: [4, 7]
 climate:
@@ -56,8 +56,6 @@ dishes:
 sights:
   - { name: Griffith Observatory, is: museum, area: Griffith Park, at: [34.1184, -118.3004], fame: 5, minutes: 110, tags: [views, science, architecture], setting: mixed, price: 0, hours: "Tu-Fr 12:00-22:00; Sa,Su 10:00-22:00", best: sunset, kids: great,
       why: "City lights and a public telescope", about: "The 1935 domes look over the whole basin and across to the sign.", tip: "Parking is scarce and dear, so take the DASH bus from Vermont/Sunset." }
-  - { name: Getty Center, aka: [The Getty], is: gallery, area: Westwood, at: [34.0780, -118.4741], fame: 5, minutes: 195, tags: [art, architecture, views], setting: mixed, price: 0, hours: "Tu-Su 10:00-17:30; Sa 10:00-20:00; Jan 1,Jul 4 off", book: required,
-      why: "Van Gogh's Irises on a hilltop", about: "A driverless tram climbs to travertine pavilions and Robert Irwin's garden; only parking is charged." }
   - { name: Santa Monica Pier, is: landmark, area: Santa Monica, at: [34.0094, -118.4973], fame: 5, minutes: 75, tags: [views, beach], setting: outdoor, price: 0, hours: "06:00-22:00", best: sunset, kids: great, everyDay: true,
       why: "A Ferris wheel at the end of Route 66", about: "Anglers, buskers and a 1920s carousel share the planks." }
   - { name: Hollywood Walk of Fame, is: quarter, area: Hollywood, at: [34.1016, -118.3387], fame: 5, minutes: 45, tags: [history, music], setting: outdoor, price: 0, hours: "24/7",
@@ -90,17 +88,15 @@ sights:
       why: "Cacti, Chinese pavilions and Blue Boy", about: "A railway heir's estate has 50 hectares of gardens around his British portraits." }
   - { name: Venice Canals, is: quarter, area: Venice, at: [33.9835, -118.4670], fame: 4, minutes: 35, tags: [architecture, local-life], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Footbridges and ducks behind the beach", about: "Six waterways survive from a developer's Italian fantasy of 1905." }
-  - { name: Getty Villa, is: museum, area: Pacific Palisades, at: [34.0450, -118.5650], fame: 3, minutes: 130, tags: [art, history, architecture], setting: mixed, price: 0, hours: "Fr-Mo 10:00-17:00; Jan 1,Jul 4 off", book: required,
-      why: "A Roman country house by the Pacific", about: "Greek and Roman antiquities are shown in a copy of a villa at Herculaneum." }
-  - { name: La Brea Tar Pits park, aka: [La Brea Tar Pits], is: park, area: Miracle Mile, at: [34.0630, -118.3560], fame: 3, minutes: 25, tags: [science], setting: outdoor, price: 0, hours: "08:00-18:00", kids: great,
-      why: "Asphalt still bubbling beside Wilshire", about: "Model mammoths sink into a lake at the richest Ice Age fossil site known.", tip: "The museum is due to be shut for rebuilding until 2028, and parts of the park may be fenced." }
+  - { name: Getty Villa, is: museum, area: Pacific Palisades, at: [34.0450, -118.5650], fame: 4, minutes: 130, tags: [art, history, architecture], setting: mixed, price: 0, hours: "Fr-Mo 10:00-17:00; Jan 1,Jul 4 off", book: required,
+      why: "A Roman country house by the Pacific", about: "Greek and Roman antiquities are shown in a copy of a villa at Herculaneum.", tip: "Its sister, the hilltop Getty Center, is shut for works from 15 March 2027 until spring 2028." }
   - { name: California Science Center, is: museum, area: Exposition Park, at: [34.0158, -118.2862], fame: 3, minutes: 130, tags: [science], setting: indoor, price: 0, hours: "10:00-17:00; Jan 1 off", kids: great,
       why: "A kelp forest and hands-on galleries", about: "It is also the home of the shuttle Endeavour; check whether her new hall needs a ticket." }
   - { name: Natural History Museum, aka: [Natural History Museum of Los Angeles County], is: museum, area: Exposition Park, at: [34.0170, -118.2888], fame: 3, minutes: 140, tags: [science, animals], setting: indoor, price: 2, hours: "We-Mo 09:30-17:00; Jan 1,Jul 4 off", kids: great,
       why: "T. rex as baby, teenager and adult", about: "Dinosaurs, gems and old dioramas spread out from a marble rotunda." }
   - { name: TCL Chinese Theatre, aka: [Grauman's Chinese Theatre], is: landmark, area: Hollywood, at: [34.1020, -118.3410], fame: 4, minutes: 25, tags: [history, architecture], setting: outdoor, price: 0, hours: "09:00-22:00", everyDay: true,
       why: "Try your hands in Marilyn's prints", about: "Stars have been pressed into the forecourt's cement since 1927." }
-  - { name: Hollywood Bowl, is: show, area: Hollywood, at: [34.1122, -118.3391], fame: 3, minutes: 160, tags: [music], setting: outdoor, price: 3, hours: "Jun 20-Sep 20 Tu,Th-Su 19:30-23:00", best: evening, book: required,
+  - { name: Hollywood Bowl, is: show, area: Hollywood, at: [34.1122, -118.3391], fame: 3, minutes: 160, tags: [music], setting: outdoor, price: 3, hours: "Jun 20-Sep 20 Tu,Th-Sa 19:30-22:40", best: evening, book: required,
       why: "A picnic and an orchestra outdoors", about: "The Philharmonic's summer home seats 17,500 in a canyon." }
   - { name: Paramount Studio Tour, is: activity, area: Hollywood, at: [34.0836, -118.3205], fame: 3, minutes: 130, tags: [history], setting: mixed, price: 4, hours: "Mo-Fr 09:00-16:30", book: required, kids: no,
       why: "The last big studio in Hollywood itself", about: "Small groups aged ten and over pass the Bronson Gate and a fake New York." }
@@ -168,7 +164,7 @@ sights:
       why: "A supermarket of second-hand vinyl", about: "The independent record shop also hosts free gigs." }
   - { name: Hollywood Museum, is: museum, area: Hollywood, at: [34.1010, -118.3384], fame: 2, minutes: 70, tags: [history], setting: indoor, price: 2, hours: "We-Su 10:00-17:00",
       why: "Max Factor's make-up rooms", about: "Cluttered floors of costumes end with Hannibal Lecter's cell in the basement." }
-  - { name: New Beverly Cinema, is: show, area: Miracle Mile, at: [34.0763, -118.3458], fame: 2, minutes: 130, tags: [art, local-life], setting: indoor, price: 2, hours: "19:00-23:30", best: evening, book: advised, kids: dull,
+  - { name: New Beverly Cinema, is: show, area: Miracle Mile, at: [34.0763, -118.3458], fame: 2, minutes: 130, tags: [art, local-life], setting: indoor, price: 2, hours: "19:15-21:40", best: evening, book: advised, kids: dull,
       why: "Tarantino's cinema, always on film", about: "Old double bills are projected from prints, many of them his own." }
   - { name: Wi Spa, is: spa, area: Koreatown, at: [34.0610, -118.2830], fame: 2, minutes: 130, tags: [wellness, local-life], setting: indoor, price: 3, hours: "24/7", kids: dull,
       why: "A Korean bathhouse that never shuts", about: "Single-sex nude baths adjoin a clothed floor of salt and clay saunas." }
@@ -210,7 +206,7 @@ dayTrips:
       sights: [
         { name: El Matador Beach, is: beach, at: [34.0381, -118.8747], fame: 3, minutes: 90, tags: [beach, views], setting: outdoor, price: 1, hours: "08:00-18:00", effort: moderate, why: "Sea stacks and caves at low tide", about: "Steep steps go down from a very small car park." },
         { name: Point Dume, is: hike, at: [34.0020, -118.8070], fame: 3, minutes: 70, tags: [views, animals], setting: outdoor, price: 0, hours: "07:00-18:00", why: "Sea lions, and grey whales in winter", about: "A sandy path climbs the headland at the end of Zuma Beach." },
-        { name: Malibu Pier, is: landmark, at: [34.0370, -118.6765], fame: 3, minutes: 40, tags: [views, sport], setting: outdoor, price: 0, hours: "07:00-18:00", why: "A grandstand for Surfrider's waves", about: "Longboarders ride the point break just beside it." } ],
+        { name: Malibu Pier, is: landmark, at: [34.0370, -118.6765], fame: 3, minutes: 40, tags: [views, sport], setting: outdoor, price: 0, hours: "07:00-18:00", why: "A grandstand for Surfrider's waves", about: "Longboarders ride the point break just beside it.", daylight: true } ],
       eateries: [ { name: Malibu Seafood, at: [34.0338, -118.7350], cuisine: [seafood], price: 2, serves: [lunch], hours: "11:00-19:30", why: "A fishmonger's picnic tables" } ] }
   - { name: Long Beach, at: [33.7620, -118.1950], by: car, minutes: 60, how: "Drive down the 710, or ride the A Line from Downtown.", about: "The port city's waterfront.",
       sights: [

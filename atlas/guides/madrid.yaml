@@ -109,7 +109,7 @@ sights:
       why: "Tapestries, coaches and a Caravaggio", about: "Three long halls cut into the cliff below the cathedral, beside remains of the Moorish wall." }
   - { name: Almudena Cathedral, aka: [Catedral de la Almudena], is: church, area: Austrias, at: [40.4156, -3.7143], fame: 3, minutes: 35, tags: [religion, architecture], setting: indoor, price: 0, hours: "10:00-20:00; Su 13:30-18:00",
       why: "Grey outside, pop colours overhead", about: "Consecrated only in 1993, above an older crypt with hundreds of columns." }
-  - { name: Corral de la Morería, is: show, area: La Latina, at: [40.4127, -3.7142], fame: 3, minutes: 80, tags: [music, nightlife], setting: indoor, price: 3, hours: "19:30-23:45; Dec 24 off", best: evening, book: required,
+  - { name: Corral de la Morería, is: show, area: La Latina, at: [40.4127, -3.7142], fame: 3, minutes: 80, tags: [music, nightlife], setting: indoor, price: 3, hours: "19:20-20:50,22:15-23:45; Dec 24 off", best: evening, book: required,
       why: "Top flamenco dancers since 1956", about: "A small room where you sit close enough to feel the heelwork, with two shows a night." }
   - { name: Círculo de Bellas Artes rooftop, aka: [Círculo de Bellas Artes, Azotea del Círculo], is: viewpoint, area: Sol, at: [40.4184, -3.6965], fame: 3, minutes: 45, tags: [views], setting: outdoor, price: 1, hours: "10:00-24:00", best: sunset,
       why: "The Gran Vía from seven floors up", about: "An arts club's terrace and bar, watched over by a statue of Minerva." }
@@ -125,8 +125,6 @@ sights:
       why: "Tiled shopfronts and vintage rails", about: "The home of the 1980s Movida centres on a square named for the rising against Napoleon." }
   - { name: Cerralbo Museum, aka: [Museo Cerralbo], is: museum, area: Argüelles, at: [40.4237, -3.7146], fame: 3, minutes: 65, tags: [art, history], setting: indoor, price: 1, hours: "Tu-Sa 09:30-15:00; Su 10:00-15:00; Jan 6,May 1,Dec 24,Dec 31 off",
       why: "A marquis's house, crammed as he left it", about: "Armour, clocks and an El Greco lead up to a mirrored ballroom." }
-  - { name: San Antonio de la Florida, aka: [Ermita de San Antonio de la Florida, Goya Pantheon], is: church, area: Argüelles, at: [40.4254, -3.7257], fame: 3, minutes: 30, tags: [art, religion], setting: indoor, price: 0, hours: "Tu-Su 09:30-19:00; Jan 6,May 1,Dec 24,Dec 31 off",
-      why: "Goya's tomb under his own frescoes", about: "He filled the dome of this small chapel with Madrid street people in 1798.", tip: "Conservation work can close it, so check before making the trip." }
   - { name: San Francisco el Grande, aka: [Real Basílica de San Francisco el Grande], is: church, area: La Latina, at: [40.4105, -3.7142], fame: 3, minutes: 45, tags: [architecture, art, religion], setting: indoor, price: 1, hours: "Tu-Fr 10:30-12:30,16:00-17:30; Jul-Sep Tu-Fr 10:30-12:30",
       why: "A dome wider than St Paul's", about: "A round basilica with an early Goya altarpiece that includes his self-portrait." }
   - { name: Plaza de Oriente, is: square, area: Austrias, at: [40.4183, -3.7121], fame: 3, minutes: 25, tags: [architecture, views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
@@ -151,6 +149,8 @@ sights:
       why: "The whole city of 1830 as a model", about: "Maps and paintings of the capital, behind the overloaded baroque doorway of a poorhouse." }
   - { name: Naval Museum, aka: [Museo Naval], is: museum, area: Retiro, at: [40.4177, -3.6927], fame: 2, minutes: 75, tags: [history, science], setting: indoor, price: 1, hours: "Tu-Su 10:00-19:00; Aug Tu-Su 10:00-15:00; Jan 6,May 1,Dec 24,Dec 31 off", kids: great,
       why: "The first map to show America", about: "Big shipyard models, astrolabes and Juan de la Cosa's chart of 1500." }
+  - { name: National Museum of Decorative Arts, aka: [Museo Nacional de Artes Decorativas], is: museum, area: Retiro, at: [40.4179, -3.6899], fame: 2, minutes: 60, tags: [art, history], setting: indoor, price: 1, hours: "Tu-Sa 09:30-15:00; Su 10:00-15:00; Jan 6,May 1,Dec 24,Dec 31 off", kids: dull,
+      why: "A Valencian kitchen in painted tiles", about: "Furniture, glass and ceramics fill a small mansion beside the Retiro." }
   - { name: Lope de Vega House, aka: [Casa Museo Lope de Vega], is: museum, area: Las Letras, at: [40.4144, -3.6975], fame: 2, minutes: 50, tags: [history], setting: indoor, price: 0, hours: "Tu-Su 10:00-18:00; Jan 6,May 1,Dec 24,Dec 31 off", kids: dull, book: required,
       why: "A playwright's study and orchard", about: "A rare ordinary house of the Golden Age, seen on a free tour." }
   - { name: Plaza de la Villa, is: square, area: Austrias, at: [40.4152, -3.7104], fame: 3, minutes: 20, tags: [history, architecture], setting: outdoor, price: 0, hours: "24/7",

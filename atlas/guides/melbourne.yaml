@@ -150,5 +150,5 @@ dayTrips:
       eateries: [ { name: Healesville Hotel, at: [-37.6540, 145.5170], cuisine: [pub], price: 2, serves: [lunch, dinner], hours: "12:00-20:30", why: "Valley produce in an Edwardian pub" } ] }
   - { name: Dandenong Ranges, at: [-37.9000, 145.3550], by: train, minutes: 80, how: "Take the Belgrave line to its last stop.", about: "Hills of mountain ash and tree fern on the city's edge.",
       sights: [
-        { name: Puffing Billy, is: ride, at: [-37.9075, 145.3567], fame: 4, minutes: 210, tags: [history, nature], setting: mixed, price: 3, hours: "09:30-16:30", book: required, kids: great, why: "Legs dangling from a steam train", about: "The narrow-gauge line crosses a timber trestle on its way to Emerald Lake and back." },
+        { name: Puffing Billy, is: ride, at: [-37.9075, 145.3567], fame: 4, minutes: 210, tags: [history, nature], setting: mixed, price: 3, hours: "10:45-14:45", book: required, kids: great, why: "Legs dangling from a steam train", about: "The narrow-gauge line crosses a timber trestle on its way to Emerald Lake and back." },
         { name: Sherbrooke Forest, is: hike, at: [-37.8880, 145.3700], fame: 3, minutes: 70, tags: [nature, animals], setting: outdoor, price: 0, hours: "24/7", why: "Lyrebirds under enormous gums", about: "Loop tracks start at Grants Picnic Ground." } ] }

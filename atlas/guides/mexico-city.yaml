@@ -86,7 +86,7 @@ sights:
       why: "The golden emblem on Reforma", about: "Football fans and girls in ball gowns gather at the column of 1910." }
   - { name: Torre Latinoamericana, is: viewpoint, area: Alameda, at: [19.4339, -99.1406], fame: 4, minutes: 50, tags: [views], setting: mixed, price: 2, hours: "10:00-21:00", best: sunset, everyDay: true,
       why: "The endless city from floor 44", about: "The 1956 skyscraper has ridden out every earthquake since." }
-  - { name: Ballet Folklórico, is: show, area: Alameda, at: [19.4354, -99.1413], fame: 4, minutes: 110, tags: [music, art], setting: indoor, price: 3, hours: "We,Su 20:30-22:30", best: evening, book: required,
+  - { name: Ballet Folklórico, is: show, area: Alameda, at: [19.4354, -99.1413], fame: 4, minutes: 110, tags: [music, art], setting: indoor, price: 3, hours: "We,Su 20:15-22:20", best: evening, book: required,
       why: "Regional dances in the opera house", about: "Amalia Hernández's company performs with a full band at Bellas Artes on most Wednesdays and Sundays." }
   - { name: Diego Rivera Mural Museum, aka: [Museo Mural Diego Rivera], is: gallery, area: Alameda, at: [19.4362, -99.1469], fame: 3, minutes: 35, tags: [art, history], setting: indoor, price: 1, hours: "Tu-Su 10:00-18:00",
       why: "Four centuries out for a Sunday stroll", about: "One fifteen-metre fresco was moved here from a hotel wrecked in 1985." }

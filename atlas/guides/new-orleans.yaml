@@ -56,7 +56,7 @@ sights:
       why: "America's war, in several pavilions", about: "It stands here because the D-Day landing craft were built in the city." }
   - { name: Garden District mansions, is: quarter, area: Garden District, at: [29.9295, -90.0835], fame: 4, minutes: 85, tags: [architecture, history], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Columns and magnolias, block on block", about: "Prytania, Coliseum and First Streets have the grandest houses." }
-  - { name: Preservation Hall, is: show, area: French Quarter, at: [29.9583, -90.0654], fame: 4, minutes: 60, tags: [music, history], setting: indoor, price: 3, hours: "17:00-22:00", best: evening, book: required,
+  - { name: Preservation Hall, is: show, area: French Quarter, at: [29.9583, -90.0654], fame: 4, minutes: 60, tags: [music, history], setting: indoor, price: 3, hours: "19:10-20:20,20:25-21:35", best: evening, book: required,
       why: "Traditional jazz, with no bar or mics", about: "Short sets are played to a few benches, and all ages are welcome." }
   - { name: St Louis Cathedral, is: church, area: French Quarter, at: [29.9580, -90.0637], fame: 4, minutes: 20, tags: [religion, history], setting: indoor, price: 0, hours: "09:30-16:00; Su 12:30-16:00",
       why: "Three spires over the old square", about: "Catholics have worshipped on this spot since the 1720s; restoration may hide parts of it." }
@@ -64,7 +64,7 @@ sights:
       why: "Mahogany seats and open windows", about: "Green cars of the 1920s sway uptown beneath oaks hung with beads." }
   - { name: Bourbon Street, is: nightlife, area: French Quarter, at: [29.9580, -90.0662], fame: 4, minutes: 55, tags: [nightlife], setting: outdoor, price: 0, hours: "24/7", best: evening, kids: no,
       why: "Neon, cover bands and plastic cups", about: "Walk it once and finish by candlelight at Lafitte's Blacksmith Shop." }
-  - { name: Steamboat Natchez, is: boat, area: French Quarter, at: [29.9548, -90.0625], fame: 4, minutes: 150, tags: [music, views, history], setting: mixed, price: 3, hours: "11:00-16:45", kids: great, book: advised,
+  - { name: Steamboat Natchez, is: boat, area: French Quarter, at: [29.9548, -90.0625], fame: 4, minutes: 150, tags: [music, views, history], setting: mixed, price: 3, hours: "10:50-13:40,13:50-16:40", kids: great, book: advised,
       why: "A paddle wheel and a jazz trio", about: "Two-hour cruises pass the working port, sometimes on her sister boat." }
   - { name: St Louis Cemetery No. 1, is: landmark, area: Tremé, at: [29.9597, -90.0710], fame: 4, minutes: 60, tags: [history, religion], setting: outdoor, price: 2, hours: "09:00-16:00", book: required, best: morning,
       why: "Oven tombs and Marie Laveau", about: "Entry is only with the official tour from Basin Street Station." }
@@ -148,7 +148,7 @@ dayTrips:
       eateries: [ { name: Oak Alley Restaurant, at: [30.0025, -90.7775], cuisine: [cajun], price: 2, serves: [lunch], hours: "11:00-15:00", why: "Gumbo in a cottage on the grounds" } ] }
   - { name: Northshore, at: [30.3200, -89.8500], by: car, minutes: 50, around: car, how: "Take I-10 to Slidell and return over the 38-kilometre Causeway.", about: "Swamp and pine country beyond Lake Pontchartrain.",
       sights: [
-        { name: Honey Island Swamp tour, is: boat, at: [30.3020, -89.7080], fame: 4, minutes: 130, tags: [animals, nature], setting: outdoor, price: 3, hours: "09:00-16:30", book: required, kids: great, why: "Alligators among the cypress knees", about: "Flat boats nose up the Pearl River's backwaters; the reptiles hide in cold months." },
+        { name: Honey Island Swamp tour, is: boat, at: [30.3020, -89.7080], fame: 4, minutes: 130, tags: [animals, nature], setting: outdoor, price: 3, hours: "08:40-11:05,13:40-16:05", book: required, kids: great, why: "Alligators among the cypress knees", about: "Flat boats nose up the Pearl River's backwaters; the reptiles hide in cold months." },
         { name: Fontainebleau State Park, is: park, at: [30.3370, -90.0370], fame: 2, minutes: 80, tags: [nature, history], setting: outdoor, price: 1, hours: "07:00-19:00", why: "A ruined sugar mill by the lake", about: "Old oaks run down to a small beach and a pier." } ] }
   - { name: Baton Rouge, at: [30.4500, -91.1880], by: car, minutes: 90, around: car, how: "Follow I-10 north-west.", about: "The state capital, upriver.",
       sights: [

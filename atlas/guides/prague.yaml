@@ -118,7 +118,7 @@ sights:
   - { name: Lennon Wall, aka: [Lennonova zeď, John Lennon Wall], is: landmark, area: Malá Strana, at: [50.0862, 14.4068], fame: 3, minutes: 15, tags: [art, history], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Graffiti that the police kept erasing", about: "A garden wall that became a noticeboard of dissent after the singer's death in 1980." }
   - { name: Letná Park, aka: [Letenské sady, Prague Metronome], is: viewpoint, area: Holešovice, at: [50.0947, 14.4160], fame: 3, minutes: 65, tags: [views, nature, local-life], setting: outdoor, price: 0, hours: "24/7", best: sunset, effort: moderate,
-      why: "The bridges lined up below you", about: "A bluff with a summer beer garden and a giant metronome where Stalin's statue stood." }
+      why: "The bridges lined up below you", about: "A bluff with a summer beer garden and a giant metronome where Stalin's statue stood.", daylight: true }
   - { name: Klementinum, aka: [Clementinum], is: landmark, area: Old Town, at: [50.0867, 14.4165], fame: 3, minutes: 55, tags: [architecture, science, views], setting: indoor, price: 2, hours: "10:00-18:00", effort: moderate, book: advised,
       why: "Old globes and an astronomers' tower", about: "A guided visit to the Jesuit college gives a look into its baroque library and 172 steps to a view." }
   - { name: Municipal House, aka: [Obecní dům], is: landmark, area: Old Town, at: [50.0877, 14.4281], fame: 3, minutes: 65, tags: [architecture, art], setting: indoor, price: 2, hours: "10:00-18:00", kids: dull, book: advised,
@@ -141,9 +141,9 @@ sights:
       why: "The parachutists' last stand", about: "The church crypt where the men who killed Reinhard Heydrich were cornered in June 1942." }
   - { name: Lobkowicz Palace, aka: [Lobkowiczký palác], is: museum, area: Hradčany, at: [50.0916, 14.4049], fame: 3, minutes: 75, tags: [art, music, history], setting: indoor, price: 2, hours: "10:00-18:00",
       why: "A Bruegel and Beethoven's own scores", about: "One family's collection, confiscated twice and returned twice, with an audio guide in their voices." }
-  - { name: National Theatre, aka: [Národní divadlo], is: show, area: New Town, at: [50.0811, 14.4135], fame: 3, minutes: 165, tags: [music, architecture], setting: indoor, price: 3, hours: "Tu-Su 19:00-22:30; Jul-Aug off", best: evening, kids: dull, book: required,
+  - { name: National Theatre, aka: [Národní divadlo], is: show, area: New Town, at: [50.0811, 14.4135], fame: 3, minutes: 165, tags: [music, architecture], setting: indoor, price: 3, hours: "Tu-Su 18:45-21:45; Jul-Aug off", best: evening, kids: dull, book: required,
       why: "Czech opera under a golden roof", about: "Paid for twice by public subscription, since it burnt down weeks after opening in 1881.", tip: "Operas have English surtitles." }
-  - { name: Rudolfinum, is: show, area: Josefov, at: [50.0899, 14.4155], fame: 3, minutes: 120, tags: [music, architecture], setting: indoor, price: 3, hours: "We-Fr 19:30-22:00; Jul-Aug off", best: evening, kids: dull, book: required,
+  - { name: Rudolfinum, is: show, area: Josefov, at: [50.0899, 14.4155], fame: 3, minutes: 120, tags: [music, architecture], setting: indoor, price: 3, hours: "We-Fr 19:15-21:30; Jul-Aug off", best: evening, kids: dull, book: required,
       why: "The Czech Philharmonic at home", about: "The riverside hall where Dvořák conducted the orchestra's first concert." }
   - { name: Prague Zoo, aka: [Zoo Praha], is: zoo, area: Troja, at: [50.1169, 14.4108], fame: 3, minutes: 240, tags: [animals, nature], setting: outdoor, price: 2, hours: "09:00-16:00; Mar 09:00-17:00; Apr-Oct 09:00-18:00", kids: great, effort: moderate,
       why: "Gorillas, wild horses and a chairlift", about: "A large hillside zoo that helped to save the Przewalski's horse." }
@@ -187,7 +187,7 @@ sights:
       why: "Kupka's abstracts in a river mill", about: "Central European modern art collected in exile by Meda Mládková." }
   - { name: House of the Black Madonna, aka: [Dům U Černé Matky Boží, Czech Cubism Museum], is: museum, area: Old Town, at: [50.0870, 14.4254], fame: 2, minutes: 45, tags: [art, architecture], setting: indoor, price: 1, hours: "Tu-Su 10:00-18:00", kids: dull,
       why: "Cubism applied to sofas and teacups", about: "Josef Gočár's faceted department store of 1912, with a staircase shaped like a light bulb." }
-  - { name: Estates Theatre, aka: [Stavovské divadlo], is: show, area: Old Town, at: [50.0860, 14.4237], fame: 2, minutes: 170, tags: [music, history], setting: indoor, price: 3, hours: "19:00-22:30; Jul-Aug off", best: evening, kids: dull, book: required,
+  - { name: Estates Theatre, aka: [Stavovské divadlo], is: show, area: Old Town, at: [50.0860, 14.4237], fame: 2, minutes: 170, tags: [music, history], setting: indoor, price: 3, hours: "18:45-21:50; Jul-Aug off", best: evening, kids: dull, book: required,
       why: "Where Don Giovanni was first sung", about: "A blue and gold house in which Mozart himself conducted in 1787.", tip: "Opera alternates with plays in Czech, so look at the programme." }
   - { name: Reduta Jazz Club, aka: [Reduta], is: nightlife, area: New Town, at: [50.0820, 14.4186], fame: 2, minutes: 110, tags: [music, nightlife], setting: indoor, price: 2, hours: "19:00-23:30", best: evening, kids: no, book: advised,
       why: "A jazz cellar going since the 1950s", about: "Red plush benches face the stage where Bill Clinton played the saxophone." }

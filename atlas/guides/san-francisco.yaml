@@ -140,7 +140,7 @@ sights:
       why: "Odd shops and ever-changing murals", about: "A pirate supply store and a taxidermy boutique stand among the bars." }
   - { name: Salesforce Park, is: park, area: SoMa, at: [37.7893, -122.3966], fame: 3, minutes: 35, tags: [nature, architecture], setting: outdoor, price: 0, hours: "06:00-20:00", kids: great,
       why: "Four blocks of garden on a bus station", about: "Buses passing below set off the fountain jets." }
-  - { name: Oracle Park tour, aka: [Oracle Park], is: stadium, area: SoMa, at: [37.7786, -122.3893], fame: 3, minutes: 95, tags: [sport], setting: mixed, price: 3, hours: "10:30-14:15", book: required,
+  - { name: Oracle Park tour, aka: [Oracle Park], is: stadium, area: SoMa, at: [37.7786, -122.3893], fame: 3, minutes: 95, tags: [sport], setting: mixed, price: 3, hours: "10:15-12:05,12:15-14:05", book: required,
       why: "Where home runs land in the bay", about: "Tours of the Giants' ballpark run except on days with an afternoon game." }
   - { name: Union Square plaza, is: square, area: Union Square, at: [37.7880, -122.4075], fame: 3, minutes: 25, tags: [shopping], setting: outdoor, price: 0, hours: "24/7",
       why: "Painted hearts and cable car bells", about: "A victory column stands among the big stores, with an ice rink at Christmas." }
@@ -150,7 +150,7 @@ sights:
       why: "The first drawings of Mickey", about: "A biography in old barracks, aimed more at adults than small children." }
   - { name: USS Pampanito, is: museum, area: Fisherman's Wharf, at: [37.8100, -122.4164], fame: 2, minutes: 45, tags: [history], setting: indoor, price: 2, hours: "10:00-17:00", kids: great, effort: moderate,
       why: "Squeeze through a 1943 submarine", about: "Eighty men lived among these torpedoes for weeks on end." }
-  - { name: SFJAZZ Center, is: show, area: Civic Center, at: [37.7763, -122.4214], fame: 2, minutes: 105, tags: [music], setting: indoor, price: 3, hours: "Sep 15-May Th-Sa 19:00-22:30", best: evening, book: advised, kids: dull,
+  - { name: SFJAZZ Center, is: show, area: Civic Center, at: [37.7763, -122.4214], fame: 2, minutes: 105, tags: [music], setting: indoor, price: 3, hours: "Sep 15-May Th-Sa 19:15-21:15", best: evening, book: advised, kids: dull,
       why: "A hall built just for jazz", about: "Steep seats wrap round the stage, and a glass-walled room takes smaller acts." }
   - { name: Tonga Room, is: nightlife, area: Chinatown and Nob Hill, at: [37.7924, -122.4102], fame: 2, minutes: 70, tags: [nightlife, music], setting: indoor, price: 3, hours: "We-Sa 17:00-22:00", best: evening, kids: no,
       why: "Indoor rainstorms and a floating band", about: "The Fairmont turned its swimming pool into a tiki bar in 1945." }

@@ -111,7 +111,7 @@ sights:
       why: "Chanting before three gold Buddhas", about: "The head temple of Korean Zen, roofed with paper lanterns for weeks each spring." }
   - { name: Ikseon-dong, is: quarter, area: Insadong, at: [37.5740, 126.9898], fame: 3, minutes: 55, tags: [food, shopping, architecture], setting: outdoor, price: 0, hours: "11:00-22:00",
       why: "Cafés squeezed into 1920s hanok", about: "A few very narrow alleys of bakeries and bars, with a barbecue lane at one corner." }
-  - { name: Jongmyo Shrine, aka: [Jongmyo], is: temple, area: Insadong, at: [37.5720, 126.9945], fame: 3, minutes: 70, tags: [history, religion, architecture], setting: outdoor, price: 1, hours: "We-Mo 09:00-17:30", kids: dull,
+  - { name: Jongmyo Shrine, aka: [Jongmyo], is: temple, area: Insadong, at: [37.5720, 126.9945], fame: 3, minutes: 70, tags: [history, religion, architecture], setting: outdoor, price: 1, hours: "Mo,We-Fr 09:50-11:10,11:50-13:10,13:50-15:10,15:50-17:10; Sa,Su 09:00-17:30", kids: dull,
       why: "A long, bare hall for royal spirits", about: "The Confucian shrine that holds the tablets of the Joseon kings and queens.", tip: "On weekdays entry is by tour only, in English at 10, 12, 2 and 4." }
   - { name: Leeum Museum of Art, aka: [Leeum], is: gallery, area: Itaewon, at: [37.5384, 126.9991], fame: 3, minutes: 105, tags: [art, architecture], setting: indoor, price: 2, hours: "Tu-Su 10:00-18:00; Jan 1 off", book: advised,
       why: "Samsung's celadon and modern art", about: "Three buildings by Botta, Nouvel and Koolhaas share one lobby." }
@@ -161,7 +161,7 @@ sights:
       why: "A railway turned into a long lawn", about: "A strip of grass and old track through the café streets of Yeonnam-dong." }
   - { name: Noryangjin Fish Market, aka: [Noryangjin Fisheries Wholesale Market], is: market, area: Yeouido, at: [37.5149, 126.9378], fame: 2, minutes: 70, tags: [food, local-life], setting: indoor, price: 0, hours: "07:00-22:00", best: morning,
       why: "King crab and live octopus", about: "Buy from the tanks, and a restaurant upstairs will cook it for a fee." }
-  - { name: Han River cruise, is: boat, area: Yeouido, at: [37.5255, 126.9390], fame: 2, minutes: 80, tags: [views], setting: mixed, price: 2, hours: "18:30-22:00", best: evening, book: advised,
+  - { name: Han River cruise, is: boat, area: Yeouido, at: [37.5255, 126.9390], fame: 2, minutes: 80, tags: [views], setting: mixed, price: 2, hours: "20:00-21:30", best: evening, book: advised,
       why: "Lit bridges from the water", about: "Evening boats from the Yeouido dock run upstream to Banpo and back.", tip: "Bring your passport for the boarding form." }
   - { name: Euljiro alleys, is: nightlife, area: Myeongdong, at: [37.5668, 126.9915], fame: 2, minutes: 90, tags: [nightlife, local-life], setting: mixed, price: 1, hours: "Mo-Sa 17:00-24:00", best: evening, kids: no,
       why: "Beer among the print shops", about: "Draught lager and dried pollack at street level, with unmarked bars up the stairwells." }

@@ -106,7 +106,7 @@ sights:
   - { name: Waibaidu Bridge and Rockbund, aka: [Waibaidu Bridge, Garden Bridge], is: quarter, area: The Bund, at: [31.2452, 121.4857], fame: 3, minutes: 45, tags: [architecture, history, views], setting: outdoor, price: 0, hours: "24/7",
       why: "Steel trusses and mission buildings", about: "A bridge of 1907 at the mouth of Suzhou Creek, next to the restored brick fronts of Yuanmingyuan Road." }
   - { name: Peace Hotel Jazz Bar, aka: [Peace Hotel], is: nightlife, area: The Bund, at: [31.2410, 121.4847], fame: 3, minutes: 80, tags: [music, history, nightlife], setting: indoor, price: 3, hours: "18:30-23:30", best: evening, kids: no, book: advised,
-      why: "Standards from a very elderly band", about: "The bar of Victor Sassoon's 1929 Cathay Hotel has a minimum spend and an octagonal lobby worth seeing." }
+      why: "Standards from a very elderly band", about: "The bar of Victor Sassoon's 1929 Cathay Hotel has a minimum spend and an octagonal lobby worth seeing.", tip: "The hotel is being renovated in stages, so confirm that the band is playing." }
   - { name: Lujiazui riverside walk, aka: [Binjiang Avenue], is: viewpoint, area: Lujiazui, at: [31.2375, 121.4925], fame: 3, minutes: 40, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
       why: "The sun going down behind the Bund", about: "The east-bank promenade has more seats and fewer people than the one it faces." }
   - { name: Urban Planning Exhibition Center, aka: [Shanghai Urban Planning Exhibition Center], is: museum, area: "People's Square", at: [31.2334, 121.4708], fame: 2, minutes: 60, tags: [architecture, science], setting: indoor, price: 0, hours: "Th-Tu 09:00-17:00",
@@ -153,7 +153,6 @@ eateries:
   - { name: Fu He Hui, area: "Jing'an", at: [31.2205, 121.4255], cuisine: [chinese], price: 4, serves: [lunch, dinner], diets: [vegetarian, vegan], hours: "11:30-14:00,17:30-22:00", book: required, kids: dull, why: "A tasting menu of fungi and tea" }
   - { name: Fu 1088, area: "Jing'an", at: [31.2245, 121.4315], cuisine: [shanghainese], price: 4, serves: [lunch, dinner], hours: "11:00-14:00,17:30-22:00", book: required, why: "Your own room in a 1920s villa" }
   - { name: Jade Buddha Temple Vegetarian Restaurant, area: "Jing'an", at: [31.2438, 121.4412], cuisine: [noodles], price: 1, serves: [lunch], diets: [vegetarian, vegan], hours: "10:30-14:00", why: "Noodles with the worshippers" }
-  - { name: Din Tai Fung Super Brand Mall, area: Lujiazui, at: [31.2388, 121.4948], cuisine: [taiwanese, dumplings], price: 2, serves: [lunch, dinner], hours: "11:00-21:00", kids: great, why: "Dependable steamers below the towers" }
   - { name: Lei Garden IFC, area: Lujiazui, at: [31.2385, 121.4978], cuisine: [cantonese, dim-sum], price: 3, serves: [lunch, dinner], hours: "11:30-14:30,17:30-21:30", book: advised, why: "Crackling pork and slow soups" }
 dayTrips:
   - { name: Suzhou, at: [31.3200, 120.6250], by: train, minutes: 80, around: taxi,

@@ -79,7 +79,7 @@ sights:
       why: "Orchids and a scrap of old jungle", about: "World Heritage gardens of 1859, where the region's rubber industry began.", tip: "Only the orchid garden charges; the rest is open from 5 until midnight." }
   - { name: Merlion Park, aka: [Merlion], is: landmark, area: Marina Bay, at: [1.2868, 103.8545], fame: 5, minutes: 25, tags: [views], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "The spouting lion-headed fish", about: "The national mascot of 1972, on a jetty with the whole bay in front of it." }
-  - { name: Supertree Grove light show, aka: [Garden Rhapsody, Supertree Grove], is: show, area: Marina Bay, at: [1.2819, 103.8639], fame: 4, minutes: 45, tags: [views, music, architecture], setting: outdoor, price: 0, hours: "19:30-21:15", best: evening, kids: great,
+  - { name: Supertree Grove light show, aka: [Garden Rhapsody, Supertree Grove], is: show, area: Marina Bay, at: [1.2819, 103.8639], fame: 4, minutes: 45, tags: [views, music, architecture], setting: outdoor, price: 0, hours: "19:25-20:20,20:25-21:20", best: evening, kids: great,
       why: "Steel trees glowing to music", about: "Planted towers up to 50 metres high, best watched lying on the ground beneath.", tip: "Shows start at 7.45 and 8.45." }
   - { name: Singapore Zoo, is: zoo, area: Mandai, at: [1.4043, 103.7910], fame: 4, minutes: 240, tags: [animals, nature], setting: outdoor, price: 3, hours: "08:30-18:00", best: morning, kids: great,
       why: "Orangutans climbing overhead", about: "Moats and planting take the place of bars on a forested peninsula." }
@@ -109,7 +109,7 @@ sights:
       why: "From Temasek to independence", about: "Seven centuries of the island's story under a dome of 1887.", tip: "Galleries are being renewed in turn, so check which are open." }
   - { name: ArtScience Museum, aka: [teamLab Future World], is: museum, area: Marina Bay, at: [1.2863, 103.8593], fame: 3, minutes: 100, tags: [art, science], setting: indoor, price: 3, hours: "10:00-19:00", kids: great, book: advised,
       why: "Drawings that swim across the walls", about: "A lotus-shaped building housing teamLab's digital rooms and touring shows." }
-  - { name: Spectra, is: show, area: Marina Bay, at: [1.2843, 103.8585], fame: 3, minutes: 30, tags: [views, music], setting: outdoor, price: 0, hours: "19:45-21:20; Fr,Sa 19:45-22:20", best: evening, kids: great,
+  - { name: Spectra, is: show, area: Marina Bay, at: [1.2843, 103.8585], fame: 3, minutes: 30, tags: [views, music], setting: outdoor, price: 0, hours: "19:45-20:25,20:45-21:25", best: evening, kids: great,
       why: "Lasers and fountains on the bay", about: "Fifteen minutes of projections on sheets of spray, on the hour from eight." }
   - { name: Sri Mariamman Temple, is: temple, area: Chinatown, at: [1.2827, 103.8453], fame: 3, minutes: 25, tags: [religion, architecture], setting: mixed, price: 0, hours: "07:00-12:00,18:00-21:00",
       why: "The island's oldest Hindu temple", about: "Founded in 1827, with tiers of painted gods over the door and plaster cows along its walls." }

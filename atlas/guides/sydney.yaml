@@ -80,7 +80,7 @@ sights:
       why: "Stained glass and hanging clocks", about: "A Romanesque market of 1898 fills a whole block." }
   - { name: Darling Harbour promenade, is: quarter, area: Darling Harbour, at: [-33.8725, 151.2005], fame: 4, minutes: 55, tags: [nightlife, views], setting: outdoor, price: 0, hours: "24/7", best: evening, kids: great,
       why: "Lights on the water and a big playground", about: "A loop of Cockle Bay crosses the old Pyrmont swing bridge." }
-  - { name: A performance at the Opera House, is: show, area: Circular Quay, at: [-33.8568, 151.2150], fame: 4, minutes: 150, tags: [music, art], setting: indoor, price: 4, hours: "Tu-Sa 19:00-22:45", best: evening, book: required, kids: dull,
+  - { name: A performance at the Opera House, is: show, area: Circular Quay, at: [-33.8568, 151.2150], fame: 4, minutes: 150, tags: [music, art], setting: indoor, price: 4, hours: "Tu-Sa 19:00-22:00", best: evening, book: required, kids: dull,
       why: "Interval drinks over the harbour", about: "Six stages offer opera, symphony, drama and pop on most nights." }
   - { name: Bondi Icebergs Pool, is: activity, area: Bondi, at: [-33.8950, 151.2745], fame: 3, minutes: 65, tags: [sport, beach], setting: outdoor, price: 1, hours: "Fr-We 06:30-18:30",
       why: "Laps with waves breaking over you", about: "The unheated sea pool is open to all, except on Thursdays when it is cleaned." }
@@ -180,7 +180,6 @@ eateries:
   - { name: The Australian Heritage Hotel, area: The Rocks, at: [-33.8597, 151.2070], cuisine: [pub, pizza], price: 2, serves: [lunch, dinner, drinks], hours: "11:30-22:00", why: "Kangaroo and emu on one pizza" }
   - { name: The Glenmore, area: The Rocks, at: [-33.8587, 151.2074], cuisine: [pub], price: 2, serves: [lunch, dinner, drinks], hours: "11:30-22:00", why: "Schnitzel on a harbour-view roof" }
   - { name: Mr. Wong, area: City centre, at: [-33.8641, 151.2081], cuisine: [cantonese], price: 3, serves: [lunch, dinner], hours: "12:00-15:00,17:30-22:00", book: advised, why: "Roast duck down a back lane" }
-  - { name: Bodhi, area: City centre, at: [-33.8725, 151.2137], cuisine: [dim-sum, vegan], price: 2, serves: [lunch], diets: [vegetarian, vegan], hours: "Tu-Su 11:00-15:00", why: "Vegan yum cha under the fig trees" }
   - { name: Mamak, area: Darling Harbour, at: [-33.8777, 151.2043], cuisine: [malaysian], price: 1, serves: [lunch, dinner], diets: [vegetarian], hours: "11:30-14:30,17:30-22:00", kids: great, why: "Roti flung in the front window" }
   - { name: Chat Thai, area: Darling Harbour, at: [-33.8795, 151.2065], cuisine: [thai], price: 2, serves: [lunch, dinner], hours: "11:00-22:00", why: "Thaitown's long-time favourite" }
   - { name: Bills Darlinghurst, area: Potts Point, at: [-33.8785, 151.2210], cuisine: [cafe], price: 2, serves: [breakfast, lunch], diets: [vegetarian], hours: "07:30-15:00", kids: great, why: "The original ricotta hotcakes" }

@@ -114,7 +114,7 @@ sights:
       why: "New art beneath an old smokestack", about: "It has no collection and closes while shows are changed." }
   - { name: The Rex, is: nightlife, area: Downtown, at: [43.6506, -79.3884], fame: 2, minutes: 95, tags: [music, nightlife], setting: indoor, price: 2, hours: "17:00-24:00", best: evening, kids: dull,
       why: "Jazz nightly in a plain hotel bar", about: "Students and veterans share the bill on Queen Street." }
-  - { name: The Second City Toronto, is: show, area: Waterfront, at: [43.6415, -79.3803], fame: 2, minutes: 115, tags: [nightlife], setting: indoor, price: 3, hours: "Tu-Su 19:00-22:30", best: evening, book: advised, kids: no,
+  - { name: The Second City Toronto, is: show, area: Waterfront, at: [43.6415, -79.3803], fame: 2, minutes: 115, tags: [nightlife], setting: indoor, price: 3, hours: "Tu-Su 19:10-21:25", best: evening, book: advised, kids: no,
       why: "The troupe that launched John Candy", about: "Topical sketch revues play at One York Street." }
   - { name: Roundhouse Park, aka: [Toronto Railway Museum], is: park, area: Waterfront, at: [43.6410, -79.3860], fame: 2, minutes: 35, tags: [history], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Old locomotives and a brewery", about: "Engines stand round a working turntable at the foot of the tower." }
@@ -139,7 +139,6 @@ eateries:
   - { name: Pizzeria Libretto, area: West End, at: [43.6490, -79.4204], cuisine: [pizza], price: 2, serves: [lunch, dinner], diets: [vegetarian], hours: "12:00-22:00", kids: great, why: "Blistered Neapolitan on Ossington" }
   - { name: Bar Raval, area: West End, at: [43.6559, -79.4099], cuisine: [spanish], price: 3, serves: [dinner, drinks], hours: "13:00-24:00", kids: no, why: "Pintxos inside swirling mahogany" }
   - { name: Sassafraz, area: Yorkville, at: [43.6703, -79.3912], cuisine: [french, canadian], price: 3, serves: [lunch, dinner], hours: "11:30-22:00", why: "The film festival's yellow house" }
-  - { name: Fresh on Bloor, area: Yorkville, at: [43.6663, -79.4072], cuisine: [vegan], price: 2, serves: [lunch, dinner], diets: [vegetarian, vegan], hours: "11:00-21:00", why: "Bowls and quinoa onion rings" }
   - { name: Allen's, area: Riverdale, at: [43.6763, -79.3570], cuisine: [pub], price: 2, serves: [lunch, dinner], hours: "12:00-22:00", why: "A burger under the back-yard willows" }
   - { name: Grenadier Café, area: High Park, at: [43.6465, -79.4658], cuisine: [cafe], price: 1, serves: [breakfast, lunch], hours: "08:00-16:00", kids: great, why: "Cheap eggs in the middle of the park" }
 dayTrips:

@@ -92,7 +92,7 @@ sights:
       why: "Volleyball with mountains behind", about: "A 137-metre saltwater pool opens beside it in summer." }
   - { name: False Creek ferry ride, aka: [Aquabus], is: boat, area: Granville Island, at: [49.2728, -123.1340], fame: 3, minutes: 45, tags: [views], setting: mixed, price: 1, hours: "08:00-20:00", kids: great,
       why: "Bathtub boats up the inlet", about: "They leave every few minutes for Yaletown and the Olympic Village." }
-  - { name: Salish Sea whale watching, is: boat, area: Granville Island, at: [49.2715, -123.1365], fame: 4, minutes: 270, tags: [animals, nature], setting: outdoor, price: 4, hours: "Apr-Oct 09:00-18:00", book: required,
+  - { name: Salish Sea whale watching, is: boat, area: Granville Island, at: [49.2715, -123.1365], fame: 4, minutes: 270, tags: [animals, nature], setting: outdoor, price: 4, hours: "Apr-Oct 10:30-15:20", book: required,
       why: "Orcas and humpbacks among the islands", about: "Half-day trips cross the Strait of Georgia in covered or open boats." }
   - { name: Grouse Grind, is: hike, area: Capilano, at: [49.3712, -123.0985], fame: 3, minutes: 150, tags: [adventure, sport], setting: outdoor, price: 2, hours: "Jun-Sep 07:00-18:00", effort: hard, kids: no, best: morning,
       why: "2,830 steps, uphill only", about: "The trail gains over 800 metres, and you pay to ride down." }
@@ -112,8 +112,6 @@ sights:
       why: "The skyline for the price of a SeaBus", about: "A food hall adjoins old cranes, a long pier and a winter rink." }
   - { name: The Polygon Gallery, is: gallery, area: Lonsdale, at: [49.3095, -123.0803], fame: 2, minutes: 45, tags: [art], setting: indoor, price: 0, hours: "We-Su 10:00-17:00", kids: dull,
       why: "Photography under a saw-tooth roof", about: "Entry is by donation, and the balcony faces the harbour." }
-  - { name: Capilano River Hatchery, is: nature, area: Capilano, at: [49.3563, -123.1105], fame: 2, minutes: 65, tags: [animals, nature], setting: outdoor, price: 0, hours: "08:00-16:00", kids: great,
-      why: "Salmon leaping a ladder in autumn", about: "Canyon trails continue to Cleveland Dam even when works close the viewing windows." }
   - { name: Prospect Point, is: viewpoint, area: Stanley Park, at: [49.3133, -123.1422], fame: 3, minutes: 25, tags: [views], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Ships passing under Lions Gate", about: "The park's highest cliff is reached by road or forest trail, not from the seawall." }
   - { name: Museum of Vancouver, is: museum, area: Kitsilano, at: [49.2763, -123.1445], fame: 2, minutes: 70, tags: [history], setting: indoor, price: 2, hours: "We-Su 10:00-17:00",

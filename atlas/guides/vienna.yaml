@@ -90,7 +90,7 @@ sights:
       why: "A dozen Bruegels in one room", about: "The imperial collection of Titian, Velázquez and Vermeer, with Cellini's gold salt cellar downstairs." }
   - { name: Schönbrunn gardens and Gloriette, aka: [Schlosspark Schönbrunn, Gloriette], is: garden, area: Schönbrunn, at: [48.1815, 16.3104], fame: 4, minutes: 85, tags: [nature, views], setting: outdoor, price: 0, hours: "06:30-17:30; Apr-Sep 06:30-20:00", kids: great, effort: moderate,
       why: "Clipped avenues up to a colonnade", about: "Parterres, fountains and a summer maze below a hill that looks back over the city." }
-  - { name: Vienna State Opera, aka: [Wiener Staatsoper], is: show, area: Innere Stadt, at: [48.2029, 16.3690], fame: 4, minutes: 180, tags: [music, architecture], setting: indoor, price: 4, hours: "19:00-22:45; Jul-Aug off; Dec 24 off", best: evening, kids: dull, book: required,
+  - { name: Vienna State Opera, aka: [Wiener Staatsoper], is: show, area: Innere Stadt, at: [48.2029, 16.3690], fame: 4, minutes: 180, tags: [music, architecture], setting: indoor, price: 4, hours: "18:45-22:00; Jul-Aug off; Dec 24 off", best: evening, kids: dull, book: required,
       why: "A different opera almost every night", about: "The house of 1869, whose pit players also make up the Vienna Philharmonic.", tip: "Cheap standing places go on sale on the day. Curtain times vary, so eat early." }
   - { name: Naschmarkt, is: market, area: Wieden, at: [48.1984, 16.3631], fame: 4, minutes: 60, tags: [food, local-life], setting: outdoor, price: 0, hours: "Mo-Sa 08:00-18:00; Jan 1,Jan 6,May 1,Aug 15,Oct 26,Nov 1,Dec 8,Dec 25,Dec 26 off", best: morning,
       why: "Half a kilometre of things to nibble", about: "Green stalls of cheese, spices and falafel, overlooked by Otto Wagner's tiled Majolica House.", tip: "A flea market joins the far end on Saturdays." }
@@ -110,7 +110,7 @@ sights:
       why: "More Schiele than anywhere else", about: "The painting, furniture and anxieties of Vienna in 1900, gathered by an eye doctor." }
   - { name: Imperial Treasury, aka: [Kaiserliche Schatzkammer], is: museum, area: Hofburg, at: [48.2067, 16.3656], fame: 3, minutes: 75, tags: [history, art], setting: indoor, price: 2, hours: "We-Mo 09:00-17:30",
       why: "The crown of the Holy Roman Empire", about: "Regalia, Burgundian robes and a narwhal tusk long taken for a unicorn's horn." }
-  - { name: Spanish Riding School, aka: [Spanische Hofreitschule], is: show, area: Hofburg, at: [48.2075, 16.3667], fame: 3, minutes: 60, tags: [animals, history], setting: indoor, price: 2, hours: "Tu-Fr 10:00-11:15; Jul 1-Aug 15,Dec 24-Jan 31 off", book: required,
+  - { name: Spanish Riding School, aka: [Spanische Hofreitschule], is: show, area: Hofburg, at: [48.2075, 16.3667], fame: 3, minutes: 60, tags: [animals, history], setting: indoor, price: 2, hours: "Tu-Fr 09:45-11:00; Jul 1-Aug 15,Dec 24-Jan 31 off", book: required,
       why: "Lipizzaners at morning exercise", about: "White stallions train to music beneath the chandeliers of a riding hall of 1735.", tip: "Dates are irregular, so check the calendar. The leaps are mostly kept for weekend performances." }
   - { name: Natural History Museum, aka: [Naturhistorisches Museum], is: museum, area: MuseumsQuartier, at: [48.2052, 16.3598], fame: 3, minutes: 130, tags: [science, animals], setting: indoor, price: 2, hours: "We-Mo 09:00-18:00; Jan 1,Dec 25 off", kids: great,
       why: "The Venus of Willendorf and meteorites", about: "Dinosaurs, gems and stuffed animals in their original painted halls." }
@@ -118,7 +118,7 @@ sights:
       why: "Council flats with trees on top", about: "A patchwork block of 1985 by a painter who hated straight lines, seen only from the street." }
   - { name: Prater funfair, aka: [Wurstelprater], is: theme-park, area: Leopoldstadt, at: [48.2163, 16.3990], fame: 3, minutes: 110, tags: [adventure, local-life], setting: outdoor, price: 2, hours: "Mar 15-Oct 12:00-22:00", kids: great,
       why: "Ghost trains and coasters, ride by ride", about: "An old fairground with no entry fee, beside a chestnut avenue over four kilometres long." }
-  - { name: Musikverein, aka: [Wiener Musikverein, Golden Hall], is: show, area: Wieden, at: [48.2005, 16.3725], fame: 3, minutes: 135, tags: [music, architecture], setting: indoor, price: 4, hours: "19:30-22:15; Dec 24 off", best: evening, kids: dull, book: required,
+  - { name: Musikverein, aka: [Wiener Musikverein, Golden Hall], is: show, area: Wieden, at: [48.2005, 16.3725], fame: 3, minutes: 135, tags: [music, architecture], setting: indoor, price: 4, hours: "19:15-21:45; Dec 24 off", best: evening, kids: dull, book: required,
       why: "The hall of the New Year's Concert", about: "A gilded shoebox of 1870 with famously rich sound.", tip: "In summer the programme is mostly Mozart played in wigs for visitors." }
   - { name: Secession Building, aka: [Secession, Wiener Secession], is: gallery, area: Wieden, at: [48.2004, 16.3659], fame: 3, minutes: 40, tags: [art, architecture], setting: indoor, price: 2, hours: "Tu-Su 10:00-18:00; Dec 25 off", kids: dull,
       why: "Klimt's Beethoven Frieze", about: "The breakaway artists' white hall of 1898, topped by a ball of gilt laurel." }

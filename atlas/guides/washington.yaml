@@ -119,7 +119,7 @@ sights:
       why: "Terraces falling into a ravine", about: "Beatrix Farrand spent some thirty years on them." }
   - { name: Embassy Row, is: quarter, area: Dupont Circle, at: [38.9120, -77.0505], fame: 2, minutes: 50, tags: [architecture], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Guess the flags on the mansions", about: "Massachusetts Avenue passes statues of Gandhi, Mandela and Churchill." }
-  - { name: Blues Alley, is: nightlife, area: Georgetown, at: [38.9046, -77.0624], fame: 2, minutes: 90, tags: [music, nightlife], setting: indoor, price: 3, hours: "19:00-23:00", best: evening, book: advised, kids: dull,
+  - { name: Blues Alley, is: nightlife, area: Georgetown, at: [38.9046, -77.0624], fame: 2, minutes: 90, tags: [music, nightlife], setting: indoor, price: 3, hours: "18:45-20:30,21:15-23:00", best: evening, book: advised, kids: dull,
       why: "Jazz in a carriage house since 1965", about: "There are two sets most nights, with a minimum spend." }
   - { name: U Street bars, is: nightlife, area: U Street, at: [38.9170, -77.0300], fame: 2, minutes: 80, tags: [nightlife, music, history], setting: mixed, price: 2, hours: "18:00-01:00", best: evening, kids: no,
       why: "Duke Ellington's home streets", about: "Murals and roof decks cluster around the Lincoln Theatre." }
