@@ -60,8 +60,8 @@ dishes:
   - { name: gado-gado, for: meal, about: "Vegetables, egg and tempeh under peanut sauce, often with prawn crackers." }
   - { name: dadar gulung, for: snack, diets: [vegetarian], about: "A green pandan pancake rolled round coconut and palm sugar." }
 sights:
-  - { name: Uluwatu Temple, aka: [Pura Luhur Uluwatu, Uluwatu kecak dance], is: temple, area: Uluwatu, at: [-8.8294, 115.0865], fame: 5, minutes: 150, tags: [religion, views, music], setting: outdoor, price: 2, hours: "07:00-19:00", best: sunset, book: advised,
-      why: "A clifftop shrine and the kecak chant", about: "A sea temple on a 70 m cliff, where a chanting chorus performs the Ramayana at about 18:00.", tip: "The dance has its own ticket. Put glasses and phones away, as the monkeys snatch them." }
+  - { name: Uluwatu Temple, aka: [Pura Luhur Uluwatu, Uluwatu kecak dance], is: temple, area: Uluwatu, at: [-8.8294, 115.0865], fame: 5, minutes: 150, tags: [religion, views, music], setting: outdoor, price: 2, hours: "16:30-19:00", best: sunset, book: advised,
+      why: "A clifftop shrine and the kecak chant", about: "A sea temple on a 70 m cliff, where a chanting chorus performs the Ramayana at about 18:00.", tip: "The grounds open at 07:00, and the dance has its own ticket. Put glasses and phones away, as the monkeys snatch them." }
   - { name: Tanah Lot Temple, aka: [Pura Tanah Lot, Tanah Lot], is: temple, area: Tanah Lot, at: [-8.6212, 115.0868], fame: 5, minutes: 90, tags: [religion, views], setting: outdoor, price: 1, hours: "07:00-19:00", best: sunset,
       why: "The temple that the tide cuts off", about: "Thatched shrines on an offshore rock, seen from the cliff paths or from the reef at low water." }
   - { name: Tegallalang Rice Terraces, aka: [Ceking Rice Terrace], is: nature, area: Tegallalang, at: [-8.4338, 115.2791], fame: 5, minutes: 75, tags: [nature, views], setting: outdoor, price: 1, hours: "08:00-18:00", best: morning, effort: moderate,

@@ -95,7 +95,6 @@ sights:
   - { name: Banff Farmers' Market, is: market, area: Banff town, at: [51.1742, -115.5728], fame: 2, minutes: 40, tags: [food, shopping], setting: outdoor, price: 0, hours: "Jun-Sep We 10:00-18:00", best: morning,
       why: "Okanagan fruit on summer Wednesdays", about: "Growers, bakers and craftspeople set up in Central Park." }
 eateries:
-  - { name: The Grizzly House, area: Banff town, at: [51.1768, -115.5712], cuisine: [fondue], price: 4, serves: [lunch, dinner], hours: "11:30-22:00", book: advised, why: "Fondue in a former 1960s disco" }
   - { name: Park Distillery, area: Banff town, at: [51.1774, -115.5712], cuisine: [canadian, grill], price: 3, serves: [lunch, dinner, drinks], hours: "11:30-22:00", why: "Campfire cooking and house gin" }
   - { name: The Bison, area: Banff town, at: [51.1773, -115.5727], cuisine: [canadian], price: 4, serves: [dinner], hours: "17:00-21:30", book: advised, why: "Bison and elk from Alberta ranches" }
   - { name: Bear Street Tavern, area: Banff town, at: [51.1772, -115.5726], cuisine: [pizza], price: 2, serves: [lunch, dinner], diets: [vegetarian], hours: "11:30-22:00", kids: great, why: "Pizza dipped in honey and chilli oil" }

@@ -49,13 +49,13 @@ sights:
       why: "Snorkel or dive the outer reef", about: "Boats take about 90 minutes to reach the coral, with gear and lunch on board.", tip: "Check-in is usually by 8. Take seasickness tablets early, and leave 24 hours between diving and flying." }
   - { name: Skyrail Rainforest Cableway, is: ride, area: Smithfield, at: [-16.8478, 145.6953], fame: 5, minutes: 165, tags: [nature, views], setting: mixed, price: 4, hours: "09:00-15:30", book: required, kids: great,
       why: "Seven kilometres over the treetops", about: "Gondolas cross the range to Kuranda, stopping at a boardwalk and at Barron Falls.", tip: "A combined ticket goes one way by cableway and the other by train." }
-  - { name: Kuranda Scenic Railway, is: ride, area: City centre, at: [-16.9255, 145.7712], fame: 4, minutes: 390, tags: [views, history], setting: mixed, price: 4, hours: "08:30-17:30", book: required,
+  - { name: Kuranda Scenic Railway, is: ride, area: City centre, at: [-16.9255, 145.7712], fame: 4, minutes: 390, tags: [views, history], setting: mixed, price: 4, hours: "09:30-16:00", book: required,
       why: "Old carriages up the Barron Gorge", about: "Trains leave at 8.30 and 9.30, climb through fifteen tunnels and return after lunch in Kuranda." }
   - { name: Esplanade Lagoon, aka: [Cairns Lagoon], is: beach, area: City centre, at: [-16.9195, 145.7782], fame: 5, minutes: 90, tags: [beach, local-life], setting: outdoor, price: 0, hours: "06:00-21:00; We 12:00-21:00", kids: great, everyDay: true,
       why: "A free saltwater pool by the bay", about: "The town's substitute for a beach has sand, lifeguards and public barbecues." }
-  - { name: Fitzroy Island trip, is: boat, area: City centre, at: [-16.9213, 145.7808], fame: 4, minutes: 420, tags: [beach, nature, animals], setting: outdoor, price: 4, hours: "08:00-18:00", book: required, kids: great,
+  - { name: Fitzroy Island trip, is: boat, area: City centre, at: [-16.9213, 145.7808], fame: 4, minutes: 420, tags: [beach, nature, animals], setting: outdoor, price: 4, hours: "11:00-18:00", book: required, kids: great,
       why: "Turtles off a rainforest island", about: "A 45-minute ferry reaches coral beaches and the track to Nudey Beach." }
-  - { name: Green Island trip, is: boat, area: City centre, at: [-16.9217, 145.7806], fame: 3, minutes: 300, tags: [beach, nature], setting: outdoor, price: 4, hours: "08:30-17:30", book: required, kids: great,
+  - { name: Green Island trip, is: boat, area: City centre, at: [-16.9217, 145.7806], fame: 3, minutes: 300, tags: [beach, nature], setting: outdoor, price: 4, hours: "10:30-15:30", book: required, kids: great,
       why: "A coral cay in half a day", about: "Glass-bottomed boats and shallow snorkelling suit those who dislike deep water." }
   - { name: Cairns Botanic Gardens, aka: [Flecker Botanic Gardens], is: garden, area: Edge Hill, at: [-16.8995, 145.7473], fame: 4, minutes: 100, tags: [nature], setting: outdoor, price: 0, hours: "07:30-17:30", everyDay: true,
       why: "Gingers, orchids and a swamp boardwalk", about: "Dense tropical planting and a butterfly conservatory adjoin the Centenary Lakes." }

@@ -87,7 +87,7 @@ sights:
       why: "A zip line into a forest sinkhole", about: "An open pool of cool, deep water on the Ruta de los Cenotes, with life jackets supplied.", tip: "Bring cash and ask the taxi to wait." }
   - { name: Dr Alfredo Barrera Marín Botanical Garden, aka: [Ya'ax Che], is: garden, area: Puerto Morelos, at: [20.8440, -86.9030], fame: 2, minutes: 90, tags: [nature, animals], setting: outdoor, price: 1, hours: "Mo-Fr 08:00-16:00",
       why: "Wild spider monkeys overhead", about: "A tract of coastal forest with a rope bridge, a gum tappers' camp and many mosquitoes." }
-  - { name: Xoximilco, is: show, area: Hotel Zone South, at: [21.0140, -86.8540], fame: 2, minutes: 180, tags: [music, food, nightlife], setting: outdoor, price: 4, hours: "Tu-Sa 19:30-23:30", best: evening, book: required,
+  - { name: Xoximilco, is: show, area: Hotel Zone South, at: [21.0140, -86.8540], fame: 2, minutes: 180, tags: [music, food, nightlife], setting: outdoor, price: 4, hours: "Tu-Sa 19:30-22:30", best: evening, book: required,
       why: "Mariachi and tequila on painted barges", about: "A floating party on artificial canals near the airport, with a tasting dinner included." }
   - { name: Ventura Park, is: theme-park, area: Hotel Zone South, at: [21.0335, -86.7905], fame: 2, minutes: 240, tags: [adventure], setting: outdoor, price: 3, hours: "We-Su 10:30-17:00", kids: great,
       why: "Slides and a wave pool by the sea", about: "A compact, ageing water park at the southern end of the Hotel Zone." }

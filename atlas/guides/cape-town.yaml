@@ -86,8 +86,8 @@ dishes:
 sights:
   - { name: Table Mountain cableway, aka: [Table Mountain, Table Mountain Aerial Cableway], is: viewpoint, area: Table Mountain, at: [-33.9481, 18.4030], fame: 5, minutes: 165, tags: [views, nature], setting: outdoor, price: 2, hours: "08:30-17:00; Nov-Mar 08:00-19:30; Jul 20-Aug 10 off", best: morning, kids: great, daylight: true, everyDay: true, book: advised,
       why: "A revolving car to the flat summit", about: "Level paths cross the plateau a kilometre above the sea, among fynbos and sunbathing dassies.", tip: "Check that it is running before you leave. It also stops for maintenance each winter, on varying dates." }
-  - { name: Robben Island, aka: [Nelson Mandela Gateway, Robben Island Museum], is: museum, area: Waterfront, at: [-33.9066, 18.4225], fame: 5, minutes: 240, tags: [history], setting: mixed, price: 3, hours: "08:30-17:00", book: required,
-      why: "Where Mandela spent eighteen years", about: "A ferry from the Clock Tower leads to a bus tour and a walk through the cells, often with a former prisoner.", tip: "Boats leave at fixed times, usually 09:00, 11:00 and 13:00. Bring ID." }
+  - { name: Robben Island, aka: [Nelson Mandela Gateway, Robben Island Museum], is: museum, area: Waterfront, at: [-33.9066, 18.4225], fame: 5, minutes: 225, tags: [history], setting: mixed, price: 3, hours: "09:00-12:45,13:00-16:45; Oct-Mar 11:00-14:45,15:00-18:45", book: required,
+      why: "Where Mandela spent eighteen years", about: "A ferry from the Clock Tower leads to a bus tour and a walk through the cells, often with a former prisoner.", tip: "Boats leave at fixed times, usually 09:00, 11:00 and 13:00, and 15:00 in summer. Come half an hour early with ID." }
   - { name: Kirstenbosch, aka: [Kirstenbosch National Botanical Garden], is: garden, area: Newlands, at: [-33.9890, 18.4325], fame: 5, minutes: 150, tags: [nature, views], setting: outdoor, price: 2, hours: "08:00-18:00; Sep-Mar 08:00-19:00", kids: great, everyDay: true,
       why: "Cape flora against the cliffs", about: "Lawns, ancient cycads and a treetop walkway merge into the mountain forest." }
   - { name: V&A Waterfront, aka: [Victoria & Alfred Waterfront], is: quarter, area: Waterfront, at: [-33.9050, 18.4205], fame: 4, minutes: 90, tags: [shopping, views, food], setting: mixed, price: 0, hours: "09:00-22:00", best: evening, kids: great, everyDay: true,
@@ -152,7 +152,7 @@ sights:
       why: "Paddle among small dolphins", about: "Guided trips in stable double kayaks go out on calm mornings." }
   - { name: Bloubergstrand, is: beach, area: Blouberg, at: [-33.7990, 18.4570], fame: 2, minutes: 70, tags: [views, beach, sport], setting: outdoor, price: 0, hours: "24/7", best: sunset,
       why: "The flat-topped view, with kitesurfers", about: "From here Table Mountain really does look like a table." }
-  - { name: Gold Restaurant drum show, is: show, area: City Bowl, at: [-33.9128, 18.4178], fame: 2, minutes: 150, tags: [music, food], setting: indoor, price: 3, hours: "18:30-23:00", best: evening, book: required, kids: great,
+  - { name: Gold Restaurant drum show, is: show, area: City Bowl, at: [-33.9128, 18.4178], fame: 2, minutes: 150, tags: [music, food], setting: indoor, price: 3, hours: "18:30-21:00", best: evening, book: required, kids: great,
       why: "Djembes, dancers and Mali puppets", about: "Performers move between the tables during a long set menu of dishes from across Africa." }
   - { name: The Gin Bar, is: nightlife, area: City Bowl, at: [-33.9222, 18.4165], fame: 2, minutes: 70, tags: [nightlife], setting: mixed, price: 1, hours: "Mo-Sa 17:00-24:00", best: evening, kids: no,
       why: "Fynbos gin behind a chocolate shop", about: "A courtyard off Wale Street that once belonged to an undertaker." }

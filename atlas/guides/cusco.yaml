@@ -82,7 +82,7 @@ sights:
       why: "Bingham's finds, back from Yale", about: "Pottery, tools and expedition photographs that make sense of the site before you go." }
   - { name: ChocoMuseo workshop, is: activity, area: Historic centre, at: [-13.5175, -71.9806], fame: 2, minutes: 120, tags: [food], setting: indoor, price: 2, hours: "10:00-18:30", kids: great, book: advised,
       why: "Roast, grind and mould your own bar", about: "A bean-to-bar class above Plaza Regocijo, using cacao from the Quillabamba valley." }
-  - { name: Planetarium Cusco, is: activity, area: Sacsayhuamán hills, at: [-13.5052, -71.9775], fame: 3, minutes: 100, tags: [science], setting: mixed, price: 2, hours: "18:00-20:00", book: required, kids: great,
+  - { name: Planetarium Cusco, is: activity, area: Sacsayhuamán hills, at: [-13.5052, -71.9775], fame: 3, minutes: 100, tags: [science], setting: mixed, price: 2, hours: "18:00-19:40", book: required, kids: great,
       why: "The Incas' dark constellations", about: "A family runs this little dome and sets up telescopes on clear nights.", tip: "The booking includes a ride from a meeting point in the centre." }
   - { name: Centro Qosqo de Arte Nativo, is: show, area: Historic centre, at: [-13.5226, -71.9738], fame: 2, minutes: 75, tags: [music, local-life], setting: indoor, price: 1, hours: "18:30-20:00",
       why: "Andean dances with a live band", about: "A folk company founded in 1924 performs nightly for holders of the Boleto Turístico." }
@@ -110,7 +110,7 @@ eateries:
   - { name: Café Ayllu, area: Historic centre, at: [-13.5191, -71.9790], cuisine: [cafe], price: 1, serves: [breakfast, snack], hours: "Mo-Sa 07:30-20:00", why: "Old Cusco's coffee and pastries" }
   - { name: San Pedro Market kitchens, area: San Pedro, at: [-13.5217, -71.9821], cuisine: [peruvian, street-food], price: 1, serves: [breakfast, lunch], hours: "07:00-15:30", why: "Chicken soup on a shared bench" }
 dayTrips:
-  - { name: Machu Picchu, at: [-13.1600, -72.5350], by: train, minutes: 240, how: "Book a PeruRail or Inca Rail bus-and-train ticket by Ollantaytambo, then the shuttle up. Allow at least four hours each way and start before dawn; a night in Aguas Calientes is easier.", about: "The Inca estate on a ridge in the cloud forest.",
+  - { name: Machu Picchu, at: [-13.1600, -72.5350], by: train, minutes: 240, how: "Book a PeruRail or Inca Rail bus-and-train ticket by Ollantaytambo, then the shuttle up. It takes four to five hours each way, so start before dawn; a night in Aguas Calientes is easier.", about: "The Inca estate on a ridge in the cloud forest.",
       sights: [
         { name: Machu Picchu citadel, aka: [Machu Picchu], is: ruins, at: [-13.1658, -72.5430], fame: 5, minutes: 180, tags: [history, architecture, views], setting: outdoor, price: 3, hours: "06:00-17:30", book: required, effort: moderate, why: "The city the Spanish never found", about: "Temples, houses and terraces are seen on fixed one-way circuits with timed entry.", tip: "Circuit 2 has both the classic view and the ruins. Bring the passport named on the ticket." },
         { name: Aguas Calientes craft market, is: market, at: [-13.1551, -72.5238], fame: 2, minutes: 25, tags: [shopping], setting: mixed, price: 0, hours: "08:00-19:00", why: "A browse before the train home", about: "A roofed maze of stalls lies between the shuttle stop and the station." } ],

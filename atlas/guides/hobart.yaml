@@ -123,7 +123,7 @@ dayTrips:
   - { name: Bruny Island, at: [-43.2700, 147.3500], by: car, minutes: 95, around: car, how: "Drive to Kettering for the car ferry, and expect queues in summer.", about: "Two islands joined by a sand spit, known for oysters and cheese.",
       sights: [
         { name: The Neck lookout, aka: [Truganini Lookout], is: viewpoint, at: [-43.2690, 147.3485], fame: 4, minutes: 35, tags: [views], setting: outdoor, price: 0, hours: "24/7", daylight: true, effort: moderate, why: "Surf on one side, calm on the other", about: "Timber stairs climb a dune riddled with penguin burrows." },
-        { name: Bruny Island wilderness cruise, is: boat, at: [-43.3620, 147.3480], fame: 4, minutes: 190, tags: [animals, adventure], setting: outdoor, price: 4, hours: "10:45-14:30", book: required, why: "Fur seals below 270-metre cliffs", about: "Open yellow boats leave Adventure Bay at 11 for the edge of the Southern Ocean." } ],
+        { name: Bruny Island wilderness cruise, is: boat, at: [-43.3620, 147.3480], fame: 4, minutes: 190, tags: [animals, adventure], setting: outdoor, price: 4, hours: "10:45-14:00", book: required, why: "Fur seals below 270-metre cliffs", about: "Open yellow boats leave Adventure Bay at 11 for the edge of the Southern Ocean." } ],
       eateries: [ { name: Get Shucked, at: [-43.1990, 147.3850], cuisine: [seafood], price: 2, serves: [lunch, snack], hours: "09:30-16:30", why: "Oysters opposite their own beds" } ] }
   - { name: Mount Field, at: [-42.6820, 146.7150], by: car, minutes: 80, around: car, how: "Follow the Derwent through New Norfolk, and buy a parks pass at the visitor centre.", about: "One of Tasmania's first national parks, rising from rainforest to moor.",
       sights: [

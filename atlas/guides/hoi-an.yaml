@@ -67,9 +67,9 @@ sights:
       why: "Portraits of Vietnam's 54 peoples", about: "The photographer Réhahn shows each picture beside a costume given to him by its community." }
   - { name: Tra Que Vegetable Village, aka: [Làng rau Trà Quế], is: garden, area: Tra Que, at: [15.9025, 108.3365], fame: 3, minutes: 60, tags: [food, local-life, nature], setting: outdoor, price: 1, hours: "07:00-17:30", kids: great,
       why: "Where the town's herbs are grown", about: "Neat beds of basil and mint fed with lagoon weed, where farmers let visitors try the watering yoke." }
-  - { name: Hoi An Memories Show, aka: [Ký ức Hội An], is: show, area: An Hoi, at: [15.8750, 108.3385], fame: 3, minutes: 70, tags: [music, history], setting: outdoor, price: 3, hours: "We-Mo 19:45-21:15", best: evening, book: advised,
+  - { name: Hoi An Memories Show, aka: [Ký ức Hội An], is: show, area: An Hoi, at: [15.8750, 108.3385], fame: 3, minutes: 70, tags: [music, history], setting: outdoor, price: 3, hours: "We-Mo 19:50-21:10", best: evening, book: advised,
       why: "Five hundred performers on an island", about: "The port's history is danced on a vast open stage with full-size ships, starting at 20:00." }
-  - { name: Red Bridge Cooking School, is: activity, area: Cam Thanh, at: [15.8865, 108.3620], fame: 3, minutes: 240, tags: [food], setting: mixed, price: 3, hours: "08:00-15:00", book: required, best: morning,
+  - { name: Red Bridge Cooking School, is: activity, area: Cam Thanh, at: [15.8865, 108.3620], fame: 3, minutes: 240, tags: [food], setting: mixed, price: 3, hours: "08:15-12:15", book: required, best: morning,
       why: "Make rice paper and crisp pancakes", about: "Classes in a riverside pavilion end with eating what you have cooked.", tip: "Most begin in town with a market walk and a boat ride, so check the meeting point." }
   - { name: Cantonese Assembly Hall, aka: [Hội quán Quảng Đông, Quang Trieu], is: temple, area: Ancient Town, at: [15.8773, 108.3267], fame: 3, minutes: 25, tags: [religion, architecture], setting: mixed, price: 1, hours: "08:00-17:00",
       why: "A dragon made of broken crockery", about: "A merchants' hall of 1885, with a second tangle of dragons in the back garden." }
@@ -87,7 +87,7 @@ sights:
       why: "Woodcarvers and mat weavers at home", about: "Quiet workshops on Cam Kim island, best reached by bicycle over the iron bridge." }
   - { name: Cua Dai Beach, aka: [Cửa Đại], is: beach, area: An Bang, at: [15.8985, 108.3660], fame: 2, minutes: 100, tags: [beach], setting: outdoor, price: 0, hours: "24/7",
       why: "Coconut palms and local picnics", about: "An eroded shore rebuilt behind breakwaters, with fewer foreigners than An Bang." }
-  - { name: Thu Bon sunset cruise, is: boat, area: Ancient Town, at: [15.8760, 108.3300], fame: 3, minutes: 60, tags: [views, nature], setting: outdoor, price: 1, hours: "15:30-19:00; Oct-Nov off", best: sunset,
+  - { name: Thu Bon sunset cruise, is: boat, area: Ancient Town, at: [15.8760, 108.3300], fame: 3, minutes: 60, tags: [views, nature], setting: outdoor, price: 1, hours: "16:30-18:30; Oct-Nov off", best: sunset,
       why: "Lift nets against an orange river", about: "Wooden motor boats from Bach Dang quay loop out among the islands." }
   - { name: Chuc Thanh Pagoda, aka: [Chùa Chúc Thánh], is: temple, area: Ancient Town, at: [15.8895, 108.3240], fame: 1, minutes: 30, tags: [religion, history], setting: mixed, price: 0, hours: "08:00-11:00,14:00-17:00",
       why: "The town's oldest monastery", about: "Monks' tombs and frangipani surround a hall founded in the seventeenth century." }

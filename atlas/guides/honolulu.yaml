@@ -74,7 +74,7 @@ dishes:
 sights:
   - { name: Waikiki Beach, aka: [Kūhiō Beach], is: beach, area: Waikiki, at: [21.2760, -157.8265], fame: 5, minutes: 150, tags: [beach, views], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Warm, slow waves below Diamond Head", about: "A busy string of beaches with walled swimming areas near the statue of Duke Kahanamoku." }
-  - { name: USS Arizona Memorial, aka: [Pearl Harbor National Memorial, Pearl Harbor], is: museum, area: Pearl Harbor, at: [21.3675, -157.9388], fame: 5, minutes: 150, tags: [history], setting: mixed, price: 0, hours: "07:00-17:00; Jan 1 off", best: morning, book: required,
+  - { name: USS Arizona Memorial, aka: [Pearl Harbor National Memorial, Pearl Harbor], is: museum, area: Pearl Harbor, at: [21.3675, -157.9388], fame: 5, minutes: 150, tags: [history], setting: mixed, price: 0, hours: "07:00-16:00; Jan 1 off", best: morning, book: required,
       why: "Above the battleship sunk in 1941", about: "Galleries on shore explain the attack, and Navy launches cross to the wreck on which 1,177 men died.", tip: "Bags are not allowed. Preservation work or wind can suspend the boats, so check first." }
   - { name: Diamond Head trail, aka: [Diamond Head, Lēʻahi], is: hike, area: Diamond Head, at: [21.2636, -157.8057], fame: 5, minutes: 110, tags: [views, nature], setting: outdoor, price: 1, hours: "06:00-17:30; Jan 1 off", best: morning, effort: hard, book: required,
       why: "Up the inside of a crater", about: "Switchbacks, a tunnel and steep stairs climb 170 metres to an artillery lookout, all without shade." }
@@ -114,7 +114,7 @@ sights:
       why: "Steel guitar and a mai tai", about: "A trio and a solo dancer play by the sea on the Halekulani hotel's terrace." }
   - { name: Kalākaua Avenue, is: quarter, area: Waikiki, at: [21.2780, -157.8280], fame: 3, minutes: 55, tags: [shopping, nightlife], setting: outdoor, price: 0, hours: "24/7", best: evening,
       why: "Torches, buskers and two grand hotels", about: "The main strip passes the veranda of the 1901 Moana and the pink Royal Hawaiian." }
-  - { name: Blue Note Hawaii, is: show, area: Waikiki, at: [21.2772, -157.8275], fame: 2, minutes: 90, tags: [music, nightlife], setting: indoor, price: 3, hours: "We-Su 18:30-22:30", best: evening, book: advised, kids: dull,
+  - { name: Blue Note Hawaii, is: show, area: Waikiki, at: [21.2772, -157.8275], fame: 2, minutes: 90, tags: [music, nightlife], setting: indoor, price: 3, hours: "We-Su 18:30-20:00,21:00-22:30", best: evening, book: advised, kids: dull,
       why: "Island musicians at close range", about: "A supper club in the Outrigger hotel books slack-key guitar and reggae as often as jazz." }
   - { name: USS Bowfin, aka: [Pacific Fleet Submarine Museum], is: museum, area: Pearl Harbor, at: [21.3688, -157.9393], fame: 3, minutes: 70, tags: [history, science], setting: mixed, price: 2, hours: "07:00-16:30; Jan 1 off", effort: moderate,
       why: "Squeeze through a wartime submarine", about: "Eighty men lived between these brass torpedo tubes; under-fours may not board." }
@@ -144,8 +144,6 @@ sights:
       why: "Island coffee and grilled abalone", about: "Growers and cooks take over a college car park opposite the crater road." }
   - { name: Ala Moana Center, is: shop, area: Ala Moana, at: [21.2912, -157.8435], fame: 2, minutes: 80, tags: [shopping, food], setting: mixed, price: 0, hours: "10:00-20:00",
       why: "An open-air mall with koi ponds", about: "Some 350 shops include good places for aloha shirts and Japanese snacks." }
-  - { name: US Army Museum of Hawaii, aka: [Battery Randolph], is: museum, area: Waikiki, at: [21.2790, -157.8337], fame: 1, minutes: 55, tags: [history], setting: indoor, price: 0, hours: "Tu-Sa 10:00-16:30",
-      why: "A gun battery too solid to demolish", about: "Exhibits run from Hawaiian warfare to the Japanese-American regiments and Vietnam." }
 eateries:
   - { name: Helena's Hawaiian Food, area: Kalihi, at: [21.3310, -157.8650], cuisine: [hawaiian], price: 2, serves: [lunch, dinner], hours: "Tu-Fr 10:00-19:30",
       why: "Pipikaula ribs and poi since 1946" }

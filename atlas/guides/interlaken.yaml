@@ -88,7 +88,7 @@ sights:
       why: "The full length of the valley below", about: "Benches by the Reformed church look over Lauterbrunnen to the Breithorn." }
   - { name: Kunsthaus Interlaken, is: gallery, area: Interlaken, at: [46.6842, 7.8570], fame: 2, minutes: 50, tags: [art], setting: indoor, price: 1, hours: "Mar 15-Nov 15 We-Su 14:00-17:00", kids: dull,
       why: "Swiss art for a wet afternoon", about: "A small hall with a few exhibitions a year, closed between them." }
-  - { name: Funky Chocolate Club, is: activity, area: Interlaken, at: [46.6848, 7.8563], fame: 2, minutes: 80, tags: [food], setting: indoor, price: 4, hours: "11:00-18:00", book: required, kids: great,
+  - { name: Funky Chocolate Club, is: activity, area: Interlaken, at: [46.6848, 7.8563], fame: 2, minutes: 80, tags: [food], setting: indoor, price: 4, hours: "11:00-12:20,14:00-15:20,16:00-17:20", book: required, kids: great,
       why: "Temper and decorate your own bars", about: "Hands-on classes in English, with plenty of tasting." }
   - { name: Casino Kursaal, is: nightlife, area: Interlaken, at: [46.6885, 7.8580], fame: 2, minutes: 70, tags: [nightlife, architecture], setting: indoor, price: 1, hours: "16:00-02:00", best: evening, kids: no,
       why: "Roulette in the old spa hall", about: "A small gaming room occupies one wing of the 1859 assembly rooms; bring a passport." }

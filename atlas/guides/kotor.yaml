@@ -19,6 +19,7 @@ climate:
   highC: [12, 13, 16, 19, 24, 28, 31, 31, 27, 22, 17, 13]
   lowC: [3, 4, 6, 9, 13, 17, 19, 19, 16, 12, 8, 4]
   rainDays: [11, 11, 10, 10, 8, 5, 3, 4, 7, 10, 13, 13]
+closingDays: Jan 1,Jan 7 off
 transport:
   mode: taxi
   kmh: 28
@@ -56,7 +57,7 @@ sights:
       why: "Captains' palaces on a quiet quay", about: "St Nicholas's tall belfry marks the middle of a town that once had its own fleet." }
   - { name: St Tryphon's Cathedral, aka: [Kotor Cathedral], is: church, area: Old Town, at: [42.4241, 18.7715], fame: 4, minutes: 40, tags: [religion, architecture], setting: indoor, price: 1, hours: "09:00-17:00; Su 12:00-17:00",
       why: "Romanesque columns from 1166", about: "Behind mismatched towers are a carved altar canopy and an upstairs chapel of relics." }
-  - { name: Blue Cave speedboat trip, is: boat, area: Old Town, at: [42.4268, 18.7685], fame: 4, minutes: 190, tags: [nature, adventure, views], setting: outdoor, price: 3, hours: "Apr 15-Oct 09:00-18:30", book: advised,
+  - { name: Blue Cave speedboat trip, is: boat, area: Old Town, at: [42.4268, 18.7685], fame: 4, minutes: 190, tags: [nature, adventure, views], setting: outdoor, price: 3, hours: "Apr 15-Oct 09:00-12:10,15:00-18:10", book: advised,
       why: "The whole bay and a glowing sea cave", about: "Boats pass a submarine tunnel and Mamula fort before a swim on the open coast." }
   - { name: Kotor Cable Car, is: ride, area: Tivat, at: [42.3985, 18.7480], fame: 4, minutes: 140, tags: [views, adventure], setting: outdoor, price: 2, hours: "May-Oct 15 10:00-20:00", best: sunset, kids: great,
       why: "Up 1,300 metres in eleven minutes", about: "Gondolas rise from Dub to terraces and an alpine coaster on the side of Lovćen." }
@@ -64,7 +65,7 @@ sights:
       why: "Model ships in a baroque palace", about: "Portraits, charts and inlaid guns recall the bay's seafaring brotherhood." }
   - { name: St Luke's Church, is: church, area: Old Town, at: [42.4255, 18.7714], fame: 3, minutes: 15, tags: [religion, history], setting: indoor, price: 0, hours: "Apr-Oct 09:00-18:00",
       why: "One tiny church for two faiths", about: "Catholic and Orthodox altars stood side by side here for 150 years." }
-  - { name: St Nicholas's Church, is: church, area: Old Town, at: [42.4258, 18.7713], fame: 3, minutes: 15, tags: [religion, art], setting: indoor, price: 0, hours: "08:00-19:00; Su 11:30-19:00",
+  - { name: St Nicholas's Church, is: church, area: Old Town, at: [42.4258, 18.7713], fame: 3, minutes: 15, tags: [religion, art], setting: indoor, price: 0, everyDay: true, hours: "08:00-19:00; Su 11:30-19:00",
       why: "Incense and a silver iconostasis", about: "The twin-domed Serbian Orthodox church dates from 1909." }
   - { name: Cats Museum, is: museum, area: Old Town, at: [42.4254, 18.7721], fame: 2, minutes: 25, tags: [art, animals], setting: indoor, price: 1, hours: "May-Oct 10:00-18:00", kids: great,
       why: "Two rooms of feline postcards", about: "The small fee helps to feed the strays outside." }

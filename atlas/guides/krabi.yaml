@@ -52,10 +52,10 @@ sights:
   - { name: Railay West Beach, aka: [Railay Beach], is: beach, area: Railay, at: [8.0118, 98.8372], fame: 5, minutes: 120, tags: [beach, views], setting: outdoor, price: 0, hours: "24/7", best: sunset, kids: great,
       why: "A crescent shut in by orange cliffs", about: "Longtails land in the middle, and kayaks can be hired to explore the rocks at either end." }
   - { name: Four Islands boat trip, aka: [Ko Poda, Chicken Island, Tup Island], is: boat, area: Ao Nang, at: [8.0292, 98.8240], fame: 5, minutes: 300, tags: [beach, nature], setting: outdoor, price: 3, hours: "08:00-16:30", kids: great,
-      why: "Walk a sandbar from isle to isle", about: "A longtail circuit of Poda, Chicken and Tup islands with snorkelling stops.", tip: "The bar shows only near low tide, and the park fee is paid in cash." }
+      why: "Walk a sandbar from isle to isle", about: "A longtail circuit of Poda, Chicken and Tup islands with snorkelling stops.", tip: "Shared tours leave by 9; after that, charter a longtail. The bar shows only near low tide, and the park fee is paid in cash." }
   - { name: Tiger Cave Temple, aka: [Wat Tham Suea, Wat Tham Sua], is: temple, area: Khao Phanom, at: [8.1245, 98.9250], fame: 4, minutes: 140, tags: [religion, views, adventure], setting: outdoor, price: 1, hours: "06:00-17:30", best: morning, effort: hard,
       why: "1,260 steps to a golden Buddha", about: "A forest monastery with a summit shrine that looks over the whole province.", tip: "Some steps are knee-high, and monkeys grab bottles." }
-  - { name: Rock climbing at Railay, is: activity, area: Railay, at: [8.0068, 98.8418], fame: 4, minutes: 240, tags: [adventure, sport], setting: outdoor, price: 3, hours: "08:30-18:00", effort: hard, book: advised,
+  - { name: Rock climbing at Railay, is: activity, area: Railay, at: [8.0068, 98.8418], fame: 4, minutes: 240, tags: [adventure, sport], setting: outdoor, price: 3, hours: "09:00-13:00,14:00-18:00", effort: hard, book: advised,
       why: "A half-day on world-famous limestone", about: "Schools supply shoes and ropes and start novices on the One-Two-Three wall." }
   - { name: Ao Thalane kayaking, aka: [Tha Lane Bay], is: activity, area: Khao Thong, at: [8.1445, 98.7480], fame: 4, minutes: 150, tags: [adventure, nature, animals], setting: outdoor, price: 2, hours: "08:30-17:00", effort: moderate, kids: great, book: advised,
       why: "Paddle into a mangrove canyon", about: "Guided routes slip between sheer walls past kingfishers and macaques, at times set by the tide." }
@@ -81,7 +81,7 @@ sights:
       why: "Glittering flowstone and bats", about: "A lit walkway runs through a tall chamber behind Railay East." }
   - { name: Ao Nang Landmark Night Market, is: market, area: Ao Nang, at: [8.0425, 98.8110], fame: 3, minutes: 70, tags: [food, shopping], setting: outdoor, price: 0, hours: "17:00-22:30", best: evening, kids: great,
       why: "Grills, fruit shakes and fire twirlers", about: "A big nightly food court for visitors across the road from the sea." }
-  - { name: Ao Nang Krabi Stadium, is: show, area: Ao Nang, at: [8.0470, 98.8080], fame: 2, minutes: 120, tags: [sport], setting: indoor, price: 3, hours: "Fr 21:00-23:45", best: evening, kids: dull,
+  - { name: Ao Nang Krabi Stadium, is: show, area: Ao Nang, at: [8.0470, 98.8080], fame: 2, minutes: 120, tags: [sport], setting: indoor, price: 3, hours: "Fr 21:00-23:00", best: evening, kids: dull,
       why: "Thai boxing with live pipes and drums", about: "Local and foreign fighters share the card, and loudspeaker vans announce extra nights." }
   - { name: Maharaj Market, is: market, area: Krabi Town, at: [8.0685, 98.9140], fame: 2, minutes: 45, tags: [food, local-life], setting: indoor, price: 0, hours: "05:00-11:00", best: morning,
       why: "Curry pastes by the bucket", about: "A large covered produce market with Muslim and Chinese breakfast stalls." }

@@ -65,11 +65,11 @@ sights:
       why: "Wild sloths at the edge of town", about: "Pasture replanted as forest now shelters toucans, frogs and both kinds of sloth.", tip: "Without a guide and telescope you will see very little." }
   - { name: Balsa River rafting, is: activity, area: Town centre, at: [10.4712, -84.6462], fame: 4, minutes: 330, tags: [adventure, nature], setting: outdoor, price: 4, hours: "09:00-15:30", book: required, effort: moderate,
       why: "Warm class II and III rapids", about: "Outfitters collect you in town for two hours on the river and a farm lunch." }
-  - { name: Rainforest Chocolate Tour, is: activity, area: Waterfall road, at: [10.4590, -84.6490], fame: 3, minutes: 105, tags: [food, history], setting: mixed, price: 3, hours: "08:00-17:00", book: advised, kids: great,
+  - { name: Rainforest Chocolate Tour, is: activity, area: Waterfall road, at: [10.4590, -84.6490], fame: 3, minutes: 105, tags: [food, history], setting: mixed, price: 3, hours: "08:00-09:45,10:00-11:45,13:00-14:45,15:00-16:45", book: advised, kids: great,
       why: "From cacao pod to warm spoonful", about: "Visitors crack, grind and taste under a roof on a small plantation." }
   - { name: Ecocentro Danaus, is: nature, area: Town centre, at: [10.4790, -84.6150], fame: 3, minutes: 80, tags: [animals, nature], setting: outdoor, price: 2, hours: "08:00-16:00", kids: great,
       why: "Boat-billed herons and dart frogs", about: "A pocket reserve with a lagoon and flat paths, east of town." }
-  - { name: Arenal Oasis night walk, is: activity, area: Waterfall road, at: [10.4635, -84.6555], fame: 3, minutes: 120, tags: [animals, nature], setting: outdoor, price: 3, hours: "17:45-20:00", book: required, kids: great,
+  - { name: Arenal Oasis night walk, is: activity, area: Waterfall road, at: [10.4635, -84.6555], fame: 3, minutes: 120, tags: [animals, nature], setting: outdoor, price: 3, hours: "17:45-19:45", book: required, kids: great,
       why: "Red-eyed tree frogs by torchlight", about: "Naturalists lead small groups round the ponds of a family reserve." }
   - { name: Arenal Observatory Lodge trails, is: hike, area: National park, at: [10.4375, -84.7100], fame: 3, minutes: 180, tags: [nature, animals, views], setting: outdoor, price: 2, hours: "07:00-17:00", effort: moderate,
       why: "Bird feeders right under the cone", about: "A day pass to the volcanologists' old station covers gardens, a waterfall and a tower." }
@@ -79,7 +79,7 @@ sights:
       why: "A paved path to a lakeside tower", about: "The national park's easy section is covered by the same day's ticket." }
   - { name: Butterfly Conservatory, is: garden, area: El Castillo, at: [10.4290, -84.7525], fame: 3, minutes: 90, tags: [animals, science], setting: mixed, price: 2, hours: "08:30-16:00", kids: great,
       why: "Blue morphos hatching and flying", about: "Netted habitats and a frog house lead down to a river walk." }
-  - { name: Canyoning with Pure Trek, is: activity, area: Town centre, at: [10.4710, -84.6480], fame: 3, minutes: 240, tags: [adventure], setting: outdoor, price: 4, hours: "07:00-16:30", book: required, effort: hard,
+  - { name: Canyoning with Pure Trek, is: activity, area: Town centre, at: [10.4710, -84.6480], fame: 3, minutes: 240, tags: [adventure], setting: outdoor, price: 4, hours: "07:00-11:00,12:00-16:00", book: required, effort: hard,
       why: "Abseil down forest waterfalls", about: "Morning and midday trips collect you from your hotel and need no experience." }
   - { name: El Salto swimming hole, is: nature, area: Waterfall road, at: [10.4580, -84.6425], fame: 3, minutes: 60, tags: [local-life, nature], setting: outdoor, price: 0, hours: "24/7", effort: moderate,
       why: "The town's free rope swing", about: "A deep river pool lies under the bridge on the San Ramón road.", tip: "There is no lifeguard; stay out when the water is high or brown." }

@@ -197,7 +197,7 @@ dayTrips:
     sights:
       - { name: Bled Island, is: boat, at: [46.3660, 14.1075], fame: 5, minutes: 100, tags: [views, religion], setting: outdoor, price: 3, hours: "09:00-16:00; Apr-Oct 09:00-18:00", kids: great, effort: moderate,
           why: "Rowed across to ring the wishing bell", about: "Standing oarsmen take canopied pletna boats from the town shore to the foot of 99 steps." }
-      - { name: Bled Castle, is: castle, at: [46.3697, 14.1005], fame: 4, minutes: 80, tags: [views, history], setting: mixed, price: 2, hours: "08:00-18:00", effort: moderate,
+      - { name: Bled Castle, is: castle, at: [46.3697, 14.1005], fame: 4, minutes: 80, tags: [views, history], setting: mixed, price: 2, daylight: true, hours: "08:00-18:00", effort: moderate,
           why: "A terrace 130 metres over the water", about: "The bishops of Brixen held this rock from 1011, and the view is the reason to climb it." }
       - { name: Bled lakeside path, is: hike, at: [46.3640, 14.1060], fame: 4, minutes: 100, tags: [nature, views], setting: outdoor, price: 0, hours: "24/7",
           why: "Six level kilometres round the shore", about: "The circuit passes Tito's villa and a swimming beach at the west end." }
@@ -212,7 +212,7 @@ dayTrips:
     how: "Some buses go right to the cave. Predjama is nine kilometres on, by summer shuttle or taxi."
     about: "Limestone country hollowed out by the Pivka river."
     sights:
-      - { name: Postojna Cave, aka: [Postojnska jama], is: nature, at: [45.7827, 14.2037], fame: 4, minutes: 120, tags: [nature, adventure], setting: indoor, price: 3, hours: "10:00-16:30", kids: great, book: advised, everyDay: true,
+      - { name: Postojna Cave, aka: [Postojnska jama], is: nature, at: [45.7827, 14.2037], fame: 4, minutes: 105, tags: [nature, adventure], setting: indoor, price: 3, hours: "10:00-11:45,12:00-13:45,15:00-16:45", kids: great, book: advised, everyDay: true, daylight: false,
           why: "A train ride through stalactite halls", about: "Timed tours cover five kilometres and end at a tank of blind olms.", tip: "It is 10°C inside all year, and winter has only about three tours a day." }
       - { name: Predjama Castle, is: castle, at: [45.8158, 14.1268], fame: 4, minutes: 70, tags: [history, architecture], setting: mixed, price: 2, hours: "10:00-16:00", kids: great, effort: moderate, everyDay: true,
           why: "A castle wedged in a cave mouth", about: "A robber knight outlasted a siege here by bringing food through the tunnels behind." }

@@ -63,7 +63,7 @@ sights:
       why: "A cod station preserved whole", about: "A boardwalk links the old store, smokehouse and liver-oil works around a tight cove." }
   - { name: Å village, aka: [Å i Lofoten], is: quarter, area: Reine, at: [67.8805, 12.9820], fame: 4, minutes: 75, tags: [history, views], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Kittiwakes at the end of the road", about: "Nineteenth-century boathouses give way to rocks that face the Moskenes maelstrom." }
-  - { name: Trollfjord cruise, is: boat, area: Svolvær, at: [68.2315, 14.5660], fame: 4, minutes: 195, tags: [views, animals], setting: mixed, price: 4, hours: "09:30-14:30; May-Sep 09:30-18:00", book: advised, kids: great,
+  - { name: Trollfjord cruise, is: boat, area: Svolvær, at: [68.2315, 14.5660], fame: 4, minutes: 195, tags: [views, animals], setting: mixed, price: 4, hours: "09:30-13:15; May-Sep 09:30-13:15,14:00-17:15", book: advised, kids: great,
       why: "Into a fjord 100 metres wide", about: "Quiet electric ships and fast inflatables both pass white-tailed eagles on the way." }
   - { name: Kvalvika Beach hike, aka: [Kvalvika], is: hike, area: Flakstad, at: [68.0690, 13.1300], fame: 4, minutes: 190, tags: [nature, beach, adventure], setting: outdoor, price: 0, hours: "May 15-Oct 15 24/7", effort: hard,
       why: "A roadless bay between cliffs", about: "A boggy, rocky hour leads over a low pass; Ryten's summit adds two more." }
@@ -83,8 +83,6 @@ sights:
       why: "How painters saw the islands in 1900", about: "North Norwegian landscapes by Otto Sinding, Gunnar Berg and others." }
   - { name: Lofoten Museum, aka: [Lofotmuseet], is: museum, area: Svolvær, at: [68.2085, 14.4540], fame: 3, minutes: 65, tags: [history], setting: mixed, price: 2, hours: "Tu-Fr,Su 11:00-15:00; Jun-Aug 10:00-17:00",
       why: "The squire's mansion and crews' bunks", about: "A trading estate at Storvågan stands on the site of the north's first town." }
-  - { name: Lofoten Aquarium, aka: [Lofotakvariet], is: aquarium, area: Svolvær, at: [68.2070, 14.4560], fame: 2, minutes: 60, tags: [animals], setting: indoor, price: 2, hours: "Tu-Fr,Su 11:00-15:00; Jun-Aug 10:00-17:00", kids: great,
-      why: "Cod, wolffish and otters", about: "A modest set of cold-water tanks with outdoor pools." }
   - { name: Lofoten War Memorial Museum, is: museum, area: Svolvær, at: [68.2308, 14.5655], fame: 3, minutes: 55, tags: [history], setting: indoor, price: 2, hours: "18:30-22:00; Jun-Aug Mo-Fr 10:00-16:00,18:30-22:00", kids: dull,
       why: "One man's hoard from the occupation", about: "Uniforms and relics crowd a few rooms that open when the coastal ship is in." }
   - { name: Magic Ice, is: nightlife, area: Svolvær, at: [68.2300, 14.5665], fame: 2, minutes: 40, tags: [art, nightlife], setting: indoor, price: 3, hours: "18:00-22:00", best: evening,

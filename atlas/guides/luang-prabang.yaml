@@ -58,7 +58,7 @@ sights:
       why: "Hmong textiles under red awnings", about: "Sisavangvong Road closes to traffic for hundreds of unhurried stalls." }
   - { name: Morning Market, is: market, area: Old town, at: [19.8905, 102.1333], fame: 4, minutes: 40, tags: [food, local-life], setting: outdoor, price: 0, hours: "05:30-11:00", best: morning,
       why: "River fish, herbs and forest oddities", about: "Traders spread produce on the ground in the lanes beside Wat Mai." }
-  - { name: Mekong sunset cruise, is: boat, area: Old town, at: [19.8940, 102.1365], fame: 4, minutes: 100, tags: [views], setting: outdoor, price: 2, hours: "16:00-19:00", best: sunset,
+  - { name: Mekong sunset cruise, is: boat, area: Old town, at: [19.8940, 102.1365], fame: 4, minutes: 100, tags: [views], setting: outdoor, price: 2, hours: "16:00-18:30", best: sunset,
       why: "Drift downstream with the engine off", about: "Long wooden boats leave from steps along the river road." }
   - { name: Wat Mai, aka: [Wat Mai Suwannaphumaham], is: temple, area: Old town, at: [19.8905, 102.1347], fame: 3, minutes: 25, tags: [religion, art], setting: mixed, price: 1, hours: "08:00-17:00",
       why: "A veranda wall of gilded village life", about: "The five-tiered hall was the seat of the head of Lao Buddhism." }
@@ -76,7 +76,7 @@ sights:
       why: "Shophouses and brick alleys", about: "The spine of the peninsula runs to the point where the rivers meet." }
   - { name: Heuan Chan Heritage House, is: museum, area: Old town, at: [19.8933, 102.1378], fame: 2, minutes: 30, tags: [architecture, history], setting: mixed, price: 1, hours: "09:00-17:00",
       why: "A noble family's house on stilts", about: "One of the few pre-colonial timber homes, with its kitchen and garden." }
-  - { name: Garavek Storytelling, is: show, area: Old town, at: [19.8960, 102.1400], fame: 3, minutes: 60, tags: [music, history], setting: indoor, price: 1, hours: "18:30-19:45", kids: great,
+  - { name: Garavek Storytelling, is: show, area: Old town, at: [19.8960, 102.1400], fame: 3, minutes: 60, tags: [music, history], setting: indoor, price: 1, hours: "18:30-19:30", kids: great,
       why: "Local legends, with a bamboo khene", about: "One teller and one musician perform in English in a thirty-seat room." }
   - { name: Big Brother Mouse, is: activity, area: Old town, at: [19.8937, 102.1385], fame: 2, minutes: 90, tags: [local-life], setting: indoor, price: 0, hours: "09:00-11:00,17:00-19:00",
       why: "Chat with students learning English", about: "A children's publisher holds drop-in conversation sessions." }
@@ -119,7 +119,7 @@ dayTrips:
       sights: [
         { name: Tad Sae Waterfall, is: nature, at: [19.8430, 102.2200], fame: 3, minutes: 130, tags: [nature], setting: outdoor, price: 1, hours: "Aug-Dec 08:00-17:00", kids: great, why: "Wet-season pools among the trees", about: "Low, wide cascades run through the forest, and dry up early in the year." },
         { name: Ban Phanom, is: shop, at: [19.8830, 102.1620], fame: 2, minutes: 40, tags: [shopping, art], setting: mixed, price: 0, hours: "08:30-16:30", why: "The weavers who supplied the palace", about: "Tai Lue women sell cotton and silk from a shared hall." } ] }
-  - { name: Nong Khiaw, at: [20.5700, 102.6140], by: taxi, minutes: 210, around: taxi, how: "The road is rough, so hire a driver and start at dawn, or stay the night.", about: "A river town between limestone towers.",
+  - { name: Nong Khiaw, at: [20.5700, 102.6140], by: taxi, minutes: 240, around: taxi, how: "The broken road takes four hours or more each way, so stay the night if you can; otherwise hire a driver and start at dawn.", about: "A river town between limestone towers.",
       sights: [
         { name: Pha Daeng viewpoint, is: hike, at: [20.5690, 102.6190], fame: 3, minutes: 180, tags: [views, adventure], setting: outdoor, price: 1, hours: "06:00-17:00", effort: hard, kids: no, why: "The Nam Ou far below", about: "A sweaty 90-minute climb; keep to the path, since unexploded bombs remain in these hills." },
         { name: Nong Khiaw bridge, is: viewpoint, at: [20.5705, 102.6145], fame: 2, minutes: 20, tags: [views], setting: outdoor, price: 0, hours: "24/7", daylight: true, why: "The gorge without the climb", about: "The high span joins the two halves of town above the long boats." } ] }

@@ -87,7 +87,7 @@ sights:
       why: "A manor house and orchid garden", about: "Furniture made from sugar crates stands beside English and Indian pieces." }
   - { name: CR7 Museum, aka: [Museu CR7], is: museum, area: Funchal, at: [32.6440, -16.9138], fame: 2, minutes: 35, tags: [sport], setting: indoor, price: 1, hours: "Mo-Fr 10:00-17:00", kids: great,
       why: "Ronaldo's trophies in his home town", about: "One large room of cups, golden boots and match balls." }
-  - { name: Dolphin and whale cruise, is: boat, area: Funchal, at: [32.6455, -16.9095], fame: 4, minutes: 190, tags: [animals, nature], setting: outdoor, price: 3, hours: "10:00-18:15", kids: great, book: advised,
+  - { name: Dolphin and whale cruise, is: boat, area: Funchal, at: [32.6455, -16.9095], fame: 4, minutes: 190, tags: [animals, nature], setting: outdoor, price: 3, hours: "10:20-13:30,14:50-18:00", kids: great, book: advised,
       why: "Pilot whales a few miles out", about: "Catamarans leave the marina morning and afternoon for deep water close to shore." }
   - { name: Madeira Whale Museum, aka: [Museu da Baleia], is: museum, area: Machico, at: [32.7360, -16.7405], fame: 2, minutes: 80, tags: [animals, history, science], setting: indoor, price: 2, hours: "Tu-Su 10:30-18:00", kids: great,
       why: "From harpoons to conservation", about: "Life-size models and old boats in Caniçal, where whaling ended in 1981." }

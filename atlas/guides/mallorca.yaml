@@ -54,7 +54,7 @@ sights:
       why: "A Gothic giant on the sea wall", about: "A 44 m nave with a huge rose window, a canopy by Gaudí and a clay chapel by Miquel Barceló." }
   - { name: Valldemossa village, aka: [Valldemossa], is: quarter, area: Valldemossa, at: [39.7108, 2.6230], fame: 5, minutes: 75, tags: [architecture, views], setting: outdoor, price: 0, hours: "24/7", effort: moderate, daylight: true,
       why: "Stone lanes hung with flowerpots", about: "Nearly every door has a tile of the local saint, and the lower streets stay quiet." }
-  - { name: Sóller Railway, aka: [Ferrocarril de Sóller, Tren de Sóller], is: ride, area: Palma, at: [39.5768, 2.6538], fame: 5, minutes: 240, tags: [views, history], setting: mixed, price: 3, hours: "Feb 10-Nov 10:00-18:00", kids: great, best: morning,
+  - { name: Sóller Railway, aka: [Ferrocarril de Sóller, Tren de Sóller], is: ride, area: Palma, at: [39.5768, 2.6538], fame: 5, minutes: 240, tags: [views, history], setting: mixed, price: 3, hours: "Feb 10-Nov 10:30-14:30; Apr-Oct 10:50-14:50", kids: great, best: morning,
       why: "A wooden train through the mountains", about: "Carriages of 1912 take an hour each way through thirteen tunnels, leaving time for Sóller's square.", tip: "There are only a few departures a day, and none during winter maintenance." }
   - { name: Es Trenc, is: beach, area: South coast, at: [39.3440, 2.9855], fame: 4, minutes: 210, tags: [beach, nature], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Dunes, white sand and no hotels", about: "A long protected beach with shallow water, nudist stretches and salt pans behind.", tip: "Parking is charged and there is no natural shade." }

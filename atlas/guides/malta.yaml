@@ -122,7 +122,7 @@ dayTrips:
     how: "The fast ferry from Valletta takes 45 minutes; the car ferry from Ċirkewwa runs in rougher weather."
     about: "Malta's greener, slower sister island."
     sights:
-      - { name: The Citadel, aka: [Cittadella], is: castle, at: [36.0465, 14.2395], fame: 4, minutes: 90, tags: [history, views], setting: outdoor, price: 0, hours: "08:00-20:00", effort: moderate,
+      - { name: The Citadel, aka: [Cittadella], is: castle, at: [36.0465, 14.2395], fame: 4, minutes: 90, tags: [history, views], setting: outdoor, price: 0, daylight: true, hours: "08:00-20:00", effort: moderate,
           why: "All Gozo from one set of ramparts", about: "The whole population once had to sleep inside these walls for fear of corsairs." }
       - { name: Ġgantija, aka: [Ggantija Temples], is: ruins, at: [36.0490, 14.2678], fame: 4, minutes: 70, tags: [history], setting: mixed, price: 2, hours: "10:00-17:00; Dec 24,Dec 31 off",
           why: "Walls once thought the work of a giantess", about: "Twin temples begun about 3600 BC, with a small museum of figurines." }
@@ -145,14 +145,17 @@ dayTrips:
           why: "Water the colour of a swimming pool", about: "A sandy-floored channel with very little shore, overrun from late morning in summer." }
       - { name: St Mary's Tower, aka: [Saint Mary's Tower], is: viewpoint, at: [36.0068, 14.3298], fame: 2, minutes: 50, tags: [views, history], setting: outdoor, price: 0, hours: "Apr-Oct 08:00-18:00", effort: moderate,
           why: "A walk through wild thyme to a fort", about: "A watchtower of 1618 on the cliffs, open inside only when its flag flies." }
-  - name: South-east Sicily
-    at: [36.8800, 14.7600]
+  - name: North-west Gozo
+    at: [36.0700, 14.2250]
     by: ferry
-    minutes: 170
-    how: "The Virtu catamaran reaches Pozzallo in 1 hour 45 minutes. Its coach excursions start at dawn on certain days only, and you need a passport."
-    about: "Baroque hill towns 90 km across the channel."
+    minutes: 95
+    around: taxi
+    how: "Take the fast ferry from Valletta to Mġarr, then a taxi, as buses all change in Victoria."
+    about: "A second day on Gozo, for its pilgrim church and its salt-makers' shore."
     sights:
-      - { name: Modica, is: quarter, at: [36.8605, 14.7610], fame: 2, minutes: 100, tags: [architecture, food], setting: outdoor, price: 0, hours: "24/7", effort: moderate,
-          why: "Grainy chocolate and church stairs", about: "A town stacked up two sides of a gorge below the tower of San Giorgio." }
-      - { name: Ragusa Ibla, is: quarter, at: [36.9265, 14.7430], fame: 2, minutes: 100, tags: [architecture, views], setting: outdoor, price: 0, hours: "24/7", effort: moderate,
-          why: "Balconies held up by grotesques", about: "The old quarter was rebuilt on its ridge after the earthquake of 1693." }
+      - { name: Ta' Pinu Basilica, aka: [Ta' Pinu], is: church, at: [36.0618, 14.2148], fame: 3, minutes: 50, tags: [religion, architecture], setting: mixed, price: 0, hours: "Mo-Sa 09:30-12:00,13:30-16:30; Su 13:30-16:00",
+          why: "A shrine standing alone in the fields", about: "Crutches, helmets and letters of thanks cover the rooms behind the altar." }
+      - { name: Xwejni salt pans, is: nature, at: [36.0800, 14.2450], fame: 3, minutes: 45, tags: [local-life, views], setting: outdoor, price: 0, hours: "24/7",
+          why: "A chessboard cut into the shore", about: "Families still sweep up sea salt here in summer and sell it from caves by the road." }
+      - { name: Wied il-Għasri, is: nature, at: [36.0787, 14.2283], fame: 2, minutes: 50, tags: [nature, beach], setting: outdoor, price: 0, hours: "24/7", effort: moderate,
+          why: "A thread of sea between cliffs", about: "Rock-cut steps drop to a tiny pebble beach, safe for swimming only in a flat calm." }

@@ -110,7 +110,7 @@ sights:
       why: "Lutes in a Saadian guest apartment", about: "Pink plasterwork found under layers of white frames displays on Gnawa, Amazigh and Andalusi music." }
   - { name: Moroccan Culinary Arts Museum, is: museum, area: Kasbah and Mellah, at: [31.6215, -7.9843], fame: 2, minutes: 50, tags: [food, architecture], setting: indoor, price: 1, hours: "09:30-18:00",
       why: "What goes into each dish", about: "Rooms round a marble court explain spices, breads and the tea ceremony." }
-  - { name: La Maison Arabe cookery class, is: activity, area: Northern Medina, at: [31.6315, -7.9955], fame: 3, minutes: 210, tags: [food], setting: indoor, price: 3, hours: "10:00-18:30", book: required,
+  - { name: La Maison Arabe cookery class, is: activity, area: Northern Medina, at: [31.6315, -7.9955], fame: 3, minutes: 210, tags: [food], setting: indoor, price: 3, hours: "10:00-13:30,15:00-18:30", book: required,
       why: "Cook a tagine, then eat it", about: "A traditional household cook teaches small groups through a translator, morning or afternoon." }
   - { name: Café de France terrace, is: viewpoint, area: Central Medina, at: [31.6261, -7.9877], fame: 3, minutes: 45, tags: [views, local-life], setting: outdoor, price: 1, hours: "08:00-22:30", best: sunset,
       why: "Watch the square light up", about: "The price of a mint tea buys a rooftop seat facing the Koutoubia." }

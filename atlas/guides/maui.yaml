@@ -48,7 +48,7 @@ dishes:
   - { name: shave ice, for: snack, diets: [vegetarian], about: "Snow-fine ice soaked in fruit syrups, often over ice cream." }
   - { name: banana bread, for: snack, diets: [vegetarian], about: "Small warm loaves from roadside stands." }
 sights:
-  - { name: Molokini snorkel trip, is: boat, area: Māʻalaea, at: [20.7912, -156.5115], fame: 5, minutes: 270, tags: [nature, animals, adventure], setting: outdoor, price: 4, hours: "07:00-13:00", best: morning, book: required, kids: great,
+  - { name: Molokini snorkel trip, is: boat, area: Māʻalaea, at: [20.7912, -156.5115], fame: 5, minutes: 270, tags: [nature, animals, adventure], setting: outdoor, price: 4, hours: "07:00-12:30", best: morning, book: required, kids: great,
       why: "Clear water in a half-sunk crater", about: "Boats moor inside a crescent islet and usually add a stop to look for turtles.", tip: "Most sail between 7 and 8, and the ride back is choppy." }
   - { name: Kāʻanapali Beach, aka: [Kaanapali Beach, Black Rock], is: beach, area: Kāʻanapali, at: [20.9230, -156.6960], fame: 5, minutes: 180, tags: [beach], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Resort sand ending at Black Rock", about: "A long beach with a path behind it and snorkelling round the lava point." }
@@ -62,7 +62,7 @@ sights:
       why: "Gentle waves below the grand hotels", about: "A public crescent on a coastal footpath that links it to several others." }
   - { name: Hoʻokipa Beach Park, aka: [Hookipa], is: viewpoint, area: Pāʻia, at: [20.9335, -156.3570], fame: 4, minutes: 60, tags: [animals, sport, views], setting: outdoor, price: 0, hours: "06:00-19:00", best: afternoon, kids: great,
       why: "Windsurfers offshore, turtles on land", about: "Green turtles rest at the east end of the sand, below a lookout over big surf.", tip: "Stay at least three metres from them." }
-  - { name: Old Lāhainā Lūʻau, aka: [Old Lahaina Luau], is: show, area: Kāʻanapali, at: [20.8860, -156.6850], fame: 4, minutes: 180, tags: [music, food, history], setting: outdoor, price: 4, hours: "Tu-Sa 17:15-21:15", best: sunset, book: required,
+  - { name: Old Lāhainā Lūʻau, aka: [Old Lahaina Luau], is: show, area: Kāʻanapali, at: [20.8860, -156.6850], fame: 4, minutes: 180, tags: [music, food, history], setting: outdoor, price: 4, hours: "Tu-Sa 17:15-20:15; Mar-Sep Tu-Sa 17:45-20:45; Jun-Aug Tu-Sa 18:15-21:15", best: sunset, book: required,
       why: "Traditional hula and an earth-oven feast", about: "A seaside dinner show that tells Hawaiian history in chant and dance.", tip: "The meal is included, and dates sell out weeks ahead." }
   - { name: Maui Ocean Center, is: aquarium, area: Māʻalaea, at: [20.7930, -156.5120], fame: 4, minutes: 130, tags: [animals, science], setting: mixed, price: 3, hours: "09:00-17:00", kids: great,
       why: "Hawaiian reef life without getting wet", about: "Living coral, a shark tunnel and a domed film of life-size whales." }
@@ -100,7 +100,6 @@ eateries:
   - { name: Flatbread Company, area: Pāʻia, at: [20.9160, -156.3820], cuisine: [pizza], price: 2, serves: [lunch, dinner], diets: [vegetarian, vegan], hours: "11:00-21:00", kids: great, why: "Pizza from a clay oven" }
   - { name: Kihei Caffe, area: Kīhei, at: [20.7310, -156.4520], cuisine: [american], price: 1, serves: [breakfast, lunch], hours: "06:00-14:00", why: "Loco moco for early risers" }
   - { name: Nalu's South Shore Grill, area: Kīhei, at: [20.7480, -156.4565], cuisine: [hawaiian], price: 2, serves: [breakfast, lunch, dinner], diets: [vegetarian], hours: "08:00-21:00", kids: great, why: "Counter service with island music" }
-  - { name: Cafe O'Lei Kihei, area: Kīhei, at: [20.7205, -156.4470], cuisine: [american, seafood], price: 3, serves: [dinner], hours: "Tu-Sa 16:30-20:30", why: "Macadamia chicken at fair prices" }
   - { name: Coconut's Fish Cafe, area: Kīhei, at: [20.7485, -156.4550], cuisine: [seafood, tacos], price: 2, serves: [lunch, dinner], hours: "11:00-21:00", why: "Fish tacos on surfboard tables" }
   - { name: Ululani's Shave Ice Kihei, area: Kīhei, at: [20.7805, -156.4620], cuisine: [dessert], price: 1, serves: [snack], diets: [vegetarian, vegan], hours: "10:30-18:00", kids: great, why: "Syrups made from real fruit" }
   - { name: Monkeypod Kitchen Wailea, area: Wailea, at: [20.6875, -156.4305], cuisine: [hawaiian, american], price: 3, serves: [lunch, dinner, drinks], diets: [vegetarian], hours: "11:00-22:00", book: advised, why: "Mai tais under passion-fruit foam" }
@@ -119,7 +118,7 @@ dayTrips:
     by: car
     minutes: 130
     around: car
-    how: "Leave by 7 with a full tank, park only in marked places, and start back in time to finish the bends in daylight."
+    how: "Hāna itself is over three hours each way. Leave by 7 with a full tank, park only in marked places, and start back in time to finish the bends in daylight."
     about: "Some 600 curves and dozens of one-lane bridges through coastal rainforest."
     sights:
       - { name: Waiʻānapanapa State Park, aka: [Black Sand Beach], is: nature, at: [20.7860, -156.0030], fame: 5, minutes: 100, tags: [beach, nature], setting: outdoor, price: 2, hours: "07:00-18:00", book: required,

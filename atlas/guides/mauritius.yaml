@@ -134,7 +134,7 @@ dayTrips:
     sights:
       - { name: Blue Bay Marine Park, is: boat, at: [-20.4440, 57.7165], fame: 4, minutes: 100, tags: [animals, beach], setting: outdoor, price: 2, hours: "09:00-16:00", kids: great,
           why: "Coral through a glass-bottomed boat", about: "Short trips from the public beach, with a stop to snorkel among parrotfish." }
-      - { name: Île aux Aigrettes, is: nature, at: [-20.4260, 57.7235], fame: 3, minutes: 120, tags: [animals, nature], setting: outdoor, price: 3, hours: "Mo-Sa 09:30-16:00; Su 09:30-12:00", book: required, kids: great,
+      - { name: Île aux Aigrettes, is: nature, at: [-20.4260, 57.7235], fame: 3, minutes: 120, tags: [animals, nature], setting: outdoor, price: 3, hours: "Mo-Sa 09:30-12:30,13:30-16:00; Su 09:30-12:00", book: required, kids: great,
           why: "Pink pigeons and roaming tortoises", about: "Wildlife Foundation rangers take groups over from Pointe Jérôme to a restored islet." }
       - { name: National History Museum, is: museum, at: [-20.4163, 57.7033], fame: 2, minutes: 50, tags: [history], setting: indoor, price: 0, hours: "Mo,Th-Sa 09:00-16:00; Su 09:00-12:00",
           why: "Shipwreck relics in a French manor", about: "Both wounded commanders of the 1810 sea battle were nursed in this house." }

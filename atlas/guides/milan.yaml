@@ -138,7 +138,7 @@ sights:
       why: "Dumplings eaten on the move", about: "The pedestrian spine of a Chinese community that settled here in the 1920s." }
   - { name: Papiniano market, aka: [Mercato di Viale Papiniano], is: market, area: Navigli, at: [45.4580, 9.1700], fame: 2, minutes: 50, tags: [shopping, food], setting: outdoor, price: 0, hours: "Tu 08:00-13:30; Sa 08:00-16:00", best: morning,
       why: "Cheese at one end, shoes at the other", about: "A long street market where end-of-line clothes turn up among the household goods." }
-  - { name: Blue Note Milano, is: show, area: Porta Nuova, at: [45.4895, 9.1880], fame: 2, minutes: 90, tags: [music, nightlife], setting: indoor, price: 3, hours: "Sep 20-May Tu-Su 20:00-24:00", best: evening, book: advised, kids: no,
+  - { name: Blue Note Milano, is: show, area: Porta Nuova, at: [45.4895, 9.1880], fame: 2, minutes: 90, tags: [music, nightlife], setting: indoor, price: 3, hours: "Sep 20-May Tu-Su 20:30-22:00", best: evening, book: advised, kids: no,
       why: "International jazz in Isola", about: "A sister of the New York club, with table seating close to the stage." }
   - { name: Leonardo3, is: museum, area: Duomo district, at: [45.4665, 9.1898], fame: 2, minutes: 65, tags: [science], setting: indoor, price: 2, hours: "09:30-20:00", kids: great,
       why: "The inventions built and explained", about: "A few rooms at the Scala end of the Galleria show reconstructed machines and touch-screen codices." }
@@ -149,8 +149,6 @@ eateries:
       why: "Campari and soda under mosaics" }
   - { name: Trattoria Milanese, area: Duomo district, at: [45.4627, 9.1828], cuisine: [milanese], price: 3, serves: [lunch, dinner], hours: "Mo-Sa 12:00-14:30,19:00-22:30; Aug off", book: advised,
       why: "Ossobuco on Via Santa Marta since 1933" }
-  - { name: Giacomo Arengario, area: Duomo district, at: [45.4635, 9.1902], cuisine: [italian], price: 4, serves: [lunch, dinner], hours: "12:00-15:00,19:00-23:00", book: advised,
-      why: "A loggia facing the cathedral" }
   - { name: Piz, area: Duomo district, at: [45.4616, 9.1855], cuisine: [pizza], price: 1, serves: [lunch, dinner], diets: [vegetarian], hours: "12:00-15:00,19:00-23:00", kids: great,
       why: "A very short list of pizzas, done fast" }
   - { name: Marchesi 1824, area: Magenta, at: [45.4656, 9.1812], cuisine: [bakery, cafe], price: 2, serves: [breakfast, snack], diets: [vegetarian], hours: "Tu-Su 08:00-19:00",

@@ -124,7 +124,7 @@ sights:
       why: "Animals by continent in river woods", about: "Streams take the place of many fences in this large zoo on the Isar floodplain." }
   - { name: Cuvilliés Theatre, is: landmark, area: Altstadt, at: [48.1412, 11.5793], fame: 3, minutes: 20, tags: [architecture, music], setting: indoor, price: 1, hours: "14:00-17:00; Jan 1,Dec 31 off",
       why: "Where Mozart's Idomeneo opened", about: "The red and gold rococo boxes were hidden during the war and reassembled inside the Residenz." }
-  - { name: Bavarian State Opera, aka: [National Theatre Munich, Nationaltheater], is: show, area: Altstadt, at: [48.1397, 11.5790], fame: 3, minutes: 180, tags: [music], setting: indoor, price: 4, hours: "19:00-23:00; Aug-Sep off", best: evening, book: required, kids: dull,
+  - { name: Bavarian State Opera, aka: [National Theatre Munich, Nationaltheater], is: show, area: Altstadt, at: [48.1397, 11.5790], fame: 3, minutes: 180, tags: [music], setting: indoor, price: 4, hours: "19:00-22:00; Aug-Sep off", best: evening, book: required, kids: dull,
       why: "Opera in the house of Wagner premieres", about: "There is opera or ballet on most nights of the season, with cheap standing places." }
   - { name: Gärtnerplatz, aka: [Glockenbachviertel], is: nightlife, area: Isarvorstadt, at: [48.1317, 11.5760], fame: 3, minutes: 75, tags: [nightlife, local-life], setting: outdoor, price: 0, hours: "24/7", best: evening,
       why: "Small bars instead of beer halls", about: "A round, flowery square is the starting point for the gay quarter and its side streets." }

@@ -46,7 +46,7 @@ dishes:
   - { name: Omani halwa, for: snack, diets: [vegetarian], about: "A sticky jelly of sugar, ghee, saffron and rose water." }
   - { name: kahwa, for: drink, diets: [vegetarian, vegan], about: "Cardamom coffee served with dates; shake the cup when you have had enough." }
 sights:
-  - { name: Sultan Qaboos Grand Mosque, is: mosque, area: Ghubrah, at: [23.5838, 58.3890], fame: 5, minutes: 90, tags: [architecture, religion], setting: mixed, price: 2, hours: "Sa-Th 08:00-11:00", best: morning,
+  - { name: Sultan Qaboos Grand Mosque, is: mosque, area: Ghubrah, at: [23.5838, 58.3890], fame: 5, minutes: 60, tags: [architecture, religion], setting: mixed, price: 2, hours: "Sa-Th 08:00-11:00", best: morning,
       why: "A carpet that took four years to knot", about: "Sandstone courts lead to a prayer hall with a chandelier 14 m tall.", tip: "Arms and legs must be covered, and women's hair. Young children may be kept out of the main hall." }
   - { name: Mutrah Souq, aka: [Muttrah Souk, Souq Al Dhalam], is: market, area: Mutrah, at: [23.6203, 58.5645], fame: 5, minutes: 80, tags: [shopping, local-life], setting: indoor, price: 0, hours: "Sa-Th 09:00-13:00,16:00-22:00; Fr 16:00-22:00",
       why: "Frankincense, silver and pashminas", about: "Covered alleys branch uphill from the harbour to a quarter of goldsmiths." }
@@ -60,7 +60,7 @@ sights:
       why: "Marble and carved teak for a sultan", about: "Short tours show the foyer and auditorium, and the season runs from September to May." }
   - { name: Qurum Beach, aka: [Shatti Al Qurum], is: beach, area: Qurum, at: [23.6195, 58.4660], fame: 4, minutes: 120, tags: [beach, local-life], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Four flat kilometres of sand", about: "Empty by day and full of footballers at dusk; swimwear should be modest away from the hotels." }
-  - { name: Dolphin cruise from Bandar Al Rowdha, is: boat, area: Old Muscat, at: [23.5815, 58.6075], fame: 4, minutes: 130, tags: [animals, views], setting: outdoor, price: 3, hours: "08:00-13:00", best: morning, kids: great, book: advised,
+  - { name: Dolphin cruise from Bandar Al Rowdha, is: boat, area: Old Muscat, at: [23.5815, 58.6075], fame: 4, minutes: 130, tags: [animals, views], setting: outdoor, price: 3, hours: "10:00-12:10", best: morning, kids: great, book: advised,
       why: "Spinner dolphins by the hundred", about: "Speedboats leave the marina at about 8 and 10 and find pods on most days." }
   - { name: Mutrah Fort, aka: [Muttrah Fort], is: castle, area: Mutrah, at: [23.6208, 58.5672], fame: 3, minutes: 45, tags: [history, views], setting: outdoor, price: 1, hours: "09:00-19:00", effort: moderate, kids: great,
       why: "Portuguese towers over the port", about: "A steep stair climbs to cannon and the best view of the waterfront." }
@@ -90,7 +90,7 @@ sights:
       why: "Dates and dried shark, no souvenirs", about: "An everyday market one street back from a beach of fishing boats." }
   - { name: Stal Gallery, is: gallery, area: Qurum, at: [23.6000, 58.4500], fame: 1, minutes: 35, tags: [art], setting: indoor, price: 0, hours: "Su-Th 10:00-17:00", kids: dull,
       why: "New work by young Omanis", about: "A villa in Madinat Qaboos with changing shows and artists' studios." }
-  - { name: Sunset dhow cruise, is: boat, area: Old Muscat, at: [23.5812, 58.6072], fame: 3, minutes: 120, tags: [views], setting: outdoor, price: 3, hours: "16:00-19:00", best: sunset, book: advised,
+  - { name: Sunset dhow cruise, is: boat, area: Old Muscat, at: [23.5812, 58.6072], fame: 3, minutes: 120, tags: [views], setting: outdoor, price: 3, hours: "16:00-18:30", best: sunset, book: advised,
       why: "The forts as sailors first saw them", about: "A wooden boat motors from the marina to the mouth of the old harbour, with coffee and dates." }
   - { name: Bawshar dunes, aka: [Bousher Sands], is: nature, area: Ghubrah, at: [23.5545, 58.3920], fame: 2, minutes: 45, tags: [nature, views], setting: outdoor, price: 0, hours: "24/7", best: sunset, effort: moderate,
       why: "A piece of desert in the suburbs", about: "Tall golden slopes to climb barefoot, watching out for four-wheel drives at weekends." }
@@ -98,7 +98,6 @@ eateries:
   - { name: Bait Al Luban, area: Mutrah, at: [23.6247, 58.5608], cuisine: [omani], price: 3, serves: [lunch, dinner], diets: [halal, vegetarian], hours: "12:00-23:00; Fr 13:30-23:00", book: advised, why: "Shuwa and frankincense water" }
   - { name: Bin Ateeq, area: Ghubrah, at: [23.5965, 58.4330], cuisine: [omani], price: 1, serves: [lunch, dinner], diets: [halal], hours: "11:00-23:00; Fr 13:30-23:00", why: "Rice platters on a private carpet" }
   - { name: Kargeen, area: Qurum, at: [23.5975, 58.4540], cuisine: [omani, middle-eastern], price: 3, serves: [lunch, dinner], diets: [halal, vegetarian], hours: "12:00-23:30; Fr 13:30-23:30", book: advised, why: "A lantern-hung garden with grills" }
-  - { name: Ubhar, area: Qurum, at: [23.6105, 58.4565], cuisine: [omani], price: 3, serves: [lunch, dinner], diets: [halal], hours: "13:00-22:30", why: "Camel, then frankincense ice cream" }
   - { name: Rozna, area: Al Mouj, at: [23.5820, 58.3030], cuisine: [omani], price: 3, serves: [lunch, dinner], diets: [halal], hours: "13:00-23:00", kids: great, why: "Feast dishes in a replica fort" }
   - { name: Turkish House, area: Ghubrah, at: [23.5985, 58.4300], cuisine: [turkish, seafood], price: 2, serves: [lunch, dinner], diets: [halal, vegetarian], hours: "12:00-23:30; Fr 13:30-23:30", why: "Grilled hammour and yard-long bread" }
   - { name: Begum's, area: Ghubrah, at: [23.5930, 58.4250], cuisine: [indian], price: 2, serves: [lunch, dinner], diets: [halal, vegetarian], hours: "12:30-15:30,19:00-23:00", why: "Biryani that Muscat queues for" }
@@ -107,7 +106,6 @@ eateries:
   - { name: The Beach Restaurant, area: Ghubrah, at: [23.6035, 58.3990], cuisine: [seafood], price: 4, serves: [dinner], hours: "Oct-Apr 19:00-22:30", book: required, kids: dull, why: "The Chedi's firelit seafood terrace" }
   - { name: D'Arcy's Kitchen, area: Qurum, at: [23.6170, 58.4645], cuisine: [cafe, international], price: 2, serves: [breakfast, lunch, dinner], diets: [vegetarian], hours: "08:00-22:00", kids: great, why: "Cooked breakfasts near the beach" }
   - { name: Trader Vic's, area: Qurum, at: [23.6160, 58.4655], cuisine: [polynesian], price: 3, serves: [dinner, drinks], hours: "18:00-24:00", kids: dull, why: "Mai tais and a Latin band" }
-  - { name: Al Angham, area: Qurum, at: [23.6133, 58.4665], cuisine: [omani], price: 4, serves: [lunch, dinner], diets: [halal], hours: "Sa-Th 12:30-15:30,19:00-22:30", book: required, why: "Silver service at the opera house" }
   - { name: Fast Food 'n' Juice Centre, area: Mutrah, at: [23.6206, 58.5648], cuisine: [middle-eastern, cafe], price: 1, serves: [lunch, dinner, snack], diets: [halal], hours: "10:00-22:00; Fr 14:00-22:00", why: "Shawarma and lemon-mint by the souq" }
   - { name: Royal House, area: Mutrah, at: [23.6207, 58.5660], cuisine: [omani, indian], price: 2, serves: [lunch, dinner], diets: [halal, vegetarian], hours: "11:00-22:30; Fr 13:30-22:30", why: "Curries and fish on the corniche" }
   - { name: Blue Marlin, area: Old Muscat, at: [23.5812, 58.6066], cuisine: [seafood, international], price: 2, serves: [breakfast, lunch, dinner], hours: "08:00-21:30", why: "A quayside meal after the boats" }

@@ -86,7 +86,7 @@ sights:
       why: "The straight cut through the old city", about: "A Greek street barely six metres wide runs past shrines, obelisks and fry shops." }
   - { name: Sansevero Chapel, aka: [Cappella Sansevero, Veiled Christ], is: museum, area: Centro Storico, at: [40.8493, 14.2549], fame: 5, minutes: 45, tags: [art], setting: indoor, price: 2, hours: "We-Mo 09:00-19:00", book: required,
       why: "A shroud carved from marble", about: "Sanmartino's Christ of 1753 lies in an inventor prince's chapel, above two skeletons wired with model arteries.", tip: "Timed tickets go weeks ahead." }
-  - { name: Naples Underground, aka: [Napoli Sotterranea], is: activity, area: Centro Storico, at: [40.8513, 14.2567], fame: 4, minutes: 110, tags: [history, adventure], setting: indoor, price: 2, hours: "10:00-18:00", kids: great, effort: moderate, book: advised,
+  - { name: Naples Underground, aka: [Napoli Sotterranea], is: activity, area: Centro Storico, at: [40.8513, 14.2567], fame: 4, minutes: 110, tags: [history, adventure], setting: indoor, price: 2, hours: "10:00-11:50,12:00-13:50,14:00-15:50,16:00-17:50", kids: great, effort: moderate, book: advised,
       why: "Cisterns that became bomb shelters", about: "Guides lead down 136 steps into Greek quarries, with one very tight passage that can be skipped." }
   - { name: Naples Cathedral, aka: [Duomo di Napoli], is: church, area: Centro Storico, at: [40.8525, 14.2592], fame: 4, minutes: 45, tags: [religion, art], setting: indoor, price: 0, hours: "Mo-Sa 08:30-13:00,15:00-18:30; Su 16:30-18:30",
       why: "Where San Gennaro's blood is kept", about: "Silver busts crowd the saint's chapel, and a side door leads to a 4th-century basilica." }
@@ -120,7 +120,7 @@ sights:
       why: "A Caravaggio over its original altar", about: "The Seven Works of Mercy packs all seven into one Neapolitan street corner at night." }
   - { name: Gesù Nuovo, is: church, area: Centro Storico, at: [40.8474, 14.2519], fame: 3, minutes: 25, tags: [religion, architecture], setting: indoor, price: 0, hours: "Mo-Sa 08:00-12:30,16:00-19:00; Su 16:00-18:00",
       why: "Studded stone outside, marble within", about: "The Jesuits kept a palace's diamond-point front, and a side room is lined with silver thank-offerings." }
-  - { name: Bourbon Tunnel, aka: [Galleria Borbonica], is: activity, area: Toledo, at: [40.8355, 14.2462], fame: 3, minutes: 80, tags: [history, adventure], setting: indoor, price: 2, hours: "Fr-Su 10:00-18:00", kids: great, effort: moderate, book: advised,
+  - { name: Bourbon Tunnel, aka: [Galleria Borbonica], is: activity, area: Toledo, at: [40.8355, 14.2462], fame: 3, minutes: 80, tags: [history, adventure], setting: indoor, price: 2, hours: "Fr-Su 10:00-11:20,12:00-13:20,15:00-16:20,17:00-18:20", kids: great, effort: moderate, book: advised,
       why: "A king's escape route full of old cars", about: "Dug in the 1850s, it later served as an air-raid shelter and a police pound." }
   - { name: San Lorenzo Maggiore, aka: [Neapolis Sotterrata], is: ruins, area: Centro Storico, at: [40.8509, 14.2580], fame: 3, minutes: 55, tags: [history], setting: indoor, price: 1, hours: "09:30-17:30",
       why: "A Roman shopping street under a church", about: "Stairs from the cloister reach a bakery, a laundry and market stalls sealed by a mudslide." }

@@ -94,7 +94,7 @@ sights:
       why: "What the state's artists are doing now", about: "Temporary shows on two floors of a former girls' college by the cathedral." }
   - { name: Casa Juárez, aka: [Museo de Sitio Casa Juárez], is: museum, area: Santo Domingo, at: [17.0672, -96.7247], fame: 2, minutes: 30, tags: [history], setting: indoor, price: 1, hours: "Tu-Su 10:00-17:00", kids: dull,
       why: "Where a future president learnt to read", about: "The bookbinder's home that took in Benito Juárez as a Zapotec boy of twelve." }
-  - { name: Cerro del Fortín viewpoint, aka: [Auditorio Guelaguetza], is: viewpoint, area: Cerro del Fortín, at: [17.0675, -96.7315], fame: 3, minutes: 40, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset, effort: moderate,
+  - { name: Cerro del Fortín viewpoint, aka: [Auditorio Guelaguetza], is: viewpoint, area: Cerro del Fortín, at: [17.0675, -96.7315], fame: 3, minutes: 40, tags: [views], setting: outdoor, price: 0, daylight: true, hours: "24/7", best: sunset, effort: moderate,
       why: "Three valleys from the festival hill", about: "A long stairway rises to the tented amphitheatre and a terrace over the city.", tip: "Keep off the wooded paths above, and come down before dark." }
   - { name: El Llano, aka: [Parque Juárez], is: park, area: Jalatlaco, at: [17.0685, -96.7195], fame: 2, minutes: 35, tags: [local-life, nature], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Fountains, skaters and sweetcorn carts", about: "Two blocks of old ash trees guarded by stone lions." }
@@ -108,7 +108,7 @@ sights:
       why: "Where the cookery teachers shop", about: "Known for dried chillies and for empanadas filled with squash flowers." }
   - { name: Handicrafts Market, aka: [Mercado de Artesanías], is: shop, area: Centro, at: [17.0562, -96.7293], fame: 2, minutes: 40, tags: [shopping], setting: indoor, price: 0, hours: "10:00-19:00",
       why: "Embroidered blouses at fair prices", about: "Plain aisles of textiles, where some stallholders weave as they wait." }
-  - { name: Guelaguetza show at Quinta Real, is: show, area: Santo Domingo, at: [17.0640, -96.7230], fame: 2, minutes: 120, tags: [music, local-life], setting: indoor, price: 3, hours: "Fr 19:00-22:00", best: evening, book: required,
+  - { name: Guelaguetza show at Quinta Real, is: show, area: Santo Domingo, at: [17.0640, -96.7230], fame: 2, minutes: 120, tags: [music, local-life], setting: indoor, price: 3, hours: "Fr 19:00-21:00", best: evening, book: required,
       why: "The July festival's dances, all year", about: "Feather and pineapple dances in a convent chapel, with a buffet included." }
   - { name: In Situ, is: nightlife, area: Centro, at: [17.0635, -96.7268], fame: 2, minutes: 60, tags: [nightlife, food], setting: indoor, price: 2, hours: "Mo-Sa 14:00-23:00", best: evening, kids: "no",
       why: "Wild-agave mezcals to the ceiling", about: "A small bar run by the writer Ulises Torrentera, who has catalogued the spirit for decades." }

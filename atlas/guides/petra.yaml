@@ -22,11 +22,11 @@ climate:
 transport:
   mode: taxi
   kmh: 12
-  accessMinutes: 17
+  accessMinutes: 26
   advice: >-
-    No taxis enter the site: every journey inside is on foot, apart from paid electric carts between the gate and the Treasury. Allow an hour to walk out from the far end.
+    No taxis enter the site: every journey inside is on foot, apart from paid electric carts between the gate and the Treasury. Allow an hour to walk out from the far end to the taxis at the gate.
     In town agree the fare first. The horse ride said to be included ends in a demand for a tip, and the donkeys are often overworked.
-  links: [[Petra gate, Wadi Musa, taxi, 10], [Petra gate, Ancient city, taxi, 50], [Wadi Musa, Ancient city, taxi, 60], [Wadi Musa, Siq and Treasury, taxi, 35], [Petra gate, Beidha, taxi, 20], [Wadi Musa, Beidha, taxi, 22], [Ancient city, Beidha, taxi, 70], [Siq and Treasury, Beidha, taxi, 45], [Petra gate, King's Highway, taxi, 15], [Wadi Musa, King's Highway, taxi, 12], [Beidha, King's Highway, taxi, 28], [Ancient city, King's Highway, taxi, 65], [Siq and Treasury, King's Highway, taxi, 40]]
+  links: [[Petra gate, Wadi Musa, taxi, 10], [Petra gate, Siq and Treasury, walk, 35], [Petra gate, Ancient city, walk, 55], [Wadi Musa, Ancient city, walk, 75], [Wadi Musa, Siq and Treasury, walk, 50], [Petra gate, Beidha, taxi, 20], [Wadi Musa, Beidha, taxi, 22], [Ancient city, Beidha, taxi, 70], [Siq and Treasury, Beidha, taxi, 45], [Petra gate, King's Highway, taxi, 15], [Wadi Musa, King's Highway, taxi, 12], [Beidha, King's Highway, taxi, 28], [Ancient city, King's Highway, taxi, 65], [Siq and Treasury, King's Highway, taxi, 40]]
 areas:
   - { name: Petra gate, aka: [Tourism Street], at: [30.3245, 35.4700], stay: true, about: "Hotels and restaurants a few steps from the visitor centre." }
   - { name: Wadi Musa, at: [30.3210, 35.4805], stay: true, about: "The town proper, cheaper and a steep walk uphill." }
@@ -75,7 +75,7 @@ sights:
       why: "A Roman governor's lonely tomb", about: "A Latin inscription dates this weathered front to about AD 130." }
   - { name: Obelisk Tomb and Djinn Blocks, aka: [Bab as-Siq], is: ruins, area: Siq and Treasury, at: [30.3212, 35.4635], fame: 3, minutes: 15, tags: [history], setting: outdoor, price: 0, hours: "06:30-18:00; Oct-Mar 06:30-16:30",
       why: "The first monuments on the way in", about: "Three stone cubes and a tomb topped by four pointed pillars stand beside the track." }
-  - { name: Petra by Night, is: show, area: Petra gate, at: [30.3245, 35.4680], fame: 4, minutes: 120, tags: [music, history], setting: outdoor, price: 3, hours: "Mo,We,Th 20:15-22:45", best: evening, book: advised, effort: moderate,
+  - { name: Petra by Night, is: show, area: Petra gate, at: [30.3245, 35.4680], fame: 4, minutes: 120, tags: [music, history], setting: outdoor, price: 3, hours: "Mo,We,Th 20:15-22:30", best: evening, book: advised, effort: moderate,
       why: "A lantern-lit walk to the Treasury", about: "A separate ticket buys the Siq after dark and a short show of light and music.", tip: "It starts at 8.30. Ask at the visitor centre, as it may run on other nights too." }
   - { name: Petra Museum, is: museum, area: Petra gate, at: [30.3256, 35.4680], fame: 4, minutes: 65, tags: [history, art], setting: indoor, price: 0, hours: "08:30-18:30",
       why: "How a desert city got its water", about: "Statues, eggshell-thin pottery and clear films in cool modern galleries." }
@@ -85,9 +85,9 @@ sights:
       why: "Houses nine thousand years old", about: "Foundations and rebuilt huts of early farmers lie a sandy walk from Little Petra." }
   - { name: Cave Bar, is: nightlife, area: Petra gate, at: [30.3240, 35.4675], fame: 3, minutes: 60, tags: [nightlife, history], setting: mixed, price: 2, hours: "16:00-23:00", best: evening, kids: no,
       why: "A beer in a Nabataean tomb", about: "The Petra Guest House has put tables in the burial niches; tax and service are added." }
-  - { name: Petra Kitchen cookery class, is: activity, area: Petra gate, at: [30.3243, 35.4715], fame: 3, minutes: 150, tags: [food, local-life], setting: indoor, price: 3, hours: "18:00-21:30", book: required, kids: great,
+  - { name: Petra Kitchen cookery class, is: activity, area: Petra gate, at: [30.3243, 35.4715], fame: 3, minutes: 150, tags: [food, local-life], setting: indoor, price: 3, hours: "18:00-20:30", book: required, kids: great,
       why: "Cook a Jordanian supper, then eat it", about: "Local cooks take a group through soup, mezze and a main dish." }
-  - { name: Moses' Spring, aka: [Ain Musa], is: landmark, area: King's Highway, at: [30.3250, 35.4970], fame: 2, minutes: 15, tags: [religion, history], setting: indoor, price: 0, hours: "08:00-18:00",
+  - { name: Moses' Spring, aka: [Ain Musa], is: landmark, area: Wadi Musa, at: [30.3250, 35.4970], fame: 2, minutes: 15, tags: [religion, history], setting: indoor, price: 0, hours: "08:00-18:00",
       why: "Where Moses struck the rock, they say", about: "Three white domes cover a spring that once supplied the ancient city." }
   - { name: Taybeh road viewpoint, is: viewpoint, area: King's Highway, at: [30.3030, 35.4640], fame: 3, minutes: 30, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
       why: "Sunset behind Aaron's mountain", about: "Lay-bys south of town look across the whole knot of hills that hides Petra." }

@@ -66,7 +66,7 @@ sights:
       why: "Kata's quieter neighbour", about: "Fine sand at the end of a dead-end road, with some snorkelling off the rocks." }
   - { name: Sunday Walking Street, aka: [Lard Yai], is: market, area: Phuket Town, at: [7.8847, 98.3905], fame: 4, minutes: 90, tags: [food, shopping, local-life], setting: outdoor, price: 0, hours: "Su 16:00-22:00", best: evening,
       why: "Thalang Road given over to stalls", about: "Local sweets, crafts and buskers under floodlit shopfronts, shoulder to shoulder by 19:00." }
-  - { name: Phuket Elephant Sanctuary, is: zoo, area: Thalang, at: [8.0270, 98.3930], fame: 4, minutes: 210, tags: [animals, nature], setting: outdoor, price: 4, hours: "09:30-17:00", kids: great, book: required,
+  - { name: Phuket Elephant Sanctuary, is: zoo, area: Thalang, at: [8.0270, 98.3930], fame: 4, minutes: 210, tags: [animals, nature], setting: outdoor, price: 4, hours: "09:30-13:00,13:30-17:00", kids: great, book: required,
       why: "Retired elephants, left to roam", about: "Former logging and trekking animals are watched from a canopy walkway, with no riding or bathing.", tip: "Visits start at set times from an office in Paklok, so follow your booking's directions." }
   - { name: Karon Viewpoint, aka: [Kata Viewpoint], is: viewpoint, area: Kata and Karon, at: [7.7973, 98.3022], fame: 3, minutes: 25, tags: [views], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Three bays in one photograph", about: "A roadside pavilion looking north over Kata Noi, Kata and Karon." }
@@ -78,9 +78,9 @@ sights:
       why: "How Hokkien miners made the town", about: "A Chinese school of 1934 with rooms on migration, weddings and food." }
   - { name: Chinpracha House, aka: [Baan Chinpracha], is: museum, area: Phuket Town, at: [7.8856, 98.3838], fame: 2, minutes: 40, tags: [history, architecture], setting: indoor, price: 1, hours: "Mo-Sa 09:00-16:30", kids: dull,
       why: "A tin family's mansion, still lived in", about: "Italian tiles and Chinese furniture around an open courtyard pool, dating from 1903." }
-  - { name: Phuket FantaSea, is: show, area: Kamala and Bang Tao, at: [7.9565, 98.2875], fame: 3, minutes: 120, tags: [music], setting: mixed, price: 3, hours: "Tu,Fr,Su 20:30-23:00", best: evening, kids: great, book: advised,
+  - { name: Phuket FantaSea, is: show, area: Kamala and Bang Tao, at: [7.9565, 98.2875], fame: 3, minutes: 120, tags: [music], setting: mixed, price: 3, hours: "Tu,Fr,Su 20:30-22:30", best: evening, kids: great, book: advised,
       why: "Thai legend on a Las Vegas scale", about: "A stage spectacle of dancers, acrobats and pyrotechnics, which also uses performing elephants." }
-  - { name: Simon Cabaret, is: show, area: Patong, at: [7.8790, 98.2915], fame: 3, minutes: 70, tags: [music, nightlife], setting: indoor, price: 2, hours: "18:00-22:00", best: evening, book: advised,
+  - { name: Simon Cabaret, is: show, area: Patong, at: [7.8790, 98.2915], fame: 3, minutes: 70, tags: [music, nightlife], setting: indoor, price: 2, hours: "18:00-19:10,19:30-20:40,21:00-22:10", best: evening, book: advised,
       why: "Feathers, sequins and lip-synching", about: "A transgender revue running since 1991, with about three performances a night." }
   - { name: Banzaan Market, is: market, area: Patong, at: [7.8910, 98.3018], fame: 2, minutes: 40, tags: [food, local-life], setting: indoor, price: 0, hours: "07:00-17:00", best: morning,
       why: "Mangosteens and tanks of lobster", about: "Patong's covered produce hall, where cooks upstairs will fry what you buy below." }

@@ -130,7 +130,7 @@ sights:
       why: "Portugal's first public art museum", about: "Marble figures, Porto painters and Japanese screens occupy a neoclassical palace." }
   - { name: Galerias de Paris, is: nightlife, area: Baixa, at: [41.1472, -8.6142], fame: 3, minutes: 90, tags: [nightlife], setting: mixed, price: 0, hours: "20:00-02:00", best: evening, kids: no,
       why: "Bars in old cloth warehouses", about: "Two parallel streets where the drinking spills outdoors from about eleven." }
-  - { name: Fado at Cálem, aka: [Caves Cálem], is: show, area: Gaia, at: [41.1378, -8.6108], fame: 2, minutes: 90, tags: [music, food], setting: indoor, price: 3, hours: "Tu-Su 18:00-20:00", book: advised, kids: dull,
+  - { name: Fado at Cálem, aka: [Caves Cálem], is: show, area: Gaia, at: [41.1378, -8.6108], fame: 2, minutes: 90, tags: [music, food], setting: indoor, price: 3, hours: "Tu-Su 18:00-19:30; Apr-Oct Tu-Su 18:30-20:00", book: advised, kids: dull,
       why: "Guitars and song with a glass of port", about: "An early evening cellar tour finishes with a short fado recital." }
   - { name: Gaia waterfront, aka: [Cais de Gaia], is: quarter, area: Gaia, at: [41.1377, -8.6140], fame: 3, minutes: 45, tags: [views, local-life], setting: outdoor, price: 0, hours: "24/7", best: evening,
       why: "Porto lit up across the water", about: "A level promenade beside the moored barges that once brought the wine downriver." }
@@ -220,7 +220,7 @@ dayTrips:
           why: "Timber balconies round twin squares", about: "An arcade joins it to Praça de São Tiago, from which Rua de Santa Maria climbs to the castle." }
       - { name: Palace of the Dukes of Braganza, aka: [Paço dos Duques], is: palace, at: [41.4465, -8.2910], fame: 3, minutes: 60, tags: [history], setting: indoor, price: 1, hours: "10:00-18:00",
           why: "Brick chimneys and boat-hull ceilings", about: "A 15th-century ducal house, heavily rebuilt under Salazar and hung with tapestries." }
-      - { name: Guimarães Castle, aka: [Castle of Guimarães], is: castle, at: [41.4479, -8.2904], fame: 3, minutes: 35, tags: [history], setting: outdoor, price: 1, hours: "10:00-18:00", kids: great, effort: moderate,
+      - { name: Guimarães Castle, aka: [Castle of Guimarães], is: castle, at: [41.4479, -8.2904], fame: 3, minutes: 35, tags: [history], setting: outdoor, price: 1, daylight: true, hours: "10:00-18:00", kids: great, effort: moderate,
           why: "The keep where the nation started", about: "A small ring of towers on bare boulders, with a walk along the walls." }
   - name: Braga
     at: [41.5503, -8.4250]
@@ -229,7 +229,7 @@ dayTrips:
     how: "Trains run from São Bento at least hourly, and bus 2 goes on from the station to Bom Jesus."
     about: "A city of archbishops and students below a hillside shrine."
     sights:
-      - { name: Bom Jesus do Monte, is: church, at: [41.5547, -8.3790], fame: 4, minutes: 110, tags: [religion, architecture, views], setting: outdoor, price: 0, hours: "09:00-18:00", effort: moderate,
+      - { name: Bom Jesus do Monte, is: church, at: [41.5547, -8.3790], fame: 4, minutes: 110, tags: [religion, architecture, views], setting: outdoor, price: 0, daylight: true, hours: "09:00-18:00", effort: moderate,
           why: "A zigzag stairway of fountains", about: "Pilgrims climb nearly 600 steps, and others take the water-powered funicular of 1882." }
       - { name: Braga Cathedral, aka: [Sé de Braga], is: church, at: [41.5499, -8.4273], fame: 3, minutes: 55, tags: [religion, history], setting: indoor, price: 1, hours: "09:30-12:30,14:30-17:30",
           why: "Twin organs in the oldest cathedral", about: "Founded in the 11th century, it holds the tombs of the first king's parents." }

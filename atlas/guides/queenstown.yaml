@@ -53,7 +53,7 @@ sights:
       why: "Full spins between canyon walls", about: "Twenty-five minutes at speed in very shallow water.", tip: "Children must be at least five years old and one metre tall." }
   - { name: Kawarau Bridge Bungy, aka: [Kawarau Gorge Suspension Bridge], is: activity, area: Gibbston, at: [-45.0089, 168.8996], fame: 4, minutes: 75, tags: [adventure], setting: outdoor, price: 4, hours: "09:30-16:30", book: advised,
       why: "Where commercial bungy began in 1988", about: "Jumpers drop 43 metres from an 1880 bridge, and watching costs nothing." }
-  - { name: TSS Earnslaw to Walter Peak, aka: [TSS Earnslaw], is: boat, area: Town centre, at: [-45.0338, 168.6578], fame: 5, minutes: 210, tags: [history, views, animals], setting: mixed, price: 4, hours: "11:00-19:00", kids: great, book: advised,
+  - { name: TSS Earnslaw to Walter Peak, aka: [TSS Earnslaw], is: boat, area: Town centre, at: [-45.0338, 168.6578], fame: 5, minutes: 210, tags: [history, views, animals], setting: mixed, price: 4, hours: "11:00-14:30,15:00-18:30", kids: great, book: advised,
       why: "A 1912 steamer to a sheep station", about: "Look into the engine room on the way across, then watch the dogs work.", tip: "Another boat stands in during the steamer's winter overhaul." }
   - { name: Buckingham Street, is: quarter, area: Arrowtown, at: [-44.9385, 168.8325], fame: 4, minutes: 60, tags: [history, shopping], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Arrowtown's gold-rush main street", about: "Timber shopfronts give way to a row of miners' cottages under old trees." }
@@ -111,7 +111,7 @@ eateries:
   - { name: Gibbston Tavern, area: Gibbston, at: [-45.0265, 168.9545], cuisine: [pub, pizza], price: 2, serves: [lunch], diets: [vegetarian], hours: "11:30-18:00", why: "Pizza on the grass between tastings" }
   - { name: Canyon Brewing, area: Arthurs Point, at: [-44.9866, 168.6713], cuisine: [pub], price: 2, serves: [lunch, drinks], hours: "12:00-17:00", why: "House beer above the jet boats" }
 dayTrips:
-  - { name: Milford Sound, aka: [Piopiotahi], at: [-44.6700, 167.9260], by: car, minutes: 240, around: car, how: "It is four hours each way by Te Anau without stops, so leave by 7 or take a coach or flight. Avalanche risk can shut the road from May to November.", about: "A fiord with kilometre-high walls, at the end of a mountain road.",
+  - { name: Milford Sound, aka: [Piopiotahi], at: [-44.6700, 167.9260], by: car, minutes: 240, around: car, how: "It is over four hours each way, a 13-hour day with stops, so leave by 7, fly, or sleep in Te Anau. Avalanche risk can shut the road from May to November.", about: "A fiord with kilometre-high walls, at the end of a mountain road.",
       sights: [
         { name: Milford Sound cruise, is: boat, at: [-44.6683, 167.9270], fame: 5, minutes: 120, tags: [nature, views, animals], setting: mixed, price: 4, hours: "09:00-16:30", book: required, everyDay: true, kids: great, why: "Under Mitre Peak to the Tasman Sea", about: "Boats pass fur seals and nose into Stirling Falls; rain multiplies the waterfalls." },
         { name: Milford Foreshore Walk, is: nature, at: [-44.6717, 167.9245], fame: 3, minutes: 25, tags: [nature, views], setting: outdoor, price: 0, hours: "24/7", why: "The postcard view from the shore", about: "A flat loop through beech forest to the tidal flats.", tip: "Put on sandfly repellent before opening the car door." } ] }

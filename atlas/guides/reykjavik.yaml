@@ -51,11 +51,11 @@ dishes:
 sights:
   - { name: Hallgrímskirkja, is: church, area: Miðborg, at: [64.1420, -21.9271], fame: 5, minutes: 50, tags: [architecture, views, religion], setting: indoor, price: 1, hours: "10:00-16:45; Su 12:30-16:45",
       why: "A concrete spire shaped like basalt", about: "The country's largest church has a huge organ and a lift to a view of the painted roofs.", tip: "It shuts to sightseers during services and funerals." }
-  - { name: Blue Lagoon, aka: [Bláa lónið], is: spa, area: Svartsengi, at: [63.8804, -22.4495], fame: 5, minutes: 180, tags: [wellness], setting: outdoor, price: 4, hours: "08:00-20:00", book: required,
+  - { name: Blue Lagoon, aka: [Bláa lónið], is: spa, area: Svartsengi, at: [63.8804, -22.4495], fame: 5, minutes: 180, tags: [wellness], setting: outdoor, price: 4, hours: "08:00-20:00; Dec 24,Dec 25,Dec 31 08:00-15:00", everyDay: true, book: required,
       why: "Milky hot water in a lava field", about: "Silica-rich seawater from a geothermal plant fills a bathing lagoon at about 38°C.", tip: "Eruptions close it at short notice. Children under two are not admitted." }
-  - { name: Northern lights tour, aka: [Aurora tour], is: activity, area: Miðborg, at: [64.1374, -21.9348], fame: 5, minutes: 180, tags: [nature, adventure], setting: outdoor, price: 4, hours: "Sep-Apr 10 21:00-01:00", best: evening, book: required, kids: dull,
+  - { name: Northern lights tour, aka: [Aurora tour], is: activity, area: Miðborg, at: [64.1374, -21.9348], fame: 5, minutes: 175, tags: [nature, adventure], setting: outdoor, price: 4, hours: "Sep-Apr 10 21:00-23:55", best: evening, book: required, kids: dull,
       why: "A night drive in search of the aurora", about: "Coaches leave the BSÍ terminal for wherever the cloud forecast is clearest.", tip: "Book your first night, as most firms offer a free second try." }
-  - { name: Whale watching in Faxaflói, is: boat, area: Old Harbour, at: [64.1517, -21.9445], fame: 4, minutes: 195, tags: [animals, nature], setting: outdoor, price: 4, hours: "Mar-Oct 09:00-17:00; Nov-Feb 12:45-16:15", book: advised, kids: great,
+  - { name: Whale watching in Faxaflói, is: boat, area: Old Harbour, at: [64.1517, -21.9445], fame: 4, minutes: 195, tags: [animals, nature], setting: outdoor, price: 4, hours: "Mar-Oct 09:00-12:15,13:00-16:15; Nov-Feb 12:45-16:15", book: advised, kids: great,
       why: "Minkes and humpbacks in the bay", about: "Three-hour trips with warm overalls on loan, and the best odds from May to September." }
   - { name: Harpa, aka: [Harpa Concert Hall], is: landmark, area: Miðborg, at: [64.1503, -21.9328], fame: 4, minutes: 35, tags: [architecture, music], setting: indoor, price: 0, hours: "10:00-18:00",
       why: "A honeycomb of glass on the quay", about: "The concert hall's foyers, behind a façade designed with Ólafur Elíasson, are open to anyone." }

@@ -132,7 +132,7 @@ sights:
       why: "A sober front on a cave of gilt", about: "The Benedictines' 17th-century church stands on a knoll over the port, and beachwear is refused." }
   - { name: Metropolitan Cathedral, aka: [Catedral Metropolitana, Rio de Janeiro Cathedral], is: church, area: Lapa, at: [-22.9108, -43.1807], fame: 3, minutes: 25, tags: [architecture, religion], setting: indoor, price: 0, hours: "Mo-Sa 08:00-17:00; Su 12:00-17:00",
       why: "A concrete cone lit by coloured glass", about: "Four windows rise 64 metres from the floor to a cross-shaped skylight." }
-  - { name: Theatro Municipal, is: landmark, area: Centro, at: [-22.9090, -43.1765], fame: 3, minutes: 55, tags: [architecture, music], setting: indoor, price: 1, hours: "Tu-Fr 11:00-17:00; Sa 11:00-13:00", book: advised,
+  - { name: Theatro Municipal, is: landmark, area: Centro, at: [-22.9090, -43.1765], fame: 3, minutes: 55, tags: [architecture, music], setting: indoor, price: 1, hours: "Tu,Th,Fr 11:00-11:55,14:00-14:55; Sa 11:00-11:55", book: advised,
       why: "The Paris Opéra, tropical edition", about: "A few guided tours a day show the onyx staircase and the Assyrian room of 1909." }
   - { name: Rio Scenarium, is: nightlife, area: Lapa, at: [-22.9083, -43.1840], fame: 4, minutes: 150, tags: [music, nightlife], setting: indoor, price: 2, hours: "Th-Sa 19:00-01:00", best: evening, kids: no,
       why: "Live samba among antique props", about: "Three floors of clocks, bicycles and mirrors look down on a dance floor that welcomes beginners." }
@@ -166,8 +166,6 @@ sights:
       why: "A flat cycle with capybaras", about: "A 7.5-kilometre path passes rowing clubs, kiosks and swan pedalos." }
   - { name: Flamengo Park, aka: [Aterro do Flamengo], is: park, area: Botafogo, at: [-22.9290, -43.1720], fame: 2, minutes: 55, tags: [nature, views], setting: outdoor, price: 0, hours: "24/7",
       why: "Burle Marx's gardens along the bay", about: "Reclaimed land planted with thousands of trees, liveliest on Sundays when its roads close." }
-  - { name: Catete Palace gardens, aka: [Catete Palace, Museu da República], is: garden, area: Botafogo, at: [-22.9258, -43.1760], fame: 2, minutes: 35, tags: [history, nature], setting: outdoor, price: 0, hours: "08:00-17:30",
-      why: "The presidents' back garden", about: "Royal palms and ponds lie behind the mansion from which Brazil was governed until 1960." }
   - { name: Museum of Modern Art, aka: [MAM Rio], is: gallery, area: Centro, at: [-22.9137, -43.1718], fame: 2, minutes: 65, tags: [art, architecture], setting: indoor, price: 1, hours: "We-Su 10:00-18:00", kids: dull,
       why: "Brazilian modernism on concrete ribs", about: "Affonso Reidy hung the galleries from a row of frames so that the park runs underneath." }
   - { name: Niterói Contemporary Art Museum, aka: [MAC Niterói], is: gallery, area: Niterói, at: [-22.9078, -43.1259], fame: 3, minutes: 60, tags: [architecture, views, art], setting: mixed, price: 1, hours: "Tu-Su 10:00-18:00",
@@ -242,7 +240,7 @@ dayTrips:
     how: "Hire a car or a driver for the day, since there is no bus to the beaches and little signal."
     about: "The undeveloped coast at the western end of the city."
     sights:
-      - { name: Sítio Roberto Burle Marx, is: garden, at: [-23.0235, -43.5465], fame: 3, minutes: 105, tags: [nature, art], setting: outdoor, price: 1, hours: "Tu-Sa 09:30-15:30", book: required, effort: moderate,
+      - { name: Sítio Roberto Burle Marx, is: garden, at: [-23.0235, -43.5465], fame: 3, minutes: 105, tags: [nature, art], setting: outdoor, price: 1, hours: "Tu-Sa 09:30-11:15,13:30-15:15", book: required, effort: moderate,
           why: "A landscape designer's own laboratory", about: "Guided walks pass 3,500 tropical species on the way to his house and studio." }
       - { name: Prainha, is: beach, at: [-23.0410, -43.5055], fame: 3, minutes: 130, tags: [beach, nature], setting: outdoor, price: 0, hours: "24/7",
           why: "A surfers' cove backed by forest", about: "Not one tower block is visible from this short, steep beach." }

@@ -71,8 +71,6 @@ sights:
       why: "Alpaca layers for the cold dawns", about: "A cane-roofed passage off the square sells knitwear, coca sweets and herbs." }
   - { name: Plaza de San Pedro, is: square, area: The village, at: [-22.9108, -68.2001], fame: 3, minutes: 25, tags: [local-life], setting: outdoor, price: 0, hours: "24/7",
       why: "Shade under old pepper trees", about: "White arcades and sleeping dogs surround the coolest benches in town." }
-  - { name: Meteorite Museum, aka: [Museo del Meteorito], is: museum, area: The village, at: [-22.9075, -68.2015], fame: 3, minutes: 50, tags: [science], setting: indoor, price: 1, hours: "Tu-Su 18:00-19:00", kids: great,
-      why: "Touch rocks older than the Earth", about: "Two brothers' desert finds are displayed in a dome, with an English audio guide.", tip: "Its hours change with the season, so check on the day." }
   - { name: Pueblo de Artesanos, is: shop, area: The village, at: [-22.9135, -68.1945], fame: 2, minutes: 35, tags: [art, shopping], setting: mixed, price: 0, hours: "Mo-Sa 11:00-18:00",
       why: "Potters and weavers at work", about: "Workshops near the bus terminal sell things that were really made here." }
   - { name: Aldea de Tulor, aka: [Tulor], is: ruins, area: Salt Range, at: [-22.9700, -68.2370], fame: 2, minutes: 50, tags: [history], setting: outdoor, price: 1, hours: "Tu-Su 09:00-16:30",

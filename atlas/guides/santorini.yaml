@@ -57,7 +57,7 @@ sights:
       why: "Ten kilometres along the crater's edge", about: "Cobbles and loose cinders past lone chapels, without shade; a bus brings you back." }
   - { name: Fira clifftop, aka: [Fira], is: quarter, area: Fira, at: [36.4175, 25.4313], fame: 4, minutes: 75, tags: [views, shopping], setting: outdoor, price: 0, hours: "24/7", effort: moderate,
       why: "Terraces hung over the cruise ships", about: "The rim path runs from the Orthodox cathedral past jewellers to the old Catholic quarter." }
-  - { name: Caldera cruise from Vlychada, is: boat, area: Perissa, at: [36.3368, 25.4355], fame: 4, minutes: 300, tags: [views, beach], setting: outdoor, price: 4, hours: "Apr-Oct 09:30-20:30", book: required, daylight: true,
+  - { name: Caldera cruise from Vlychada, is: boat, area: Perissa, at: [36.3368, 25.4355], fame: 4, minutes: 300, tags: [views, beach], setting: outdoor, price: 4, hours: "Apr-Aug 15:00-20:00; Sep-Oct 14:00-19:00", book: required, best: sunset,
       why: "The cliffs from a catamaran", about: "Morning and sunset sailings pass the Red and White beaches, with swims and a meal aboard." }
   - { name: Museum of Prehistoric Thera, is: museum, area: Fira, at: [36.4163, 25.4325], fame: 4, minutes: 70, tags: [history, art], setting: indoor, price: 2, hours: "We-Mo 08:30-15:30; Mar 25,May 1,Dec 26 off",
       why: "Akrotiri's frescoes and a gold ibex", about: "Wall paintings, pots and plaster casts of furniture lifted from the buried town." }
@@ -83,7 +83,7 @@ sights:
       why: "Bell towers arched over the street", about: "A wine merchants' village with high-walled yards and one shaded square." }
   - { name: Akrotiri Lighthouse, aka: [Faros], is: viewpoint, area: Akrotiri, at: [36.3578, 25.3570], fame: 3, minutes: 45, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
       why: "The whole crescent from its far end", about: "People perch on the rocks around a light of 1892, which is itself closed." }
-  - { name: Open Air Cinema Kamari, is: show, area: Kamari, at: [36.3845, 25.4765], fame: 2, minutes: 120, tags: [local-life], setting: outdoor, price: 2, hours: "Jun-Sep 21:00-23:45", best: evening,
+  - { name: Open Air Cinema Kamari, is: show, area: Kamari, at: [36.3845, 25.4765], fame: 2, minutes: 120, tags: [local-life], setting: outdoor, price: 2, hours: "Jun-Sep 21:00-23:30", best: evening,
       why: "A film under the eucalyptus trees", about: "A garden cinema with a bar, showing recent films in English with Greek subtitles." }
   - { name: Erythrou Stavrou bars, is: nightlife, area: Fira, at: [36.4195, 25.4312], fame: 2, minutes: 90, tags: [nightlife], setting: mixed, price: 2, hours: "20:00-02:00", best: evening, kids: "no",
       why: "Fira's one late lane", about: "Cocktail bars and cave clubs a street back from the cliff, of which only a few open in winter." }

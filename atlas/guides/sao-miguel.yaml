@@ -52,7 +52,7 @@ sights:
       why: "A huge rust-coloured thermal pool", about: "Two centuries of camellias, cycads and tree ferns surround water at about 38°C.", tip: "The iron stains pale swimwear for good." }
   - { name: Boca do Inferno viewpoint, aka: [Miradouro da Grota do Inferno], is: viewpoint, area: Sete Cidades, at: [37.8357, -25.7590], fame: 4, minutes: 65, tags: [views, nature], setting: outdoor, price: 0, hours: "09:00-16:00; May-Sep 09:00-19:00", daylight: true, effort: moderate,
       why: "A ridge path above several craters", about: "Walk in through the cedar woods past Lagoa do Canário." }
-  - { name: Whale watching from Ponta Delgada, is: boat, area: Ponta Delgada, at: [37.7392, -25.6615], fame: 4, minutes: 195, tags: [animals, nature], setting: outdoor, price: 4, hours: "08:30-17:00", book: advised, kids: great,
+  - { name: Whale watching from Ponta Delgada, is: boat, area: Ponta Delgada, at: [37.7392, -25.6615], fame: 4, minutes: 195, tags: [animals, nature], setting: outdoor, price: 4, hours: "08:30-12:00,13:30-17:00", book: advised, kids: great,
       why: "Sperm whales all year, blues in spring", about: "Spotters in old whalers' lookouts guide the boats by radio." }
   - { name: Furnas Lake fumaroles, aka: [Caldeiras da Lagoa das Furnas], is: nature, area: Furnas, at: [37.7685, -25.3315], fame: 4, minutes: 50, tags: [nature, food], setting: outdoor, price: 1, hours: "08:00-18:00", best: morning, kids: great,
       why: "See lunch hauled out of the ground", about: "Restaurants dig up their pots of cozido at about noon." }
@@ -68,8 +68,6 @@ sights:
       why: "Basalt arches and patterned pavements", about: "The triple gate leads to São Sebastião's carved doorway and a grid of narrow shopping streets." }
   - { name: Sete Cidades lakeshore, is: nature, area: Sete Cidades, at: [37.8560, -25.7865], fame: 4, minutes: 80, tags: [nature], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Kayaks and lawns on the crater floor", about: "A low bridge divides the lakes beside a sleepy village." }
-  - { name: Ponta da Ferraria, is: nature, area: Sete Cidades, at: [37.8585, -25.8525], fame: 3, minutes: 80, tags: [wellness, nature], setting: outdoor, price: 0, hours: "24/7", effort: moderate, kids: dull,
-      why: "A hot spring that meets the waves", about: "Bathers hold ropes in a lava inlet that warms up around low tide.", tip: "Stay out in a swell, and check that rockfalls have not shut the road." }
   - { name: Mosteiros beach, is: beach, area: Sete Cidades, at: [37.8880, -25.8235], fame: 3, minutes: 55, tags: [beach, views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
       why: "Sunset behind black sea stacks", about: "A fishing village at the western tip has dark sand and rock pools." }
   - { name: Arruda pineapple plantation, is: garden, area: Ponta Delgada, at: [37.7600, -25.6430], fame: 3, minutes: 40, tags: [food], setting: mixed, price: 0, hours: "09:00-18:00", kids: great,

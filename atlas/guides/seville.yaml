@@ -74,7 +74,7 @@ sights:
       why: "A walkway over timber mushrooms", about: "A waffle-like canopy of 2011 lifts a winding path just above the church towers' shoulders." }
   - { name: Casa de Pilatos, is: palace, area: Centro, at: [37.3901, -5.9872], fame: 4, minutes: 70, tags: [architecture, art], setting: mixed, price: 2, hours: "09:00-18:00",
       why: "Lustre tiles and Roman statues", about: "The Medinaceli family's house mixes Mudéjar plaster with Renaissance marble, and rarely has a queue." }
-  - { name: Flamenco at Casa de la Memoria, aka: [Casa de la Memoria], is: show, area: Centro, at: [37.3923, -5.9937], fame: 4, minutes: 70, tags: [music], setting: indoor, price: 2, hours: "18:00-22:15", best: evening, book: required,
+  - { name: Flamenco at Casa de la Memoria, aka: [Casa de la Memoria], is: show, area: Centro, at: [37.3923, -5.9937], fame: 4, minutes: 70, tags: [music], setting: indoor, price: 2, hours: "18:00-19:10,19:30-20:40", book: required,
       why: "Four performers and no microphones", about: "An hour of song, guitar and dance in a small covered patio on Calle Cuna." }
   - { name: María Luisa Park, aka: [Parque de María Luisa], is: park, area: María Luisa, at: [37.3750, -5.9890], fame: 4, minutes: 60, tags: [nature], setting: outdoor, price: 0, hours: "08:00-22:00", kids: great, everyDay: true,
       why: "Deep shade and frog fountains", about: "Palace grounds given to the city, with pools, parakeets and pedal carts for hire." }
@@ -104,11 +104,11 @@ sights:
       why: "A house floored with Roman mosaics", about: "The countess rebuilt her rooms to fit the pavements that she bought from Italica." }
   - { name: Flamenco Dance Museum, aka: [Museo del Baile Flamenco], is: museum, area: Centro, at: [37.3886, -5.9911], fame: 2, minutes: 45, tags: [music, history], setting: indoor, price: 1, hours: "11:00-18:00",
       why: "Learn the rhythms before a show", about: "The dancer Cristina Hoyos founded this display of film and costume." }
-  - { name: Tablao Los Gallos, is: show, area: Santa Cruz, at: [37.3848, -5.9884], fame: 3, minutes: 80, tags: [music], setting: indoor, price: 3, hours: "19:00-22:15", best: evening, book: advised,
+  - { name: Tablao Los Gallos, is: show, area: Santa Cruz, at: [37.3848, -5.9884], fame: 3, minutes: 80, tags: [music], setting: indoor, price: 3, hours: "19:00-20:20,20:45-22:05", best: evening, book: advised,
       why: "A flamenco stage running since 1966", about: "A larger company than most takes turns in a small room on Plaza de Santa Cruz." }
   - { name: Alameda de Hércules, aka: [La Alameda], is: nightlife, area: Macarena, at: [37.3990, -5.9938], fame: 3, minutes: 75, tags: [nightlife, local-life], setting: outdoor, price: 0, hours: "24/7", best: evening,
       why: "Terraces full until the small hours", about: "A promenade of 1574 with Roman columns at one end and playgrounds between the bars." }
-  - { name: Guadalquivir cruise, is: boat, area: El Arenal, at: [37.3820, -5.9968], fame: 3, minutes: 70, tags: [views], setting: mixed, price: 2, hours: "11:00-19:00; May-Sep 11:00-21:00", kids: great,
+  - { name: Guadalquivir cruise, is: boat, area: El Arenal, at: [37.3820, -5.9968], fame: 3, minutes: 70, tags: [views], setting: mixed, price: 2, daylight: true, hours: "11:00-19:00; May-Sep 11:00-21:00", kids: great,
       why: "An hour off your feet on the river", about: "Boats from the Torre del Oro pass Triana and the bridges built for Expo 92." }
   - { name: Triana Ceramics Centre, aka: [Centro Cerámica Triana], is: museum, area: Triana, at: [37.3855, -6.0046], fame: 2, minutes: 45, tags: [art, history], setting: indoor, price: 1, hours: "Tu-Su 10:00-19:30",
       why: "The kilns behind the city's tiles", about: "An old factory explains the craft, and the shops round it still sell the results." }

@@ -177,8 +177,6 @@ eateries:
       why: "A warren of tea rooms from 1928" }
   - { name: Kajsas Fisk, area: Norrmalm, at: [59.3342, 18.0626], cuisine: [seafood], price: 1, serves: [lunch], hours: "Mo-Fr 11:00-18:00; Sa 11:00-16:00",
       why: "Fish soup in the market basement" }
-  - { name: Operakällarens Bakficka, area: Norrmalm, at: [59.3300, 18.0710], cuisine: [swedish], price: 3, serves: [lunch, dinner], hours: "Mo-Sa 12:00-22:00",
-      why: "The opera's tiled back counter" }
   - { name: Prinsen, area: Norrmalm, at: [59.3343, 18.0730], cuisine: [swedish, french], price: 3, serves: [lunch, dinner], hours: "Mo-Fr 11:30-22:30; Sa,Su 13:00-22:00", book: advised,
       why: "Panelled booths long used by writers" }
   - { name: Sturehof, area: Östermalm, at: [59.3358, 18.0733], cuisine: [seafood, swedish], price: 3, serves: [lunch, dinner], hours: "12:00-24:00",

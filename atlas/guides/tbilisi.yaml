@@ -123,7 +123,7 @@ sights:
       why: "Pedalos above the summer heat", about: "A small lake with a running track, cafés and a pebble beach." }
   - { name: Vake Park, is: park, area: Vake, at: [41.7105, 44.7515], fame: 2, minutes: 45, tags: [nature, local-life], setting: outdoor, price: 0, hours: "24/7",
       why: "A Soviet park on a grand axis", about: "Pines and play areas flank a long stair to the statue of Victory." }
-  - { name: Gabriadze Theatre, aka: [Rezo Gabriadze Marionette Theatre], is: show, area: Old Town, at: [41.6959, 44.8064], fame: 3, minutes: 85, tags: [art, music], setting: indoor, price: 3, hours: "Th-Su 19:00-21:00; Aug off", best: evening, book: required, kids: no,
+  - { name: Gabriadze Theatre, aka: [Rezo Gabriadze Marionette Theatre], is: show, area: Old Town, at: [41.6959, 44.8064], fame: 3, minutes: 85, tags: [art, music], setting: indoor, price: 3, hours: "Th-Su 19:00-20:25; Aug off", book: required, kids: no,
       why: "Melancholy puppet plays for adults", about: "An 80-seat marionette theatre with English surtitles, meant for ages twelve and over." }
   - { name: Wine Factory N1, is: nightlife, area: Vera, at: [41.7085, 44.7795], fame: 2, minutes: 85, tags: [nightlife, food], setting: mixed, price: 0, hours: "17:00-01:00", best: evening, kids: no,
       why: "Cocktails in an 1890s winery", about: "A dozen bars and kitchens share the stone halls and their courtyard." }
@@ -158,8 +158,6 @@ eateries:
       why: "A bowl of starters in a cat-filled yard" }
   - { name: Mapshalia, area: Chugureti, at: [41.7125, 44.7955], cuisine: [georgian], price: 1, serves: [lunch, dinner], hours: "11:00-21:00",
       why: "Fiery Megrelian food in a basement" }
-  - { name: Café Littera, area: Sololaki, at: [41.6905, 44.7998], cuisine: [georgian], price: 3, serves: [dinner], diets: [vegetarian], hours: "May-Oct 17:00-23:00", book: advised,
-      why: "The garden of the Writers' House" }
   - { name: Ezo, area: Sololaki, at: [41.6908, 44.7985], cuisine: [georgian], price: 2, serves: [lunch, dinner], diets: [vegetarian], hours: "Tu-Su 13:00-22:30", kids: great,
       why: "Farm produce under the washing lines" }
   - { name: Salobie Bia, area: Rustaveli, at: [41.6998, 44.7970], cuisine: [georgian], price: 2, serves: [lunch, dinner], diets: [vegetarian], hours: "12:00-22:30",
@@ -174,8 +172,6 @@ eateries:
       why: "Tables painted by the puppet master" }
   - { name: Samikitno Meidan, aka: [Machakhela], area: Old Town, at: [41.6900, 44.8092], cuisine: [georgian], price: 1, serves: [breakfast, lunch, dinner], diets: [vegetarian], hours: "08:00-02:00", kids: great,
       why: "Every khachapuri, at almost any hour" }
-  - { name: Culinarium Khasheria, area: Old Town, at: [41.6880, 44.8113], cuisine: [georgian], price: 2, serves: [lunch, dinner], diets: [vegetarian], hours: "12:00-22:30",
-      why: "Restoring soups after the baths" }
   - { name: Pasanauri, area: Rustaveli, at: [41.7030, 44.7905], cuisine: [georgian], price: 1, serves: [lunch, dinner], hours: "11:00-23:00",
       why: "Mountain-style dumplings by the dozen" }
   - { name: Zakhar Zakharich, area: Rustaveli, at: [41.7020, 44.8025], cuisine: [georgian], price: 1, serves: [lunch, dinner], hours: "11:00-22:30",

@@ -44,19 +44,19 @@ dishes:
   - { name: waffles with brown cheese, for: snack, diets: [vegetarian], about: "Soft hearts under slices of sweet, caramelised whey." }
   - { name: Mack pilsner, for: drink, about: "The town's beer since 1877." }
 sights:
-  - { name: Northern lights chase, is: activity, area: Sentrum, at: [69.6478, 18.9600], fame: 5, minutes: 300, tags: [nature, adventure], setting: outdoor, price: 4, hours: "Sep 10-Apr 5 18:00-02:00", best: evening, book: required, kids: dull,
+  - { name: Northern lights chase, is: activity, area: Sentrum, at: [69.6478, 18.9600], fame: 5, minutes: 300, tags: [nature, adventure], setting: outdoor, price: 4, hours: "Sep 10-Apr 5 18:00-24:00", best: evening, book: required, kids: dull,
       why: "By minibus to wherever the sky clears", about: "Guides drive as far as Finland if need be, with thermal suits and a fire.", tip: "Most leave between 6 and 7, so eat early and keep the next morning free." }
   - { name: Fjellheisen cable car, aka: [Fjellheisen, Storsteinen], is: ride, area: Tromsdalen, at: [69.6416, 18.9855], fame: 5, minutes: 100, tags: [views], setting: outdoor, price: 3, hours: "10:00-23:00", best: sunset, kids: great,
       why: "The island city from 421 metres", about: "A four-minute ride reaches a ledge that faces the midnight sun.", tip: "Check its website first: wind stops it, and a rebuild with long closures is planned." }
   - { name: Arctic Cathedral, aka: [Ishavskatedralen], is: church, area: Tromsdalen, at: [69.6482, 18.9873], fame: 5, minutes: 35, tags: [architecture, religion], setting: indoor, price: 1, hours: "14:00-17:00",
       why: "White concrete folded like ice", about: "A parish church of 1965 whose east wall is one triangle of stained glass." }
-  - { name: Dog sledding on Kvaløya, aka: [Tromsø Villmarkssenter], is: activity, area: Sentrum, at: [69.6490, 18.9595], fame: 4, minutes: 240, tags: [animals, adventure], setting: outdoor, price: 4, hours: "Dec-Apr 15 08:30-17:00", book: required, kids: great, effort: moderate,
+  - { name: Dog sledding on Kvaløya, aka: [Tromsø Villmarkssenter], is: activity, area: Sentrum, at: [69.6490, 18.9595], fame: 4, minutes: 240, tags: [animals, adventure], setting: outdoor, price: 4, hours: "Dec-Apr 15 08:45-12:45,13:00-17:00", book: required, kids: great, effort: moderate,
       why: "Behind a team of Alaskan huskies", about: "A coach from the centre takes you to the kennels, where you drive or ride in the sled." }
-  - { name: Sámi reindeer camp, is: activity, area: Sentrum, at: [69.6476, 18.9605], fame: 4, minutes: 255, tags: [animals, local-life], setting: mixed, price: 4, hours: "Nov 10-Mar 09:30-15:00", book: required, kids: great,
+  - { name: Sámi reindeer camp, is: activity, area: Sentrum, at: [69.6476, 18.9605], fame: 4, minutes: 255, tags: [animals, local-life], setting: mixed, price: 4, hours: "Nov 10-Mar 09:30-14:15", book: required, kids: great,
       why: "Feed a herd, then hear a joik", about: "Herders collect guests from Prostneset and serve stew round the fire in a lavvu." }
   - { name: Whale safari to Skjervøy, is: boat, area: Sentrum, at: [69.6483, 18.9620], fame: 4, minutes: 480, tags: [animals, nature], setting: mixed, price: 4, hours: "Nov-Jan 20 08:00-17:30", book: required, kids: dull,
       why: "Orcas following the winter herring", about: "It is about three hours each way, often rough, for a spell among whales in twilight." }
-  - { name: Fjord cruise, is: boat, area: Sentrum, at: [69.6500, 18.9620], fame: 4, minutes: 270, tags: [views, nature, animals], setting: mixed, price: 4, hours: "09:30-16:00", book: advised,
+  - { name: Fjord cruise, is: boat, area: Sentrum, at: [69.6500, 18.9620], fame: 4, minutes: 270, tags: [views, nature, animals], setting: mixed, price: 4, hours: "09:30-14:30", book: advised,
       why: "Sea eagles from a warm saloon", about: "Catamarans thread the sheltered sounds around Kvaløya." }
   - { name: Polar Museum, aka: [Polarmuseet], is: museum, area: Sentrum, at: [69.6523, 18.9634], fame: 4, minutes: 70, tags: [history], setting: indoor, price: 2, hours: "11:00-17:00",
       why: "Trappers, sealers and Amundsen", about: "An 1830s customs warehouse is crammed with relics of Arctic hunts and expeditions." }

@@ -45,7 +45,7 @@ dishes:
 sights:
   - { name: Victoria Falls rainforest walk, aka: [Victoria Falls, Victoria Falls National Park], is: nature, area: The falls, at: [-17.9250, 25.8470], fame: 5, minutes: 150, tags: [nature, views], setting: outdoor, price: 3, hours: "06:30-18:00", best: morning, kids: great,
       why: "Sixteen viewpoints facing the water", about: "A paved path runs from Devil's Cataract to Danger Point, opposite a curtain 1.7 km wide.", tip: "Bag your phone against the spray, and hold children's hands where the edge is unfenced." }
-  - { name: Zambezi sunset cruise, is: boat, area: Upper Zambezi, at: [-17.9035, 25.8235], fame: 5, minutes: 135, tags: [animals, views], setting: outdoor, price: 3, hours: "16:00-19:00", best: sunset, book: advised, kids: great,
+  - { name: Zambezi sunset cruise, is: boat, area: Upper Zambezi, at: [-17.9035, 25.8235], fame: 5, minutes: 135, tags: [animals, views], setting: outdoor, price: 3, hours: "16:00-18:30", best: sunset, book: advised, kids: great,
       why: "Hippos, gin and a red sky", about: "Boats drift among the islands above the falls, with drinks and snacks included." }
   - { name: Victoria Falls Bridge, is: landmark, area: The falls, at: [-17.9283, 25.8570], fame: 4, minutes: 65, tags: [views, history, adventure], setting: outdoor, price: 0, hours: "06:00-18:00",
       why: "A 1905 arch between two countries", about: "Bungee jumpers drop 111 metres from the middle of the span.", tip: "Show your passport and ask for a bridge pass, which does not use up a visa." }
@@ -53,11 +53,11 @@ sights:
       why: "The whole chasm by helicopter", about: "A flight of about 13 minutes shows the zigzag of gorges that were once the falls." }
   - { name: Zambezi white-water rafting, is: activity, area: Town centre, at: [-17.9265, 25.8385], fame: 4, minutes: 420, tags: [adventure, sport], setting: outdoor, price: 4, hours: "Jul 15-Jan 07:00-16:00", book: required, effort: hard, kids: no,
       why: "Grade five rapids in a basalt gorge", about: "Expect to be thrown in, and to climb some 200 metres out at the end; the minimum age is 15." }
-  - { name: Devil's Pool, aka: [Livingstone Island], is: activity, area: Zambian bank, at: [-17.9170, 25.8600], fame: 4, minutes: 120, tags: [adventure, views], setting: outdoor, price: 4, hours: "Aug 25-Dec 07:30-16:30", book: required, effort: moderate, kids: no,
+  - { name: Devil's Pool, aka: [Livingstone Island], is: activity, area: Zambian bank, at: [-17.9170, 25.8600], fame: 4, minutes: 120, tags: [adventure, views], setting: outdoor, price: 4, hours: "Aug 25-Dec 07:30-09:30,10:30-12:30,15:30-17:30", book: required, effort: moderate, kids: no,
       why: "A guided swim on the very lip", about: "At low water a launch from the Zambian shore lands on the island where Livingstone first looked over." }
   - { name: Knife-Edge Bridge, aka: [Eastern Cataract], is: nature, area: Zambian bank, at: [-17.9255, 25.8635], fame: 4, minutes: 110, tags: [nature, views], setting: outdoor, price: 2, hours: "06:00-18:00",
       why: "Zambia's closer, wetter view", about: "A footbridge crosses through the spray, and a steep path drops to the Boiling Pot.", tip: "Expect bare rock from October to December. Baboons snatch any visible food." }
-  - { name: Zambezi National Park game drive, is: nature, area: Upper Zambezi, at: [-17.8965, 25.8150], fame: 4, minutes: 190, tags: [animals, nature], setting: outdoor, price: 4, hours: "06:00-18:00", best: morning, book: advised, kids: great,
+  - { name: Zambezi National Park game drive, is: nature, area: Upper Zambezi, at: [-17.8965, 25.8150], fame: 4, minutes: 190, tags: [animals, nature], setting: outdoor, price: 4, hours: "06:00-09:10,14:50-18:00", book: advised, kids: great,
       why: "A safari ten minutes from town", about: "Riverside tracks pass elephant, giraffe and buffalo, most reliably in the dry months." }
   - { name: Victoria Falls Hotel, is: landmark, area: Town centre, at: [-17.9297, 25.8425], fame: 3, minutes: 45, tags: [history, architecture], setting: mixed, price: 0, hours: "10:00-20:00", kids: dull,
       why: "Edwardian corridors and warthog lawns", about: "The railway's hotel of 1904 is aligned on the bridge and hung with imperial cartoons." }
@@ -85,7 +85,7 @@ sights:
       why: "Small-batch beer and local bands", about: "River guides drink beside the tanks at the town's microbrewery." }
   - { name: Livingstone Museum, is: museum, area: Livingstone, at: [-17.8488, 25.8553], fame: 3, minutes: 80, tags: [history], setting: indoor, price: 1, hours: "09:00-16:30; Dec 25,Jan 1 off",
       why: "The explorer's letters and coat", about: "Zambia's oldest museum runs from early humans to independence." }
-  - { name: Mosi-oa-Tunya rhino walk, is: nature, area: Livingstone, at: [-17.8720, 25.8100], fame: 3, minutes: 180, tags: [animals, adventure], setting: outdoor, price: 4, hours: "06:30-17:30", book: required, kids: no, effort: moderate,
+  - { name: Mosi-oa-Tunya rhino walk, is: nature, area: Livingstone, at: [-17.8720, 25.8100], fame: 3, minutes: 180, tags: [animals, adventure], setting: outdoor, price: 4, hours: "07:00-10:00,14:30-17:30", book: required, kids: no, effort: moderate,
       why: "On foot to guarded white rhinos", about: "Armed rangers lead small groups, aged 12 and over, close to the park's few animals." }
 eateries:
   - { name: The Lookout Café, area: The falls, at: [-17.9320, 25.8503], cuisine: [international], price: 3, serves: [breakfast, lunch, dinner], diets: [vegetarian], hours: "08:00-21:00", book: advised, why: "Crocodile kebabs on the gorge's rim" }

@@ -4,7 +4,7 @@ depth: full
 country: US
 region: north-america
 timeZone: America/Denver
-at: [44.7345, -110.4905]
+at: [44.9765, -110.7005]
 categories: [adventure]
 rhythm: nature
 tagline: Geysers, bison and long empty roads
@@ -27,9 +27,9 @@ transport:
   advice: >-
     There is no public transport, so bring a car, fill up when you can and download maps first. Bison jams add half an hour without warning.
     Stay on the boardwalks, keep 25 metres from bison and 100 from bears, and carry bear spray on trails.
-  links: [[Canyon, Geyser basins, car, 75], [Canyon, Mammoth, car, 60], [Canyon, Northern Range, car, 65], [Canyon, West Yellowstone, car, 70], [Lake, Geyser basins, car, 60], [Mammoth, Geyser basins, car, 90], [Northern Range, Geyser basins, car, 135], [West Yellowstone, Geyser basins, car, 55], [Mammoth, West Yellowstone, car, 85], [Northern Range, Lake, car, 100], [Northern Range, Norris, car, 85], [Lake, West Yellowstone, car, 100]]
+  links: [[Canyon, Geyser basins, car, 75], [Canyon, Mammoth, car, 60], [Canyon, Northern Range, car, 65], [Canyon, West Yellowstone, car, 70], [Lake, Geyser basins, car, 60], [Mammoth, Geyser basins, car, 90], [Mammoth, Norris, car, 40], [Mammoth, Northern Range, car, 55], [Mammoth, Lake, car, 100], [Northern Range, Geyser basins, car, 135], [West Yellowstone, Geyser basins, car, 55], [Mammoth, West Yellowstone, car, 85], [Northern Range, Lake, car, 100], [Northern Range, Norris, car, 85], [Lake, West Yellowstone, car, 100]]
 areas:
-  - { name: Canyon, aka: [Canyon Village], at: [44.7345, -110.4905], stay: true, about: "The largest group of lodges, at the waist of the loop road." }
+  - { name: Canyon, aka: [Canyon Village], at: [44.7345, -110.4905], stay: true, about: "The largest group of lodges, central for a summer stay but shut from mid-October to mid-May." }
   - { name: Geyser basins, at: [44.4800, -110.8350], stay: true, about: "The steaming Firehole valley around Old Faithful." }
   - { name: Norris, at: [44.7263, -110.7030], about: "A crossroads on the park's hottest ground." }
   - { name: Mammoth, aka: [Gardiner], at: [44.9765, -110.7005], stay: true, about: "Park headquarters and the gate town below, open all year." }
@@ -37,8 +37,8 @@ areas:
   - { name: Lake, aka: [Grant Village], at: [44.5300, -110.4300], stay: true, about: "The forested shore of a cold inland sea." }
   - { name: West Yellowstone, at: [44.6600, -111.1020], stay: true, about: "A grid of motels and diners at the busiest gate." }
 hubs:
-  - { name: Bozeman Airport, is: airport, code: BZN, at: [45.7772, -111.1530], by: car, minutes: 170, how: "Drive by Livingston and Paradise Valley to the North Entrance." }
-  - { name: Jackson Hole Airport, is: airport, code: JAC, at: [43.6073, -110.7377], by: car, minutes: 165, how: "Head north through Grand Teton, on a road open from mid-May to October." }
+  - { name: Bozeman Airport, is: airport, code: BZN, at: [45.7772, -111.1530], by: car, minutes: 105, how: "Drive by Livingston and Paradise Valley to the North Entrance." }
+  - { name: Jackson Hole Airport, is: airport, code: JAC, at: [43.6073, -110.7377], by: car, minutes: 225, how: "Head north through Grand Teton, on a road open from mid-May to October." }
 dishes:
   - { name: bison chilli, for: meal, about: "Made with ranched meat, never the park's own herds." }
   - { name: pan-fried trout, for: meal, about: "Usually rainbow trout from the spring-fed farms of Idaho." }
@@ -78,7 +78,7 @@ sights:
       why: "A waterfall among volcanic spires", about: "The overlook is a two-minute walk behind the store." }
   - { name: Mount Washburn trail, is: hike, area: Canyon, at: [44.7850, -110.4535], fame: 3, minutes: 240, tags: [views, adventure, animals], setting: outdoor, price: 0, hours: "Jul-Sep 10 24/7", effort: hard, best: morning,
       why: "A fire lookout at 3,100 metres", about: "An old wagon road climbs from Dunraven Pass through flowers and bighorn sheep.", tip: "Be off the top before the afternoon thunderstorms." }
-  - { name: Grizzly and Wolf Discovery Center, is: zoo, area: West Yellowstone, at: [44.6565, -111.0985], fame: 3, minutes: 100, tags: [animals], setting: mixed, price: 2, hours: "09:00-16:00; May 20-Sep 09:00-18:00", kids: great,
+  - { name: Grizzly and Wolf Discovery Center, is: zoo, area: West Yellowstone, at: [44.6565, -111.0985], fame: 3, minutes: 100, tags: [animals], setting: mixed, price: 2, hours: "Apr 22-Oct 09:00-16:00; May 20-Sep 09:00-18:00", kids: great,
       why: "Rescued bears, close and certain", about: "Animals that cannot be released forage for hidden food, with otters indoors." }
   - { name: Yellowstone Lake cruise, is: boat, area: Lake, at: [44.5335, -110.4390], fame: 2, minutes: 75, tags: [views, history], setting: mixed, price: 2, hours: "Jun 18-Sep 5 09:00-17:30", book: advised,
       why: "An hour afloat at 2,357 metres", about: "The Lake Queen leaves Bridge Bay to circle Stevenson Island and a wrecked steamer." }
@@ -112,18 +112,18 @@ eateries:
   - { name: Wild West Pizzeria, area: West Yellowstone, at: [44.6603, -111.0985], cuisine: [pizza], price: 2, serves: [lunch, dinner], diets: [vegetarian], hours: "11:30-22:00", why: "Pizza with a saloon attached" }
   - { name: Madison Crossing Lounge, area: West Yellowstone, at: [44.6607, -111.1015], cuisine: [american], price: 3, serves: [dinner], hours: "May 15-Oct 15 17:00-21:00", book: advised, why: "Steaks in the old first-grade room" }
 dayTrips:
-  - { name: Grand Teton National Park, at: [43.7900, -110.6500], by: car, minutes: 130, around: car, how: "Leave by the South Entrance; the second park has its own fee.", about: "A wall of granite peaks rising straight from lakes and sagebrush.",
+  - { name: Grand Teton National Park, at: [43.7900, -110.6500], by: car, minutes: 195, around: car, how: "Leave by the South Entrance; the second park has its own fee. It is over three hours each way from Mammoth, and half that from the lake.", about: "A wall of granite peaks rising straight from lakes and sagebrush.",
       sights: [
         { name: Jenny Lake and Hidden Falls, is: hike, at: [43.7515, -110.7225], fame: 4, minutes: 160, tags: [nature, views], setting: outdoor, price: 2, hours: "May 20-Sep 10:00-16:00; Jun 10-Aug 07:00-19:00", effort: moderate, kids: great, why: "A boat and a walk under the Tetons", about: "The shuttle crosses to a short trail that goes on to Inspiration Point." },
         { name: Oxbow Bend, is: viewpoint, at: [43.8662, -110.5475], fame: 3, minutes: 25, tags: [views, animals], setting: outdoor, price: 0, hours: "May 15-Oct 24/7", daylight: true, why: "Mount Moran in the Snake River", about: "Slow water draws moose, pelicans and tripods." },
         { name: Mormon Row, is: landmark, at: [43.6607, -110.6648], fame: 3, minutes: 35, tags: [history, views], setting: outdoor, price: 0, hours: "May 15-Oct 24/7", daylight: true, why: "Homestead barns against the peaks", about: "The Moulton brothers' farms stand along a gravel lane." } ],
       eateries: [ { name: Dornan's Pizza and Pasta, at: [43.6570, -110.7105], cuisine: [pizza], price: 2, serves: [lunch], diets: [vegetarian], hours: "May 15-Oct 11:30-17:00", why: "A roof deck facing the Grand" } ] }
-  - { name: Cody, at: [44.5263, -109.0650], by: car, minutes: 140, around: car, how: "Cross Sylvan Pass to the East Entrance and follow the Shoshone River.", about: "The rodeo town that Buffalo Bill founded.",
+  - { name: Cody, at: [44.5263, -109.0650], by: car, minutes: 195, around: car, how: "Cross Sylvan Pass to the East Entrance and follow the Shoshone River.", about: "The rodeo town that Buffalo Bill founded.",
       sights: [
         { name: Buffalo Bill Center of the West, is: museum, at: [44.5250, -109.0732], fame: 4, minutes: 180, tags: [history, art], setting: indoor, price: 2, hours: "May 10-Oct 08:00-17:00", why: "Five museums of the American West", about: "One roof covers Plains Indian cultures, Western painting, firearms, wildlife and the showman himself." },
         { name: Old Trail Town, is: museum, at: [44.5150, -109.1045], fame: 2, minutes: 60, tags: [history], setting: mixed, price: 2, hours: "May 15-Sep 08:00-18:00", kids: great, why: "Cabins used by Butch Cassidy's gang", about: "Frontier buildings gathered from across Wyoming line a single street." } ],
       eateries: [ { name: Irma Hotel, at: [44.5260, -109.0645], cuisine: [american], price: 2, serves: [lunch, dinner], hours: "11:00-20:30", why: "Prime rib at the cherrywood bar" } ] }
-  - { name: Beartooth Highway, at: [44.9700, -109.5500], by: car, minutes: 150, around: car, how: "Leave by Cooke City on US 212. Snow can close the pass in any month.", about: "A road over tundra at more than 3,300 metres.",
+  - { name: Beartooth Highway, at: [44.9700, -109.5500], by: car, minutes: 140, around: car, how: "Leave by Cooke City on US 212. Snow can close the pass in any month.", about: "A road over tundra at more than 3,300 metres.",
       sights: [
         { name: Beartooth Pass, is: viewpoint, at: [44.9690, -109.4715], fame: 3, minutes: 45, tags: [views, animals], setting: outdoor, price: 0, hours: "Jun-Sep 24/7", daylight: true, why: "Snowbanks and mountain goats in July", about: "The summit looks over a plateau scattered with tarns." },
         { name: Beartooth Lake, is: nature, at: [44.9440, -109.5900], fame: 2, minutes: 60, tags: [nature], setting: outdoor, price: 0, hours: "Jun 20-Sep 24/7", why: "A picnic under a red-banded butte", about: "Meadows and spruce edge the water; bring food and mosquito repellent." } ] }

@@ -66,7 +66,7 @@ sights:
       why: "Swimming at any state of the tide", about: "A very wide west-facing beach with little weed or coral underfoot." }
   - { name: Paje Beach, is: beach, area: Paje, at: [-6.2665, 39.5370], fame: 4, minutes: 150, tags: [beach, sport], setting: outdoor, price: 0, hours: "24/7",
       why: "Kites over a milky lagoon", about: "Flat, waist-deep water and steady winds have made it the island's kitesurfing school." }
-  - { name: Sunset dhow cruise, is: boat, area: Stone Town, at: [-6.1618, 39.1870], fame: 4, minutes: 110, tags: [views], setting: outdoor, price: 3, hours: "16:30-19:00", best: sunset, book: advised,
+  - { name: Sunset dhow cruise, is: boat, area: Stone Town, at: [-6.1618, 39.1870], fame: 4, minutes: 110, tags: [views], setting: outdoor, price: 3, hours: "16:30-18:30", best: sunset, book: advised,
       why: "The waterfront from under a lateen sail", about: "Wooden boats push off from the town beach, so expect to wade aboard." }
   - { name: Nakupenda sandbank trip, is: boat, area: Stone Town, at: [-6.1613, 39.1878], fame: 3, minutes: 210, tags: [beach], setting: outdoor, price: 3, hours: "09:00-16:00",
       why: "A beach that exists only at low tide", about: "Boats from beside Forodhani reach the bare strip in 25 minutes and rig awnings for shade.", tip: "The tide sets the hour, so ask the day before." }
