@@ -17,11 +17,12 @@ climate:
   lowC: [-2, -1, 1, 3, 7, 10, 12, 12, 9, 6, 2, -1]
   rainDays: [6, 5, 6, 9, 11, 9, 7, 8, 8, 8, 7, 6]
 closingDays: Jan 1,Mar 14,Sep 8,Dec 25 off
-transport: { mode: car, kmh: 32, accessMinutes: 8, advice: "Buses run up each valley from the capital, but viewpoints and trailheads need a car. Winter tyres or chains are required in snow.", links: [[Canillo, Ordino, car, 35]] }
+transport: { mode: car, kmh: 32, accessMinutes: 8, advice: "Buses run up each valley from the capital, but viewpoints and trailheads need a car. Winter tyres or chains are required in snow.", links: [[Canillo, Ordino, car, 35], [Coll d'Ordino, Canillo, car, 20], [Coll d'Ordino, Ordino, car, 30], [Coll d'Ordino, Capital, car, 40]] }
 areas:
   - { name: Capital, aka: [Escaldes], at: [42.5080, 1.5290], stay: true, about: "Two towns that have grown into one." }
   - { name: Canillo, at: [42.5670, 1.6000], about: "The high parish on the road to France." }
   - { name: Ordino, at: [42.5565, 1.5335], stay: true, about: "The least built-up valley." }
+  - { name: Coll d'Ordino, at: [42.5675, 1.5890], about: "The hairpin pass road high above Canillo." }
 hubs:
   - { name: Andorra bus station, is: coach, at: [42.5055, 1.5290], by: walk, minutes: 10, how: "Coaches from Barcelona and Toulouse stop by the river." }
   - { name: Barcelona Airport, is: airport, code: BCN, at: [41.2890, 2.0740], by: bus, minutes: 220, how: "Direct coaches run several times a day; bring a passport." }
@@ -36,7 +37,7 @@ sights:
       why: "A parliament the size of a farmhouse", about: "A few stone lanes link Sant Esteve church with the Casa de la Vall of 1580." }
   - { name: Avinguda Meritxell, is: shop, area: Capital, at: [42.5087, 1.5300], fame: 4, minutes: 80, tags: [shopping], setting: mixed, price: 0, hours: "10:00-20:00; Su 10:00-19:00",
       why: "Perfume, skis and a melting Dalí clock", about: "The shopping mile crosses the river by the sculpture." }
-  - { name: Roc del Quer, is: viewpoint, area: Canillo, at: [42.5675, 1.5910], fame: 4, minutes: 50, tags: [views], setting: outdoor, price: 1, hours: "May-Oct 10:00-17:00",
+  - { name: Roc del Quer, is: viewpoint, area: Coll d'Ordino, at: [42.5675, 1.5910], fame: 4, minutes: 50, tags: [views], setting: outdoor, price: 1, hours: "May-Oct 10:00-17:00",
       why: "A glass-floored plank over the valley", about: "A sculpted figure sits calmly at the very end." }
   - { name: Madriu valley, aka: [Madriu-Perafita-Claror Valley], is: hike, area: Capital, at: [42.5040, 1.5530], fame: 4, minutes: 200, tags: [nature], setting: outdoor, price: 0, hours: "May-Oct 08:00-19:00", effort: hard,
       why: "The one big valley without a road", about: "A cobbled mule track climbs to the barns of Ràmio." }

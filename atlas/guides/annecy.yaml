@@ -42,7 +42,7 @@ sights:
       why: "Wooden boats under plane trees", about: "An iron footbridge joins a shady garden to a great lakeside lawn." }
   - { name: Old Town market, is: market, area: Old Town, at: [45.8985, 6.1240], fame: 4, minutes: 50, tags: [food], setting: outdoor, price: 0, hours: "Tu,Fr,Su 07:00-13:00", best: morning,
       why: "Farm cheeses along the arcades", about: "Stalls of tomme and dried sausage take up every bridge." }
-  - { name: Lakeside cycle path, aka: [Voie Verte], is: activity, area: Lakefront, at: [45.8950, 6.1340], fame: 4, minutes: 170, tags: [sport, nature], setting: outdoor, price: 2, hours: "Mar-Oct 09:00-18:00", kids: great, effort: moderate,
+  - { name: Lakeside cycle path, aka: [Voie Verte], is: activity, area: Lakefront, at: [45.8950, 6.1340], fame: 4, minutes: 170, tags: [sport, nature], setting: outdoor, price: 2, hours: "Mar-Oct 09:00-18:00", daylight: true, kids: great, effort: moderate,
       why: "A flat ride on an old railway", about: "Hire shops at Les Marquisats are twelve kilometres from Duingt." }
   - { name: Albigny beach, aka: [Plage d'Albigny], is: beach, area: Lakefront, at: [45.9060, 6.1500], fame: 3, minutes: 100, tags: [beach], setting: outdoor, price: 0, hours: "Jun-Sep 09:00-20:00", kids: great,
       why: "Free swimming from the grass", about: "Shallow water here reaches about 23°C in high summer." }

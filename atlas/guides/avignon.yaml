@@ -33,8 +33,8 @@ sights:
       why: "The largest Gothic palace in Europe", about: "The furniture is long gone, but hunting frescoes survive in Clement VI's study." }
   - { name: Pont d'Avignon, aka: [Pont Saint-Bénézet], is: landmark, area: Walled town, at: [43.9535, 4.8050], fame: 5, minutes: 40, tags: [history, views], setting: outdoor, price: 1, hours: "10:00-17:00; Mar-Oct 09:00-19:00", kids: great, everyDay: true,
       why: "The bridge in the song", about: "Floods have left four of its twenty-two arches." }
-  - { name: Rocher des Doms, is: viewpoint, area: Walled town, at: [43.9528, 4.8075], fame: 3, minutes: 35, tags: [views, nature], setting: outdoor, price: 0, hours: "08:00-17:30", effort: moderate,
-      why: "The Rhône and Mont Ventoux", about: "A garden covers the crag behind the palace, though replanting may close parts of it." }
+  - { name: Calvet Museum, aka: [Musée Calvet], is: gallery, area: Walled town, at: [43.9470, 4.8034], fame: 2, minutes: 60, tags: [art, history], setting: indoor, price: 0, hours: "We-Mo 10:00-13:00,14:00-18:00; May 1 off", kids: dull,
+      why: "Vernet's seas in a grand town house", about: "A doctor's bequest of paintings and Egyptian finds fills an 18th-century mansion." }
   - { name: Avignon Cathedral, aka: [Notre-Dame des Doms], is: church, area: Walled town, at: [43.9516, 4.8075], fame: 3, minutes: 20, tags: [religion], setting: indoor, price: 0, hours: "Mo-Sa 09:00-12:00,14:30-17:30; Su 14:30-17:30",
       why: "A papal throne under a gilt Virgin", about: "The Romanesque church is two centuries older than its giant neighbour." }
   - { name: Petit Palais, aka: [Musée du Petit Palais], is: gallery, area: Walled town, at: [43.9527, 4.8063], fame: 3, minutes: 65, tags: [art], setting: indoor, price: 0, hours: "We-Mo 10:00-13:00,14:00-18:00; May 1 off", kids: dull,

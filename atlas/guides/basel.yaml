@@ -61,5 +61,4 @@ eateries:
       why: "The art world's dining room" }
   - { name: Volkshaus, area: Kleinbasel, at: [47.5618, 7.5935], cuisine: [french, swiss], price: 3, serves: [lunch, dinner], hours: "Mo-Fr 11:30-14:00,18:00-22:00; Sa 18:00-22:00",
       why: "A brasserie by Herzog and de Meuron" }
-  - { name: Confiserie Schiesser, area: Grossbasel, at: [47.5580, 7.5873], cuisine: [cafe], price: 2, serves: [breakfast, snack], diets: [vegetarian], hours: "Mo-Sa 09:00-17:30",
-      why: "An 1870 tea room over the market" }
+  - { name: Unternehmen Mitte, area: Grossbasel, at: [47.5565, 7.5883], cuisine: [cafe], price: 1, serves: [breakfast, snack], diets: [vegetarian], hours: "Mo-Sa 09:00-18:00", why: "Coffee in a former banking hall" }

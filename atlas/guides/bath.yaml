@@ -47,7 +47,7 @@ sights:
       why: "Her five uneasy years in Bath", about: "Costumed guides introduce a small exhibition on Gay Street." }
   - { name: Prior Park Landscape Garden, is: garden, area: Southern hills, at: [51.3665, -2.3450], fame: 3, minutes: 80, tags: [nature, views], setting: outdoor, price: 2, hours: "Sa,Su 10:00-16:00; Mar-Oct 10:00-17:00", effort: moderate,
       why: "A Palladian bridge in a steep valley", about: "The quarry owner Ralph Allen laid it out, and it has no car park." }
-  - { name: Alexandra Park, is: viewpoint, area: Southern hills, at: [51.3745, -2.3590], fame: 3, minutes: 35, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset, effort: moderate,
+  - { name: Alexandra Park, is: viewpoint, area: Southern hills, at: [51.3745, -2.3590], fame: 3, minutes: 35, tags: [views], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset, effort: moderate,
       why: "The whole plan from Beechen Cliff", about: "A long flight of steps climbs from Widcombe." }
   - { name: Royal Victoria Park, is: park, area: Upper Town, at: [51.3870, -2.3740], fame: 2, minutes: 55, tags: [nature], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "A huge playground and a botanic garden", about: "Victoria opened it at the age of eleven." }

@@ -34,7 +34,7 @@ sights:
       why: "Leaning warehouses of the Hanse", about: "German merchants traded dried cod from these plank alleys for four centuries." }
   - { name: Mount Fløyen, aka: [Fløibanen], is: ride, area: Bryggen, at: [60.3964, 5.3285], fame: 5, minutes: 110, tags: [views, nature], setting: outdoor, price: 2, hours: "08:00-23:00", best: sunset, kids: great, everyDay: true,
       why: "Six minutes to goats and a harbour view", about: "A funicular rises to playgrounds and lake paths, and the walk down takes 45 minutes." }
-  - { name: Mostraumen fjord cruise, is: boat, area: Bryggen, at: [60.3953, 5.3250], fame: 4, minutes: 225, tags: [nature, views], setting: mixed, price: 4, hours: "We-Su 10:00-14:00; Apr-Oct 10:00-18:00", book: required,
+  - { name: Mostraumen fjord cruise, is: boat, area: Bryggen, at: [60.3953, 5.3250], fame: 4, minutes: 225, tags: [nature, views], setting: mixed, price: 4, hours: "We-Su 09:45-13:30; Apr-Oct 09:45-13:30", book: required,
       why: "Cliffs and waterfalls in half a day", about: "A catamaran runs up the Osterfjord to a narrow tidal strait.", tip: "There are only one or two sailings a day, so match the plan to your ticket." }
   - { name: Fish Market, aka: [Fisketorget], is: market, area: Sentrum, at: [60.3946, 5.3243], fame: 4, minutes: 30, tags: [food], setting: mixed, price: 0, hours: "10:00-20:00", best: morning,
       why: "King crab tanks at the harbour head", about: "The hall is open all year and outdoor stalls join it in summer, at visitors' prices." }

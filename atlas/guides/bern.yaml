@@ -16,7 +16,7 @@ climate:
   lowC: [-3, -3, 0, 4, 8, 12, 13, 13, 9, 6, 1, -2]
   rainDays: [10, 9, 10, 10, 12, 11, 11, 11, 9, 10, 10, 11]
 closingDays: Dec 25 off
-transport: { mode: tram, kmh: 17, accessMinutes: 9, advice: "Overnight guests travel free on trams, buses and the Gurten funicular. Bus 12 runs through the old town to the bears and the Klee centre.", links: [[Gurten, Old Town, tram, 35]] }
+transport: { mode: tram, kmh: 17, accessMinutes: 9, advice: "Overnight guests travel free on trams, buses and the Gurten funicular. Bus 12 runs through the old town to the bears and the Klee centre.", links: [[Gurten, Old Town, tram, 35], [Gurten, Kirchenfeld, tram, 45]] }
 areas:
   - { name: Old Town, at: [46.9480, 7.4510], stay: true, about: "Three long streets on the peninsula." }
   - { name: Kirchenfeld, at: [46.9430, 7.4570], about: "Embassies and museums over the high bridges." }

@@ -16,7 +16,7 @@ climate:
   lowC: [4, 4, 6, 8, 11, 15, 16, 16, 13, 11, 7, 4]
   rainDays: [12, 10, 11, 11, 10, 8, 7, 7, 9, 11, 13, 12]
 closingDays: Jan 1,May 1,Dec 25 off
-transport: { mode: tram, kmh: 18, accessMinutes: 10, advice: "Trams, buses and river shuttles share one ticket, validated on board. Tram B runs along the quays to the Cité du Vin." }
+transport: { mode: tram, kmh: 18, accessMinutes: 10, advice: "Trams, buses and river shuttles share one ticket, validated on board. Tram B runs along the quays to the Cité du Vin.", links: [[La Bastide, Old centre, walk, 25]] }
 areas:
   - { name: Old centre, aka: [Saint-Pierre], at: [44.8400, -0.5730], stay: true, about: "Limestone streets and café squares behind the waterfront." }
   - { name: Chartrons and Bacalan, at: [44.8590, -0.5600], about: "The wine shippers' quarter and the old wet docks." }

@@ -39,13 +39,13 @@ sights:
       why: "A very small boy with a big wardrobe", about: "The fountain is dressed up on about half the days of the year." }
   - { name: Royal Saint-Hubert Galleries, is: shop, area: Lower Town, at: [50.8475, 4.3545], fame: 4, minutes: 30, tags: [shopping, architecture], setting: indoor, price: 0, hours: "24/7",
       why: "The arcade where pralines began", about: "Chocolate shops line a glass-roofed street of 1847." }
-  - { name: Magritte Museum, is: gallery, area: Upper Town, at: [50.8425, 4.3587], fame: 4, minutes: 80, tags: [art], setting: indoor, price: 2, hours: "Tu-Fr 10:00-17:00; Sa,Su 11:00-18:00",
+  - { name: Magritte Museum, is: gallery, area: Upper Town, at: [50.8425, 4.3587], fame: 4, minutes: 80, tags: [art], setting: indoor, price: 2, hours: "Tu-Fr 10:00-17:00; Sa,Su 11:00-18:00; May 1,Nov 1,Nov 11 off",
       why: "The surrealist in a bowler hat", about: "Three dark floors follow him from advertising jobs to The Empire of Light." }
-  - { name: Old Masters Museum, aka: [Royal Museums of Fine Arts of Belgium], is: gallery, area: Upper Town, at: [50.8417, 4.3580], fame: 4, minutes: 100, tags: [art], setting: indoor, price: 2, hours: "Tu-Fr 10:00-17:00; Sa,Su 11:00-18:00", kids: dull,
+  - { name: Old Masters Museum, aka: [Royal Museums of Fine Arts of Belgium], is: gallery, area: Upper Town, at: [50.8417, 4.3580], fame: 4, minutes: 100, tags: [art], setting: indoor, price: 2, hours: "Tu-Fr 10:00-17:00; Sa,Su 11:00-18:00; May 1,Nov 1,Nov 11 off", kids: dull,
       why: "A room of Bruegels", about: "Flemish painting leads on to giant Rubens altarpieces and David's dead Marat." }
   - { name: Horta Museum, is: museum, area: Saint-Gilles, at: [50.8242, 4.3555], fame: 4, minutes: 60, tags: [architecture], setting: indoor, price: 2, hours: "Tu-Fr 14:00-17:30; Sa,Su 11:00-17:30", book: required, kids: dull,
       why: "Art nouveau down to the door handles", about: "The architect's house winds up round a golden skylight." }
-  - { name: Musical Instruments Museum, is: museum, area: Upper Town, at: [50.8428, 4.3590], fame: 3, minutes: 80, tags: [music], setting: indoor, price: 2, hours: "Tu-Su 10:00-17:00", kids: great,
+  - { name: Musical Instruments Museum, is: museum, area: Upper Town, at: [50.8428, 4.3590], fame: 3, minutes: 80, tags: [music], setting: indoor, price: 2, hours: "Tu-Su 10:00-17:00; May 1,Nov 1,Nov 11 off", kids: great,
       why: "Hear Mr Sax's odder inventions", about: "Headphones play the exhibits in a black iron department store." }
   - { name: Comics Art Museum, aka: [Belgian Comic Strip Center], is: museum, area: Lower Town, at: [50.8510, 4.3600], fame: 3, minutes: 75, tags: [art], setting: indoor, price: 2, hours: "Tu-Su 10:00-18:00", kids: great,
       why: "Tintin and the Smurfs at home", about: "Drawings hang in a fabric warehouse designed by Horta." }

@@ -35,7 +35,7 @@ sights:
       why: "A thousand rooms of marble vanity", about: "A whole district was razed for it, and the tour covers a small fraction.", tip: "You will not get in without a passport or national identity card." }
   - { name: Old Town lanes, aka: [Lipscani], is: quarter, area: Old Town, at: [44.4318, 26.1015], fame: 5, minutes: 70, tags: [history, nightlife, shopping], setting: outdoor, price: 0, hours: "24/7",
       why: "Banks, inns and a six-floor bookshop", about: "What is left of the trading quarter around Vlad the Impaler's court." }
-  - { name: Village Museum, aka: [Dimitrie Gusti National Village Museum], is: museum, area: Kiseleff, at: [44.4722, 26.0768], fame: 4, minutes: 120, tags: [history, architecture], setting: outdoor, price: 1, hours: "09:00-17:00", kids: great,
+  - { name: Village Museum, aka: [Dimitrie Gusti National Village Museum], is: museum, area: Kiseleff, at: [44.4722, 26.0768], fame: 4, minutes: 120, tags: [history, architecture], setting: outdoor, price: 1, hours: "09:00-17:00", daylight: true, kids: great,
       why: "Farmhouses from every region", about: "Real cottages, mills and steeples stand by the lake; their interiors shut on Mondays." }
   - { name: Romanian Athenaeum, is: landmark, area: Calea Victoriei, at: [44.4413, 26.0973], fame: 4, minutes: 30, tags: [music, architecture], setting: indoor, price: 1, hours: "12:00-16:00",
       why: "A round concert hall ringed by fresco", about: "Visitors are let in at the side door when no rehearsal is on." }

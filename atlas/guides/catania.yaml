@@ -18,10 +18,11 @@ climate:
   lowC: [6, 6, 7, 9, 13, 17, 20, 21, 18, 15, 11, 7]
   rainDays: [7, 5, 5, 4, 2, 1, 1, 1, 4, 6, 6, 7]
 closingDays: Jan 1,Dec 25 off
-transport: { mode: bus, kmh: 14, accessMinutes: 14, advice: "The centre is best on foot. Buses and a single metro line reach the suburbs, and Etna needs a full day with a tour or a hired car." }
+transport: { mode: bus, kmh: 14, accessMinutes: 14, advice: "The centre is best on foot. Buses and a single metro line reach the suburbs, and Etna needs most of a day with a tour or a hired car.", links: [[Etna, Old Town, car, 70], [Etna, Seafront, car, 70]] }
 areas:
   - { name: Old Town, at: [37.5035, 15.0860], stay: true, about: "Baroque streets around the cathedral and along Via Etnea." }
   - { name: Seafront, at: [37.5160, 15.1080], about: "Old sulphur works and black rocks north of the station." }
+  - { name: Etna, at: [37.7000, 14.9990], about: "The end of the road at Rifugio Sapienza, 1,900 metres up the volcano." }
 hubs:
   - { name: Catania Airport, aka: [Fontanarossa], is: airport, code: CTA, at: [37.4700, 15.0665], by: bus, minutes: 30, how: "The Alibus loops through the centre and past the station." }
   - { name: Catania Centrale, is: station, at: [37.5068, 15.1000], by: walk, minutes: 20, how: "Walk west to the cathedral, or take a taxi after dark." }
@@ -54,6 +55,8 @@ sights:
       why: "Drinks in front of the opera house", about: "Student bars line the streets around the floodlit Teatro Massimo Bellini." }
   - { name: San Giovanni li Cuti, is: beach, area: Seafront, at: [37.5222, 15.1108], fame: 2, minutes: 70, tags: [beach, local-life], setting: outdoor, price: 0, hours: "24/7",
       why: "A swim off black boulders", about: "A tiny fishing harbour with a patch of volcanic sand." }
+  - { name: Mount Etna, aka: [Etna cable car, Silvestri Craters], is: nature, area: Etna, at: [37.7003, 14.9990], fame: 5, minutes: 210, tags: [nature, views, adventure], setting: outdoor, price: 3, hours: "09:00-15:30", best: morning, kids: great, effort: moderate,
+      why: "Craters and black ash by cable car", about: "Cabins climb to 2,500 metres, and the old Silvestri craters are a short walk from the car park.", tip: "Wind, snow or an eruption can stop the cable car. Bring warm clothes even in summer." }
 eateries:
   - { name: Pasticceria Savia, area: Old Town, at: [37.5114, 15.0859], cuisine: [bakery, sicilian], price: 1, serves: [breakfast, lunch, snack], diets: [vegetarian], hours: "Tu-Su 08:00-21:00", kids: great, why: "Arancini and granita since 1897" }
   - { name: Osteria Antica Marina, area: Old Town, at: [37.5014, 15.0866], cuisine: [seafood], price: 3, serves: [lunch, dinner], hours: "Th-Tu 12:30-15:00,19:30-23:00", book: advised, why: "Fish from the stalls at its door" }

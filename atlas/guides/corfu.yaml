@@ -42,7 +42,7 @@ sights:
       why: "A Paris arcade facing a cricket pitch", about: "The whole town strolls here once the lanterns are lit." }
   - { name: St Spyridon Church, is: church, area: Corfu Town, at: [39.6252, 19.9227], fame: 4, minutes: 20, tags: [religion], setting: indoor, price: 0, hours: "08:00-20:00",
       why: "The island's saint in a silver casket", about: "Its red-domed belfry is the tallest thing in the old town." }
-  - { name: Kanoni and Vlacherna, aka: [Vlacherna Monastery], is: viewpoint, area: Corfu Town, at: [39.5905, 19.9180], fame: 4, minutes: 50, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset, kids: great,
+  - { name: Kanoni and Vlacherna, aka: [Vlacherna Monastery], is: viewpoint, area: Corfu Town, at: [39.5905, 19.9180], fame: 4, minutes: 50, tags: [views], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset, kids: great,
       why: "A chapel on the water, jets overhead", about: "A terrace looks down on Mouse Island and the end of the runway." }
   - { name: Museum of Asian Art, aka: [Palace of St Michael and St George], is: museum, area: Corfu Town, at: [39.6262, 19.9243], fame: 3, minutes: 70, tags: [art, history], setting: indoor, price: 2, hours: "We-Su 08:30-15:30", kids: dull,
       why: "Japanese prints in a British palace", about: "Diplomats' collections fill the High Commissioner's residence." }

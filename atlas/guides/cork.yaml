@@ -32,7 +32,7 @@ dishes:
 sights:
   - { name: English Market, is: market, area: City centre, at: [51.8977, -8.4745], fame: 5, minutes: 45, tags: [food, local-life], setting: indoor, price: 0, hours: "Mo-Sa 08:00-18:00", best: morning,
       why: "Fish, tripe and cheese since 1788", about: "Family stalls fill a covered hall round a cast-iron fountain." }
-  - { name: Blarney Castle, is: castle, area: Blarney, at: [51.9291, -8.5709], fame: 5, minutes: 170, tags: [history, nature], setting: outdoor, price: 2, hours: "09:00-17:00", best: morning, kids: great, effort: moderate,
+  - { name: Blarney Castle, is: castle, area: Blarney, at: [51.9291, -8.5709], fame: 5, minutes: 170, tags: [history, nature], setting: outdoor, price: 2, hours: "09:00-17:00", daylight: true, best: morning, kids: great, effort: moderate,
       why: "Lean backwards for eloquence", about: "The queue for the stone can be long, and the gardens are the better half." }
   - { name: Shandon Bells, aka: [Church of St Anne], is: viewpoint, area: City centre, at: [51.9033, -8.4762], fame: 4, minutes: 45, tags: [views, music], setting: mixed, price: 1, hours: "Mo-Sa 11:00-15:00", kids: great, effort: moderate,
       why: "Play a tune to the whole city", about: "Ropes and song sheets wait on the way up the salmon-topped tower." }
@@ -40,7 +40,7 @@ sights:
       why: "Cold cells with real graffiti", about: "The castle-like prison held petty thieves and later republicans." }
   - { name: Cobh waterfront and cathedral, aka: [St Colman's Cathedral], is: quarter, area: Cobh, at: [51.8515, -8.2937], fame: 4, minutes: 80, tags: [history, views], setting: outdoor, price: 0, hours: "24/7", effort: moderate, daylight: true,
       why: "Titanic's last port of call", about: "Painted houses step up the hill beneath an enormous spire." }
-  - { name: Spike Island ferry and tour, is: boat, area: Cobh, at: [51.8497, -8.2945], fame: 3, minutes: 210, tags: [history], setting: mixed, price: 3, hours: "Apr-Oct 10:00-17:30", book: required,
+  - { name: Spike Island ferry and tour, is: boat, area: Cobh, at: [51.8497, -8.2945], fame: 3, minutes: 210, tags: [history], setting: mixed, price: 3, hours: "Apr-Oct 12:00-15:30", book: required,
       why: "A star fort turned convict depot", about: "Boats from Kennedy Pier cross to a prison that closed only in 2004." }
   - { name: Fota Wildlife Park, is: zoo, area: Fota, at: [51.8915, -8.3100], fame: 3, minutes: 170, tags: [animals], setting: outdoor, price: 2, hours: "09:30-16:30", kids: great,
       why: "Cheetahs and giraffes by the railway", about: "Lemurs and wallabies roam beside the paths." }

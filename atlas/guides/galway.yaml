@@ -30,7 +30,7 @@ dishes:
 sights:
   - { name: Shop Street and Quay Street, is: quarter, area: Latin Quarter, at: [53.2715, -9.0537], fame: 5, minutes: 60, tags: [local-life, music, shopping], setting: outdoor, price: 0, hours: "24/7",
       why: "Buskers between painted pubs", about: "The main drag passes Lynch's Castle and other merchants' stonework." }
-  - { name: Salthill Promenade, aka: [Blackrock Diving Tower], is: viewpoint, area: Salthill, at: [53.2580, -9.0830], fame: 5, minutes: 70, tags: [views, beach], setting: outdoor, price: 0, hours: "24/7", best: sunset,
+  - { name: Salthill Promenade, aka: [Blackrock Diving Tower], is: viewpoint, area: Salthill, at: [53.2580, -9.0830], fame: 5, minutes: 70, tags: [views, beach], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset,
       why: "Galway Bay and the hills of Clare", about: "Custom says to kick the wall by the diving tower before turning back." }
   - { name: Spanish Arch and the Long Walk, aka: [Spanish Arch], is: landmark, area: Latin Quarter, at: [53.2698, -9.0540], fame: 4, minutes: 25, tags: [history, views], setting: outdoor, price: 0, hours: "24/7",
       why: "The old wine quay", about: "A stub of wall from 1584 leads to a row of coloured houses." }
@@ -48,7 +48,7 @@ sights:
       why: "Swans off the village of the ring", about: "The thatched cottages have gone, but the quay has the best view of town." }
   - { name: Galway Atlantaquaria, is: aquarium, area: Salthill, at: [53.2605, -9.0745], fame: 2, minutes: 70, tags: [animals], setting: indoor, price: 2, hours: "10:00-17:00", kids: great,
       why: "Rays and starfish from Irish waters", about: "Keepers give feeding tours under a fin whale skeleton." }
-  - { name: Corrib Princess cruise, is: boat, area: Latin Quarter, at: [53.2785, -9.0560], fame: 2, minutes: 95, tags: [nature], setting: mixed, price: 2, hours: "May-Sep 12:30-16:00",
+  - { name: Corrib Princess cruise, is: boat, area: Latin Quarter, at: [53.2785, -9.0560], fame: 2, minutes: 95, tags: [nature], setting: mixed, price: 2, hours: "May-Sep 14:25-16:00",
       why: "Upriver past an ivy-clad castle", about: "Two sailings a day leave Woodquay for the lough." }
   - { name: Eyre Square, is: square, area: Latin Quarter, at: [53.2744, -9.0492], fame: 3, minutes: 15, tags: [history], setting: outdoor, price: 0, hours: "24/7",
       why: "Banners of the fourteen tribes", about: "A merchant's doorway stands alone beside a fountain of rust-red sails." }

@@ -51,7 +51,7 @@ sights:
       why: "Insects trapped for forty million years", about: "Raw lumps, caskets and a chess set in the Teutonic Knights' mill." }
   - { name: Oliwa Cathedral and park, aka: [Oliwa Cathedral], is: church, area: Oliwa, at: [54.4110, 18.5585], fame: 3, minutes: 90, tags: [music, religion, nature], setting: mixed, price: 0, hours: "Mo-Sa 09:00-17:00; Su 14:00-17:00",
       why: "An organ whose angels move", about: "Short demonstrations are given most days, beside the abbots' gardens." }
-  - { name: Góra Gradowa, is: viewpoint, area: Shipyard, at: [54.3572, 18.6395], fame: 2, minutes: 40, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset, effort: moderate,
+  - { name: Góra Gradowa, is: viewpoint, area: Shipyard, at: [54.3572, 18.6395], fame: 2, minutes: 40, tags: [views], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset, effort: moderate,
       why: "Cranes and steeples from an old fort", about: "Grassy ramparts and a steel cross behind the railway station." }
   - { name: Brzeźno Beach, is: beach, area: Brzeźno, at: [54.4137, 18.6250], fame: 3, minutes: 90, tags: [beach], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Pale sand, a pier and fried fish", about: "The shore runs unbroken to Sopot, with cold, shallow water." }

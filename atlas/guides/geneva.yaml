@@ -36,7 +36,7 @@ sights:
   - { name: St Pierre Cathedral, is: church, area: Old Town, at: [46.2011, 6.1485], fame: 4, minutes: 55, tags: [religion, views], setting: indoor, price: 0, hours: "Mo-Sa 10:00-17:30; Su 12:00-17:30",
       why: "Calvin's chair in a bare nave", about: "The towers and the excavations underneath are paid extras." }
   - { name: Palais des Nations, aka: [Palace of Nations], is: landmark, area: Nations, at: [46.2266, 6.1385], fame: 5, minutes: 100, tags: [history], setting: indoor, price: 2, hours: "Mo-Fr 09:30-16:30; Dec 20-Jan 5 off", book: required, kids: dull,
-      why: "The UN's European halls", about: "Guided tours start at the Pregny gate and need a passport." }
+      why: "The UN's European halls", about: "Guided tours need a passport, and the booking names the entrance to use." }
   - { name: CERN Science Gateway, aka: [CERN], is: museum, area: Meyrin, at: [46.2335, 6.0557], fame: 5, minutes: 160, tags: [science], setting: indoor, price: 0, hours: "Tu-Su 09:00-17:00", kids: great, book: advised,
       why: "The collider explained by its builders", about: "Exhibitions are at ground level, and places on tours are given out on the day." }
   - { name: Red Cross Museum, aka: [International Red Cross and Red Crescent Museum], is: museum, area: Nations, at: [46.2274, 6.1370], fame: 4, minutes: 95, tags: [history], setting: indoor, price: 2, hours: "Tu-Su 10:00-17:00",

@@ -50,7 +50,7 @@ sights:
       why: "The island's pilgrimage town", about: "Sunday stalls behind the basilica sell spreadable chorizo." }
   - { name: Canarian Botanical Garden, aka: [Jardín Botánico Canario Viera y Clavijo], is: garden, area: Las Palmas, at: [28.0650, -15.4620], fame: 3, minutes: 85, tags: [nature], setting: outdoor, price: 0, hours: "10:00-18:00", effort: moderate,
       why: "Dragon trees down a ravine", about: "Hundreds of its plants grow wild only in these islands." }
-  - { name: Puerto de las Nieves, is: quarter, area: North, at: [28.1005, -15.7105], fame: 3, minutes: 80, tags: [views, beach], setting: outdoor, price: 0, hours: "24/7", best: sunset,
+  - { name: Puerto de las Nieves, is: quarter, area: North, at: [28.1005, -15.7105], fame: 3, minutes: 80, tags: [views, beach], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset,
       why: "Rock pools under huge sea cliffs", about: "Agaete's blue and white harbour faces Tenerife." }
   - { name: Vegueta Market, is: market, area: Las Palmas, at: [28.1030, -15.4130], fame: 2, minutes: 30, tags: [food], setting: indoor, price: 0, hours: "Mo-Sa 07:00-14:00", best: morning,
       why: "Papayas and thistle-set cheese", about: "The hall has traded since the 1850s." }

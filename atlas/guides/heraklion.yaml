@@ -48,7 +48,7 @@ sights:
       why: "Sit through a simulated earthquake", about: "Live reptiles and a giant fossil elephant in an old power station." }
   - { name: 1866 Street market, is: market, area: Old Town, at: [35.3375, 25.1337], fame: 3, minutes: 30, tags: [food, shopping], setting: outdoor, price: 0, hours: "Mo-Sa 08:30-14:30", best: morning,
       why: "Thyme honey and wheels of graviera", about: "A few butchers and grocers hold out among the souvenirs." }
-  - { name: Martinengo Bastion, aka: [Tomb of Nikos Kazantzakis], is: viewpoint, area: Old Town, at: [35.3322, 25.1303], fame: 3, minutes: 40, tags: [views, history], setting: outdoor, price: 0, hours: "08:00-19:00", best: sunset, effort: moderate,
+  - { name: Martinengo Bastion, aka: [Tomb of Nikos Kazantzakis], is: viewpoint, area: Old Town, at: [35.3322, 25.1303], fame: 3, minutes: 40, tags: [views, history], setting: outdoor, price: 0, hours: "08:00-19:00", daylight: true, best: sunset, effort: moderate,
       why: "The grave of Zorba's author", about: "The highest point of walls that withstood a 21-year siege." }
   - { name: Cretaquarium, is: aquarium, area: Gournes, at: [35.3325, 25.2825], fame: 3, minutes: 90, tags: [animals], setting: indoor, price: 2, hours: "09:30-16:00; May-Sep 09:30-19:00", kids: great, everyDay: true,
       why: "Sharks and jellyfish of the Mediterranean", about: "Sixty tanks run by Greece's marine research centre." }

@@ -15,7 +15,7 @@ climate:
   lowC: [-4, -3, 1, 4, 9, 12, 14, 13, 10, 5, 1, -3]
   rainDays: [8, 7, 8, 9, 11, 14, 14, 13, 10, 8, 8, 8]
 closingDays: Dec 25 off
-transport: { mode: bus, kmh: 17, accessMinutes: 10, advice: "Buy tickets before boarding buses and trams. Stays of two nights at partner hotels include free travel, and the Innsbruck Card adds lifts and museums.", links: [[Hungerburg, Old Town, cable-car, 20]] }
+transport: { mode: bus, kmh: 17, accessMinutes: 10, advice: "Buy tickets before boarding buses and trams. Stays of two nights at partner hotels include free travel, and the Innsbruck Card adds lifts and museums.", links: [[Hungerburg, Old Town, cable-car, 20], [Wattens, Old Town, bus, 45]] }
 areas:
   - { name: Old Town, aka: [Altstadt], at: [47.2685, 11.3935], stay: true, about: "Arcaded lanes by the bridge over the Inn." }
   - { name: Hungerburg, at: [47.2820, 11.3980], about: "The sunny slope north of the river." }

@@ -50,8 +50,6 @@ sights:
       why: "Vasnetsov's wide-eyed saints", about: "A yellow church with dark, glittering murals from the 1890s." }
   - { name: Landscape Alley, aka: [Peizazhna Aleia], is: park, area: Upper Town, at: [50.4563, 30.5120], fame: 2, minutes: 35, tags: [art, views], setting: outdoor, price: 0, hours: "06:00-22:00", kids: great,
       why: "Mosaic cats and an Alice playground", about: "Artists filled the path along the old ramparts to keep developers off it." }
-  - { name: Bessarabsky Market, is: market, area: Upper Town, at: [50.4424, 30.5216], fame: 2, minutes: 25, tags: [food], setting: indoor, price: 0, hours: "Tu-Su 09:00-18:00", best: morning,
-      why: "Salo and pickles under an iron roof", about: "The covered market of 1912 closes the end of Khreshchatyk." }
   - { name: Hryshko Botanical Garden, is: garden, area: Pechersk, at: [50.4150, 30.5570], fame: 2, minutes: 90, tags: [nature, views], setting: outdoor, price: 1, hours: "09:00-17:00", effort: moderate,
       why: "A hillside of lilac in May", about: "The paths look down on the domes of Vydubychi monastery." }
 eateries:

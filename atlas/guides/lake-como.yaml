@@ -56,7 +56,7 @@ sights:
       why: "Seven minutes to a view of the Alps", about: "A line of 1894 climbs 500 metres from the lakefront to a village of villas." }
   - { name: Vezio Castle, aka: [Castello di Vezio], is: castle, area: Varenna, at: [46.0104, 9.2872], fame: 3, minutes: 90, tags: [views, history], setting: outdoor, price: 1, hours: "Mar 15-Oct 10:00-17:00", kids: great, effort: hard,
       why: "Plaster ghosts on a watchtower hill", about: "A steep cobbled path leads to a medieval tower among olive trees." }
-  - { name: Punta Spartivento, is: viewpoint, area: Bellagio, at: [45.9913, 9.2651], fame: 3, minutes: 30, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
+  - { name: Punta Spartivento, is: viewpoint, area: Bellagio, at: [45.9913, 9.2651], fame: 3, minutes: 30, tags: [views], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset,
       why: "Where the three arms of the lake meet", about: "A small public garden and jetty at the tip of the promontory." }
   - { name: Como old town, is: quarter, area: Como, at: [45.8093, 9.0842], fame: 3, minutes: 60, tags: [history, shopping], setting: outdoor, price: 0, hours: "24/7",
       why: "Flat, walled and busy in winter too", about: "A Roman street grid with timbered houses on Piazza San Fedele." }

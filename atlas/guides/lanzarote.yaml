@@ -45,7 +45,7 @@ sights:
       why: "Each vine in its own black hollow", about: "Roadside bodegas pour tastings by the glass." }
   - { name: Cactus Garden, aka: [Jardín de Cactus], is: garden, area: North, at: [29.0803, -13.4763], fame: 3, minutes: 55, tags: [nature], setting: outdoor, price: 1, hours: "10:00-16:45",
       why: "A quarry of spines under a windmill", about: "It was Manrique's last big work." }
-  - { name: El Golfo green lagoon, aka: [Charco de los Clicos], is: viewpoint, area: South, at: [28.9780, -13.8290], fame: 3, minutes: 35, tags: [nature, views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
+  - { name: El Golfo green lagoon, aka: [Charco de los Clicos], is: viewpoint, area: South, at: [28.9780, -13.8290], fame: 3, minutes: 35, tags: [nature, views], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset,
       why: "A green pool in half a crater", about: "Algae colour the water behind a black beach." }
   - { name: Famara Beach, is: beach, area: Centre, at: [29.1160, -13.5560], fame: 3, minutes: 100, tags: [beach, sport], setting: outdoor, price: 0, hours: "24/7",
       why: "Surf under a wall of cliffs", about: "Currents make it better for lessons and walks than for swimming." }

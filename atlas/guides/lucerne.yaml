@@ -50,7 +50,7 @@ sights:
       why: "Pink and white stucco on the river", about: "It was the first large baroque church in Switzerland." }
   - { name: Glacier Garden, aka: [Gletschergarten], is: museum, area: Old Town, at: [47.0589, 8.3103], fame: 3, minutes: 80, tags: [science], setting: mixed, price: 2, hours: "10:00-17:00", kids: great,
       why: "Ice Age potholes and a mirror maze", about: "A passage also leads through the sandstone hill." }
-  - { name: Riverside market, is: market, area: Old Town, at: [47.0518, 8.3062], fame: 2, minutes: 30, tags: [food], setting: outdoor, price: 0, hours: "Tu,Sa 07:00-12:30", best: morning,
+  - { name: Riverside market, is: market, area: Old Town, at: [47.0518, 8.3062], fame: 2, minutes: 30, tags: [food], setting: outdoor, price: 0, hours: "Tu,Sa 07:00-12:30; Jan 1,Dec 25,Dec 26 off", best: morning,
       why: "Alp cheese under the arcades", about: "Farmers line both quays." }
 eateries:
   - { name: Wirtshaus Galliker, area: Old Town, at: [47.0510, 8.2995], cuisine: [swiss], price: 3, serves: [lunch, dinner], hours: "Tu-Sa 11:30-14:00,18:00-22:00; Jul 15-Aug 15 off", book: advised,

@@ -16,7 +16,7 @@ climate:
   lowC: [8, 8, 10, 12, 15, 18, 21, 22, 19, 15, 11, 9]
   rainDays: [6, 5, 4, 5, 3, 1, 0, 0, 2, 4, 6, 7]
 closingDays: Jan 1,Jan 6,Dec 25 off
-transport: { mode: bus, kmh: 16, accessMinutes: 11, advice: "The centre is pedestrian. Bus 35 climbs to Gibralfaro and bus 11 runs east along the beaches.", links: [[Gibralfaro, Old Town, walk, 30]] }
+transport: { mode: bus, kmh: 16, accessMinutes: 11, advice: "The centre is pedestrian. Bus 35 climbs to Gibralfaro and bus 11 runs east along the beaches.", links: [[Gibralfaro, Old Town, walk, 30], [Gibralfaro, La Malagueta, walk, 30]] }
 areas:
   - { name: Old Town, at: [36.7210, -4.4200], stay: true, about: "Marble-paved streets round Calle Larios." }
   - { name: La Malagueta, at: [36.7180, -4.4110], stay: true, about: "Tower blocks between the port and the beach." }

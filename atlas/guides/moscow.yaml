@@ -52,7 +52,7 @@ sights:
       why: "River lawns and winter skating", about: "Toppled Soviet statues stand in the Muzeon garden across the road." }
   - { name: Museum of Cosmonautics, is: museum, area: Ostankino, at: [55.8229, 37.6398], fame: 3, minutes: 100, tags: [science, history], setting: indoor, price: 1, hours: "Tu-Su 10:00-19:00", kids: great,
       why: "Space dogs and a walk-in Mir module", about: "It lies beneath a titanium rocket trail by the VDNKh showground." }
-  - { name: Novodevichy Convent, is: church, area: Khamovniki, at: [55.7262, 37.5563], fame: 3, minutes: 90, tags: [history, religion], setting: outdoor, price: 1, hours: "09:00-17:00",
+  - { name: Novodevichy Convent, is: church, area: Khamovniki, at: [55.7262, 37.5563], fame: 3, minutes: 90, tags: [history, religion], setting: outdoor, price: 1, hours: "09:00-17:00", daylight: true,
       why: "Where tsars sent inconvenient sisters", about: "Chekhov and Khrushchev are buried in the cemetery next door." }
   - { name: Sparrow Hills, is: viewpoint, area: Khamovniki, at: [55.7094, 37.5423], fame: 3, minutes: 40, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
       why: "The skyline from the university terrace", about: "A wooded bluff above the river and the Luzhniki stadium." }

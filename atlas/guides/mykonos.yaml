@@ -37,7 +37,7 @@ sights:
       why: "Balconies hanging over the waves", about: "Sea captains' houses, now cocktail bars, face due west." }
   - { name: Mykonos windmills, aka: [Kato Mili], is: landmark, area: Chora, at: [37.4440, 25.3258], fame: 5, minutes: 25, tags: [views, history], setting: outdoor, price: 0, hours: "24/7",
       why: "A row of thatched mills on a knoll", about: "They once ground grain for ships' biscuit." }
-  - { name: Delos boat trip, is: boat, area: Chora, at: [37.4478, 25.3258], fame: 5, minutes: 240, tags: [history, art], setting: outdoor, price: 3, hours: "Apr-Oct 09:30-14:00; May 1 off", best: morning, effort: moderate, book: advised,
+  - { name: Delos boat trip, is: boat, area: Chora, at: [37.4478, 25.3258], fame: 5, minutes: 240, tags: [history, art], setting: outdoor, price: 3, hours: "Apr-Oct 10:00-14:00; May 1 off", best: morning, effort: moderate, book: advised,
       why: "Apollo's island of lions and mosaics", about: "A half-hour crossing reaches a whole ruined city with no shade.", tip: "Site entry is paid on top of the fare, and strong wind cancels sailings." }
   - { name: Panagia Paraportiani, is: church, area: Chora, at: [37.4471, 25.3257], fame: 4, minutes: 15, tags: [architecture, religion], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Five chapels melted into one", about: "Centuries of limewash have rounded it into a sculpture, seen from outside." }
@@ -53,7 +53,7 @@ sights:
       why: "No sunbeds and no music", about: "An undeveloped bay for days when the wind drops." }
   - { name: Panagia Tourliani Monastery, is: church, area: Ano Mera, at: [37.4473, 25.3920], fame: 3, minutes: 35, tags: [religion, art], setting: indoor, price: 1, hours: "Apr-Oct 10:00-13:00,15:30-18:00",
       why: "A gilded screen carved in Florence", about: "The island's patron icon is kept behind a marble bell tower." }
-  - { name: Armenistis Lighthouse, is: viewpoint, area: North Coast, at: [37.4895, 25.3135], fame: 3, minutes: 35, tags: [views], setting: outdoor, price: 0, hours: "24/7", best: sunset,
+  - { name: Armenistis Lighthouse, is: viewpoint, area: North Coast, at: [37.4895, 25.3135], fame: 3, minutes: 35, tags: [views], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset,
       why: "The strait to Tinos from a bare cliff", about: "A narrow road ends at a light built in 1891." }
   - { name: Aegean Maritime Museum, is: museum, area: Chora, at: [37.4443, 25.3287], fame: 2, minutes: 35, tags: [history], setting: indoor, price: 1, hours: "Apr-Oct 10:30-13:00,18:30-21:00", kids: great,
       why: "A lighthouse lantern in the garden", about: "Ship models and charts in a captain's house." }

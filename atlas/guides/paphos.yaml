@@ -36,7 +36,7 @@ sights:
       why: "Dionysus and Theseus in tiny stones", about: "Roman villas with their floors in place spread over a headland." }
   - { name: Tombs of the Kings, is: ruins, area: Kato Paphos, at: [34.7750, 32.4070], fame: 5, minutes: 80, tags: [history, architecture], setting: outdoor, price: 1, hours: "08:30-17:00; Apr 16-Sep 15 08:30-19:30", kids: great, effort: moderate,
       why: "Pillared courtyards cut down into rock", about: "Officials of the Ptolemies, not kings, were buried in these sunken houses." }
-  - { name: Aphrodite's Rock, aka: [Petra tou Romiou], is: viewpoint, area: Kouklia, at: [34.6641, 32.6271], fame: 5, minutes: 50, tags: [views, beach, nature], setting: outdoor, price: 0, hours: "24/7", best: sunset,
+  - { name: Aphrodite's Rock, aka: [Petra tou Romiou], is: viewpoint, area: Kouklia, at: [34.6641, 32.6271], fame: 5, minutes: 50, tags: [views, beach, nature], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset,
       why: "Where the goddess came out of the foam", about: "Sea stacks off a pebble beach with a strong undertow." }
   - { name: Paphos Castle, is: castle, area: Kato Paphos, at: [34.7537, 32.4070], fame: 4, minutes: 30, tags: [history, views], setting: mixed, price: 1, hours: "08:30-17:00", kids: great,
       why: "A squat fort guarding the fishing boats", about: "The Ottomans rebuilt it and the British kept salt in it." }

@@ -532,7 +532,7 @@ sights:
       about: "From the lawns of the Champ de Mars, the floodlit tower glitters with 20,000 bulbs each hour after dark." }
   - { name: Moulin Rouge, aka: [Bal du Moulin Rouge, Moulin Rouge show, Cabaret],
       is: show, area: Montmartre, at: [48.8841, 2.3323], fame: 3, minutes: 135, tags: [nightlife, music], setting: indoor, price: 4,
-      hours: "20:30-01:30", best: evening, kids: no, book: required, everyDay: true,
+      hours: "20:45-23:00,23:15-01:30", best: evening, kids: no, book: required, everyDay: true,
       why: "The cancan, under the red windmill",
       about: "A revue of feathers, acrobats and sixty dancers, some topless, at the cabaret that Toulouse-Lautrec drew.",
       tip: "Shows start at 21:00 and about 23:30. Shorts and sportswear are turned away." }
@@ -544,7 +544,7 @@ sights:
       tip: "There are no bookings, so join the queue before the doors open." }
   - { name: Duc des Lombards, aka: [Le Duc des Lombards, Rue des Lombards jazz clubs],
       is: show, area: Tuileries, at: [48.8597, 2.3486], fame: 2, minutes: 80, tags: [music, nightlife], setting: indoor, price: 3,
-      hours: "Mo-Sa 19:00-23:45; Aug off", best: evening, kids: dull, book: advised,
+      hours: "Mo-Sa 19:30-20:50,22:00-23:20; Aug off", best: evening, kids: dull, book: advised,
       why: "Serious jazz, a few feet from the band",
       about: "The best known of three clubs on one street, usually with sets at 19:30 and 22:00." }
   - { name: Au Lapin Agile, aka: [Lapin Agile],

@@ -17,6 +17,7 @@ climate:
   highC: [12, 13, 16, 19, 23, 27, 30, 30, 26, 21, 16, 12]
   lowC: [3, 3, 5, 8, 12, 15, 18, 18, 15, 12, 7, 4]
   rainDays: [8, 7, 7, 8, 6, 4, 2, 3, 6, 9, 10, 9]
+closingDays: Dec 25 off
 transport: { mode: bus, kmh: 15, accessMinutes: 10, advice: "The town is flat, and the walk from the station to the tower takes 25 minutes. Buses accept bank cards." }
 areas:
   - { name: Piazza dei Miracoli, at: [43.7225, 10.3955], about: "The cathedral lawn in the north-west corner of the walls." }
@@ -29,19 +30,19 @@ dishes:
   - { name: pappardelle al cinghiale, for: meal, about: "Broad pasta with wild boar stewed in red wine." }
   - { name: torta co' bischeri, for: snack, about: "A tart of rice, chocolate and pine nuts with a toothed edge." }
 sights:
-  - { name: Leaning Tower of Pisa, aka: [Torre di Pisa], is: landmark, area: Piazza dei Miracoli, at: [43.7230, 10.3966], fame: 5, minutes: 60, tags: [architecture, views], setting: mixed, price: 2, hours: "09:00-18:00; Apr-Sep 09:00-20:00", best: morning, effort: moderate, book: required,
+  - { name: Leaning Tower of Pisa, aka: [Torre di Pisa], is: landmark, area: Piazza dei Miracoli, at: [43.7230, 10.3966], fame: 5, minutes: 60, tags: [architecture, views], setting: mixed, price: 2, hours: "09:00-18:00; Apr-Sep 09:00-20:00", everyDay: true, best: morning, effort: moderate, book: required,
       why: "Worn steps that tip you side to side", about: "The cathedral's bell tower began to sink in the 1170s and leans about four degrees.", tip: "Children under eight may not climb, and all bags go in the cloakroom first." }
   - { name: Pisa Cathedral, aka: [Duomo di Pisa], is: church, area: Piazza dei Miracoli, at: [43.7233, 10.3954], fame: 5, minutes: 45, tags: [religion, architecture, art], setting: indoor, price: 0, hours: "Mo-Sa 10:00-18:00; Su 13:00-18:00",
       why: "A sea republic's wealth in marble", about: "Tiers of arcades outside, and Giovanni Pisano's crowded pulpit within.", tip: "A ticket to any other monument on the lawn admits you." }
-  - { name: Pisa Baptistery, is: church, area: Piazza dei Miracoli, at: [43.7233, 10.3941], fame: 4, minutes: 30, tags: [architecture, religion], setting: indoor, price: 1, hours: "09:00-18:00", kids: great,
+  - { name: Pisa Baptistery, is: church, area: Piazza dei Miracoli, at: [43.7233, 10.3941], fame: 4, minutes: 30, tags: [architecture, religion], setting: indoor, price: 1, hours: "09:00-18:00", everyDay: true, kids: great,
       why: "A dome that turns one voice to a chord", about: "Italy's largest baptistery, where attendants sing a few notes to show the echo." }
-  - { name: Camposanto, aka: [Camposanto Monumentale], is: landmark, area: Piazza dei Miracoli, at: [43.7240, 10.3949], fame: 4, minutes: 45, tags: [art, history], setting: mixed, price: 1, hours: "09:00-18:00",
+  - { name: Camposanto, aka: [Camposanto Monumentale], is: landmark, area: Piazza dei Miracoli, at: [43.7240, 10.3949], fame: 4, minutes: 45, tags: [art, history], setting: mixed, price: 1, hours: "09:00-18:00", everyDay: true,
       why: "The Triumph of Death, restored", about: "A burial cloister lined with Roman sarcophagi and frescoes saved after a fire in 1944." }
   - { name: Piazza dei Cavalieri, aka: [Knights' Square], is: square, area: Old Town, at: [43.7195, 10.4001], fame: 4, minutes: 20, tags: [architecture, history], setting: outdoor, price: 0, hours: "24/7",
       why: "Vasari's patterned palace front", about: "Once the seat of a Medici naval order, now of the Scuola Normale." }
   - { name: Borgo Stretto, is: quarter, area: Old Town, at: [43.7175, 10.4022], fame: 3, minutes: 45, tags: [shopping, local-life], setting: outdoor, price: 0, hours: "24/7",
       why: "The arcades where Pisans stroll", about: "A medieval shopping street with a produce market in the lanes beside it." }
-  - { name: Opera del Duomo Museum, is: museum, area: Piazza dei Miracoli, at: [43.7224, 10.3972], fame: 3, minutes: 60, tags: [art, history], setting: indoor, price: 1, hours: "09:00-18:00",
+  - { name: Opera del Duomo Museum, is: museum, area: Piazza dei Miracoli, at: [43.7224, 10.3972], fame: 3, minutes: 60, tags: [art, history], setting: indoor, price: 1, hours: "09:00-18:00", everyDay: true,
       why: "Original carvings and a bronze griffin", about: "The cathedral's treasures, around a cloister with a close view of the tower." }
   - { name: Pisa Botanical Garden, aka: [Orto botanico di Pisa], is: garden, area: Piazza dei Miracoli, at: [43.7197, 10.3961], fame: 3, minutes: 60, tags: [nature, science], setting: outdoor, price: 1, hours: "09:00-17:00; Jan 1,Dec 25 off", kids: great,
       why: "Bamboo and shade near the crowds", about: "The university has grown plants on this plot since 1591." }

@@ -55,7 +55,7 @@ sights:
       why: "Stone cannonballs lying in the grass", about: "A dry path runs for two kilometres between the double walls." }
   - { name: Valley of the Butterflies, aka: [Petaloudes], is: nature, area: Petaloudes, at: [36.3370, 28.0620], fame: 3, minutes: 90, tags: [nature, animals], setting: outdoor, price: 1, hours: "Jun 10-Sep 20 09:00-17:00", effort: moderate, kids: great,
       why: "Tiger moths by the thousand", about: "They rest on the trunks along a shaded stream and must not be disturbed." }
-  - { name: Monte Smith, aka: [Acropolis of Rhodes], is: viewpoint, area: Rhodes Town, at: [36.4400, 28.2108], fame: 3, minutes: 45, tags: [views, history], setting: outdoor, price: 0, hours: "24/7", best: sunset,
+  - { name: Monte Smith, aka: [Acropolis of Rhodes], is: viewpoint, area: Rhodes Town, at: [36.4400, 28.2108], fame: 3, minutes: 45, tags: [views, history], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset,
       why: "Sunset towards Symi and Turkey", about: "The ridge road passes an ancient stadium and a corner of Apollo's temple." }
   - { name: Hippocrates Square, is: nightlife, area: Rhodes Town, at: [36.4436, 28.2284], fame: 3, minutes: 45, tags: [nightlife], setting: outdoor, price: 0, hours: "24/7", best: evening,
       why: "Roof bars around a lit fountain", about: "The old town's night life starts here and runs down Miltiadou Street." }

@@ -534,7 +534,7 @@ sights:
       about: The quarter gathers on Piazza della Madonna dei Monti and in the old wine shops of Via Panisperna. }
   - { name: Teatro dell'Opera, aka: [Teatro dell'Opera di Roma, Rome Opera House, Teatro Costanzi],
       is: show, area: Esquilino, at: [41.9008, 12.4955], fame: 2, minutes: 180, tags: [music, architecture], setting: indoor, price: 4,
-      hours: "Tu-Sa 19:30-23:30; Jul-Sep 15 off", best: evening, kids: dull, book: required,
+      hours: "Tu-Sa 20:00-23:00; Jul-Sep 15 off", best: evening, kids: dull, book: required,
       why: Opera where Tosca was first sung,
       about: A red and gold house of 1880 behind a stern 1950s front.,
       tip: "There is not a performance every night, so look at the calendar first. Most start at 20:00." }

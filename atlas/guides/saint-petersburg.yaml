@@ -18,11 +18,12 @@ climate:
   lowC: [-7, -8, -4, 2, 7, 12, 15, 14, 9, 4, -1, -5]
   rainDays: [11, 9, 8, 7, 8, 9, 9, 10, 9, 11, 11, 12]
 closingDays: Jan 1 off
-transport: { mode: bus, kmh: 16, accessMinutes: 10, advice: "Metro stations are deep and far apart, so buses along Nevsky Prospekt are handier in the centre. Load a Podorozhnik card with cash." }
+transport: { mode: bus, kmh: 16, accessMinutes: 10, advice: "Metro stations are deep and far apart, so buses along Nevsky Prospekt are handier in the centre. Load a Podorozhnik card with cash.", links: [[Peterhof, Historic Centre, ferry, 70], [Peterhof, The Islands, ferry, 80], [Pushkin, Historic Centre, taxi, 55], [Pushkin, The Islands, taxi, 60], [Pushkin, Peterhof, taxi, 55]] }
 areas:
   - { name: Historic Centre, at: [59.9360, 30.3200], stay: true, about: "Palaces and canals on the Neva's south bank." }
   - { name: The Islands, at: [59.9480, 30.3120], about: "Petrograd Side and Vasilyevsky, cut off when the bridges lift at night." }
   - { name: Peterhof, at: [59.8845, 29.9085], about: "A palace town on the Gulf of Finland." }
+  - { name: Pushkin, aka: [Tsarskoye Selo], at: [59.7170, 30.3970], about: "The tsars' summer town, 25 kilometres south." }
 hubs:
   - { name: Pulkovo Airport, is: airport, code: LED, at: [59.8000, 30.2720], by: bus, minutes: 60, how: "Bus 39 connects with the metro at Moskovskaya." }
   - { name: Moskovsky station, is: station, at: [59.9298, 30.3620], by: metro, minutes: 18, how: "Moscow trains arrive halfway along Nevsky Prospekt." }
@@ -55,6 +56,8 @@ sights:
       why: "Palace and fortress across the Neva", about: "Two red beacon columns stand where the river divides." }
   - { name: Summer Garden, is: garden, area: Historic Centre, at: [59.9450, 30.3355], fame: 3, minutes: 45, tags: [nature, art], setting: outdoor, price: 0, hours: "We-Mo 10:00-19:30; May-Sep 10:00-22:00; Apr off",
       why: "Lime alleys and marble gods", about: "The city's first garden was laid out for Peter himself." }
+  - { name: Catherine Palace, aka: [Amber Room], is: palace, area: Pushkin, at: [59.7161, 30.3957], fame: 4, minutes: 170, tags: [history, architecture, art], setting: mixed, price: 2, hours: "We-Su 12:00-17:00", book: advised,
+      why: "A room panelled in amber", about: "Rastrelli's blue and gold summer palace was rebuilt from a shell after 1944." }
 eateries:
   - { name: Pyshechnaya, area: Historic Centre, at: [59.9376, 30.3225], cuisine: [bakery], price: 1, serves: [snack], diets: [vegetarian], hours: "09:00-20:00", kids: great, why: "The same doughnuts since 1958" }
   - { name: Literary Café, area: Historic Centre, at: [59.9364, 30.3187], cuisine: [russian], price: 3, serves: [lunch, dinner], hours: "12:00-23:00", why: "Pushkin's last stop before the duel" }

@@ -49,7 +49,7 @@ sights:
       why: "The view with the fortress in it", about: "A lift inside the rock reaches woodland paths and the modern art museum." }
   - { name: Haus der Natur, is: museum, area: Altstadt, at: [47.8017, 13.0395], fame: 3, minutes: 130, tags: [science, animals], setting: indoor, price: 2, hours: "09:00-17:00", kids: great,
       why: "Reptiles and experiments for rainy days", about: "An aquarium and a science centre fill a former convent." }
-  - { name: Mirabell Palace concert, is: show, area: Neustadt, at: [47.8057, 13.0418], fame: 3, minutes: 90, tags: [music], setting: indoor, price: 3, hours: "We-Su 20:00-22:00", best: evening, book: advised, kids: dull,
+  - { name: Mirabell Palace concert, is: show, area: Neustadt, at: [47.8057, 13.0418], fame: 3, minutes: 90, tags: [music], setting: indoor, price: 3, hours: "We-Su 20:00-21:30", best: evening, book: advised, kids: dull,
       why: "Chamber music where the Mozarts played", about: "Small ensembles perform in the gilded Marble Hall on most evenings." }
   - { name: Grünmarkt, is: market, area: Altstadt, at: [47.7994, 13.0432], fame: 2, minutes: 25, tags: [food], setting: outdoor, price: 0, hours: "Mo-Fr 08:00-18:00; Sa 07:00-14:00", best: morning,
       why: "Giant pretzels before a white church", about: "Saturday has by far the most stalls." }

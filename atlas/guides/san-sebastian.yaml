@@ -37,7 +37,7 @@ sights:
       why: "A bite, a small glass, then move on", about: "The densest run is along the one street that survived the fire of 1813." }
   - { name: Monte Igueldo, is: viewpoint, area: Ondarreta, at: [43.3195, -2.0060], fame: 4, minutes: 75, tags: [views], setting: outdoor, price: 1, hours: "Th-Tu 11:00-18:00; Apr-Sep 11:00-20:00", kids: great,
       why: "The whole bay from a 1912 funicular", about: "An antique funfair at the top runs at weekends and in summer." }
-  - { name: Comb of the Wind, aka: [Peine del Viento], is: landmark, area: Ondarreta, at: [43.3217, -2.0055], fame: 4, minutes: 30, tags: [art, nature], setting: outdoor, price: 0, hours: "24/7",
+  - { name: Comb of the Wind, aka: [Peine del Viento], is: landmark, area: Ondarreta, at: [43.3217, -2.0055], fame: 4, minutes: 30, tags: [art, nature], setting: outdoor, price: 0, hours: "24/7", daylight: true,
       why: "Steel claws gripping the rocks", about: "Waves force air through vents in the terrace beside Chillida's sculptures." }
   - { name: Monte Urgull, is: hike, area: Parte Vieja, at: [43.3248, -1.9885], fame: 4, minutes: 75, tags: [views, history], setting: outdoor, price: 0, hours: "08:00-19:00", effort: moderate,
       why: "Cannon and a Christ over the harbour", about: "Wooded ramps climb to La Mota castle." }

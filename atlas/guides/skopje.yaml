@@ -40,7 +40,7 @@ sights:
       why: "A colossal horseman over lit fountains", about: "Everyone knows the Warrior on a Horse as Alexander the Great." }
   - { name: Stone Bridge, is: landmark, area: Centar, at: [41.9970, 21.4331], fame: 4, minutes: 20, tags: [history, views], setting: outdoor, price: 0, hours: "24/7",
       why: "The one old thing on the riverfront", about: "Fifteenth-century arches join the new centre to the bazaar." }
-  - { name: Kale Fortress, aka: [Skopje Fortress], is: castle, area: Čaršija, at: [42.0008, 21.4335], fame: 4, minutes: 45, tags: [history, views], setting: outdoor, price: 0, hours: "08:00-17:00; Apr-Sep 08:00-19:00", best: sunset, effort: moderate,
+  - { name: Kale Fortress, aka: [Skopje Fortress], is: castle, area: Čaršija, at: [42.0008, 21.4335], fame: 4, minutes: 45, tags: [history, views], setting: outdoor, price: 0, hours: "08:00-17:00; Apr-Sep 08:00-19:00", daylight: true, best: sunset, effort: moderate,
       why: "Wall walks above the minarets", about: "Byzantine and Ottoman ramparts enclose an empty hilltop." }
   - { name: Millennium Cross cable car, is: ride, area: Vodno, at: [41.9760, 21.4090], fame: 4, minutes: 90, tags: [views, nature], setting: outdoor, price: 1, hours: "We-Su 10:00-16:00", kids: great,
       why: "The whole valley from a 66-metre cross", about: "Gondolas leave from halfway up Vodno, running for half of each hour." }

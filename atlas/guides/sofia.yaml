@@ -55,7 +55,7 @@ sights:
   - { name: Borisova Gradina, is: park, area: Centre, at: [42.6850, 23.3400], fame: 2, minutes: 60, tags: [nature], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Playgrounds fading into forest", about: "The oldest park has a lily pond and rows of writers' busts." }
 eateries:
-  - { name: Hadjidraganov's Cellars, area: Centre, at: [42.6937, 23.3185], cuisine: [bulgarian], price: 2, serves: [lunch, dinner], hours: "12:00-23:00", book: advised, why: "Skewers and folk music among barrels" }
+  - { name: Hadjidraganov's Cellars, area: Centre, at: [42.6927, 23.3214], cuisine: [bulgarian], price: 2, serves: [lunch, dinner], hours: "12:00-23:00", book: advised, why: "Skewers and folk music among barrels" }
   - { name: Moma, area: Centre, at: [42.6930, 23.3192], cuisine: [bulgarian], price: 2, serves: [lunch, dinner], diets: [vegetarian], hours: "12:00-22:00", why: "Village recipes with a lighter hand" }
   - { name: Raketa Rakia Bar, area: Centre, at: [42.6977, 23.3440], cuisine: [bulgarian], price: 2, serves: [lunch, dinner, drinks], hours: "12:00-23:00", why: "Grills among communist-era gadgets" }
   - { name: Sun Moon, area: Centre, at: [42.6895, 23.3245], cuisine: [vegetarian, bakery], price: 1, serves: [lunch, dinner], diets: [vegetarian, vegan], hours: "10:00-21:00", why: "Meat-free plates and home-milled bread" }

@@ -36,7 +36,7 @@ sights:
       why: "Hoxha's shelter from a war that never came", about: "A hundred chilly rooms inside a hill, down to an underground assembly hall." }
   - { name: Bunk'Art 2, is: museum, area: Centre, at: [41.3268, 19.8195], fame: 4, minutes: 70, tags: [history], setting: indoor, price: 1, hours: "09:30-18:00", kids: no,
       why: "The police state, from underneath", about: "The interior ministry's tunnels now record its prisons and border killings." }
-  - { name: Dajti Ekspres, is: ride, area: Linzë, at: [41.3505, 19.8610], fame: 4, minutes: 140, tags: [views, nature], setting: outdoor, price: 2, hours: "We-Mo 09:00-17:30", kids: great,
+  - { name: Dajti Ekspres, is: ride, area: Linzë, at: [41.3505, 19.8610], fame: 4, minutes: 140, tags: [views, nature], setting: outdoor, price: 2, hours: "We-Mo 09:00-17:30", daylight: true, kids: great,
       why: "Fifteen minutes over farms and cliffs", about: "Gondolas climb to a mountain shelf with a view as far as the sea." }
   - { name: Pyramid of Tirana, is: viewpoint, area: Blloku, at: [41.3231, 19.8215], fame: 4, minutes: 35, tags: [architecture, views], setting: outdoor, price: 0, hours: "24/7", best: sunset, effort: moderate, kids: great,
       why: "Steps up a dictator's memorial", about: "Built as a museum to Enver Hoxha and remade for teenagers learning to code." }

@@ -18,7 +18,7 @@ climate:
   lowC: [-2, -1, 3, 7, 12, 16, 18, 17, 13, 9, 3, -1]
   rainDays: [4, 4, 5, 9, 11, 9, 6, 7, 6, 7, 7, 4]
 closingDays: Dec 25 off
-transport: { mode: tram, kmh: 16, accessMinutes: 10, advice: "The centre is flat and arcaded. Trams cross it and one metro line runs south to Lingotto; tap a bank card or buy tickets at a tobacconist.", links: [[Centro, Superga, tram, 60]] }
+transport: { mode: tram, kmh: 16, accessMinutes: 10, advice: "The centre is flat and arcaded. Trams cross it and one metro line runs south to Lingotto; tap a bank card or buy tickets at a tobacconist.", links: [[Centro, Superga, tram, 60], [San Salvario, Superga, tram, 75]] }
 areas:
   - { name: Centro, at: [45.0690, 7.6840], stay: true, about: "The royal grid between Porta Nuova station and the palace." }
   - { name: San Salvario, at: [45.0530, 7.6820], about: "Bars behind the station, with parkland along the Po." }

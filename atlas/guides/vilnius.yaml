@@ -50,7 +50,7 @@ sights:
       why: "Two thousand white stucco figures", about: "A glass ship hangs in the middle of the baroque nave." }
   - { name: MO Museum, is: gallery, area: Old Town, at: [54.6794, 25.2775], fame: 3, minutes: 75, tags: [art], setting: indoor, price: 2, hours: "We-Mo 10:00-20:00",
       why: "Lithuanian art since the 1950s", about: "Changing shows in a white block by Daniel Libeskind." }
-  - { name: Three Crosses, is: viewpoint, area: Old Town, at: [54.6867, 25.2976], fame: 3, minutes: 45, tags: [views, nature], setting: outdoor, price: 0, hours: "24/7", best: sunset, effort: moderate,
+  - { name: Three Crosses, is: viewpoint, area: Old Town, at: [54.6867, 25.2976], fame: 3, minutes: 45, tags: [views, nature], setting: outdoor, price: 0, hours: "24/7", daylight: true, best: sunset, effort: moderate,
       why: "The sun going down behind the spires", about: "A hilltop monument blown up in 1950 and restored in 1989." }
   - { name: Bernardine Garden, is: park, area: Old Town, at: [54.6840, 25.2955], fame: 2, minutes: 40, tags: [nature], setting: outdoor, price: 0, hours: "07:00-22:00", kids: great,
       why: "Fountains and swings by the Vilnia", about: "A former monastery garden in a bend of the stream." }

@@ -16,7 +16,7 @@ climate:
   lowC: [-1, -1, 2, 5, 9, 13, 15, 14, 11, 7, 3, 0]
   rainDays: [10, 9, 11, 10, 12, 12, 12, 12, 10, 10, 10, 11]
 closingDays: Dec 25 off
-transport: { mode: tram, kmh: 17, accessMinutes: 9, advice: "A zone 110 ticket covers trams, trains and short boat hops. Buy before boarding; the airport and Uetliberg need extra zones.", links: [[Uetliberg, Old Town, train, 45], [Uetliberg, Lakeside, train, 50], [Uetliberg, Zürich West, train, 50]] }
+transport: { mode: tram, kmh: 17, accessMinutes: 9, advice: "A zone 110 ticket covers trams, trains and short boat hops. Buy before boarding; the airport and Uetliberg need extra zones.", links: [[Uetliberg, Old Town, train, 45], [Uetliberg, Lakeside, train, 50], [Uetliberg, Zürich West, train, 50], [Uetliberg, Kilchberg, train, 70], [Uetliberg, Zürichberg, train, 70]] }
 areas:
   - { name: Old Town, aka: [Altstadt], at: [47.3725, 8.5420], stay: true, about: "Guild houses on both banks of the Limmat." }
   - { name: Lakeside, at: [47.3570, 8.5420], stay: true, about: "Parks and lidos in Enge and Seefeld." }
