@@ -43,6 +43,7 @@ export const hotelWords = {
     confirm: 'Update prices',
     assumedAges: (age: number) =>
       `Prices assume that children are ${age}. Set their ages before you book.`,
+    agesNeeded: "Hotels need each child's age",
     setAges: 'Set ages',
   },
 };

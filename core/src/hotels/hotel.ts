@@ -8,12 +8,15 @@ import { priceSchema } from './rates';
 
 export const HOTEL_PHOTOS_PATH = '/hotel-photos';
 
+const MAX_NAME_LENGTH = 120;
+const SANDBOX_SUFFIX = ' (Sandbox)';
+
 /** The id of a hotel or a photo, which is used as a URL path segment. */
 export const supplierIdSchema = z.string().regex(/^[\w~-]{1,100}$/);
 
 export const hotelSummarySchema = z.object({
   id: supplierIdSchema,
-  name: z.string().min(1).max(120),
+  name: z.string().min(1).max(MAX_NAME_LENGTH),
   stars: z.number().min(0).max(5).describe('0 if unclassified'),
   rating: z
     .number()
@@ -69,4 +72,11 @@ export type HotelResult = z.infer<typeof hotelResultSchema>;
 
 export function getHotelPhotoPath(photoId: string): string {
   return `${HOTEL_PHOTOS_PATH}/${photoId}`;
+}
+
+/** The name for contexts that show no "Sandbox" label of their own: plans, calendars and e-mails. */
+export function getLabelledName({ name, isSandbox }: HotelSummary): string {
+  return isSandbox
+    ? `${name.slice(0, MAX_NAME_LENGTH - SANDBOX_SUFFIX.length)}${SANDBOX_SUFFIX}`
+    : name;
 }

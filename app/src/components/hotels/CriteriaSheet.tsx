@@ -1,4 +1,5 @@
 import {
+  hasAssumedAges,
   MAX_ROOMS,
   parseAges,
   type StayQuery,
@@ -45,7 +46,11 @@ export function CriteriaSheet({ query, onChange, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title={words.title} onClose={onClose}>
+    <Sheet
+      title={words.title}
+      subtitle={hasAssumedAges(query) ? words.agesNeeded : undefined}
+      onClose={onClose}
+    >
       <Form<CriteriaValues>
         control={control}
         groups={[

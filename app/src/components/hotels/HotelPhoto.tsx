@@ -20,7 +20,6 @@ export function HotelPhoto({ photoId, caption = '', className }: Props): ReactNo
           alt={caption}
           accessibilityLabel={caption}
           contentFit="cover"
-          draggable={false}
           style={StyleSheet.absoluteFill}
         />
       )}

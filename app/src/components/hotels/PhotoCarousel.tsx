@@ -2,55 +2,67 @@ import type { Hotel } from '@daymark/core/hotels/hotel';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { FlatList, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { SmallRoundButton } from '@/components/buttons/SmallRoundButton';
 import { Chip } from '@/components/views/Chip';
-import { hotelDetailWords, hotelWords } from '@/words/hotels';
+import { hotelDetailWords as words, hotelWords } from '@/words/hotels';
 
 import { HotelPhoto } from './HotelPhoto';
-
-const SWIPE_THRESHOLD = 10;
-const FILL = { width: '100%', height: '100%' } as const;
 
 type Props = { hotel: Hotel };
 
 export function PhotoCarousel({ hotel: { photos, photoId, isSandbox } }: Props): ReactNode {
-  const carousel = useRef<CarouselRef>(null);
+  const list = useRef<FlatList>(null);
+  const isMotionReduced = useReducedMotion();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [index, setIndex] = useState(0);
 
+  function handleStep(step: number): void {
+    const nextIndex = (index + step + photos.length) % photos.length;
+    list.current?.scrollToOffset({ offset: nextIndex * width, animated: !isMotionReduced });
+  }
+
   return (
-    <View className="aspect-[3/2] overflow-hidden rounded-poster bg-fill">
-      {photos.length > 1 ? (
+    <View
+      className="aspect-[3/2] overflow-hidden rounded-poster bg-fill"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      {photos.length > 1 && width > 0 ? (
         <>
-          <Carousel
-            ref={carousel}
-            loop
+          <FlatList
+            ref={list}
+            horizontal
+            pagingEnabled
+            tabIndex={0}
             data={photos}
-            style={FILL}
-            renderWindowSize={3}
+            showsHorizontalScrollIndicator={false}
+            getItemLayout={(_data, itemIndex) => ({
+              index: itemIndex,
+              length: width,
+              offset: itemIndex * width,
+            })}
             renderItem={({ item }) => (
-              <HotelPhoto photoId={item.id} caption={item.caption} className="flex-1" />
+              <View style={{ width, height }}>
+                <HotelPhoto photoId={item.id} caption={item.caption} className="flex-1" />
+              </View>
             )}
-            onConfigurePanGesture={allowVerticalScroll}
-            onSnapToItem={setIndex}
+            onScroll={({ nativeEvent }) =>
+              setIndex(Math.round(nativeEvent.contentOffset.x / width))
+            }
           />
           <View className="absolute bottom-1.5 right-1.5 flex-row items-center">
             <SmallRoundButton
-              label={hotelDetailWords.previousPhoto}
+              label={words.previousPhoto}
               icon={ChevronLeft}
-              onPress={() => carousel.current?.prev()}
+              onPress={() => handleStep(-1)}
             />
-            <Chip tone="onPoster" label={hotelDetailWords.photoIndex(index + 1, photos.length)} />
+            <Chip tone="onPoster" label={words.photoIndex(index + 1, photos.length)} />
             <SmallRoundButton
-              label={hotelDetailWords.nextPhoto}
+              label={words.nextPhoto}
               icon={ChevronRight}
-              onPress={() => carousel.current?.next()}
+              onPress={() => handleStep(1)}
             />
           </View>
         </>
@@ -64,9 +76,4 @@ export function PhotoCarousel({ hotel: { photos, photoId, isSandbox } }: Props):
       )}
     </View>
   );
-}
-
-function allowVerticalScroll(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
-  gesture.config.touchAction = 'pan-y';
 }

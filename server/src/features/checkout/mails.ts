@@ -1,3 +1,4 @@
+import { getLabelledName } from '@daymark/core/hotels/hotel';
 import { formatMoney, isZeroMoney } from '@daymark/core/money/money';
 import { DateTime } from 'luxon';
 
@@ -54,7 +55,7 @@ function createMail(
   title: string,
   extraDetails: Detail[],
 ): Mail {
-  const hotelName = hotel.isSandbox ? `${hotel.name} (Sandbox)` : hotel.name;
+  const hotelName = getLabelledName(hotel);
   const details: Detail[] = [
     ['Check-in', `${formatDate(checkIn)}, from ${hotel.checkInTime}`],
     ['Check-out', `${formatDate(checkOut)}, by ${hotel.checkOutTime}`],

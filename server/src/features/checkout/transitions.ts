@@ -1,4 +1,5 @@
 import type { User } from '@daymark/core/accounts/user';
+import { getLabelledName } from '@daymark/core/hotels/hotel';
 import { and, eq } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/database';
@@ -60,7 +61,7 @@ async function insertPendingStay(tx: Transaction, checkout: Checkout): Promise<v
     id: stayId,
     status: 'pending',
     hotelId: hotel.id,
-    hotelName: hotel.name,
+    hotelName: getLabelledName(hotel),
     lat: hotel.lat,
     lng: hotel.lng,
     checkIn,

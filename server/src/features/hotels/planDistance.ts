@@ -1,6 +1,7 @@
+import type { HotelSearch } from '@daymark/assistant/tools/hotels/hotelSearch';
 import { distanceKm, isLocated, nearestTo, type Point } from '@daymark/core/geo/point';
 import { estimateLeg, type Mobility } from '@daymark/core/geo/travel';
-import type { StayDates } from '@daymark/core/hotels/criteria';
+import type { StayQuery } from '@daymark/core/hotels/criteria';
 import type { HotelOffer, HotelResult } from '@daymark/core/hotels/hotel';
 import type { Place } from '@daymark/core/places/place';
 import { everyDay } from '@daymark/core/plan/day';
@@ -8,14 +9,12 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 
 type PlannedSights = { points: Point[]; mobility: Mobility };
 
-/** Adds each offer's distance from the centre of `place`, and from the sights that `trip` plans there on `dates`. */
+/** Adds each offer's distance from the centre of `place`, and from the sights that `trip` plans there during the stay. */
 export function addDistances(
   offers: HotelOffer[],
-  place: Place,
-  dates: StayDates,
-  trip?: TripDetail,
+  { place, query, trip }: HotelSearch,
 ): HotelResult[] {
-  const sights = trip && findPlannedSights(trip, place, dates);
+  const sights = trip && findPlannedSights(trip, place, query);
   return offers.map((offer) => ({
     ...offer,
     centreKm: Number(distanceKm(offer, place).toFixed(2)),
@@ -26,11 +25,11 @@ export function addDistances(
 function findPlannedSights(
   trip: TripDetail,
   place: Place,
-  { checkIn, checkOut }: StayDates,
+  query: StayQuery,
 ): PlannedSights | undefined {
   const stop = trip.stops.find((candidate) => candidate.place.id === place.id);
   const points = everyDay(trip)
-    .filter(({ date }) => checkIn <= date && date <= checkOut)
+    .filter(({ date }) => query.in <= date && date <= query.out)
     .flatMap(({ items }) => items.filter(isLocated))
     // A day of travel between two stops has sights at both.
     .filter(

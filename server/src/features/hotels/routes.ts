@@ -7,6 +7,7 @@ import { notFound } from '../../http/apiError';
 import { UNLISTED } from '../../http/page';
 import type { Router } from '../../http/router';
 import type { TripService } from '../trips/service';
+import { addDistances } from './planDistance';
 import type { HotelService } from './service';
 import { buildSupplierOpenApi, SUPPLIER_OPENAPI_PATH } from './supplierOpenApi';
 
@@ -27,8 +28,12 @@ export function registerHotelRoutes(
   route(endpoints.searchHotels, async ({ user, query: { dest, tripId, ...query } }) => {
     const place = atlas.findPlace(dest) ?? atlas.searchPlaces(dest)[0];
     if (!place) throw notFound('place');
-    const trip = tripId ? await trips.read({ id: tripId, ownerId: user.id }) : undefined;
-    return { place, hotels: await hotels.searchHotels({ traveller: user, place, query, trip }) };
+    const search = { traveller: user, place, query };
+    const [offers, trip] = await Promise.all([
+      hotels.searchOffers(search),
+      tripId ? trips.read({ id: tripId, ownerId: user.id }) : undefined,
+    ]);
+    return { place, hotels: addDistances(offers, { ...search, trip }) };
   });
   route(endpoints.getHotel, ({ params }) => hotels.readHotel(params.id));
   route(endpoints.listHotelRooms, async ({ user, params, query }) => ({

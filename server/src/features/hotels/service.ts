@@ -1,7 +1,7 @@
 import type { HotelSearch } from '@daymark/assistant/tools/hotels/hotelSearch';
 import type { Tier, User } from '@daymark/core/accounts/user';
 import { splitParty, type StayQuery, toStayCriteria } from '@daymark/core/hotels/criteria';
-import type { Hotel, HotelResult } from '@daymark/core/hotels/hotel';
+import type { Hotel, HotelOffer, HotelResult } from '@daymark/core/hotels/hotel';
 import type { Quote, RateTier } from '@daymark/core/hotels/rates';
 import type { RoomAvailability, StaySelection } from '@daymark/core/hotels/rooms';
 
@@ -21,6 +21,8 @@ type Traveller = Pick<User, 'tier' | 'passport'>;
 
 /** Every method rejects with the ApiError `unavailable` if there is no supplier or it fails. */
 export type HotelService = {
+  searchOffers(search: HotelSearch): Promise<HotelOffer[]>;
+  /** The offers with their distances. */
   searchHotels(search: HotelSearch): Promise<HotelResult[]>;
   readHotel(hotelId: string): Promise<Hotel>;
   readPhoto(photoId: string): Promise<Photo>;
@@ -44,16 +46,18 @@ export function createHotelService(supplier: SupplierClient | undefined, log: Lo
     }
   }
 
+  function searchOffers({ traveller, place, query }: HotelSearch): Promise<HotelOffer[]> {
+    const { id, name, country, lat, lng } = place;
+    const request = {
+      ...toAvailabilityRequest(traveller, query),
+      place: { id, name, country, lat, lng },
+    };
+    return callSupplier((client) => client.searchHotels(request));
+  }
+
   return {
-    async searchHotels({ traveller, place, query, trip }) {
-      const { id, name, country, lat, lng } = place;
-      const request = {
-        ...toAvailabilityRequest(traveller, query),
-        place: { id, name, country, lat, lng },
-      };
-      const offers = await callSupplier((client) => client.searchHotels(request));
-      return addDistances(offers, place, request, trip);
-    },
+    searchOffers,
+    searchHotels: async (search) => addDistances(await searchOffers(search), search),
 
     async readHotel(hotelId) {
       const hotel = await callSupplier((client) => client.findHotel(hotelId));
