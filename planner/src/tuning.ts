@@ -112,6 +112,7 @@ export const COST = {
   marketAfterMorning: 70,
   outdoorsInHeat: 90,
   outdoorsInDark: 40,
+  earlyStart: 90,
   /** For each day that an essential sight is put off. */
   essentialDelay: 2,
   /** The share of its worth that a highlight loses on a last morning, which may yet be cut short. */

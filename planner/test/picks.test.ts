@@ -117,3 +117,8 @@ describe('changing the picks of a plan that stands', () => {
     );
   });
 });
+
+it('starts a day early for a picked sight that runs only at dawn', () => {
+  const trip = plan('luang-prabang', 3, { pickedSights: ['luang-prabang:morning-alms-round'] });
+  expect(trip.unplaced).toEqual([]);
+});

@@ -47,16 +47,27 @@ export function visitWindows(
   wanted: Wanted,
   minutes: number,
 ): Window[] {
-  const { activity, worth } = wanted;
-  const bounds = [outAndAbout(setting, stretch, wanted), partOfDay(setting, stretch, wanted)];
+  const { activity } = wanted;
+  // A visit that is split by lunch must still start early enough for its full duration.
+  const starts = openStarts(
+    activity.hours,
+    stretch,
+    minutes === sittingMinutes(activity) ? activity.minutes : minutes,
+  );
+  const usualHours = outAndAbout(setting, stretch, wanted);
+  const needsEarlyStart =
+    starts.every(([, latest]) => latest < usualHours[0]) && canStartEarly(setting, stretch, wanted);
+  const worth = wanted.worth - (needsEarlyStart ? COST.earlyStart : 0);
+
+  const bounds: Span[] = [
+    needsEarlyStart ? [DAY.smallHoursEnd, usualHours[1]] : usualHours,
+    partOfDay(setting, stretch, wanted),
+  ];
   if (activity.needsDaylight) bounds.push(usableLight(stretch), usableLight(stretch.day));
   if (minutes < activity.minutes && !wanted.isPicked) bounds.push([0, ALL_DAY.startsBy + minutes]);
   const allowed = bounds.reduce(
     (windows, [from, to]) => within(windows, [[from, to - minutes]]),
-    within(
-      [{ earliest: 0, latest: DAY.endsAt, worth }],
-      openStarts(activity.hours, stretch, minutes),
-    ),
+    within([{ earliest: 0, latest: DAY.endsAt, worth }], starts),
   );
   return preferencesOf(stretch, activity, minutes).reduce(favour, allowed);
 }
@@ -83,6 +94,15 @@ export function within(windows: Window[], starts: Span[]): Window[] {
 
 export function isHot({ day }: Stretch): boolean {
   return (day.climate?.highC ?? 0) >= HEAT.highC;
+}
+
+/** For sunrise tours and early departures. The day must start from a room, and not on a day of arrival. */
+function canStartEarly({ party }: Setting, stretch: Stretch, { isPicked }: Wanted): boolean {
+  const hasSleptHere = stretch.dayIndex > 0 && stretch.span[0] === 0;
+  return (
+    hasSleptHere &&
+    (isPicked || (stretch.room !== undefined && !stretch.isWeary && party.youngest !== 'toddler'))
+  );
 }
 
 /** A far sight cannot be reached the moment that the day begins. */
