@@ -1,0 +1,86 @@
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { test as base } from '../support/fixtures';
+
+export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../.screenshots', import.meta.url));
+
+/** Tags a test that makes requests fail. Chromium logs each failed request as a console error. */
+export const FAILS_REQUESTS = { tag: '@fails-requests' };
+
+// The last scheme and the last viewport are the defaults, so a capture restores the page.
+const COLOR_SCHEMES = ['dark', 'light'] as const;
+const VIEWPORTS = {
+  desktop: { width: 1280, height: 800 },
+  small: { width: 320, height: 640 },
+  phone: { width: 390, height: 844 },
+};
+const LAYOUT_DELAY_MS = 400;
+
+type Capture = (name: string, options?: { isLoading?: boolean }) => Promise<void>;
+
+export const test = base.extend<{ capture: Capture }>({
+  page: async ({ page }, use, { tags }) => {
+    const consoleErrors: string[] = [];
+    page.on('console', (message) => {
+      const isExpected =
+        tags.includes(FAILS_REQUESTS.tag) && message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isExpected)
+        consoleErrors.push(`${message.text()} (${message.location().url})`);
+    });
+    await use(page);
+    expect(consoleErrors).toEqual([]);
+  },
+  capture: ({ page }, use) =>
+    use(async (name, { isLoading = false } = {}) => {
+      await (isLoading ? page.getByRole('progressbar').last().waitFor() : waitForContent(page));
+      await saveScreenshots(page, name);
+      await checkAccessibility(page, name);
+    }),
+});
+
+/** Waits until no skeleton is shown and transitions have ended. */
+export async function waitForContent(page: Page) {
+  await page.locator('main, [role=main]').first().waitFor({ state: 'attached' });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+}
+
+async function saveScreenshots(page: Page, name: string) {
+  for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await setColorScheme(page, colorScheme);
+      const path = join(OUTPUT_DIRECTORY, `${viewportName}-${colorScheme}`, `${name}.png`);
+      await page.screenshot({ path });
+    }
+  }
+}
+
+async function checkAccessibility(page: Page, name: string) {
+  for (const colorScheme of COLOR_SCHEMES) {
+    await setColorScheme(page, colorScheme);
+    // Legacy mode does not open a second page, which only cross-origin frames need.
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    const findings = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    expect.soft(findings, `axe findings in ${name} (${colorScheme})`).toEqual([]);
+  }
+}
+
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  // The media query fires in the first frame, and React renders the new colors by the second.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}

@@ -1,0 +1,101 @@
+import { instantAt } from '@daymark/core/time/zones';
+
+import { createAccountWithTrip } from '../support/apiTrips';
+import { callApi } from '../support/chat';
+import { button, dateIn, planRows } from '../support/traveller';
+import { FAILS_REQUESTS, test } from './fixtures';
+import { closeSheet, createBookedTrip, failRequests, openTab, stallRequests } from './states';
+
+const JAPAN_TRIP = {
+  placeId: 'tokyo',
+  laterStops: [
+    { placeId: 'kyoto', nights: 4 },
+    { placeId: 'osaka', nights: 2 },
+  ],
+  startDate: dateIn(80),
+  endDate: dateIn(90),
+  children: 2,
+  childAges: [5, 9],
+};
+
+test('Trips', FAILS_REQUESTS, async ({ page, context, capture }) => {
+  await page.goto('/app/trips');
+  await capture('trips-empty');
+  await createAccountWithTrip(page, 'free', JAPAN_TRIP);
+  await page.reload();
+  const pastTrip = { placeId: 'rome', startDate: dateIn(-40), endDate: dateIn(-38), adults: 2 };
+  await callApi(page, 'POST', '/trips/generate', pastTrip);
+  await page.reload();
+  await capture('trips');
+  await context.setOffline(true);
+  await capture('trips-offline');
+  await button(page, /^Tokyo/).tap();
+  await openTab(page, /^Day 5,/);
+  await capture('plan-offline');
+});
+
+test('Trip without a plan', FAILS_REQUESTS, async ({ page, capture }) => {
+  const { id } = await createAccountWithTrip(page, 'free');
+  await stallRequests(page, `/trips/${id}`);
+  await page.goto(`/app/trips/${id}`);
+  await capture('trip-loading', { isLoading: true });
+  await failRequests(page, `/trips/${id}`);
+  await page.reload();
+  await capture('trip-error');
+  await page.goto(`/app/trips/${crypto.randomUUID()}`);
+  await capture('trip-missing');
+});
+
+test('Plan', async ({ page, capture }) => {
+  const trip = await createBookedTrip(page);
+  await page.goto(`/app/trips/${trip.id}`);
+  await capture('plan-arrival');
+  await openTab(page, /^Day 2,/);
+  await button(page, 'Add to this day').tap();
+  await capture('plan-add');
+  await closeSheet(page);
+  await planRows(page).first().tap();
+  await capture('plan-item');
+  await button(page, 'Edit').tap();
+  await capture('plan-item-form');
+
+  const { date, timeZone } = trip.days[1]!;
+  await page.clock.setSystemTime(instantAt({ date, time: '13:00' }, timeZone));
+  await page.reload();
+  await capture('plan-today');
+});
+
+test('Trip options', async ({ page, capture }) => {
+  const trip = await createBookedTrip(page);
+  await page.goto(`/app/trips/${trip.id}`);
+  const sheetButtons = {
+    'trip-rename': 'Rename trip',
+    'trip-dates': 'Change dates',
+    'trip-regenerate': 'Regenerate plan',
+  };
+  for (const [name, label] of Object.entries(sheetButtons)) {
+    await button(page, 'Options for Lisbon').tap();
+    await button(page, label).tap();
+    await capture(name);
+    await closeSheet(page);
+  }
+  await button(page, 'Options for Lisbon').tap();
+  await capture('trip-options');
+});
+
+test('Info', async ({ page, capture }) => {
+  const trip = await createAccountWithTrip(page, 'free', JAPAN_TRIP);
+  await page.goto(`/app/trips/${trip.id}?tab=info`);
+  await capture('info');
+  const sectionButtons = {
+    'info-packing': 'Packing',
+    'info-entry': 'Visa and entry',
+    'info-phrases': 'Phrases',
+  };
+  for (const [name, label] of Object.entries(sectionButtons)) {
+    await button(page, label).tap();
+    await capture(name);
+  }
+  await button(page, /^Your passport/).tap();
+  await capture('info-passport');
+});
