@@ -163,7 +163,8 @@ describe('the themes', () => {
   it('are those that reputations.yaml lists', () => {
     const { profiles } = atlas.getGuideIndex();
     const listedIds = profiles.flatMap(({ reputations }) => [...reputations.keys()]);
-    expect(new Set(listedIds)).toEqual(new Set(THEMES.keys()));
+    const expectedIds = [...THEMES].filter(([, { guideIds }]) => !guideIds).map(([id]) => id);
+    expect(new Set(listedIds)).toEqual(new Set(expectedIds));
   });
 
   it('refer only to themes that exist', () => {

@@ -4,7 +4,8 @@ import { phrases } from '../understanding/text/phrases';
 import { isCapitalised, type Token } from '../understanding/text/tokens';
 import type { Lexicon, Meaning } from './lexicon';
 
-const MAX_PHRASE_TOKENS = 4;
+const MAX_PHRASE_TOKENS = 5;
+const DERIVATIONAL_SUFFIX = /(?<=\w{4})(able|ish|y|ed|ers?)$/;
 
 /** Names of places that are more often ordinary words. */
 const AMBIGUOUS_NAMES = new Set(
@@ -32,10 +33,18 @@ export function findPhrases(tokens: Token[], lexicon: Lexicon): Phrase[] {
 
 function matchLongestPhrase(words: string[], lexicon: Lexicon): Phrase {
   const text = words.join(' ');
-  const meanings =
-    lexicon.get(text) ?? lexicon.get(stemWord(text)) ?? lexicon.get(text.replace(/(?<=...)s$/, ''));
+  const meanings = listBaseForms(text)
+    .map((form) => lexicon.get(form))
+    .find(Boolean);
   if (meanings || words.length === 1) return { text, meanings: meanings ?? [] };
   return matchLongestPhrase(words.slice(0, -1), lexicon);
+}
+
+/** `text` as typed, in the singular, and without a suffix: "snorkelled" may be "snorkel". */
+function listBaseForms(text: string): string[] {
+  const root = text.replace(DERIVATIONAL_SUFFIX, '');
+  const roots = root === text ? [] : [root, root.replace(/(.)\1$/, '$1')];
+  return [text, stemWord(text), text.replace(/(?<=...)s$/, ''), ...roots];
 }
 
 function isUsedAsName(tokens: Token[], index: number): boolean {

@@ -2,19 +2,22 @@ import { groupBy } from '@daymark/atlas/build/groupBy';
 import {
   findPassagesByFacet,
   findPassagesByPhrase,
+  getRankScore,
   type GuideIndex,
   type GuideProfile,
   type Passage,
 } from '@daymark/atlas/search/guideIndex';
 import { stemWord } from '@daymark/atlas/search/stems';
+import { distanceKm } from '@daymark/core/geo/point';
 
 import { phrases } from '../understanding/text/phrases';
 import type { Area, Keyword, Mood } from './mood';
+import type { PlaceAffinities } from './placeVectors';
 import type { Theme } from './themes/theme';
 import { THEMES } from './themes/themes';
 
 /** The parts of a theme's strength: being listed in reputations.yaml, the rank there, and the guide's text. */
-const STRENGTH_SHARES = { listed: 0.5, rank: 0.25, evidence: 0.25, evidenceAlone: 0.45 };
+const STRENGTH_SHARES = { listed: 0.5, rank: 0.25, evidence: 0.25, unlisted: 0.45 };
 /** The share of a guide, by passage weight, at which the evidence for a theme counts as half. */
 const HALF_EVIDENCE_SHARE = 0.1;
 /** The passage weight at which a keyword's strength is half. */
@@ -25,13 +28,17 @@ const MAX_KEYWORD_GUIDE_SHARE = 0.15;
 const MIN_KEYWORD_PASSAGE_WEIGHT = 2;
 const KEYWORD_WEIGHTS = { term: 0.9, other: 0.5 };
 const CONFLICT_WEIGHT = 0.4;
+const HALF_PROXIMITY_KM = 1500;
+/** A border counts as this much distance. */
+const BORDER_KM = 500;
+const AFFINITY_WEIGHT = 0.7;
 const EXAMPLE_WEIGHT = 1;
 const SAME_REGION_BONUS = 0.2;
 /** Added to a passage's weight when its quote shows the term that matched. */
 const VISIBLE_TERM_BONUS = 2;
 
 /** One thing that the guides are scored on. */
-export type Interest = Pick<Theme, 'label' | 'season' | 'minHighC'> & {
+export type Interest = Pick<Theme, 'label' | 'season' | 'minHighC' | 'isExcursion'> & {
   kind: 'theme' | 'term' | 'keyword' | 'example';
   weight: number;
   /** From 0 to 1. */
@@ -54,6 +61,9 @@ export function listInterests(index: GuideIndex, mood: Mood): Interests {
   ]);
   return {
     likes: [
+      ...[...mood.placeAffinities].map(([word, affinities]) =>
+        createAffinityInterest(word, affinities),
+      ),
       ...mood.exampleAreas.flatMap((area) => createExampleInterest(index, area) ?? []),
       ...mood.keywords.flatMap((keyword) => createKeywordInterest(index, keyword) ?? []),
       ...[...likedThemes].map(([themeId, confidence]) =>
@@ -92,26 +102,61 @@ function createExampleInterest({ profiles }: GuideIndex, area: Area): Interest |
 }
 
 function createThemeInterest(index: GuideIndex, themeId: string, weight: number): Interest {
-  const { label, terms = '', facets = [], season, minHighC } = getTheme(themeId);
+  const {
+    terms = '',
+    facets = [],
+    guideIds,
+    label,
+    season,
+    minHighC,
+    isExcursion,
+  } = getTheme(themeId);
   const evidence = groupByProfile([
     ...findTermPassages(index, phrases(terms)),
     ...facets.flatMap((facet) => sortByWeight(findPassagesByFacet(index, facet))),
   ]);
   const listEvidence = (profile: GuideProfile): Passage[] => evidence.get(profile) ?? [];
 
+  const specialists = index.profiles.filter(({ place }) => guideIds?.includes(place.id));
+
   function getStrength(profile: GuideProfile): number {
     const share = sumWeights(listEvidence(profile)) / profile.totalPassageWeight;
     const evidenceScore = saturate(share, HALF_EVIDENCE_SHARE);
-    const rank = profile.reputations.get(themeId);
-    if (rank === undefined) return STRENGTH_SHARES.evidenceAlone * evidenceScore;
+    const rank = guideIds
+      ? getRankScore(guideIds, profile.place.id)
+      : profile.reputations.get(themeId);
+    if (rank)
+      return (
+        STRENGTH_SHARES.listed +
+        STRENGTH_SHARES.rank * rank +
+        STRENGTH_SHARES.evidence * evidenceScore
+      );
+    // After the few places that have a speciality, their neighbours are the next best.
     return (
-      STRENGTH_SHARES.listed +
-      STRENGTH_SHARES.rank * rank +
-      STRENGTH_SHARES.evidence * evidenceScore
+      STRENGTH_SHARES.unlisted * (guideIds ? getProximity(profile, specialists) : evidenceScore)
     );
   }
 
-  return { kind: 'theme', label, weight, season, minHighC, getStrength, listEvidence };
+  return { kind: 'theme', label, weight, season, minHighC, isExcursion, getStrength, listEvidence };
+}
+
+/** 1 beside one of `others`, falling towards 0 with distance. */
+function getProximity({ place }: GuideProfile, others: GuideProfile[]): number {
+  const distancesKm = others.map(
+    (other) =>
+      distanceKm(place, other.place) + (place.country === other.place.country ? 0 : BORDER_KM),
+  );
+  return HALF_PROXIMITY_KM / (HALF_PROXIMITY_KM + Math.min(...distancesKm));
+}
+
+function createAffinityInterest(word: string, affinities: PlaceAffinities): Interest {
+  return {
+    kind: 'keyword',
+    label: word,
+    weight: AFFINITY_WEIGHT,
+    getStrength: (profile) => affinities.get(profile) ?? 0,
+    listEvidence: () => [],
+  };
 }
 
 function createKeywordInterest(

@@ -23,7 +23,7 @@ const GENERIC_PROVINCE_NAME = /^(north|south|east|west|cent|capital|the )/i;
 const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
 
 export type Meaning =
-  | { type: 'theme'; themeId: string; role: 'terms' | 'cues' | 'antonyms' }
+  | { type: 'theme'; themeId: string; role: 'terms' | 'cues' | 'antonyms' | 'aversions' }
   | { type: 'area'; area: Area; isAdjective?: boolean }
   | { type: 'weather'; weather: Weather }
   | { type: 'rain' }
@@ -61,7 +61,7 @@ function toKey(phrase: string): string {
 
 function listThemeEntries(): Entry[] {
   return [...THEMES].flatMap(([themeId, theme]) =>
-    (['terms', 'cues', 'antonyms'] as const).flatMap((role) =>
+    (['terms', 'cues', 'antonyms', 'aversions'] as const).flatMap((role) =>
       phrases(theme[role] ?? '').map((phrase): Entry => [phrase, { type: 'theme', themeId, role }]),
     ),
   );

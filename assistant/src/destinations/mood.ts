@@ -1,6 +1,8 @@
 import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
 import type { Place } from '@daymark/core/places/place';
 
+import type { PlaceAffinities } from './placeVectors';
+
 export type Weather = 'hot' | 'warm' | 'mild' | 'not hot' | 'cool' | 'cold' | 'dry';
 export type Season = 'spring' | 'summer' | 'autumn' | 'winter';
 export type Budget = 'low' | 'high';
@@ -25,6 +27,8 @@ export type Mood = {
   likedThemes: Map<string, number>;
   dislikedThemeIds: string[];
   keywords: Keyword[];
+  /** By word, for the words that bring certain places to mind. */
+  placeAffinities: Map<string, PlaceAffinities>;
   includedAreas: Area[];
   excludedAreas: Area[];
   /** Areas that the suggestions should resemble, as in "somewhere like Lisbon". */

@@ -12,6 +12,7 @@ import { buildLexicon } from './lexicon';
 import { filterMentions, type Mention } from './mentions';
 import type { Mood } from './mood';
 import { EMOJI_WORDS } from './phraseTables';
+import { createPlaceMatcher } from './placeVectors';
 import { locateArea, readAreas } from './readAreas';
 import { readClimate } from './readClimate';
 import { readQuantities } from './readQuantities';
@@ -37,6 +38,16 @@ export function createMoodParser(atlas: Atlas, vocabulary: Vocabulary): MoodPars
   const lexicon = buildLexicon(profiles);
   const lexiconWords = new Set([...lexicon.keys()].flatMap((phrase) => phrase.split(' ')));
   const matchTheme = createThemeMatcher(vocabulary);
+  const matchPlaces = createPlaceMatcher(profiles, vocabulary);
+
+  function listPlaceAffinities(rareWords: ScopedPhrase[]): Mood['placeAffinities'] {
+    return new Map(
+      rareWords.flatMap(({ text }) => {
+        const affinities = matchPlaces(text);
+        return affinities ? [[text, affinities]] : [];
+      }),
+    );
+  }
 
   function repairToken(token: Token): Token[] {
     const stem = stemWord(token.word);
@@ -69,7 +80,9 @@ export function createMoodParser(atlas: Atlas, vocabulary: Vocabulary): MoodPars
     const hasTheme = filterMentions(mentions, 'theme').some(({ scope }) => scope !== 'negated');
     const minRank = MIN_RARE_WORD_RANK[hasTheme ? 'withTheme' : 'withoutTheme'];
     const rareWords = phrases
-      .filter((phrase) => isRareWord(phrase, minRank))
+      .filter(
+        (phrase) => ['affirmed', 'example'].includes(phrase.scope) && isRareWord(phrase, minRank),
+      )
       .slice(0, MAX_RARE_WORDS);
 
     const { originArea, ...areas } = readAreas(mentions);
@@ -83,11 +96,8 @@ export function createMoodParser(atlas: Atlas, vocabulary: Vocabulary): MoodPars
     const latitude = (locateArea(atlas, areas.includedAreas[0]) ?? origin)?.lat ?? 0;
     return {
       ...areas,
-      ...readThemes(
-        mentions,
-        rareWords.filter(({ scope }) => scope !== 'origin'),
-        matchTheme,
-      ),
+      ...readThemes(mentions, rareWords, matchTheme),
+      placeAffinities: listPlaceAffinities(rareWords),
       ...readClimate(mentions, { currentMonth, latitude }),
       budget: readBudget(mentions),
       flightLimit: origin && maxHours ? { origin, maxHours } : undefined,

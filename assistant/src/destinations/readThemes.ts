@@ -1,6 +1,7 @@
 import { filterMentions, type Mention } from './mentions';
 import type { Mood } from './mood';
 import type { ScopedPhrase } from './resolveScopes';
+import { SPECIALITY_THEMES } from './themes/specialities';
 import { NEGATION_EFFECTS } from './themes/themes';
 import type { ThemeMatcher } from './themeVectors';
 
@@ -13,7 +14,7 @@ const REPETITION_BONUS = 0.5;
 
 type Themes = Pick<Mood, 'likedThemes' | 'dislikedThemeIds' | 'keywords'>;
 
-/** `rareWords` are the uncommon words of the text that are not in the lexicon. */
+/** `rareWords` are the uncommon words of the text that are neither in the lexicon nor negated. */
 export function readThemes(
   mentions: Mention[],
   rareWords: ScopedPhrase[],
@@ -21,22 +22,23 @@ export function readThemes(
 ): Themes {
   const themes: Themes = { likedThemes: new Map(), dislikedThemeIds: [], keywords: [] };
 
-  for (const { text } of rareWords.filter(({ scope }) => scope !== 'negated')) {
+  for (const { text } of rareWords) {
     themes.keywords.push({ phrase: text });
     const themeId = matchTheme(text);
     if (themeId) themes.likedThemes.set(themeId, INFERRED_CONFIDENCE);
   }
 
-  for (const { themeId, role, scope, text } of filterMentions(mentions, 'theme')) {
+  for (const { themeId, role, scope, text } of listThemeMentions(mentions)) {
     const isNegated = scope === 'negated';
     if (role === 'antonyms') {
       if (isNegated) themes.likedThemes.set(themeId, 1);
-    } else if (isNegated) {
+    } else if (isNegated || role === 'aversions') {
       addDislike(themes, themeId);
     } else {
       const earlierConfidence = themes.likedThemes.get(themeId) ?? 0;
       themes.likedThemes.set(themeId, Math.max(1, earlierConfidence + REPETITION_BONUS));
-      if (role === 'terms') themes.keywords.push({ phrase: text, themeId });
+      if (role === 'terms' && !themes.keywords.some(({ phrase }) => phrase === text))
+        themes.keywords.push({ phrase: text, themeId });
     }
   }
 
@@ -46,6 +48,17 @@ export function readThemes(
   );
   for (const themeId of dislikedThemeIds) themes.likedThemes.delete(themeId);
   return { ...themes, dislikedThemeIds: [...new Set(dislikedThemeIds)] };
+}
+
+/** A phrase that names a speciality, as "gorillas" does, does not also ask for safaris in general. */
+function listThemeMentions(mentions: Mention[]): Extract<Mention, { type: 'theme' }>[] {
+  const themeMentions = filterMentions(mentions, 'theme');
+  const specialityTexts = themeMentions
+    .filter(({ themeId, scope }) => themeId in SPECIALITY_THEMES && scope !== 'negated')
+    .map(({ text }) => text);
+  return themeMentions.filter(
+    ({ themeId, text }) => themeId in SPECIALITY_THEMES || !specialityTexts.includes(text),
+  );
 }
 
 function addDislike({ likedThemes, dislikedThemeIds }: Themes, themeId: string): void {

@@ -48,10 +48,17 @@ function splitClauses(phrases: Phrase[]): Phrase[][] {
 function continuesList(clauses: Phrase[][], index: number): boolean {
   const [previousItem, separator] = clauses[index - 1]?.slice(-2) ?? [];
   const [item, conjunction] = clauses[index] ?? [];
+  if (isAfterthought(clauses[index] ?? [])) return true;
   if (separator?.text !== ',') return false;
   const areaKind = getAreaKind(item);
   if (areaKind) return areaKind === getAreaKind(previousItem) || conjunction?.text === 'or';
   return conjunction?.text === 'or';
+}
+
+/** The second sentence of "I hate sand. And heat." */
+function isAfterthought(clause: Phrase[]): boolean {
+  const [conjunction, ...items] = clause.filter(({ text }) => !CLAUSE_END.test(text));
+  return ['and', 'or'].includes(conjunction?.text ?? '') && items.length === 1;
 }
 
 function applyForwardOperators(clause: Phrase[], initialScope: Scope): ScopedPhrase[] {

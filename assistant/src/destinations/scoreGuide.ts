@@ -22,7 +22,7 @@ const BUDGET_PENALTIES: Record<Budget, number[]> = {
 
 const HIGH_RANGES_C: Record<Exclude<Weather, 'dry'>, [min: number, max: number]> = {
   hot: [28, 37],
-  warm: [23, 33],
+  warm: [25, 33],
   mild: [17, 25],
   'not hot': [-30, 23],
   cool: [8, 21],
@@ -46,7 +46,7 @@ export type ScoredGuide = {
   month: number;
 };
 
-/** Scores a guide for the best of the months asked for or, if there are none, for next month. */
+/** Scores a guide for the best of the months asked for. */
 export function scoreGuide(
   profile: GuideProfile,
   mood: Mood,
@@ -75,8 +75,21 @@ export function scoreGuide(
     return { profile, score, interestFit, month };
   }
 
-  const months = hasMonths ? mood.months : [addMonths(currentMonth, 1)];
+  const months = hasMonths ? mood.months : [getDefaultMonth(profile, mood, currentMonth)];
   return months.map(scoreMonth).reduce((best, next) => (next.score > best.score ? next : best));
+}
+
+/** Next month or, for someone who avoids heat, the place's hottest. */
+function getDefaultMonth(
+  { climate }: GuideProfile,
+  { weather }: Mood,
+  currentMonth: number,
+): number {
+  const avoidsHeat =
+    weather.includes('cool') || (weather.includes('not hot') && !weather.includes('warm'));
+  if (!avoidsHeat) return addMonths(currentMonth, 1);
+  const highs = climate.map(({ highC }) => highC);
+  return highs.indexOf(Math.max(...highs)) + 1;
 }
 
 /** The weighted mean strength, lowered for a place that lacks one of the main themes. */

@@ -7,7 +7,7 @@ import type { ScoredGuide } from './scoreGuide';
 export const MIN_SUGGESTIONS = 3;
 const MAX_SUGGESTIONS = 6;
 /** Past the minimum count, a suggestion must score within this much of the best. */
-const MAX_SCORE_GAP = 0.18;
+const MAX_SCORE_GAP = 0.14;
 
 /** What a candidate loses for each earlier suggestion that it resembles in that way. */
 const SIMILARITY_PENALTIES = { nearby: 0.08, country: 0.06, region: 0.015 };

@@ -60,7 +60,7 @@ const DEFINITIONS: [name: string, phrases: string, contains: Predicate][] = [
   ],
   ['East Asia', 'east asia, east asian, far east', matchMembers('CN HK JP KR MN MO TW')],
   ['South Asia', 'south asia, subcontinent', matchMembers('BD BT IN LK MV NP PK')],
-  ['Central Asia', 'central asia, the stans, silk road', matchMembers('KG KZ TJ TM UZ')],
+  ['Central Asia', 'central asia, the stans', matchMembers('KG KZ TJ TM UZ')],
   ['Caucasus', 'caucasus', matchMembers('AM AZ GE')],
   ['Himalayas', 'himalaya, himalayan, everest', matchMembers('BT NP')],
   [

@@ -3,7 +3,7 @@ import type { GuideProfile, Passage } from '@daymark/atlas/search/guideIndex';
 import type { Traveller } from '../situation';
 import { MONTH_NAMES } from '../wording/days';
 import { sayTemperature } from '../wording/measures';
-import { sayCount, sayList, sentences } from '../wording/sentences';
+import { type Part, sayCount, sayList, sentences } from '../wording/sentences';
 import type { Interest } from './interests';
 import type { Mood } from './mood';
 import { getAvailability, getClimate, type ScoredGuide } from './scoreGuide';
@@ -35,10 +35,10 @@ export function writeReason(
     .filter((like) => like.getStrength(profile) >= MIN_QUOTED_STRENGTH)
     .filter((like) => !hasMonths || getAvailability(like, profile, month) >= MIN_AVAILABILITY);
 
-  const reputedLabels = matches
+  const reputed = matches
     .filter((like) => like.kind === 'theme' && like.getStrength(profile) >= MIN_REPUTED_STRENGTH)
-    .slice(0, MAX_LABELS)
-    .map(({ label }) => label);
+    .toSorted((left, right) => right.weight - left.weight)
+    .slice(0, MAX_LABELS);
 
   const quoted: Passage[] = [];
   for (const like of matches) {
@@ -50,11 +50,22 @@ export function writeReason(
   }
 
   return sentences(
-    reputedLabels.length > 0 && `Good for ${sayList(reputedLabels)}`,
+    describeThemes(
+      'Good for',
+      reputed.filter(({ isExcursion }) => !isExcursion),
+    ),
+    describeThemes(
+      'A starting point for',
+      reputed.filter(({ isExcursion }) => isExcursion),
+    ),
     ...(quoted.length > 0 ? quoted.map(({ quote }) => quote) : [profile.tagline]),
     (hasMonths || mood.weather.length > 0) && describeClimate(profile, month, { mood, units }),
     mood.budget === 'low' && COST_DESCRIPTIONS[profile.costLevel - 1],
   );
+}
+
+function describeThemes(prefix: string, themes: Interest[]): Part {
+  return themes.length > 0 && `${prefix} ${sayList(themes.map(({ label }) => label))}`;
 }
 
 function describeClimate(

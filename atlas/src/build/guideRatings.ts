@@ -1,7 +1,7 @@
 import type { Place } from '@daymark/core/places/place';
 import { z } from 'zod';
 
-import type { GuideProfile } from '../search/guideIndex';
+import { getRankScore, type GuideProfile } from '../search/guideIndex';
 import { nameListSchema, readDataFile } from './readDataFile';
 
 const DEFAULT_COST_LEVEL = 3;
@@ -32,9 +32,4 @@ export function readGuideRatings(): (place: Place) => GuideRatings {
 function findLevel(listsByLevel: Record<string, string[]>, key: string): number | undefined {
   const [level] = Object.entries(listsByLevel).find(([, keys]) => keys.includes(key)) ?? [];
   return level === undefined ? undefined : Number(level);
-}
-
-/** 1 for the first of `rankedIds`, falling linearly, and 0 if `id` is absent. */
-function getRankScore(rankedIds: string[], id: string): number {
-  return rankedIds.includes(id) ? 1 - rankedIds.indexOf(id) / rankedIds.length : 0;
 }

@@ -53,6 +53,11 @@ export function findPassagesByPhrase(index: GuideIndex, phrase: string): Passage
   );
 }
 
+/** 1 for the first of `rankedIds`, falling linearly, and 0 if `id` is absent. */
+export function getRankScore(rankedIds: string[], id: string): number {
+  return rankedIds.includes(id) ? 1 - rankedIds.indexOf(id) / rankedIds.length : 0;
+}
+
 export function padStems(stems: string[]): string {
   return ` ${stems.join(' ')} `;
 }

@@ -9,7 +9,7 @@ export const CULTURE_THEMES: Record<string, Theme> = {
   },
   history: {
     label: 'history and culture',
-    terms: 'viking, samurai, ottoman, byzantine, moorish, silk road, colonial, geisha',
+    terms: 'viking, samurai, ottoman, byzantine, moorish, colonial, geisha',
     cues: 'history, historic, historical, heritage, culture, cultural, unesco, tradition, traditional, empire, back in time, sightseeing',
     facets: ['tag:history'],
   },
@@ -88,8 +88,9 @@ export const CULTURE_THEMES: Record<string, Theme> = {
     label: 'food',
     terms: `pizza, pasta, sushi, ramen, tapas, pintxo, curry, steak, barbecue, cheese, chocolate, gelato, truffle,
       dim sum, paella, pho, pastry, croissant, olive oil`,
-    cues: `food, foodie, eat, eating, cuisine, culinary, gastronomy, restaurant, cooking, cook, chef, delicious,
-      hungry, feast, meal, bakery, bbq, stuff my face, carbs, stomach, belly`,
+    cues: `food, foodie, eat, eating, cuisine, culinary, gastronomy, restaurant, cooking, cook,
+      chef, delicious, hungry, feast, meal, bakery, bbq, stuff my face, carbs, stomach, belly, eats,
+      snack, dining, tasty, yummy, gain weight, glutton, flavour, flavor, cooking class`,
     facets: ['dish', 'tag:food'],
   },
   streetFood: {
@@ -139,8 +140,11 @@ export const CULTURE_THEMES: Record<string, Theme> = {
   nightlife: {
     label: 'nightlife',
     terms: 'nightlife, nightclub, techno, bar, rooftop bar',
-    cues: `party, partying, club, clubbing, rave, dj, dance all night, dancing till, dance until, night out, nights out,
-      night life, drunk, booze, boozy, drinking, hangover, until dawn, until sunrise, wild night, hedonism, messy`,
+    cues: `party, partying, club, clubbing, rave, dj, dance all night, dancing till, dance until,
+      night out, nights out, night life, drunk, booze, boozy, drinking, hangover, until dawn,
+      until sunrise, wild night, hedonism, messy, rager, shots, bar crawl, pub crawl, edm,
+      house music, all night, wasted, sesh, 4 am, 5 am, 6 am`,
+    aversions: 'sober, teetotal',
     facets: ['category:nightlife'],
     weight: 1.5,
   },
@@ -201,7 +205,8 @@ export const CULTURE_THEMES: Record<string, Theme> = {
   casinos: {
     label: 'casinos',
     terms: 'casino, gambling',
-    cues: 'gamble, poker, blackjack, roulette, slots',
+    cues: `gamble, poker, blackjack, roulette, slots, flutter, the tables, high roller, betting,
+      slot machine, craps`,
     weight: 3,
   },
   shopping: {

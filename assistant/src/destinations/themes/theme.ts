@@ -9,8 +9,14 @@ export type Theme = {
   cues?: string;
   /** Phrases that ask for it when they are negated, as in "no phone signal". */
   antonyms?: string;
+  /** Phrases that rule it out without a negation, such as "altitude sickness". */
+  aversions?: string;
   /** Kinds of passage that are evidence of it. */
   facets?: Facet[];
+  /** The few guides that have it, the best first. Without them, reputations.yaml lists its guides. */
+  guideIds?: string[];
+  /** True if its guides are only where the journey to it starts. */
+  isExcursion?: boolean;
   /** Its share of a score beside other themes. The default is 1, and what few places have gets more. */
   weight?: number;
   /** The ids of themes that spoil it. */

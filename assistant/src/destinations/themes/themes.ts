@@ -1,11 +1,17 @@
 import { ATMOSPHERE_THEMES } from './atmosphere';
 import { CULTURE_THEMES } from './culture';
 import { OUTDOOR_THEMES } from './outdoors';
+import { SPECIALITY_THEMES } from './specialities';
 import type { Theme } from './theme';
 
-/** By id. atlas/data/reputations.yaml lists the guides that are known for each. */
+/** By id. */
 export const THEMES: ReadonlyMap<string, Theme> = new Map(
-  Object.entries({ ...OUTDOOR_THEMES, ...CULTURE_THEMES, ...ATMOSPHERE_THEMES }),
+  Object.entries({
+    ...OUTDOOR_THEMES,
+    ...CULTURE_THEMES,
+    ...ATMOSPHERE_THEMES,
+    ...SPECIALITY_THEMES,
+  }),
 );
 
 type NegationEffect = { label: string; likes: string; dislikes?: string };
