@@ -14,7 +14,7 @@ climate:
   highC: [22, 26, 32, 39, 42, 41, 35, 33, 34, 34, 29, 24]
   lowC: [8, 11, 16, 22, 26, 28, 26, 25, 24, 19, 13, 8]
   rainDays: [1, 1, 1, 1, 2, 4, 10, 11, 6, 1, 0, 1]
-transport: { mode: taxi, kmh: 18, accessMinutes: 8, advice: "Hire an auto-rickshaw or a car by the day and refuse shop stops. Only electric vehicles may approach the Taj gates.", links: [[Taj Ganj, East bank, taxi, 35]] }
+transport: { mode: taxi, kmh: 18, accessMinutes: 8, advice: "Hire an auto-rickshaw or a car by the day and refuse shop stops. Only electric vehicles may approach the Taj gates.", links: [[Taj Ganj, East bank, taxi, 35], [Taj Ganj, Fatehpur Sikri, taxi, 70], [Old city, Fatehpur Sikri, taxi, 65], [Cantonment, Fatehpur Sikri, taxi, 60], [East bank, Fatehpur Sikri, taxi, 80], [Sikandra, Fatehpur Sikri, taxi, 60]] }
 areas:
   - { name: Taj Ganj, at: [27.1660, 78.0430], stay: true, about: "Hotels and rooftop cafés south of the Taj." }
   - { name: Old city, at: [27.1830, 78.0160], about: "Bazaars pressed against the fort walls." }

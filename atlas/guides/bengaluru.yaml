@@ -30,7 +30,7 @@ dishes:
 sights:
   - { name: Lalbagh Botanical Garden, aka: [Lal Bagh], is: garden, area: Basavanagudi, at: [12.9507, 77.5848], fame: 5, minutes: 100, tags: [nature], setting: outdoor, price: 1, hours: "06:00-19:00", best: morning, kids: great,
       why: "Giant trees and an iron glasshouse", about: "Hyder Ali began the garden in 1760 round a dome of very ancient rock." }
-  - { name: Bangalore Palace, is: palace, area: Malleswaram, at: [12.9987, 77.5920], fame: 5, minutes: 75, tags: [history, architecture], setting: indoor, price: 1, hours: "10:00-17:00",
+  - { name: Bangalore Palace, is: palace, area: Malleswaram, at: [12.9987, 77.5920], fame: 5, minutes: 75, tags: [history, architecture], setting: indoor, price: 1, hours: "Tu-Su 10:00-17:00",
       why: "A maharaja's idea of Windsor", about: "Mock-Tudor turrets hide hunting trophies and a yellow durbar hall." }
   - { name: Cubbon Park, is: park, area: MG Road, at: [12.9763, 77.5929], fame: 4, minutes: 60, tags: [nature], setting: outdoor, price: 0, hours: "06:00-18:00", kids: great,
       why: "Bamboo shade in the middle of town", about: "A red library and the High Court stand among the trees." }

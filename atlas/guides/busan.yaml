@@ -38,7 +38,7 @@ sights:
       why: "Terraces of painted refugee houses", about: "Artists added murals and sculptures to a hillside where people still live." }
   - { name: Jagalchi Market, is: market, area: Nampo, at: [35.0966, 129.0306], fame: 5, minutes: 60, tags: [food, local-life], setting: mixed, price: 0, hours: "We-Mo 07:00-21:00", best: morning,
       why: "Korea's biggest fish market", about: "Women in rubber aprons sell live seafood to be eaten on the floor above." }
-  - { name: Haedong Yonggungsa, is: temple, area: Gijang, at: [35.1883, 129.2233], fame: 5, minutes: 75, tags: [religion, views], setting: outdoor, price: 0, hours: "06:00-18:30", best: morning, effort: moderate,
+  - { name: Haedong Yonggungsa, is: temple, area: Gijang, at: [35.1883, 129.2233], fame: 5, minutes: 75, tags: [religion, views], setting: outdoor, price: 0, daylight: true, hours: "06:00-18:30", best: morning, effort: moderate,
       why: "A temple on the sea rocks", about: "A flight of 108 steps leads down to halls within reach of the spray." }
   - { name: Haeundae Beach, is: beach, area: Haeundae, at: [35.1587, 129.1604], fame: 4, minutes: 100, tags: [beach], setting: outdoor, price: 0, hours: "24/7", kids: great,
       why: "Broad sand under skyscrapers", about: "A boardwalk at its west end circles the camellia woods of Dongbaek." }

@@ -15,7 +15,7 @@ climate:
   highC: [29, 31, 33, 35, 37, 37, 35, 35, 34, 32, 30, 29]
   lowC: [21, 22, 24, 27, 28, 28, 26, 26, 26, 25, 23, 22]
   rainDays: [1, 1, 0, 1, 2, 4, 7, 8, 7, 11, 11, 6]
-transport: { mode: taxi, kmh: 18, accessMinutes: 7, advice: "Call auto-rickshaws and cars by app, since meters are rarely used. The metro links the airport with both main stations." }
+transport: { mode: taxi, kmh: 18, accessMinutes: 7, advice: "Call auto-rickshaws and cars by app, since meters are rarely used. The metro links the airport with both main stations.", links: [[Mylapore, Muttukadu, taxi, 60], [Adyar, Muttukadu, taxi, 45], [T Nagar, Muttukadu, taxi, 65], [Egmore and George Town, Muttukadu, taxi, 75]] }
 areas:
   - { name: Mylapore, at: [13.0370, 80.2680], stay: true, about: "A temple quarter far older than the city." }
   - { name: Egmore and George Town, at: [13.0780, 80.2720], about: "Red-brick institutions, stations and wholesale lanes." }

@@ -44,7 +44,7 @@ sights:
       why: "Where the Emerald Buddha was found", about: "Lightning split a stupa here in 1434, and a jade copy marks the event." }
   - { name: Singha Park, is: park, area: Rong Khun, at: [19.8530, 99.7435], fame: 3, minutes: 110, tags: [nature, animals], setting: outdoor, price: 1, hours: "09:00-17:00", kids: great,
       why: "Cycle between tea rows and giraffes", about: "A brewery's farm, with flower fields in winter." }
-  - { name: Golden Clock Tower, is: landmark, area: Town Centre, at: [19.9071, 99.8309], fame: 3, minutes: 15, tags: [art], setting: outdoor, price: 0, hours: "24/7", best: evening,
+  - { name: Golden Clock Tower, is: landmark, area: Town Centre, at: [19.9071, 99.8309], fame: 3, minutes: 15, tags: [art], setting: outdoor, price: 0, hours: "19:00-19:15,20:00-20:15,21:00-21:15", best: evening,
       why: "A roundabout with a light show", about: "It changes colour to music at seven, eight and nine." }
   - { name: Hill Tribe Museum, is: museum, area: Town Centre, at: [19.9090, 99.8360], fame: 2, minutes: 50, tags: [history, local-life], setting: indoor, price: 1, hours: "Mo-Fr 09:00-17:00",
       why: "Read this before visiting a village", about: "A charity's plain displays on upland peoples and the opium trade." }

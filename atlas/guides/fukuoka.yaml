@@ -58,6 +58,6 @@ sights:
       why: "Where the chefs buy fish and roe", about: "One short covered alley of family stalls." }
 eateries:
   - { name: Ichiran Main Shop, area: Hakata, at: [33.5932, 130.4046], cuisine: [ramen], price: 1, serves: [lunch, dinner], hours: "24/7", why: "Solo ramen booths at the chain's home" }
-  - { name: Hakata Ramen Shin-Shin, area: Tenjin, at: [33.5927, 130.3968], cuisine: [ramen], price: 1, serves: [lunch, dinner], hours: "Th-Mo 11:00-24:00", why: "A lighter broth and very thin noodles" }
+  - { name: Hakata Ramen Shin-Shin, area: Tenjin, at: [33.5927, 130.3968], cuisine: [ramen], price: 1, serves: [lunch, dinner], hours: "Th-Mo 11:00-24:00; Dec 31-Jan 2 off", why: "A lighter broth and very thin noodles" }
   - { name: Ganso Hakata Mentaiju, area: Tenjin, at: [33.5910, 130.4040], cuisine: [japanese], price: 2, serves: [breakfast, lunch, dinner], hours: "07:00-22:00", why: "Spicy roe on rice in a lacquer box" }
-  - { name: Yoshizuka Unagiya, area: Hakata, at: [33.5925, 130.4085], cuisine: [japanese], price: 3, serves: [lunch, dinner], hours: "Th-Mo 11:00-20:30", why: "Grilled eel since 1873" }
+  - { name: Yoshizuka Unagiya, area: Hakata, at: [33.5925, 130.4085], cuisine: [japanese], price: 3, serves: [lunch, dinner], hours: "Th-Mo 11:00-20:30; Dec 31-Jan 2 off", why: "Grilled eel since 1873" }

@@ -31,7 +31,7 @@ dishes:
   - { name: bún bề bề, for: meal, about: "Noodle soup with mantis shrimp." }
   - { name: pearl yoghurt, for: snack, about: "Frozen yoghurt with warm tapioca in coconut milk." }
 sights:
-  - { name: Ha Long Bay day cruise, is: boat, area: Tuần Châu, at: [20.9215, 106.9880], fame: 5, minutes: 360, tags: [nature, views, adventure], setting: mixed, price: 3, hours: "08:00-18:00", book: required, effort: moderate, kids: great,
+  - { name: Ha Long Bay day cruise, is: boat, area: Tuần Châu, at: [20.9215, 106.9880], fame: 5, minutes: 390, tags: [nature, views, adventure], setting: mixed, price: 3, hours: "11:30-18:00", book: required, effort: moderate, kids: great,
       why: "Karsts, a great cave and a kayak", about: "The six-hour route calls at Sửng Sốt Cave, Luồn lagoon and the lookout on Ti Tốp." }
   - { name: Thiên Cung Cave cruise, is: boat, area: Bãi Cháy, at: [20.9520, 107.0570], fame: 3, minutes: 240, tags: [nature, views], setting: mixed, price: 2, hours: "07:30-17:00", effort: moderate,
       why: "The short route, for half a day", about: "Shared boats visit a floodlit grotto and the Fighting Cocks rocks." }
@@ -45,7 +45,7 @@ sights:
       why: "Squid cakes pounded in front of you", about: "The night's catch is landed just behind the hall." }
   - { name: Long Tiên Pagoda, is: temple, area: Hòn Gai, at: [20.9505, 107.0805], fame: 3, minutes: 30, tags: [religion], setting: mixed, price: 0, hours: "07:00-17:30",
       why: "Incense at the foot of Poem Mountain", about: "It honours both the Buddha and the general who beat the Mongols." }
-  - { name: Hòn Gai seafront, is: viewpoint, area: Hòn Gai, at: [20.9465, 107.0920], fame: 3, minutes: 45, tags: [views, local-life], setting: outdoor, price: 0, hours: "24/7", best: sunset,
+  - { name: Hòn Gai seafront, is: viewpoint, area: Hòn Gai, at: [20.9465, 107.0920], fame: 3, minutes: 45, tags: [views, local-life], setting: outdoor, price: 0, daylight: true, hours: "24/7", best: sunset,
       why: "The closest karsts to dry land", about: "A broad promenade follows Trần Quốc Nghiễn Road." }
   - { name: Trần Quốc Nghiễn Temple, is: temple, area: Hòn Gai, at: [20.9485, 107.0755], fame: 2, minutes: 25, tags: [religion, history], setting: mixed, price: 0, hours: "07:00-17:30",
       why: "The boatmen's shrine under the cliff", about: "It is dedicated to a 13th-century prince who guarded this coast." }

@@ -55,6 +55,6 @@ sights:
       why: "Local sake in stacked little bars", about: "The neon quarter begins where the Hondori arcade ends." }
 eateries:
   - { name: Okonomimura, area: Centre, at: [34.3912, 132.4620], cuisine: [okonomiyaki], price: 1, serves: [lunch, dinner], hours: "11:30-21:30", kids: great, why: "Three floors of griddle counters" }
-  - { name: Nagata-ya, area: Centre, at: [34.3940, 132.4547], cuisine: [okonomiyaki], price: 1, serves: [lunch, dinner], diets: [vegetarian], hours: "Th-Mo 11:00-20:00", why: "Meat-free versions too, by the park" }
+  - { name: Nagata-ya, area: Centre, at: [34.3940, 132.4547], cuisine: [okonomiyaki], price: 1, serves: [lunch, dinner], diets: [vegetarian], hours: "Th-Mo 11:00-20:00; Dec 31-Jan 2 off", why: "Meat-free versions too, by the park" }
   - { name: Mitchan Sohonten Hatchobori, area: Centre, at: [34.3962, 132.4635], cuisine: [okonomiyaki], price: 1, serves: [lunch, dinner], hours: "We-Mo 11:30-14:30,17:30-21:00", why: "The stall that shaped the dish" }
   - { name: Kakiya, area: Miyajima, at: [34.2988, 132.3217], cuisine: [seafood], price: 2, serves: [lunch], hours: "10:30-17:00", why: "Oysters grilled, fried and on rice" }

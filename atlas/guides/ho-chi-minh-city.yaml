@@ -17,11 +17,12 @@ climate:
   highC: [32, 33, 34, 35, 34, 33, 32, 32, 32, 32, 32, 31]
   lowC: [22, 23, 25, 26, 26, 25, 25, 25, 25, 24, 24, 23]
   rainDays: [2, 1, 2, 5, 14, 18, 20, 19, 20, 19, 11, 5]
-transport: { mode: taxi, kmh: 17, accessMinutes: 7, advice: "Grab and Xanh SM cars cost little and fix the fare in advance. One metro line runs north-east from Bến Thành." }
+transport: { mode: taxi, kmh: 17, accessMinutes: 7, advice: "Grab and Xanh SM cars cost little and fix the fare in advance. One metro line runs north-east from Bến Thành.", links: [[District 1, Củ Chi, taxi, 100], [District 3, Củ Chi, taxi, 95], [Chợ Lớn, Củ Chi, taxi, 100]] }
 areas:
   - { name: District 1, at: [10.7760, 106.7000], stay: true, about: "The colonial centre, still known by its old number." }
   - { name: District 3, at: [10.7850, 106.6910], stay: true, about: "Tall trees, villas and cafés." }
   - { name: Chợ Lớn, aka: [Cholon], at: [10.7520, 106.6570], about: "The Chinese trading quarter." }
+  - { name: Củ Chi, at: [11.0610, 106.5260], about: "Rubber plantations far to the north-west." }
 hubs:
   - { name: Tan Son Nhat Airport, is: airport, code: SGN, at: [10.8160, 106.6640], by: taxi, minutes: 40, how: "Book a car by app. Some international flights are moving to Long Thanh, so check your ticket." }
   - { name: Saigon station, is: station, at: [10.7822, 106.6772], by: taxi, minutes: 18, how: "Trains from the north end three kilometres from the centre." }
@@ -56,6 +57,7 @@ sights:
       why: "Tai chi under very tall trees", about: "The shadiest place in the centre has a big playground." }
   - { name: Bùi Viện Street, is: nightlife, area: District 1, at: [10.7673, 106.6935], fame: 3, minutes: 60, tags: [nightlife], setting: outdoor, price: 0, hours: "19:00-02:00", best: evening, kids: no,
       why: "Cheap beer at deafening volume", about: "The backpacker strip, closed to cars on weekend nights." }
+  - { name: Củ Chi Tunnels, aka: [Cu Chi Tunnels, Bến Đình], is: landmark, area: Củ Chi, at: [11.0610, 106.5260], fame: 4, minutes: 140, tags: [history], setting: outdoor, price: 1, hours: "08:00-16:30", best: morning, effort: moderate, why: "Crawl where the Viet Cong hid", about: "Guides at Bến Đình show trapdoors, kitchens and a length of tunnel widened for visitors." }
 eateries:
   - { name: Phở Hòa Pasteur, area: District 3, at: [10.7877, 106.6893], cuisine: [vietnamese], price: 1, serves: [breakfast, lunch, dinner], hours: "06:00-22:00", why: "Southern phở with a heap of herbs" }
   - { name: Bánh Mì Huỳnh Hoa, area: District 1, at: [10.7714, 106.6925], cuisine: [vietnamese, sandwiches], price: 1, serves: [lunch, snack], hours: "11:00-21:00", why: "A sandwich heavy enough for two" }

@@ -52,8 +52,8 @@ sights:
       why: "Stairs criss-crossing down to water", about: "Guards keep visitors to the rim of this ochre stepwell." }
   - { name: Galtaji, aka: [Monkey Temple], is: temple, area: Galta, at: [26.9168, 75.8587], fame: 3, minutes: 70, tags: [religion, animals], setting: outdoor, price: 0, hours: "06:30-18:00", effort: moderate,
       why: "Spring-fed tanks and bold macaques", about: "Pilgrims bathe between peeling pavilions wedged in a cleft." }
-  - { name: Raj Mandir Cinema, is: show, area: New town, at: [26.9155, 75.8100], fame: 3, minutes: 170, tags: [local-life, music], setting: indoor, price: 1, hours: "12:30-24:00", best: evening,
-      why: "Bollywood with a cheering audience", about: "The single screen of 1976 has a foyer like an iced cake." }
+  - { name: Raj Mandir Cinema, is: show, area: New town, at: [26.9155, 75.8100], fame: 3, minutes: 180, tags: [local-life, music], setting: indoor, price: 1, hours: "18:00-21:00", best: evening,
+      why: "Bollywood with a cheering audience", about: "The single screen of 1976 has a foyer like an iced cake.", tip: "Show times shift a little with the length of the film." }
 eateries:
   - { name: LMB, aka: [Laxmi Misthan Bhandar], area: Pink City, at: [26.9197, 75.8258], cuisine: [rajasthani], price: 2, serves: [lunch, dinner, snack], diets: [vegetarian], hours: "08:00-22:30",
       why: "Thalis behind a long sweet counter" }

@@ -52,6 +52,6 @@ sights:
       why: "Lanterns along the river after dark", about: "The smallest teahouse quarter hides a stair called the Dark Slope." }
 eateries:
   - { name: Mori Mori Sushi Omicho, area: Korinbo, at: [36.5716, 136.6557], cuisine: [sushi], price: 2, serves: [lunch], hours: "09:00-16:00", kids: great, why: "Market fish ordered by touchscreen" }
-  - { name: Grill Otsuka, area: Korinbo, at: [36.5615, 136.6520], cuisine: [japanese], price: 1, serves: [lunch], hours: "Th-Tu 11:15-15:30", why: "Hanton rice, an omelette with fried fish" }
-  - { name: Itaru Honten, area: Korinbo, at: [36.5603, 136.6555], cuisine: [izakaya], price: 3, serves: [dinner], hours: "Mo-Sa 17:30-23:00", book: advised, why: "Sashimi in a wooden tub, with local sake" }
-  - { name: Akadama Honten, area: Korinbo, at: [36.5597, 136.6510], cuisine: [japanese], price: 2, serves: [lunch, dinner], hours: "Tu-Su 12:00-21:30", why: "Simmered oden since 1927" }
+  - { name: Grill Otsuka, area: Korinbo, at: [36.5615, 136.6520], cuisine: [japanese], price: 1, serves: [lunch], hours: "Th-Tu 11:15-15:30; Dec 31-Jan 2 off", why: "Hanton rice, an omelette with fried fish" }
+  - { name: Itaru Honten, area: Korinbo, at: [36.5603, 136.6555], cuisine: [izakaya], price: 3, serves: [dinner], hours: "Mo-Sa 17:30-23:00; Dec 31-Jan 2 off", book: advised, why: "Sashimi in a wooden tub, with local sake" }
+  - { name: Akadama Honten, area: Korinbo, at: [36.5597, 136.6510], cuisine: [japanese], price: 2, serves: [lunch, dinner], hours: "Tu-Su 12:00-21:30; Dec 31-Jan 2 off", why: "Simmered oden since 1927" }

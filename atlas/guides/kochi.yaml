@@ -29,7 +29,7 @@ dishes:
   - { name: karimeen pollichathu, for: meal, about: "Pearl spot fish roasted in a banana leaf." }
   - { name: pazham pori, for: snack, diets: [vegetarian], about: "Ripe plantain fritters for teatime." }
 sights:
-  - { name: Chinese fishing nets, is: landmark, area: Fort Kochi, at: [9.9683, 76.2425], fame: 5, minutes: 45, tags: [local-life, views], setting: outdoor, price: 0, hours: "24/7", best: sunset, kids: great,
+  - { name: Chinese fishing nets, is: landmark, area: Fort Kochi, at: [9.9683, 76.2425], fame: 5, minutes: 45, tags: [local-life, views], setting: outdoor, price: 0, daylight: true, hours: "24/7", best: sunset, kids: great,
       why: "Timber cranes balanced with stones", about: "Crews dip them into the harbour mouth and expect a tip if you take a rope." }
   - { name: Mattancherry Palace, aka: [Dutch Palace], is: palace, area: Mattancherry, at: [9.9583, 76.2593], fame: 5, minutes: 55, tags: [art, history], setting: indoor, price: 1, hours: "Sa-Th 10:00-13:00,14:00-16:45",
       why: "The Ramayana across a bedroom wall", about: "The Portuguese gave this plain building to the raja in about 1555." }

@@ -36,7 +36,7 @@ sights:
       why: "The island's softest, busiest sand", about: "A reef keeps the north end shallow." }
   - { name: Big Buddha, aka: [Wat Phra Yai], is: temple, area: Bophut, at: [9.5708, 100.0600], fame: 5, minutes: 40, tags: [religion, views], setting: outdoor, price: 0, hours: "07:00-18:00", best: morning,
       why: "Twelve golden metres above the sea", about: "The steps are climbed barefoot and are hot by noon." }
-  - { name: Ang Thong boat trip, is: boat, area: West Coast, at: [9.5365, 99.9340], fame: 5, minutes: 450, tags: [nature, adventure, views], setting: outdoor, price: 3, hours: "08:30-17:30; Nov-Dec 23 off", book: required, effort: moderate,
+  - { name: Ang Thong boat trip, is: boat, area: West Coast, at: [9.5365, 99.9340], fame: 5, minutes: 480, tags: [nature, adventure, views], setting: outdoor, price: 3, hours: "08:30-16:30; Nov-Dec 23 off", book: required, effort: moderate,
       why: "Forty-two islands and a hidden lagoon", about: "Day boats stop for kayaking and a very steep climb to a viewpoint." }
   - { name: Fisherman's Village, is: quarter, area: Bophut, at: [9.5590, 100.0290], fame: 4, minutes: 90, tags: [shopping, food, nightlife], setting: outdoor, price: 0, hours: "11:00-23:00", best: evening,
       why: "Night stalls and fire dancers", about: "Chinese traders' wooden houses line one lane behind the beach." }

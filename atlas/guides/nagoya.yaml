@@ -56,7 +56,7 @@ sights:
   - { name: Shirotori Garden, is: garden, area: Atsuta, at: [35.1258, 136.9010], fame: 2, minutes: 50, tags: [nature], setting: outdoor, price: 1, hours: "Tu-Su 09:00-16:30; Dec 29-Jan 3 off",
       why: "A river's journey to the sea, in small", about: "Streams run from a mound to a pond with its own tide." }
 eateries:
-  - { name: Atsuta Horaiken Honten, area: Atsuta, at: [35.1203, 136.9068], cuisine: [japanese], price: 3, serves: [lunch, dinner], hours: "Fr-Tu 11:30-14:00,16:30-20:30", why: "The house of hitsumabushi since 1873" }
+  - { name: Atsuta Horaiken Honten, area: Atsuta, at: [35.1203, 136.9068], cuisine: [japanese], price: 3, serves: [lunch, dinner], hours: "Fr-Tu 11:30-14:00,16:30-20:30; Dec 31-Jan 2 off", why: "The house of hitsumabushi since 1873" }
   - { name: Yabaton Honten, area: Sakae, at: [35.1617, 136.9062], cuisine: [tonkatsu], price: 2, serves: [lunch, dinner], hours: "11:00-21:00", kids: great, why: "Miso cutlets under a sumo pig" }
-  - { name: Yamamotoya Sohonke, area: Sakae, at: [35.1655, 136.9035], cuisine: [udon], price: 2, serves: [lunch], hours: "Th-Mo 11:00-15:00", why: "Stiff noodles bubbling in red miso" }
+  - { name: Yamamotoya Sohonke, area: Sakae, at: [35.1655, 136.9035], cuisine: [udon], price: 2, serves: [lunch], hours: "Th-Mo 11:00-15:00; Dec 31-Jan 2 off", why: "Stiff noodles bubbling in red miso" }
   - { name: Sekai no Yamachan Honten, area: Sakae, at: [35.1672, 136.9125], cuisine: [izakaya], price: 1, serves: [dinner, drinks], hours: "17:00-23:00", why: "Peppery wings by the plateful" }

@@ -52,7 +52,7 @@ sights:
   - { name: Fukushuen, is: garden, area: Kokusai, at: [26.2180, 127.6760], fame: 2, minutes: 40, tags: [nature, architecture], setting: outdoor, price: 1, hours: "Th-Tu 09:00-18:00", kids: great,
       why: "A cave behind a waterfall", about: "Craftsmen from Fuzhou built it in the old Chinese settlers' quarter." }
 eateries:
-  - { name: Yunangi, area: Kokusai, at: [26.2140, 127.6808], cuisine: [okinawan], price: 2, serves: [lunch, dinner], hours: "Mo-Sa 12:00-15:00,17:30-22:00", why: "Braised pork belly since 1970" }
-  - { name: Jack's Steak House, area: Kokusai, at: [26.2130, 127.6725], cuisine: [steak], price: 2, serves: [lunch, dinner], hours: "Th-Tu 11:00-22:00", kids: great, why: "A diner left from the American years" }
+  - { name: Yunangi, area: Kokusai, at: [26.2140, 127.6808], cuisine: [okinawan], price: 2, serves: [lunch, dinner], hours: "Mo-Sa 12:00-15:00,17:30-22:00; Dec 31-Jan 2 off", why: "Braised pork belly since 1970" }
+  - { name: Jack's Steak House, area: Kokusai, at: [26.2130, 127.6725], cuisine: [steak], price: 2, serves: [lunch, dinner], hours: "Th-Tu 11:00-22:00; Dec 31-Jan 2 off", kids: great, why: "A diner left from the American years" }
   - { name: Urizun, area: Kokusai, at: [26.2175, 127.6962], cuisine: [okinawan, izakaya], price: 2, serves: [dinner, drinks], hours: "17:30-23:30", book: advised, why: "Awamori from every island distillery" }
-  - { name: Shuri Soba, area: Shuri, at: [26.2180, 127.7225], cuisine: [noodles], price: 1, serves: [lunch], hours: "Mo-We,Fr,Sa 11:30-14:00", why: "Hand-cut noodles until they run out" }
+  - { name: Shuri Soba, area: Shuri, at: [26.2180, 127.7225], cuisine: [noodles], price: 1, serves: [lunch], hours: "Mo-We,Fr,Sa 11:30-14:00; Dec 31-Jan 2 off", why: "Hand-cut noodles until they run out" }

@@ -38,7 +38,7 @@ sights:
       why: "White sand a ferry ride away", about: "Tawaen is the busiest, and pick-ups cross to calmer Samae and Tien." }
   - { name: Nong Nooch Tropical Garden, is: garden, area: Jomtien, at: [12.7660, 100.9340], fame: 4, minutes: 180, tags: [nature], setting: outdoor, price: 2, hours: "08:00-18:00", kids: great,
       why: "Topiary and life-size dinosaurs", about: "Raised walkways cross a huge palm collection; the elephant show is best skipped." }
-  - { name: Tiffany's Show, is: show, area: Central Pattaya, at: [12.9490, 100.8885], fame: 4, minutes: 75, tags: [music, nightlife], setting: indoor, price: 3, hours: "18:00-22:15", best: evening, book: advised,
+  - { name: Tiffany's Show, is: show, area: Central Pattaya, at: [12.9490, 100.8885], fame: 4, minutes: 75, tags: [music, nightlife], setting: indoor, price: 3, hours: "18:00-19:15,19:30-20:45,21:00-22:15", best: evening, book: advised,
       why: "Transgender cabaret since 1974", about: "An hour of feathers and lip-synched numbers, three times a night." }
   - { name: Big Buddha, aka: [Wat Phra Yai], is: temple, area: Central Pattaya, at: [12.9142, 100.8686], fame: 4, minutes: 35, tags: [religion, views], setting: outdoor, price: 0, hours: "07:00-19:00",
       why: "A serpent stair to a golden figure", about: "Smaller Buddhas around it stand for the days of the week." }

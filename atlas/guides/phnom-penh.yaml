@@ -42,7 +42,7 @@ sights:
       why: "The little hill that named the city", about: "People leave lipstick and banknotes for its founder, Lady Penh." }
   - { name: Sisowath Quay, is: quarter, area: Riverside, at: [11.5680, 104.9315], fame: 4, minutes: 50, tags: [local-life, views], setting: outdoor, price: 0, hours: "24/7", best: sunset, kids: great,
       why: "Aerobics, monks and lotus sellers", about: "The whole town comes to the river wall for the breeze." }
-  - { name: Mekong sunset boat, is: boat, area: Riverside, at: [11.5745, 104.9275], fame: 3, minutes: 70, tags: [views], setting: outdoor, price: 1, hours: "16:30-19:30", best: sunset, kids: great,
+  - { name: Mekong sunset boat, is: boat, area: Riverside, at: [11.5745, 104.9275], fame: 3, minutes: 75, tags: [views], setting: outdoor, price: 1, hours: "17:00-18:15", best: sunset, kids: great,
       why: "Palace spires from the water", about: "Wooden boats pass fishing families moored at the confluence." }
   - { name: Russian Market, aka: [Tuol Tompoung Market], is: market, area: BKK1, at: [11.5405, 104.9148], fame: 3, minutes: 55, tags: [shopping, food], setting: indoor, price: 0, hours: "07:00-16:30",
       why: "Silk, spanners and factory seconds", about: "A dim, hot warren named for its customers in the 1980s." }

@@ -58,4 +58,4 @@ eateries:
   - { name: Sapporo Beer Garden, area: Odori, at: [43.0718, 141.3695], cuisine: [japanese, grill], price: 3, serves: [lunch, dinner], hours: "11:30-21:00; Dec 31 off", book: advised, why: "Mutton and lager by a copper kettle" }
   - { name: Ganso Ramen Yokocho, area: Odori, at: [43.0546, 141.3544], cuisine: [ramen], price: 1, serves: [lunch, dinner], hours: "11:00-24:00", why: "Seventeen counters in one alley" }
   - { name: Soup Curry Garaku, area: Odori, at: [43.0580, 141.3555], cuisine: [japanese, curry], price: 2, serves: [lunch, dinner], hours: "11:30-15:00,17:00-20:30", why: "Pick your heat and take a queue ticket" }
-  - { name: Daruma Honten, area: Odori, at: [43.0540, 141.3525], cuisine: [japanese, grill], price: 2, serves: [dinner], hours: "17:00-24:00", why: "A smoky jingisukan counter from 1954" }
+  - { name: Daruma Honten, area: Odori, at: [43.0540, 141.3525], cuisine: [japanese, grill], price: 2, serves: [dinner], hours: "17:00-24:00; Dec 31-Jan 2 off", why: "A smoky jingisukan counter from 1954" }

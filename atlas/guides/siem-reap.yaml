@@ -17,7 +17,7 @@ climate:
   highC: [32, 33, 35, 36, 35, 34, 33, 32, 32, 31, 31, 31]
   lowC: [20, 22, 24, 25, 25, 25, 25, 25, 24, 24, 22, 20]
   rainDays: [1, 1, 3, 6, 13, 16, 17, 18, 19, 16, 6, 1]
-transport: { mode: taxi, kmh: 24, accessMinutes: 6, advice: "Hire a tuk-tuk by the day for the temples, and use PassApp or Grab in town. Buy the Angkor pass online or at the ticket centre, not at the gates." }
+transport: { mode: taxi, kmh: 24, accessMinutes: 6, advice: "Hire a tuk-tuk by the day for the temples, and use PassApp or Grab in town. Buy the Angkor pass online or at the ticket centre, not at the gates.", links: [[Old Market, Banteay Srei district, taxi, 65], [Angkor, Banteay Srei district, taxi, 50], [East Baray, Banteay Srei district, taxi, 40]] }
 areas:
   - { name: Old Market, at: [13.3560, 103.8550], stay: true, about: "Shophouses and hotels on both banks of the river." }
   - { name: Angkor, at: [13.4360, 103.8700], about: "The forested park of the old capitals." }

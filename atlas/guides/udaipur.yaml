@@ -36,7 +36,7 @@ sights:
       why: "Bands of carved elephants and dancers", about: "Hymns have been sung to Vishnu at the top of these steps since 1651." }
   - { name: Bagore ki Haveli, is: museum, area: Old town, at: [24.5798, 73.6822], fame: 3, minutes: 50, tags: [history], setting: indoor, price: 1, hours: "10:00-17:30",
       why: "Puppets and turbans in a minister's house", about: "The waterfront mansion runs to more than a hundred rooms." }
-  - { name: Dharohar folk dance show, is: show, area: Old town, at: [24.5799, 73.6823], fame: 4, minutes: 60, tags: [music], setting: outdoor, price: 1, hours: "18:45-20:15", kids: great, book: advised,
+  - { name: Dharohar folk dance show, is: show, area: Old town, at: [24.5799, 73.6823], fame: 4, minutes: 75, tags: [music], setting: outdoor, price: 1, hours: "18:45-20:00", kids: great, book: advised,
       why: "A dancer under a tower of pots", about: "Performers take over a courtyard of Bagore ki Haveli at seven each night." }
   - { name: Monsoon Palace, aka: [Sajjangarh], is: viewpoint, area: Sajjangarh, at: [24.5935, 73.6395], fame: 4, minutes: 75, tags: [views, nature], setting: outdoor, price: 1, hours: "09:00-18:00", best: sunset,
       why: "Lakes on one side, hills on the other", about: "Shared jeeps climb through a wildlife reserve to a bare hilltop lodge." }

@@ -29,7 +29,7 @@ dishes:
   - { name: tamatar chaat, for: snack, diets: [vegetarian], about: "Hot spiced tomato mash with ghee and syrup." }
   - { name: malaiyo, for: snack, diets: [vegetarian], about: "Saffron milk foam made only in winter." }
 sights:
-  - { name: Ganges boat ride, is: boat, area: Old city, at: [25.3065, 83.0106], fame: 5, minutes: 90, tags: [views, religion], setting: outdoor, price: 2, hours: "Oct 15-Jun 05:30-18:00", best: morning, kids: great,
+  - { name: Ganges boat ride, is: boat, area: Old city, at: [25.3065, 83.0106], fame: 5, minutes: 90, tags: [views, religion], setting: outdoor, price: 2, daylight: true, hours: "Oct 15-Jun 05:30-18:00", best: morning, kids: great,
       why: "The ghats from the water", about: "Boatmen pass bathers, palaces and pyres on a slow loop.", tip: "Settle the price first and insist on life jackets." }
   - { name: Ganga Aarti, aka: [Dashashwamedh Ghat], is: show, area: Old city, at: [25.3069, 83.0104], fame: 5, minutes: 80, tags: [religion, music], setting: outdoor, price: 0, hours: "17:45-19:30; Apr-Sep 18:30-20:15",
       why: "Bells, conches and flaming lamps", about: "Priests salute the river at dusk before a tightly packed crowd." }
@@ -51,7 +51,7 @@ sights:
       why: "Miniatures on a tree-lined campus", about: "The university's museum also shows Banarasi brocade." }
   - { name: Durga Temple, aka: [Durga Kund Mandir], is: temple, area: Assi, at: [25.2886, 82.9993], fame: 2, minutes: 25, tags: [religion], setting: mixed, price: 0, hours: "06:00-12:00,16:00-20:00",
       why: "Red from plinth to spire", about: "A Bengali queen built it beside a square tank in the 18th century." }
-  - { name: Panchganga Ghat, is: viewpoint, area: Old city, at: [25.3150, 83.0180], fame: 2, minutes: 35, tags: [views, history], setting: outdoor, price: 0, hours: "24/7", best: sunset, effort: moderate,
+  - { name: Panchganga Ghat, is: viewpoint, area: Old city, at: [25.3150, 83.0180], fame: 2, minutes: 35, tags: [views, history], setting: outdoor, price: 0, daylight: true, hours: "24/7", best: sunset, effort: moderate,
       why: "Quiet steps under Aurangzeb's mosque", about: "Five rivers are said to meet below this steep northern ghat." }
 eateries:
   - { name: Kashi Chaat Bhandar, area: Old city, at: [25.3094, 83.0052], cuisine: [street-food], price: 1, serves: [dinner, snack], diets: [vegetarian], hours: "15:00-22:00",
