@@ -219,6 +219,8 @@ export const OUTINGS = {
   /** One for so many nights beyond the fewest that the town itself needs. */
   nightsForEach: 3,
   leastNightsInTown: { toddler: 5, child: 3, teenager: 3, adult: 3 },
+  maxTownNights: 4,
+  townNightsDiscount: { city: 0, beach: 1, nature: 2 },
   leavesEarlier: 30,
   sightShare: 1.05,
   /** Longer than this each way wears out young children. */

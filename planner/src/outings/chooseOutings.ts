@@ -106,11 +106,14 @@ function outingsInvited({ party }: Setting, { guide, town }: Locale, days: Stret
   const nights = days.filter(({ room }) => room).length;
   if (!guide) return Math.floor(nights / OUTINGS.nightsForEach);
   const daysOfSights = Math.ceil(sumOf(town.sights, ({ minutes }) => minutes) / party.sightMinutes);
+  // The recommended stay of a long-stay destination already includes its main day trips.
+  const townNights =
+    Math.max(
+      Math.min(guide.nights[0], OUTINGS.maxTownNights),
+      OUTINGS.leastNightsInTown[party.youngest],
+    ) - OUTINGS.townNightsDiscount[guide.rhythm];
   return Math.max(
-    Math.ceil(
-      (nights - Math.max(guide.nights[0], OUTINGS.leastNightsInTown[party.youngest])) /
-        OUTINGS.nightsForEach,
-    ),
+    Math.ceil((nights - townNights) / OUTINGS.nightsForEach),
     Math.min(nights - daysOfSights, Math.floor(nights / OUTINGS.nightsForEach)),
   );
 }
