@@ -1,6 +1,7 @@
 /** Every test runs once as each phone. */
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -92,6 +92,9 @@ const NO_NATIVE_NODE = /scrollable node handle|animatedRef is not initialized/;
 const { warn } = console;
 console.warn = (...parts) => NO_NATIVE_NODE.test(String(parts[0])) || warn(...parts);
 
+// React captures a stack for each element in development, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-05-01T09:00:00Z') });
   resetPhone();
