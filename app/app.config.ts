@@ -3,7 +3,17 @@ import { join } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 
-const appId = process.env.DAYMARK_APP_ID ?? 'app.daymark';
+const {
+  DAYMARK_APP_ID: appId = 'app.daymark',
+  DAYMARK_BUILD_NUMBER: buildNumber = '1',
+  DAYMARK_ICON_DIRECTORY: iconDirectory = './assets/brand',
+  DAYMARK_CAMERA_TEXT: cameraPermission = 'Daymark uses the camera to photograph your tickets.',
+  DAYMARK_PHOTOS_TEXT: photosPermission = 'Daymark attaches the photos of tickets that you choose.',
+} = process.env;
+
+if (!/^[1-9]\d*$/.test(buildNumber)) {
+  throw new Error(`DAYMARK_BUILD_NUMBER must be a positive integer, not "${buildNumber}".`);
+}
 
 /** Links to the server's /app/ pages, such as a sign-in e-mail's, open in the app. Both systems want https. */
 const linkHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_API_URL ?? '')?.[1];
@@ -27,9 +37,10 @@ const config: ExpoConfig = {
   version: '0.1.0',
   scheme: 'daymark',
   userInterfaceStyle: 'automatic',
-  icon: './assets/brand/icon.png',
+  icon: `${iconDirectory}/icon.png`,
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
     googleServicesFile: firebaseForIos,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
@@ -37,6 +48,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     googleServicesFile: firebaseForAndroid,
     intentFilters: linkHost
       ? [
@@ -53,22 +65,22 @@ const config: ExpoConfig = {
         ]
       : undefined,
     adaptiveIcon: {
-      foregroundImage: './assets/brand/adaptive-foreground.png',
-      monochromeImage: './assets/brand/adaptive-monochrome.png',
+      foregroundImage: `${iconDirectory}/adaptive-foreground.png`,
+      monochromeImage: `${iconDirectory}/adaptive-monochrome.png`,
       backgroundColor: '#0a60db',
     },
   },
-  web: { output: 'single', favicon: './assets/brand/favicon.png' },
+  web: { output: 'single', favicon: `${iconDirectory}/favicon.png` },
   plugins: [
     ...(firebaseForIos || firebaseForAndroid ? crashlyticsPlugins : []),
     'expo-localization',
     'expo-secure-store',
-    ['expo-notifications', { icon: './assets/brand/adaptive-monochrome.png', color: '#0a60db' }],
+    ['expo-notifications', { icon: `${iconDirectory}/adaptive-monochrome.png`, color: '#0a60db' }],
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Daymark uses the camera to photograph your tickets.',
-        photosPermission: 'Daymark attaches the photos of tickets that you choose.',
+        cameraPermission,
+        photosPermission,
         microphonePermission: false,
       },
     ],
@@ -76,10 +88,10 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
-        image: './assets/brand/splash.png',
+        image: `${iconDirectory}/splash.png`,
         imageWidth: 200,
         backgroundColor: '#efeff4',
-        dark: { image: './assets/brand/splash-dark.png', backgroundColor: '#000000' },
+        dark: { image: `${iconDirectory}/splash-dark.png`, backgroundColor: '#000000' },
       },
     ],
   ],
