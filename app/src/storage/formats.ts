@@ -3,7 +3,7 @@ import { type Trip, type TripDetail, tripDetailSchema, tripSchema } from '@dayma
 import { z } from 'zod';
 
 import { type Settings, settingsSchema } from '@/lib/settings';
-import { EMPTY_DRAFT, type TripDraft, tripDraftSchema } from '@/lib/tripDraft';
+import { type TripDraft, tripDraftSchema } from '@/lib/tripDraft';
 import { type TicketRecord, ticketRecordSchema } from '@/services/attachments/ticket';
 import { type QueuedChange, queuedChangeSchema } from '@/services/trips/changes';
 
@@ -35,9 +35,4 @@ export const settingsFormat: StoreFormat<Partial<Settings>> = {
   schema: settingsSchema.partial(),
 };
 
-export const draftFormat: StoreFormat<TripDraft> = {
-  name: 'trip-draft',
-  schema: tripDraftSchema,
-  // Version 2 adds stops, preferences, picks and bookings.
-  migrations: [(version1) => Object.assign({}, EMPTY_DRAFT, version1)],
-};
+export const draftFormat: StoreFormat<TripDraft> = { name: 'trip-draft', schema: tripDraftSchema };

@@ -4,11 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import { findDatesForBookings, findPlaceIdForNight, upsertBookings } from '@/lib/draftBookings';
 import { addStop, changeStopNights, removeStop, reorderStop } from '@/lib/draftStops';
 import { EMPTY_DRAFT, getStops, toTripRequest, type TripDraft } from '@/lib/tripDraft';
-import { draftFormat } from '@/storage/formats';
-import { openStore } from '@/storage/store';
 
 import { placeWithId } from '../../../dev/app/fakePlaces';
-import { phone } from '../phone';
 
 const [lisbon, tomar, kyoto] = [placeWithId('lisbon'), placeWithId('tomar'), placeWithId('kyoto')];
 const WEEK: TripDraft = {
@@ -106,18 +103,4 @@ describe("The draft's bookings", () => {
     const stays = [createStay('2027-05-18', '2027-05-20')];
     expect(findDatesForBookings({ ...WEEK, dates, stays })).toEqual(expected);
   });
-});
-
-it('migrates a version 1 draft', () => {
-  const value = {
-    place: lisbon,
-    timing: 'dates',
-    dates: WEEK.dates,
-    month: null,
-    nights: 4,
-    adults: 2,
-    children: 0,
-  };
-  phone.disk.set('device.trip-draft', new Map([['value', JSON.stringify({ version: 1, value })]]));
-  expect(openStore(draftFormat, 'device').read('value')).toEqual(WEEK);
 });
