@@ -7,9 +7,8 @@ import { createGunzip, createGzip } from 'node:zlib';
 import split from 'split2';
 import { z } from 'zod';
 
+import { PRIVATE_FILE_MODE } from '../fileModes';
 import { StartupError } from '../startupError';
-
-const OWNER_ONLY_MODE = 0o600;
 
 /** A backup is gzipped JSON Lines: one header, rows in foreign-key order, files, and one footer. */
 const recordSchema = z.discriminatedUnion('type', [
@@ -33,7 +32,7 @@ export async function writeBackupFile(
     await pipeline(
       serializeRecords(records),
       createGzip(),
-      createWriteStream(partialPath, { mode: OWNER_ONLY_MODE, flush: true }),
+      createWriteStream(partialPath, { mode: PRIVATE_FILE_MODE, flush: true }),
     );
     await rename(partialPath, path);
   } finally {
