@@ -4,14 +4,12 @@ import { TEST_CARDS } from '@daymark/dev/payments/testCards';
 import { expect, type Page } from '@playwright/test';
 
 import { becomeMember } from '../support/accounts';
+import { type CheckoutValues, fillCheckout } from '../support/checkout';
 import { test } from '../support/fixtures';
 import { countTrips, spendPlans } from '../support/quota';
 import { buildTrip, button } from '../support/traveller';
 
-async function payForFirstHotel(
-  page: Page,
-  { lastName = 'Lovelace', cardNumber = TEST_CARDS.authorised },
-) {
+async function payForFirstHotel(page: Page, values: CheckoutValues) {
   await page.goto('/app/explore/lisbon');
   await button(page, 'Hotels').tap();
   const firstHotel = page.getByTestId('hotel-result').first();
@@ -19,17 +17,7 @@ async function payForFirstHotel(
   await firstHotel.tap();
   await button(page, 'Book').tap();
 
-  const values = {
-    'First name': 'Ada',
-    'Last name': lastName,
-    Phone: '+44 20 7946 0958',
-    'Card number': cardNumber,
-    Expiry: '1235',
-    'Security code': '123',
-    'Name on card': 'Ada Lovelace',
-  };
-  for (const [name, text] of Object.entries(values))
-    await page.getByRole('textbox', { name }).fill(text);
+  await fillCheckout(page, values);
   await button(page, /^Pay /).tap();
 }
 

@@ -1,10 +1,12 @@
 import { TEST_CARDS } from '@daymark/dev/payments/testCards';
 import type { Page } from '@playwright/test';
 
+export type CheckoutValues = { lastName?: string; cardNumber?: string };
+
 /** Fills the guest and card fields of the open Checkout screen. */
 export async function fillCheckout(
   page: Page,
-  { lastName = 'Lovelace', cardNumber = TEST_CARDS.authorised } = {},
+  { lastName = 'Lovelace', cardNumber = TEST_CARDS.authorised }: CheckoutValues = {},
 ) {
   const values = {
     'First name': 'Ada',
