@@ -51,6 +51,11 @@ describe('the criteria read from a mood', () => {
     ['3 hours from Leeds', ['Within 3 hours of Leeds by air']],
     ['somewhere like Lisbon', ['Like Lisbon']],
     ["I'd like Peru", ['Peru']],
+    ['Bali and Thailand are popular, so not those', ['Not Bali', 'Not Thailand']],
+    ['I hate sand. And heat.', ['Not hot', 'Not beaches']],
+    ['sun without leaving Europe', ['Europe', 'Warm']],
+    ['we get altitude sickness', ['Not mountains']],
+    ['we have never touched snow', ['Snow']],
     ['🏖️', ['Beaches']],
   ])('%j gives %j', (text, expectedCriteria) => {
     expect(getResult(text).criteria).toEqual(expectedCriteria);
@@ -87,6 +92,14 @@ describe('suggestions', () => {
   it('stay in the country asked for', () => {
     const countries = getResult('a Greek island').suggestions.map(({ country }) => country);
     expect(new Set(countries)).toEqual(new Set(['GR']));
+  });
+
+  it('stay in the part of a country asked for', () => {
+    for (const { lat } of getResult('southern Italy').suggestions) expect(lat).toBeLessThan(43);
+  });
+
+  it('lead with the place that is known for a speciality', () => {
+    expect(listSuggestedIds('tango')[0]).toBe('buenos-aires');
   });
 
   it('leave out a place that is ruled out', () => {
@@ -137,6 +150,7 @@ describe('the caveat', () => {
   it.each([
     ['asdf qwerty', /couldn't tell/],
     ['northern lights in June', /^Nowhere/],
+    ['tango', /^Few places/],
     ['Liechtenstein', /few guides/],
   ])('for %j matches %s', (text, expectedCaveat) => {
     expect(getResult(text).caveat).toMatch(expectedCaveat);

@@ -1,20 +1,12 @@
-import { groupBy } from '@daymark/atlas/build/groupBy';
-import {
-  findPassagesByFacet,
-  findPassagesByPhrase,
-  getRankScore,
-  type GuideIndex,
-  type GuideProfile,
-  type Passage,
-} from '@daymark/atlas/search/guideIndex';
-import { stemWord } from '@daymark/atlas/search/stems';
+import { getRankScore, type GuideIndex, type GuideProfile } from '@daymark/atlas/search/guideIndex';
 import { distanceKm } from '@daymark/core/geo/point';
 
 import { phrases } from '../understanding/text/phrases';
+import { type Evidence, findEvidence, NO_EVIDENCE } from './evidence';
 import type { Area, Keyword, Mood } from './mood';
 import type { PlaceAffinities } from './placeVectors';
 import type { Theme } from './themes/theme';
-import { THEMES } from './themes/themes';
+import { getTheme } from './themes/themes';
 
 /** The parts of a theme's strength: being listed in reputations.yaml, the rank there, and the guide's text. */
 const STRENGTH_SHARES = { listed: 0.5, rank: 0.25, evidence: 0.25, unlisted: 0.45 };
@@ -24,7 +16,7 @@ const HALF_EVIDENCE_SHARE = 0.1;
 const HALF_KEYWORD_WEIGHT = 2.5;
 /** A keyword in more guides than this share does not tell them apart. */
 const MAX_KEYWORD_GUIDE_SHARE = 0.15;
-/** A keyword that is not a theme's term needs at least one passage as central as this. */
+/** A keyword that is not a theme's term needs at least this passage weight in some guide. */
 const MIN_KEYWORD_PASSAGE_WEIGHT = 2;
 const KEYWORD_WEIGHTS = { term: 0.9, other: 0.5 };
 const CONFLICT_WEIGHT = 0.4;
@@ -34,8 +26,6 @@ const BORDER_KM = 500;
 const AFFINITY_WEIGHT = 0.7;
 const EXAMPLE_WEIGHT = 1;
 const SAME_REGION_BONUS = 0.2;
-/** Added to a passage's weight when its quote shows the term that matched. */
-const VISIBLE_TERM_BONUS = 2;
 
 /** One thing that the guides are scored on. */
 export type Interest = Pick<Theme, 'label' | 'season' | 'minHighC' | 'isExcursion'> & {
@@ -43,8 +33,7 @@ export type Interest = Pick<Theme, 'label' | 'season' | 'minHighC' | 'isExcursio
   weight: number;
   /** From 0 to 1. */
   getStrength(profile: GuideProfile): number;
-  /** The passages that support it, the most relevant first. */
-  listEvidence(profile: GuideProfile): Passage[];
+  getEvidence(profile: GuideProfile): Evidence;
 };
 
 export type Interests = { likes: Interest[]; dislikes: Interest[] };
@@ -76,12 +65,6 @@ export function listInterests(index: GuideIndex, mood: Mood): Interests {
   };
 }
 
-export function getTheme(themeId: string): Theme {
-  const theme = THEMES.get(themeId);
-  if (!theme) throw new RangeError(`Unknown themeId "${themeId}"`);
-  return theme;
-}
-
 /** Resemblance to the best-known guide in `area`: the cosine of their reputations, and their region. */
 function createExampleInterest({ profiles }: GuideIndex, area: Area): Interest | undefined {
   const example = profiles.find(area.contains);
@@ -97,7 +80,7 @@ function createExampleInterest({ profiles }: GuideIndex, area: Area): Interest |
         sharedCount / Math.sqrt(Math.max(1, exampleThemeIds.length * reputations.size));
       return Math.min(1, cosine + (region === example.region ? SAME_REGION_BONUS : 0));
     },
-    listEvidence: () => [],
+    getEvidence: () => NO_EVIDENCE,
   };
 }
 
@@ -111,16 +94,13 @@ function createThemeInterest(index: GuideIndex, themeId: string, weight: number)
     minHighC,
     isExcursion,
   } = getTheme(themeId);
-  const evidence = groupByProfile([
-    ...findTermPassages(index, phrases(terms)),
-    ...facets.flatMap((facet) => sortByWeight(findPassagesByFacet(index, facet))),
-  ]);
-  const listEvidence = (profile: GuideProfile): Passage[] => evidence.get(profile) ?? [];
+  const evidence = findEvidence(index, phrases(terms), facets);
+  const getEvidence = (profile: GuideProfile): Evidence => evidence.get(profile) ?? NO_EVIDENCE;
 
   const specialists = index.profiles.filter(({ place }) => guideIds?.includes(place.id));
 
   function getStrength(profile: GuideProfile): number {
-    const share = sumWeights(listEvidence(profile)) / profile.totalPassageWeight;
+    const share = getEvidence(profile).weight / profile.totalPassageWeight;
     const evidenceScore = saturate(share, HALF_EVIDENCE_SHARE);
     const rank = guideIds
       ? getRankScore(guideIds, profile.place.id)
@@ -137,7 +117,7 @@ function createThemeInterest(index: GuideIndex, themeId: string, weight: number)
     );
   }
 
-  return { kind: 'theme', label, weight, season, minHighC, isExcursion, getStrength, listEvidence };
+  return { kind: 'theme', label, weight, season, minHighC, isExcursion, getStrength, getEvidence };
 }
 
 /** 1 beside one of `others`, falling towards 0 with distance. */
@@ -155,7 +135,7 @@ function createAffinityInterest(word: string, affinities: PlaceAffinities): Inte
     label: word,
     weight: AFFINITY_WEIGHT,
     getStrength: (profile) => affinities.get(profile) ?? 0,
-    listEvidence: () => [],
+    getEvidence: () => NO_EVIDENCE,
   };
 }
 
@@ -163,13 +143,14 @@ function createKeywordInterest(
   index: GuideIndex,
   { phrase, themeId }: Keyword,
 ): Interest | undefined {
-  const passages = findTermPassages(index, [phrase]);
-  const evidence = groupByProfile(passages);
-  const isCentral = passages.some(({ weight }) => themeId || weight >= MIN_KEYWORD_PASSAGE_WEIGHT);
+  const evidence = findEvidence(index, [phrase], []);
+  const isCentral = [...evidence.values()].some(
+    ({ weight }) => themeId || weight >= MIN_KEYWORD_PASSAGE_WEIGHT,
+  );
   if (!isCentral || evidence.size > MAX_KEYWORD_GUIDE_SHARE * index.profiles.length)
     return undefined;
 
-  const listEvidence = (profile: GuideProfile): Passage[] => evidence.get(profile) ?? [];
+  const getEvidence = (profile: GuideProfile): Evidence => evidence.get(profile) ?? NO_EVIDENCE;
   const theme = themeId ? getTheme(themeId) : undefined;
   return {
     kind: theme ? 'term' : 'keyword',
@@ -177,35 +158,9 @@ function createKeywordInterest(
     weight: KEYWORD_WEIGHTS[theme ? 'term' : 'other'],
     season: theme?.season,
     minHighC: theme?.minHighC,
-    getStrength: (profile) => saturate(sumWeights(listEvidence(profile)), HALF_KEYWORD_WEIGHT),
-    listEvidence,
+    getStrength: (profile) => saturate(getEvidence(profile).weight, HALF_KEYWORD_WEIGHT),
+    getEvidence,
   };
-}
-
-/** The passages that contain any of `terms`, the best to quote first. */
-function findTermPassages(index: GuideIndex, terms: string[]): Passage[] {
-  return terms
-    .flatMap((term) => {
-      const stem = stemWord(term);
-      return findPassagesByPhrase(index, term).map((passage) => {
-        const isVisible = passage.kind !== 'overview' && passage.quote.toLowerCase().includes(stem);
-        return { passage, relevance: passage.weight + (isVisible ? VISIBLE_TERM_BONUS : 0) };
-      });
-    })
-    .sort((left, right) => right.relevance - left.relevance)
-    .map(({ passage }) => passage);
-}
-
-function groupByProfile(passages: Passage[]): Map<GuideProfile, Passage[]> {
-  return groupBy([...new Set(passages)], ({ profile }) => profile);
-}
-
-function sortByWeight(passages: Passage[]): Passage[] {
-  return passages.toSorted((left, right) => right.weight - left.weight);
-}
-
-function sumWeights(passages: Passage[]): number {
-  return passages.reduce((total, { weight }) => total + weight, 0);
 }
 
 /** Maps 0 to 0, `halfValue` to 0.5 and infinity to 1. */

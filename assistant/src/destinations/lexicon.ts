@@ -6,11 +6,14 @@ import { phrases } from '../understanding/text/phrases';
 import { tokenise } from '../understanding/text/tokens';
 import type { Area, Budget, Season, Weather } from './mood';
 import {
+  BEYOND_DIRECTIONS,
   BUDGET_PHRASES,
+  type Direction,
   FLIGHT_LIMITS,
   HOLIDAY_MONTHS,
   type Operator,
   OPERATORS,
+  PART_DIRECTIONS,
   RAIN_PHRASES,
   RELATIVE_MONTHS,
   SEASON_PHRASES,
@@ -26,6 +29,7 @@ export type Meaning =
   | { type: 'theme'; themeId: string; role: 'terms' | 'cues' | 'antonyms' | 'aversions' }
   | { type: 'area'; area: Area; isAdjective?: boolean }
   | { type: 'weather'; weather: Weather }
+  | { type: 'direction'; direction: Direction; isBeyond: boolean }
   | { type: 'rain' }
   | { type: 'budget'; budget: Budget }
   | { type: 'month'; month: number }
@@ -70,6 +74,16 @@ function listThemeEntries(): Entry[] {
 function listTableEntries(): Entry[] {
   return [
     ...mapTable(OPERATORS, (operator) => ({ type: 'operator', operator })),
+    ...mapTable(PART_DIRECTIONS, (direction) => ({
+      type: 'direction',
+      direction,
+      isBeyond: false,
+    })),
+    ...mapTable(BEYOND_DIRECTIONS, (direction) => ({
+      type: 'direction',
+      direction,
+      isBeyond: true,
+    })),
     ...mapTable(WEATHER_PHRASES, (weather) => ({ type: 'weather', weather })),
     ...mapTable(BUDGET_PHRASES, (budget) => ({ type: 'budget', budget })),
     ...mapTable(SEASON_PHRASES, (season) => ({ type: 'season', season })),

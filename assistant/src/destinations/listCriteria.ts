@@ -1,8 +1,8 @@
 import { MONTH_NAMES } from '../wording/days';
 import { capitalise, sayCount, sayList } from '../wording/sentences';
-import { getTheme, type Interest } from './interests';
+import type { Interest } from './interests';
 import type { Budget, Mood } from './mood';
-import { NEGATION_EFFECTS } from './themes/themes';
+import { getTheme, NEGATION_EFFECTS } from './themes/themes';
 
 const BUDGET_LABELS: Record<Budget, string> = { low: 'low prices', high: 'luxury' };
 

@@ -37,5 +37,7 @@ export type Mood = {
   months: number[];
   weather: Weather[];
   budget?: Budget;
+  /** Where the text says that the trip starts. */
+  namedOrigin?: Place;
   flightLimit?: { origin: Place; maxHours: number };
 };

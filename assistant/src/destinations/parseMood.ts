@@ -23,6 +23,7 @@ import { createThemeMatcher } from './themeVectors';
 /** Words more common than this say nothing about a destination unless the lexicon has them. */
 const MIN_RARE_WORD_RANK = { withoutTheme: 4500, withTheme: 9000 };
 const MIN_RARE_WORD_LENGTH = 3;
+const MIN_REPAIRED_LENGTH = 4;
 const MAX_RARE_WORDS = 12;
 const MAX_TOKENS = 120;
 /** Uncommon words that any request for a trip may contain. */
@@ -55,7 +56,8 @@ export function createMoodParser(atlas: Atlas, vocabulary: Vocabulary): MoodPars
       Number.isFinite(vocabulary.rankOf(token.word)) ||
       lexiconWords.has(stem) ||
       postings.has(stem);
-    return isKnown ? [token] : repairSpelling([token], vocabulary, lexiconWords);
+    if (isKnown || token.word.length < MIN_REPAIRED_LENGTH) return [token];
+    return repairSpelling([token], vocabulary, lexiconWords);
   }
 
   function isRareWord({ text, meanings }: ScopedPhrase, minRank: number): boolean {
@@ -85,20 +87,20 @@ export function createMoodParser(atlas: Atlas, vocabulary: Vocabulary): MoodPars
       )
       .slice(0, MAX_RARE_WORDS);
 
-    const { originArea, ...areas } = readAreas(mentions);
+    const { originArea, ...areas } = readAreas(mentions, profiles);
     const maxHours = filterMentions(mentions, 'flight-limit').at(-1)?.maxHours;
     const needsOrigin = maxHours !== undefined || filterMentions(mentions, 'season').length > 0;
-    const origin = needsOrigin
-      ? (locateArea(atlas, originArea) ??
-        findOriginTown(phrases) ??
-        findHomeCity(atlas, homeTimeZone))
-      : undefined;
+    const namedOrigin = locateArea(atlas, originArea);
+    const origin =
+      namedOrigin ??
+      (needsOrigin ? (findOriginTown(phrases) ?? findHomeCity(atlas, homeTimeZone)) : undefined);
     const latitude = (locateArea(atlas, areas.includedAreas[0]) ?? origin)?.lat ?? 0;
     return {
       ...areas,
       ...readThemes(mentions, rareWords, matchTheme),
       placeAffinities: listPlaceAffinities(rareWords),
       ...readClimate(mentions, { currentMonth, latitude }),
+      namedOrigin,
       budget: readBudget(mentions),
       flightLimit: origin && maxHours ? { origin, maxHours } : undefined,
     };

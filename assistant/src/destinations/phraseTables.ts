@@ -1,4 +1,4 @@
-import { phraseTable } from '../understanding/text/phrases';
+import { phrases, phraseTable } from '../understanding/text/phrases';
 import type { Budget, Season, Weather } from './mood';
 
 /** A phrase that changes how the phrases around it are read. */
@@ -6,6 +6,7 @@ export type Operator =
   | 'negate'
   | 'negate-next'
   | 'negate-previous'
+  | 'negate-last-places'
   | 'origin'
   | 'example'
   | 'example-previous'
@@ -13,41 +14,75 @@ export type Operator =
   | 'ignore';
 
 export const OPERATORS = phraseTable<Operator>({
-  negate: `not, no, never, nor, neither, none, nothing, nowhere, zero, without, except, excluding, minus, avoid, avoiding,
-    skip, hate, hates, dislike, loathe, detest, anything but, anywhere but, everywhere but, other than, apart from, besides,
-    outside, instead of, rather than, away from, far from, break from, sick of, tired of, bored of, bored with, fed up,
-    fed up with, had enough, done, done with, did, already, been to, visited, have seen, went to, not care about, not care for, escape, escaping, escape from, get out of, get me out of, get us out of, everyone goes to,
-    allergic, scared of, afraid of, terrified of, am over, are over, so over, not want, not like, not need, not love,
-    not enjoy, not fancy, not really want, not really like, not looking for, not with, beyond, forget, free of`,
+  negate: `not, no, never, nor, neither, none, nothing, nowhere, zero, without, except, excluding,
+    minus, avoid, avoiding, skip, hate, hates, dislike, loathe, detest, anything but,
+    anywhere but, everywhere but, other than, apart from, besides, outside, instead of,
+    rather than, away from, far from, break from, sick of, tired of, bored of, bored with, fed up,
+    fed up with, had enough, done, done with, did, already, been to, visited, have seen, went to,
+    not care about, not care for, have never liked, have never enjoyed, has never liked, escape,
+    escaping, escape from, get out of, get me out of, get us out of, everyone goes to, allergic,
+    scared of, afraid of, terrified of, am over, are over, so over, not want, not like, not need,
+    not love, not enjoy, not fancy, not really want, not really like, not looking for, not with,
+    beyond, forget, free of`,
   'negate-next': 'too, less, fewer, few, non, anti, too many, too much, low, minimal',
-  'negate-previous': `bore me, bores me, bore us, are boring, is boring, overrated, not my thing, not our thing, not for me,
-    not for us, is out, are out, no thanks, ruled out, kills me, makes me miserable, does nothing for me, is too, was too, are too`,
-  origin: `from, driving from, drive from, out of, live in, living in, based in, am in, are in, stuck in, near, close to, hours of, hour of,
-    flight of, reach of, home is`,
-  example:
-    'like, similar to, loved, liked, enjoyed, adored, alternative to, version of, the next, reminds me of',
-  'example-previous':
-    'but cheaper, but quieter, but warmer, but smaller, vibe, dupe, alternative, was great, was amazing, was perfect, was lovely',
-  reset: `but, without leaving, not leave, not leaving, not want to leave, before, because, we are, i am,
-    not stop, never forget, not miss, not say no, no better, nothing beats, not just, not only, just, only, want, wants, need, needs, love, loves, likes, prefer, rather, instead, more, so, give me, show me,
-    looking for, with, i like, we like, would like, they like, both like, really like, feel like, please, maybe, ideally, still,
-    nothing but, nothing except, not mind, not wait, not care, not matter, no matter, not sure, no idea, not know, not decide,
-    why not, not get enough, never been, never been to, not been, not been to, never seen, not seen, never tried, never done,
+  'negate-previous': `bore me, bores me, bore us, are boring, is boring, overrated, not my thing,
+    not our thing, not for me, not for us, is out, are out, no thanks, ruled out, kills me,
+    makes me miserable, does nothing for me, is too, was too, are too`,
+  'negate-last-places': `not those, not these, not there, not them, not again, never again,
+    anywhere else, somewhere else, not going back, not go back`,
+  origin: `from, driving from, drive from, out of, live in, living in, based in, am in, are in,
+    stuck in, near, close to, hours of, hour of, flight of, reach of, home is`,
+  example: `like, similar to, loved, liked, enjoyed, adored, alternative to, version of, the next,
+    reminds me of`,
+  'example-previous': `but cheaper, but quieter, but warmer, but smaller, vibe, dupe, alternative,
+    was great, was amazing, was perfect, was lovely`,
+  reset: `but, have never, has never, without leaving, not leave, not leaving, not want to leave,
+    before, because, not stop, never forget, not miss, not say no, no better, nothing beats,
+    not just, not only, just, only, want, wants, need, needs, love, loves, likes, prefer, rather,
+    instead, more, so, give me, show me, looking for, with, i like, we like, would like,
+    they like, both like, really like, feel like, please, maybe, ideally, still, nothing but,
+    nothing except, not mind, not wait, not care, not matter, no matter, not sure, no idea,
+    not know, not decide, why not, not get enough, never been, never been to, not been,
+    not been to, never seen, not seen, never tried, never skied, never surfed, never done,
     never visited, never had, not had, lots of, plenty of, good, great, has to, must`,
-  ignore: `hot girl, us hours, you know, i may, we may, it may, may be, may have, fall asleep, couple of, hot chocolate, cold beer, cold drink, soak up,
-    hours away, rest of, party of, would be cool, cool stuff, cool things, flat white, warm welcome, warm people, sea level`,
+  ignore: `fall off, fall for, fall into, to fall, hot girl, us hours, you know, i may, we may,
+    it may, may be, may have, fall asleep, couple of, hot chocolate, cold beer, cold drink,
+    soak up, hours away, rest of, party of, would be cool, cool stuff, cool things, flat white,
+    warm welcome, warm people, sea level`,
 });
 
 export const WEATHER_PHRASES = phraseTable<Weather>({
-  hot: 'hot, hotter, sizzling, heat, scorching, boiling, baking, roasting, sweltering, heatwave, sweat, sweating, sweaty, melt, melting',
-  warm: `warm, tan, sol, soleil, toasty, sun kissed, sunburn, snowbird, seasonal depression, shovelling, shoveling,
-    warmer, warmth, but warmer, sun, sunny, sunshine, balmy, vitamin d, blue sky, shorts, t shirt, thaw, defrost,
-    winter blues, freezing here, cold here, am freezing, am cold, so cold, grey, gray, dreary`,
+  hot: `hot, hotter, sizzling, heat, scorching, boiling, baking, roasting, sweltering, heatwave,
+    sweat, sweating, sweaty, melt, melting`,
+  warm: `warm, tan, sol, soleil, toasty, sun kissed, sunburn, snowbird, seasonal depression,
+    shovelling, shoveling, warmer, warmth, but warmer, sun, sunny, sunshine, balmy, vitamin d,
+    blue sky, shorts, t shirt, thaw, defrost, winter blues, freezing here, cold here, am freezing,
+    am cold, so cold, grey, gray, dreary`,
   mild: 'mild, temperate, pleasant, springlike, nice weather, good weather, decent weather',
-  cool: 'cool, cooler, coolcation, chilly, crisp, jumper, sweater, burn easily',
+  cool: `cool, i burn, am ginger, redhead, pale, fair skin, overcast, cloudy, heatstroke,
+    hot flush, hot flash, cooler, coolcation, chilly, crisp, jumper, sweater, burn easily`,
   cold: 'cold, freezing, icy, frosty, wintry, sub zero',
   dry: 'dry, dry season',
 });
+
+export type Direction = 'north' | 'south' | 'east' | 'west';
+
+/** Before a place name, these select a part of it. */
+export const PART_DIRECTIONS = phraseTable<Direction>({
+  north: 'north, northern, north of, the north of',
+  south: 'south, southern, south of, the south of',
+  east: 'eastern, the east of',
+  west: 'western, the west of',
+});
+
+/** Before a place name, these select what lies beyond it. */
+export const BEYOND_DIRECTIONS = phraseTable<Direction>({ east: 'east of', west: 'west of' });
+
+/** Cues that often mean something else. Beside a plainer cue, they count only as a hint. */
+export const AMBIGUOUS_CUES = new Set(
+  phrases(`star, outdoor, powder, green, wave, moon, mars, ice, jump, van, boot, plant, flat, energy, modern, single, band,
+    folk, tree, climb, hip, holy, empty, secret, shot, cloud, concrete, barrel, spark, cellar, valley, military, cycle`),
+);
 
 export const EMOJI_WORDS = phraseTable({
   beach: '🏖, 👙',
@@ -70,13 +105,16 @@ export const RAIN_PHRASES =
   'rain, rainy, raining, rained, wet, monsoon, hurricane, typhoon, damp, humid, humidity, muggy';
 
 export const BUDGET_PHRASES = phraseTable<Budget>({
-  low: `cheap, cheap eats, overdraft, minimum wage, wallet, bang for, strapped, penny, unemployed, laid off, thrifty, economical,
-    not rich, not much cash, low price, small price, go further, stretch, not cost much, cheaper, but cheaper, cheapest, cheaply, budget, broke, skint, poor, affordable, inexpensive, shoestring,
-    bargain, student, bankrupt, break the bank, breaking the bank, low cost, no money, much money, little money, money is tight,
-    frugal, good value, a fortune, arm and a leg, can not afford, pennies, peanuts, goes far, go far, goes further, long way,
-    backpacking, backpacker, hostel, cost the earth, kidney, remortgaging`,
-  high: `expensive, pricey, costly, overpriced, splurge, splash out, no object, no issue, not an issue, no budget limit,
-    unlimited budget, big budget, no expense spared, blow the budget, luxury, luxurious, five star, 5 star, lottery`,
+  low: `cheap, barato, cheap eats, overdraft, minimum wage, wallet, bang for, strapped, penny,
+    unemployed, laid off, thrifty, economical, not rich, not much cash, low price, small price,
+    go further, stretch, not cost much, cheaper, but cheaper, cheapest, cheaply, budget, broke,
+    skint, poor, affordable, inexpensive, shoestring, bargain, student, bankrupt, break the bank,
+    breaking the bank, low cost, no money, much money, little money, money is tight, frugal,
+    good value, a fortune, arm and a leg, can not afford, pennies, peanuts, goes far, go far,
+    goes further, long way, backpacking, backpacker, hostel, cost the earth, kidney, remortgaging`,
+  high: `expensive, pricey, costly, overpriced, splurge, splash out, no object, no issue,
+    not an issue, no budget limit, unlimited budget, big budget, no expense spared,
+    blow the budget, luxury, luxurious, five star, 5 star, lottery`,
 });
 
 export const SEASON_PHRASES = phraseTable<Season>({
@@ -97,15 +135,18 @@ export const HOLIDAY_MONTHS = phraseTable({
 
 /** By the number of months from the current one. */
 export const RELATIVE_MONTHS = phraseTable({
-  0: 'right now, this month, this week, this weekend, next week, next weekend, tomorrow, asap, last minute',
+  0: `right now, this month, this week, this weekend, next week, next weekend, tomorrow, asap,
+    last minute`,
   1: 'next month',
 });
 
 /** By the longest flight that they imply, in hours. */
 export const FLIGHT_LIMITS = phraseTable({
-  1.5: `by train, by car, driving from, drive from, no aeroplanes,
-    by rail, eurostar, no flying, without flying, not fly, not want to fly, scared of flying, afraid of flying, fear of flying,
+  1.5: `by train, by car, driving from, drive from, no aeroplanes, by rail, eurostar, no flying,
+    without flying, not fly, not want to fly, scared of flying, afraid of flying, fear of flying,
     no flights, no planes, driving distance, drivable`,
-  3: 'weekend, weekend away, nearby, near, close to, close by, not far, not too far, quick trip, hate flying',
-  4: 'short flight, short haul, short hop, quick flight, no long flight, no long haul, not long haul',
+  3: `weekend, weekend away, nearby, near, close to, close by, not far, not too far, quick trip,
+    hate flying`,
+  4: `short getaway, short trip, short break, jetlag, jet lag, marathon flight, hate long flights,
+    short flight, short haul, short hop, quick flight, no long flight, no long haul, not long haul`,
 });

@@ -1,6 +1,7 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { Place } from '@daymark/core/places/place';
 
+import { createDirectedArea } from './directedArea';
 import { filterMentions, type Mention } from './mentions';
 import type { Area, Mood } from './mood';
 import type { Scope } from './resolveScopes';
@@ -13,18 +14,27 @@ const LOCATIVE_PREPOSITION = /^(in|within|around|across)$/;
 
 type Areas = Pick<Mood, 'includedAreas' | 'excludedAreas' | 'exampleAreas'> & { originArea?: Area };
 
-export function readAreas(mentions: Mention[]): Areas {
+export function readAreas(mentions: Mention[], profiles: GuideProfile[]): Areas {
   const areaMentions = filterMentions(mentions, 'area');
   const listAreas = (scope: Scope): Area[] =>
-    areaMentions.filter((mention) => getScope(mention, mentions) === scope).map(({ area }) => area);
+    areaMentions
+      .filter((mention) => getScope(mention, mentions) === scope)
+      .map((mention) => {
+        const previous = mentions[mentions.indexOf(mention) - 1];
+        const hasDirection =
+          previous?.type === 'direction' && previous.text === mention.previousText;
+        return hasDirection ? createDirectedArea(mention.area, previous, profiles) : mention.area;
+      });
 
-  const exampleAreas = listAreas('example');
+  const [affirmedAreas, negatedAreas] = [listAreas('affirmed'), listAreas('negated')];
+  // "Swiss views, but not Switzerland" asks for somewhere like it.
+  const isNegated = (area: Area): boolean => negatedAreas.some(({ name }) => name === area.name);
   const originAreas = listAreas('origin');
   const homeTowns = originAreas.filter(({ kind }) => kind === 'destination');
   return {
-    includedAreas: listAreas('affirmed'),
-    excludedAreas: [...listAreas('negated'), ...homeTowns],
-    exampleAreas,
+    includedAreas: affirmedAreas.filter((area) => !isNegated(area)),
+    excludedAreas: [...negatedAreas, ...homeTowns],
+    exampleAreas: [...listAreas('example'), ...affirmedAreas.filter(isNegated)],
     originArea: originAreas[0],
   };
 }

@@ -3,6 +3,7 @@ import type { Weather } from './mood';
 
 const MAX_CHILD_AGE = 15;
 const MIN_SENIOR_AGE = 70;
+const SHORT_TRIP_FLIGHT_HOURS = 4;
 const MAX_LOW_DAILY_BUDGET = 80;
 const MAX_LOW_TRIP_BUDGET = 700;
 /** A temperature above this is in Fahrenheit. */
@@ -15,6 +16,10 @@ const SMALL_NUMBERS = 'zero one two three four five six seven eight nine ten ele
 type Rule = { pattern: RegExp; read: (value: number) => Meaning | undefined };
 
 const RULES: Rule[] = [
+  {
+    pattern: /\b([23]) (?:nights|days)\b/,
+    read: () => ({ type: 'flight-limit', maxHours: SHORT_TRIP_FLIGHT_HOURS }),
+  },
   { pattern: /(\d+) (?:years? olds?|yo|yrs? olds?)\b|\b(?:aged?|ages) (\d+)/, read: readAge },
   {
     pattern: /\b(?:our|my|her|his|their|late|early|mid) (\d0) s\b|\b(?:is|am) ([7-9]\d)\b(?! deg)/,

@@ -3,6 +3,7 @@ import type { Operator } from './phraseTables';
 
 /** An operator stops applying after this many consecutive words that have no meaning. */
 const MAX_GAP_WORDS = { affirmed: Infinity, negated: 5, origin: 1, example: 2 };
+const LIST_SEPARATORS = [',', 'and', 'or'];
 const CLAUSE_END = /^[.;:?(),-]$/;
 
 export type Scope = keyof typeof MAX_GAP_WORDS;
@@ -31,7 +32,20 @@ export function resolveScopes(phrases: Phrase[]): ScopedPhrase[] {
     scope = scoped.at(-1)?.scope ?? 'affirmed';
     resolved.push(...applyBackwardOperators(scoped));
   }
-  return resolved;
+  return negateLastPlaces(resolved);
+}
+
+/** Applies "not those" or "anywhere else" to the last list of places before it. */
+function negateLastPlaces(phrases: ScopedPhrase[]): ScopedPhrase[] {
+  const operatorIndex = phrases.findIndex((phrase) => getOperator(phrase) === 'negate-last-places');
+  if (operatorIndex < 0) return phrases;
+  const endIndex = phrases.slice(0, operatorIndex).findLastIndex(getAreaKind);
+  const startIndex = phrases
+    .slice(0, endIndex + 1)
+    .findLastIndex((phrase) => !getAreaKind(phrase) && !LIST_SEPARATORS.includes(phrase.text));
+  return phrases.map((phrase, index) =>
+    index > startIndex && index <= endIndex ? { ...phrase, scope: 'negated' } : phrase,
+  );
 }
 
 /** Each clause ends with its punctuation. */

@@ -1,4 +1,5 @@
 import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
+import { distanceKm } from '@daymark/core/geo/point';
 import type { MonthClimate } from '@daymark/core/places/place';
 
 import type { Interest, Interests } from './interests';
@@ -13,6 +14,8 @@ const WEIGHTS = {
   currentSeason: 0.03,
   popularity: 0.1,
 };
+
+const PENALTY_PER_KM = 0.2 / 10_000;
 
 /** By cost level, from 1 to 5. */
 const BUDGET_PENALTIES: Record<Budget, number[]> = {
@@ -58,9 +61,12 @@ export function scoreGuide(
   const budgetPenalty = mood.budget
     ? (BUDGET_PENALTIES[mood.budget][profile.costLevel - 1] ?? 0)
     : 0;
-  const penalty = WEIGHTS.dislike * dislikeFit + budgetPenalty;
-  const seasonWeight =
-    hasMonths || likes.length === 0 ? WEIGHTS.namedSeason : WEIGHTS.currentSeason;
+  const distancePenalty = mood.namedOrigin
+    ? PENALTY_PER_KM * distanceKm(mood.namedOrigin, profile.place)
+    : 0;
+  const penalty = WEIGHTS.dislike * dislikeFit + budgetPenalty + distancePenalty;
+  const isOpenEnded = likes.length === 0 && mood.includedAreas.length === 0 && !mood.flightLimit;
+  const seasonWeight = hasMonths || isOpenEnded ? WEIGHTS.namedSeason : WEIGHTS.currentSeason;
 
   function scoreMonth(month: number): ScoredGuide {
     const interestFit = getInterestFit(likes, profile, hasMonths ? month : undefined);

@@ -18,6 +18,7 @@ import {
   selectFallbackGuides,
   selectVariedGuides,
 } from './selectGuides';
+import { getTheme } from './themes/themes';
 import { writeReason } from './writeReason';
 
 /** "Go only if you must". */
@@ -28,8 +29,11 @@ const MAX_GOOD_WEATHER_MISFIT = 0.6;
 const CAVEATS = {
   notUnderstood:
     "I couldn't tell what you're after, so here are some favourites that are in season. Try a feeling, a month or something you love doing.",
-  advisory: 'Governments advise against travel there, so these are other places to consider.',
+  advisory:
+    'Governments advise against travel to the best match, so here are other places to consider.',
   fewGuides: 'I have few guides there, so I have added others from further afield.',
+  fewSpecialists:
+    'Few places are known for that, so I have added others in the same part of the world.',
   poorFit: 'Nowhere that I know fits all of that. These come closest.',
 };
 
@@ -91,7 +95,8 @@ function selectGuides(
   );
   if (guides.length >= MIN_SUGGESTIONS) {
     const hasGoodFit = guides.some((guide) => isGoodFit(guide, mood, likes));
-    return { guides, caveat: hasGoodFit ? null : CAVEATS.poorFit };
+    const fitCaveat = hasGoodFit ? null : CAVEATS.poorFit;
+    return { guides, caveat: getSpecialityCaveat(atlas, guides, mood) ?? fitCaveat };
   }
 
   const centre = locateArea(atlas, mood.includedAreas[0]) ?? mood.flightLimit?.origin;
@@ -105,6 +110,15 @@ function selectGuides(
 /** Someone who asks "Lisbon or Porto?" needs no apology for a third idea. */
 function getFewGuidesCaveat({ includedAreas }: Mood): string | null {
   return includedAreas.some(({ kind }) => kind === 'destination') ? null : CAVEATS.fewGuides;
+}
+
+function getSpecialityCaveat(atlas: Atlas, guides: ScoredGuide[], mood: Mood): string | null {
+  const specialistIds = [...mood.likedThemes.keys()].flatMap((id) => getTheme(id).guideIds ?? []);
+  const bestPlace = atlas.destinations.find(({ id }) => id === specialistIds[0]);
+  if (!bestPlace) return null;
+  if (!isSafe(atlas, bestPlace)) return CAVEATS.advisory;
+  const areAllSpecialists = guides.every(({ profile }) => specialistIds.includes(profile.place.id));
+  return areAllSpecialists || mood.likedThemes.size > 1 ? null : CAVEATS.fewSpecialists;
 }
 
 function isSafe(atlas: Atlas, { country }: Place): boolean {

@@ -12,7 +12,7 @@ const MAX_LABELS = 3;
 const MAX_QUOTES = 2;
 const MIN_QUOTED_STRENGTH = 0.2;
 const MIN_AVAILABILITY = 0.4;
-/** Only a guide that reputations.yaml lists for a theme reaches this strength. */
+/** Only a guide that is listed for a theme reaches this strength. */
 const MIN_REPUTED_STRENGTH = 0.5;
 
 const COST_DESCRIPTIONS = [
@@ -43,8 +43,8 @@ export function writeReason(
   const quoted: Passage[] = [];
   for (const like of matches) {
     const evidence = like
-      .listEvidence(profile)
-      .filter(({ closedMonths }) => !hasMonths || !closedMonths.includes(month));
+      .getEvidence(profile)
+      .quotablePassages.filter(({ closedMonths }) => !hasMonths || !closedMonths.includes(month));
     const isCovered = evidence.some((passage) => quoted.includes(passage));
     if (evidence[0] && !isCovered && quoted.length < MAX_QUOTES) quoted.push(evidence[0]);
   }

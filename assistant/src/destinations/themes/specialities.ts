@@ -44,6 +44,12 @@ curry, thali, biryani, dosa, chai, masala: delhi mumbai jaipur kochi chennai kol
 baklava and meze, baklava, meze, mezze, kebab, turkish delight, bosphorus: istanbul izmir
 hummus and falafel, hummus, falafel, shawarma: amman tel-aviv beirut jerusalem
 tagines, tagine, couscous, riad, kasbah, medina: marrakesh fes essaouira
+jollof, suya, fufu: accra lagos dakar
+injera, coffee ceremony: addis-ababa
+coffee farms, coffee farm, coffee plantation, coffee grows, coffee is grown: medellin antigua-guatemala san-jose chiang-rai
+lobster, lobster roll, chowder: boston halifax
+maple syrup, poutine: montreal quebec-city
+cheese: paris lyon annecy amsterdam bologna
 khachapuri, khinkali, qvevri, orange wine: tbilisi
 pierogi, vodka: krakow warsaw gdansk
 afternoon tea, cream tea, scone, stately home, downton, bridgerton: bath london york oxford
@@ -60,6 +66,21 @@ classic cars and cigars, cigar, classic car, old car, vintage car, mojito: havan
 country music, honky tonk, bluegrass, line dancing, cowboy boot, dolly parton: nashville austin memphis
 jazz, brass band: new-orleans new-york chicago
 the blues, blues, elvis, graceland: memphis chicago new-orleans
+Afrobeats, afrobeat, highlife, amapiano, detty december: accra lagos johannesburg dakar
+civil rights history, civil rights, black history, martin luther king: atlanta memphis washington
+American history, founding fathers, american revolution, us history, civil war: washington boston philadelphia charleston
+African heritage, slave trade, diaspora, african roots: accra dakar salvador
+Jewish heritage, jewish, kosher, synagogue: krakow prague jerusalem new-york budapest
+New Year fireworks, fireworks, firework, nye, hogmanay: sydney rio-de-janeiro edinburgh madeira london taipei
+Songkran, water fight: chiang-mai bangkok
+the Camino, camino: santiago-de-compostela porto
+fast cars, ferrari, supercar, petrolhead, f1, formula 1, formula one, grand prix, motorsport: monaco bologna singapore munich turin
+Lego, legoland: copenhagen san-diego london orlando
+ruin bars, ruin bar, ruin pub: budapest
+trams, tram, trolley, streetcar: lisbon san-francisco melbourne prague porto
+cave hotels, cave hotel, fairy chimney: cappadocia santorini granada
+weaving and crafts, weaving, textile, handicraft, artisan, pottery, ceramics: oaxaca fes jaipur cusco kyoto hoi-an
+Art Deco, art deco: miami new-york chicago mumbai
 the Beatles, beatles: liverpool london hamburg
 fado: lisbon coimbra porto
 techno, berghain, warehouse party: berlin amsterdam tbilisi belgrade
@@ -67,7 +88,7 @@ beach clubs, beach club, superclub, pool party, foam party, boat party: ibiza my
 full moon parties, full moon party, full moon: koh-samui
 carnival, carnaval, mardi gras: rio-de-janeiro new-orleans salvador port-of-spain venice tenerife
 the Day of the Dead, day of the dead, muertos, frida: oaxaca mexico-city
-Holi and Diwali, holi, diwali, sari: jaipur varanasi udaipur delhi
+Holi and Diwali, holi, coloured powder, colored powder, festival of colours, diwali, sari: jaipur varanasi udaipur delhi
 Bollywood: mumbai
 the Ganges, ganges, ghat, sadhu: varanasi
 maharajas' palaces, maharaja, maharajah, rajput: jaipur udaipur
@@ -133,6 +154,10 @@ giant tortoises, tortoise, giant tortoise, darwin, booby, iguana: galapagos mahe
 sloths, sloth, toucan, hummingbird, quetzal, pura vida: la-fortuna panama-city
 llamas, llama, alpaca, condor: cusco arequipa la-paz san-pedro-de-atacama
 bears and moose, bear, grizzly, moose, elk, bison, wolves: yellowstone banff anchorage
+elephants, elephant: arusha victoria-falls nairobi chiang-mai kandy luang-prabang
+elephant sanctuaries, elephant sanctuary: chiang-mai luang-prabang chiang-rai phuket
+whale sharks, whale shark: male cancun cebu
+horse riding, horseback, horse, pony, gallop, galloping: ulaanbaatar reykjavik mendoza bishkek yellowstone
 puffins, puffin: reykjavik lofoten
 geysers, geyser: yellowstone reykjavik rotorua san-pedro-de-atacama
 giant trees, giant tree, redwood, sequoia: yosemite san-francisco
@@ -152,12 +177,15 @@ Komodo dragons, komodo: bali
 polar bears, polar bear, svalbard, walrus, greenland: tromso anchorage reykjavik
 Antarctica, antarctic, cape horn: ushuaia
 the Serengeti and the Mara, serengeti, masai mara, maasai, great migration, wildebeest, kilimanjaro, kili: arusha nairobi
+the Namib, namib, sossusvlei, skeleton coast: windhoek
+Easter Island, moai: santiago
+snow monkeys, snow monkey: tokyo kanazawa
 the Sahara, sahara, berber, atlas mountains: marrakesh fes
 the Amazon, amazon, piranha, anaconda, jaguar: quito cusco la-paz
 salt flats, salt flat, uyuni, altiplano: san-pedro-de-atacama la-paz
 Himalayan treks, base camp, annapurna, sherpa, teahouse trek: kathmandu pokhara
 the outback, outback, uluru, red centre: adelaide perth cairns
-the steppe, steppe, yurt, nomadic, gobi, genghis, eagle hunter: ulaanbaatar bishkek almaty
+the steppe, steppe, grassland, yurt, nomadic, gobi, genghis, eagle hunter: ulaanbaatar bishkek almaty
 tea country, tea plantation, tea estate, tea field, tea garden: kandy kochi chiang-rai hangzhou
 lavender fields, lavender, lavender field, petanque: avignon marseille nice
 `;

@@ -14,6 +14,12 @@ export const THEMES: ReadonlyMap<string, Theme> = new Map(
   }),
 );
 
+export function getTheme(themeId: string): Theme {
+  const theme = THEMES.get(themeId);
+  if (!theme) throw new RangeError(`Unknown themeId "${themeId}"`);
+  return theme;
+}
+
 type NegationEffect = { label: string; likes: string; dislikes?: string };
 
 /** What negating a theme means, beyond avoiding it: "no crowds" asks for hidden gems. */
