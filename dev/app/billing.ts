@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@daymark/core/time/units';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
@@ -6,7 +7,6 @@ import { openStore } from '@/storage/store';
 
 import { SANDBOX_SELLER, type SandboxPurchase } from '../src/sandboxPurchase';
 
-const DAY_MS = 86_400_000;
 const TRIAL_DAYS = 7;
 const MONTH_DAYS = 30;
 
@@ -44,7 +44,7 @@ export const billing: Billing = {
       buyerId,
       isTrial,
       willRenew: true,
-      endsAt: new Date(Date.now() + (isTrial ? TRIAL_DAYS : MONTH_DAYS) * DAY_MS),
+      endsAt: new Date(Date.now() + (isTrial ? TRIAL_DAYS : MONTH_DAYS) * MS_PER_DAY),
       statedAt: new Date(),
     };
     const proof = JSON.stringify(purchase);

@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { sessionSchema, tierSchema } from '@daymark/core/accounts/user';
 import type { Endpoint } from '@daymark/core/api/endpoint';
 import { endpoints } from '@daymark/core/api/endpoints';
+import { MS_PER_DAY } from '@daymark/core/time/units';
 import type { App } from '@daymark/server/app';
 
-const PREMIUM_MS = 365 * 86_400_000;
+const PREMIUM_MS = 365 * MS_PER_DAY;
 
 const testLogin = {
   summary: 'Sign in to a new account of any tier, for development only',

@@ -5,8 +5,7 @@ import {
   monthOf,
   weekdayOf,
 } from '@daymark/core/time/dates';
-
-export const DAYS_A_WEEK = 7;
+import { DAYS_PER_WEEK } from '@daymark/core/time/units';
 
 /** Enough for any month, so that the calendar keeps its height. */
 const WEEKS_SHOWN = 6;
@@ -23,10 +22,6 @@ export function yearOf(date: CalendarDate | MonthKey): number {
   return Number(date.slice(0, 4));
 }
 
-export function dayOfMonth(date: CalendarDate): number {
-  return Number(date.slice(8));
-}
-
 export function addMonths(month: MonthKey, count: number): MonthKey {
   return monthKeyOf(new Date(Date.UTC(yearOf(month), monthOf(month) - 1 + count)).toISOString());
 }
@@ -41,13 +36,13 @@ export function isWithin(date: CalendarDate, { first, last }: DateRange): boolea
 }
 
 export function weekAround(date: CalendarDate, firstWeekday: number): CalendarDate[] {
-  const start = addDays(date, -((weekdayOf(date) - firstWeekday + DAYS_A_WEEK) % DAYS_A_WEEK));
-  return listDates(start, addDays(start, DAYS_A_WEEK - 1));
+  const start = addDays(date, -((weekdayOf(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+  return listDates(start, addDays(start, DAYS_PER_WEEK - 1));
 }
 
 /** A month's page, filled out with days of the months on either side. */
 export function weeksOf(month: MonthKey, firstWeekday: number): CalendarDate[][] {
   return Array.from({ length: WEEKS_SHOWN }, (_, week) =>
-    weekAround(addDays(`${month}-01`, week * DAYS_A_WEEK), firstWeekday),
+    weekAround(addDays(`${month}-01`, week * DAYS_PER_WEEK), firstWeekday),
   );
 }

@@ -1,11 +1,11 @@
 import type { Place } from '@daymark/core/places/place';
 import { type ClockTime, type Span, toClockTime } from '@daymark/core/time/clock';
-import { type CalendarDate, monthOf, weekdayOf } from '@daymark/core/time/dates';
+import { type CalendarDate, getDayOfMonth, monthOf, weekdayOf } from '@daymark/core/time/dates';
 
 import { spoken } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 
-import { dayOfMonth, type MonthKey, monthKeyOf, yearOf } from './calendar';
+import { type MonthKey, monthKeyOf, yearOf } from './calendar';
 import type { Settings } from './settings';
 
 const MILES_A_KM = 0.621371;
@@ -74,7 +74,7 @@ export function createFormatter({ clock, units, dateOrder }: Settings): Formatte
   const inOrder = (day: number | string, month: string): string =>
     dateOrder === 'day-first' ? `${day} ${month}` : `${month} ${day}`;
   const date: Formatter['date'] = (value) =>
-    inOrder(dayOfMonth(value), monthName(monthOf(value), 'short'));
+    inOrder(getDayOfMonth(value), monthName(monthOf(value), 'short'));
 
   return {
     timeParts,
@@ -84,12 +84,12 @@ export function createFormatter({ clock, units, dateOrder }: Settings): Formatte
     date,
     dateWithWeekday: (value) => `${weekdayName(weekdayOf(value), 'short')} ${date(value)}`,
     fullDate: (value) =>
-      `${weekdayName(weekdayOf(value))} ${inOrder(dayOfMonth(value), monthName(monthOf(value)))} ${yearOf(value)}`,
+      `${weekdayName(weekdayOf(value))} ${inOrder(getDayOfMonth(value), monthName(monthOf(value)))} ${yearOf(value)}`,
     dateRange: (first, last) => {
       if (first === last) return date(first);
       if (monthKeyOf(first) !== monthKeyOf(last)) return `${date(first)} – ${date(last)}`;
       return inOrder(
-        `${dayOfMonth(first)}–${dayOfMonth(last)}`,
+        `${getDayOfMonth(first)}–${getDayOfMonth(last)}`,
         monthName(monthOf(first), 'short'),
       );
     },

@@ -3,9 +3,9 @@ import type { TransportType } from '@daymark/core/bookings/transport';
 import type { Point } from '@daymark/core/geo/point';
 import { toClockTime } from '@daymark/core/time/clock';
 import { addDays, type CalendarDate } from '@daymark/core/time/dates';
+import { getMinutesBetween } from '@daymark/core/time/instants';
 import { instantAt } from '@daymark/core/time/zones';
 
-export const MS_A_MINUTE = 60_000;
 /** Across the date line, a flight lands on the day before it leaves or two days after. */
 const DAYS_TO_ARRIVAL = [-1, 0, 1, 2];
 
@@ -39,9 +39,5 @@ export function firstInstantAfter(departAt: string, minutes: number, zone: strin
   const instants = DAYS_TO_ARRIVAL.map((days) =>
     instantOf(addDays(departAt.slice(0, 10), days), minutes, zone),
   );
-  return instants.find((instant) => minutesBetween(departAt, instant) > 0) ?? departAt;
-}
-
-export function minutesBetween(from: string, to: string): number {
-  return (Date.parse(to) - Date.parse(from)) / MS_A_MINUTE;
+  return instants.find((instant) => getMinutesBetween(departAt, instant) > 0) ?? departAt;
 }

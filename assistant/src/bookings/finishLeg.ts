@@ -1,8 +1,9 @@
 import type { LegField, ParsedLeg } from '@daymark/core/bookings/parsedLeg';
 import { distanceKm } from '@daymark/core/geo/point';
 import { addDays, type CalendarDate, daysBetween } from '@daymark/core/time/dates';
+import { getMinutesBetween } from '@daymark/core/time/instants';
 
-import { type Draft, type End, firstInstantAfter, instantOf, minutesBetween } from './draft';
+import { type Draft, type End, firstInstantAfter, instantOf } from './draft';
 import { isBelievable } from './timeAboard';
 
 const LONGEST = { name: 90, carrier: 80, number: 20, reference: 40 };
@@ -71,7 +72,7 @@ function timesOn(date: CalendarDate, { type, from, to, depart, arrive }: Draft):
     isDurationSound({ type, from, to }, departAt, arriveAt);
   const isStatedRight =
     stated &&
-    minutesBetween(departAt, stated) > 0 &&
+    getMinutesBetween(departAt, stated) > 0 &&
     (fits(stated) || (!fits(soonest) && type !== 'flight'));
   return { departAt: shown(departAt, from), arriveAt: shown(isStatedRight ? stated : soonest, to) };
 }
@@ -82,7 +83,11 @@ function isDurationSound(
   arriveAt: string,
 ): boolean {
   if (!type || type === 'cruise' || !from.point || !to.point) return true;
-  return isBelievable(type, distanceKm(from.point, to.point), minutesBetween(departAt, arriveAt));
+  return isBelievable(
+    type,
+    distanceKm(from.point, to.point),
+    getMinutesBetween(departAt, arriveAt),
+  );
 }
 
 function doubtsOf(draft: Draft, { departAt, arriveAt }: Times): LegField[] {

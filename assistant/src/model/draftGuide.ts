@@ -44,7 +44,7 @@ export async function draftGuide(
       if (JSON.stringify(output) === '{}')
         return settings.onFailure('The model does not know the place');
       messages.push({ role: 'assistant', content: text });
-      return await saveDraftGuide(additionsDirectory, place, output);
+      return saveDraftGuide(additionsDirectory, place, output);
     } catch (error) {
       if (!(error instanceof DataFileError)) return settings.onFailure(describeFailure(error));
       if (attempt === MAX_ATTEMPTS) return settings.onFailure('The draft guide failed validation');

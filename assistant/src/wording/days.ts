@@ -1,4 +1,4 @@
-import { type CalendarDate, monthOf, weekdayOf } from '@daymark/core/time/dates';
+import { type CalendarDate, getDayOfMonth, monthOf, weekdayOf } from '@daymark/core/time/dates';
 import { Info } from 'luxon';
 
 export const WEEKDAY_NAMES = Info.weekdays('long', { locale: 'en' });
@@ -14,7 +14,7 @@ export function sayMonth(date: CalendarDate): string {
 
 /** "Tuesday 11 May". */
 export function sayDay(date: CalendarDate): string {
-  return `${sayWeekday(date)} ${Number(date.slice(8))} ${sayMonth(date)}`;
+  return `${sayWeekday(date)} ${getDayOfMonth(date)} ${sayMonth(date)}`;
 }
 
 /** "May 2027", from a date or from YYYY-MM. */

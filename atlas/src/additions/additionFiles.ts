@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 
 import { DataFileError } from '../dataFileError';
+import { writeFileAtomically } from '../writeFileAtomically';
 
 const FORMAT_VERSION = 1;
 
@@ -34,12 +33,8 @@ export function readAdditionFile(path: string): unknown {
 }
 
 /** Replaces `path` atomically, unless a newer release wrote it. */
-export async function writeAdditionFile(path: string, contents: unknown): Promise<void> {
+export function writeAdditionFile(path: string, contents: unknown): void {
   readAdditionFile(path);
-  const temporaryPath = `${path}.${randomUUID()}.tmp`;
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(temporaryPath, JSON.stringify({ formatVersion: FORMAT_VERSION, contents }), {
-    flush: true,
-  });
-  await rename(temporaryPath, path);
+  const json = JSON.stringify({ formatVersion: FORMAT_VERSION, contents });
+  writeFileAtomically(path, json, { flush: true });
 }

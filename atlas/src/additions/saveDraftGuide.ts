@@ -2,11 +2,11 @@ import { distanceKm } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
 import { z } from 'zod';
 
+import { DataFileError } from '../dataFileError';
 import { compileGuide } from '../guides/compileGuide';
 import { venuesOf } from '../guides/guide';
 import { guideFileSchema } from '../guides/guideFile';
 import { lintGuide } from '../guides/lintGuide';
-import { DataFileError } from '../dataFileError';
 import { getGuidePath, writeAdditionFile } from './additionFiles';
 
 const MAX_AREA_DISTANCE_KM = 40;
@@ -22,11 +22,7 @@ export const draftGuideSchema = guideFileSchema.omit({
 });
 
 /** Validates `draft` like a shipped guide, marks its venues as unverified and stores it. Throws DataFileError. */
-export async function saveDraftGuide(
-  additionsDirectory: string,
-  place: Place,
-  draft: unknown,
-): Promise<void> {
+export function saveDraftGuide(additionsDirectory: string, place: Place, draft: unknown): void {
   const { data, error } = draftGuideSchema.safeParse(draft);
   if (error)
     throw new DataFileError(
@@ -52,5 +48,5 @@ export async function saveDraftGuide(
   if (faults.length > 0) throw new DataFileError(faults);
 
   for (const venue of venuesOf(guide)) venue.source = { kind: 'draft' };
-  await writeAdditionFile(getGuidePath(additionsDirectory, 'drafted', id), guide);
+  writeAdditionFile(getGuidePath(additionsDirectory, 'drafted', id), guide);
 }

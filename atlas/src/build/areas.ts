@@ -1,3 +1,4 @@
+import { groupBy } from '@daymark/core/groupBy';
 import { continents, getCountryData, type TCountryCode } from 'countries-list';
 import { z } from 'zod';
 
@@ -5,7 +6,6 @@ import { keysOfName } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { MOST_RESULTS } from '../search/searchPlaces';
 import { type Entry, sharesKey } from './entry';
-import { groupBy } from './groupBy';
 import { nameListSchema, readDataFile } from './readDataFile';
 import { readCounties, type Region } from './regions';
 

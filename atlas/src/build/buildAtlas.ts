@@ -1,5 +1,3 @@
-import { mkdir, rename, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
 import { serialize } from 'node:v8';
 
 import { atlasFilePath, type AtlasFiles } from '../atlasFiles';
@@ -8,6 +6,7 @@ import { readCountries } from '../facts/readCountries';
 import { toDestination } from '../guides/guide';
 import { readGuide } from '../guides/readGuide';
 import { shippedGuideFiles } from '../guides/shippedGuideFiles';
+import { writeFileAtomically } from '../writeFileAtomically';
 import { listAreas } from './areas';
 import { buildGuideIndex } from './buildGuideIndex';
 import { buildLand } from './buildLand';
@@ -52,23 +51,19 @@ export async function buildAtlas({
   const areas = listAreas(entries, regions);
   const guideIndex = buildGuideIndex(guides);
 
-  const write = <Name extends keyof AtlasFiles>(
-    name: Name,
-    contents: AtlasFiles[Name],
-  ): Promise<void> => writeAtomically(atlasFilePath(outDir, name), serialize(contents));
-  for (const guide of guides) await write(`guides/${guide.place.id}`, guide);
-  await Promise.all([
-    write('search', buildSearchIndex(entries, areas, airports)),
-    write('guideIndex', guideIndex),
-    write('places', buildPlaceTable(entries)),
-    write('terminals', listTerminals(airports, guides)),
-    write('airlines', airlines),
-    write('countries', new Map(countries.map((country) => [country.code, country]))),
-    write('land', buildLand()),
-    write('holidayRegions', toHolidayRegions(regions)),
-  ]);
+  const write = <Name extends keyof AtlasFiles>(name: Name, contents: AtlasFiles[Name]): void =>
+    writeFileAtomically(atlasFilePath(outDir, name), serialize(contents));
+  for (const guide of guides) write(`guides/${guide.place.id}`, guide);
+  write('search', buildSearchIndex(entries, areas, airports));
+  write('guideIndex', guideIndex);
+  write('places', buildPlaceTable(entries));
+  write('terminals', listTerminals(airports, guides));
+  write('airlines', airlines);
+  write('countries', new Map(countries.map((country) => [country.code, country])));
+  write('land', buildLand());
+  write('holidayRegions', toHolidayRegions(regions));
   // An atlas opens by this file, so it comes after all that it refers to.
-  await write(
+  write(
     'destinations',
     guides.map(({ place }) => place),
   );
@@ -76,7 +71,7 @@ export async function buildAtlas({
     .flatMap((profile) => guides.find(({ place }) => place.id === profile.place.id) ?? [])
     .filter(({ place }) => place.guide === 'full')
     .map(toDestination);
-  await writeAtomically(destinationsFile, JSON.stringify(summaries));
+  writeFileAtomically(destinationsFile, JSON.stringify(summaries));
 }
 
 function toHolidayRegions(regions: Region[]): HolidayRegions {
@@ -85,11 +80,4 @@ function toHolidayRegions(regions: Region[]): HolidayRegions {
       code ? [[holidayRegionKey(country, name), code] as const] : [],
     ),
   );
-}
-
-async function writeAtomically(path: string, contents: string | Buffer): Promise<void> {
-  const draft = `${path}.${process.pid}.tmp`;
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(draft, contents);
-  await rename(draft, path);
 }

@@ -1,10 +1,10 @@
 import { createRequire } from 'node:module';
 
+import { groupBy } from '@daymark/core/groupBy';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import { type Land, LINES_A_DEGREE, type Stretch } from '../places/land';
-import { groupBy } from './groupBy';
 
 type Crossing = { line: number; lng: number };
 

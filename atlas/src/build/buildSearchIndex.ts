@@ -1,3 +1,5 @@
+import { groupBy } from '@daymark/core/groupBy';
+
 import { packStrings } from '../places/packedStrings';
 import { canBeMisspelt, type KeyList } from '../search/keyList';
 import { type SearchIndex, STEPS_A_POINT } from '../search/searchIndex';
@@ -5,7 +7,6 @@ import { letterSetOf } from '../search/typoCost';
 import type { Area } from './areas';
 import type { Entry } from './entry';
 import { fileAreaNames, filePlaceNames } from './filings';
-import { groupBy } from './groupBy';
 import { type Airport, placesByCode } from './readAirports';
 
 /** Below this, the slightest slip leaves a name almost no score. */

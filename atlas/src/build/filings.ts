@@ -1,9 +1,10 @@
+import { groupBy } from '@daymark/core/groupBy';
+
 import { keysOfName, wordsOf } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { EVERYDAY_NAMES, isFiller, STOP_WORDS } from '../search/vocabulary';
 import type { Area } from './areas';
 import type { Entry } from './entry';
-import { groupBy } from './groupBy';
 import type { Airport } from './readAirports';
 
 /** The shares of a score that each kind of name earns when it is typed in full, and in part. */

@@ -1,8 +1,8 @@
 import { distanceKm, nearestTo, type Point } from '@daymark/core/geo/point';
+import { groupBy } from '@daymark/core/groupBy';
 
 import { KM_A_DEGREE } from '../places/placeTable';
 import type { Entry } from './entry';
-import { groupBy } from './groupBy';
 
 const CELLS_A_DEGREE = 4;
 const CELLS_A_ROW = 360 * CELLS_A_DEGREE;

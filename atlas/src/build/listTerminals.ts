@@ -1,10 +1,10 @@
 import { distanceKm } from '@daymark/core/geo/point';
+import { groupBy } from '@daymark/core/groupBy';
 import type { Place } from '@daymark/core/places/place';
 
 import type { Guide, Hub } from '../guides/guide';
 import { wordsOf } from '../search/nameKeys';
 import type { ListedTerminal } from '../travel/terminals';
-import { groupBy } from './groupBy';
 import type { Airport } from './readAirports';
 
 /** A guide lists its hubs with the most used first. */

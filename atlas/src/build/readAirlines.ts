@@ -1,7 +1,7 @@
+import { groupBy } from '@daymark/core/groupBy';
 import aircodes from 'aircodes';
 import { z } from 'zod';
 
-import { groupBy } from './groupBy';
 import { readDataFile } from './readDataFile';
 
 const TRADING_AS = /^.*\s(?:d\/b\/a|t\/a|dba)\s+/i;

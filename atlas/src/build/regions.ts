@@ -1,10 +1,10 @@
 import { createRequire } from 'node:module';
 
+import { groupBy } from '@daymark/core/groupBy';
 import Holidays from 'date-holidays';
 import { z } from 'zod';
 
 import { wordsOf } from '../search/nameKeys';
-import { groupBy } from './groupBy';
 import { nameListSchema, readDataFile } from './readDataFile';
 
 const TITLE_WORDS = new Set(

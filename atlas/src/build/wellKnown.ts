@@ -1,4 +1,5 @@
 import { latitudeSchema, longitudeSchema } from '@daymark/core/geo/point';
+import { groupBy } from '@daymark/core/groupBy';
 import { z } from 'zod';
 
 import { DataFileError } from '../dataFileError';
@@ -6,7 +7,6 @@ import { keysOfName, wordsOf } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { type Entry, mostProminent, sharesKey } from './entry';
 import { type Grid, nearestIn } from './grid';
-import { groupBy } from './groupBy';
 import { nameListSchema, readDataFile } from './readDataFile';
 
 const FAME_POINTS = 1;

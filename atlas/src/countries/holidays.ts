@@ -1,11 +1,11 @@
 import { addDays, type CalendarDate } from '@daymark/core/time/dates';
+import { MS_PER_DAY } from '@daymark/core/time/units';
 // This cannot be put off with `require`: the CommonJS build throws on the Chinese calendar.
 import Holidays from 'date-holidays';
 import { LRUCache } from 'lru-cache';
 
 import type { Atlas } from '../atlas';
 
-const MS_A_DAY = 86_400_000;
 const YEARS_KEPT_IN_MEMORY = 500;
 
 /** The code by which date-holidays knows a region, under its `holidayRegionKey`. */
@@ -36,7 +36,7 @@ function listHolidays(rules: Holidays, year: number): Map<CalendarDate, string> 
       .filter(({ type }) => type === 'public')
       .flatMap(({ date, start, end, name }) => {
         // `date` is the local calendar's. `start` and `end` are instants, good only for the length.
-        const length = Math.max(1, Math.round((end.getTime() - start.getTime()) / MS_A_DAY));
+        const length = Math.max(1, Math.round((end.getTime() - start.getTime()) / MS_PER_DAY));
         return Array.from({ length }, (_, day) => [addDays(date.slice(0, 10), day), name] as const);
       }),
   );

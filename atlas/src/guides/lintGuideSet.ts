@@ -1,7 +1,7 @@
 import { distanceKm } from '@daymark/core/geo/point';
+import { groupBy } from '@daymark/core/groupBy';
 import { foldText } from '@daymark/core/text';
 
-import { groupBy } from '../build/groupBy';
 import { type Guide, venuesOf } from './guide';
 
 const MIN_GUIDE_SEPARATION_KM = 3;

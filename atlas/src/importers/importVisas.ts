@@ -23,6 +23,6 @@ export async function importVisas(
     rules: groupIntoRules(entries),
     source: { ...PASSPORT_INDEX, asOf },
   }));
-  await writeAdditionFile(getEntryPoliciesPath(additionsDirectory), policies);
+  writeAdditionFile(getEntryPoliciesPath(additionsDirectory), policies);
   return { ruleCount: rules.length, countryCount: policies.length };
 }

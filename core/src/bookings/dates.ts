@@ -1,10 +1,9 @@
 import type { CalendarDate } from '../time/dates';
+import { getMinutesBetween } from '../time/instants';
 import { type WallClock, wallClockAt } from '../time/zones';
 import type { Trip } from '../trips/trip';
 import type { StayInput } from './stay';
 import type { BookingInput } from './transport';
-
-const MS_A_MINUTE = 60_000;
 
 export type TripDates = Pick<Trip, 'startDate' | 'endDate'>;
 
@@ -23,7 +22,7 @@ export function minutesAboard({
   departAt,
   arriveAt,
 }: Pick<Passage, 'departAt' | 'arriveAt'>): number {
-  return Math.round((Date.parse(arriveAt) - Date.parse(departAt)) / MS_A_MINUTE);
+  return getMinutesBetween(departAt, arriveAt);
 }
 
 export function isBookingOutside(booking: Passage, { startDate, endDate }: TripDates): boolean {

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { foldText } from '../text';
+import { MS_PER_HOUR } from '../time/units';
 import { type BookingInput, transportBookingSchema } from './transport';
 
 export const MAX_CONFIRMATION_LENGTH = 100_000;
 
-const SAME_SERVICE_MS = 6 * 3_600_000;
+const SAME_SERVICE_MS = 6 * MS_PER_HOUR;
 
 /** An instant, or a wall-clock time with no offset when the zone is unknown. */
 const parsedTimeSchema = z.iso.datetime({ offset: true, local: true });

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { typedText } from '../text';
+import { MS_PER_DAY } from '../time/units';
 import { instantSchema, timeZoneSchema } from '../time/zones';
 
 export const MAX_BOOKINGS_A_TRIP = 100;
 
-const LONGEST_JOURNEY_MS = 366 * 86_400_000;
+const LONGEST_JOURNEY_MS = 366 * MS_PER_DAY;
 
 export const transportTypeSchema = z.enum(
   ['flight', 'train', 'bus', 'ferry', 'cruise'],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MS_A_DAY = 86_400_000;
+import { MS_PER_DAY } from './units';
 
 export const calendarDateSchema = z.iso
   .date({ error: 'Use a real date such as 2027-05-10', abort: true })
@@ -14,11 +14,11 @@ export const monthKeySchema = z
 export type CalendarDate = string;
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
-  return new Date(Date.parse(date) + days * MS_A_DAY).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + days * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
-  return (Date.parse(to) - Date.parse(from)) / MS_A_DAY;
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 }
 
 /** Every date from the first to the last, both included. */
@@ -36,4 +36,8 @@ export function weekdayOf(date: CalendarDate): number {
 /** 1 for January to 12 for December. */
 export function monthOf(date: CalendarDate): number {
   return Number(date.slice(5, 7));
+}
+
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
 }

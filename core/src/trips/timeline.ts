@@ -1,11 +1,11 @@
 import { type Day, everyDay, type Plan } from '../plan/day';
 import { type PlanItem } from '../plan/item';
 import { addDays, daysBetween } from '../time/dates';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import { instantAt, wallClockAt } from '../time/zones';
 import type { Trip } from './trip';
 
-const MS_A_MINUTE = 60_000;
-const TWO_DAYS_MS = 2 * 86_400_000;
+const TWO_DAYS_MS = 2 * MS_PER_DAY;
 
 type Dated = Pick<Trip, 'startDate' | 'endDate' | 'timeZone'> & { places: { timeZone: string }[] };
 
@@ -56,7 +56,7 @@ export function findNextItem(plan: Plan, now: Date): NextItem | undefined {
       const date = addDays(day.date, item.afterMidnight ? 1 : 0);
       const msAway =
         Date.parse(instantAt({ date, time: item.startTime }, day.timeZone)) - now.getTime();
-      if (msAway > 0) return { day, item, minutesAway: Math.ceil(msAway / MS_A_MINUTE) };
+      if (msAway > 0) return { day, item, minutesAway: Math.ceil(msAway / MS_PER_MINUTE) };
     }
   }
   return undefined;

@@ -1,5 +1,6 @@
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { existsSync, readFileSync } from 'node:fs';
+
+import { writeFileAtomically } from '@daymark/atlas/writeFileAtomically';
 
 export type Ledger<Entry> = {
   get(id: string): Entry | undefined;
@@ -18,14 +19,8 @@ export function openLedger<Entry>(filePath?: string): Ledger<Entry> {
     list: () => [...entries.values()],
     set(id, entry) {
       entries.set(id, entry);
-      if (filePath) writeAtomically(filePath, JSON.stringify([...entries]));
+      if (filePath) writeFileAtomically(filePath, JSON.stringify([...entries]));
       return entry;
     },
   };
-}
-
-function writeAtomically(filePath: string, contents: string): void {
-  mkdirSync(dirname(filePath), { recursive: true });
-  writeFileSync(`${filePath}.tmp`, contents);
-  renameSync(`${filePath}.tmp`, filePath);
 }

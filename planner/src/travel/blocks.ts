@@ -1,8 +1,9 @@
 import type { TransportBooking } from '@daymark/core/bookings/transport';
 import type { Span } from '@daymark/core/time/clock';
+import { getMinutesBetween } from '@daymark/core/time/instants';
 
 import type { Setting } from '../setting/setting';
-import { dayIndexOf, midnightOf, minutesBetween, tripTimeAt } from './tripClock';
+import { dayIndexOf, midnightOf, tripTimeAt } from './tripClock';
 
 /** A clock that goes back by more than this has crossed the date line, and lives the date twice. */
 const DATE_LINE_MINUTES = 180;
@@ -47,7 +48,7 @@ export function blocksOf(setting: Setting, passage: Passage, zone: string): Span
     );
     return [[departs, nextMidnight], ...aboard, [midnightOf(lastDay), arrives]];
   }
-  const minutes = minutesBetween(passage.departAt, passage.arriveAt);
+  const minutes = getMinutesBetween(passage.departAt, passage.arriveAt);
   const inZone = tripTimeAt(setting, passage.departAt, zone);
   const start = inZone + minutes > midnight && inZone < nextMidnight ? inZone : departs;
   // On the night that the clocks change, the ticket's two times are not its length apart.

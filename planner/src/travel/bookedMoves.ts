@@ -1,5 +1,6 @@
 import type { TransportBooking } from '@daymark/core/bookings/transport';
 import { MINUTES_A_DAY, roundDownToFive, roundUpToFive, type Span } from '@daymark/core/time/clock';
+import { getMinutesBetween } from '@daymark/core/time/instants';
 
 import { sumOf } from '../collections';
 import { lodgingFor } from '../setting/lodging';
@@ -9,7 +10,7 @@ import { bookingEntry, wayInEntry, wayOutEntry } from '../wording/travel';
 import { blocksOf, endsOf, repeatsTheDate } from './blocks';
 import { findGateway, type Gateway, transferMinutes } from './gateways';
 import type { Layover, Move } from './move';
-import { dated, type DatedDraft, dayIndexOf, midnightOf, minutesBetween } from './tripClock';
+import { dated, type DatedDraft, dayIndexOf, midnightOf } from './tripClock';
 
 type Leg = { booking: TransportBooking; ends: Span; from?: Gateway; to?: Gateway };
 
@@ -19,7 +20,7 @@ type Chain = { legs: Leg[]; first: Leg; last: Leg };
 /** The bookings as moves, each with the way to and from its terminals. */
 export function bookedMoves(setting: Setting): Move[] {
   const legs = setting.brief.bookings
-    .toSorted((one, other) => minutesBetween(other.departAt, one.departAt))
+    .toSorted((one, other) => getMinutesBetween(other.departAt, one.departAt))
     .map((booking): Leg => {
       const { type, fromName, fromCode, toName, toCode } = booking;
       return {
@@ -45,7 +46,7 @@ function chainsOf(legs: Leg[]): Chain[] {
 }
 
 function continues({ first, last }: Chain, leg: Leg): boolean {
-  const wait = minutesBetween(last.booking.arriveAt, leg.booking.departAt);
+  const wait = getMinutesBetween(last.booking.arriveAt, leg.booking.departAt);
   if (!last.to && !leg.from) return first.from !== undefined || wait < MINUTES_A_DAY;
   // A change with no time to go into town, or two bookings that clash.
   const intoTown = getOutMinutes(last.booking) + (last.to?.minutes ?? 0);
@@ -145,7 +146,7 @@ function layoversOf(legs: Leg[]): Layover[] {
 }
 
 function lengthOf({ departAt, arriveAt }: TransportBooking): number {
-  return minutesBetween(departAt, arriveAt);
+  return getMinutesBetween(departAt, arriveAt);
 }
 
 function isLongFlight(booking: TransportBooking): boolean {

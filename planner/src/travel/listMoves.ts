@@ -1,5 +1,6 @@
 import { roundDownToFive, roundUpToFive, toClockTime, toMinutes } from '@daymark/core/time/clock';
 import { addDays } from '@daymark/core/time/dates';
+import { addMinutes } from '@daymark/core/time/instants';
 import { instantAt } from '@daymark/core/time/zones';
 
 import { positionOf } from '../draft';
@@ -11,7 +12,7 @@ import { blocksOf, endsOf, repeatsTheDate } from './blocks';
 import { bookedMoves } from './bookedMoves';
 import { estimateJourney } from './estimateJourney';
 import type { Move } from './move';
-import { dated, dayIndexOf, midnightOf, minutesAfter, type TripTime } from './tripClock';
+import { dated, dayIndexOf, midnightOf, type TripTime } from './tripClock';
 
 /** Every move of the trip in order: what is booked, and estimates for what is not. */
 export function listMoves(setting: Setting): Move[] {
@@ -53,7 +54,7 @@ function estimatedMove(setting: Setting, stop: Stop, next: Stop, others: Move[])
     { date: addDays(setting.brief.startDate, dayIndexOf(leavesAt)), time: toClockTime(leavesAt) },
     from.timeZone,
   );
-  const arriveAt = minutesAfter(departAt, journey.minutes);
+  const arriveAt = addMinutes(departAt, journey.minutes);
   const passage = { departAt, departTz: from.timeZone, arriveAt, arriveTz: to.timeZone };
   const [, arrives] = endsOf(setting, passage);
   // Going west, the block ends when the clock there says so, or the evening there would be lost.

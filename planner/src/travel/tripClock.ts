@@ -5,8 +5,6 @@ import { wallClockAt } from '@daymark/core/time/zones';
 import type { Draft, Entry } from '../draft';
 import type { Setting } from '../setting/setting';
 
-const MS_A_MINUTE = 60_000;
-
 /** Wall-clock minutes since the midnight that begins the trip, so that travel can span days. */
 export type TripTime = number;
 
@@ -27,14 +25,6 @@ export function midnightOf(dayIndex: number): TripTime {
 
 export function timeOfDay(time: TripTime): number {
   return time - midnightOf(dayIndexOf(time));
-}
-
-export function minutesBetween(from: string, to: string): number {
-  return Math.round((Date.parse(to) - Date.parse(from)) / MS_A_MINUTE);
-}
-
-export function minutesAfter(instant: string, minutes: number): string {
-  return new Date(Date.parse(instant) + minutes * MS_A_MINUTE).toISOString();
 }
 
 /** It belongs to the day on which it starts, unless it is given to the evening before. */

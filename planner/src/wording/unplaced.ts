@@ -2,6 +2,7 @@ import { openSpansOn } from '@daymark/core/places/hours';
 import type { Sight } from '@daymark/core/places/venue';
 import type { Day } from '@daymark/core/plan/day';
 import { addDays, listDates } from '@daymark/core/time/dates';
+import { DAYS_PER_WEEK } from '@daymark/core/time/units';
 import type { Unplaced } from '@daymark/core/trips/picks';
 
 import { sittingMinutes, visitWindows } from '../choosing/windows';
@@ -9,7 +10,6 @@ import type { Frame, Stretch } from '../frames/frame';
 import { findSight, type Setting } from '../setting/setting';
 import { midSentence, monthName, weekdayName } from './phrases';
 
-const DAYS_A_WEEK = 7;
 const DAYS_A_YEAR = 366;
 
 type Excuse = Pick<Unplaced, 'reason' | 'remedy'>;
@@ -86,7 +86,7 @@ function closedExcuse({ hours }: Sight, lastDate: string): Excuse {
   const reopens = later[wait];
   const reason = 'It is closed on every day that you are there';
   if (!reopens) return { reason, remedy: 'Remove the pick' };
-  return wait < DAYS_A_WEEK
+  return wait < DAYS_PER_WEEK
     ? { reason, remedy: `Stay until ${weekdayName(reopens)}, when it is open` }
     : { reason, remedy: `Change your dates: it opens again in ${monthName(reopens)}` };
 }

@@ -1,4 +1,5 @@
 import type { ScheduleEntry } from '@daymark/core/bookings/schedule';
+import { MS_PER_MINUTE } from '@daymark/core/time/units';
 import { daysUntil } from '@daymark/core/trips/timeline';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
@@ -17,7 +18,6 @@ import { measureWords } from '@/words/measures';
 import { RouteSummary } from './RouteSummary';
 import { describeEntry } from './scheduleText';
 
-const MS_PER_MINUTE = 60_000;
 const MAX_COUNTDOWN_MINUTES = 12 * 60;
 
 type Props = { entry: ScheduleEntry; now: Date; onPress: () => void };

@@ -1,11 +1,11 @@
-import type { CalendarDate } from '@daymark/core/time/dates';
+import { type CalendarDate, getDayOfMonth } from '@daymark/core/time/dates';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { type DateRange, dayOfMonth, isWithin } from '@/lib/calendar';
+import { type DateRange, isWithin } from '@/lib/calendar';
 import { spoken } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 
@@ -47,7 +47,7 @@ export function CalendarDay({ date, selection, isInMonth, isAllowed, onPress }: 
           tone={isEnd ? 'onAccent' : restingTone}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
-          {dayOfMonth(date)}
+          {getDayOfMonth(date)}
         </Text>
       </View>
     </Tappable>

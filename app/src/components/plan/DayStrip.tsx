@@ -1,5 +1,5 @@
 import { type Day, everyDay } from '@daymark/core/plan/day';
-import { weekdayOf } from '@daymark/core/time/dates';
+import { getDayOfMonth, weekdayOf } from '@daymark/core/time/dates';
 import { findToday } from '@daymark/core/trips/timeline';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { type ReactNode, useMemo } from 'react';
@@ -8,7 +8,6 @@ import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { Strip } from '@/components/views/Strip';
 import { useFormat } from '@/hooks/useFormat';
-import { dayOfMonth } from '@/lib/calendar';
 import { weekdayName } from '@/lib/format';
 import { nameOfDay } from '@/lib/planRows';
 import type { Tone } from '@/lib/theme';
@@ -51,7 +50,7 @@ export function DayStrip({ trip, selected, now, onSelect }: Props): ReactNode {
               {weekdayName(weekdayOf(day.date), 'short')}
             </Text>
             <Text variant="heading" tone={toneOf(day)} className="-mt-0.5">
-              {dayOfMonth(day.date)}
+              {getDayOfMonth(day.date)}
             </Text>
           </Tappable>
         );

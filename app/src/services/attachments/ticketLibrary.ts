@@ -1,4 +1,5 @@
 import { MAX_ATTACHMENTS_PER_BOOKING } from '@daymark/core/attachments/attachment';
+import { MS_PER_DAY } from '@daymark/core/time/units';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { randomUUID } from 'expo-crypto';
 
@@ -12,7 +13,7 @@ import { createTicketCache } from './ticketCache';
 import { createTicketSync, type TicketSyncOptions } from './ticketSync';
 
 /** How long a ticket is kept if its booking is never saved. */
-const DRAFT_RETENTION_MS = 7 * 86_400_000;
+const DRAFT_RETENTION_MS = 7 * MS_PER_DAY;
 
 type Options = Pick<TicketSyncOptions, 'api' | 'onTrip' | 'onUploadRefused'> & {
   userId: string;

@@ -1,8 +1,10 @@
+import { MS_PER_HOUR } from '@daymark/core/time/units';
+
 import type { NotificationPermissionState, Notifications, ReminderNotification } from './types';
 
 const POLL_INTERVAL_MS = 30_000;
 /** A reminder is skipped if the computer was asleep for longer than this after its time. */
-const MAX_DELAY_MS = 4 * 3_600_000;
+const MAX_DELAY_MS = 4 * MS_PER_HOUR;
 
 const PERMISSION_STATES: Record<NotificationPermission, NotificationPermissionState> = {
   granted: 'granted',

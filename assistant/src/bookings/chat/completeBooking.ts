@@ -1,9 +1,10 @@
 import { type BookingInput, bookingInputSchema } from '@daymark/core/bookings/transport';
 import { distanceKm } from '@daymark/core/geo/point';
 import { MINUTES_A_DAY, toMinutes } from '@daymark/core/time/clock';
+import { addMinutes } from '@daymark/core/time/instants';
 import { wallClockAt } from '@daymark/core/time/zones';
 
-import { type Draft, firstInstantAfter, instantOf, type Moment, MS_A_MINUTE } from '../draft';
+import { type Draft, firstInstantAfter, instantOf, type Moment } from '../draft';
 import { finishLeg, withSharedZone } from '../finishLeg';
 import { usualMinutesAboard } from '../timeAboard';
 
@@ -36,11 +37,11 @@ export function completeBooking(written: Draft): Completed | { gap: Gap } {
   if (depart.minutes === undefined) {
     const landing = { date: arrive.date ?? date, minutes };
     moments = {
-      depart: momentAt(later(instantOf(landing.date, minutes, there), -aboard), here),
+      depart: momentAt(addMinutes(instantOf(landing.date, minutes, there), -aboard), here),
       arrive: landing,
     };
   } else if (arrive.minutes === undefined) {
-    const estimate = momentAt(later(instantOf(date, minutes, here), aboard), there);
+    const estimate = momentAt(addMinutes(instantOf(date, minutes, here), aboard), there);
     const isLaterDay = depart.date && arrive.date && arrive.date > estimate.date;
     // A night train, bus or ferry is timed to arrive in the morning.
     const isOvernight =
@@ -56,7 +57,7 @@ export function completeBooking(written: Draft): Completed | { gap: Gap } {
           : estimate,
     };
   } else if (!depart.date) {
-    const dayBefore = later(instantOf(date, arrive.minutes, there), -MINUTES_A_DAY);
+    const dayBefore = addMinutes(instantOf(date, arrive.minutes, there), -MINUTES_A_DAY);
     moments = { depart: momentAt(firstInstantAfter(dayBefore, minutes, here), here), arrive };
   }
 
@@ -64,10 +65,6 @@ export function completeBooking(written: Draft): Completed | { gap: Gap } {
   if (!booking) return { gap: 'moment' };
   if (depart.minutes === undefined) return { booking, estimated: 'departure' };
   return { booking, estimated: arrive.minutes === undefined ? 'arrival' : undefined };
-}
-
-function later(instant: string, minutes: number): string {
-  return new Date(Date.parse(instant) + minutes * MS_A_MINUTE).toISOString();
 }
 
 function momentAt(instant: string, zone: string): Required<Moment> {

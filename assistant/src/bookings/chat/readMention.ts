@@ -1,11 +1,12 @@
 import type { TransportType } from '@daymark/core/bookings/transport';
 import { distanceKm } from '@daymark/core/geo/point';
 import { addDays, type CalendarDate } from '@daymark/core/time/dates';
+import { getMinutesBetween } from '@daymark/core/time/instants';
 
 import type { Situation } from '../../situation';
 import { calendarOf } from '../../understanding/entities/calendar';
 import { toDate } from '../calendar';
-import { type Draft, firstInstantAfter, instantOf, minutesBetween } from '../draft';
+import { type Draft, firstInstantAfter, instantOf } from '../draft';
 import { describeWhole } from '../legs/describeGroups';
 import { cheapest } from '../nearness';
 import { toPlainText } from '../text/plainText';
@@ -131,7 +132,9 @@ function chooseClocks(
   );
   const best = cheapest(pairs, ([depart, arrive]) => {
     const departAt = instantOf(date, depart, here);
-    return Math.abs(minutesBetween(departAt, firstInstantAfter(departAt, arrive, there)) - usual);
+    return Math.abs(
+      getMinutesBetween(departAt, firstInstantAfter(departAt, arrive, there)) - usual,
+    );
   });
   return best ?? [departs[0], arrives[0]];
 }

@@ -1,6 +1,7 @@
 import { typoCost } from '@daymark/atlas/search/typoCost';
 import { toClockTime } from '@daymark/core/time/clock';
 import { addDays, type CalendarDate, listDates, weekdayOf } from '@daymark/core/time/dates';
+import { DAYS_PER_WEEK } from '@daymark/core/time/units';
 
 import type { Calendar } from '../../understanding/entities/calendar';
 import { Cursor } from '../../understanding/entities/cursor';
@@ -15,7 +16,6 @@ import { tokenise } from '../../understanding/text/tokens';
 import { entriesOf } from '../words/language';
 import { isKnownWord } from '../words/lexicon';
 
-const DAYS_A_WEEK = 7;
 const SMALL_SLIP = 0.7;
 /** The words on which the reading of a message turns. */
 const KEY_WORDS =
@@ -100,7 +100,7 @@ function readDay(
 /** Those of the trip that are still to come, or else the nearest on each side of it. */
 function datesOn(weekday: number, { all, today }: Calendar): CalendarDate[] {
   const [first = today, last = today] = [all[0], all.at(-1)];
-  const dates = listDates(addDays(first, 1 - DAYS_A_WEEK), addDays(last, DAYS_A_WEEK)).filter(
+  const dates = listDates(addDays(first, 1 - DAYS_PER_WEEK), addDays(last, DAYS_PER_WEEK)).filter(
     (date) => weekdayOf(date) === weekday && (date >= today || today > last),
   );
   const within = dates.filter((date) => all.includes(date));

@@ -98,7 +98,7 @@ async function writeGuides(
       lines.flatMap((line): Listing[] => JSON.parse(line)),
     );
     if (!guide) continue;
-    await writeAdditionFile(getGuidePath(additionsDirectory, 'imported', placeId), guide);
+    writeAdditionFile(getGuidePath(additionsDirectory, 'imported', placeId), guide);
     guideCount += 1;
   }
   return guideCount;

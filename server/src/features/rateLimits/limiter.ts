@@ -1,3 +1,4 @@
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@daymark/core/time/units';
 import { lte, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 
@@ -6,21 +7,19 @@ import { RateLimitError } from '../../http/apiError';
 import { hashToken } from '../sessions/tokens';
 import { rateWindows } from './tables';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const SWEEP_EVERY_MS = 10 * MINUTE_MS;
+const SWEEP_EVERY_MS = 10 * MS_PER_MINUTE;
 
 /** Those counted by network leave room for a hotel or a phone network that shares one address. */
 export const RATES = {
-  'new-guest': { most: 60, inMs: HOUR_MS },
-  'sign-in': { most: 60, inMs: 15 * MINUTE_MS },
-  'mail-burst': { most: 5, inMs: 15 * MINUTE_MS },
-  'mail-day': { most: 15, inMs: 24 * HOUR_MS },
-  costly: { most: 60, inMs: MINUTE_MS },
-  checkout: { most: 15, inMs: HOUR_MS },
-  photo: { most: 1200, inMs: MINUTE_MS },
-  export: { most: 10, inMs: HOUR_MS },
-  webhook: { most: 600, inMs: MINUTE_MS },
+  'new-guest': { most: 60, inMs: MS_PER_HOUR },
+  'sign-in': { most: 60, inMs: 15 * MS_PER_MINUTE },
+  'mail-burst': { most: 5, inMs: 15 * MS_PER_MINUTE },
+  'mail-day': { most: 15, inMs: 24 * MS_PER_HOUR },
+  costly: { most: 60, inMs: MS_PER_MINUTE },
+  checkout: { most: 15, inMs: MS_PER_HOUR },
+  photo: { most: 1200, inMs: MS_PER_MINUTE },
+  export: { most: 10, inMs: MS_PER_HOUR },
+  webhook: { most: 600, inMs: MS_PER_MINUTE },
 };
 
 /** Counts one use, and refuses if it is one too many. */

@@ -5,6 +5,7 @@ import type {
   SharedItem,
   SharedTrip,
 } from '@daymark/core/sharing/sharedContent';
+import { getDayOfMonth } from '@daymark/core/time/dates';
 import type { WallClock } from '@daymark/core/time/zones';
 
 import { type Html, html } from '../../../html';
@@ -42,7 +43,7 @@ export function createTripPage(
 
 function renderDayLink({ date }: SharedDay): Html {
   const weekday = formatWeekday(date).slice(0, 3);
-  return html`<a href="#day-${date}"><small>${weekday}</small>${Number(date.slice(8))}</a>`;
+  return html`<a href="#day-${date}"><small>${weekday}</small>${getDayOfMonth(date)}</a>`;
 }
 
 function renderDay({ date, items }: SharedDay, subtitle: string, formatter: PageFormatter): Html {
