@@ -16,7 +16,7 @@ module.exports = {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|moti|nativewind|lucide-react-native))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|nativewind|lucide-react-native))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
