@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -48,23 +48,27 @@ async function spawnServer(nodeArguments: string[], env: NodeJS.ProcessEnv): Pro
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const closed = once(child, 'close');
-  const url = await new Promise<string>((resolve, reject) => {
-    let output = '';
-    child.stdout.on('data', function handleOutput(chunk: Buffer) {
-      output += chunk;
-      const address = /ready at (\S+)\n/.exec(output)?.[1];
-      if (!address) return;
-      child.stdout.off('data', handleOutput);
-      resolve(address);
-    });
-    void closed.then(() => reject(new Error(`The server exited before it was ready.\n${output}`)));
-  });
   return {
-    url,
+    url: await waitForServerUrl(child),
     pid: child.pid,
     async kill(signal) {
       child.kill(signal);
       await closed;
     },
   };
+}
+
+/** Resolves to the URL that the server prints when it is ready. Rejects if `child` exits first. */
+export function waitForServerUrl(child: ChildProcess): Promise<string> {
+  return new Promise((resolve, reject) => {
+    let output = '';
+    child.stdout?.on('data', function handleOutput(chunk: Buffer) {
+      output += chunk;
+      const url = /ready at (\S+)\n/.exec(output)?.[1];
+      if (!url) return;
+      child.stdout?.off('data', handleOutput);
+      resolve(url);
+    });
+    child.on('close', () => reject(new Error(`The server exited before it was ready.\n${output}`)));
+  });
 }

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { waitForServerUrl } from '@daymark/dev/serverProcess';
 import { onTestFinished } from 'vitest';
 
 import type { Send } from './client';
@@ -14,17 +15,11 @@ export function spawnServer(args: string[], env: NodeJS.ProcessEnv) {
   });
   let output = '';
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
-  const announced = new Promise<string>((resolve) => {
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.on('data', (chunk) => {
-        output += chunk;
-        const url = /ready at (\S+)\n/.exec(output)?.[1];
-        if (url) resolve(url);
-      });
-    }
-  });
-  const address = () =>
-    Promise.race([announced, ended.then(() => Promise.reject(new Error(output)))]);
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (chunk) => (output += chunk));
+  // Only `serve` prints a URL, so an early exit is an error only for a test that needs one.
+  const serverUrl = waitForServerUrl(child).catch(() => undefined);
+  const address = async () => (await serverUrl) ?? Promise.reject(new Error(output));
 
   const send: Send = async ({ url, ...request }) => {
     const reply = await fetch((await address()) + url, request);
