@@ -1,6 +1,7 @@
 import { tripRequestSchema } from '@daymark/core/trips/request';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { App } from '@/App';
 
@@ -41,6 +42,20 @@ export async function tap(name: Name, role = 'button') {
 export async function type(label: Name, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await wait(4 * STEP_MS);
+}
+
+/** On iOS the picker has the field's `label`. On Android the button named `buttonName` opens it. */
+export async function pickTime(label: string, buttonName: Name, time: string) {
+  const date = new Date(`2000-01-01T${time}Z`);
+  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
+  if (Platform.OS === 'android') {
+    await tap(buttonName);
+    const [dialogProps] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall!;
+    act(() => void dialogProps.onValueChange!(event, date));
+  } else {
+    fireEvent(screen.getByLabelText(label), 'valueChange', event, date);
+  }
+  await wait();
 }
 
 export async function setConnected(isConnected: boolean) {

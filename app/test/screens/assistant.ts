@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { FlatList, Linking, Platform } from 'react-native';
+import { FlatList, Linking } from 'react-native';
 
 import {
   launch,
+  pickTime,
   relaunch,
   seedTrip,
   serverPlan,
@@ -79,9 +80,7 @@ describe('Assistant', () => {
     expect(screen.getByText('Arrives about 20:00 (estimated)')).toBeOnTheScreen();
     await tap('Change arrival');
     const arriveAt = async (time: string) => {
-      if (Platform.OS === 'android') await tap(/^Time, /);
-      fireEvent(screen.getByLabelText('Time'), 'valueChange', {}, new Date(`2000-01-01T${time}Z`));
-      await wait();
+      await pickTime('Time', /^\d\d:\d\d$/, time);
       await tap('Save');
     };
     await arriveAt('16:00');

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import {
   launch,
+  pickTime,
   relaunch,
   seedTrip,
   serverPlan,
@@ -26,12 +27,6 @@ async function openTrip() {
   const { id } = seedTrip();
   await launch(`trips/${id}`);
   return id;
-}
-
-async function pickTime(shown: string, time: string) {
-  if (Platform.OS === 'android') await tap(shown);
-  fireEvent(screen.getByLabelText('Starts'), 'valueChange', {}, new Date(`2000-01-01T${time}Z`));
-  await wait();
 }
 
 describe('Plan', () => {
@@ -97,7 +92,7 @@ describe('Plan', () => {
     await openTrip();
     await tap(/^São Jorge Castle, /);
     await tap('Edit');
-    await pickTime('09:30', '19:00');
+    await pickTime('Starts', '09:30', '19:00');
     await type('Notes', 'north gate');
     await tap('Save');
     expect(shownPlan().at(-1)).toBe('São Jorge Castle, 19:00');

@@ -1,8 +1,8 @@
 import type { ClockTime } from '@daymark/core/time/clock';
 import { wallClockAt } from '@daymark/core/time/zones';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useAtomValue } from 'jotai';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { settingsAtom } from '@/atoms/settings';
@@ -15,34 +15,24 @@ import type { FieldProps } from './types';
 export function TimePicker({ label, value, onChange }: FieldProps<ClockTime>): ReactNode {
   const format = useFormat();
   const { clock } = useAtomValue(settingsAtom);
-  const [isOpen, setIsOpen] = useState(false);
+  const pickerProps = {
+    mode: 'time',
+    // A plan's time belongs to no zone, and in UTC every time exists on every date.
+    timeZoneName: 'UTC',
+    value: new Date(`2000-01-01T${value}:00Z`),
+    onValueChange: (_event: unknown, date: Date): void => onChange(wallClockAt(date, 'UTC').time),
+  } as const;
 
-  const picker = (
-    <DateTimePicker
-      mode="time"
-      accessibilityLabel={label}
-      // A plan's time belongs to no zone, and in UTC every time exists on every date.
-      timeZoneName="UTC"
-      value={new Date(`2000-01-01T${value}:00Z`)}
-      {...(Platform.OS === 'ios' ? { display: 'compact' } : { is24Hour: clock === '24' })}
-      onValueChange={(_, picked) => {
-        setIsOpen(false);
-        onChange(wallClockAt(picked, 'UTC').time);
-      }}
-      onDismiss={() => setIsOpen(false)}
-    />
-  );
-
-  if (Platform.OS === 'ios') return picker;
+  if (Platform.OS === 'ios') {
+    return <DateTimePicker {...pickerProps} display="compact" accessibilityLabel={label} />;
+  }
+  // On Android, the component would reset an open dialog to `value` on every render.
   return (
-    <>
-      <Button
-        label={format.time(value)}
-        look="secondary"
-        isCompact
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && picker}
-    </>
+    <Button
+      label={format.time(value)}
+      look="secondary"
+      isCompact
+      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: clock === '24' })}
+    />
   );
 }
