@@ -1,9 +1,11 @@
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { z } from 'zod';
 
 import { parseJson } from '@/lib/parseJson';
 
 const envelopeSchema = z.object({ version: z.int().min(1), value: z.unknown() });
+
+const instancesById = new Map<string, MMKV>();
 
 export type StoreFormat<Value> = {
   name: string;
@@ -27,7 +29,7 @@ export function openStore<Value>(
   { name, schema, migrations = [] }: StoreFormat<Value>,
   owner: string,
 ): Store<Value> {
-  const disk = createMMKV({ id: `${owner}.${name}` });
+  const disk = getInstance(`${owner}.${name}`);
   const version = migrations.length + 1;
 
   const readEnvelope = (key: string): z.infer<typeof envelopeSchema> | undefined =>
@@ -61,4 +63,11 @@ export function openStore<Value>(
     },
     remove: (key) => void disk.remove(key),
   };
+}
+
+/** Instances are reused because each `createMMKV` call adds two AppState listeners. */
+function getInstance(id: string): MMKV {
+  const instance = instancesById.get(id) ?? createMMKV({ id });
+  instancesById.set(id, instance);
+  return instance;
 }

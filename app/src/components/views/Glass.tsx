@@ -1,4 +1,4 @@
-import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
+import { GlassView, isGlassEffectAPIAvailable, isLiquidGlassAvailable } from 'expo-glass-effect';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +8,8 @@ const PILL = { borderRadius: 999 };
 
 /** A floating pill: Liquid Glass where the phone has it, and a raised surface elsewhere. */
 export function Glass({ children }: PropsWithChildren): ReactNode {
-  if (isLiquidGlassAvailable())
+  // Some iOS 26 builds report Liquid Glass but lack its API.
+  if (isLiquidGlassAvailable() && isGlassEffectAPIAvailable())
     return (
       <GlassView isInteractive style={PILL}>
         {children}
