@@ -1,3 +1,5 @@
+import { bestOf } from '@daymark/planner/collections';
+
 /** The index of the first thing at or after a position. The things are in the text's order. */
 export function indexFrom(things: { at: number }[], at: number): number {
   let [low, high] = [0, things.length];
@@ -33,10 +35,5 @@ export function cheapest<Thing>(
   things: readonly Thing[],
   costOf: (thing: Thing) => number,
 ): Thing | undefined {
-  let [best, least]: [Thing | undefined, number] = [undefined, Infinity];
-  for (const thing of things) {
-    const cost = costOf(thing);
-    if (cost < least) [best, least] = [thing, cost];
-  }
-  return best;
+  return bestOf(things, (thing) => -costOf(thing));
 }

@@ -1,4 +1,5 @@
 import type { MonthClimate } from '@daymark/core/places/place';
+import { sumOf } from '@daymark/planner/collections';
 
 const DAYS_A_MONTH = 30;
 
@@ -20,7 +21,7 @@ const WETNESS: [rainDays: number, words: string][] = [
 export function averageClimate(climates: MonthClimate[]): MonthClimate | null {
   if (climates.length === 0) return null;
   const mean = (figure: keyof MonthClimate): number =>
-    Math.round(climates.reduce((sum, climate) => sum + climate[figure], 0) / climates.length);
+    Math.round(sumOf(climates, (climate) => climate[figure]) / climates.length);
   return { highC: mean('highC'), lowC: mean('lowC'), rainDays: mean('rainDays') };
 }
 

@@ -6,6 +6,7 @@ import type { Terminal } from '@daymark/core/places/terminal';
 import { wordsOf } from '../search/nameKeys';
 import { MOST_RESULTS, type TownsOfStop } from '../search/searchPlaces';
 import { STOP_WORDS } from '../search/vocabulary';
+import { HUB_KIND_BY_TRANSPORT } from './hubKinds';
 
 /** Each such distance counts against an airport as much as one point of importance. */
 const KM_A_POINT = 40;
@@ -16,14 +17,6 @@ const MOST_ALTERNATIVES = 3;
 /** So that a long list of terminals leaves room for the town itself. */
 const MOST_NAMED_TERMINALS = MOST_RESULTS - 2;
 const TERMINAL_NUMBER = /^t?\d/;
-
-const KIND_FOR: Record<TransportType, Terminal['kind']> = {
-  flight: 'airport',
-  train: 'station',
-  bus: 'coach',
-  ferry: 'port',
-  cruise: 'port',
-};
 
 /** An airport with scheduled flights, or a guide's hub. Lists have the best known first. */
 export type ListedTerminal = {
@@ -65,7 +58,7 @@ export function searchTerminals(
     (word) => !STOP_WORDS.has(word) && !TERMINAL_NUMBER.test(word),
   );
   const named = findNamed(listed, typed);
-  const suited = named.filter(({ terminal }) => terminal.kind === KIND_FOR[type]);
+  const suited = named.filter(({ terminal }) => terminal.kind === HUB_KIND_BY_TRANSPORT[type]);
   // "Lyon" is the town and not the Gare de Lyon, but "Gatwick" is that airport before any other.
   const namesTown = town !== undefined && wordsOf(town.name).join('').startsWith(typed.join(''));
   const outshinesTown = ({ words }: ListedTerminal): boolean =>

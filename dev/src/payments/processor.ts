@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { formatMoney, fromMinorUnits } from '@daymark/core/money/money';
+import { sumOf } from '@daymark/planner/collections';
 import { getHyperswitchExponent } from '@daymark/server/features/checkout/hyperswitchClient';
 
 import type { Ledger } from '../hotels/ledger';
@@ -137,7 +138,7 @@ export function createPaymentProcessor(payments: Ledger<PaymentEntry>): PaymentP
       if (payment.refunds.some(({ id }) => id === refund.id))
         throw new HyperswitchError(400, 'HE_01', 'The refund_id already exists');
       const refunds = [...payment.refunds, refund];
-      const refundedAmount = refunds.reduce((sum, { amount }) => sum + amount, 0);
+      const refundedAmount = sumOf(refunds, ({ amount }) => amount);
       if (refundedAmount > payment.amount)
         throw new HyperswitchError(400, 'IR_13', 'The refund amount exceeds the amount captured');
       payments.set(paymentId, { ...payment, refunds });

@@ -1,3 +1,4 @@
+import { minutesAboard } from '@daymark/core/bookings/dates';
 import type { TransportBooking } from '@daymark/core/bookings/transport';
 import { MINUTES_A_DAY, roundDownToFive, roundUpToFive, type Span } from '@daymark/core/time/clock';
 import { getMinutesBetween } from '@daymark/core/time/instants';
@@ -69,7 +70,7 @@ function toMove(setting: Setting, chain: Chain): Move {
   const wayOut = isRelived ? undefined : wayToTerminal(setting, first);
   const wayIn = wayFromTerminal(setting, last, offAt);
   const flights = legs.filter(({ booking }) => booking.type === 'flight');
-  const minutesOf = (some: Leg[]): number => sumOf(some, ({ booking }) => lengthOf(booking));
+  const minutesOf = (some: Leg[]): number => sumOf(some, ({ booking }) => minutesAboard(booking));
   const boardsAt = isRelived ? midnightOf(arrivalDay) : departs - earlyMinutes(first.booking);
   return {
     from: first.from?.locale,
@@ -145,12 +146,8 @@ function layoversOf(legs: Leg[]): Layover[] {
   });
 }
 
-function lengthOf({ departAt, arriveAt }: TransportBooking): number {
-  return getMinutesBetween(departAt, arriveAt);
-}
-
 function isLongFlight(booking: TransportBooking): boolean {
-  return booking.type === 'flight' && lengthOf(booking) >= TERMINALS.longFlightMinutes;
+  return booking.type === 'flight' && minutesAboard(booking) >= TERMINALS.longFlightMinutes;
 }
 
 function earlyMinutes(booking: TransportBooking): number {

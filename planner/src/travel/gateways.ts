@@ -1,4 +1,5 @@
 import type { Hub } from '@daymark/atlas/guides/guide';
+import { HUB_KIND_BY_TRANSPORT } from '@daymark/atlas/travel/hubKinds';
 import type { TransportType } from '@daymark/core/bookings/transport';
 import { distanceKm, type Point, type Spot } from '@daymark/core/geo/point';
 import { estimateLeg, TAXI_TRANSPORT } from '@daymark/core/geo/travel';
@@ -10,14 +11,6 @@ import { bestOf } from '../collections';
 import type { Locale } from '../setting/locale';
 import type { Setting } from '../setting/setting';
 import { TERMINALS } from '../tuning';
-
-const HUB_KINDS: Record<TransportType, Hub['kind']> = {
-  flight: 'airport',
-  train: 'station',
-  bus: 'coach',
-  ferry: 'port',
-  cruise: 'port',
-};
 
 const UNNAMED: Record<Hub['kind'], string> = {
   airport: 'the airport',
@@ -94,7 +87,11 @@ function gatewayOf(
     end.type === 'flight' ? atlas.airportsNear(place, TERMINALS.airportWithinKm) : [];
   const point = terminal ?? airport;
   if (!point)
-    return { locale, name: UNNAMED[HUB_KINDS[end.type]], minutes: TERMINALS.transfer[end.type] };
+    return {
+      locale,
+      name: UNNAMED[HUB_KIND_BY_TRANSPORT[end.type]],
+      minutes: TERMINALS.transfer[end.type],
+    };
   const { minutes } = estimateLeg(point, place, { transport: TAXI_TRANSPORT, lessWalking: true });
   return { locale, name: point.name, point, minutes };
 }
@@ -109,7 +106,7 @@ function throughHub(locale: Locale, hub: Hub): Gateway {
 }
 
 function hubsOf({ guide }: Locale, { type }: BookingEnd): Hub[] {
-  return guide?.hubs.filter(({ kind }) => kind === HUB_KINDS[type]) ?? [];
+  return guide?.hubs.filter(({ kind }) => kind === HUB_KIND_BY_TRANSPORT[type]) ?? [];
 }
 
 function namesOf({ name, aliases, code }: Hub): string[] {

@@ -1,5 +1,5 @@
-import type { Hub } from '@daymark/atlas/guides/guide';
 import { wordsOf } from '@daymark/atlas/search/nameKeys';
+import { HUB_KIND_BY_TRANSPORT } from '@daymark/atlas/travel/hubKinds';
 import type { TransportType } from '@daymark/core/bookings/transport';
 import { distanceKm, type Point } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
@@ -12,13 +12,6 @@ import type { Stop } from '../places/stop';
 
 const NEAR_TRIP_KM = 400;
 const POINTS = { nearTrip: 1, inGuide: 1.2, otherKind: -0.8 };
-const HUB_KINDS: Record<TransportType, Hub['kind']> = {
-  flight: 'airport',
-  train: 'station',
-  bus: 'coach',
-  ferry: 'port',
-  cruise: 'port',
-};
 
 type Known = { terminal: Terminal; names: string[] };
 
@@ -40,7 +33,7 @@ export function readOnTrip(
     ({ terminal, fit }) => terminal?.kind === 'town' && fit >= FIT.sure,
   )?.terminal;
   const inGuides = knownPlaces(situation).flatMap(({ terminal, names }): Reading[] => {
-    const suits = terminal.kind === HUB_KINDS[type];
+    const suits = terminal.kind === HUB_KIND_BY_TRANSPORT[type];
     const fit = Math.max(
       ...names.map((each) =>
         fitOfName(

@@ -1,5 +1,6 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import { type TransportType, transportTypeSchema } from '@daymark/core/bookings/transport';
+import { sumOf } from '@daymark/planner/collections';
 
 import { around, cheapest } from '../nearness';
 import { typeMeant } from '../tokens/findServices';
@@ -28,7 +29,7 @@ export function createTransportFinder(atlas: Atlas, tokens: Token[]): TransportA
     const isSmallPrint = token.isInProse && !dated.has(token.sentence);
     return sign ? { ...sign, weight: sign.weight * (isSmallPrint ? SMALL_PRINT_SHARE : 1) } : [];
   });
-  const weightOf = (some: Sign[]): number => some.reduce((sum, { weight }) => sum + weight, 0);
+  const weightOf = (some: Sign[]): number => sumOf(some, ({ weight }) => weight);
   const shares = transportTypeSchema.options
     .map((type) => ({
       type,

@@ -3,6 +3,7 @@ import type { TransportType } from '@daymark/core/bookings/transport';
 import { distanceKm } from '@daymark/core/geo/point';
 import type { Terminal } from '@daymark/core/places/terminal';
 import { foldText } from '@daymark/core/text';
+import { sumOf } from '@daymark/planner/collections';
 
 import { cheapest } from '../nearness';
 import { type Phrase, textOf } from '../tokens/findPhrases';
@@ -79,7 +80,7 @@ function halves(context: Context, phrase: Phrase, type: TransportType): Stop[] {
     );
     return parts.every((part) => fitOf(part) >= FIT.misspelt) ? [parts] : [];
   });
-  const best = cheapest(cuts, (parts) => parts.reduce((sum, part) => sum - fitOf(part), 0)) ?? [];
+  const best = cheapest(cuts, (parts) => -sumOf(parts, fitOf)) ?? [];
   const cost = words.length === 2 && words[1]?.lead === '-' ? 0 : COST.half;
   return best.map((stop) => ({ ...stop, readings: lowered(stop.readings, cost) }));
 }
