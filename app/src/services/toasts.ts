@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 import type { Action } from '@/components/buttons/Tappable';
 import { commonWords } from '@/words/common';
 
-export const TOAST_MS = 6000;
+const TOAST_MS = 6000;
 
 /** Longer than the toast, so that Undo works for as long as it is visible. */
 export const UNDO_TIMEOUT_MS = TOAST_MS + 2000;

@@ -7,7 +7,7 @@ export const MAX_ATTACHMENT_MB = 10;
 export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MB * 2 ** 20;
 export const MAX_ATTACHMENTS_PER_BOOKING = 20;
 export const STORAGE_LIMITS_MB = { guest: 30, free: 1000, premium: 1000 };
-export const MAX_FILE_NAME_LENGTH = 255;
+const MAX_FILE_NAME_LENGTH = 255;
 
 export const attachmentSchema = z.object({
   id: z.uuid(),

@@ -7,7 +7,7 @@ export const MAX_ROOMS = 8;
 /** Suppliers need an age for every child, so this one is used until the real one is given. */
 export const ASSUMED_CHILD_AGE = 8;
 export const STAY_LENGTH_MESSAGE = `Choose between 1 and ${MAX_NIGHTS} nights`;
-export const ROOM_COUNT_MESSAGE = 'Each room needs an adult';
+const ROOM_COUNT_MESSAGE = 'Each room needs an adult';
 
 const DEFAULT_ADULTS_PER_ROOM = 2;
 const DEFAULT_GUESTS_PER_ROOM = 4;

@@ -19,7 +19,7 @@ export function asTerminal({ name, countryName, lat, lng, timeZone }: Place): Te
   return { kind: 'town', name, code: null, townName: name, countryName, lat, lng, timeZone };
 }
 
-export function kmFromTrip({ trip }: Situation, point: Point): number {
+function kmFromTrip({ trip }: Situation, point: Point): number {
   return Math.min(...trip.places.map((place) => distanceKm(place, point)));
 }
 
