@@ -9,6 +9,7 @@ import { DAYS_PER_WEEK } from '@daymark/core/time/units';
 
 /** Enough for any month, so that the calendar keeps its height. */
 const WEEKS_SHOWN = 6;
+const MAX_DAYS_AHEAD = 730;
 
 /** YYYY-MM. */
 export type MonthKey = string;
@@ -29,6 +30,11 @@ export function addMonths(month: MonthKey, count: number): MonthKey {
 export function listMonths({ first, last }: DateRange): MonthKey[] {
   const length = (yearOf(last) - yearOf(first)) * 12 + monthOf(last) - monthOf(first) + 1;
   return Array.from({ length }, (_, offset) => addMonths(monthKeyOf(first), offset));
+}
+
+/** The dates that a calendar offers for a new trip or hotel stay. */
+export function getBookableRange(today: CalendarDate): DateRange {
+  return { first: today, last: addDays(today, MAX_DAYS_AHEAD) };
 }
 
 export function isWithin(date: CalendarDate, { first, last }: DateRange): boolean {

@@ -1,12 +1,12 @@
 import type { Place } from '@daymark/core/places/place';
-import { addDays, type CalendarDate, monthOf } from '@daymark/core/time/dates';
+import { type CalendarDate, monthOf } from '@daymark/core/time/dates';
 import { MAX_NIGHTS, MAX_NIGHTS_TO_PICK } from '@daymark/core/trips/limits';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 
 import { Form } from '@/components/form/Form';
-import { type DateRange, listMonths, type MonthKey } from '@/lib/calendar';
+import { type DateRange, getBookableRange, listMonths, type MonthKey } from '@/lib/calendar';
 import { findDestination } from '@/lib/destinations';
 import { formatMonth } from '@/lib/format';
 import { type Option, optionsFrom } from '@/lib/options';
@@ -14,13 +14,11 @@ import { builderWords } from '@/words/builder';
 
 import type { BuilderSectionProps } from './types';
 
-const MAX_DAYS_AHEAD = 730;
-
 type Props = BuilderSectionProps & { today: CalendarDate };
 
 export function DatesFields({ control, draft, today }: Props): ReactNode {
   const hasDates = draft.timing === 'dates';
-  const bounds = { first: today, last: addDays(today, MAX_DAYS_AHEAD) };
+  const bounds = getBookableRange(today);
   const stopCount = draft.laterStops.length + 1;
 
   return (

@@ -6,7 +6,6 @@ import {
   stayQuerySchema,
   toStayCriteria,
 } from '@daymark/core/hotels/criteria';
-import { addDays } from '@daymark/core/time/dates';
 import { MAX_CHILDREN, MAX_NIGHTS } from '@daymark/core/trips/limits';
 import Calendar from 'lucide-react-native/icons/calendar';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -18,10 +17,9 @@ import { Form } from '@/components/form/Form';
 import { listPartyFields, type PartyValues } from '@/components/form/partyFields';
 import { Sheet } from '@/components/sheets/Sheet';
 import { usePhoneDate } from '@/hooks/useNow';
-import type { DateRange } from '@/lib/calendar';
+import { type DateRange, getBookableRange } from '@/lib/calendar';
 import { hotelWords } from '@/words/hotels';
 
-const MAX_DAYS_AHEAD = 730;
 const words = hotelWords.criteria;
 
 type CriteriaValues = PartyValues & { dates: DateRange | null; roomCount: number };
@@ -60,7 +58,7 @@ export function CriteriaSheet({ query, onChange, onClose }: Props): ReactNode {
               name: 'dates',
               label: words.dates,
               icon: Calendar,
-              bounds: { first: today, last: addDays(today, MAX_DAYS_AHEAD) },
+              bounds: getBookableRange(today),
               maxNights: MAX_NIGHTS,
             },
           ],
