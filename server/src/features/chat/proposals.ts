@@ -3,14 +3,13 @@ import type { endpoints } from '@daymark/core/api/endpoints';
 import { bookingInputSchema } from '@daymark/core/bookings/transport';
 import type { Proposal, ProposalOf } from '@daymark/core/chat/message';
 import { stillHolds } from '@daymark/core/plan/proposal';
-import { eq } from 'drizzle-orm';
 
 import { ApiError, fieldError } from '../../http/apiError';
 import { addBooking } from '../bookings/changes';
 import { deleteBooking } from '../bookings/store';
 import { refreshTripInfo } from '../info/store';
 import { editPlan } from '../plans/editPlan';
-import { plans } from '../plans/tables';
+import { updateUnplacedPicks } from '../plans/store';
 import { applyChange, type Desk } from '../tripChanges/applyChange';
 import { reviseTrip } from '../trips/store';
 import { canReverse, type PickState, reversalOf, reversingEdits } from './reversal';
@@ -91,7 +90,7 @@ async function applyEdit(desk: Desk, proposal: ProposalOf<'edit'>): Promise<void
 
 async function savePicks({ tx, trip }: Desk, { unplaced, ...picks }: PickState): Promise<void> {
   await reviseTrip(tx, trip.id, picks);
-  await tx.update(plans).set({ unplaced }).where(eq(plans.tripId, trip.id));
+  await updateUnplacedPicks(tx, trip.id, unplaced);
 }
 
 function proposalOf({ content }: MessageRow): Proposal {

@@ -16,13 +16,13 @@ import { checkPicks } from '../generation/requestChecks';
 import { refreshTripInfo } from '../info/store';
 import type { Desk } from '../tripChanges/applyChange';
 import type { TripService } from '../trips/service';
+import { lockTripRow } from '../trips/store';
 import { updateUser } from '../users/store';
 import { proposePicks } from './picks';
 import { type Act, ACTS, type ApplyOptions } from './proposals';
 import {
   findReplyTo,
   findTripOfMessage,
-  lockTripRow,
   readMemory,
   readMessage,
   readMessages,

@@ -7,8 +7,6 @@ import type { ChatMessage, Reply } from '@daymark/core/chat/message';
 import { and, desc, eq, getTableColumns, isNotNull, lt, lte, max } from 'drizzle-orm';
 
 import { type Database, onlyRow, type Transaction } from '../../db/database';
-import { notFound } from '../../http/apiError';
-import { isTrip, type TripKey } from '../trips/store';
 import { trips } from '../trips/tables';
 import { dialogues, messages } from './tables';
 
@@ -57,11 +55,6 @@ export async function findTripOfMessage(
     .innerJoin(trips, eq(trips.id, messages.tripId))
     .where(and(eq(messages.id, messageId), eq(trips.ownerId, ownerId)));
   return row?.id;
-}
-
-export async function lockTripRow(tx: Transaction, key: TripKey): Promise<void> {
-  const [row] = await tx.select({ id: trips.id }).from(trips).where(isTrip(key)).for('update');
-  if (!row) throw notFound('trip');
 }
 
 export async function readMessage(db: Database, messageId: string): Promise<MessageRow> {

@@ -6,8 +6,7 @@ import type { Transaction } from '../../db/database';
 import { stays } from '../stays/tables';
 import { applyChange } from '../tripChanges/applyChange';
 import type { TripService } from '../trips/service';
-import { isTrip, reviseTrip } from '../trips/store';
-import { trips as tripTable } from '../trips/tables';
+import { lockTripRowIfExists, reviseTrip } from '../trips/store';
 import type { StayKey } from './bookedStays';
 
 export type TripDependencies = { atlas: Atlas; trips: Pick<TripService, 'lock' | 'read'> };
@@ -18,12 +17,7 @@ export async function linkStay(
   { id, ownerId }: StayKey,
   tripId: string,
 ): Promise<void> {
-  const [trip] = await tx
-    .select({ id: tripTable.id })
-    .from(tripTable)
-    .where(isTrip({ id: tripId, ownerId }))
-    .for('update');
-  if (!trip) return;
+  if (!(await lockTripRowIfExists(tx, { id: tripId, ownerId }))) return;
   await tx.update(stays).set({ tripId }).where(eq(stays.id, id));
   await reviseTrip(tx, tripId);
 }

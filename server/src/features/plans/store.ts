@@ -11,6 +11,14 @@ export async function updatePlan(tx: Transaction, tripId: string, plan: Plan): P
   await tx.update(plans).set(toColumns(plan)).where(eq(plans.tripId, tripId));
 }
 
+export async function updateUnplacedPicks(
+  tx: Transaction,
+  tripId: string,
+  unplaced: TripDetail['unplaced'],
+): Promise<void> {
+  await tx.update(plans).set({ unplaced }).where(eq(plans.tripId, tripId));
+}
+
 export async function hasPlan(tx: Transaction, tripId: string): Promise<boolean> {
   return (await tx.$count(plans, eq(plans.tripId, tripId))) > 0;
 }

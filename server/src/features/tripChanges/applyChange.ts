@@ -1,7 +1,6 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { LeftOut, TripChange } from '@daymark/core/bookings/tripChange';
 import type { TripDetail } from '@daymark/core/trips/trip';
-import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database';
 import { deleteBooking, saveBooking } from '../bookings/store';
@@ -9,8 +8,7 @@ import { titleOf } from '../generation/draftTrip';
 import { refreshTripInfo } from '../info/store';
 import { editPlan } from '../plans/editPlan';
 import type { Stamp } from '../plans/lastWriteWins';
-import { updatePlan } from '../plans/store';
-import { plans } from '../plans/tables';
+import { updatePlan, updateUnplacedPicks } from '../plans/store';
 import { deleteStay, saveStayBookedElsewhere } from '../stays/store';
 import type { TripService } from '../trips/service';
 import { reviseTrip } from '../trips/store';
@@ -42,7 +40,7 @@ export async function applyChange(
   }
   if (change.dates || change.relocation) await saveDatesAndStops(desk, carried);
   await editPlan(tx, carried, edits, stamp);
-  await tx.update(plans).set({ unplaced }).where(eq(plans.tripId, trip.id));
+  await updateUnplacedPicks(tx, trip.id, unplaced);
   await refreshTripInfo(tx, atlas, await trips.read(trip, tx));
   return leftOut;
 }

@@ -6,7 +6,7 @@ import { notFound } from '../../http/apiError';
 import { attachments } from '../attachments/tables';
 import { bookings } from '../bookings/tables';
 import { stays } from '../stays/tables';
-import { isTrip, type TripKey } from './store';
+import { isTrip, lockTripRow, type TripKey } from './store';
 import type { Guides } from './surroundings';
 import { trips } from './tables';
 import { toTrip, toTripDetail, type TripWithParts } from './views';
@@ -44,18 +44,13 @@ export function createTripService(db: Database, guides: Guides): TripService {
 
     async lock(key, tx) {
       // A statement that waits for a lock still sees the other tables as they were, so read afterwards.
-      await tx.select({ id: trips.id }).from(trips).where(isTrip(key)).for('update');
+      await lockTripRow(tx, key);
       return read(key, tx);
     },
 
     remove: (key) =>
       db.transaction(async (tx) => {
-        const [trip] = await tx
-          .select({ id: trips.id })
-          .from(trips)
-          .where(isTrip(key))
-          .for('update');
-        if (!trip) throw notFound('trip');
+        await lockTripRow(tx, key);
         // Stays booked through Daymark are unlinked first, so that the cascade does not delete them.
         await tx
           .update(stays)

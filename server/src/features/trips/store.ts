@@ -1,6 +1,7 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { type Database, onlyRow, type Transaction } from '../../db/database';
+import { notFound } from '../../http/apiError';
 import { trips } from './tables';
 
 export type TripRow = typeof trips.$inferSelect;
@@ -11,6 +12,16 @@ export type TripKey = { id: string; ownerId: string };
 
 export function isTrip({ id, ownerId }: TripKey): SQL | undefined {
   return and(eq(trips.id, id), eq(trips.ownerId, ownerId));
+}
+
+/** Locks the row until `tx` ends. Resolves to false if the owner has no such trip. */
+export async function lockTripRowIfExists(tx: Transaction, key: TripKey): Promise<boolean> {
+  const rows = await tx.select({ id: trips.id }).from(trips).where(isTrip(key)).for('update');
+  return rows.length > 0;
+}
+
+export async function lockTripRow(tx: Transaction, key: TripKey): Promise<void> {
+  if (!(await lockTripRowIfExists(tx, key))) throw notFound('trip');
 }
 
 export async function insertTrip(tx: Transaction, trip: NewTrip): Promise<TripRow> {
