@@ -12,11 +12,7 @@ export const MAX_MESSAGE_LENGTH = 2000;
 
 export const messageTextSchema = typedText(MAX_MESSAGE_LENGTH).min(1, 'Type a message first');
 
-/** What the Assistant took a message to be about. `other` is out of scope. */
-export const topicSchema = z.enum([
-  'edit',
-  'booking',
-  'plan',
+export const factTopicSchema = z.enum([
   'weather',
   'packing',
   'visa',
@@ -30,6 +26,14 @@ export const topicSchema = z.enum([
   'luggage',
   'getting-around',
   'booking-status',
+]);
+
+/** What the Assistant took a message to be about. `other` is out of scope. */
+export const topicSchema = z.enum([
+  'edit',
+  'booking',
+  'plan',
+  ...factTopicSchema.options,
   'find-food',
   'find-sights',
   'find-hotels',

@@ -1,3 +1,4 @@
+import { factTopicSchema } from '@daymark/core/chat/message';
 import { dietSchema, servingSchema } from '@daymark/core/places/venue';
 import { clockTimeSchema } from '@daymark/core/time/clock';
 import { calendarDateSchema } from '@daymark/core/time/dates';
@@ -75,21 +76,7 @@ export const answerCallSchema = z.discriminatedUnion('tool', [
   z.object({ tool: z.literal('route'), from: anchorSchema.optional(), to: anchorSchema }),
   z.object({
     tool: z.literal('fact'),
-    topic: z.enum([
-      'weather',
-      'packing',
-      'visa',
-      'safety',
-      'health',
-      'plugs',
-      'money',
-      'phrases',
-      'time-zone',
-      'customs',
-      'luggage',
-      'getting-around',
-      'booking-status',
-    ]),
+    topic: factTopicSchema,
     /** The traveller's words, which decide what the answer leads with. */
     question: z.string(),
     /** A place other than the trip's own. */
