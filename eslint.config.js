@@ -65,6 +65,21 @@ export default defineConfig(
     files: ['**/test/**', 'e2e/**', 'planner/src/solver/**'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
+  {
+    // Tests run on V8, so they cannot detect a missing Hermes API.
+    files: ['app/src/**', 'core/src/**'],
+    ignores: ['**/*.web.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+          message: 'Hermes implements no other part of Intl.',
+        },
+      ],
+    },
+  },
   { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     // Metro, Babel and Jest load their settings as CommonJS, and Jest hoists mock factories above imports.
