@@ -2,20 +2,13 @@ import { availableParallelism } from 'node:os';
 
 import { z } from 'zod';
 
-import { accountSettings, listSetting } from './accounts/settings';
+import { accountSettings } from './accounts/settings';
 import { attachmentSettings } from './features/attachments/settings';
 import { hotelSettings } from './features/hotels/settings';
+import { createIntegerSetting, httpUrlSetting, listSetting } from './settingSchemas';
 import { StartupError } from './startupError';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
-
-function wholeNumber(least: number, most: number): z.ZodCoercedNumber {
-  return z.coerce
-    .number(`must be a whole number from ${least} to ${most}`)
-    .int()
-    .min(least)
-    .max(most);
-}
 
 function isOrigin(text: string): boolean {
   return URL.canParse(text) && new URL(text).origin === text;
@@ -30,7 +23,7 @@ const settingsSchema = z.object({
     .string()
     .regex(/^[\w.:-]+$/, 'must be an address such as 127.0.0.1')
     .default('127.0.0.1'),
-  PORT: wholeNumber(0, 65_535).default(3000),
+  PORT: createIntegerSetting(0, 65_535).default(3000),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: z
     .string()
@@ -42,12 +35,12 @@ const settingsSchema = z.object({
   TRUSTED_PROXIES: listSetting
     .refine((proxies) => proxies.every(isNetwork), 'must list addresses such as 10.0.0.0/8')
     .default([]),
-  RATE_LIMIT_SCALE: wholeNumber(1, 1_000_000).default(1),
-  PLANNER_THREADS: wholeNumber(1, 64).default(availableParallelism() > 2 ? 2 : 1),
-  MODEL_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
+  RATE_LIMIT_SCALE: createIntegerSetting(1, 1_000_000).default(1),
+  PLANNER_THREADS: createIntegerSetting(1, 64).default(availableParallelism() > 2 ? 2 : 1),
+  MODEL_URL: httpUrlSetting.optional(),
   MODEL_NAME: z.string().optional(),
   MODEL_API_KEY: z.string().optional(),
-  MODEL_TIMEOUT_MS: wholeNumber(100, 12_000).default(8000),
+  MODEL_TIMEOUT_MS: createIntegerSetting(100, 12_000).default(8000),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   ...accountSettings,

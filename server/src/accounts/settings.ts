@@ -4,14 +4,7 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { serviceAccountSchema } from '../features/billing/playApi';
-
-const webAddress = z.url({
-  protocol: /^https?$/,
-  error: 'must be an address such as https://example.com',
-  abort: true,
-});
-
-export const listSetting = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
+import { httpUrlSetting, listSetting } from '../settingSchemas';
 
 /** The file is read at the start, so that a wrong one is found before any traveller needs it. */
 function fileOf<Contents>(
@@ -32,7 +25,7 @@ function fileOf<Contents>(
 }
 
 export const accountSettings = {
-  PUBLIC_URL: webAddress
+  PUBLIC_URL: httpUrlSetting
     .refine((url) => new URL(url).pathname === '/', 'must have no path')
     .transform((url) => new URL(url).origin)
     .optional(),
@@ -40,17 +33,17 @@ export const accountSettings = {
     .url({ protocol: /^smtps?$/, error: 'must begin with smtp:// or smtps://' })
     .optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
-  TERMS_URL: webAddress.optional(),
-  PRIVACY_URL: webAddress.optional(),
+  TERMS_URL: httpUrlSetting.optional(),
+  PRIVACY_URL: httpUrlSetting.optional(),
 
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),
-  GOOGLE_ISSUER: webAddress.default('https://accounts.google.com'),
+  GOOGLE_ISSUER: httpUrlSetting.default('https://accounts.google.com'),
   APPLE_CLIENT_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_KEY_FILE: fileOf('a .p8 private key', (bytes) => createPrivateKey(bytes)),
-  APPLE_ISSUER: webAddress.default('https://appleid.apple.com'),
+  APPLE_ISSUER: httpUrlSetting.default('https://appleid.apple.com'),
 
   DAYMARK_APP_ID: z.string().default('app.daymark'),
   ANDROID_FINGERPRINTS: listSetting.default([]),
@@ -60,5 +53,5 @@ export const accountSettings = {
   PLAY_ACCOUNT_FILE: fileOf("a service account's JSON key", (bytes) =>
     serviceAccountSchema.parse(JSON.parse(bytes.toString())),
   ),
-  PLAY_API_URL: webAddress.default('https://androidpublisher.googleapis.com'),
+  PLAY_API_URL: httpUrlSetting.default('https://androidpublisher.googleapis.com'),
 };

@@ -3,13 +3,14 @@ import { join } from 'node:path';
 import { z } from 'zod';
 
 import type { Settings } from '../../settings';
+import { httpUrlSetting } from '../../settingSchemas';
 import { StartupError } from '../../startupError';
 import type { BlobStore } from './blobStore';
 import { createDiskStore } from './diskStore';
 import { createS3Store } from './s3Store';
 
 export const attachmentSettings = {
-  S3_BUCKET_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
+  S3_BUCKET_URL: httpUrlSetting.optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),

@@ -1,14 +1,10 @@
 import { z } from 'zod';
 
 import { isLoopback } from '../../http/loopback';
+import { httpUrlSetting } from '../../settingSchemas';
 
 /** API keys, guest details and cards are sent to these, so plain HTTP is allowed only on loopback. */
-const baseUrlSetting = z
-  .url({
-    protocol: /^https?$/,
-    error: 'must be an address such as https://example.com',
-    abort: true,
-  })
+const baseUrlSetting = httpUrlSetting
   .refine(
     (url) => new URL(url).protocol === 'https:' || isLoopback(new URL(url)),
     'must begin with https://',
