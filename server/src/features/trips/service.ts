@@ -55,7 +55,7 @@ export function createTripService(db: Database, guides: Guides): TripService {
         await tx
           .update(stays)
           .set({ tripId: null })
-          .where(and(eq(stays.tripId, trip.id), isNotNull(stays.hotelId)));
+          .where(and(eq(stays.tripId, key.id), isNotNull(stays.hotelId)));
         await tx.delete(trips).where(isTrip(key));
       }),
   };
