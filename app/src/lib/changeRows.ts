@@ -2,9 +2,10 @@ import { type Day, everyDay, findDay, type Plan } from '@daymark/core/plan/day';
 import { durationOf, type PlanItem, startOf } from '@daymark/core/plan/item';
 import type { PlanChange } from '@daymark/core/plan/proposal';
 import { weekdayOf } from '@daymark/core/time/dates';
+import { joinDetails } from '@daymark/core/wording/grammar';
 
 import { changeWords } from '@/words/changes';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 
 import { formatDuration, type Formatter, weekdayName } from './format';
 import { nameOfDay } from './planRows';
@@ -35,7 +36,7 @@ export function changedDaysOf(plan: Plan, change: ItemChange, format: Formatter)
   return [...dayIds].flatMap((id) => {
     const day = findDay(plan, id);
     const title = day
-      ? dotted(weekdayName(weekdayOf(day.date)), nameOfDay(plan, day))
+      ? joinDetails(weekdayName(weekdayOf(day.date)), nameOfDay(plan, day))
       : changeWords.otherDay;
     const own = rows.filter(({ item }) => item.dayId === id);
     return own.length > 0 ? { id, day, title, rows: own } : [];
@@ -54,7 +55,7 @@ function rowsOf(plan: Plan, { before, after }: ItemChange, format: Formatter): C
     const old = before.find(({ id }) => id === item.id);
     if (!old)
       return [
-        { kind: 'added', item, detail: dotted(changeWords.added, lengthOf(item), item.hint) },
+        { kind: 'added', item, detail: joinDetails(changeWords.added, lengthOf(item), item.hint) },
       ];
     if (old.dayId !== item.dayId) {
       return [
@@ -62,12 +63,12 @@ function rowsOf(plan: Plan, { before, after }: ItemChange, format: Formatter): C
         {
           kind: 'moved-here',
           item,
-          detail: dotted(changeWords.movedFrom(whenOf(old)), describeRest(old, item)),
+          detail: joinDetails(changeWords.movedFrom(whenOf(old)), describeRest(old, item)),
         },
       ];
     }
     const hasShifted = startOf(old) !== startOf(item);
-    const detail = dotted(
+    const detail = joinDetails(
       hasShifted && changeWords.was(format.time(old.startTime)),
       describeRest(old, item),
     );
@@ -80,7 +81,7 @@ function rowsOf(plan: Plan, { before, after }: ItemChange, format: Formatter): C
 /** How an item differs, its day and start aside. */
 function describeRest(old: PlanItem, item: PlanItem): string {
   const isRenamed = old.title !== item.title;
-  return dotted(
+  return joinDetails(
     isRenamed ? changeWords.was(old.title) : old.placeName !== item.placeName && item.placeName,
     durationOf(old) !== durationOf(item) &&
       changeWords.insteadOf(formatDuration(durationOf(item)), formatDuration(durationOf(old))),

@@ -4,8 +4,9 @@ import type { Price } from '@daymark/core/hotels/rates';
 import { formatMoney, type Money } from '@daymark/core/money/money';
 import { daysBetween } from '@daymark/core/time/dates';
 import { wallClockAt } from '@daymark/core/time/zones';
+import { joinDetails } from '@daymark/core/wording/grammar';
 
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { hotelWords } from '@/words/hotels';
 import { measureWords } from '@/words/measures';
 import { tripsWords } from '@/words/trips';
@@ -23,7 +24,7 @@ export function formatDeadline(instant: string, timeZone: string, format: Format
 }
 
 export function describeStayDates({ checkIn, checkOut }: StayDates, format: Formatter): string {
-  return dotted(
+  return joinDetails(
     format.dateRange(checkIn, checkOut),
     measureWords.nights(daysBetween(checkIn, checkOut)),
   );
@@ -31,7 +32,7 @@ export function describeStayDates({ checkIn, checkOut }: StayDates, format: Form
 
 export function describeParty(query: StayQuery): string {
   const { adults, childAges, roomCount } = toStayCriteria(query);
-  return dotted(tripsWords.party(adults, childAges.length), hotelWords.roomCount(roomCount));
+  return joinDetails(tripsWords.party(adults, childAges.length), hotelWords.roomCount(roomCount));
 }
 
 export function describeDistance(

@@ -6,9 +6,9 @@ import { approachesOf } from '@daymark/core/plan/legs';
 import { venueOf } from '@daymark/core/plan/surroundings';
 import { pickedIds } from '@daymark/core/trips/picks';
 import type { TripDetail } from '@daymark/core/trips/trip';
+import { joinDetails } from '@daymark/core/wording/grammar';
 
 import type { Emblem } from '@/components/views/IconBadge';
-import { dotted } from '@/words/grammar';
 import { planWords } from '@/words/plan';
 
 import { emblemOfItem } from './emblems';
@@ -43,7 +43,7 @@ export function planRowsOf(trip: TripDetail, day: Day, format: Formatter): PlanR
 export function describeItem(
   item: ItemTimes & Pick<PlanItem, 'title' | 'hint' | 'placeName'>,
 ): string {
-  return dotted(
+  return joinDetails(
     durationOf(item) > 0 && formatDuration(durationOf(item)),
     item.hint || (!item.title.includes(item.placeName) && item.placeName),
   );

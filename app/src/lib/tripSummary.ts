@@ -1,7 +1,7 @@
 import { daysUntil, isPast } from '@daymark/core/trips/timeline';
 import type { Trip } from '@daymark/core/trips/trip';
+import { joinDetails } from '@daymark/core/wording/grammar';
 
-import { dotted } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 import { tripsWords } from '@/words/trips';
 
@@ -20,7 +20,7 @@ export function describeTrip(
   now: Date,
 ): string {
   const dates = format.dateRange(startDate, endDate);
-  return dotted(
+  return joinDetails(
     yearOf(endDate) === now.getFullYear() ? dates : `${dates}, ${yearOf(endDate)}`,
     tripsWords.party(adults, children),
   );

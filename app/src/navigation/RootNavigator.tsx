@@ -1,3 +1,4 @@
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactNode, useMemo } from 'react';
@@ -27,7 +28,6 @@ import { builderWords } from '@/words/builder';
 import { checkoutWords, stayWords } from '@/words/checkout';
 import { commonWords } from '@/words/common';
 import { helpMeChooseWords } from '@/words/explore';
-import { dotted } from '@/words/grammar';
 import { hotelSearchWords } from '@/words/hotels';
 import { paywallWords } from '@/words/paywall';
 import { signInWords } from '@/words/signIn';
@@ -62,7 +62,7 @@ export function RootNavigator(): ReactNode {
       ref={navigatorRef}
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: (options) => dotted(options?.title, commonWords.appName) }}
+      documentTitle={{ formatter: (options) => joinDetails(options?.title, commonWords.appName) }}
     >
       <Stack.Navigator
         screenOptions={{

@@ -1,7 +1,8 @@
 import { MAX_NIGHTS } from '@daymark/core/trips/limits';
 import type { Stage } from '@daymark/core/trips/trip';
+import { joinWithAnd } from '@daymark/core/wording/grammar';
 
-import { counted, joinWithAnd } from './grammar';
+import { counted } from './grammar';
 
 export const builderWords = {
   title: 'Plan a trip',

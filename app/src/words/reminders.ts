@@ -1,4 +1,4 @@
-import { dotted } from './grammar';
+import { joinDetails } from '@daymark/core/wording/grammar';
 
 export const reminderWords = {
   heading: 'Notifications',
@@ -12,7 +12,7 @@ export const reminderWords = {
   allow: 'Allow',
   openSettings: 'Open Settings',
   title: (tripTitle: string, dayNumber: number | undefined) =>
-    dotted(tripTitle, dayNumber ? `Day ${dayNumber}` : 'Departure day'),
+    joinDetails(tripTitle, dayNumber ? `Day ${dayNumber}` : 'Departure day'),
   firstItem: (title: string, time: string) => `First up at ${time}: ${title}`,
   emptyDay: 'Nothing is planned. The day is yours.',
 };

@@ -1,3 +1,7 @@
+import { capitalise } from '@daymark/core/wording/grammar';
+
+export { capitalise };
+
 /** Words, or nothing where a condition left them out. */
 export type Part = string | false | null | undefined;
 
@@ -12,10 +16,6 @@ export function sayList(things: string[], joiner: 'and' | 'or' = 'and'): string 
 /** "1 night", "5 nights" or, with its own plural, "2 children". */
 export function sayCount(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-}
-
-export function capitalise(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** One paragraph. Each part is given a capital and a full stop if it has none. */

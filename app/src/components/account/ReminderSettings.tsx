@@ -1,4 +1,5 @@
 import { REMINDER_TIME } from '@daymark/core/reminders/reminders';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { useAtom, useAtomValue } from 'jotai';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -20,7 +21,6 @@ import { Row } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/providers/ServicesProvider';
-import { dotted } from '@/words/grammar';
 import { reminderWords } from '@/words/reminders';
 
 export function ReminderSettings(): ReactNode {
@@ -43,7 +43,7 @@ export function ReminderSettings(): ReactNode {
         {next && (
           <Row
             label={reminderWords.next}
-            detail={dotted(format.dateWithWeekday(next.target.day), next.title)}
+            detail={joinDetails(format.dateWithWeekday(next.target.day), next.title)}
             icon={Sunrise}
           />
         )}

@@ -1,5 +1,6 @@
 import type { ChatMessage, ProposalOf } from '@daymark/core/chat/message';
 import { wallClockAt } from '@daymark/core/time/zones';
+import { capitalise, joinDetails } from '@daymark/core/wording/grammar';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTripParams } from '@/screens/trip/useTripParams';
 import { isRefusal } from '@/services/api/problem';
 import { assistantWords } from '@/words/assistant';
-import { capitalised, dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 
 import { ArrivalSheet } from './ArrivalSheet';
 import type { Chat } from './chat';
@@ -42,8 +43,8 @@ export function BookingProposal({ chat, message, proposal }: Props): ReactNode {
         time={leaves.time}
         emblem={{ icon: Ticket, tone: 'travel' }}
         title={`${booking.fromName} → ${booking.toName}`}
-        detail={dotted(
-          `${capitalised(booking.type)} ${booking.number}`,
+        detail={joinDetails(
+          `${capitalise(booking.type)} ${booking.number}`,
           format.dateWithWeekday(leaves.date),
         )}
       />

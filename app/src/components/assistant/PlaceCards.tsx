@@ -1,6 +1,7 @@
 import type { PlaceCard } from '@daymark/core/chat/message';
 import { openSpansOn } from '@daymark/core/places/hours';
 import { weekdayOf } from '@daymark/core/time/dates';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Plus from 'lucide-react-native/icons/plus';
@@ -19,7 +20,6 @@ import { describeSpans } from '@/lib/openingHours';
 import { describeLeg } from '@/lib/planRows';
 import { openDirections } from '@/services/directions';
 import { assistantWords } from '@/words/assistant';
-import { dotted } from '@/words/grammar';
 import { venueWords } from '@/words/venue';
 
 import type { Chat } from './chat';
@@ -76,9 +76,9 @@ function Place({ chat, card }: { chat: Chat; card: PlaceCard }): ReactNode {
 function describePlace({ venue, date, distance }: PlaceCard, format: Formatter): string {
   const hours = describeSpans(openSpansOn(venue.hours, date), format);
   return [
-    dotted(venue.areaName, venueWords.prices[venue.price]),
+    joinDetails(venue.areaName, venueWords.prices[venue.price]),
     distance &&
-      dotted(format.distance(distance.km), words.from(describeLeg(distance), distance.from)),
+      joinDetails(format.distance(distance.km), words.from(describeLeg(distance), distance.from)),
     words.hoursOn(weekdayName(weekdayOf(date), 'short'), hours),
   ]
     .filter(Boolean)

@@ -1,6 +1,7 @@
 import { minutesAboard } from '@daymark/core/bookings/dates';
 import type { ScheduleEntry } from '@daymark/core/bookings/schedule';
 import type { TransportBooking } from '@daymark/core/bookings/transport';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -15,7 +16,6 @@ import { TicketField } from '@/components/tickets/TicketField';
 import { Card } from '@/components/views/Card';
 import { describeNights, describeService, formatTravelDuration } from '@/lib/bookingText';
 import { bookingFormWords, bookingWords } from '@/words/bookings';
-import { dotted } from '@/words/grammar';
 
 import { RouteSummary } from './RouteSummary';
 import { StayDetails } from './StayDetails';
@@ -68,7 +68,7 @@ export function BookingDetailsSheet({
   return (
     <Sheet
       title={bookingWords.route(booking.fromName, booking.toName)}
-      subtitle={dotted(describeService(booking), booking.carrier, duration)}
+      subtitle={joinDetails(describeService(booking), booking.carrier, duration)}
       onClose={onClose}
     >
       <TransportDetails booking={booking} />

@@ -1,6 +1,7 @@
 import type { ScheduleEntry } from '@daymark/core/bookings/schedule';
 import { MS_PER_MINUTE } from '@daymark/core/time/units';
 import { daysUntil } from '@daymark/core/trips/timeline';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { formatDuration } from '@/lib/format';
 import { gradients } from '@/lib/theme';
 import { bookingWords } from '@/words/bookings';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 
 import { RouteSummary } from './RouteSummary';
@@ -54,7 +55,7 @@ export function NextBookingCard({ entry, now, onPress }: Props): ReactNode {
                   {entry.stay.hotelName}
                 </Text>
                 <Text variant="caption" tone="onPoster">
-                  {dotted(date, time, detail)}
+                  {joinDetails(date, time, detail)}
                 </Text>
               </>
             )}
@@ -72,9 +73,9 @@ function describeCountdown(entry: ScheduleEntry, now: Date): string {
     const minutes = Math.ceil((Date.parse(entry.booking.departAt) - now.getTime()) / MS_PER_MINUTE);
     if (minutes <= 0) return words.underWay;
     if (minutes <= MAX_COUNTDOWN_MINUTES) {
-      return dotted(words.title, words.inTime(formatDuration(minutes)));
+      return joinDetails(words.title, words.inTime(formatDuration(minutes)));
     }
   }
   const days = daysUntil(entry, now);
-  return dotted(words.title, days > 1 ? words.inDays(days) : measureWords.daysAway(days));
+  return joinDetails(words.title, days > 1 ? words.inDays(days) : measureWords.daysAway(days));
 }

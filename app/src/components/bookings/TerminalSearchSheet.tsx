@@ -1,5 +1,6 @@
 import type { TransportType } from '@daymark/core/bookings/transport';
 import type { Terminal } from '@daymark/core/places/terminal';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -17,7 +18,7 @@ import { useDebounced } from '@/hooks/useDebounced';
 import type { LegEndValues } from '@/lib/bookingForm';
 import { useApi } from '@/providers/ServicesProvider';
 import { bookingFormWords } from '@/words/bookings';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 
 import { BOOKING_ICONS } from './bookingIcons';
 
@@ -115,7 +116,7 @@ function TerminalSearch({ type, onSelect }: SearchProps): ReactNode {
 }
 
 function describeTerminal({ kind, code, townName, countryName }: Terminal): string {
-  return dotted(code, spoken(kind !== 'town' && townName, countryName));
+  return joinDetails(code, spoken(kind !== 'town' && townName, countryName));
 }
 
 /** An airport is identified by its code, so it takes the shorter name of its town, as on a ticket. */

@@ -1,11 +1,11 @@
 import type { ScheduleEntry } from '@daymark/core/bookings/schedule';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import LogOut from 'lucide-react-native/icons/log-out';
 
 import type { Emblem } from '@/components/views/IconBadge';
 import { describeArrival, describeNights } from '@/lib/bookingText';
 import type { Formatter } from '@/lib/format';
 import { bookingWords } from '@/words/bookings';
-import { dotted } from '@/words/grammar';
 
 import { BOOKING_ICONS } from './bookingIcons';
 
@@ -24,7 +24,7 @@ export function describeEntry(entry: ScheduleEntry, format: Formatter): EntryDes
       bookingId: id,
       emblem: { icon: BOOKING_ICONS[type], tone: 'travel' },
       title: bookingWords.route(fromName, toName),
-      detail: dotted(
+      detail: joinDetails(
         number || carrier,
         describeArrival(entry.booking, format),
         reference && bookingWords.reference(reference),
@@ -37,15 +37,15 @@ export function describeEntry(entry: ScheduleEntry, format: Formatter): EntryDes
     return {
       bookingId: id,
       emblem: { icon: LogOut, tone: 'accent' },
-      title: dotted(bookingWords.checkOut, hotelName),
+      title: joinDetails(bookingWords.checkOut, hotelName),
       detail: '',
     };
   }
   return {
     bookingId: id,
     emblem: { icon: BOOKING_ICONS.stay, tone: 'accent' },
-    title: dotted(bookingWords.checkIn, hotelName),
-    detail: dotted(
+    title: joinDetails(bookingWords.checkIn, hotelName),
+    detail: joinDetails(
       hotelId && bookingWords.confirmed,
       describeNights(entry.stay),
       ...rooms.map(({ beds }) => beds),

@@ -9,6 +9,7 @@ import type {
 } from '@daymark/core/bookings/toSort';
 import { daysBetween } from '@daymark/core/time/dates';
 import type { TripDetail } from '@daymark/core/trips/trip';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { useNavigation } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import Route from 'lucide-react-native/icons/route';
@@ -24,7 +25,6 @@ import { useTripParams } from '@/screens/trip/useTripParams';
 import { openLink, searchWeb } from '@/services/links';
 import { showUndoToast } from '@/services/toasts';
 import { bookingWords, toSortWords } from '@/words/bookings';
-import { dotted } from '@/words/grammar';
 import { infoWords } from '@/words/info';
 
 import { BOOKING_ICONS } from './bookingIcons';
@@ -79,7 +79,7 @@ export function useTaskDescriber(
     return {
       emblem: { icon: BOOKING_ICONS.stay, tone: 'meal' },
       title: toSortWords.noStay(firstNight, firstNight + nightCount - 1),
-      detail: dotted(dates, placeName),
+      detail: joinDetails(dates, placeName),
       primaryAction: {
         label: bookingWords.findHotel,
         onPress: () => navigation.navigate('HotelSearch', { tripId: trip.id, checkIn, checkOut }),
@@ -137,7 +137,7 @@ export function useTaskDescriber(
     return {
       emblem: { icon: Ticket, tone: 'accent' },
       title,
-      detail: dotted(format.dateWithWeekday(day.date), format.time(item.startTime)),
+      detail: joinDetails(format.dateWithWeekday(day.date), format.time(item.startTime)),
       primaryAction: createDoneAction(key, title),
       otherActions: [
         {

@@ -1,5 +1,6 @@
 import type { Place } from '@daymark/core/places/place';
 import type { Stop } from '@daymark/core/places/route';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
@@ -16,7 +17,6 @@ import { addStop, planDraftRoute, toStopFields } from '@/lib/draftStops';
 import { describeWhere } from '@/lib/format';
 import { getPlaces, getStops } from '@/lib/tripDraft';
 import { builderWords } from '@/words/builder';
-import { dotted } from '@/words/grammar';
 
 import { NoGuideNotice } from './NoGuideNotice';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
@@ -112,7 +112,7 @@ function SingleDestination({ place, onReplace, onAddStop }: SingleDestinationPro
         <Poster
           place={place}
           title={place.name}
-          subtitle={dotted(describeWhere(place), builderWords.change)}
+          subtitle={joinDetails(describeWhere(place), builderWords.change)}
           className="min-h-[132px]"
         />
       </Tappable>

@@ -1,4 +1,5 @@
 import { ticketTimesOf } from '@daymark/core/bookings/dates';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -19,7 +20,7 @@ import { showUndoToast } from '@/services/toasts';
 import { bookingWords } from '@/words/bookings';
 import { builderWords } from '@/words/builder';
 import { commonWords } from '@/words/common';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 
 type Props = {
   draft: DraftBookings;
@@ -82,7 +83,7 @@ function listBookingRows({ bookings, stays }: DraftBookings, format: Formatter):
     return {
       id: booking.id,
       title: bookingWords.route(booking.fromName, booking.toName),
-      detail: dotted(
+      detail: joinDetails(
         describeService(booking),
         spoken(format.dateWithWeekday(departs.date), format.time(departs.time)),
       ),
@@ -93,7 +94,7 @@ function listBookingRows({ bookings, stays }: DraftBookings, format: Formatter):
   const stayRows = stays.map((stay): BookingRow => ({
     id: stay.id,
     title: stay.hotelName,
-    detail: dotted(format.dateRange(stay.checkIn, stay.checkOut), describeNights(stay)),
+    detail: joinDetails(format.dateRange(stay.checkIn, stay.checkOut), describeNights(stay)),
     emblem: { icon: BOOKING_ICONS.stay, tone: 'rest' },
     defaults: { stay },
   }));

@@ -1,10 +1,10 @@
+import { joinDetails } from '@daymark/core/wording/grammar';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import { type ReactNode, useState } from 'react';
 
 import { LinkRow } from '@/components/views/Row';
 import { useFormat } from '@/hooks/useFormat';
 import { getStayAreas } from '@/lib/tripDraft';
-import { dotted } from '@/words/grammar';
 import { logisticsWords } from '@/words/preferences';
 
 import { DraftFieldError } from './DraftFieldError';
@@ -15,7 +15,7 @@ export function LogisticsRow(props: BuilderSectionProps): ReactNode {
   const { control, draft } = props;
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const summary = dotted(
+  const summary = joinDetails(
     ...getStayAreas(draft).map(({ name }) => name),
     draft.arrivalTime && logisticsWords.arrives(format.time(draft.arrivalTime)),
     draft.departureTime && logisticsWords.leaves(format.time(draft.departureTime)),

@@ -1,9 +1,9 @@
+import { joinDetails } from '@daymark/core/wording/grammar';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 
 import { LinkRow } from '@/components/views/Row';
 import { EMPTY_DRAFT, type TripDraft } from '@/lib/tripDraft';
-import { dotted } from '@/words/grammar';
 import { preferenceWords } from '@/words/preferences';
 
 import { PreferencesSheet } from './PreferencesSheet';
@@ -35,7 +35,7 @@ function describePreferences({
   dayTrips,
 }: TripDraft): string {
   const words = preferenceWords;
-  return dotted(
+  return joinDetails(
     ...interests.map((tag) => words.tags[tag]),
     ...diets.map((diet) => words.diets[diet]),
     budget !== EMPTY_DRAFT.budget && words.budgets[budget],

@@ -1,4 +1,5 @@
 import type { Stop } from '@daymark/core/places/route';
+import { joinWithAnd } from '@daymark/core/wording/grammar';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 
@@ -7,7 +8,6 @@ import { ResultRow } from '@/components/views/ResultRow';
 import { RowGroup } from '@/components/views/RowGroup';
 import { sumNights } from '@/lib/stops';
 import { builderWords } from '@/words/builder';
-import { joinWithAnd } from '@/words/grammar';
 
 type Props = { areaName: string; route: Stop[]; onChoose: (route: Stop[]) => void };
 

@@ -1,4 +1,5 @@
 import type { Place } from '@daymark/core/places/place';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import type { ReactNode } from 'react';
 
@@ -9,7 +10,6 @@ import { Skeleton } from '@/components/views/Skeleton';
 import { usePlace } from '@/hooks/usePlace';
 import { layout } from '@/lib/theme';
 import type { TripDraft } from '@/lib/tripDraft';
-import { dotted } from '@/words/grammar';
 import { logisticsWords as words } from '@/words/preferences';
 
 const ROW_HEIGHT = [layout.rowHeight];
@@ -55,7 +55,7 @@ export function StayAreaField({ place, stayAreas, onChange }: Props): ReactNode 
           ...areas.map(({ id, name, about, isGoodBase }) => ({
             value: id,
             label: name,
-            detail: dotted(isGoodBase && words.goodBase, about),
+            detail: joinDetails(isGoodBase && words.goodBase, about),
           })),
         ]}
         onChange={handleChange}

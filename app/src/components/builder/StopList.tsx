@@ -1,4 +1,5 @@
 import { MAX_STOPS } from '@daymark/core/trips/limits';
+import { joinWithAnd } from '@daymark/core/wording/grammar';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
@@ -10,7 +11,6 @@ import { changeStopNights, getMaxStopNights } from '@/lib/draftStops';
 import { getStopDateRange } from '@/lib/stops';
 import { getFixedDates, getPlaces, getStops, getTotalNights } from '@/lib/tripDraft';
 import { builderWords } from '@/words/builder';
-import { joinWithAnd } from '@/words/grammar';
 
 import { DraftFieldError } from './DraftFieldError';
 import { StopRow } from './StopRow';

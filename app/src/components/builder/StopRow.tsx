@@ -1,4 +1,5 @@
 import type { Stop } from '@daymark/core/places/route';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { DateRange } from '@/lib/calendar';
 import { describeWhere } from '@/lib/format';
 import { builderWords } from '@/words/builder';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 
 type Props = {
@@ -54,7 +55,7 @@ export function StopRow({
         <View className="flex-1">
           <Text variant="rowTitle">{place.name}</Text>
           <Text variant="caption" tone="secondary">
-            {dotted(detail, words.edit)}
+            {joinDetails(detail, words.edit)}
           </Text>
         </View>
       </Tappable>

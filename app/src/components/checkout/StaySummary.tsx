@@ -1,6 +1,7 @@
 import type { BookedHotel } from '@daymark/core/hotels/checkout';
 import type { StayDates } from '@daymark/core/hotels/criteria';
 import type { Quote } from '@daymark/core/hotels/rates';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,7 +12,6 @@ import { Row } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
 import { stayWords } from '@/words/checkout';
-import { dotted } from '@/words/grammar';
 import { hotelWords } from '@/words/hotels';
 
 type Props = PropsWithChildren<{ hotel: BookedHotel; dates: StayDates; rooms: Quote['rooms'] }>;
@@ -54,7 +54,11 @@ export function StaySummary({ hotel, dates, rooms, children }: Props): ReactNode
           key={index}
           icon={BedDouble}
           label={name}
-          detail={dotted(beds, hotelWords.guestCount(guests), hasBreakfast && hotelWords.breakfast)}
+          detail={joinDetails(
+            beds,
+            hotelWords.guestCount(guests),
+            hasBreakfast && hotelWords.breakfast,
+          )}
         />
       ))}
     </RowGroup>

@@ -2,6 +2,7 @@ import { distanceKm } from '@daymark/core/geo/point';
 import type { BookedStay } from '@daymark/core/hotels/checkout';
 import { everyItem } from '@daymark/core/plan/day';
 import type { Trip } from '@daymark/core/trips/trip';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { useMutation } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -20,7 +21,6 @@ import { useApi } from '@/providers/ServicesProvider';
 import { describeError } from '@/services/api/problem';
 import { showErrorToast } from '@/services/toasts';
 import { stayWords } from '@/words/checkout';
-import { dotted } from '@/words/grammar';
 
 import { useCacheStay } from './useBookedStays';
 
@@ -52,7 +52,7 @@ export function StayTripRows({ stay }: Props): ReactNode {
   const tripOptions = trips.map((option) => ({
     value: option.id,
     label: option.title,
-    detail: dotted(
+    detail: joinDetails(
       format.dateRange(option.startDate, option.endDate),
       !matchesTrip(stay, option) && words.mismatch,
     ),

@@ -1,4 +1,5 @@
 import type { Destination } from '@daymark/core/places/destination';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import Sparkle from 'lucide-react-native/icons/sparkle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import { Card } from '@/components/views/Card';
 import { Icon } from '@/components/views/Icon';
 import { Poster } from '@/components/views/Poster';
 import { destinationWords } from '@/words/explore';
-import { dotted } from '@/words/grammar';
 import { venueWords } from '@/words/venue';
 
 import { ClimateChart } from './ClimateChart';
@@ -28,7 +28,7 @@ export function DestinationGuide({ destination }: Props): ReactNode {
       <Poster
         place={destination}
         title={name}
-        subtitle={dotted(countryName, tagline)}
+        subtitle={joinDetails(countryName, tagline)}
         isLarge
         className="min-h-[280px]"
       />

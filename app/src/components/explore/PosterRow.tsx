@@ -1,4 +1,5 @@
 import type { Destination } from '@daymark/core/places/destination';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { Poster } from '@/components/views/Poster';
 import { useFormat } from '@/hooks/useFormat';
 import type { ExploreRow } from '@/lib/exploreRows';
 import { exploreWords } from '@/words/explore';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 
 /** Below this window width, a name such as Copenhagen does not fit on half a row. */
 const MIN_FULL_TITLE_WIDTH = 390;
@@ -40,7 +41,7 @@ export const PosterRow = memo(function PosterRow({
               <Poster
                 place={destination}
                 title={name}
-                subtitle={dotted(
+                subtitle={joinDetails(
                   exploreWords.countryAndHigh(countryName, format.temperature(highC)),
                   destinations.length === 1 && tagline,
                 )}

@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate, daysBetween } from '@daymark/core/time/dates';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/buttons/Button';
@@ -9,7 +10,6 @@ import type { DateRange } from '@/lib/calendar';
 import type { Formatter } from '@/lib/format';
 import { haptics } from '@/services/haptics';
 import { commonWords } from '@/words/common';
-import { dotted } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 
 import { MonthCalendar } from './MonthCalendar';
@@ -75,5 +75,5 @@ function DateRangeSheet({
 }
 
 function describeRange({ first, last }: DateRange, format: Formatter): string {
-  return dotted(format.dateRange(first, last), measureWords.nights(daysBetween(first, last)));
+  return joinDetails(format.dateRange(first, last), measureWords.nights(daysBetween(first, last)));
 }

@@ -1,4 +1,5 @@
 import type { HotelCard } from '@daymark/core/hotels/hotelCard';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { LinkRow } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
 import { describeDistance, describeHotel } from '@/lib/hotelText';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { hotelWords } from '@/words/hotels';
 
 import { HotelRow } from './HotelRow';
@@ -58,7 +59,7 @@ function ChatHotelCard({ card, onPress }: { card: HotelCard; onPress: () => void
     <Tappable label={spoken(describeHotel(card), distance, describePrice(price))} onPress={onPress}>
       <HotelRow hotel={card}>
         <Text variant="caption" tone="secondary">
-          {dotted(
+          {joinDetails(
             stars > 0 && hotelWords.stars(stars),
             rating !== null && hotelWords.shortRating(rating),
           )}

@@ -1,4 +1,5 @@
 import type { Review } from '@daymark/core/hotels/hotel';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { Text } from '@/components/text/Text';
 import { RowGroup } from '@/components/views/RowGroup';
 import { monthKeyOf } from '@/lib/calendar';
 import { formatMonth } from '@/lib/format';
-import { dotted } from '@/words/grammar';
 import { hotelDetailWords } from '@/words/hotels';
 
 import { RatingBadge } from './RatingBadge';
@@ -32,7 +32,7 @@ export function HotelReviews({ reviews }: Props): ReactNode {
             <View className="flex-1 gap-1">
               <Text>{text}</Text>
               <Text variant="small" tone="secondary">
-                {dotted(author, formatMonth(monthKeyOf(date)))}
+                {joinDetails(author, formatMonth(monthKeyOf(date)))}
               </Text>
             </View>
           </View>

@@ -1,9 +1,9 @@
 import type { HotelSummary } from '@daymark/core/hotels/hotel';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/text/Text';
-import { dotted } from '@/words/grammar';
 import { hotelWords } from '@/words/hotels';
 
 import { HotelPhoto } from './HotelPhoto';
@@ -18,7 +18,7 @@ export function HotelRow({ hotel, children }: Props): ReactNode {
       <View className="flex-1 items-start justify-center gap-0.5">
         <Text variant="heading">{hotel.name}</Text>
         <Text variant="caption" tone="secondary">
-          {dotted(hotel.areaName, hotel.isSandbox && hotelWords.sandbox)}
+          {joinDetails(hotel.areaName, hotel.isSandbox && hotelWords.sandbox)}
         </Text>
         {children}
       </View>

@@ -1,12 +1,13 @@
 import { countGuests, type Occupancy } from '@daymark/core/hotels/criteria';
 import type { RoomObstacle, RoomOffer } from '@daymark/core/hotels/rooms';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { formatPrice } from '@/lib/hotelText';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { hotelDetailWords as words } from '@/words/hotels';
 
 import { HotelPhoto } from './HotelPhoto';
@@ -82,5 +83,5 @@ function describeAvailability(
   if (obstacle === 'too-small') return words.tooSmall(capacity, countGuests(occupancy));
   if (obstacle === 'sold-out') return words.soldOut;
   const isLow = availableCount !== null && availableCount <= LOW_AVAILABILITY_COUNT;
-  return dotted(words.sleeps(capacity), isLow && words.fewLeft(availableCount));
+  return joinDetails(words.sleeps(capacity), isLow && words.fewLeft(availableCount));
 }

@@ -4,6 +4,7 @@ import {
   type RoomAvailability,
   type RoomPreference,
 } from '@daymark/core/hotels/rooms';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -11,7 +12,6 @@ import { SectionHeading } from '@/components/text/SectionHeading';
 import { Notice } from '@/components/views/Notice';
 import { LinkRow } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
-import { dotted } from '@/words/grammar';
 import { hotelDetailWords as words, hotelWords } from '@/words/hotels';
 import { tripsWords } from '@/words/trips';
 
@@ -40,7 +40,8 @@ export function RoomPicker({
   return rooms.map(({ occupancy, offers }, index) => {
     const chosenRoom = chosenRooms[index];
     const party = tripsWords.party(occupancy.adults, occupancy.childAges.length);
-    const title = rooms.length > 1 ? dotted(words.roomNumber(index + 1), party) : words.chooseRoom;
+    const title =
+      rooms.length > 1 ? joinDetails(words.roomNumber(index + 1), party) : words.chooseRoom;
     const isCollapsed = chosenRoom && index !== expandedIndex;
     return (
       <View key={index} role="group" aria-label={title} className="gap-3">
@@ -88,7 +89,7 @@ export function RoomPicker({
 }
 
 function describeChoice({ bed, rate }: ChosenRoom): string {
-  return dotted(
+  return joinDetails(
     bed.label,
     rate.hasBreakfast && hotelWords.breakfast,
     rate.freeCancellationUntil ? hotelWords.freeCancellation : words.noFreeCancellation,

@@ -1,4 +1,5 @@
 import type { CountryFacts } from '@daymark/core/places/country';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { Icon } from '@/components/views/Icon';
 import { openLink } from '@/services/links';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { infoWords } from '@/words/info';
 
 const SERVICES = ['police', 'ambulance', 'fire'] as const;
@@ -37,7 +38,7 @@ export function EmergencyNumbers({ emergency }: Props): ReactNode {
               {number}
             </Text>
             <Text variant="subtitle" className="flex-1">
-              {dotted(...services)}
+              {joinDetails(...services)}
             </Text>
             <Icon icon={Phone} tone="danger" size={18} />
           </Tappable>

@@ -1,4 +1,5 @@
 import { type Country, entryFor, type EntryKind } from '@daymark/core/places/country';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Stamp from 'lucide-react-native/icons/stamp';
@@ -10,7 +11,6 @@ import { Text } from '@/components/text/Text';
 import type { Emblem } from '@/components/views/IconBadge';
 import { RowGroup } from '@/components/views/RowGroup';
 import { countryName } from '@/lib/countries';
-import { dotted } from '@/words/grammar';
 import { infoWords } from '@/words/info';
 
 import { PassportRow } from './PassportRow';
@@ -58,7 +58,7 @@ function EntryRule({ country, passport }: { country: Country; passport: string }
       <Verdict
         emblem={EMBLEMS[entry]}
         title={words.kinds[entry]}
-        detail={dotted(country.name, days !== null && words.upTo(days))}
+        detail={joinDetails(country.name, days !== null && words.upTo(days))}
       />
       {!!note && <Text variant="caption">{note}</Text>}
       {entry === 'unknown' && (

@@ -1,4 +1,5 @@
 import { ADVISORY_LEVELS, type Country } from '@daymark/core/places/country';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Moon from 'lucide-react-native/icons/moon';
@@ -11,7 +12,6 @@ import { Remark } from '@/components/text/Remark';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import type { Emblem } from '@/components/views/IconBadge';
-import { dotted } from '@/words/grammar';
 import { infoWords } from '@/words/info';
 
 import { EmergencyNumbers } from './EmergencyNumbers';
@@ -43,7 +43,7 @@ export function SafetyCard({ country: { name, facts } }: Props): ReactNode {
       <Verdict
         emblem={MILD_EMBLEMS[level] ?? GRAVE_EMBLEM}
         title={ADVISORY_LEVELS[level] ?? name}
-        detail={dotted(name, words.score(advisory.score, ADVISORY_LEVELS.length))}
+        detail={joinDetails(name, words.score(advisory.score, ADVISORY_LEVELS.length))}
       />
       <Text variant="caption">{[advisory.reason, safety.overview].join(' ').trim()}</Text>
       <SourceLink source={advisory.source} />

@@ -1,6 +1,7 @@
 import type { MonthClimate } from '@daymark/core/places/place';
 import { MINUTES_A_DAY } from '@daymark/core/time/clock';
 import type { StopInfo } from '@daymark/core/trips/info';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import Clock from 'lucide-react-native/icons/clock';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
@@ -13,7 +14,6 @@ import { Card } from '@/components/views/Card';
 import { Chip } from '@/components/views/Chip';
 import { useFormat } from '@/hooks/useFormat';
 import { formatDuration } from '@/lib/format';
-import { dotted } from '@/words/grammar';
 import { infoWords } from '@/words/info';
 import { planWords } from '@/words/plan';
 
@@ -33,7 +33,7 @@ export function WeatherCard({ stop }: Props): ReactNode {
       <Verdict
         emblem={{ icon: Thermometer, tone: 'meal' }}
         title={outlook ?? placeName}
-        detail={dotted(outlook && placeName, dates)}
+        detail={joinDetails(outlook && placeName, dates)}
       />
       {climate ? (
         <Averages climate={climate} />

@@ -1,4 +1,5 @@
 import { pickLoad, type Travellers } from '@daymark/core/trips/capacity';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +7,6 @@ import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { Meter, type MeterTone } from '@/components/views/Meter';
 import { isSelected, type Selection } from '@/lib/selection';
-import { dotted } from '@/words/grammar';
 import { pickWords } from '@/words/picks';
 
 import type { PickerStop } from './pickerStops';
@@ -47,7 +47,7 @@ export function FitMeter({ stop, travellers, selection, count, isOnlyStop }: Pro
       >
         <Text variant="heading">{pickWords.count(count)}</Text>
         <Text variant="caption" tone={tone === 'danger' ? tone : 'secondary'} className="shrink">
-          {dotted(!isOnlyStop && stop.place.name, text)}
+          {joinDetails(!isOnlyStop && stop.place.name, text)}
         </Text>
       </View>
       <Meter

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@daymark/core/time/dates';
 import type { OwnSight } from '@daymark/core/trips/picks';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useMemo } from 'react';
 
@@ -8,7 +9,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { weekAround } from '@/lib/calendar';
 import { emblemOfVenue } from '@/lib/emblems';
 import { formatDuration } from '@/lib/format';
-import { dotted } from '@/words/grammar';
 import { pickWords } from '@/words/picks';
 
 import { PickBox } from './PickBox';
@@ -32,7 +32,7 @@ export function PickRow({ sight, dates, today, onOpen, ...box }: Props): ReactNo
   return (
     <ResultRow
       title={sight.name}
-      detail={dotted(
+      detail={joinDetails(
         formatDuration(sight.minutes),
         sight.isDayTrip ? pickWords.dayTripTo(sight.areaName) : sight.areaName,
       )}
@@ -53,7 +53,7 @@ export function OwnPickRow({ sight, onOpen, ...box }: RowProps<OwnSight>): React
   return (
     <ResultRow
       title={sight.name}
-      detail={dotted(formatDuration(sight.minutes), pickWords.own.badge)}
+      detail={joinDetails(formatDuration(sight.minutes), pickWords.own.badge)}
       emblem={{ icon: MapPin, tone: 'rest' }}
       onPress={onOpen}
     >

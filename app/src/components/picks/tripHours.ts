@@ -1,9 +1,10 @@
 import { type Hours, openSpansOn } from '@daymark/core/places/hours';
 import { type CalendarDate, weekdayOf } from '@daymark/core/time/dates';
+import { joinDetails } from '@daymark/core/wording/grammar';
 
 import { type Formatter, weekdayName } from '@/lib/format';
 import { describeSpans } from '@/lib/openingHours';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { pickWords } from '@/words/picks';
 import { venueWords } from '@/words/venue';
 
@@ -24,8 +25,8 @@ export function describeHoursOn(hours: Hours, dates: CalendarDate[], format: For
   );
   const closed = dates.filter((date) => !open.includes(date));
   return closed.length > 0
-    ? dotted(usual, describeClosures(open, closed, format))
-    : dotted(usual, others.length > 0 && pickWords.hoursVary);
+    ? joinDetails(usual, describeClosures(open, closed, format))
+    : joinDetails(usual, others.length > 0 && pickWords.hoursVary);
 }
 
 function describeClosures(open: CalendarDate[], closed: CalendarDate[], format: Formatter): string {

@@ -4,6 +4,7 @@ import { MINUTES_A_DAY } from '@daymark/core/time/clock';
 import { weekdayOf } from '@daymark/core/time/dates';
 import { daysUntil } from '@daymark/core/trips/timeline';
 import type { TripDetail } from '@daymark/core/trips/trip';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
@@ -17,7 +18,6 @@ import { Chip } from '@/components/views/Chip';
 import { useFormat } from '@/hooks/useFormat';
 import { weekdayName } from '@/lib/format';
 import { nameOfDay } from '@/lib/planRows';
-import { dotted } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 import { planWords } from '@/words/plan';
 
@@ -44,7 +44,7 @@ export function DayHeader({ trip, day, now }: Props): ReactNode {
           {day.climate && <WeatherAverages climate={day.climate} />}
         </View>
         <Text variant="subtitle" tone="secondary">
-          {dotted(nameOfDay(trip, day), day.summary)}
+          {joinDetails(nameOfDay(trip, day), day.summary)}
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-1">

@@ -2,6 +2,7 @@ import { type Day, everyDay } from '@daymark/core/plan/day';
 import { isFixed, type PlanItem, spanOf } from '@daymark/core/plan/item';
 import { venueOf } from '@daymark/core/plan/surroundings';
 import type { TripDetail } from '@daymark/core/trips/trip';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -24,7 +25,6 @@ import { useFormat } from '@/hooks/useFormat';
 import type { PlanEditor } from '@/hooks/usePlanEditor';
 import { planRowsOf } from '@/lib/planRows';
 import { getDestination } from '@/services/directions';
-import { dotted } from '@/words/grammar';
 import { planWords } from '@/words/plan';
 import { venueWords } from '@/words/venue';
 
@@ -42,7 +42,7 @@ export function ItemSheet(props: Props): ReactNode {
   const { trip, day, item, onClose } = props;
   const format = useFormat();
   const venue = venueOf(item, trip);
-  const when = dotted(format.dateWithWeekday(day.date), format.span(spanOf(item)));
+  const when = joinDetails(format.dateWithWeekday(day.date), format.span(spanOf(item)));
   const warnings = planRowsOf(trip, day, format).find((row) => row.item === item)?.warnings ?? [];
 
   const planDetails = (

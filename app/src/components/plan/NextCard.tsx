@@ -4,6 +4,7 @@ import { approachesOf } from '@daymark/core/plan/legs';
 import { venueOf } from '@daymark/core/plan/surroundings';
 import { daysUntil, type NextItem } from '@daymark/core/trips/timeline';
 import type { TripDetail } from '@daymark/core/trips/trip';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { LinearGradient } from 'expo-linear-gradient';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
@@ -18,7 +19,7 @@ import { formatDuration } from '@/lib/format';
 import { describeLeg } from '@/lib/planRows';
 import { gradients } from '@/lib/theme';
 import { getDestination, openDirections } from '@/services/directions';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 import { planWords } from '@/words/plan';
 
@@ -37,7 +38,7 @@ export function NextCard({ trip, next, now, onPress }: Props): ReactNode {
   const approach = approachesOf(day.items, trip)[day.items.indexOf(item)];
   const closing = closingTimeOf(next, trip);
   const detail =
-    dotted(
+    joinDetails(
       approach && describeLeg(approach),
       closing !== undefined && planWords.next.openUntil(format.timeAt(closing)),
     ) || item.hint;
@@ -65,7 +66,7 @@ export function NextCard({ trip, next, now, onPress }: Props): ReactNode {
             onPress={onPress}
           >
             <Text variant="overline" tone="onPoster">
-              {dotted(planWords.next.title, when, format.time(item.startTime))}
+              {joinDetails(planWords.next.title, when, format.time(item.startTime))}
             </Text>
             <Text variant="title" tone="onPoster" numberOfLines={2}>
               {item.title}

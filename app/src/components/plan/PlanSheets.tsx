@@ -1,6 +1,7 @@
 import { type Day, everyDay, findDay, findItem } from '@daymark/core/plan/day';
 import type { PlanItem } from '@daymark/core/plan/item';
 import type { TripDetail } from '@daymark/core/trips/trip';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import type { ReactNode } from 'react';
 
 import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
@@ -8,7 +9,6 @@ import { useFormat } from '@/hooks/useFormat';
 import type { PlanEditor } from '@/hooks/usePlanEditor';
 import { blankItem } from '@/lib/itemForm';
 import { nameOfDay } from '@/lib/planRows';
-import { dotted } from '@/words/grammar';
 import { planWords } from '@/words/plan';
 
 import { AddItemSheet } from './AddItemSheet';
@@ -65,7 +65,7 @@ export function PlanSheets({ trip, day: shownDay, sheet, editor, onChange }: Pro
           subtitle={item.title}
           options={everyDay(trip).map((each) => ({
             value: each.id,
-            label: dotted(nameOfDay(trip, each), format.dateWithWeekday(each.date)),
+            label: joinDetails(nameOfDay(trip, each), format.dateWithWeekday(each.date)),
             detail: each.summary,
           }))}
           value={day.id}

@@ -1,5 +1,6 @@
 import type { ShareLink } from '@daymark/core/sharing/shareLink';
 import { wallClockAt } from '@daymark/core/time/zones';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { phoneTimeZone } from '@/lib/settings';
-import { dotted } from '@/words/grammar';
 import { shareWords } from '@/words/sharing';
 
 type Props = { link: ShareLink; onRevoke: () => void };
@@ -22,7 +22,7 @@ export function ShareLinkCard({ link, onRevoke }: Props): ReactNode {
         {link.title}
       </Text>
       <Text variant="caption" tone="secondary">
-        {dotted(shareWords.targetTypes[link.targetType], shareWords.createdOn(createdDate))}
+        {joinDetails(shareWords.targetTypes[link.targetType], shareWords.createdOn(createdDate))}
       </Text>
       <View className="mt-2 rounded-xl bg-fill px-3 py-2">
         <Text variant="caption" selectable numberOfLines={1}>

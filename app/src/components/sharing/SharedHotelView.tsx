@@ -1,4 +1,5 @@
 import type { SharedHotel, SharedStay } from '@daymark/core/sharing/sharedContent';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { PropsWithChildren, ReactNode } from 'react';
 
@@ -12,7 +13,6 @@ import { Card } from '@/components/views/Card';
 import { Chip } from '@/components/views/Chip';
 import { Notice } from '@/components/views/Notice';
 import { describeNights } from '@/lib/bookingText';
-import { dotted } from '@/words/grammar';
 import { hotelWords } from '@/words/hotels';
 import { sharedViewWords } from '@/words/sharing';
 
@@ -27,7 +27,7 @@ export function SharedHotelView({
       <HotelPhoto photoId={hotel.photoId} className="h-56 rounded-poster" />
       <PageTitle
         title={name}
-        subtitle={dotted(
+        subtitle={joinDetails(
           stars > 0 && hotelWords.stars(stars),
           rating !== null && sharedViewWords.rating(rating, reviewCount),
         )}

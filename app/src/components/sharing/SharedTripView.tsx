@@ -1,6 +1,7 @@
 import { ticketTimesOf } from '@daymark/core/bookings/dates';
 import type { SharedItem, SharedTrip } from '@daymark/core/sharing/sharedContent';
 import { weekdayOf } from '@daymark/core/time/dates';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -23,7 +24,7 @@ import { weekdayName } from '@/lib/format';
 import { describeItem } from '@/lib/planRows';
 import { describeTrip } from '@/lib/tripSummary';
 import { bookingWords } from '@/words/bookings';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { planWords } from '@/words/plan';
 import { sharedViewWords } from '@/words/sharing';
 
@@ -63,7 +64,7 @@ export function SharedTripView({ trip }: Props): ReactNode {
               {weekdayName(weekdayOf(day.date))}
             </Text>
             <Text variant="subtitle" tone="secondary">
-              {dotted(
+              {joinDetails(
                 day === trip.departure ? planWords.departure : planWords.day(dayIndex + 1),
                 day.summary,
               )}
@@ -99,7 +100,7 @@ function SharedBookings({ trip: { bookings, stays } }: Props): ReactNode {
               key={index}
               icon={BOOKING_ICONS[booking.type]}
               label={bookingWords.route(booking.fromName, booking.toName)}
-              detail={dotted(
+              detail={joinDetails(
                 spoken(format.dateWithWeekday(date), format.time(time)),
                 describeArrival(booking, format),
               )}
@@ -111,7 +112,10 @@ function SharedBookings({ trip: { bookings, stays } }: Props): ReactNode {
             key={index}
             icon={BOOKING_ICONS.stay}
             label={stay.hotelName}
-            detail={dotted(format.dateRange(stay.checkIn, stay.checkOut), describeNights(stay))}
+            detail={joinDetails(
+              format.dateRange(stay.checkIn, stay.checkOut),
+              describeNights(stay),
+            )}
           />
         ))}
       </RowGroup>

@@ -1,3 +1,4 @@
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { useSetAtom } from 'jotai';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -7,7 +8,7 @@ import { viewedTicketAtom } from '@/atoms/ticketViewer';
 import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { Icon } from '@/components/views/Icon';
-import { dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { ticketWords } from '@/words/tickets';
 
 import { useTickets } from './useTickets';
@@ -31,7 +32,7 @@ export function TicketButton({ bookingId, className = '' }: Props): ReactNode {
     >
       <Icon icon={isSaved ? QrCode : CloudDownload} tone="onPoster" size={16} />
       <Text variant="control" tone="onPoster" className="shrink">
-        {dotted(count, status)}
+        {joinDetails(count, status)}
       </Text>
     </Tappable>
   );

@@ -1,4 +1,5 @@
 import type { LeftOut } from '@daymark/core/bookings/tripChange';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import type { ReactNode } from 'react';
 
 import { ToggleField } from '@/components/form/ToggleField';
@@ -8,7 +9,6 @@ import { Row } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
 import { tripChangeWords } from '@/words/bookings';
-import { dotted } from '@/words/grammar';
 
 type Props = {
   leftOut: LeftOut[];
@@ -37,7 +37,7 @@ export function LeftOutItems({ leftOut, declinedIds, onChange }: Props): ReactNo
       <ToggleField
         key={id}
         label={title}
-        detail={dotted(outcome, note)}
+        detail={joinDetails(outcome, note)}
         value={isAccepted}
         onChange={(value) => handleToggle(id, value)}
       />

@@ -1,12 +1,12 @@
 import { openSpansOn } from '@daymark/core/places/hours';
 import type { Sight } from '@daymark/core/places/venue';
 import { type CalendarDate, weekdayOf } from '@daymark/core/time/dates';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { ResultRow } from '@/components/views/ResultRow';
 import { emblemOfVenue } from '@/lib/emblems';
 import { formatDuration, weekdayName } from '@/lib/format';
-import { dotted } from '@/words/grammar';
 import { venueWords } from '@/words/venue';
 
 type Props = PropsWithChildren<{ sight: Sight; date?: CalendarDate; onPress: () => void }>;
@@ -19,7 +19,7 @@ export function SightRow({ sight, date, onPress, children }: Props): ReactNode {
   return (
     <ResultRow
       title={sight.name}
-      detail={dotted(sight.areaName, formatDuration(sight.minutes), closure)}
+      detail={joinDetails(sight.areaName, formatDuration(sight.minutes), closure)}
       emblem={emblemOfVenue(sight)}
       onPress={onPress}
     >

@@ -1,5 +1,6 @@
 import type { Venue } from '@daymark/core/places/venue';
 import type { CalendarDate } from '@daymark/core/time/dates';
+import { capitalise, joinDetails } from '@daymark/core/wording/grammar';
 import Heart from 'lucide-react-native/icons/heart';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { Remark } from '@/components/text/Remark';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { usePhoneDate } from '@/hooks/useNow';
-import { capitalised, dotted, spoken } from '@/words/grammar';
+import { spoken } from '@/words/grammar';
 import { venueWords } from '@/words/venue';
 
 import { DirectionsButton } from './DirectionsButton';
@@ -32,14 +33,14 @@ export function VenueSheet({ venue, date, subtitle, onClose, children }: Props):
   const kind =
     venue.kind === 'sight'
       ? venueWords.categories[venue.category]
-      : spoken(...venue.cuisines.map(capitalised));
+      : spoken(...venue.cuisines.map(capitalise));
   return (
     <Sheet title={venue.name} subtitle={subtitle} onClose={onClose}>
       {children}
       <Card className="gap-3">
         <View className="gap-1">
           <Text variant="subtitle" tone="secondary">
-            {dotted(kind, venue.areaName)}
+            {joinDetails(kind, venue.areaName)}
           </Text>
           {venue.kind === 'sight' && <Text>{venue.about}</Text>}
         </View>

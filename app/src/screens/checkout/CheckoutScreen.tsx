@@ -1,4 +1,5 @@
 import type { StaySelection } from '@daymark/core/hotels/rooms';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import type { ReactNode } from 'react';
 
@@ -10,7 +11,6 @@ import { EmptyState } from '@/components/views/EmptyState';
 import { Screen } from '@/components/views/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 import { checkoutWords as words } from '@/words/checkout';
-import { dotted } from '@/words/grammar';
 import { hotelWords } from '@/words/hotels';
 
 import { CheckoutForm } from './CheckoutForm';
@@ -43,7 +43,7 @@ function Checkout({ selection, tripId, onBack }: CheckoutProps): ReactNode {
   const header = (
     <TopBar
       title={words.title}
-      subtitle={hotel && dotted(hotel.name, hotel.isSandbox && hotelWords.sandbox)}
+      subtitle={hotel && joinDetails(hotel.name, hotel.isSandbox && hotelWords.sandbox)}
     />
   );
 

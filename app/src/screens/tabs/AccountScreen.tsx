@@ -1,3 +1,4 @@
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
@@ -26,7 +27,6 @@ import { RowGroup } from '@/components/views/RowGroup';
 import { Screen } from '@/components/views/Screen';
 import { useUserSync } from '@/hooks/useUserSync';
 import { accountWords } from '@/words/account';
-import { dotted } from '@/words/grammar';
 
 import mark from '../../../assets/brand/mark.svg';
 
@@ -41,7 +41,7 @@ export function AccountScreen(): ReactNode {
     <Screen>
       <PageTitle
         title={accountWords.title}
-        subtitle={dotted(accountWords.tiers[user?.tier ?? 'guest'], user?.email)}
+        subtitle={joinDetails(accountWords.tiers[user?.tier ?? 'guest'], user?.email)}
       />
       {tier === 'guest' && <SignInCard />}
       <QuotaCard />

@@ -8,6 +8,7 @@ import {
   requestedNights,
   type TripRequest,
 } from '@daymark/core/trips/request';
+import { joinWithAnd } from '@daymark/core/wording/grammar';
 import { pickDates, type PickedDates } from '@daymark/planner/pickDates';
 
 import { fieldError } from '../../http/apiError';
@@ -17,7 +18,6 @@ import type { StoredStops } from '../trips/tables';
 import { checkBookings, checkPicks, checkStays } from './requestChecks';
 
 const MAX_NAMES_IN_TITLE = 3;
-const nameList = new Intl.ListFormat('en-GB');
 
 type Dates = Pick<NewTrip, 'startDate' | 'endDate' | 'datesReason'>;
 type Itinerary = Pick<TripRequest, keyof DateSuggestionRequest | 'startDate' | 'endDate'>;
@@ -86,7 +86,7 @@ export function suggestDates(atlas: Atlas, user: User, request: Itinerary): Pick
 
 export function titleOf(places: Place[]): string {
   const names = [...new Set(places.map(({ name }) => name))];
-  if (names.length <= MAX_NAMES_IN_TITLE) return nameList.format(names);
+  if (names.length <= MAX_NAMES_IN_TITLE) return joinWithAnd(names);
   const shown = names.slice(0, MAX_NAMES_IN_TITLE - 1);
-  return nameList.format([...shown, `${names.length - shown.length} more`]);
+  return joinWithAnd([...shown, `${names.length - shown.length} more`]);
 }

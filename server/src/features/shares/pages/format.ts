@@ -1,5 +1,6 @@
 import type { ClockTime } from '@daymark/core/time/clock';
 import { type CalendarDate, daysBetween } from '@daymark/core/time/dates';
+import { formatCount } from '@daymark/core/wording/grammar';
 
 export type FormatOptions = { clock: '12' | '24'; dateOrder: 'day-first' | 'month-first' };
 
@@ -14,7 +15,6 @@ function createFormat(locale: string, options: Intl.DateTimeFormatOptions): Intl
   return new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
 }
 
-const WEEKDAY_FORMAT = createFormat('en', { weekday: 'long' });
 const TIME_FORMATS = {
   '12': createFormat('en-US', { timeStyle: 'short' }),
   '24': createFormat('en-GB', { timeStyle: 'short' }),
@@ -44,19 +44,7 @@ export function getFormatOptions(languageTag: string | undefined): FormatOptions
     : { clock: '24', dateOrder: 'day-first' };
 }
 
-export function formatWeekday(date: CalendarDate): string {
-  return WEEKDAY_FORMAT.format(new Date(date));
-}
-
 export function formatNights(first: CalendarDate, last: CalendarDate): string {
   const nightCount = daysBetween(first, last);
   return nightCount === 0 ? 'One day' : formatCount(nightCount, 'night');
-}
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function joinDetails(...details: (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }

@@ -1,16 +1,12 @@
 import { AMENITY_NAMES } from '@daymark/core/hotels/amenities';
 import { getHotelPhotoPath } from '@daymark/core/hotels/hotel';
 import type { SharedHotel, SharedStay } from '@daymark/core/sharing/sharedContent';
+import { getWeekdayName } from '@daymark/core/wording/dateNames';
+import { formatCount, joinDetails } from '@daymark/core/wording/grammar';
 
 import { type Html, html } from '../../../html';
 import type { PageContent } from './document';
-import {
-  formatCount,
-  formatNights,
-  formatWeekday,
-  joinDetails,
-  type PageFormatter,
-} from './format';
+import { formatNights, type PageFormatter } from './format';
 import { renderBadge } from './icons';
 import { renderRow } from './row';
 
@@ -41,7 +37,7 @@ export function createStayPage(
 ): PageContent {
   const { hotelName, checkIn, checkOut, status, rooms, hotel } = stay;
   const formatDay = (date: string): string =>
-    `${formatWeekday(date)} ${formatter.formatDate(date)}`;
+    `${getWeekdayName(date)} ${formatter.formatDate(date)}`;
   const rows = [
     { badge: renderBadge('bags', 'sight'), title: 'Check in', detail: formatDay(checkIn) },
     { badge: renderBadge('check-out', 'sight'), title: 'Check out', detail: formatDay(checkOut) },

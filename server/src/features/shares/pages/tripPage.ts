@@ -7,10 +7,12 @@ import type {
 } from '@daymark/core/sharing/sharedContent';
 import { getDayOfMonth } from '@daymark/core/time/dates';
 import type { WallClock } from '@daymark/core/time/zones';
+import { getWeekdayName } from '@daymark/core/wording/dateNames';
+import { joinDetails } from '@daymark/core/wording/grammar';
 
 import { type Html, html } from '../../../html';
 import type { PageContent } from './document';
-import { formatNights, formatWeekday, joinDetails, type PageFormatter } from './format';
+import { formatNights, type PageFormatter } from './format';
 import { renderBadge } from './icons';
 import { renderRow } from './row';
 
@@ -42,13 +44,13 @@ export function createTripPage(
 }
 
 function renderDayLink({ date }: SharedDay): Html {
-  const weekday = formatWeekday(date).slice(0, 3);
+  const weekday = getWeekdayName(date).slice(0, 3);
   return html`<a href="#day-${date}"><small>${weekday}</small>${getDayOfMonth(date)}</a>`;
 }
 
 function renderDay({ date, items }: SharedDay, subtitle: string, formatter: PageFormatter): Html {
   return html`<section class="card" id="day-${date}">
-    <h2>${formatWeekday(date)} ${formatter.formatDate(date)}</h2>
+    <h2>${getWeekdayName(date)} ${formatter.formatDate(date)}</h2>
     <p class="subtitle">${subtitle}</p>
     <ol class="timeline">
       ${items.map((item) => renderItem(item, formatter))}
