@@ -8,7 +8,7 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 
 import { carryDays } from './changes/carryDays';
 import { findLost, offerOtherDays, takeOffers } from './changes/leftOut';
-import { mendClosures, planNewDays } from './changes/settleDates';
+import { settleDates } from './changes/settleDates';
 import { fitTravel } from './fitTravel';
 import { frameDays } from './frames/frameDays';
 import { createSetting, type Setting } from './setting/setting';
@@ -17,6 +17,8 @@ import { listUnplaced } from './wording/unplaced';
 
 export type NewFacts = Pick<TripDetail, 'bookings' | 'stays'> & {
   dates?: TripDates;
+  /** The stop that gets the nights added by a later `dates.endDate`. Defaults to the last stop. */
+  extendedStopIndex?: number;
   /** Replaces the trip's stops. Requires `dates`, which may be the trip's own. */
   stops?: TripDetail['stops'];
 };
@@ -33,7 +35,7 @@ export type ChangedTrip = {
 export function changeTrip(
   atlas: Atlas,
   trip: TripDetail,
-  { dates, stops = trip.stops, ...held }: NewFacts,
+  { dates, extendedStopIndex, stops = trip.stops, ...held }: NewFacts,
   moveIds: string[] = [],
 ): ChangedTrip {
   const oldSetting = createSetting(atlas, trip);
@@ -43,9 +45,9 @@ export function changeTrip(
     stops,
     venues: { ...trip.venues, ...oldSetting.surroundings.venues },
   };
-  const carried = dates ? carryDays(atlas, booked, dates) : booked;
+  const carried = dates ? carryDays(atlas, booked, dates, extendedStopIndex) : booked;
   const fitted = applyEdits(carried, fitTravel(atlas, carried).edits).plan;
-  const settled = dates ? planNewDays(atlas, trip, mendClosures(atlas, trip, fitted)) : fitted;
+  const settled = dates ? settleDates(atlas, trip, fitted) : fitted;
 
   const leftOut = offerOtherDays(settled, findLost(trip, settled));
   const changed = takeOffers(

@@ -72,6 +72,7 @@ export const pickWords = {
     showAll: 'Show all',
     showFewer: 'Show fewer',
     addNight: 'Add a night',
+    addNightIn: (placeName: string) => `Add a night in ${placeName}`,
     changeDates: 'Change dates',
     change: 'Change picks',
   },

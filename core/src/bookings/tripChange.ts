@@ -39,6 +39,8 @@ export const tripChangeSchema = z.object({
   /** A booking or a stay to delete. */
   removeId: z.uuid().toLowerCase().optional(),
   dates: tripDatesSchema.optional(),
+  /** The stop that gets the nights added by a later `dates.endDate`. Defaults to the last stop. */
+  extendedStopIndex: z.int().min(0).optional(),
   relocation: relocationSchema.optional(),
 });
 

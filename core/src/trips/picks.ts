@@ -32,6 +32,8 @@ export const unplacedSchema = z.object({
   name: z.string(),
   reason: z.string(),
   remedy: z.string(),
+  /** The index of the pick's stop. Set only when one more night there is possible and may help. */
+  extendableStopIndex: z.int().min(0).optional(),
 });
 
 export type OwnSight = z.infer<typeof ownSightSchema>;

@@ -6,6 +6,7 @@ import { daysBetween } from '@daymark/core/time/dates';
 import type { TripDetail, TripStop } from '@daymark/core/trips/trip';
 
 import { withItems } from '../assembleDay';
+import { sumOf } from '../collections';
 import { frameDays } from '../frames/frameDays';
 import { createSetting } from '../setting/setting';
 
@@ -13,20 +14,38 @@ import { createSetting } from '../setting/setting';
  * Lays a trip's days on new dates, with nothing re-timed. Days that the dates cut off are gone,
  * new ones are empty, and the departure card follows the last date.
  */
-export function carryDays(atlas: Atlas, trip: TripDetail, dates: TripDates): TripDetail {
+export function carryDays(
+  atlas: Atlas,
+  trip: TripDetail,
+  dates: TripDates,
+  extendedStopIndex = trip.stops.length - 1,
+): TripDetail {
   const lead = daysAddedInFront(trip, dates);
   const nights = daysBetween(dates.startDate, dates.endDate);
-  const brief = { ...trip, ...dates, stops: carryStops(trip.stops, lead, nights) };
+  // Nights added to an earlier stop are inserted after its last night, and shift the later days.
+  const addedNights = Math.max(0, nights - lead - daysBetween(trip.startDate, trip.endDate));
+  const insertedCount = extendedStopIndex < trip.stops.length - 1 ? addedNights : 0;
+  const insertIndex = sumOf(trip.stops.slice(0, extendedStopIndex + 1), (stop) => stop.nights);
+  const findSource = (sourceDays: Day[], dayIndex: number): Day | undefined => {
+    const index = dayIndex - lead;
+    if (index < insertIndex) return sourceDays[index];
+    return index < insertIndex + insertedCount ? undefined : sourceDays[index - insertedCount];
+  };
+  const stops = trip.stops.map((stop, index) =>
+    index === extendedStopIndex ? { ...stop, nights: stop.nights + insertedCount } : stop,
+  );
+
+  const brief = { ...trip, ...dates, stops: carryStops(stops, lead, nights) };
   const standing = everyDay(trip);
   const blanks = frameDays(createSetting(atlas, brief)).map(({ day }) => day);
 
   // What the traveller added belongs to its day, even when the departure card comes or goes.
-  const ownItems = blanks.map((_, index) => standing[index - lead]?.items.filter(isOwn) ?? []);
+  const ownItems = blanks.map((_, index) => findSource(standing, index)?.items.filter(isOwn) ?? []);
   const anchored = new Set(ownItems.flat());
 
   const days = blanks.map((blank, index): Day => {
     const isCard = index === nights && nights > 0 && trip.departure?.placeId === blank.placeId;
-    const source = isCard ? trip.departure : trip.days[index - lead];
+    const source = isCard ? trip.departure : findSource(trip.days, index);
     const day = source ? { ...blank, id: source.id, summary: source.summary } : blank;
     const carried = source?.items.filter((item) => !anchored.has(item)) ?? [];
     return withItems(

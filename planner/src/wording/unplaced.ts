@@ -5,6 +5,7 @@ import { addDays, listDates } from '@daymark/core/time/dates';
 import { DAYS_PER_WEEK } from '@daymark/core/time/units';
 import type { Unplaced } from '@daymark/core/trips/picks';
 
+import { findExtendableStopIndex } from '../changes/extendableStop';
 import { sittingMinutes, visitWindows } from '../choosing/windows';
 import type { Frame, Stretch } from '../frames/frame';
 import { findSight, type Setting } from '../setting/setting';
@@ -12,11 +13,15 @@ import { midSentence, monthName, weekdayName } from './phrases';
 
 const DAYS_A_YEAR = 366;
 
-type Excuse = Pick<Unplaced, 'reason' | 'remedy'>;
+type Excuse = Pick<Unplaced, 'reason' | 'remedy'> & {
+  /** Replaces `remedy` when the pick's stop can gain a night. Absent if a night would not help. */
+  extraNightRemedy?: string;
+};
 
 const NO_ROOM: Excuse = {
   reason: 'There is no time left for it',
-  remedy: 'Add a night, or give up another pick',
+  remedy: 'Give up another pick to make room',
+  extraNightRemedy: 'Add a night, or give up another pick',
 };
 
 const ELSEWHERE: Excuse = {
@@ -34,15 +39,27 @@ export function listUnplaced(setting: Setting, frames: Frame[], days: Day[]): Un
     .map((sightId): Unplaced => {
       const sight = findSight(setting, sightId);
       const excuse = sight ? excuseFor(setting, sight, stretches, placed) : ELSEWHERE;
-      return { sightId, name: sight?.name ?? 'An unknown sight', ...excuse };
+      return createUnplaced(setting, sightId, sight?.name ?? 'An unknown sight', excuse);
     });
   const own = ownSights
     .filter(({ id }) => !placed.has(id))
     .map(({ id, name, placeId }): Unplaced => {
       const isOnTrip = stops.some(({ place }) => place.id === placeId);
-      return { sightId: id, name, ...(isOnTrip ? NO_ROOM : ELSEWHERE) };
+      return createUnplaced(setting, id, name, isOnTrip ? NO_ROOM : ELSEWHERE);
     });
   return [...guided, ...own];
+}
+
+function createUnplaced(
+  setting: Setting,
+  sightId: string,
+  name: string,
+  { reason, remedy, extraNightRemedy }: Excuse,
+): Unplaced {
+  const extendableStopIndex = findExtendableStopIndex(setting, sightId);
+  return extraNightRemedy && extendableStopIndex !== undefined
+    ? { sightId, name, reason, remedy: extraNightRemedy, extendableStopIndex }
+    : { sightId, name, reason, remedy };
 }
 
 function excuseFor(
@@ -71,7 +88,11 @@ function excuseFor(
     const reason = fits({ ...sight, needsDaylight: false })
       ? 'It needs daylight, and there is too little while you are free'
       : 'It is not open for long enough while you are free';
-    return { reason, remedy: 'Add a night, or arrive earlier or leave later' };
+    return {
+      reason,
+      remedy: 'Arrive earlier or leave later',
+      extraNightRemedy: 'Add a night, or arrive earlier or leave later',
+    };
   }
   if (outing && !outing.sights.some(({ id }) => placed.has(id))) {
     const reason = `It needs a day trip to ${midSentence(outing.name)}, and no free day suits`;
@@ -86,7 +107,8 @@ function closedExcuse({ hours }: Sight, lastDate: string): Excuse {
   const reopens = later[wait];
   const reason = 'It is closed on every day that you are there';
   if (!reopens) return { reason, remedy: 'Remove the pick' };
-  return wait < DAYS_PER_WEEK
-    ? { reason, remedy: `Stay until ${weekdayName(reopens)}, when it is open` }
-    : { reason, remedy: `Change your dates: it opens again in ${monthName(reopens)}` };
+  if (wait >= DAYS_PER_WEEK)
+    return { reason, remedy: `Change your dates: it opens again in ${monthName(reopens)}` };
+  const remedy = `Stay until ${weekdayName(reopens)}, when it is open`;
+  return { reason, remedy, extraNightRemedy: wait === 0 ? remedy : undefined };
 }

@@ -1,6 +1,4 @@
 import { everyItem } from '@daymark/core/plan/day';
-import { daysBetween } from '@daymark/core/time/dates';
-import { MAX_NIGHTS } from '@daymark/core/trips/limits';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -38,9 +36,10 @@ export function UnplacedPicks({ trip }: Props): ReactNode {
   const unplaced = trip.unplaced.filter(({ sightId }) => !plannedIds.has(sightId));
   if (unplaced.length === 0) return null;
   const visible = isExpanded ? unplaced : unplaced.slice(0, COLLAPSED_ROW_COUNT);
-  // An added night goes to the last stop, which may not be the stop of these picks.
-  const canAddNight =
-    trip.stops.length === 1 && daysBetween(trip.startDate, trip.endDate) < MAX_NIGHTS;
+  const stopIndex = trip.stops.findIndex((_, index) =>
+    unplaced.some(({ extendableStopIndex }) => extendableStopIndex === index),
+  );
+  const extendableStop = trip.stops[stopIndex];
 
   async function handleChangePicks(): Promise<void> {
     if (await openPicksGate()) setSheet('picker');
@@ -72,7 +71,7 @@ export function UnplacedPicks({ trip }: Props): ReactNode {
       <View className="-m-3.5 -mt-2">
         <ActionBar
           actions={[
-            ...(canAddNight
+            ...(extendableStop
               ? [{ label: words.addNight, icon: Moon, onPress: () => setSheet('extra-night') }]
               : []),
             { label: words.changeDates, icon: CalendarDays, onPress: () => setSheet('dates') },
@@ -80,7 +79,14 @@ export function UnplacedPicks({ trip }: Props): ReactNode {
           ]}
         />
       </View>
-      {sheet === 'extra-night' && <ExtraNightSheet trip={trip} onClose={handleClose} />}
+      {sheet === 'extra-night' && extendableStop && (
+        <ExtraNightSheet
+          trip={trip}
+          stopIndex={stopIndex}
+          placeName={extendableStop.place.name}
+          onClose={handleClose}
+        />
+      )}
       {sheet === 'dates' && <ChangeDatesSheet trip={trip} onClose={handleClose} />}
       {sheet === 'picker' && <TripPicker trip={trip} onClose={handleClose} />}
     </Card>

@@ -20,7 +20,10 @@ export function workOutChange(
   }
   protectPaidStays(trip, change);
 
-  const { removeId, dates, relocation } = change;
+  const { removeId, dates, extendedStopIndex, relocation } = change;
+  if (extendedStopIndex !== undefined && extendedStopIndex >= trip.stops.length) {
+    throw new ApiError('conflict', 'That stop is no longer part of the trip');
+  }
   const tripId = trip.id;
   const newBookings = (change.bookings ?? []).map((booking) => ({ ...booking, tripId }));
   const newStays = (change.stays ?? []).map((stay): Stay => ({
@@ -36,7 +39,8 @@ export function workOutChange(
   if (stays.length > Math.max(MAX_STAYS_A_TRIP, trip.stays.length)) {
     throw new ApiError('conflict', `A trip holds at most ${MAX_STAYS_A_TRIP} stays`);
   }
-  if (!relocation) return changeTrip(atlas, trip, { bookings, stays, dates }, moveIds);
+  if (!relocation)
+    return changeTrip(atlas, trip, { bookings, stays, dates, extendedStopIndex }, moveIds);
 
   const stops = getRelocatedStops(atlas, { ...trip, bookings }, relocation);
   const { startDate, endDate } = dates ?? trip;
