@@ -102,7 +102,9 @@ describe('rhythms', () => {
     const meals = everyItem(planResort('beach', 3, '2027-06-15')).filter(({ meal }) => meal);
     expect(meals.filter(({ eateryId }) => eateryId)).toHaveLength(3);
     for (const { title, hint } of meals.filter(({ eateryId }) => !eateryId))
-      expect(`${title}: ${hint}`).toMatch(/^(Lunch|Dinner) in Harbour: Try (clams|stew|bream)$/);
+      expect(`${title}: ${hint}`).toMatch(
+        /^(Lunch|Dinner) in the harbour: Try (clams|stew|bream)$/,
+      );
   });
 
   it('leave no hole in a stay that is far longer than its guide', () => {
@@ -137,7 +139,7 @@ describe('a place with no guide', () => {
   });
 
   it('makes a day trip to a guide within reach', () => {
-    const trip = plan('Reading', 3);
+    const trip = plan('Slough', 3);
     expect(trip.days.map(({ summary }) => summary)).toContain('Day trip to London');
     expect(sightsIn(trip)[0]!.id).toMatch(/^london:/);
   });
@@ -162,7 +164,7 @@ describe('a place with no guide', () => {
     ['2027-12-14', 'twilight'],
     ['2027-06-15', 'midnight sun'],
   ])('promises no sunset in the Arctic on %s', (startDate, instead) => {
-    const titles = everyItem(plan('Tromsø', 3, { startDate }))
+    const titles = everyItem(plan('Hammerfest', 3, { startDate }))
       .map(({ title }) => title)
       .join();
     expect(titles).toMatch(instead);

@@ -7,7 +7,7 @@ import { isHighlight, renownOf } from '../choosing/worth';
 import { bestOf, groupBy, sumOf } from '../collections';
 import { findSight, type Setting } from '../setting/setting';
 import { themeOf } from './ideas';
-import { capitalise, midSentence } from './phrases';
+import { capitalise, formatAreaName, isGenericAreaName, midSentence } from './phrases';
 
 const LONGEST_TITLE = 48;
 const MOST_OF_A_DAY = 270;
@@ -91,10 +91,12 @@ function subjectsOf(setting: Setting, { items, placeName }: Day): string[] {
 function secondSubject(lead: Sight, area: Sight[]): string | undefined {
   const best = bestOf(area, renownOf);
   if (!best) return undefined;
-  const isNamedAlready = foldText(lead.name).includes(foldText(best.areaName).replace(/^the /, ''));
+  const [leadName, areaName] = [foldText(lead.name), foldText(best.areaName).replace(/^the /, '')];
+  const isNamedAlready = leadName.includes(areaName) || areaName.includes(leadName);
   const isShort = lead.name.length + best.name.length + ' and '.length <= LONGEST_TITLE;
-  const standsAlone = (area.length === 1 || best.fame >= lead.fame) && isShort;
-  return isNamedAlready || standsAlone ? best.name : best.areaName;
+  const standsAlone =
+    (area.length === 1 || best.fame >= lead.fame || isGenericAreaName(best.areaName)) && isShort;
+  return isNamedAlready || standsAlone ? best.name : formatAreaName(best.areaName);
 }
 
 function pair(one: string, other: string): string {

@@ -66,18 +66,14 @@ export function wayInEntry(
   };
 }
 
-export function journeyEntry(
-  { mode, minutes }: EstimatedJourney,
-  to: Place,
-  clockChange: number,
-): Entry {
+export function journeyEntry({ mode }: EstimatedJourney, to: Place, clockChange: number): Entry {
   return {
     kind: 'transit',
     role: 'journey',
     title: `${vehicleOf(mode)} to ${to.name}`,
     placeName: to.name,
     hint: joinHints(
-      `Estimate: ${lengthInWords(minutes)} door to door`,
+      'Estimated, door to door',
       clockChange !== 0 &&
         `Clocks go ${clockChange > 0 ? 'forward' : 'back'} ${lengthInWords(Math.abs(clockChange))}`,
     ),

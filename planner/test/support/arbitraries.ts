@@ -10,7 +10,7 @@ import fc from 'fast-check';
 
 import { booking, stay, type Wish } from './trips';
 
-const UNGUIDED = ['Oulu', 'Tromsø', 'Sintra', 'Reading', 'Honolulu', 'Auckland'];
+const UNGUIDED = ['Oulu', 'Hammerfest', 'Sintra', 'Reading', 'Hilo', 'Dunedin'];
 const ELSEWHERE = ['Hannover', 'Seattle', 'Sydney', 'Lyon', 'Sintra', 'Nara'];
 
 const whole = (min: number, max: number) => fc.noBias(fc.integer({ min, max }));
