@@ -20,6 +20,7 @@ export const DAY = {
   usualDinner: at('19:15'),
   lastEntryMinutes: 60,
   easyMorningMinutes: 150,
+  maxLastMorningMinutes: 240,
   noon: at('12:00'),
   morningEnds: at('13:00'),
   midAfternoon: at('15:30'),
@@ -49,6 +50,8 @@ export const SHARE = {
   shortVisit: { relaxed: 1.14, balanced: 1.14, full: 1 },
   /** Of an even split, when there are too few sights to fill every day. */
   spread: 1.1,
+  /** Multiplies that split on a short stay, so that a remote area fits in one day. */
+  shortStaySlack: 1.25,
 };
 
 export const LONG_STAY = {
@@ -102,21 +105,28 @@ export const WORTH = {
   idea: 30,
   ideaBesideSights: 6,
   pick: 250,
-  /** What a pick gains when there are too many for all to be required. */
+  /** What a one-hour pick gains when there are too many for all to be required. */
   crowdedPick: 1200,
+  /** Multiplies `crowdedPick`, by fame from 1 to 5. */
+  crowdedPickByFame: [1, 1, 1, 1.2, 2],
+  crowdedOwnSight: 4,
   meal: 160,
 };
 
 export const COST = {
-  offBestTime: { morning: 14, afternoon: 12, sunset: 65 },
+  offBestTime: { morning: 14, afternoon: 12, sunset: 65, sunsetQuarter: 25 },
   marketAfterMorning: 70,
   outdoorsInHeat: 90,
   outdoorsInDark: 40,
   earlyStart: 90,
   /** For each day that an essential sight is put off. */
   essentialDelay: 2,
+  /** For a first day with none of the guide's `WORTH.byRank.length` top sights. */
+  minorFirstDay: 40,
   /** The share of its worth that a highlight loses on a last morning, which may yet be cut short. */
   unsureShare: 0.35,
+  /** The same for any non-essential sight, when the whole days are short of sights. */
+  scarceUnsureShare: 0.4,
   sameDayAsLastPlan: 25,
   holidayDoor: 12,
   nearLastEntry: 25,
@@ -137,7 +147,16 @@ export const HEAT = { highC: 30, from: at('12:30'), to: at('16:00'), beachLeastC
 export const SUNSET = { stayAfter: 5 };
 
 /** A visit longer than this has lunch in the middle of it. */
-export const ALL_DAY = { minutes: 270, beforeLunch: 180, startsBy: at('11:00'), trimMinutes: 30 };
+export const ALL_DAY = {
+  minutes: 270,
+  /** A visit at least this long is split too, if it fits neither before lunch nor after it. */
+  minSplitMinutes: 210,
+  /** How much earlier than usual a visit of at least `beforeLunch` may start, to end before lunch. */
+  maxAdvanceMinutes: 60,
+  beforeLunch: 180,
+  startsBy: at('11:00'),
+  trimMinutes: 30,
+};
 
 export const MEALS = {
   minutes: { lunch: 60, dinner: 75 },
@@ -178,6 +197,8 @@ export const DINING = {
   specialistCost: 22,
   lastPlanCost: 14,
   standingBonus: 60,
+  /** With this long a wait, this far from the lodging, the party returns before dinner. */
+  returnFirst: { minWaitMinutes: 150, minTravelMinutes: 40 },
 };
 
 export const PAUSES = {
@@ -196,6 +217,8 @@ export const PAUSES = {
   leastFreeTime: 80,
   leastRest: 60,
   longestDetour: 45,
+  /** Free time this long moves to an area where visitors stay, if one is within `longestDetour`. */
+  longFreeMinutes: 140,
 };
 
 export const PRE_DINNER_WALK = {
@@ -221,7 +244,13 @@ export const OUTINGS = {
   leastNightsInTown: { toddler: 5, child: 3, teenager: 3, adult: 3 },
   maxTownNights: 4,
   townNightsDiscount: { city: 0, beach: 1, nature: 2 },
+  /** Replaces `leastNightsInTown` when a day trip is the main attraction. */
+  headlineNightsInTown: 2,
+  headlineHighlightCount: 2,
   leavesEarlier: 30,
+  /** A long journey starts early enough to arrive by `arrivesBy`, but not before `earliestStart`. */
+  arrivesBy: at('10:30'),
+  earliestStart: at('06:30'),
   sightShare: 1.05,
   /** Longer than this each way wears out young children. */
   longestWithChildren: 100,

@@ -57,7 +57,12 @@ describe('a booking added later', () => {
       itemId: id,
       changes: { notes: id },
     }));
-    const { trip: after, dropped } = refit(edited(trip, ...notes), { bookings: [landing] });
+    const lateLanding = booking(
+      'flight',
+      ['Oslo', '2027-04-13 17:30', PARIS],
+      ['Orly', '2027-04-13 20:00', PARIS],
+    );
+    const { trip: after, dropped } = refit(edited(trip, ...notes), { bookings: [lateLanding] });
     expect(skeletonOf(after.days[0]!)).toEqual(['booking', 'transfer', 'check-in']);
     expect([...everyItem(after), ...dropped].filter((item) => item.notes === item.id)).toHaveLength(
       notes.length,

@@ -10,6 +10,7 @@ import { describe, expect, it } from 'vitest';
 
 import { auditPlan } from '../src/audit';
 import { frameDays } from '../src/frames/frameDays';
+import { isSubstance } from '../src/repair/itemKinds';
 import { createSetting } from '../src/setting/setting';
 import { anyTravel, anyWish } from './support/arbitraries';
 import { atlas, mealOn, plan, refit, visitsOn } from './support/plans';
@@ -70,6 +71,7 @@ describe('the rules that are never broken', () => {
           expect.arrayContaining(
             everyDay(trip)
               .flatMap(visitsOn)
+              .filter(isSubstance)
               .map(({ id }) => id),
           ),
         );

@@ -5,7 +5,13 @@ import type { Entry } from '../draft';
 import type { Stretch } from '../frames/frame';
 
 /** A start from `earliest` to `latest` is worth so much. Windows may overlap. */
-export type Window = { earliest: number; latest: number; worth: number };
+export type Window = {
+  earliest: number;
+  latest: number;
+  worth: number;
+  /** The part of `worth` that only selects the day, and is ignored when the day is timed. */
+  searchBonus?: number;
+};
 
 /** Something to do in one stretch. Without a spot, it is done wherever the step before it was. */
 export type Step = {

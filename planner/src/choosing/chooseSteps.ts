@@ -8,6 +8,7 @@ import type { Candidate, Step } from './candidate';
 import { exchangeDays } from './exchangeDays';
 import { capacitiesOf, loadsOf } from './loads';
 import type { Ration } from './ration';
+import { forLengthOf } from './worth';
 
 type Choice = { steps: Step[][]; isComplete: boolean };
 
@@ -40,14 +41,16 @@ export function chooseSteps(
     );
   });
 
-  const choice = search(setting, stretches, capacities, entrants, hopCost(setting));
+  const choice = search(setting, stretches, capacities, entrants, getHopCost(setting, stretches));
   if (choice.isComplete) return choice.steps;
   // A hop is charged as time, which days that are crowded with picks cannot spare.
   const room = roomBesidePicks(capacities, entrants);
   return search(setting, stretches, room, entrants.map(crowded), 0).steps;
 }
 
-function hopCost({ brief: { preferences }, party }: Setting): number {
+function getHopCost({ brief: { preferences }, party }: Setting, stretches: Stretch[]): number {
+  // A day trip has no other day to which a distant sight could move.
+  if (stretches.every(({ isElastic }) => isElastic)) return 0;
   const tiresEasily = party.hasYoungChildren || preferences.pace === 'relaxed';
   return tiresEasily ? COST.hop.tiring : COST.hop.usual;
 }
@@ -58,8 +61,23 @@ function crowded(entrant: Entrant): Entrant {
   if (need === 'optional') return entrant;
   const loads = entrant.loads.map(() => 0);
   return need === 'picked'
-    ? { ...entrant, loads, isRequired: false, bonus: WORTH.crowdedPick }
+    ? { ...entrant, loads, isRequired: false, bonus: getCrowdedBonus(entrant.candidate) }
     : { ...entrant, loads };
+}
+
+/** Scales with length and fame, or several short minor picks would displace one major pick. */
+function getCrowdedBonus({ sight, minutes }: Candidate): number {
+  const factor = sight ? (WORTH.crowdedPickByFame[sight.fame - 1] ?? 1) : WORTH.crowdedOwnSight;
+  return Math.max(WORTH.crowdedPick, forLengthOf({ minutes }, WORTH.crowdedPick)) * factor;
+}
+
+function removeSearchBonuses(step: Step): Step {
+  const windows = step.windows.map(({ earliest, latest, worth, searchBonus = 0 }) => ({
+    earliest,
+    latest,
+    worth: worth - searchBonus,
+  }));
+  return { ...step, windows };
 }
 
 /** The capacities that are left, on average, once the picks have had their share. */
@@ -95,7 +113,7 @@ function search(
   const placed = new Set(solved.flat());
   return {
     steps: exchangeDays(setting, stretches, capacities, solved).map((route, index) =>
-      route.map((entrant) => stepIn(entrant, index)),
+      route.map((entrant) => removeSearchBonuses(stepIn(entrant, index))),
     ),
     isComplete: entrants.every((entrant) => placed.has(entrant) || !entrant.isRequired),
   };

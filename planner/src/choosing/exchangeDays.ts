@@ -2,8 +2,10 @@ import { sumOf } from '../collections';
 import type { Stretch } from '../frames/frame';
 import type { Setting } from '../setting/setting';
 import { timeSteps } from '../timetable/timeSteps';
-import { SEARCH } from '../tuning';
+import { COST, SEARCH, WORTH } from '../tuning';
 import { type Entrant, stepIn } from './buildProblem';
+import type { Step } from './candidate';
+import { hasTopFame } from './worth';
 
 /**
  * Exchanges whole days between dates where that is better, as when it brings the essential sights
@@ -22,13 +24,9 @@ export function exchangeDays(
       (most, kind) => sumOf(route, ({ loads }) => loads[kind] ?? 0) > most,
     );
     if (isOver) return Infinity;
-    return (
-      timeSteps(
-        setting,
-        stretch,
-        route.map((entrant) => stepIn(entrant, index)),
-      )?.cost ?? Infinity
-    );
+    const steps = route.map((entrant) => stepIn(entrant, index));
+    const firstDayCost = index === 0 && !hasTopSight(stretch, steps) ? COST.minorFirstDay : 0;
+    return (timeSteps(setting, stretch, steps)?.cost ?? Infinity) + firstDayCost;
   };
   const days = solved.map((route, index) => ({ index, route, cost: costOn(index, route) }));
   for (let pass = 0; pass < SEARCH.exchangePasses; pass += 1) {
@@ -46,6 +44,11 @@ export function exchangeDays(
     }
   }
   return days.map(({ route }) => route);
+}
+
+function hasTopSight({ ground }: Stretch, steps: Step[]): boolean {
+  const topSights = ground.sights.slice(0, WORTH.byRank.length);
+  return steps.some(({ sight }) => sight && hasTopFame(sight) && topSights.includes(sight));
 }
 
 /** Meals belong to their date, so a day can move only to a date that has the same ones. */

@@ -5,7 +5,7 @@ import type { Stretch } from '../frames/frame';
 import type { Setting } from '../setting/setting';
 import { VARIETY } from '../tuning';
 import type { Candidate } from './candidate';
-import { sittingMinutes } from './windows';
+import { isSplitVisit } from './windows';
 import { AMUSEMENTS, isHighlight } from './worth';
 
 type Kind = { most: number; includes: (sight: Sight) => boolean };
@@ -38,7 +38,7 @@ export function loadsOf(
 ): number[] {
   const isVisit = entry.kind === 'sight';
   const isNightOut = sight?.bestTime === 'evening';
-  const visit = sight && minutes === sittingMinutes(sight) ? sight : { ...sight, minutes };
+  const visit = sight && isSplitVisit(sight.minutes, minutes) ? sight : { ...sight, minutes };
   return [
     isVisit ? sightLoad(visit, minutesADay) : 0,
     Number(isVisit && !isNightOut),

@@ -1,13 +1,14 @@
+import type { Sight } from '@daymark/core/places/venue';
 import type { Meal } from '@daymark/core/plan/item';
 import type { Span } from '@daymark/core/time/clock';
 
 import { bestOf } from '../collections';
 import type { Stretch } from '../frames/frame';
 import { findSight, type Setting } from '../setting/setting';
-import { COST, MEALS, WORTH } from '../tuning';
+import { ALL_DAY, COST, DAY, MEALS, WORTH } from '../tuning';
 import { capitalise } from '../wording/phrases';
 import type { Step, Window } from './candidate';
-import { within } from './windows';
+import { visitWindows, within } from './windows';
 
 /** A meal that has its hours but no place yet. Undefined if the stretch has no room for it. */
 export function mealStep(setting: Setting, stretch: Stretch, meal: Meal): Step | undefined {
@@ -33,6 +34,19 @@ export function stretchForMeal(
   return bestOf(stretches, (stretch) =>
     Math.max(...(mealStep(setting, stretch, meal)?.windows ?? []).map(({ worth }) => worth)),
   );
+}
+
+/** True when every start time of a long visit in `stretch` leaves no time for lunch at its hours. */
+export function blocksLunch(setting: Setting, stretch: Stretch, sight: Sight): boolean {
+  if (sight.minutes < ALL_DAY.minSplitMinutes) return false;
+  const [firstLunch, lastLunch] = stretch.locale.mealTimes.lunch;
+  const visit = { activity: sight, spot: sight, worth: 0, isPicked: false };
+  const windows = visitWindows(setting, stretch, visit, sight.minutes);
+  const startsAroundLunch: Span[] = [
+    [0, lastLunch - MEALS.detour - sight.minutes],
+    [firstLunch + MEALS.minutes.lunch + setting.travelMinutes(stretch.from, sight), DAY.endsAt],
+  ];
+  return windows.length > 0 && within(windows, startsAroundLunch).length === 0;
 }
 
 function mealWindows(setting: Setting, stretch: Stretch, meal: Meal, free: Span): Window[] {

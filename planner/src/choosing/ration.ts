@@ -7,6 +7,7 @@ import type { Stretch } from '../frames/frame';
 import type { Ground } from '../setting/locale';
 import type { Setting } from '../setting/setting';
 import { LONG_STAY, SHARE, VARIETY, WORTH } from '../tuning';
+import { blocksLunch } from './meals';
 import { isHighlight, suitabilityOf, worthOf } from './worth';
 
 /** How a ground's sights are rationed, so that a long stay is as good at its end as at its start. */
@@ -18,6 +19,8 @@ export type Ration = {
   isScarce: boolean;
   /** A few sights that are just for these travellers, which the famous ones would crowd out. */
   treats: Sight[];
+  /** Sights that can be visited only with lunch in the middle. */
+  splitSights: Sight[];
   /** When the guide is too thin for the stay, these days get an outline in place of its sights. */
   ideaDays: Stretch[];
 };
@@ -30,12 +33,14 @@ export function rationOf(setting: Setting, ground: Ground, stretches: Stretch[])
   const sights = ground.sights.filter(
     (sight) => worthOf(setting, ground, sight) > 0 && opensDuringStay(sight),
   );
-  const evenShare = (sumOf(sights, (sight) => sightLoad(sight, fullDay)) / days) * SHARE.spread;
+  const totalMinutes = sumOf(sights, (sight) => sightLoad(sight, fullDay));
+  const evenShare = (totalMinutes / days) * SHARE.spread;
   const isScarce = ground.areas.length > 0 && evenShare < fullDay;
   const isOuting = stretches.every(({ locale }) => locale.town !== ground);
+  const dayLimit = evenShare * (days < LONG_STAY.nights ? SHARE.shortStaySlack : 1);
   return {
     minutesADay: isScarce
-      ? Math.min(fullDay, Math.round(Math.max(LONG_STAY.leastSightMinutes, evenShare)))
+      ? Math.min(fullDay, Math.round(Math.max(LONG_STAY.leastSightMinutes, dayLimit)))
       : fullDay,
     highlightsADay: Math.max(
       VARIETY.leastHighlights,
@@ -43,6 +48,11 @@ export function rationOf(setting: Setting, ground: Ground, stretches: Stretch[])
     ),
     isScarce: isScarce && !isOuting,
     treats: treatsAmong(setting, sights, Math.round(days / WORTH.daysForEachTreat)),
+    splitSights: ground.sights.filter((sight) =>
+      stretches.some(
+        (stretch) => stretch.sightMinutes === fullDay && blocksLunch(setting, stretch, sight),
+      ),
+    ),
     ideaDays:
       ground.areas.length === 0 || isOuting
         ? []

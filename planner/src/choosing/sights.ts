@@ -6,13 +6,13 @@ import { positionOf } from '../draft';
 import type { Stretch } from '../frames/frame';
 import { type Ground, spotIn } from '../setting/locale';
 import type { Setting } from '../setting/setting';
-import { COST, LONG_STAY, OWN_SIGHTS, WORTH } from '../tuning';
+import { ALL_DAY, COST, LONG_STAY, OWN_SIGHTS, WORTH } from '../tuning';
 import { hasDoor } from '../wording/hints';
 import type { Candidate, Window } from './candidate';
 import { ownSightsIn } from './picks';
 import type { Ration } from './ration';
 import { plainActivity, sittingMinutes, visitWindows, within } from './windows';
-import { forLengthOf, isEssential, isHighlight, seasonFactor, worthOf } from './worth';
+import { forLengthOf, hasTopFame, isEssential, isHighlight, seasonFactor, worthOf } from './worth';
 
 /** A ground's sights, and those of the traveller's own that belong there. */
 export function sightCandidates(setting: Setting, ground: Ground, ration: Ration): Candidate[] {
@@ -26,15 +26,16 @@ function guidedCandidate(
   setting: Setting,
   ground: Ground,
   sight: Sight,
-  { eagerness, isScarce, ideaDays, treats }: Ration,
+  { eagerness, isScarce, ideaDays, treats, splitSights }: Ration,
 ): Candidate {
   const isPicked = setting.brief.pickedSights.includes(sight.id);
   const asTreat = treats.includes(sight) ? forLengthOf(sight, WORTH.treat) : 0;
   const usualWorth = Math.max(asTreat, worthOf(setting, ground, sight)) * eagerness;
   const isUrgent = isEssential(sight, ground);
-  const minutes = sittingMinutes(sight);
+  const minutes = splitSights.includes(sight) ? ALL_DAY.beforeLunch : sittingMinutes(sight);
   const costOn = ({ day, dayIndex, isUnsure }: Stretch): number =>
     (isUnsure && isHighlight(sight) ? usualWorth * COST.unsureShare : 0) +
+    (isUnsure && isScarce && !isUrgent ? usualWorth * COST.scarceUnsureShare : 0) +
     (isUrgent ? dayIndex * COST.essentialDelay : 0) +
     (setting.lastPlan.get(sight.id) === day.date ? COST.sameDayAsLastPlan : 0) +
     (day.holiday && hasDoor(sight) ? COST.holidayDoor : 0);
@@ -55,11 +56,24 @@ function guidedCandidate(
       if (ideaDays.includes(stretch) && !isPicked) return [];
       const worth =
         usualWorth * seasonFactor(sight, stretch) + (isPicked ? WORTH.pick : 0) - costOn(stretch);
-      const wanted = { activity: sight, spot: sight, worth, isPicked };
-      const windows = worth > 0 ? visitWindows(setting, stretch, wanted, minutes) : [];
-      return isScarce ? [...windows, ...atHeartOfDay(windows, minutes)] : windows;
+      if (worth <= 0) return [];
+      const visit = { activity: sight, spot: sight, worth, isPicked };
+      const windows = visitWindows(
+        setting,
+        hasTopFame(sight) ? allowNightOut(stretch) : stretch,
+        visit,
+        minutes,
+      );
+      return isScarce && !stretch.isUnsure
+        ? [...windows, ...atHeartOfDay(windows, minutes)]
+        : windows;
     },
   };
+}
+
+/** Lifts the limit of one night out in `NIGHTS_OUT.everyNthEvening`. */
+function allowNightOut(stretch: Stretch): Stretch {
+  return { ...stretch, hasNightOut: stretch.canStayOut && !stretch.isWeary };
 }
 
 function ownCandidate(setting: Setting, ground: Ground, own: OwnSight): Candidate {
@@ -90,6 +104,6 @@ function atHeartOfDay(windows: Window[], minutes: number): Window[] {
   if (minutes < LONG_STAY.leastHeartMinutes) return [];
   return LONG_STAY.heartsOfDay.flatMap(({ time, worth }) => {
     const best = bestOf(within(windows, [[time - minutes + 1, time]]), (window) => window.worth);
-    return best ? { ...best, worth: best.worth + worth } : [];
+    return best ? { ...best, worth: best.worth + worth, searchBonus: worth } : [];
   });
 }

@@ -40,6 +40,11 @@ export function sittingMinutes({ minutes, bestTime }: Activity): number {
   return breaksForLunch ? ALL_DAY.beforeLunch : minutes;
 }
 
+/** True when `minutes` is the part before lunch of a visit that lasts `fullMinutes`. */
+export function isSplitVisit(fullMinutes: number, minutes: number): boolean {
+  return fullMinutes >= ALL_DAY.minSplitMinutes && minutes === ALL_DAY.beforeLunch;
+}
+
 /** When a visit may start in a stretch. Its worth is less at a poor time of day. */
 export function visitWindows(
   setting: Setting,
@@ -52,17 +57,17 @@ export function visitWindows(
   const starts = openStarts(
     activity.hours,
     stretch,
-    minutes === sittingMinutes(activity) ? activity.minutes : minutes,
+    isSplitVisit(activity.minutes, minutes) ? activity.minutes : minutes,
   );
   const usualHours = outAndAbout(setting, stretch, wanted);
   const needsEarlyStart =
     starts.every(([, latest]) => latest < usualHours[0]) && canStartEarly(setting, stretch, wanted);
   const worth = wanted.worth - (needsEarlyStart ? COST.earlyStart : 0);
 
-  const bounds: Span[] = [
-    needsEarlyStart ? [DAY.smallHoursEnd, usualHours[1]] : usualHours,
-    partOfDay(setting, stretch, wanted),
-  ];
+  const earliestStart = needsEarlyStart
+    ? DAY.smallHoursEnd
+    : advanceStartForLunch(stretch, usualHours[0], minutes);
+  const bounds: Span[] = [[earliestStart, usualHours[1]], partOfDay(setting, stretch, wanted)];
   if (activity.needsDaylight) bounds.push(usableLight(stretch), usableLight(stretch.day));
   if (minutes < activity.minutes && !wanted.isPicked) bounds.push([0, ALL_DAY.startsBy + minutes]);
   const allowed = bounds.reduce(
@@ -94,6 +99,16 @@ export function within(windows: Window[], starts: Span[]): Window[] {
 
 export function isHot({ day }: Stretch): boolean {
   return (day.climate?.highC ?? 0) >= HEAT.highC;
+}
+
+/** Returns an earlier start if that lets a long visit end in time for lunch, or else `usualStart`. */
+function advanceStartForLunch(stretch: Stretch, usualStart: number, minutes: number): number {
+  const { span, room, isWeary, locale } = stretch;
+  if (minutes < ALL_DAY.beforeLunch || span[0] > 0 || !room || isWeary) return usualStart;
+  const requiredStart = locale.mealTimes.lunch[1] - MEALS.detour - minutes;
+  return usualStart - requiredStart <= ALL_DAY.maxAdvanceMinutes
+    ? Math.min(usualStart, requiredStart)
+    : usualStart;
 }
 
 /** For sunrise tours and early departures. The day must start from a room, and not on a day of arrival. */
@@ -158,7 +173,8 @@ function preferencesOf(stretch: Stretch, activity: Activity, minutes: number): P
   if (bestTime === 'afternoon') prefer(COST.offBestTime.afternoon, [DAY.noon, DAY.endsAt]);
   if (bestTime === 'sunset' && sunset !== undefined) {
     const soonest = sunset + SUNSET.stayAfter - minutes;
-    prefer(COST.offBestTime.sunset, [soonest, Math.max(soonest + 5, sunset - minutes / 2)]);
+    const cost = COST.offBestTime[category === 'quarter' ? 'sunsetQuarter' : 'sunset'];
+    prefer(cost, [soonest, Math.max(soonest + 5, sunset - minutes / 2)]);
   }
   if (setting === 'outdoor' && bestTime !== 'evening') {
     prefer(COST.outdoorsInDark, [0, usableLight(stretch)[1] - minutes / 2]);

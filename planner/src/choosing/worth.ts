@@ -19,10 +19,12 @@ export function isHighlight({ fame }: Sight): boolean {
   return fame >= HIGHLIGHT_FAME;
 }
 
+export function hasTopFame({ fame }: Sight): boolean {
+  return fame === TOP_FAME;
+}
+
 export function isEssential(sight: Sight, { sights }: Ground): boolean {
-  return (
-    sight.fame === TOP_FAME || (isHighlight(sight) && sights.indexOf(sight) < WORTH.essentials)
-  );
+  return hasTopFame(sight) || (isHighlight(sight) && sights.indexOf(sight) < WORTH.essentials);
 }
 
 /** What a sight is worth to anyone. */
@@ -30,7 +32,7 @@ export function renownOf(sight: Sight): number {
   return forLengthOf(sight, WORTH.byFame[sight.fame - 1] ?? 0);
 }
 
-export function forLengthOf({ minutes }: Sight, worthOfAnHour: number): number {
+export function forLengthOf({ minutes }: Pick<Sight, 'minutes'>, worthOfAnHour: number): number {
   return worthOfAnHour * (minutes / 60) ** WORTH.lengthExponent;
 }
 

@@ -1,5 +1,8 @@
+import { openSpansOn } from '@daymark/core/places/hours';
+import type { Sight } from '@daymark/core/places/venue';
 import { roundUpToFive, type Span } from '@daymark/core/time/clock';
 
+import { hasTopFame } from '../choosing/worth';
 import { sumOf } from '../collections';
 import type { Locale, Outing } from '../setting/locale';
 import { type Lodging, lodgingFor } from '../setting/lodging';
@@ -31,7 +34,9 @@ export function townStretch(
   );
   const hours: Span = [
     start,
-    isUnsure ? start + DAY.easyMorningMinutes : Math.min(until, DAY.bedtime.adult),
+    isUnsure
+      ? start + getLastMorningMinutes(setting, locale, dayIndex)
+      : Math.min(until, DAY.bedtime.adult),
   ];
   const span: Span = [Math.max(0, since), Math.min(DAY.endsAt, until)];
   if (span[0] >= Math.min(span[1], DAY.bedtime.adult)) return undefined;
@@ -99,6 +104,21 @@ export function usualStart({ brief }: Setting, { guide, mealTimes }: Locale): nu
 /** Free from the morning to the night, with no travel. */
 export function isWholeDay({ hours }: Stretch): boolean {
   return hours[0] <= DAY.latestStart && hours[1] >= DAY.bedtime.adult;
+}
+
+/** Extends the last morning for a top-fame or picked sight that is open on no earlier day of the stay. */
+function getLastMorningMinutes(setting: Setting, { town }: Locale, dayIndex: number): number {
+  const stayDates = setting.dates.slice(stopOn(setting, dayIndex).firstDay, dayIndex + 1);
+  const opensOnlyOnLastDate = ({ hours }: Sight): boolean =>
+    stayDates.find((date) => openSpansOn(hours, date).length > 0) === stayDates.at(-1);
+  const requiredMinutes = town.sights
+    .filter((sight) => hasTopFame(sight) || setting.brief.pickedSights.includes(sight.id))
+    .filter(opensOnlyOnLastDate)
+    .map((sight) =>
+      roundUpToFive(sight.minutes / SHARE.partDay + setting.travelMinutes(town.centre, sight)),
+    )
+    .filter((minutes) => minutes <= DAY.maxLastMorningMinutes);
+  return Math.max(DAY.easyMorningMinutes, ...requiredMinutes);
 }
 
 function isShortVisit({ stops, party }: Setting, locale: Locale): boolean {

@@ -7,6 +7,7 @@ import { isWholeDay } from '../frames/stretches';
 import { type Ground, isSamePlace, type Locale, type Outing } from '../setting/locale';
 import type { Setting } from '../setting/setting';
 import { OUTINGS, SHARE } from '../tuning';
+import { countOutings } from './countOutings';
 import { groundsOf, type OutingDays } from './outingDays';
 import { bestDay, rankOutings } from './weighOutings';
 
@@ -17,10 +18,11 @@ export function chooseOutings(setting: Setting, frames: Frame[]): OutingDays {
   for (const [locale, days] of townDays(frames)) {
     const taken = days.filter(({ day }) => chosen.has(day.id)).length;
     const ranked = rankOutings(setting, locale);
+    const nightCount = days.filter(({ room }) => room).length;
     const count =
       Math.min(
         ranked.length,
-        outingsInvited(setting, locale, days),
+        countOutings(setting.party, locale, nightCount, ranked),
         spareDays(setting, locale, days),
       ) - taken;
     // The first day is for the town itself.
@@ -100,22 +102,6 @@ function spareDays(setting: Setting, { town }: Locale, days: Stretch[]): number 
   const fullDay = Math.max(...days.map(({ sightMinutes }) => sightMinutes));
   const needed = sumOf(picksIn(setting, town), (pick) => sightLoad(pick, fullDay)) / SHARE.spread;
   return Math.floor((sumOf(days, ({ sightMinutes }) => sightMinutes) - needed) / fullDay);
-}
-
-function outingsInvited({ party }: Setting, { guide, town }: Locale, days: Stretch[]): number {
-  const nights = days.filter(({ room }) => room).length;
-  if (!guide) return Math.floor(nights / OUTINGS.nightsForEach);
-  const daysOfSights = Math.ceil(sumOf(town.sights, ({ minutes }) => minutes) / party.sightMinutes);
-  // The recommended stay of a long-stay destination already includes its main day trips.
-  const townNights =
-    Math.max(
-      Math.min(guide.nights[0], OUTINGS.maxTownNights),
-      OUTINGS.leastNightsInTown[party.youngest],
-    ) - OUTINGS.townNightsDiscount[guide.rhythm];
-  return Math.max(
-    Math.ceil((nights - townNights) / OUTINGS.nightsForEach),
-    Math.min(nights - daysOfSights, Math.floor(nights / OUTINGS.nightsForEach)),
-  );
 }
 
 /** One guide's day trip may be another's, or a stop of the trip. */

@@ -27,7 +27,11 @@ export function splitForOuting(setting: Setting, town: Stretch, outing: Outing):
     ? Math.min(firstDinner, MEALS.childrenDineBy)
     : Math.min(lastDinner - OUTINGS.backBeforeLastDinner, OUTINGS.backBy);
   const backAt = staysLate ? Math.min(span[1], OUTINGS.lateReturn) : forDinner;
-  const leavesAt = Math.max(span[0], hours[0] - OUTINGS.leavesEarlier);
+  const preferredStart = Math.min(
+    hours[0] - OUTINGS.leavesEarlier,
+    OUTINGS.arrivesBy - minutesEachWay,
+  );
+  const leavesAt = Math.max(span[0], OUTINGS.earliestStart, preferredStart);
   const there: Span = [leavesAt + minutesEachWay, backAt - minutesEachWay];
   return {
     outing,

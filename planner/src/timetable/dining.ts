@@ -9,6 +9,9 @@ import { DINING } from '../tuning';
 import { eateryEntry } from '../wording/meals';
 import { stepsOf, timeSteps, type Timetable } from './timeSteps';
 
+/** Two capitalised words, as in "Siji Minfu Dengshikou". Articles such as "The" and "Le" do not match. */
+const BRAND_PATTERN = /^(?!The )\p{Lu}\p{L}{2,} \p{Lu}\p{L}{2,}(?= )/u;
+
 type Serving = Meal | 'snack';
 
 /** One place for one meal: the meal is step `position` of timetable `table`. */
@@ -35,7 +38,7 @@ export function seatAtEateries(
     const current = seated[table];
     const meal = current?.timed[position]?.step;
     if (!current || !meal || meal.isSeated) continue;
-    if (used.some((name) => isSameHouse(name, eatery.name))) continue;
+    if (used.some((name) => isSameChain(name, eatery.name))) continue;
     const step: Step = {
       ...meal,
       entry: { ...meal.entry, ...eateryEntry(setting, current.stretch, meal.entry, eatery) },
@@ -77,7 +80,8 @@ function optionsIn(
   return timetable.timed.flatMap(({ step: { entry, isSeated } }, position) => {
     const serving = entry.meal ?? (entry.role === 'break' ? 'snack' : undefined);
     if (!serving || isSeated) return [];
-    const [before, after] = neighboursOf(timetable, position);
+    const [previous, after] = neighboursOf(timetable, position);
+    const before = returnsBeforeDinner(setting, timetable, position) ? after : previous;
     return timetable.stretch.ground.eateries.flatMap((eatery): Option | [] => {
       const isStanding = eatery.id === entry.eateryId;
       if (!eatery.serves.includes(serving) || (taken.has(eatery.id) && !isStanding)) return [];
@@ -93,6 +97,22 @@ function optionsIn(
       return gain > 0 ? { table, position, eatery, gain, fit } : [];
     });
   });
+}
+
+/** Nobody waits hours at a remote sight for its restaurant, except where there is a beach. */
+function returnsBeforeDinner(
+  { travelMinutes }: Setting,
+  timetable: Timetable,
+  position: number,
+): boolean {
+  const { timed, stretch } = timetable;
+  const { minWaitMinutes, minTravelMinutes } = DINING.returnFirst;
+  return (
+    position === timed.length - 1 &&
+    stretch.locale.guide?.rhythm !== 'beach' &&
+    (timed[position]?.wait ?? 0) >= minWaitMinutes &&
+    travelMinutes(...neighboursOf(timetable, position)) >= minTravelMinutes
+  );
 }
 
 function misfitOf({ brief, party, lastPlan }: Setting, eatery: Eatery, serving: Serving): number {
@@ -113,7 +133,8 @@ function misfitOf({ brief, party, lastPlan }: Setting, eatery: Eatery, serving: 
   );
 }
 
-/** Two branches of one restaurant are one meal twice. */
-function isSameHouse(one: string, other: string): boolean {
-  return `${one} `.startsWith(`${other} `) || other.startsWith(`${one} `);
+/** True when one name is a prefix of the other, or both start with the same brand. */
+function isSameChain(name: string, otherName: string): boolean {
+  const brand = BRAND_PATTERN.exec(name)?.[0] ?? name;
+  return `${name} `.startsWith(`${otherName} `) || otherName.startsWith(`${brand} `);
 }

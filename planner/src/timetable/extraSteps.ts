@@ -1,7 +1,7 @@
 import { usableLight } from '@daymark/core/plan/conflicts';
 
 import type { Step } from '../choosing/candidate';
-import { openStarts, within } from '../choosing/windows';
+import { isSplitVisit, openStarts, within } from '../choosing/windows';
 import { positionOf, spotOf } from '../draft';
 import type { Setting } from '../setting/setting';
 import { ALL_DAY, DAY, PAUSES } from '../tuning';
@@ -93,5 +93,5 @@ export function withAfternoonBreak(setting: Setting, timetable: Timetable): Time
 
 function owedMinutes({ brief }: Setting, { entry, sight, minutes }: Step): number {
   const whole = (sight ?? brief.ownSights.find(({ id }) => id === entry.sightId))?.minutes ?? 0;
-  return whole > ALL_DAY.minutes && minutes === ALL_DAY.beforeLunch ? whole - minutes : 0;
+  return isSplitVisit(whole, minutes) ? whole - minutes : 0;
 }

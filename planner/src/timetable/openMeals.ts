@@ -60,5 +60,6 @@ function spotsFor(timetable: Timetable, position: number): Spot[] {
   const waitBefore = timetable.timed[position]?.wait ?? 0;
   const waitAfter = timetable.timed[position + 1]?.wait ?? 0;
   const isLongWait = waitBefore >= PAUSES.leastFreeTime && waitAfter < PAUSES.leastFreeTime;
+  if (isLongWait && !hasTables(before) && !hasTables(after)) return [timetable.stretch.to, before];
   return hasTables(after) && (isLongWait || !hasTables(before)) ? [after, before] : [before];
 }

@@ -145,26 +145,41 @@ function beachTime(setting: Setting, stretch: Stretch, gap: Gap): Draft[] | unde
 
 function restInRoom(setting: Setting, stretch: Stretch, gap: Gap): Draft | undefined {
   const { room } = stretch;
-  if (!room?.isPlaced || detourBy(setting, gap, room.spot) > PAUSES.longestDetour) return undefined;
+  if (!room || detourBy(setting, gap, room.spot) > PAUSES.longestDetour) return undefined;
+  // An unknown lodging is assumed to be central, which is worth relying on only when rest is needed.
+  const needsRest = setting.party.hasYoungChildren || isInHeat(stretch, gap.span);
+  if (!room.isPlaced && !needsRest) return undefined;
   const span = timeAt(setting, gap, room.spot);
   const minutes = span[1] - span[0];
   const isRest = span[0] >= DAY.noon && minutes >= PAUSES.leastRest && minutes < PAUSES.halfDay;
   return isRest ? { entry: restEntry(stretch, room, span), span } : undefined;
 }
 
-/** Before the evening, free time is better spent where the evening is than where the day ended. */
 function freeTime(setting: Setting, stretch: Stretch, gap: Gap, spares: Set<Sight>): Draft {
-  const { travel, from, next } = gap;
-  const [start, end] = gap.span;
-  const ahead = next && end > DAY.eveningStarts ? spotOf(next.step.entry) : undefined;
-  const movesOn = next && ahead && ahead.areaId !== from.areaId;
-  const lead = next?.step.leadMinutes ?? 0;
-  const span: Span = movesOn ? [start + travel - lead, end - lead] : [start, end - travel];
-  const spot = movesOn ? ahead : from;
+  const spot = chooseFreeTimeSpot(setting, stretch, gap);
+  const movesOn = spot !== gap.from;
+  const span: Span = movesOn ? timeAt(setting, gap, spot) : [gap.span[0], gap.span[1] - gap.travel];
   const extra = [...spares].find((sight) => isWithinReach(setting, stretch, sight, spot, span));
   if (extra) spares.delete(extra);
   const entry = freeTimeEntry(stretch, areaNameAt(stretch.ground, spot), span, extra);
-  return { entry: { ...entry, ...positionOf(movesOn ? ahead : undefined) }, span };
+  return { entry: { ...entry, ...positionOf(movesOn ? spot : undefined) }, span };
+}
+
+/**
+ * Free time before the evening is spent in the evening's area. A long gap prefers an area where
+ * visitors stay, since a hilltop or a ruin has nothing to fill it with.
+ */
+function chooseFreeTimeSpot(setting: Setting, { ground, locale }: Stretch, gap: Gap): Spot {
+  const { span, travel, from, next } = gap;
+  const ahead = next && span[1] > DAY.eveningStarts ? spotOf(next.step.entry) : undefined;
+  if (!ahead) return from;
+  const defaultSpot = ahead.areaId === from.areaId ? from : ahead;
+  if (span[1] - span[0] - travel < PAUSES.longFreeMinutes) return defaultSpot;
+  const areas = locale.guide?.areas ?? [];
+  const isSuitable = (spot: Spot): boolean =>
+    areas.some(({ id, isGoodBase }) => id === spot.areaId && isGoodBase) &&
+    detourBy(setting, gap, spot) <= PAUSES.longestDetour;
+  return [defaultSpot, from, ground.centre].find(isSuitable) ?? defaultSpot;
 }
 
 function isWithinReach(

@@ -4,9 +4,10 @@ import { roundDownToFive } from '@daymark/core/time/clock';
 import type { Candidate, Step } from '../choosing/candidate';
 import { areAlike } from '../choosing/loads';
 import type { Ration } from '../choosing/ration';
+import { isHighlight } from '../choosing/worth';
 import { sumOf } from '../collections';
 import type { Setting } from '../setting/setting';
-import { PRE_DINNER_WALK } from '../tuning';
+import { PAUSES, PRE_DINNER_WALK } from '../tuning';
 import { neighboursOf } from './dining';
 import { stepsOf, timeSteps, type Timetable } from './timeSteps';
 
@@ -87,10 +88,12 @@ function listInsertions(setting: Setting, original: Timetable, candidate: Candid
     travelMinutes(previous, sight) + travelMinutes(sight, next) - travelMinutes(previous, next);
   const hasEveningStep = dinnerIndex < timed.length - 1;
   if (hasEveningStep && detourMinutes > PRE_DINNER_WALK.maxEveningDetourMinutes) return [];
+  if (!isHighlight(sight) && detourMinutes > PAUSES.longestDetour) return [];
 
   const latestStart = dinner.start - dinner.step.leadMinutes - minutes;
 
-  return candidate.windowsIn(stretch).flatMap(({ earliest, latest, worth }) => {
+  const windows = candidate.windowsIn(stretch).filter(({ searchBonus }) => !searchBonus);
+  return windows.flatMap(({ earliest, latest, worth }) => {
     const start = Math.min(latest, latestStart);
     const gain =
       worth -
