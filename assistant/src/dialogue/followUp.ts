@@ -98,9 +98,21 @@ function intentOf({ guesses }: Reading): Intent {
   return guesses[0]?.intent ?? 'remark';
 }
 
+/** "Dinner near the hotel" has no verb, but names what to find and where, so it is a complete search. */
+export function getNearbySearchIntent(reading: Reading): Intent | undefined {
+  if (!reading.mentions.some(({ role }) => role === 'near')) return undefined;
+  const subjectTypes = reading.mentions
+    .filter(({ role }) => role !== 'near')
+    .map(({ type }) => type);
+  if (subjectTypes.includes('meal') || subjectTypes.includes('food')) return 'find-food';
+  return subjectTypes.includes('kind') ? 'find-sights' : undefined;
+}
+
 function isAmendment(reading: Reading, last: Request): boolean {
   const intent = intentOf(reading);
   const families = new Set(reading.mentions.map(familyOf));
+  const searchIntent = getNearbySearchIntent(reading);
+  if (searchIntent && ![searchIntent, 'add', 'swap'].includes(last.intent)) return false;
   if (
     !isEdit(last.intent) &&
     last.intent !== 'booking' &&

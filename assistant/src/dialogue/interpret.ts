@@ -6,7 +6,7 @@ import { mentionsOf, says } from '../understanding/request';
 import { type Reading, understand } from '../understanding/understand';
 import { keepCall } from './calls/editCalls';
 import { decide, type Decision, resolve } from './decide';
-import { followUp } from './followUp';
+import { followUp, getNearbySearchIntent } from './followUp';
 import { getReferents } from './remember';
 import { plannedItems, type Scene, tripToday } from './scene';
 import { isEditCall, type ToolCall } from './toolCall';
@@ -150,7 +150,9 @@ function standingAlone(reading: Reading, scene: Scene): Reading {
   return {
     ...reading,
     guesses: reading.guesses.map((guess) =>
-      guess.intent === 'amend' ? { ...guess, intent: about() ?? guess.intent } : guess,
+      guess.intent === 'amend'
+        ? { ...guess, intent: getNearbySearchIntent(reading) ?? about() ?? guess.intent }
+        : guess,
     ),
   };
 }

@@ -121,3 +121,14 @@ describe('a conversation', () => {
     expect((await sendMessages(paris, `drop ${sight.title}`, text)).act).toBe(expectedAct);
   });
 });
+
+describe('a search with no verb', () => {
+  it.each([
+    ['Dinner near my hotel', 'Plan day 2 for rain', 'find-food'],
+    ['Dinner near my hotel', 'Find a hotel', 'find-food'],
+    ['pizza near the Louvre', 'What should I pack?', 'find-food'],
+    ['museums near the hotel', 'Dinner near my hotel', 'find-sights'],
+  ])('reads "%s" as a new request after "%s"', async (text, previousText, expectedTopic) => {
+    expect((await sendMessages(paris, previousText, text)).reply.topic).toBe(expectedTopic);
+  });
+});
