@@ -10,6 +10,8 @@ import { spoken } from '@/words/grammar';
 import { formatDuration, type Formatter, weekdayName } from './format';
 import { nameOfDay } from './planRows';
 
+const MAX_EXPANDED_RETIMED_ROWS = 2;
+
 export type ChangeKind = 'removed' | 'moved-away' | 'added' | 'moved-here' | 'retimed' | 'reworded';
 
 export type ChangeRow = { kind: ChangeKind; item: PlanItem; detail: string };
@@ -41,6 +43,23 @@ export function changedDaysOf(plan: Plan, change: ItemChange, format: Formatter)
     const own = rows.filter(({ item }) => item.dayId === id);
     return own.length > 0 ? { id, day, title, rows: own } : [];
   });
+}
+
+/** Omits the `retimed` rows when there are so many that they would push the main change off screen. */
+export function collapseRetimedRows(days: ChangedDay[]): {
+  days: ChangedDay[];
+  hiddenCount: number;
+} {
+  const rows = days.flatMap((day) => day.rows);
+  const retimedCount = rows.filter(({ kind }) => kind === 'retimed').length;
+  if (retimedCount <= MAX_EXPANDED_RETIMED_ROWS || retimedCount === rows.length)
+    return { days, hiddenCount: 0 };
+  return {
+    days: days
+      .map((day) => ({ ...day, rows: day.rows.filter(({ kind }) => kind !== 'retimed') }))
+      .filter((day) => day.rows.length > 0),
+    hiddenCount: retimedCount,
+  };
 }
 
 function rowsOf(plan: Plan, { before, after }: ItemChange, format: Formatter): ChangeRow[] {

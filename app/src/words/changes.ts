@@ -10,5 +10,6 @@ export const changeWords = {
   note: (text: string) => `Note: ${text}`,
   noteRemoved: 'Note removed',
   otherDay: 'Another day',
+  showRetimed: (count: number) => `Show ${counted(count, 'time change')}`,
   moreDays: (days: number) => `Show ${counted(days, 'more day')}`,
 };

@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@daymark/core/chat/message';
 import { proposeEdits } from '@daymark/core/plan/proposal';
 
-import { changedDaysOf } from '@/lib/changeRows';
+import { changedDaysOf, type ChangeKind, collapseRetimedRows } from '@/lib/changeRows';
 import { createFormatter } from '@/lib/format';
 import { readPhoneSettings } from '@/lib/settings';
 import { suggestionsFor } from '@/lib/suggestions';
@@ -74,6 +74,18 @@ describe('the preview of a change', () => {
       ],
       ['Tuesday · Day 2', 'From Mon 10 May, 09:30'],
     ]);
+  });
+
+  it.each<[number, ChangeKind[]]>([
+    [3, ['added', 'retimed', 'retimed', 'retimed']],
+    [0, ['added', 'retimed', 'retimed']],
+    [0, ['retimed', 'retimed', 'retimed']],
+  ])('collapses %i rows of %j', (expectedCount, kinds) => {
+    const day = sampleTrip().days[0]!;
+    const rows = kinds.map((kind) => ({ kind, item: day.items[0]!, detail: '' }));
+    const { days, hiddenCount } = collapseRetimedRows([{ id: day.id, day, title: '', rows }]);
+    expect(hiddenCount).toBe(expectedCount);
+    expect(days[0]!.rows).toHaveLength(kinds.length - expectedCount);
   });
 });
 

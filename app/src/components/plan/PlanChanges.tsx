@@ -12,7 +12,13 @@ import { TextButton } from '@/components/buttons/TextButton';
 import { Text } from '@/components/text/Text';
 import type { Emblem } from '@/components/views/IconBadge';
 import { useFormat } from '@/hooks/useFormat';
-import { changedDaysOf, type ChangeKind, isLeaving, type ItemChange } from '@/lib/changeRows';
+import {
+  changedDaysOf,
+  type ChangeKind,
+  collapseRetimedRows,
+  isLeaving,
+  type ItemChange,
+} from '@/lib/changeRows';
 import { changeWords } from '@/words/changes';
 
 import { TimedRow } from './TimedRow';
@@ -39,7 +45,11 @@ type Props = {
 /** A change to the plan, day by day. It goes inside a card. */
 export function PlanChanges({ plan, change, badge }: Props): ReactNode {
   const format = useFormat();
-  const days = useMemo(() => changedDaysOf(plan, change, format), [plan, change, format]);
+  const allDays = useMemo(() => changedDaysOf(plan, change, format), [plan, change, format]);
+  const [showsRetimed, setShowsRetimed] = useState(false);
+  const { days, hiddenCount } = showsRetimed
+    ? { days: allDays, hiddenCount: 0 }
+    : collapseRetimedRows(allDays);
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? days : days.slice(0, DAYS_SHOWN_AT_FIRST);
 
@@ -69,6 +79,12 @@ export function PlanChanges({ plan, change, badge }: Props): ReactNode {
         <TextButton
           label={changeWords.moreDays(days.length - shown.length)}
           onPress={() => setShowsAll(true)}
+        />
+      )}
+      {hiddenCount > 0 && (
+        <TextButton
+          label={changeWords.showRetimed(hiddenCount)}
+          onPress={() => setShowsRetimed(true)}
         />
       )}
     </View>
