@@ -2,7 +2,14 @@ import { describe, expect, it } from 'vitest';
 
 import { everyDay, toPlan } from '../src/plan/day';
 import { addDays } from '../src/time/dates';
-import { daysUntil, findNextItem, findToday, groupTrips, isPast } from '../src/trips/timeline';
+import {
+  daysUntil,
+  findNextItem,
+  findToday,
+  groupTrips,
+  hasEndedToday,
+  isPast,
+} from '../src/trips/timeline';
 import { sampleTrip } from './plan/sampleTrip';
 
 const sample = sampleTrip([
@@ -52,6 +59,17 @@ describe('today and next', () => {
       date,
       title,
     ]);
+  });
+
+  it.each([
+    ['2027-11-17T12:59', []],
+    ['2027-11-17T13:00', ['Palace']],
+    ['2027-11-17T23:00', ['Palace', 'Market']],
+    ['2027-11-18T15:00', []],
+  ])('at %s the items of day 1 that have ended today are %j', (local, expectedTitles) => {
+    const day = bangkok.days[0]!;
+    const ended = day.items.filter((item) => hasEndedToday(item, day, new Date(`${local}+07:00`)));
+    expect(ended.map(({ title }) => title)).toEqual(expectedTitles);
   });
 
   it('F4: an evening in California is still that day', () => {

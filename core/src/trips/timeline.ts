@@ -1,5 +1,6 @@
 import { type Day, everyDay, type Plan } from '../plan/day';
-import { type PlanItem } from '../plan/item';
+import { endOf, type PlanItem } from '../plan/item';
+import { toMinutes } from '../time/clock';
 import { addDays, daysBetween } from '../time/dates';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import { instantAt, wallClockAt } from '../time/zones';
@@ -60,4 +61,10 @@ export function findNextItem(plan: Plan, now: Date): NextItem | undefined {
     }
   }
   return undefined;
+}
+
+/** Whether `item` is on today's plan and has already ended. */
+export function hasEndedToday(item: PlanItem, day: Day, now: Date): boolean {
+  const { date, time } = wallClockAt(now, day.timeZone);
+  return date === day.date && endOf(item) <= toMinutes(time);
 }

@@ -1,5 +1,6 @@
 import type { Day } from '@daymark/core/plan/day';
 import type { PlanItem } from '@daymark/core/plan/item';
+import { hasEndedToday } from '@daymark/core/trips/timeline';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
@@ -40,6 +41,7 @@ export function DayPage({ trip, day, now, onOpenItem, onReorder, children }: Pro
           <SortableRows
             rows={rows}
             scroller={scroller}
+            hasEnded={(item) => hasEndedToday(item, day, now)}
             onOpenItem={onOpenItem}
             onReorder={onReorder}
           />

@@ -19,9 +19,15 @@ import { planWords } from '@/words/plan';
 import { DottedLine } from './DottedLine';
 import { useTimeColumnWidth } from './useTimeColumnWidth';
 
-type Props = { row: PlanRow; isLast: boolean; onPressIn: () => void; onPress: () => void };
+type Props = {
+  row: PlanRow;
+  hasEnded: boolean;
+  isLast: boolean;
+  onPressIn: () => void;
+  onPress: () => void;
+};
 
-export function ItemRow({ row, isLast, onPressIn, onPress }: Props): ReactNode {
+export function ItemRow({ row, hasEnded, isLast, onPressIn, onPress }: Props): ReactNode {
   const { item, emblem, detail, warnings, isPicked, onward } = row;
   const format = useFormat();
   const timeWidth = useTimeColumnWidth();
@@ -44,15 +50,17 @@ export function ItemRow({ row, isLast, onPressIn, onPress }: Props): ReactNode {
       onPress={onPress}
     >
       <View className="pt-2.5" style={{ width: timeWidth }}>
-        <TimeText time={item.startTime} />
+        <TimeText time={item.startTime} tone={hasEnded ? 'secondary' : 'accent'} />
       </View>
       <View className="items-center gap-1 pt-1">
-        <IconBadge {...emblem} />
+        <View className={hasEnded ? 'opacity-50' : 'opacity-100'}>
+          <IconBadge {...emblem} />
+        </View>
         {!isLast && <DottedLine />}
       </View>
       <View className="min-h-12 flex-1 pb-2.5 pl-0.5">
         <View className="min-h-10 justify-center">
-          <Text variant="rowTitle" numberOfLines={3}>
+          <Text variant="rowTitle" tone={hasEnded ? 'secondary' : 'label'} numberOfLines={3}>
             {item.title}
           </Text>
           {!!detail && (

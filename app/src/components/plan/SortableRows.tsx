@@ -19,11 +19,18 @@ const MOUSE_PICK_UP = { dragActivationDelay: 120, dragActivationFailOffset: Infi
 type Props = {
   rows: PlanRow[];
   scroller: AnimatedRef<Animated.ScrollView>;
+  hasEnded: (item: PlanItem) => boolean;
   onOpenItem: (item: PlanItem) => void;
   onReorder: PlanEditor['reorder'];
 };
 
-export function SortableRows({ rows, scroller, onOpenItem, onReorder }: Props): ReactNode {
+export function SortableRows({
+  rows,
+  scroller,
+  hasEnded,
+  onOpenItem,
+  onReorder,
+}: Props): ReactNode {
   // Letting go after a drag also counts as a press.
   const wasDragged = useRef(false);
   // The grid keeps a dropped order until its data changes, so a refused move starts it afresh.
@@ -53,6 +60,7 @@ export function SortableRows({ rows, scroller, onOpenItem, onReorder }: Props): 
         <Sortable.Handle mode={isFixed(row.item) ? 'non-draggable' : 'draggable'}>
           <ItemRow
             row={row}
+            hasEnded={hasEnded(row.item)}
             isLast={row === rows.at(-1)}
             onPressIn={() => (wasDragged.current = false)}
             onPress={() => !wasDragged.current && onOpenItem(row.item)}
