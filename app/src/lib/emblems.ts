@@ -1,3 +1,4 @@
+import type { TransportType } from '@daymark/core/bookings/transport';
 import type { TravelMode } from '@daymark/core/geo/travel';
 import type { SightCategory, Venue } from '@daymark/core/places/venue';
 import type { ItemKind, ItemRole, PlanItem } from '@daymark/core/plan/item';
@@ -47,6 +48,7 @@ import Trees from 'lucide-react-native/icons/trees';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Utensils from 'lucide-react-native/icons/utensils';
 
+import { BOOKING_ICONS } from '@/components/bookings/bookingIcons';
 import type { Emblem } from '@/components/views/IconBadge';
 
 const SIGHT_EMBLEMS: Record<SightCategory, Emblem> = {
@@ -117,8 +119,10 @@ export function emblemOfVenue(venue: Venue): Emblem {
 export function emblemOfItem(
   { kind, role }: Pick<PlanItem, 'kind' | 'role'>,
   venue: Venue | undefined,
+  transportType?: TransportType | null,
 ): Emblem {
   const { icon, tone } = KIND_EMBLEMS[kind];
+  if (transportType) return { icon: BOOKING_ICONS[transportType], tone };
   const ownIcon = venue?.kind === 'sight' ? emblemOfVenue(venue).icon : role && ROLE_ICONS[role];
   return { icon: ownIcon ?? icon, tone };
 }

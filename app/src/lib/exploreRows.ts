@@ -47,13 +47,14 @@ export function listFilteredRows(
 
 /** Destinations whose name or country matches, then those whose tagline or one highlight does. */
 export function searchDestinations(query: string): Destination[] {
-  const byName = destinations.filter(({ name, countryName }) =>
+  const byName = destinations.filter(({ name }) => matchesSearch(query, [name]));
+  const byCountry = destinations.filter(({ name, countryName }) =>
     matchesSearch(query, [name, countryName]),
   );
   const byDescription = destinations.filter(({ tagline, highlights }) =>
     [tagline, ...highlights].some((text) => matchesSearch(query, [text])),
   );
-  return [...new Set([...byName, ...byDescription])];
+  return [...new Set([...byName, ...byCountry, ...byDescription])];
 }
 
 export function splitIntoRows(

@@ -21,6 +21,7 @@ export type Formatter = {
   dateWithWeekday: (date: CalendarDate) => string;
   fullDate: (date: CalendarDate) => string;
   dateRange: (first: CalendarDate, last: CalendarDate) => string;
+  appendYear: (dates: string, year: number) => string;
   temperature: (celsius: number) => string;
   distance: (km: number) => string;
 };
@@ -93,6 +94,7 @@ export function createFormatter({ clock, units, dateOrder }: Settings): Formatte
         monthName(monthOf(first), 'short'),
       );
     },
+    appendYear: (dates, year) => `${dates}${dateOrder === 'day-first' ? '' : ','} ${year}`,
     temperature: (celsius) => `${Math.round(units === 'metric' ? celsius : celsius * 1.8 + 32)}°`,
     distance: (km) =>
       units === 'metric' ? `${km.toFixed(1)} km` : `${(km * MILES_A_KM).toFixed(1)} mi`,

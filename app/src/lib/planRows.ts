@@ -30,7 +30,11 @@ export function planRowsOf(trip: TripDetail, day: Day, format: Formatter): PlanR
   const approaches = approachesOf(day.items, trip);
   return day.items.map((item, index) => ({
     item,
-    emblem: emblemOfItem(item, venueOf(item, trip)),
+    emblem: emblemOfItem(
+      item,
+      venueOf(item, trip),
+      trip.bookings.find(({ id }) => id === item.bookingId)?.type,
+    ),
     detail: describeItem(item),
     warnings: conflicts
       .filter(({ itemId }) => itemId === item.id)

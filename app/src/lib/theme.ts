@@ -85,7 +85,7 @@ export const shadows = {
 
 export const gradients = {
   next: ['#0a56c9', '#4a3fc4'],
-  posterShade: [`${light.scrim}00`, `${light.scrim}8c`, `${light.scrim}d9`],
+  posterShade: [`${light.scrim}00`, `${light.scrim}73`, `${light.scrim}bf`, `${light.scrim}d9`],
 } as const;
 
 export const motion = { quickMs: 150, sheetMs: 260, pulseMs: 800 };

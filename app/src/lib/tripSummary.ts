@@ -21,7 +21,7 @@ export function describeTrip(
 ): string {
   const dates = format.dateRange(startDate, endDate);
   return joinDetails(
-    yearOf(endDate) === now.getFullYear() ? dates : `${dates}, ${yearOf(endDate)}`,
+    yearOf(endDate) === now.getFullYear() ? dates : format.appendYear(dates, yearOf(endDate)),
     tripsWords.party(adults, children),
   );
 }

@@ -14,7 +14,7 @@ export const shareWords = {
     hotel: 'The hotel, its photos and its amenities. They don’t need the app.',
     stay: 'The hotel, your dates and your rooms. They don’t need the app.',
   } satisfies ByTarget,
-  hidden: 'Stays private',
+  hidden: 'Kept private',
   hiddenContent: {
     trip: 'Your notes, references, tickets, prices, chat and e-mail address.',
     hotel: 'Your dates, rates and e-mail address.',
@@ -48,7 +48,7 @@ export const sharedViewWords = {
   titles: { trip: 'Shared trip', hotel: 'Shared hotel', stay: 'Shared stay' } satisfies ByTarget,
   readOnly: 'View only',
   copy: 'Copy to my trips',
-  copyDetail: 'Copying is free. You get the plan, without its bookings.',
+  copyDetail: 'Copying is free. Bookings aren’t copied.',
   travelAndStays: 'Travel and stays',
   seeHotel: 'See rooms and prices',
   cancelled: 'This stay was cancelled.',

@@ -55,6 +55,7 @@ export const signInWords = {
     title: 'Check your e-mail',
     message: (email: string) => `Tap the link that we sent to ${email}, or type its code here.`,
     label: `${CODE_LENGTH}-digit code`,
+    placeholder: '·'.repeat(CODE_LENGTH),
     life: `It works for ${CODE_LIFE_MINUTES} minutes. Not there? Look in spam.`,
     resend: 'Send a new e-mail',
     resent: 'A new e-mail is on its way.',

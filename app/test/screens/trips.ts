@@ -24,7 +24,7 @@ describe('Trips', () => {
     await tap('Lisbon, 10–13 May · 2 adults, 9 days away, Saved offline');
     expect(shownPlan()).toHaveLength(4);
     await tap('Back');
-    await tap('Kyoto, 2–4 Nov, 2026 · 2 adults');
+    await tap('Kyoto, 2–4 Nov 2026 · 2 adults');
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
 

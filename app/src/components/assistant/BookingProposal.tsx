@@ -1,10 +1,10 @@
 import type { ChatMessage, ProposalOf } from '@daymark/core/chat/message';
 import { wallClockAt } from '@daymark/core/time/zones';
 import { capitalise, joinDetails } from '@daymark/core/wording/grammar';
-import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { BOOKING_ICONS } from '@/components/bookings/bookingIcons';
 import { TextButton } from '@/components/buttons/TextButton';
 import { TimedRow } from '@/components/plan/TimedRow';
 import { Text } from '@/components/text/Text';
@@ -41,7 +41,7 @@ export function BookingProposal({ chat, message, proposal }: Props): ReactNode {
     <Card className="gap-1">
       <TimedRow
         time={leaves.time}
-        emblem={{ icon: Ticket, tone: 'travel' }}
+        emblem={{ icon: BOOKING_ICONS[booking.type], tone: 'travel' }}
         title={`${booking.fromName} → ${booking.toName}`}
         detail={joinDetails(
           `${capitalise(booking.type)} ${booking.number}`,

@@ -23,16 +23,23 @@ export function PriceTag({ price }: Props): ReactNode {
           {hotelWords.perNight}
         </Text>
       </View>
-      <Text variant="caption" tone="secondary">
-        {hotelWords.total(formatPrice(price.total))}
-      </Text>
+      {hasDistinctTotal(price) && (
+        <Text variant="caption" tone="secondary">
+          {hotelWords.total(formatPrice(price.total))}
+        </Text>
+      )}
     </View>
   );
 }
 
-export function describePrice({ nightly, total }: Price): string {
+export function describePrice(price: Price): string {
   return spoken(
-    `${formatPrice(nightly)} ${hotelWords.perNight}`,
-    hotelWords.total(formatPrice(total)),
+    `${formatPrice(price.nightly)} ${hotelWords.perNight}`,
+    hasDistinctTotal(price) && hotelWords.total(formatPrice(price.total)),
   );
+}
+
+/** False for a one-night stay, whose total would repeat the nightly price. */
+function hasDistinctTotal({ nightly, total }: Price): boolean {
+  return nightly.amount !== total.amount;
 }

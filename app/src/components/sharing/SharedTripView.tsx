@@ -1,5 +1,5 @@
 import { ticketTimesOf } from '@daymark/core/bookings/dates';
-import type { SharedItem, SharedTrip } from '@daymark/core/sharing/sharedContent';
+import type { SharedTrip } from '@daymark/core/sharing/sharedContent';
 import { weekdayOf } from '@daymark/core/time/dates';
 import { joinDetails } from '@daymark/core/wording/grammar';
 import { type ReactNode, useState } from 'react';
@@ -11,7 +11,6 @@ import { TimedRow } from '@/components/plan/TimedRow';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
-import type { Emblem } from '@/components/views/IconBadge';
 import { Poster } from '@/components/views/Poster';
 import { Row } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
@@ -74,7 +73,7 @@ export function SharedTripView({ trip }: Props): ReactNode {
             <TimedRow
               key={index}
               time={item.startTime}
-              emblem={getItemEmblem(item)}
+              emblem={emblemOfItem(item, undefined, item.transportType)}
               title={item.title}
               detail={describeItem(item)}
             />
@@ -121,10 +120,4 @@ function SharedBookings({ trip: { bookings, stays } }: Props): ReactNode {
       </RowGroup>
     </>
   );
-}
-
-function getItemEmblem(item: SharedItem): Emblem {
-  return item.transportType
-    ? { icon: BOOKING_ICONS[item.transportType], tone: 'travel' }
-    : emblemOfItem(item, undefined);
 }

@@ -63,6 +63,7 @@ export function CodeForm({ emailSignIn }: Props): ReactNode {
         </Text>
         <Input
           label={words.label}
+          placeholder={words.placeholder}
           value={text}
           autoFocus
           inputMode="numeric"

@@ -12,7 +12,7 @@ const OUTLINES = {
   meal: 'border-meal',
   rest: 'border-rest',
   danger: 'border-danger',
-  onPoster: 'border-transparent bg-scrim/70',
+  onPoster: 'border-transparent bg-scrim/90',
 };
 
 type Props = { label: string; icon?: LucideIcon; tone?: keyof typeof OUTLINES };
@@ -20,9 +20,9 @@ type Props = { label: string; icon?: LucideIcon; tone?: keyof typeof OUTLINES };
 export function Chip({ label, icon, tone = 'secondary' }: Props): ReactNode {
   return (
     <View
-      className={`min-h-6 max-w-full flex-row items-center gap-1 rounded-full border px-2 ${OUTLINES[tone]}`}
+      className={`min-h-6 max-w-full flex-row items-center gap-[3px] rounded-full border ${icon ? 'px-1.5' : 'px-2'} ${OUTLINES[tone]}`}
     >
-      {icon && <Icon icon={icon} tone={tone} size={13} />}
+      {icon && <Icon icon={icon} tone={tone} size={12} />}
       <Text variant="small" tone={tone} className="shrink">
         {label}
       </Text>
