@@ -15,10 +15,11 @@ export function addDistances(
   { place, query, trip }: HotelSearch,
 ): HotelResult[] {
   const sights = trip && findPlannedSights(trip, place, query);
+  // The spread comes last, since V8 is slow to add properties to a copy that a spread has made.
   return offers.map((offer) => ({
-    ...offer,
-    centreKm: Number(distanceKm(offer, place).toFixed(2)),
+    centreKm: Math.round(distanceKm(offer, place) * 100) / 100,
     planDistance: sights ? measurePlanDistance({ lat: offer.lat, lng: offer.lng }, sights) : null,
+    ...offer,
   }));
 }
 

@@ -24,6 +24,7 @@ export const SUPPLIER_TIMEOUTS = { readMs: 10_000, writeMs: 90_000 };
 
 /** Hotels are validated one at a time, so that one malformed entry does not fail the search. */
 const searchPageSchema = operations.searchHotels.reply.extend({ hotels: z.array(z.unknown()) });
+const compiledOfferSchema = z.compile(hotelOfferSchema, { strict: true });
 
 export type Photo = { contentType: string; bytes: Buffer };
 
@@ -105,7 +106,7 @@ export function createSupplierClient(
 
 /** Drops malformed entries. Throws the first validation error if all are malformed. */
 function parseOffers(entries: unknown[]): HotelOffer[] {
-  const results = entries.map((entry) => hotelOfferSchema.safeParse(entry));
+  const results = entries.map((entry) => compiledOfferSchema.safeParse(entry));
   const offers = results.flatMap(({ data }) => data ?? []);
   if (offers.length === 0 && results[0]) throw results[0].error;
   return offers;
