@@ -118,6 +118,7 @@ export const stayWords = {
     label: 'Trip',
     choose: 'Link to a trip',
     none: 'No trip',
+    neededForTickets: 'Link this stay to a trip to keep photos and PDFs with it',
     mismatch: 'Another place or dates',
     reanchor: 'Fit your days around this hotel',
     reanchorDetail: 'See the changes before anything moves',
@@ -129,7 +130,8 @@ export const stayWords = {
     open: 'Cancel stay',
     refund: 'Your refund',
     ofPaid: (total: string) => `of the ${total} that you paid`,
-    consequence: 'This cannot be undone, and the extra trip plans from this stay go with it.',
+    consequence:
+      'This cannot be undone. The extra trip plans from this stay, and any tickets attached to it, go with it.',
     confirmWithRefund: (refund: string) => `Cancel and refund ${refund}`,
     confirmWithoutRefund: 'Cancel with no refund',
     keep: 'Keep my stay',

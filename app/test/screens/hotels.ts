@@ -128,6 +128,11 @@ describe('A booked stay', () => {
     expect(screen.getByText('RSV-55120')).toBeOnTheScreen();
   });
 
+  it('offers to attach a ticket', async () => {
+    await tap('View stay');
+    expect(screen.getByLabelText('Choose photo')).toBeEnabled();
+  });
+
   it('is cancelled for the refund that was shown', async () => {
     await tap('View stay');
     await tap('Cancel stay');

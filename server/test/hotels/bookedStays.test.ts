@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { BINARY_MIME } from '@daymark/core/api/binary';
 import { toMinorUnits } from '@daymark/core/money/money';
 import { everyItem } from '@daymark/core/plan/day';
 import { addDays } from '@daymark/core/time/dates';
@@ -76,6 +79,58 @@ describe('linking', () => {
     expect((await member.listBookedStays({})).stays).toMatchObject([
       { status: 'confirmed', tripId: null },
     ]);
+  });
+});
+
+describe('attachments', () => {
+  async function bookStayWithAttachment() {
+    const trip = await member.build();
+    const booking = await bookStay(member, { tripId: trip.id });
+    const { statusCode } = await server.app.http.inject({
+      method: 'POST',
+      url: '/attachments',
+      query: { id: randomUUID(), bookingId: booking.stay.id, name: 'voucher.pdf' },
+      headers: { authorization: `Bearer ${member.accessToken}`, 'content-type': BINARY_MIME },
+      body: Buffer.from('%PDF-1.7\n%%EOF\n'),
+    });
+    expect(statusCode).toBe(200);
+    return { ...booking, trip };
+  }
+
+  it('move with a stay to another trip', async () => {
+    const { trip, params } = await bookStayWithAttachment();
+    const otherTrip = await member.build();
+    await member.linkStay({ params, body: { tripId: otherTrip.id } });
+    expect((await member.read(otherTrip)).attachments).toMatchObject([{ name: 'voucher.pdf' }]);
+    expect((await member.read(trip)).attachments).toEqual([]);
+  });
+
+  it('are deleted when the stay is cancelled', async () => {
+    const { trip, params, quote } = await bookStayWithAttachment();
+    await member.cancelStay({ params, body: { expectedRefund: quote.total } });
+    expect((await member.read(trip)).attachments).toEqual([]);
+  });
+});
+
+describe('the Sandbox label', () => {
+  it("follows every mention of the hotel in the owner's trip", async () => {
+    const { trip, stay } = await bookAnchoredStay();
+    const json = JSON.stringify(await member.read(trip));
+    const fragments = json.split(`${stay.hotel.name} (Sandbox)`);
+    expect(fragments.length).toBeGreaterThan(2);
+    expect(fragments.join()).not.toContain(stay.hotel.name);
+  });
+
+  it('is on the shared page of the trip', async () => {
+    const { trip, stay } = await bookAnchoredStay();
+    const { token } = await member.createShareLink({
+      body: { targetType: 'trip', targetId: trip.id },
+    });
+    const { body } = await server.app.http.inject({
+      url: `/shared/${token}`,
+      headers: { accept: 'text/html' },
+    });
+    expect(body).toContain(`${stay.hotel.name} (Sandbox)`);
   });
 });
 

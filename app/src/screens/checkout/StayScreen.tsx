@@ -17,6 +17,7 @@ import { StayTripRows } from '@/components/checkout/StayTripRows';
 import { useBookedStays } from '@/components/checkout/useBookedStays';
 import { TopBar } from '@/components/headers/TopBar';
 import { ShareButton } from '@/components/sharing/ShareButton';
+import { TicketField } from '@/components/tickets/TicketField';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { EmptyState } from '@/components/views/EmptyState';
 import { LinkRow, Row } from '@/components/views/Row';
@@ -27,6 +28,7 @@ import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { openDirections } from '@/services/directions';
 import { checkoutWords, stayWords as words } from '@/words/checkout';
+import { ticketWords } from '@/words/tickets';
 import { venueWords } from '@/words/venue';
 
 const SKELETON_HEIGHTS = [240, 180, 170];
@@ -94,6 +96,7 @@ function StayContent({ stay }: { stay: BookedStay }): ReactNode {
         )}
       </RowGroup>
       {status === 'confirmed' && <StayTripRows stay={stay} />}
+      {status === 'confirmed' && <StayTickets stay={stay} />}
       {status !== 'failed' && (
         <PriceBreakdown
           quote={quote}
@@ -116,5 +119,15 @@ function StayContent({ stay }: { stay: BookedStay }): ReactNode {
       )}
       {isCancelling && <CancelStaySheet stay={stay} onClose={() => setIsCancelling(false)} />}
     </>
+  );
+}
+
+/** Tickets are stored and cached with a trip, so a stay needs one before it can have any. */
+function StayTickets({ stay }: { stay: BookedStay }): ReactNode {
+  if (stay.tripId !== null) return <TicketField bookingId={stay.id} />;
+  return (
+    <RowGroup>
+      <Row icon={Ticket} label={ticketWords.heading} detail={words.trip.neededForTickets} />
+    </RowGroup>
   );
 }

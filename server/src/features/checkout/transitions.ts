@@ -13,7 +13,7 @@ import type { Transition } from './steps';
 import { type Checkout, getPaymentId } from './store';
 import { checkouts } from './tables';
 import { type CheckoutTiming, getRetryTime } from './timing';
-import { linkStay, type TripDependencies, unlinkStay } from './tripLinks';
+import { linkStay, moveStayAttachments, type TripDependencies, unlinkStay } from './tripLinks';
 
 const MAIL_FACTORIES = {
   confirmed: createConfirmationMail,
@@ -94,6 +94,7 @@ async function updateStayStatus(
   }
   if (status === 'cancelled') {
     await unlinkStay(tx, dependencies, stayKey);
+    await moveStayAttachments(tx, stayId, null);
     if (bonusPeriod) await revokeStayBonus(tx, { userId: owner.id, period: bonusPeriod });
   }
 }

@@ -1,8 +1,9 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import { everyItem } from '@daymark/core/plan/day';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database';
+import { attachments } from '../attachments/tables';
 import { stays } from '../stays/tables';
 import { applyChange } from '../tripChanges/applyChange';
 import type { TripService } from '../trips/service';
@@ -19,7 +20,24 @@ export async function linkStay(
 ): Promise<void> {
   if (!(await lockTripRowIfExists(tx, { id: tripId, ownerId }))) return;
   await tx.update(stays).set({ tripId }).where(eq(stays.id, id));
+  await moveStayAttachments(tx, id, tripId);
   await reviseTrip(tx, tripId);
+}
+
+/** Attachments are stored under a trip. A `tripId` of null orphans them, which deletes their files. */
+export async function moveStayAttachments(
+  tx: Transaction,
+  stayId: string,
+  tripId: string | null,
+): Promise<void> {
+  const isAttached = and(eq(attachments.stayId, stayId), isNotNull(attachments.tripId));
+  const [previous] = await tx
+    .select({ tripId: attachments.tripId })
+    .from(attachments)
+    .where(isAttached);
+  if (!previous?.tripId) return;
+  await reviseTrip(tx, previous.tripId);
+  await tx.update(attachments).set({ tripId }).where(isAttached);
 }
 
 /** Also refits the plan if it has a check-in or check-out for this stay. */
