@@ -1,4 +1,5 @@
 import type { Atlas } from '@daymark/atlas/atlas';
+import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
 import type { Place } from '@daymark/core/places/place';
 
 import { createDirectedArea } from './directedArea';

@@ -122,7 +122,8 @@ export const ATMOSPHERE_THEMES: Record<string, Theme> = {
   },
   safety: {
     label: 'a safe and easy trip',
-    cues: `safe, safety, safest, easy, nervous, anxious, anxiety, clean, first time abroad,
+    cues: `have never been abroad, have never travelled,
+      safe, safety, safest, easy, nervous, anxious, anxiety, clean, first time abroad,
       first trip abroad, never been abroad, never travelled, pregnant, orderly`,
     antonyms: `dangerous, danger, crime, hassle, hassled, scam, sketchy, unsafe, scary,
       harassment, malaria, zika`,
