@@ -8,6 +8,7 @@ import './services/http';
 import './services/session';
 import './services/store';
 import './services/tripLibrary';
+import './services/planRows';
 import './services/prepareFile';
 import './services/tickets';
 import './services/tripCache';

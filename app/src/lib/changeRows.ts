@@ -101,7 +101,9 @@ function rowsOf(plan: Plan, { before, after }: ItemChange, format: Formatter): C
 function describeRest(old: PlanItem, item: PlanItem): string {
   const isRenamed = old.title !== item.title;
   return joinDetails(
-    isRenamed ? changeWords.was(old.title) : old.placeName !== item.placeName && item.placeName,
+    isRenamed
+      ? changeWords.wasTitled(old.title)
+      : old.placeName !== item.placeName && item.placeName,
     durationOf(old) !== durationOf(item) &&
       changeWords.insteadOf(formatDuration(durationOf(item)), formatDuration(durationOf(old))),
     old.notes !== item.notes &&

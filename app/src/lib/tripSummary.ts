@@ -1,4 +1,4 @@
-import { daysUntil, isPast } from '@daymark/core/trips/timeline';
+import { daysUntil, groupTrips, isPast } from '@daymark/core/trips/timeline';
 import type { Trip } from '@daymark/core/trips/trip';
 import { joinDetails } from '@daymark/core/wording/grammar';
 
@@ -33,4 +33,11 @@ export function describeStanding(trip: Trip, now: Date): string | undefined {
   if (trip.status === 'archived' || isPast(trip, now)) return undefined;
   const days = daysUntil({ date: trip.startDate, timeZone: trip.timeZone }, now);
   return days > 0 ? measureWords.daysAway(days) : tripsWords.underWay;
+}
+
+export function findTripInProgress(trips: Trip[], now: Date): Trip | undefined {
+  const trip = groupTrips(trips, now).upcoming.find(({ status }) => status === 'ready');
+  return trip && daysUntil({ date: trip.startDate, timeZone: trip.timeZone }, now) <= 0
+    ? trip
+    : undefined;
 }

@@ -20,5 +20,18 @@ export function openDirections(to: Point | string): void {
     Platform.OS === 'ios'
       ? `https://maps.apple.com/?daddr=${destination}`
       : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
+  openMapUrl(url);
+}
+
+export function searchMap(query: string): void {
+  const encodedQuery = encodeURIComponent(query);
+  openMapUrl(
+    Platform.OS === 'ios'
+      ? `https://maps.apple.com/?q=${encodedQuery}`
+      : `https://www.google.com/maps/search/?api=1&query=${encodedQuery}`,
+  );
+}
+
+function openMapUrl(url: string): void {
   Linking.openURL(url).catch(() => showErrorToast(venueWords.noMaps));
 }

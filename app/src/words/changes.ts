@@ -6,6 +6,7 @@ export const changeWords = {
   movedTo: (when: string) => `Moves to ${when}`,
   movedFrom: (when: string) => `From ${when}`,
   was: (before: string) => `Was ${before}`,
+  wasTitled: (title: string) => `Was “${title}”`,
   insteadOf: (now: string, before: string) => `${now} instead of ${before}`,
   note: (text: string) => `Note: ${text}`,
   noteRemoved: 'Note removed',

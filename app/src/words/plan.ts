@@ -19,6 +19,11 @@ export const planWords = {
   emptyDay: 'Nothing planned yet. Add a sight, or something of your own.',
   dragHint: 'Hold an item and drag it to reorder the day',
   offlineAdvice: 'Changes will be sent later.',
+  datesReason: (reason: string) => `Why these dates? ${reason}`,
+  mapSearch: {
+    meal: { label: 'Find somewhere to eat', query: (place: string) => `restaurants in ${place}` },
+    sight: { label: 'Find things to do', query: (place: string) => `things to do in ${place}` },
+  },
   picked: 'One of your picks',
   onward: (leg: string) => `then ${leg}`,
   modes: {

@@ -7,6 +7,7 @@ export const tripsWords = {
   upcoming: 'Upcoming',
   past: 'Past',
   underWay: 'Happening now',
+  todaysPlan: "Today's plan",
   building: 'Building',
   failed: "Couldn't be built",
   cached: 'Saved offline',

@@ -30,6 +30,13 @@ describe('A trip in progress', () => {
     expect(screen.getByLabelText(/^Next, in 30.min, Grand Palace/)).toBeOnTheScreen();
   });
 
+  it('is one tap away from Explore', async () => {
+    seedTrip('2027-04-30', '2027-05-03');
+    await launch();
+    await tap("Today's plan, Lisbon");
+    expect(screen.getByText('Today')).toBeOnTheScreen();
+  });
+
   it('opens directions to the next item', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await launchInBangkok();

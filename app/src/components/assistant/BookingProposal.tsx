@@ -1,6 +1,6 @@
 import type { ChatMessage, ProposalOf } from '@daymark/core/chat/message';
 import { wallClockAt } from '@daymark/core/time/zones';
-import { capitalise, joinDetails } from '@daymark/core/wording/grammar';
+import { joinDetails } from '@daymark/core/wording/grammar';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { TimedRow } from '@/components/plan/TimedRow';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { useFormat } from '@/hooks/useFormat';
+import { describeService } from '@/lib/bookingText';
 import { useTripParams } from '@/screens/trip/useTripParams';
 import { isRefusal } from '@/services/api/problem';
 import { assistantWords } from '@/words/assistant';
@@ -43,10 +44,7 @@ export function BookingProposal({ chat, message, proposal }: Props): ReactNode {
         time={leaves.time}
         emblem={{ icon: BOOKING_ICONS[booking.type], tone: 'travel' }}
         title={`${booking.fromName} → ${booking.toName}`}
-        detail={joinDetails(
-          `${capitalise(booking.type)} ${booking.number}`,
-          format.dateWithWeekday(leaves.date),
-        )}
+        detail={joinDetails(describeService(booking), format.dateWithWeekday(leaves.date))}
       />
       <View className="min-h-11 flex-row items-center gap-2">
         <Text variant="caption" tone="secondary" className="flex-1">

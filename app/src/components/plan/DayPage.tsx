@@ -16,6 +16,7 @@ import { planWords } from '@/words/plan';
 
 import { DayHeader } from './DayHeader';
 import { SortableRows } from './SortableRows';
+import { useScrollPastEndedRows } from './useScrollPastEndedRows';
 
 type Props = PropsWithChildren<{
   trip: TripDetail;
@@ -31,6 +32,8 @@ export function DayPage({ trip, day, now, onOpenItem, onReorder, children }: Pro
   const contentStyle = useContentStyle();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const rows = useMemo(() => planRowsOf(trip, day, format), [trip, day, format]);
+  const hasEnded = (item: PlanItem): boolean => hasEndedToday(item, day, now);
+  const handleRowLayout = useScrollPastEndedRows(scroller, day.items, hasEnded);
 
   return (
     <Animated.ScrollView ref={scroller} contentContainerStyle={contentStyle}>
@@ -41,7 +44,8 @@ export function DayPage({ trip, day, now, onOpenItem, onReorder, children }: Pro
           <SortableRows
             rows={rows}
             scroller={scroller}
-            hasEnded={(item) => hasEndedToday(item, day, now)}
+            hasEnded={hasEnded}
+            onRowLayout={handleRowLayout}
             onOpenItem={onOpenItem}
             onReorder={onReorder}
           />

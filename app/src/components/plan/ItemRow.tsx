@@ -23,12 +23,13 @@ type Props = {
   row: PlanRow;
   hasEnded: boolean;
   isLast: boolean;
+  onLayout: (height: number) => void;
   onPressIn: () => void;
   onPress: () => void;
 };
 
-export function ItemRow({ row, hasEnded, isLast, onPressIn, onPress }: Props): ReactNode {
-  const { item, emblem, detail, warnings, isPicked, onward } = row;
+export function ItemRow({ row, hasEnded, isLast, onLayout, onPressIn, onPress }: Props): ReactNode {
+  const { item, time, emblem, detail, warnings, isPicked, onward } = row;
   const format = useFormat();
   const timeWidth = useTimeColumnWidth();
 
@@ -37,7 +38,7 @@ export function ItemRow({ row, hasEnded, isLast, onPressIn, onPress }: Props): R
       role="button"
       aria-label={spoken(
         item.title,
-        format.time(item.startTime),
+        format.time(time),
         detail,
         ...warnings,
         item.notes,
@@ -46,11 +47,12 @@ export function ItemRow({ row, hasEnded, isLast, onPressIn, onPress }: Props): R
       )}
       testID="plan-item"
       className="flex-row gap-2 rounded-2xl bg-card px-3.5 pt-1 active:bg-fill"
+      onLayout={({ nativeEvent }) => onLayout(nativeEvent.layout.height)}
       onPressIn={onPressIn}
       onPress={onPress}
     >
       <View className="pt-2.5" style={{ width: timeWidth }}>
-        <TimeText time={item.startTime} tone={hasEnded ? 'secondary' : 'accent'} />
+        <TimeText time={time} tone={hasEnded ? 'secondary' : 'accent'} />
       </View>
       <View className="items-center gap-1 pt-1">
         <View className={hasEnded ? 'opacity-50' : 'opacity-100'}>

@@ -28,6 +28,8 @@ import { getDestination } from '@/services/directions';
 import { planWords } from '@/words/plan';
 import { venueWords } from '@/words/venue';
 
+import { MapSearchButton } from './MapSearchButton';
+
 type Props = {
   trip: TripDetail;
   day: Day;
@@ -66,6 +68,10 @@ export function ItemSheet(props: Props): ReactNode {
       </VenueSheet>
     );
 
+  const isVenueUndecided =
+    item.origin === 'planner' &&
+    ['meal', 'sight'].includes(item.kind) &&
+    item.placeName === day.placeName;
   const destination = getDestination(item, day);
   return (
     <Sheet title={item.title} subtitle={when} onClose={onClose}>
@@ -76,7 +82,11 @@ export function ItemSheet(props: Props): ReactNode {
           <Remark icon={Lightbulb} label={venueWords.tip} text={item.hint} />
         </Card>
       )}
-      {!!destination && <DirectionsButton to={destination} />}
+      {isVenueUndecided ? (
+        <MapSearchButton trip={trip} day={day} item={item} />
+      ) : (
+        !!destination && <DirectionsButton to={destination} />
+      )}
     </Sheet>
   );
 }

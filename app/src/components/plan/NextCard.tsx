@@ -16,7 +16,7 @@ import { TicketButton } from '@/components/tickets/TicketButton';
 import { Icon } from '@/components/views/Icon';
 import { useFormat } from '@/hooks/useFormat';
 import { formatDuration } from '@/lib/format';
-import { describeLeg } from '@/lib/planRows';
+import { describeLeg, getDisplayTime } from '@/lib/planRows';
 import { gradients } from '@/lib/theme';
 import { getDestination, openDirections } from '@/services/directions';
 import { spoken } from '@/words/grammar';
@@ -31,6 +31,7 @@ type Props = { trip: TripDetail; next: NextItem; now: Date; onPress: () => void 
 export function NextCard({ trip, next, now, onPress }: Props): ReactNode {
   const format = useFormat();
   const { day, item, minutesAway } = next;
+  const time = format.time(getDisplayTime(item, day.date, trip.bookings));
   const when =
     minutesAway <= COUNTDOWN_MINUTES
       ? planWords.next.inTime(formatDuration(minutesAway))
@@ -55,18 +56,12 @@ export function NextCard({ trip, next, now, onPress }: Props): ReactNode {
       <LinearGradient colors={gradients.next} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
         <View className="flex-row items-center">
           <Tappable
-            label={spoken(
-              planWords.next.title,
-              when,
-              item.title,
-              format.time(item.startTime),
-              detail,
-            )}
+            label={spoken(planWords.next.title, when, item.title, time, detail)}
             className="flex-1 gap-0.5 px-4 py-3"
             onPress={onPress}
           >
             <Text variant="overline" tone="onPoster">
-              {joinDetails(planWords.next.title, when, format.time(item.startTime))}
+              {joinDetails(planWords.next.title, when, time)}
             </Text>
             <Text variant="title" tone="onPoster" numberOfLines={2}>
               {item.title}

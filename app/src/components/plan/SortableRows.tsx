@@ -20,6 +20,7 @@ type Props = {
   rows: PlanRow[];
   scroller: AnimatedRef<Animated.ScrollView>;
   hasEnded: (item: PlanItem) => boolean;
+  onRowLayout: (item: PlanItem, height: number) => void;
   onOpenItem: (item: PlanItem) => void;
   onReorder: PlanEditor['reorder'];
 };
@@ -28,6 +29,7 @@ export function SortableRows({
   rows,
   scroller,
   hasEnded,
+  onRowLayout,
   onOpenItem,
   onReorder,
 }: Props): ReactNode {
@@ -62,6 +64,7 @@ export function SortableRows({
             row={row}
             hasEnded={hasEnded(row.item)}
             isLast={row === rows.at(-1)}
+            onLayout={(height) => onRowLayout(row.item, height)}
             onPressIn={() => (wasDragged.current = false)}
             onPress={() => !wasDragged.current && onOpenItem(row.item)}
           />

@@ -13,6 +13,7 @@ import { OtherPlaces } from '@/components/explore/OtherPlaces';
 import { PosterRow } from '@/components/explore/PosterRow';
 import { SearchBox } from '@/components/form/SearchBox';
 import { PageTitle } from '@/components/headers/PageTitle';
+import { CurrentTripCard } from '@/components/trips/CurrentTripCard';
 import { EmptyState } from '@/components/views/EmptyState';
 import { Screen, useContentStyle } from '@/components/views/Screen';
 import type { ExploreRow } from '@/lib/exploreRows';
@@ -60,7 +61,10 @@ export function ExploreScreen(): ReactNode {
           onChange={explore.handleSearchText}
         />
       ) : (
-        <HelpMeChooseCard onPress={explore.handleHelpMeChoose} />
+        <>
+          <CurrentTripCard />
+          <HelpMeChooseCard onPress={explore.handleHelpMeChoose} />
+        </>
       )}
       {!search && <ExploreFilters filter={filter} onChange={explore.handleFilter} />}
     </View>

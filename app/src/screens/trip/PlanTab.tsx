@@ -44,7 +44,7 @@ export function PlanTab({ trip }: TripTabProps): ReactNode {
         <ConnectionNotice offlineAdvice={planWords.offlineAdvice} />
         {trip.generationFailed && <Notice message={progressWords.rebuildFailed} />}
         {!!trip.datesReason && day.date === trip.startDate && daysUntil(day, now) > 0 && (
-          <Notice icon={CalendarCheck} message={trip.datesReason} />
+          <Notice icon={CalendarCheck} message={planWords.datesReason(trip.datesReason)} />
         )}
         {day.date === trip.startDate && <UnplacedPicks trip={trip} />}
       </DayPage>
