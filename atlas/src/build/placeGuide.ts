@@ -1,8 +1,8 @@
 import { distanceKm } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
 
-import type { Guide } from '../guides/guide';
 import { DataFileError } from '../dataFileError';
+import type { Guide } from '../guides/guide';
 import { keysOfName } from '../search/nameKeys';
 import { PROMINENCE } from '../search/searchIndex';
 import { type Entry, mostProminent, sharesKey } from './entry';
