@@ -109,7 +109,7 @@ export const WORTH = {
   crowdedPick: 1200,
   /** Multiplies `crowdedPick`, by fame from 1 to 5. */
   crowdedPickByFame: [1, 1, 1, 1.2, 2],
-  crowdedOwnSight: 4,
+  crowdedOwnSight: 5,
   meal: 160,
 };
 
@@ -154,6 +154,9 @@ export const ALL_DAY = {
   /** How much earlier than usual a visit of at least `beforeLunch` may start, to end before lunch. */
   maxAdvanceMinutes: 60,
   beforeLunch: 180,
+  /** For a visit that opens late, the part before lunch is shortened to end at `breaksAt`. */
+  breaksAt: at('13:00'),
+  minBeforeLunch: 60,
   startsBy: at('11:00'),
   trimMinutes: 30,
 };

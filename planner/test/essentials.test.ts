@@ -24,6 +24,10 @@ describe('the sight that a destination is known for', () => {
     expect(listTitles(plan('xian', 2))).toContain('Terracotta Army');
   });
 
+  it('is planned when it is an all-day tour that leaves just before lunch', () => {
+    expect(listTitles(plan('ha-long', 2))).toContain('Ha Long Bay day cruise, continued');
+  });
+
   it('takes the last morning when it is closed until then', () => {
     const { departure } = plan('agra', 1, { startDate: '2027-11-05' });
     expect(departure!.summary).toBe('Taj Mahal, then home');
@@ -53,6 +57,16 @@ describe('too many picks', () => {
     expect(listTitles(trip)).toContain('Cooking class');
   });
 
+  it("keep the guide's first sight on a single day", () => {
+    const pickedSights = sights.slice(0, 10).map(({ id }) => id);
+    const oneNightTrip = plan('rome', 1, {
+      pickedSights,
+      startDate: '2027-02-09',
+      departureTime: '09:00',
+    });
+    expect(listTitles(oneNightTrip)).toContain('Colosseum');
+  });
+
   it('keep a long famous visit ahead of short minor ones', () => {
     expect(listTitles(trip)).toContain('Vatican Museums and Sistine Chapel');
   });
@@ -70,6 +84,12 @@ describe('a plan', () => {
   it('starts a long day trip early', () => {
     const outbound = everyItem(plan('cusco', 3)).find(({ role }) => role === 'outing');
     expect(outbound!.startTime).toBe('06:30');
+  });
+
+  it('does not call the time before an early drive a slow morning', () => {
+    const trip = plan('bali', 5, { startDate: '2027-06-01', children: 2 });
+    const slowMornings = everyItem(trip).filter(({ title }) => title === 'A slow morning');
+    expect(slowMornings.filter(({ endTime }) => endTime! <= '09:30')).toEqual([]);
   });
 
   it('gives young children a rest before their hotel is known', () => {

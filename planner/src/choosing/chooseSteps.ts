@@ -1,3 +1,5 @@
+import type { Sight } from '@daymark/core/places/venue';
+
 import { sumOf } from '../collections';
 import type { Stretch } from '../frames/frame';
 import type { Setting } from '../setting/setting';
@@ -45,7 +47,9 @@ export function chooseSteps(
   if (choice.isComplete) return choice.steps;
   // A hop is charged as time, which days that are crowded with picks cannot spare.
   const room = roomBesidePicks(capacities, entrants);
-  return search(setting, stretches, room, entrants.map(crowded), 0).steps;
+  const rankedSights = stretches[0]?.ground.sights ?? [];
+  const relaxed = entrants.map((entrant) => relaxLimits(entrant, rankedSights));
+  return search(setting, stretches, room, relaxed, 0).steps;
 }
 
 function getHopCost({ brief: { preferences }, party }: Setting, stretches: Stretch[]): number {
@@ -56,19 +60,26 @@ function getHopCost({ brief: { preferences }, party }: Setting, stretches: Stret
 }
 
 /** When picks overflow the pace, only the clock limits them, and meals come before them. */
-function crowded(entrant: Entrant): Entrant {
+function relaxLimits(entrant: Entrant, rankedSights: Sight[]): Entrant {
   const { need } = entrant.candidate;
   if (need === 'optional') return entrant;
   const loads = entrant.loads.map(() => 0);
   return need === 'picked'
-    ? { ...entrant, loads, isRequired: false, bonus: getCrowdedBonus(entrant.candidate) }
+    ? {
+        ...entrant,
+        loads,
+        isRequired: false,
+        bonus: getCrowdedBonus(entrant.candidate, rankedSights),
+      }
     : { ...entrant, loads };
 }
 
 /** Scales with length and fame, or several short minor picks would displace one major pick. */
-function getCrowdedBonus({ sight, minutes }: Candidate): number {
-  const factor = sight ? (WORTH.crowdedPickByFame[sight.fame - 1] ?? 1) : WORTH.crowdedOwnSight;
-  return Math.max(WORTH.crowdedPick, forLengthOf({ minutes }, WORTH.crowdedPick)) * factor;
+function getCrowdedBonus({ sight, minutes }: Candidate, rankedSights: Sight[]): number {
+  const bonus = Math.max(WORTH.crowdedPick, forLengthOf({ minutes }, WORTH.crowdedPick));
+  if (!sight) return bonus * WORTH.crowdedOwnSight;
+  const fameFactor = WORTH.crowdedPickByFame[sight.fame - 1] ?? 1;
+  return bonus * fameFactor * (WORTH.byRank[rankedSights.indexOf(sight)] ?? 1);
 }
 
 function removeSearchBonuses(step: Step): Step {

@@ -38,7 +38,7 @@ export function loadsOf(
 ): number[] {
   const isVisit = entry.kind === 'sight';
   const isNightOut = sight?.bestTime === 'evening';
-  const visit = sight && isSplitVisit(sight.minutes, minutes) ? sight : { ...sight, minutes };
+  const visit = sight && isSplitVisit(sight, minutes) ? sight : { ...sight, minutes };
   return [
     isVisit ? sightLoad(visit, minutesADay) : 0,
     Number(isVisit && !isNightOut),

@@ -6,12 +6,18 @@ import { positionOf } from '../draft';
 import type { Stretch } from '../frames/frame';
 import { type Ground, spotIn } from '../setting/locale';
 import type { Setting } from '../setting/setting';
-import { ALL_DAY, COST, LONG_STAY, OWN_SIGHTS, WORTH } from '../tuning';
+import { COST, LONG_STAY, OWN_SIGHTS, WORTH } from '../tuning';
 import { hasDoor } from '../wording/hints';
 import type { Candidate, Window } from './candidate';
 import { ownSightsIn } from './picks';
 import type { Ration } from './ration';
-import { plainActivity, sittingMinutes, visitWindows, within } from './windows';
+import {
+  getMinutesBeforeLunch,
+  plainActivity,
+  sittingMinutes,
+  visitWindows,
+  within,
+} from './windows';
 import { forLengthOf, hasTopFame, isEssential, isHighlight, seasonFactor, worthOf } from './worth';
 
 /** A ground's sights, and those of the traveller's own that belong there. */
@@ -32,7 +38,9 @@ function guidedCandidate(
   const asTreat = treats.includes(sight) ? forLengthOf(sight, WORTH.treat) : 0;
   const usualWorth = Math.max(asTreat, worthOf(setting, ground, sight)) * eagerness;
   const isUrgent = isEssential(sight, ground);
-  const minutes = splitSights.includes(sight) ? ALL_DAY.beforeLunch : sittingMinutes(sight);
+  const minutes = splitSights.includes(sight)
+    ? getMinutesBeforeLunch(sight)
+    : sittingMinutes(sight);
   const costOn = ({ day, dayIndex, isUnsure }: Stretch): number =>
     (isUnsure && isHighlight(sight) ? usualWorth * COST.unsureShare : 0) +
     (isUnsure && isScarce && !isUrgent ? usualWorth * COST.scarceUnsureShare : 0) +

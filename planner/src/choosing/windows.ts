@@ -16,6 +16,9 @@ export type Activity = Pick<
   'hours' | 'minutes' | 'bestTime' | 'setting' | 'needsDaylight' | 'category'
 >;
 
+/** A traveller's own sight has no `hours`. */
+type SplittableActivity = { minutes: number; hours?: Hours };
+
 const USUAL_BEST_TIMES: Partial<Record<SightCategory, Activity['bestTime']>> = {
   hike: 'morning',
   beach: 'afternoon',
@@ -35,14 +38,23 @@ export function plainActivity(minutes: number, open: Span): Activity {
 }
 
 /** The part of a visit that is planned in one piece. */
-export function sittingMinutes({ minutes, bestTime }: Activity): number {
-  const breaksForLunch = minutes > ALL_DAY.minutes && (bestTime ?? 'morning') === 'morning';
-  return breaksForLunch ? ALL_DAY.beforeLunch : minutes;
+export function sittingMinutes(activity: Activity): number {
+  const { minutes, bestTime = 'morning' } = activity;
+  const breaksForLunch = minutes > ALL_DAY.minutes && bestTime === 'morning';
+  return breaksForLunch ? getMinutesBeforeLunch(activity) : minutes;
 }
 
-/** True when `minutes` is the part before lunch of a visit that lasts `fullMinutes`. */
-export function isSplitVisit(fullMinutes: number, minutes: number): boolean {
-  return fullMinutes >= ALL_DAY.minSplitMinutes && minutes === ALL_DAY.beforeLunch;
+/** True when `minutes` is only the part of `activity` that precedes lunch. */
+export function isSplitVisit(activity: SplittableActivity, minutes: number): boolean {
+  return activity.minutes >= ALL_DAY.minSplitMinutes && minutes === getMinutesBeforeLunch(activity);
+}
+
+export function getMinutesBeforeLunch({ hours = [] }: SplittableActivity): number {
+  const opensAt = Math.min(...hours.flatMap(({ spans }) => spans.map(([start]) => start)));
+  const availableMinutes = ALL_DAY.breaksAt - opensAt;
+  return availableMinutes >= ALL_DAY.minBeforeLunch
+    ? Math.min(ALL_DAY.beforeLunch, availableMinutes)
+    : ALL_DAY.beforeLunch;
 }
 
 /** When a visit may start in a stretch. Its worth is less at a poor time of day. */
@@ -57,7 +69,7 @@ export function visitWindows(
   const starts = openStarts(
     activity.hours,
     stretch,
-    isSplitVisit(activity.minutes, minutes) ? activity.minutes : minutes,
+    isSplitVisit(activity, minutes) ? activity.minutes : minutes,
   );
   const usualHours = outAndAbout(setting, stretch, wanted);
   const needsEarlyStart =
@@ -69,7 +81,8 @@ export function visitWindows(
     : advanceStartForLunch(stretch, usualHours[0], minutes);
   const bounds: Span[] = [[earliestStart, usualHours[1]], partOfDay(setting, stretch, wanted)];
   if (activity.needsDaylight) bounds.push(usableLight(stretch), usableLight(stretch.day));
-  if (minutes < activity.minutes && !wanted.isPicked) bounds.push([0, ALL_DAY.startsBy + minutes]);
+  if (minutes < activity.minutes && !wanted.isPicked)
+    bounds.push([0, ALL_DAY.startsBy + ALL_DAY.beforeLunch]);
   const allowed = bounds.reduce(
     (windows, [from, to]) => within(windows, [[from, to - minutes]]),
     within([{ earliest: 0, latest: DAY.endsAt, worth }], starts),

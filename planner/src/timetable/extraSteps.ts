@@ -92,6 +92,6 @@ export function withAfternoonBreak(setting: Setting, timetable: Timetable): Time
 }
 
 function owedMinutes({ brief }: Setting, { entry, sight, minutes }: Step): number {
-  const whole = (sight ?? brief.ownSights.find(({ id }) => id === entry.sightId))?.minutes ?? 0;
-  return isSplitVisit(whole, minutes) ? whole - minutes : 0;
+  const activity = sight ?? brief.ownSights.find(({ id }) => id === entry.sightId);
+  return activity && isSplitVisit(activity, minutes) ? activity.minutes - minutes : 0;
 }

@@ -13,6 +13,7 @@ import { DAY, HEAT, PAUSES } from '../tuning';
 import {
   beachEntry,
   breakEntry,
+  createEarlyBreakfastEntry,
   createShadeEntry,
   freeTimeEntry,
   isInHeat,
@@ -80,7 +81,8 @@ function slowMorning({ hours }: Stretch, { span: [, end], travel, next }: Gap): 
     next ? end - travel - PAUSES.leastBreak : Infinity,
   );
   const isNeeded = next ? end > DAY.latestStart : end - travel - start >= PAUSES.leastBreak;
-  return isNeeded ? [{ entry: slowMorningEntry(), span: [start, end - travel] }] : [];
+  const entry = end - travel <= hours[0] ? createEarlyBreakfastEntry() : slowMorningEntry();
+  return isNeeded ? [{ entry, span: [start, end - travel] }] : [];
 }
 
 /** True for a short gap that follows a sight, on a day with no break, when no meal is about to feed the party. */

@@ -45,6 +45,10 @@ export function createShadeEntry(): Entry {
   };
 }
 
+export function createEarlyBreakfastEntry(): Entry {
+  return { kind: 'rest', role: 'free', title: 'Breakfast before you set off' };
+}
+
 export function slowMorningEntry(): Entry {
   return {
     kind: 'rest',
