@@ -1,8 +1,7 @@
 import { BONUS_PLANS_A_STAY, PLAN_LIMITS } from '@daymark/core/accounts/quota';
 import type { Subscription } from '@daymark/core/accounts/subscription';
 import type { Tier } from '@daymark/core/accounts/user';
-
-import { counted } from './grammar';
+import { formatCount } from '@daymark/core/wording/grammar';
 
 export const accountWords = {
   title: 'Account',
@@ -14,12 +13,12 @@ export const accountWords = {
     title: 'Trip plans',
     used: (used: number, allowed: number) => `${used} of ${allowed} used`,
     left: (left: number, allowed: number) =>
-      left === 0 ? 'No plans left' : `${left} of ${counted(allowed, 'plan')} left`,
+      left === 0 ? 'No plans left' : `${left} of ${formatCount(allowed, 'plan')} left`,
     guest: 'Your first plan is free, with no account.',
     resets: (date: string) => `Plans come back on ${date}.`,
     bonus: (bonus: number) =>
       bonus > 0
-        ? `Includes ${counted(bonus, 'bonus plan')} for hotel bookings.`
+        ? `Includes ${formatCount(bonus, 'bonus plan')} for hotel bookings.`
         : `Each hotel that you book here adds ${BONUS_PLANS_A_STAY}.`,
     offlineAdvice: "Your plans will show when you're back online.",
   },
@@ -53,7 +52,7 @@ export const accountWords = {
     message:
       'Your trips and tickets leave this device. They stay in your account for when you sign in again.',
     unsent: (count: number) =>
-      `${counted(count, 'edit has', 'edits have')} not reached your account yet, and will be lost. Connect first to keep everything.`,
+      `${formatCount(count, 'edit has', 'edits have')} not reached your account yet, and will be lost. Connect first to keep everything.`,
     done: 'Signed out',
     anyway: 'Sign out anyway',
   },

@@ -1,6 +1,5 @@
 import type { Reply } from '@daymark/core/chat/message';
-
-import { counted } from './grammar';
+import { formatCount } from '@daymark/core/wording/grammar';
 
 export const assistantWords = {
   tab: 'Assistant',
@@ -24,7 +23,7 @@ export const assistantWords = {
     label: 'Message',
     placeholder: 'Ask or change anything',
     send: 'Send',
-    tooLong: (over: number) => `That's ${counted(over, 'character')} too long for one message`,
+    tooLong: (over: number) => `That's ${formatCount(over, 'character')} too long for one message`,
   },
   offlineAdvice: 'The Assistant needs a connection.',
   you: (text: string) => `You: ${text}`,

@@ -1,6 +1,5 @@
 import type { TransportType } from '@daymark/core/bookings/transport';
-
-import { counted } from './grammar';
+import { formatCount } from '@daymark/core/wording/grammar';
 
 type ByType<Value> = Record<TransportType, Value>;
 
@@ -32,7 +31,7 @@ export const bookingWords = {
     title: 'Next',
     underWay: 'On the way',
     inTime: (duration: string) => `in ${duration}`,
-    inDays: (days: number) => `in ${counted(days, 'day')}`,
+    inDays: (days: number) => `in ${formatCount(days, 'day')}`,
   },
   details: {
     edit: 'Edit',
@@ -55,7 +54,7 @@ export const bookingFormWords = {
   timeZone: 'Time zone',
   timeZoneSearch: 'Choose a town nearby',
   duration: (duration: string) => `Takes ${duration}`,
-  days: (days: number) => counted(days, 'day'),
+  days: (days: number) => formatCount(days, 'day'),
   number: {
     flight: { label: 'Flight number', placeholder: 'Such as TP 1351' },
     train: { label: 'Train number', placeholder: 'Optional' },

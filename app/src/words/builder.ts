@@ -1,8 +1,6 @@
 import { MAX_NIGHTS } from '@daymark/core/trips/limits';
 import type { Stage } from '@daymark/core/trips/trip';
-import { joinWithAnd } from '@daymark/core/wording/grammar';
-
-import { counted } from './grammar';
+import { formatCount, joinWithAnd } from '@daymark/core/wording/grammar';
 
 export const builderWords = {
   title: 'Plan a trip',
@@ -21,7 +19,7 @@ export const builderWords = {
   adults: 'Adults',
   children: 'Children',
   childAge: (childNumber: number) => `Age of child ${childNumber}`,
-  age: (years: number) => (years === 0 ? 'Under 1' : counted(years, 'year')),
+  age: (years: number) => (years === 0 ? 'Under 1' : formatCount(years, 'year')),
   ageNotGiven: 'Not given',
   picksNeedPremium: 'Your picks need Premium. Clear them to build without it.',
   clearPicks: 'Clear picks',
@@ -51,7 +49,7 @@ export const builderWords = {
   stops: {
     add: 'Add a stop',
     summary: (stopCount: number, nights: number) =>
-      `${counted(stopCount, 'stop')} · ${counted(nights, 'night')}`,
+      `${formatCount(stopCount, 'stop')} · ${formatCount(nights, 'night')}`,
     position: (stopNumber: number, stopCount: number) => `Stop ${stopNumber} of ${stopCount}`,
     nightsIn: (name: string) => `Nights in ${name}`,
     nightUnit: (nights: number) => (nights === 1 ? 'night' : 'nights'),
@@ -90,7 +88,7 @@ export const builderWords = {
     hasGuide: 'Guide',
     route: (areaName: string) => `${areaName} in one trip`,
     routeLength: (stopCount: number, nightCount: number) =>
-      `${counted(stopCount, 'stop')}, ${counted(nightCount, 'night')}`,
+      `${formatCount(stopCount, 'stop')}, ${formatCount(nightCount, 'night')}`,
     singlePlace: 'Or stay in one place',
     offlineAdvice: 'Only places with a full guide can be found.',
     noMatch: { title: 'No place found', message: 'Check the spelling, or try the nearest town.' },

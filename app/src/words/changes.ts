@@ -1,4 +1,4 @@
-import { counted } from './grammar';
+import { formatCount } from '@daymark/core/wording/grammar';
 
 export const changeWords = {
   added: 'Added',
@@ -11,6 +11,6 @@ export const changeWords = {
   note: (text: string) => `Note: ${text}`,
   noteRemoved: 'Note removed',
   otherDay: 'Another day',
-  showRetimed: (count: number) => `Show ${counted(count, 'time change')}`,
-  moreDays: (days: number) => `Show ${counted(days, 'more day')}`,
+  showRetimed: (count: number) => `Show ${formatCount(count, 'time change')}`,
+  moreDays: (days: number) => `Show ${formatCount(days, 'more day')}`,
 };

@@ -1,6 +1,7 @@
 import type { DestinationCategory, Region } from '@daymark/core/places/destination';
+import { formatCount } from '@daymark/core/wording/grammar';
 
-import { counted, spoken } from './grammar';
+import { spoken } from './grammar';
 
 export const exploreWords = {
   title: 'Explore',
@@ -57,7 +58,7 @@ export const helpMeChooseWords = {
     'Wildlife and beaches with the kids',
     'Romantic, but not Paris or Venice',
   ],
-  resultCount: (count: number) => `${counted(count, 'place')} for you`,
+  resultCount: (count: number) => `${formatCount(count, 'place')} for you`,
   fallbackHeading: 'In season',
   offlineAdvice: 'Suggestions need a connection. You can still browse Explore.',
 };
@@ -66,7 +67,7 @@ export const destinationWords = {
   planHere: 'Plan a trip here',
   howLong: 'How long',
   nights: ([fewest, most]: [number, number]) =>
-    fewest === most ? counted(most, 'night') : `${fewest}–${most} nights`,
+    fewest === most ? formatCount(most, 'night') : `${fewest}–${most} nights`,
   bestMonths: 'Best months',
   highlights: 'Highlights',
   topSights: 'Top sights',
@@ -80,7 +81,7 @@ export const destinationWords = {
       month,
       `high ${high}`,
       `low ${low}`,
-      `${counted(rainDays, 'day')} with rain`,
+      `${formatCount(rainDays, 'day')} with rain`,
       isBest && 'one of the best months',
     ),
   expect: 'What to expect',

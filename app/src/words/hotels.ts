@@ -1,7 +1,6 @@
 import type { RateTier } from '@daymark/core/hotels/rates';
 import type { HotelSort } from '@daymark/core/hotels/refine';
-
-import { counted } from './grammar';
+import { formatCount } from '@daymark/core/wording/grammar';
 
 const TIER_NAMES: Record<RateTier, string> = {
   standard: 'Standard',
@@ -12,15 +11,16 @@ const TIER_NAMES: Record<RateTier, string> = {
 export const hotelWords = {
   sandbox: 'Sandbox',
   tierNames: TIER_NAMES,
-  stars: (count: number) => counted(count, 'star'),
+  stars: (count: number) => formatCount(count, 'star'),
   rating: (rating: number) => `Rated ${rating.toFixed(1)} out of 10`,
   shortRating: (rating: number) => `Rated ${rating.toFixed(1)}`,
   reviewCount: (count: number) =>
     `${count.toLocaleString('en')} ${count === 1 ? 'review' : 'reviews'}`,
-  roomCount: (count: number) => counted(count, 'room'),
-  guestCount: (count: number) => counted(count, 'guest'),
+  roomCount: (count: number) => formatCount(count, 'room'),
+  guestCount: (count: number) => formatCount(count, 'guest'),
   planDistance: (minutes: number) => `${minutes} min from your plan`,
-  walkable: (count: number, total: number) => `Walk to ${count} of its ${counted(total, 'sight')}`,
+  walkable: (count: number, total: number) =>
+    `Walk to ${count} of its ${formatCount(total, 'sight')}`,
   centreDistance: (distance: string) => `${distance} from the centre`,
   anchorDistance: (distance: string, name: string) => `${distance} from ${name}`,
   saving: (tier: RateTier, percent: number) => `${TIER_NAMES[tier]} rate · ${percent}% off`,
@@ -52,7 +52,7 @@ export const hotelSearchWords = {
   title: 'Hotels',
   titleFor: (placeName: string) => `Hotels in ${placeName}`,
   summary: (count: number) =>
-    `${counted(count, 'hotel')} · Prices include taxes, except any paid at the hotel`,
+    `${formatCount(count, 'hotel')} · Prices include taxes, except any paid at the hotel`,
   stops: 'Stops',
   missing: { title: 'Where to?', message: 'Open a trip or a destination to find its hotels.' },
   noRooms: {

@@ -1,6 +1,5 @@
 import type { EntryKind } from '@daymark/core/places/country';
-
-import { counted } from './grammar';
+import { formatCount } from '@daymark/core/wording/grammar';
 
 export const infoWords = {
   tab: 'Info',
@@ -52,7 +51,7 @@ export const infoWords = {
       visa: 'Visa needed',
       unknown: 'You may need a visa',
     } satisfies Record<EntryKind, string>,
-    upTo: (days: number) => `Up to ${counted(days, 'day')}`,
+    upTo: (days: number) => `Up to ${formatCount(days, 'day')}`,
     unknown: 'Daymark has no entry rule for this passport. Check with the embassy before you book.',
     searchFor: (country: string, passport: string) =>
       `${country} official visa rules, ${passport} passport`,

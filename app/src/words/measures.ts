@@ -1,6 +1,5 @@
+import { formatCount } from '@daymark/core/wording/grammar';
 import { Info } from 'luxon';
-
-import { counted } from './grammar';
 
 const language = { locale: 'en-US' };
 
@@ -23,7 +22,7 @@ export const measureWords = {
     if (hours === 0) return `${minutes} min`;
     return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
   },
-  nights: (nights: number) => (nights === 0 ? 'One day' : counted(nights, 'night')),
+  nights: (nights: number) => (nights === 0 ? 'One day' : formatCount(nights, 'night')),
   daysAway: (days: number) => {
     if (days === 0) return 'Today';
     if (Math.abs(days) === 1) return days > 0 ? 'Tomorrow' : 'Yesterday';

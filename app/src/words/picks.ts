@@ -1,7 +1,6 @@
 import { MAX_OWN_SIGHTS, MAX_PICKS } from '@daymark/core/trips/limits';
 import type { Unplaced } from '@daymark/core/trips/picks';
-
-import { counted } from './grammar';
+import { formatCount } from '@daymark/core/wording/grammar';
 
 export const pickWords = {
   title: 'Pick what to see',
@@ -26,7 +25,7 @@ export const pickWords = {
     all: 'All',
     picked: 'Picked',
   },
-  seeAll: (count: number) => `See all ${counted(count, 'sight')}`,
+  seeAll: (count: number) => `See all ${formatCount(count, 'sight')}`,
   pick: (name: string) => `Pick ${name}`,
   add: 'Add to my picks',
   remove: 'Remove from my picks',
@@ -47,13 +46,13 @@ export const pickWords = {
   offlineAdvice: 'Your picks stay here until you connect.',
   fit: {
     label: 'How full your days are',
-    empty: (days: number) => `${counted(days, 'day')} to fill`,
-    easy: (days: number) => `Fits easily in ${counted(days, 'day')}`,
-    nearlyFull: (days: number) => `Fills most of ${counted(days, 'day')}`,
-    over: (missing: number) => `Needs about ${counted(missing, 'more night')}`,
+    empty: (days: number) => `${formatCount(days, 'day')} to fill`,
+    easy: (days: number) => `Fits easily in ${formatCount(days, 'day')}`,
+    nearlyFull: (days: number) => `Fills most of ${formatCount(days, 'day')}`,
+    over: (missing: number) => `Needs about ${formatCount(missing, 'more night')}`,
     undated: (needed: number) =>
-      needed === 0 ? 'No dates chosen yet' : `About ${counted(needed, 'day')} of sights`,
-    closed: (count: number) => `${counted(count, 'pick is', 'picks are')} closed on your dates`,
+      needed === 0 ? 'No dates chosen yet' : `About ${formatCount(needed, 'day')} of sights`,
+    closed: (count: number) => `${formatCount(count, 'pick is', 'picks are')} closed on your dates`,
   },
   own: {
     add: 'Add a sight of your own',
@@ -67,7 +66,7 @@ export const pickWords = {
     anyArea: 'Not sure',
   },
   unplaced: {
-    title: (count: number) => `${counted(count, 'pick')} didn't fit`,
+    title: (count: number) => `${formatCount(count, 'pick')} didn't fit`,
     explanation: ({ reason, remedy }: Unplaced) => `${reason}. ${remedy}.`,
     showAll: 'Show all',
     showFewer: 'Show fewer',

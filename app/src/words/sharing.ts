@@ -1,6 +1,5 @@
 import { LINK_UNAVAILABLE_MESSAGE, type ShareLink } from '@daymark/core/sharing/shareLink';
-
-import { counted } from './grammar';
+import { formatCount } from '@daymark/core/wording/grammar';
 
 type ByTarget = Record<ShareLink['targetType'], string>;
 
@@ -53,7 +52,7 @@ export const sharedViewWords = {
   seeHotel: 'See rooms and prices',
   cancelled: 'This stay was cancelled.',
   rating: (rating: number, reviewCount: number) =>
-    `${rating.toFixed(1)} from ${counted(reviewCount, 'review')}`,
+    `${rating.toFixed(1)} from ${formatCount(reviewCount, 'review')}`,
   unavailable: {
     title: LINK_UNAVAILABLE_MESSAGE,
     message: 'Ask the person who sent it for a new link.',

@@ -1,4 +1,6 @@
-import { counted, spoken } from './grammar';
+import { formatCount } from '@daymark/core/wording/grammar';
+
+import { spoken } from './grammar';
 
 export const tripsWords = {
   title: 'Trips',
@@ -12,7 +14,10 @@ export const tripsWords = {
   failed: "Couldn't be built",
   cached: 'Saved offline',
   party: (adults: number, children: number) =>
-    spoken(counted(adults, 'adult'), children > 0 && counted(children, 'child', 'children')),
+    spoken(
+      formatCount(adults, 'adult'),
+      children > 0 && formatCount(children, 'child', 'children'),
+    ),
   options: (title: string) => `Options for ${title}`,
   sections: 'Trip sections',
   rename: 'Rename trip',
@@ -24,7 +29,7 @@ export const tripsWords = {
       "Your days move with the trip, and you'll see anything that no longer fits first. It doesn't use a plan.",
     newDates: (dates: string) => `New dates: ${dates}`,
     outside: (count: number) =>
-      `Bookings keep their own dates, so ${counted(count, 'booking')} will be outside the trip.`,
+      `Bookings keep their own dates, so ${formatCount(count, 'booking')} will be outside the trip.`,
   },
   archive: 'Archive trip',
   archiveDetail: 'Puts it away and stops its reminders',
@@ -32,7 +37,7 @@ export const tripsWords = {
   restore: 'Bring back',
   restoreDetail: 'Returns it to your trips',
   archived: 'Archived',
-  showArchived: (count: number) => `Show ${counted(count, 'archived trip')}`,
+  showArchived: (count: number) => `Show ${formatCount(count, 'archived trip')}`,
   delete: 'Delete trip',
   deleteDetail: "Deleting a trip doesn't give its plan back",
   deleted: (title: string) => `Deleted ${title}`,
