@@ -16,18 +16,6 @@ export function bestOf<Thing>(
   return best;
 }
 
-export function groupBy<Thing, Key>(
-  things: readonly Thing[],
-  keyOf: (thing: Thing) => Key,
-): Map<Key, Thing[]> {
-  const groups = new Map<Key, Thing[]>();
-  for (const thing of things) {
-    const key = keyOf(thing);
-    groups.set(key, [...(groups.get(key) ?? []), thing]);
-  }
-  return groups;
-}
-
 /** Goes round the list again when it runs out. */
 export function inTurn<Thing>(things: readonly Thing[], turn: number): Thing | undefined {
   return things[turn % things.length];

@@ -1,3 +1,4 @@
+import { groupBy } from '@daymark/core/groupBy';
 import { type Meal, mealSchema } from '@daymark/core/plan/item';
 import type { Stage } from '@daymark/core/trips/trip';
 
@@ -7,7 +8,6 @@ import { fillEmptyDays, type ListCandidates } from './choosing/fillEmptyDays';
 import { stretchForMeal } from './choosing/meals';
 import { type Ration, rationOf } from './choosing/ration';
 import { suitabilityOf } from './choosing/worth';
-import { groupBy } from './collections';
 import type { Draft } from './draft';
 import type { Frame, Stretch } from './frames/frame';
 import { journeysAround, splitForOuting, startingAt } from './outings/dayOut';

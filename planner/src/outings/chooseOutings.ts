@@ -1,7 +1,8 @@
+import { groupBy } from '@daymark/core/groupBy';
 import { sightLoad } from '@daymark/core/trips/capacity';
 
 import { pickIdsOf, picksIn } from '../choosing/picks';
-import { groupBy, sumOf } from '../collections';
+import { sumOf } from '../collections';
 import type { Frame, Stretch } from '../frames/frame';
 import { isWholeDay } from '../frames/stretches';
 import { type Ground, isSamePlace, type Locale, type Outing } from '../setting/locale';

@@ -1,10 +1,11 @@
+import { groupBy } from '@daymark/core/groupBy';
 import type { Sight } from '@daymark/core/places/venue';
 import type { Day } from '@daymark/core/plan/day';
 import { durationOf, type PlanItem } from '@daymark/core/plan/item';
 import { foldText } from '@daymark/core/text';
 
 import { isHighlight, renownOf } from '../choosing/worth';
-import { bestOf, groupBy, sumOf } from '../collections';
+import { bestOf, sumOf } from '../collections';
 import { findSight, type Setting } from '../setting/setting';
 import { themeOf } from './ideas';
 import { capitalise, formatAreaName, isGenericAreaName, midSentence } from './phrases';

@@ -1,6 +1,6 @@
+import { groupBy } from '@daymark/core/groupBy';
 import type { Place } from '@daymark/core/places/place';
 import { instantAt, wallClockAt } from '@daymark/core/time/zones';
-import { groupBy } from '@daymark/planner/collections';
 import { DateTime } from 'luxon';
 
 import { cityOfZone, homeCountryOf, minutesAhead } from '../../../info/home';
