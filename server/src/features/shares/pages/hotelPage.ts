@@ -50,7 +50,6 @@ export function createStayPage(
   return {
     title: hotelName,
     subtitle: joinDetails(
-      hotel?.isSandbox && 'Sandbox',
       formatter.formatDateRange(checkIn, checkOut),
       formatNights(checkIn, checkOut),
     ),
