@@ -3,11 +3,12 @@ import { venuesOf } from '@daymark/atlas/guides/guide';
 import { openSpansOn } from '@daymark/core/places/hours';
 import type { Venue } from '@daymark/core/places/venue';
 import { addDays, type CalendarDate, listDates, weekdayOf } from '@daymark/core/time/dates';
+import { joinWithAnd } from '@daymark/core/wording/grammar';
 
 import type { Brief } from './brief';
 import { bestOf, sumOf } from './collections';
 import { DATES } from './tuning';
-import { capitalise, listOf } from './wording/phrases';
+import { capitalise } from './wording/phrases';
 
 const LONGEST_MONTH = 31;
 const SATURDAY = 6;
@@ -81,6 +82,6 @@ function reasonFor(best: Option, options: Option[]): string {
     best.holidays === 0 && 'avoids public holidays',
   ].filter((merit) => merit !== false);
   return merits.length > 0
-    ? capitalise(listOf(merits))
+    ? capitalise(joinWithAnd(merits))
     : 'The best fit in what is left of the month';
 }

@@ -1,13 +1,14 @@
 import type { Dish } from '@daymark/atlas/guides/guide';
 import type { Spot } from '@daymark/core/geo/point';
 import type { Eatery } from '@daymark/core/places/venue';
+import { joinDetails, joinWithAnd } from '@daymark/core/wording/grammar';
 
 import { type Entry, positionOf } from '../draft';
 import type { Stretch } from '../frames/frame';
 import { areaNameAt } from '../setting/locale';
 import type { Setting } from '../setting/setting';
 import { venueHint } from './hints';
-import { capitalise, inArea, joinHints, listOf } from './phrases';
+import { capitalise, inArea } from './phrases';
 
 export function eateryEntry(
   { brief, party }: Setting,
@@ -36,14 +37,14 @@ export function openMealEntry(
   const area = areaNameAt(ground, spot);
   const advice =
     diets.length > 0
-      ? `Ask for ${listOf(diets)} dishes`
+      ? `Ask for ${joinWithAnd(diets)} dishes`
       : meal === 'lunch'
         ? 'Go where the locals are eating'
         : 'Ask what is local and in season';
   return {
     title: `${capitalise(meal ?? 'a meal')} ${inArea(area)}`,
     placeName: area,
-    hint: joinHints(day.holiday && 'Holiday: book a table', dish ? `Try ${dish.name}` : advice),
+    hint: joinDetails(day.holiday && 'Holiday: book a table', dish ? `Try ${dish.name}` : advice),
     eateryId: null,
   };
 }

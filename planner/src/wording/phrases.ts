@@ -1,9 +1,3 @@
-import type { CalendarDate } from '@daymark/core/time/dates';
-
-const LIST = new Intl.ListFormat('en-GB');
-const WEEKDAY = new Intl.DateTimeFormat('en-GB', { weekday: 'long', timeZone: 'UTC' });
-const MONTH = new Intl.DateTimeFormat('en-GB', { month: 'long', timeZone: 'UTC' });
-
 const COMPASS_POINT = '(north|south|east|west){1,2}(ern)?';
 const AREA_MODIFIER = `(old|new|historic|ancient|walled|upper|lower|city|town|central|national|${COMPASS_POINT})`;
 const AREA_NOUN = `(centre|town|city|quarter|medina|harbour|port|market|park|valley|coast|bank|side|end|waterfront|riverside|seafront|${COMPASS_POINT})`;
@@ -14,23 +8,6 @@ const GENERIC_AREA_PATTERN = new RegExp(`^(${AREA_MODIFIER} )*${AREA_NOUN}$`, 'i
 const COMMON_NOUN_AREA_PATTERN =
   /^(?!The ).+ ([Qq]uarter|[Dd]istrict|[Cc]oast|Peninsula|Islands|Strip|bank|road|valley|(foot)?hills|basins|parks|passes|peaks)$/;
 const LINEAR_AREA_PATTERN = /\b(coast|bank|road|strip|side|waterfront|riverside|seafront)$/i;
-
-/** A hint's parts, leaving out those that do not apply. */
-export function joinHints(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-export function listOf(words: string[]): string {
-  return LIST.format(words);
-}
-
-export function weekdayName(date: CalendarDate): string {
-  return WEEKDAY.format(new Date(date));
-}
-
-export function monthName(date: CalendarDate): string {
-  return MONTH.format(new Date(date));
-}
 
 export function lengthInWords(minutes: number): string {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];

@@ -3,6 +3,7 @@ import type { TransportBooking } from '@daymark/core/bookings/transport';
 import type { Spot } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
 import { wallClockAt } from '@daymark/core/time/zones';
+import { joinDetails } from '@daymark/core/wording/grammar';
 
 import { type Entry, positionOf } from '../draft';
 import type { Outing } from '../setting/locale';
@@ -11,7 +12,7 @@ import type { EstimatedJourney } from '../travel/estimateJourney';
 import type { Gateway } from '../travel/gateways';
 import { timeOfDay } from '../travel/tripClock';
 import { DAY } from '../tuning';
-import { capitalise, joinHints, lengthInWords, midSentence } from './phrases';
+import { capitalise, lengthInWords, midSentence } from './phrases';
 
 const LONGEST_DIRECTIONS = 100;
 
@@ -42,7 +43,7 @@ export function wayOutEntry(
     role: 'transfer',
     title: `To ${name}`,
     placeName: point ? name : '',
-    hint: joinHints(
+    hint: joinDetails(
       nightAdvice(setsOutAt) ?? (journey && byMode(journey)),
       `Be there ${lengthInWords(earlyMinutes)} early`,
     ),
@@ -72,7 +73,7 @@ export function journeyEntry({ mode }: EstimatedJourney, to: Place, clockChange:
     role: 'journey',
     title: `${vehicleOf(mode)} to ${to.name}`,
     placeName: to.name,
-    hint: joinHints(
+    hint: joinDetails(
       'Estimated, door to door',
       clockChange !== 0 &&
         `Clocks go ${clockChange > 0 ? 'forward' : 'back'} ${lengthInWords(Math.abs(clockChange))}`,
@@ -112,7 +113,7 @@ export function outingEntries(outing: Outing, home: Place, base: Spot): [out: En
       ...shared,
       title: `Back to ${home.name}`,
       placeName: home.name,
-      hint: joinHints(isKnown && byMode(journey), 'Check the times before you set out'),
+      hint: joinDetails(isKnown && byMode(journey), 'Check the times before you set out'),
       ...positionOf(base),
     },
   ];

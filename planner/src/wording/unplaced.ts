@@ -4,12 +4,13 @@ import type { Day } from '@daymark/core/plan/day';
 import { addDays, listDates } from '@daymark/core/time/dates';
 import { DAYS_PER_WEEK } from '@daymark/core/time/units';
 import type { Unplaced } from '@daymark/core/trips/picks';
+import { getMonthName, getWeekdayName } from '@daymark/core/wording/dateNames';
 
 import { findExtendableStopIndex } from '../changes/extendableStop';
 import { sittingMinutes, visitWindows } from '../choosing/windows';
 import type { Frame, Stretch } from '../frames/frame';
 import { findSight, type Setting } from '../setting/setting';
-import { midSentence, monthName, weekdayName } from './phrases';
+import { midSentence } from './phrases';
 
 const DAYS_A_YEAR = 366;
 
@@ -108,7 +109,7 @@ function closedExcuse({ hours }: Sight, lastDate: string): Excuse {
   const reason = 'It is closed on every day that you are there';
   if (!reopens) return { reason, remedy: 'Remove the pick' };
   if (wait >= DAYS_PER_WEEK)
-    return { reason, remedy: `Change your dates: it opens again in ${monthName(reopens)}` };
-  const remedy = `Stay until ${weekdayName(reopens)}, when it is open`;
+    return { reason, remedy: `Change your dates: it opens again in ${getMonthName(reopens)}` };
+  const remedy = `Stay until ${getWeekdayName(reopens)}, when it is open`;
   return { reason, remedy, extraNightRemedy: wait === 0 ? remedy : undefined };
 }
