@@ -9,6 +9,7 @@ import { dropRepeats } from './legs/dropRepeats';
 import { readLegs } from './legs/readLegs';
 import { readBoardingPass } from './structured/readBoardingPass';
 import { readSchemaOrg } from './structured/readSchemaOrg';
+import { dropDistantLines } from './text/dropDistantLines';
 import { htmlToText, isHtml } from './text/htmlToText';
 import { toPlainText } from './text/plainText';
 
@@ -31,7 +32,7 @@ function readBestSource(atlas: Atlas, pasted: string, today: CalendarDate): Draf
   const marked = jsonLd.flatMap((json) => readSchemaOrg(atlas, json));
   if (marked.some(isTimed)) return dropRepeats(marked);
 
-  const worded = readLegs(atlas, toPlainText(text), today);
+  const worded = readLegs(atlas, dropDistantLines(toPlainText(text)), today);
   if (worded.some(isTimed)) return worded;
   return [readBoardingPass(atlas, text, today), worded].find(({ length }) => length > 0) ?? marked;
 }

@@ -29,9 +29,10 @@ export function groupLegs(
     ),
   );
 
-  const groups = times.flatMap((depart, index) => {
+  const groups: Group[] = [];
+  for (const [index, depart] of times.entries()) {
     const type = transportAt(depart.at);
-    if (!type) return [];
+    if (!type) continue;
     const arrivals = times
       .slice(index + 1, index + 1 + ARRIVALS_TRIED)
       .filter((time) => gapBetween(time, depart) <= REACH_WORDS)
@@ -41,13 +42,16 @@ export function groupLegs(
           time.role === 'arrive' ||
           !(routeLines.has(time.line) && routeLines.has(depart.line)),
       );
-    return [...arrivals, undefined].flatMap((arrive) => {
-      const tos = stopsNear(arrive ?? depart);
-      return stopsNear(depart).flatMap((from) =>
-        tos.flatMap((to) => score({ type, from, to, depart, arrive }) ?? []),
-      );
-    });
-  });
+    for (const arrive of [...arrivals, undefined]) {
+      const destinations = stopsNear(arrive ?? depart);
+      for (const from of stopsNear(depart)) {
+        for (const to of destinations) {
+          const group = score({ type, from, to, depart, arrive });
+          if (group) groups.push(group);
+        }
+      }
+    }
+  }
   return bestDisjoint(groups);
 }
 

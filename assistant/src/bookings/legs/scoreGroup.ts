@@ -38,6 +38,8 @@ const SHARE_WITH_ONE_TIME = 0.35;
 
 type Parts = { type: TransportType; from: Stop; to: Stop; depart: TimeToken; arrive?: TimeToken };
 
+type CachedRoute = { type: TransportType; route: Route };
+
 export type Group = Parts & {
   route: Route;
   score: number;
@@ -62,11 +64,13 @@ export function createScorer(today: CalendarDate, sections: Token[]): Scorer {
     return known;
   };
 
-  const routes = new Map<string, Route>();
-  const routeOf = (type: TransportType, from: Stop, to: Stop): Route => {
-    const key = `${type} ${from.at} ${from.name} ${to.at} ${to.name}`;
-    const route = routes.get(key) ?? chooseRoute(type, from.readings, to.readings);
-    routes.set(key, route);
+  const routesByOrigin = new Map<Stop, Map<Stop, CachedRoute>>();
+  const getRoute = (type: TransportType, from: Stop, to: Stop): Route => {
+    const routes = routesByOrigin.get(from) ?? new Map<Stop, CachedRoute>();
+    const cached = routes.get(to);
+    if (cached?.type === type) return cached.route;
+    const route = chooseRoute(type, from.readings, to.readings);
+    routesByOrigin.set(from, routes.set(to, { type, route }));
     return route;
   };
 
@@ -94,7 +98,7 @@ export function createScorer(today: CalendarDate, sections: Token[]): Scorer {
       (!arrive && depart.role === 'arrive')
     )
       return undefined;
-    const route = routeOf(type, from, to);
+    const route = getRoute(type, from, to);
     const start = Math.min(from.at, to.at, depart.at);
     const end = Math.max(from.at, to.at, (arrive ?? depart).at);
     const forDuration = pointsForDuration(parts, route);

@@ -27,7 +27,8 @@ export function createSheet(text: string): Sheet {
         if (!found) continue;
         pieces.push(rest.slice(done, match.index), STRUCK_OUT.repeat(match[0].length));
         done = match.index + match[0].length;
-        finds.push({ ...found, start: match.index, end: done });
+        const { date, time, isDuration, isSpent } = found;
+        finds.push({ start: match.index, end: done, date, time, isDuration, isSpent });
       }
       rest = pieces.join('') + rest.slice(done);
     },

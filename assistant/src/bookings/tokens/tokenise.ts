@@ -28,6 +28,8 @@ const DURATIONS = [
   /(?<![\w:.])\d{1,3} ?(?:mins?|minut[a-z]{1,2})\b/g,
 ];
 const WORD = /[\p{L}\p{N}]+(?:'\p{L}+)?/gu;
+const ASCII_WORD = /^[a-z\d]+$/i;
+const PHRASE_SEPARATORS = new Set([' ', '&', '-', '. ', ' & ', ' - ']);
 
 /** Splits plain text into dates, times and words, with the words of a known phrase as one token. */
 export function tokenise(
@@ -56,27 +58,40 @@ function layOut(text: string, finds: Find[]): Token[] {
     if (previous && endsSentence(text.slice(previous.start, previous.end), lead)) sentence += 1;
     at += 1;
     const written = text.slice(start, end);
-    const place = { start, end, line, sentence, cell, at };
+    // Every property is initialised here, since tokens of different shapes slow all the later stages.
     return {
       text: written,
-      key: foldText(written),
+      key: ASCII_WORD.test(written) ? written.toLowerCase() : foldText(written),
       lead,
-      ...place,
+      start,
+      end,
+      line,
+      sentence,
+      cell,
+      at,
       date,
       time,
       isDuration,
       isSpent,
       meanings: [],
       heading: [],
+      carrier: undefined,
+      brand: undefined,
+      role: undefined,
+      isInProse: undefined,
+      service: undefined,
+      reference: undefined,
     };
   });
 }
 
 function endsSentence(word: string, after: string): boolean {
+  if (after === ' ') return false;
   const isAbbreviation = /^\p{L}{1,4}$/u.test(word);
   return /[\n!?;]/.test(after) || (/^\)?\. $/.test(after) && !isAbbreviation);
 }
 
+/** Extends, in place, the first word of each longest known phrase, and drops its other words. */
 function joinKnownPhrases(
   text: string,
   words: Token[],
@@ -85,21 +100,19 @@ function joinKnownPhrases(
   const tokens: Token[] = [];
   words.forEach((first, index) => {
     if (first.start < (tokens.at(-1)?.end ?? 0)) return;
-    let [longest, key] = [first, ''];
+    let key = '';
     for (const word of words.slice(index, index + LONGEST_CUE_WORDS)) {
-      if (!isFree(word) || (word !== first && !/^(?:[ &-]|\. | [&-] )$/.test(word.lead))) break;
+      if (!isFree(word) || (word !== first && !PHRASE_SEPARATORS.has(word.lead))) break;
       key = key ? `${key} ${word.key}` : word.key;
       const entry = lookUp(key);
       if (entry)
-        longest = {
-          ...first,
-          ...entry,
+        Object.assign(first, entry, {
           key,
           end: word.end,
           text: text.slice(first.start, word.end),
-        };
+        });
     }
-    tokens.push(longest);
+    tokens.push(first);
   });
   return tokens;
 }
