@@ -51,6 +51,65 @@ describe.each(LAYOUTS)('$name', ({ text, legs }) => {
   });
 });
 
+describe('mixed transport', () => {
+  const FLIGHT = 'Flight TP1352, 19 May 2027\nPorto (OPO) 10:15 - London Gatwick (LGW) 12:35';
+  const TRAIN = 'Train, 16 May 2027\nDeparts Lisboa Oriente 14:09\nArrives Porto Campanha 16:50';
+
+  it.each([
+    ['before a flight', `${TRAIN}\n${FLIGHT}`],
+    ['after a flight', `${FLIGHT}\n${TRAIN}`],
+    [
+      'written as a sentence',
+      `Train from Lisboa Oriente to Porto Campanha on 16 May 2027, departs 14:09, arrives 16:50\n${FLIGHT}`,
+    ],
+    [
+      'labelled below its times',
+      `Lisboa Oriente to Porto Campanha\n16 May 2027 14:09 - 16:50\nTrain\n${FLIGHT}`,
+    ],
+  ])('reads a train %s', (_, text) => {
+    expect(read(text)).toMatchObject([
+      { type: 'train', toName: 'Porto Campanha', arriveTz: 'Europe/Lisbon' },
+      { type: 'flight', number: 'TP1352' },
+    ]);
+  });
+
+  it.each(['Boarding pass', 'Sleeper', 'Bus | Train | Ferry'])(
+    'does not take %j for the label of a leg',
+    (line) => {
+      const text = `FlixBus, bus 074\n${line}\n16 May 2027\n09:30 Berlin\n11:45 Leipzig`;
+      expect(read(text)).toMatchObject([{ type: 'bus' }]);
+    },
+  );
+
+  it("does not give a port the code of its town's airport", () => {
+    const text = `Ferry 13 July 2027 Piraeus 07:25 Naxos 12:40
+Flight A3 7021 20 July 2027 Naxos (JNX) 09:00 Athens (ATH) 09:45`;
+    expect(outline(text)[0]).toBe(
+      'ferry Piraeus 2027-07-13T07:25+03:00 Naxos 2027-07-13T12:40+03:00',
+    );
+  });
+
+  it("marks a flight's reference as doubtful on the train", () => {
+    const legs = read(`Booking reference: K7Q2MD\n${FLIGHT}\n${TRAIN}`);
+    expect(legs.map(({ doubtful }) => doubtful)).toEqual([['reference'], []]);
+  });
+});
+
+it('keeps a station name that contains the word for a gate', () => {
+  const text = `Renfe, tren AVE 02100, 22/03/2027
+Salida Madrid Puerta de Atocha 10:00
+Llegada Sevilla Santa Justa 12:38`;
+  expect(read(text)).toMatchObject([{ fromName: 'Madrid Puerta de Atocha' }]);
+});
+
+it('finds a leg and its reference among pages of terms', () => {
+  const terms = 'Please read our Conditions of Carriage before you travel.\n'.repeat(200);
+  const leg = 'Flight TP1351, 6 May 2027\nLondon (LHR) 07:10\nLisbon (LIS) 09:55\n';
+  expect(read(`${terms}${leg}${terms}Booking reference\nK7Q2MD\n${terms}`)).toMatchObject([
+    { number: 'TP1351', reference: 'K7Q2MD' },
+  ]);
+});
+
 describe('times', () => {
   it('lands earlier on the clock across the date line', () => {
     const text = 'Flight NH178, 9 Nov 2027\nTokyo (NRT) 17:20\nSeattle (SEA) 09:25';

@@ -21,9 +21,12 @@ export type Description = {
 /** Finds each leg's carrier, number and reference. */
 export function describeGroups(
   groups: Group[],
-  tokens: Token[],
+  allTokens: Token[],
   transportAt: TransportAt,
 ): Description[] {
+  const tokens = allTokens.filter(
+    ({ service, carrier, reference }) => service ?? carrier ?? reference,
+  );
   const sure = byType(
     tokens,
     ({ service }, type) => service?.isSure && (service.type ?? type) === type,
@@ -42,6 +45,7 @@ export function describeGroups(
     : anyServices.map((token, index) => token ?? sureServices[index]);
   const nearCarriers = shareOut(groups, carriers, REACH_WORDS.carrier);
   const nearReferences = shareOut(groups, references, REACH_WORDS.reference);
+  const isMixed = new Set(groups.map(({ type }) => type)).size > 1;
 
   return groups.map((group, index) => {
     const service = (services[index] ?? (groups.length === 1 ? sure(group)[0] : undefined))
@@ -53,7 +57,12 @@ export function describeGroups(
     );
     const near = nearReferences[index] ?? latest(references(group), group.start);
     const isOthers = near?.reference?.carrier?.name !== carrier?.name;
-    return describe(group.type, service, carrier, ((isOthers && own) || near)?.reference);
+    const referenceToken = (isOthers && own) || near;
+    const description = describe(group.type, service, carrier, referenceToken?.reference);
+    // A train listed after a flight may share its reference, or may have been booked separately.
+    if (isMixed && referenceToken && transportAt(referenceToken.at) !== group.type)
+      description.doubtful.push('reference');
+    return description;
   });
 }
 

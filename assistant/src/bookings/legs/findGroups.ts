@@ -36,7 +36,12 @@ export function findGroups(
 ): { groups: Group[]; stops: Stop[] } {
   const times = likelyTimes(scanned.tokens).slice(0, MOST_TIMES);
   const phrases = likelyPhrases(scanned.phrases, times);
-  const finder = createStopFinder(atlas, scanned.phrases, scanned.isCased);
+  const finder = createStopFinder(
+    atlas,
+    scanned.phrases,
+    scanned.isCased,
+    ({ at }) => transportAt(at) === 'flight',
+  );
   const types = new Map<Token | undefined, TransportType | undefined>(
     times.map((time, index) => [
       time,

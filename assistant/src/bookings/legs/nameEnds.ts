@@ -17,7 +17,8 @@ export function nameEnd(type: TransportType, stop: Stop, reading: Reading, stops
   const { terminal } = reading;
   if (type !== 'flight' || !terminal) {
     const coded = around(stops, stop.at, STOPS_EACH_SIDE).find(
-      ({ name, code }) => code && foldText(name) === foldText(stop.name),
+      ({ name, code, readings }) =>
+        code && readings[0]?.terminal?.kind !== 'airport' && foldText(name) === foldText(stop.name),
     );
     return toEnd(
       type,

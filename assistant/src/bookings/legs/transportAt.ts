@@ -6,6 +6,7 @@ import { around, cheapest } from '../nearness';
 import { typeMeant } from '../tokens/findServices';
 import { means, type Token } from '../tokens/token';
 import { TYPE_HINTS } from '../words/operators';
+import { findLabelledSpans } from './labelledSpans';
 
 const WEIGHTS = { service: 6, carrier: 4, word: 1.5, airportCode: 1.5, hint: 0.4 };
 /** A sign this many words away counts for half. */
@@ -37,7 +38,11 @@ export function createTransportFinder(atlas: Atlas, tokens: Token[]): TransportA
     }))
     .filter(({ share }) => share > 0);
 
+  const labelledSpans = findLabelledSpans(tokens);
+
   return (at) => {
+    const span = labelledSpans.find(({ start, end }) => start <= at && at <= end);
+    if (span) return span.type;
     const near = around(signs, at, SIGNS_EACH_SIDE).map((sign) => ({
       ...sign,
       weight: sign.weight / (1 + ((sign.at - at) / HALVING_WORDS) ** 2),

@@ -33,7 +33,13 @@ type Context = {
   codes: Map<string, string>;
 };
 
-export function createStopFinder(atlas: Atlas, phrases: Phrase[], isCased: boolean): StopFinder {
+/** A code printed where `isInFlight` is true is an airport's, so no station or port inherits it. */
+export function createStopFinder(
+  atlas: Atlas,
+  phrases: Phrase[],
+  isCased: boolean,
+  isInFlight?: (phrase: Phrase) => boolean,
+): StopFinder {
   const known = new Map<string, Reading[]>();
   const qualifiers = findQualifiers(phrases);
   const context: Context = {
@@ -53,7 +59,7 @@ export function createStopFinder(atlas: Atlas, phrases: Phrase[], isCased: boole
   };
   for (const phrase of phrases) {
     const code = bracketedCode(context, phrase);
-    if (code) context.codes.set(foldText(phrase.text), code);
+    if (code && !isInFlight?.(phrase)) context.codes.set(foldText(phrase.text), code);
   }
   return {
     whole: (phrase, type) => whole(context, phrase, type),

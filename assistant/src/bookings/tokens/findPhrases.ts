@@ -46,6 +46,13 @@ export function findPhrases(tokens: Token[], isCased: boolean): Phrase[] {
     const isStationsBrand = token.brand === 'TGV' && index > start && !tokens[index + 1]?.service;
     const isInitial =
       token.key.length === 1 && token.lead === '.' && index > start && !/\d/.test(token.key);
+    // "Puerta" labels a gate, but not in "Madrid Puerta de Atocha".
+    const isDetailInName =
+      index > start &&
+      means(token, 'detail') &&
+      tokens[index + 1]?.key === 'de' &&
+      tokens.slice(index + 2, index + 3).some(isNameWord);
+    if (isDetailInName) return;
     if (isNameWord(token) || isInitial || means(token, 'stop', 'joiner') || isStationsBrand) return;
     close(index);
     start = index + 1;

@@ -106,3 +106,11 @@ const HINTS: [TransportType, string][] = [
 export const TYPE_HINTS = new Map(
   HINTS.flatMap(([type, words]) => entriesOf(words).map((word) => [word, type] as const)),
 );
+
+/** The cues that name one type only. "Coach", "sleeper" and "boarding pass" occur with several. */
+export const VEHICLE_NOUNS = new Set(
+  entriesOf(`flight, flug, hinflug, ruckflug, vol, vuelo, volo,
+    train, shinkansen, zug, nachtzug, tren, treno,
+    bus, fernbus, autocar, autobus,
+    ferry, hydrofoil, fahre, ferri, traghetto, aliscafo`),
+);
