@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -7,10 +6,10 @@ import { expect, test } from 'vitest';
 
 import { withImports } from '../../scripts/build/bundling';
 import { serverStep } from '../../scripts/build/serverStep';
-import { APP, DIST } from '../../scripts/paths';
+import { DIST } from '../../scripts/paths';
 import { SANDBOX_SELLER } from '../src/sandboxPurchase';
 
-const PHONE_EXPORT = join(APP, 'dist');
+const { PHONE_EXPORT_DIRECTORY } = process.env;
 const DEV_MARKERS = [SANDBOX_SELLER, 'The stand-in', '/dev/login', '/dev/inbox', '/dev/store'];
 
 async function findDevMarkers(directory: string) {
@@ -33,6 +32,6 @@ test('the sandbox store is in the web app of npm start, and not in the release',
 });
 
 // The export takes minutes, so CI runs this file again after its export step.
-test.runIf(existsSync(PHONE_EXPORT))('the phone bundles hold nothing from dev/', async () => {
-  expect(await findDevMarkers(PHONE_EXPORT)).toEqual([]);
+test.runIf(PHONE_EXPORT_DIRECTORY)('the phone bundles hold nothing from dev/', async () => {
+  expect(await findDevMarkers(PHONE_EXPORT_DIRECTORY!)).toEqual([]);
 });
