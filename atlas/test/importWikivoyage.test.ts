@@ -1,10 +1,11 @@
-import { writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { sightSchema } from '@daymark/core/places/venue';
 import { describe, expect, it, vi } from 'vitest';
 
 import { extendAtlas } from '../src/additions/extendAtlas';
+import { saveImportedGuides } from '../src/additions/saveImportedGuides';
 import { parseHours } from '../src/guides/parseHours';
 import { importWikivoyage } from '../src/importers/wikivoyage/importWikivoyage';
 import { parseListingHours } from '../src/importers/wikivoyage/parseListingHours';
@@ -106,10 +107,48 @@ describe('importWikivoyage', () => {
     expect(onWarning).toHaveBeenCalledWith(expect.stringContaining('Oulu: skipped "Test Museum"'));
   });
 
+  it.each([
+    ['a closed sight', createListing('Old Fort', 'hours=Closed for renovation')],
+    ['an event', createListing('Street Festival').replace('{{see', '{{do')],
+  ])('leaves out %s', async (_, listing) => {
+    const { sights } = await importPages(
+      CITY_PAGE,
+      DISTRICT_PAGE,
+      createPage('Oulu/East', listing),
+    );
+    expect(sights).toHaveLength(5);
+  });
+
+  it.each([
+    ['Amusement Pier', '', { category: 'landmark' }],
+    ['Newcastle Monument', '', { category: 'landmark' }],
+    ['Old Mill', 'price=Free for children, adults €10', { price: 1 }],
+  ])('reads %j with fields %j as %j', async (name, fields, expected) => {
+    const page = createPage('Oulu/East', createListing(name, fields));
+    const { sights } = await importPages(CITY_PAGE, DISTRICT_PAGE, page);
+    expect(sights!.find((sight) => sight.name === name)).toMatchObject(expected);
+  });
+
   it('imports nothing from a truncated dump', async () => {
     const { result, reopenAtlas } = startImport(`<mediawiki>${CITY_PAGE}${DISTRICT_PAGE}<page>`);
     await expect(result).rejects.toThrow(/dump\.xml.*unclosed tag/);
     expect(reopenAtlas().findGuide(oulu.id)).toBeUndefined();
+  });
+});
+
+describe('saveImportedGuides', () => {
+  it('leaves no files if it fails after the first guide', async () => {
+    const additionsDirectory = scratchFolder();
+    async function* generateGuides() {
+      yield atlas.findGuide('lisbon')!;
+      throw new Error('Disk full');
+    }
+
+    await expect(saveImportedGuides(additionsDirectory, generateGuides())).rejects.toThrow(
+      'Disk full',
+    );
+
+    expect(readdirSync(additionsDirectory)).toEqual([]);
   });
 });
 
@@ -140,6 +179,8 @@ describe('parseListingHours', () => {
     'Closed on Sundays',
     '09:00-17:00 in summer',
     '09:00-17:00 (closed Tu)',
+    '09:00-17:00 (Sa Su only)',
+    '09:00-17:00 (May-Sep)',
   ])('returns undefined for "%s"', (text) => {
     expect(parseListingHours(text)).toBeUndefined();
   });

@@ -41,6 +41,7 @@ describe('a destination as people type it', () => {
     ['South Island', 'South Island', 'NZ'],
     ['Gatwick', 'London', 'GB'],
     ['goa', 'Goa', 'IN'],
+    ['eze', 'Èze', 'FR'],
     ['إسطنبول', 'Istanbul', 'TR'],
     ['Köln', 'Cologne', 'DE'],
     ['Bhopāl', 'Bhopal', 'IN'],

@@ -13,6 +13,8 @@ const POINTS_A_WORD_USED = 3;
 /** In a sentence, an odd word is seldom the start or misspelling of a village's name. */
 const LEAST_GUESS_IN_SENTENCE = 3.4;
 const STATE_CODE_LENGTH = 2;
+/** How far an airport code ranks below a notable place of the same name, as EZE does below Èze. */
+const NAMESAKE_CODE_PENALTY = 0.1;
 
 export type Reading = {
   /** Whether a word may be no part of the name. */
@@ -82,10 +84,12 @@ function matchCode(index: SearchIndex, words: string[], text: string): Match[] {
   const code = words.join(' ').toUpperCase();
   const served = index.codes.get(code);
   if (!served) return [];
-  const score = text.includes(code)
-    ? Math.max(served.score, PROMINENCE.famous)
-    : served.score - UNFINISHED_PENALTY;
-  return [{ row: served.row, score }];
+  if (text.includes(code))
+    return [{ row: served.row, score: Math.max(served.score, PROMINENCE.famous) }];
+
+  const namesakes = atLeast(PROMINENCE.notable, matchName(index, words, 'whole'));
+  const scoreLimits = namesakes.map(({ score }) => score - NAMESAKE_CODE_PENALTY);
+  return [{ row: served.row, score: Math.min(served.score - UNFINISHED_PENALTY, ...scoreLimits) }];
 }
 
 /** The last resort: a name anywhere among words that mean nothing here, as in "Lyon Part-Dieu". */

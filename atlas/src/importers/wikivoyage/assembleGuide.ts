@@ -18,6 +18,10 @@ const MAX_EATERY_COUNT = 40;
 const MAX_DISTANCE_KM = 30;
 const FAME_BY_RANK = [4, 4, 4, 3, 3, 3, 3, 3, 3, 3];
 const DEFAULT_FAME = 2;
+/** Excludes "Free for children, adults €10". */
+const FREE_PRICE = /^free\b\D*$/i;
+const LONG_TERM_CLOSURE =
+  /\b(permanently|temporarily|currently) closed|\bclosed (permanently|temporarily|indefinitely|until|for (renovation|restoration|refurbishment|repair))/i;
 
 /** Narrow hours for listings that state none. Such venues are flagged, and plans say to check. */
 const ASSUMED_HOURS = {
@@ -35,6 +39,9 @@ export function assembleGuide(
   const listingsByName = new Map(listings.map((listing) => [foldText(listing.name), listing]));
   const rankedListings = [...listingsByName.values()]
     .filter((listing) => distanceKm(listing, place) <= MAX_DISTANCE_KM)
+    .filter(
+      ({ name, hours, description }) => !LONG_TERM_CLOSURE.test(`${name} ${hours} ${description}`),
+    )
     .sort((left, right) => right.prominence - left.prominence);
 
   const sights = rankedListings
@@ -78,7 +85,7 @@ function createSight(place: Place, listing: Listing): Omit<Sight, 'fame'> | unde
     kind: 'sight',
     ...createVenueFields(place, listing, isOutdoor ? ASSUMED_HOURS.outdoor : ASSUMED_HOURS.indoor),
     ...profile,
-    price: /^free\b/i.test(listing.price) ? 0 : 1,
+    price: FREE_PRICE.test(listing.price) ? 0 : 1,
     needsDaylight: isOutdoor,
     effort: 'easy',
     about: listing.description,

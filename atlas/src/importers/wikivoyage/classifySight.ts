@@ -10,11 +10,14 @@ const PROFILES: [RegExp, SightProfile][] = [
     /galler|art museum|museum of .*art|art cent/i,
     { category: 'gallery', tags: ['art'], minutes: 75, setting: 'indoor' },
   ],
-  [/mus[eé]/i, { category: 'museum', tags: ['history'], minutes: 75, setting: 'indoor' }],
+  [
+    /(?<!a)mus[eé]|museum|museet/i,
+    { category: 'museum', tags: ['history'], minutes: 75, setting: 'indoor' },
+  ],
   [/aquarium/i, { category: 'aquarium', tags: ['animals'], minutes: 90, setting: 'indoor' }],
   [/\bzoo/i, { category: 'zoo', tags: ['animals'], minutes: 150, setting: 'outdoor' }],
   [
-    /castle|\bfort(ress)?\b|citadel|château|schloss/i,
+    /\bcastle|\bfort(ress)?\b|citadel|château|schloss/i,
     { category: 'castle', tags: ['history'], minutes: 75, setting: 'mixed' },
   ],
   [
@@ -22,7 +25,7 @@ const PROFILES: [RegExp, SightProfile][] = [
     { category: 'palace', tags: ['history', 'architecture'], minutes: 75, setting: 'mixed' },
   ],
   [
-    /church|cathedral|basilica|abbey|monastery|chapel/i,
+    /\bchurch\b|cathedral|basilica|abbey|monastery|chapel/i,
     { category: 'church', tags: ['religion', 'architecture'], minutes: 30, setting: 'indoor' },
   ],
   [
@@ -42,7 +45,7 @@ const PROFILES: [RegExp, SightProfile][] = [
     { category: 'temple', tags: ['religion'], minutes: 40, setting: 'mixed' },
   ],
   [
-    /market|bazaar/i,
+    /\bmarket|bazaar/i,
     { category: 'market', tags: ['food', 'local-life'], minutes: 45, setting: 'mixed' },
   ],
   [/beach/i, { category: 'beach', tags: ['beach'], minutes: 120, setting: 'outdoor' }],
@@ -56,10 +59,12 @@ const PROFILES: [RegExp, SightProfile][] = [
     { category: 'viewpoint', tags: ['views'], minutes: 30, setting: 'outdoor' },
   ],
   [
-    /square|plaza|piazza|street|bridge/i,
+    /square|plaza|piazza|street|\bbridge/i,
     { category: 'square', tags: ['local-life'], minutes: 25, setting: 'outdoor' },
   ],
 ];
+
+const EVENT_NAME = /\b(festival|carnival|parade|marathon|fair|concerts?|christmas market)\b/i;
 
 const LANDMARK: SightProfile = {
   category: 'landmark',
@@ -68,8 +73,9 @@ const LANDMARK: SightProfile = {
   setting: 'mixed',
 };
 
-/** Returns undefined for a `do` listing of no known kind, which may be a festival, a sports club or an agency. */
+/** Returns undefined for a `do` listing that is an event or of no known kind, such as a sports club. */
 export function classifySight({ type, name, alias }: Listing): SightProfile | undefined {
+  if (type === 'do' && EVENT_NAME.test(name)) return undefined;
   const match = PROFILES.find(([pattern]) => pattern.test(`${name} ${alias}`));
   return match?.[1] ?? (type === 'see' ? LANDMARK : undefined);
 }

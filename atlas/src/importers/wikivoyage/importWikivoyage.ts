@@ -5,9 +5,10 @@ import { join } from 'node:path';
 import { distanceKm, nearestTo } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
 
-import { getGuidePath, writeAdditionFile } from '../../additions/additionFiles';
+import { saveImportedGuides } from '../../additions/saveImportedGuides';
 import type { Atlas } from '../../atlas';
 import { DataFileError } from '../../dataFileError';
+import type { Guide } from '../../guides/guide';
 import { assembleGuide } from './assembleGuide';
 import { hasListings, type Listing, parseListings } from './parseArticle';
 import { readDumpPages } from './readDumpPages';
@@ -42,7 +43,8 @@ export async function importWikivoyage(
   try {
     const pageCounts = await spoolListings(path, spoolDirectory, options);
     if (pageCounts.pages === 0) throw new DataFileError([`${path} contains no articles`]);
-    return { ...pageCounts, guides: await writeGuides(spoolDirectory, options) };
+    const guides = assembleGuides(spoolDirectory, options.atlas);
+    return { ...pageCounts, guides: await saveImportedGuides(options.additionsDirectory, guides) };
   } finally {
     await rm(spoolDirectory, { recursive: true });
   }
@@ -81,11 +83,7 @@ function findPlaceOfPage(atlas: Atlas, title: string, listings: Listing[]): Plac
   });
 }
 
-async function writeGuides(
-  spoolDirectory: string,
-  { atlas, additionsDirectory }: ImportOptions,
-): Promise<number> {
-  let guideCount = 0;
+async function* assembleGuides(spoolDirectory: string, atlas: Atlas): AsyncGenerator<Guide> {
   for (const placeId of await readdir(spoolDirectory)) {
     const place = atlas.findPlace(placeId);
     const nearestGuide = place && atlas.findGuide(nearestTo(place, atlas.destinations)?.id ?? '');
@@ -97,9 +95,6 @@ async function writeGuides(
       nearestGuide.region,
       lines.flatMap((line): Listing[] => JSON.parse(line)),
     );
-    if (!guide) continue;
-    writeAdditionFile(getGuidePath(additionsDirectory, 'imported', placeId), guide);
-    guideCount += 1;
+    if (guide) yield guide;
   }
-  return guideCount;
 }

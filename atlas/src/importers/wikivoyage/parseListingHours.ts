@@ -23,10 +23,12 @@ const REWRITES: [RegExp, string][] = [
   [/(?<=[a-z]):/g, ''],
 ];
 
+/** Any parenthesis but a remark on the last entry may limit the days or months, so it cannot be dropped. */
+const RESTRICTING_PARENTHESIS = /\((?!\s*(last|final|ticket|kitchen)\b)|\([^)]*(closed|except)/i;
+
 /** Returns undefined unless the whole of `text` is understood. */
 export function parseListingHours(text: string): Hours | undefined {
-  // A parenthesis is dropped as a remark, which is not safe if it names a closure.
-  if (/\([^)]*(closed|except)/i.test(text)) return undefined;
+  if (RESTRICTING_PARENTHESIS.test(text)) return undefined;
   const notation = REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     convertTo24Hours(text.toLowerCase()),
