@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
+import { sampleCountry } from '../../../dev/app/sampleInfo';
 import { launch, setConnected, tap, type } from '../driver';
 import { phone } from '../phone';
 
@@ -88,5 +89,32 @@ describe('Destination', () => {
     await launch('explore/atlantis');
     await tap('Explore');
     expect(screen.getByText('Where to next?')).toBeOnTheScreen();
+  });
+});
+
+describe('An advisory against travel', () => {
+  const { advisory } = sampleCountry('PT').facts!;
+  const originalScore = advisory.score;
+
+  beforeEach(() => {
+    advisory.score = 3;
+  });
+
+  afterEach(() => {
+    advisory.score = originalScore;
+  });
+
+  it('is shown on Destination with its date and source', async () => {
+    await launch('explore/lisbon');
+    for (const text of ['Go only if you must', /February 2026/, 'Sample ministry'])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('is shown in the builder', async () => {
+    await launch();
+    await tap('Search');
+    await type('Search places and sights', 'tomar');
+    await tap(/^Tomar/);
+    expect(screen.getByText('Go only if you must')).toBeOnTheScreen();
   });
 });

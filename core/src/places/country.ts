@@ -8,6 +8,9 @@ export const ADVISORY_LEVELS = [
   'Do not go',
 ] as const;
 
+/** The lowest score that advises against travel. */
+export const MIN_UNSAFE_ADVISORY_SCORE = 3;
+
 export const countryCodeSchema = z
   .string()
   .trim()

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { Tappable } from '@/components/buttons/Tappable';
 import { FieldError } from '@/components/form/FieldError';
+import { AdvisoryNotice } from '@/components/info/AdvisoryNotice';
 import { Text } from '@/components/text/Text';
 import { Icon } from '@/components/views/Icon';
 import { IconBadge } from '@/components/views/IconBadge';
@@ -32,6 +33,7 @@ export function DestinationField(props: BuilderSectionProps): ReactNode {
   const handleAdd = (): void => setSearchMode('add');
   const handleClose = (): void => setSearchMode(null);
   const stops = getStops(draft);
+  const countryCodes = [...new Set(getPlaces(draft).map(({ country }) => country))];
 
   function handleChooseRoute(route: Stop[]): void {
     handleClose();
@@ -52,6 +54,9 @@ export function DestinationField(props: BuilderSectionProps): ReactNode {
           </View>
         )}
       </View>
+      {countryCodes.map((countryCode) => (
+        <AdvisoryNotice key={countryCode} countryCode={countryCode} />
+      ))}
       {getPlaces(draft).map(
         (place) => !place.guide && <NoGuideNotice key={place.id} place={place} />,
       )}

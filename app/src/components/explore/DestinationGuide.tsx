@@ -4,6 +4,7 @@ import Sparkle from 'lucide-react-native/icons/sparkle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AdvisoryNotice } from '@/components/info/AdvisoryNotice';
 import { Footnote } from '@/components/text/Footnote';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { Text } from '@/components/text/Text';
@@ -32,6 +33,7 @@ export function DestinationGuide({ destination }: Props): ReactNode {
         isLarge
         className="min-h-[280px]"
       />
+      <AdvisoryNotice countryCode={destination.country} />
       <DestinationFacts nights={nights} bestMonths={bestMonths} />
 
       <SectionHeading>{destinationWords.highlights}</SectionHeading>

@@ -1,29 +1,19 @@
-import { ADVISORY_LEVELS, type Country } from '@daymark/core/places/country';
-import { joinDetails } from '@daymark/core/wording/grammar';
+import type { Country } from '@daymark/core/places/country';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Moon from 'lucide-react-native/icons/moon';
 import Pill from 'lucide-react-native/icons/pill';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { Remark } from '@/components/text/Remark';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
-import type { Emblem } from '@/components/views/IconBadge';
 import { infoWords } from '@/words/info';
 
+import { AdvisoryVerdict } from './AdvisoryVerdict';
 import { EmergencyNumbers } from './EmergencyNumbers';
 import { SourceLink } from './SourceLink';
 import { Unknown } from './Unknown';
-import { Verdict } from './Verdict';
-
-const MILD_EMBLEMS: Emblem[] = [
-  { icon: ShieldCheck, tone: 'rest' },
-  { icon: ShieldAlert, tone: 'meal' },
-];
-const GRAVE_EMBLEM: Emblem = { icon: ShieldAlert, tone: 'danger' };
 
 type Props = { country: Country };
 
@@ -37,14 +27,9 @@ export function SafetyCard({ country: { name, facts } }: Props): ReactNode {
     );
   }
   const { advisory, safety, emergency, health } = facts;
-  const level = advisory.score - 1;
   return (
     <Card className="gap-3">
-      <Verdict
-        emblem={MILD_EMBLEMS[level] ?? GRAVE_EMBLEM}
-        title={ADVISORY_LEVELS[level] ?? name}
-        detail={joinDetails(name, words.score(advisory.score, ADVISORY_LEVELS.length))}
-      />
+      <AdvisoryVerdict countryName={name} score={advisory.score} />
       <Text variant="caption">{[advisory.reason, safety.overview].join(' ').trim()}</Text>
       <SourceLink source={advisory.source} />
       <EmergencyNumbers emergency={emergency} />
