@@ -8,6 +8,7 @@ import type { Area, Budget, Season, Weather } from './mood';
 import {
   BEYOND_DIRECTIONS,
   BUDGET_PHRASES,
+  COUNTRY_NICKNAMES,
   type Direction,
   FLIGHT_LIMITS,
   HOLIDAY_MONTHS,
@@ -17,6 +18,7 @@ import {
   RAIN_PHRASES,
   RELATIVE_MONTHS,
   SEASON_PHRASES,
+  WEATHER_COMPLAINTS,
   WEATHER_PHRASES,
 } from './phraseTables';
 import { THEMES } from './themes/themes';
@@ -85,6 +87,7 @@ function listTableEntries(): Entry[] {
       isBeyond: true,
     })),
     ...mapTable(WEATHER_PHRASES, (weather) => ({ type: 'weather', weather })),
+    ...mapTable(WEATHER_COMPLAINTS, (weather) => ({ type: 'weather', weather })),
     ...mapTable(BUDGET_PHRASES, (budget) => ({ type: 'budget', budget })),
     ...mapTable(SEASON_PHRASES, (season) => ({ type: 'season', season })),
     ...mapTable(MONTHS, (month) => ({ type: 'month', month })),
@@ -110,6 +113,7 @@ function listAreaEntries(profiles: GuideProfile[]): Entry[] {
     ),
     ...profiles.flatMap(listProvinceEntries),
     ...mapTable(COUNTRIES, (code) => ({ type: 'area', area: toCountryArea(code) })),
+    ...mapTable(COUNTRY_NICKNAMES, (code) => ({ type: 'area', area: toCountryArea(code) })),
     ...toAreaEntries(['us', 'the us', 'stateside'], toCountryArea('US')),
     ...mapTable(NATIONALITIES, (code) => ({
       type: 'area',

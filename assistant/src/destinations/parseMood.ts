@@ -11,7 +11,7 @@ import { findPhrases } from './findPhrases';
 import { buildLexicon } from './lexicon';
 import { filterMentions, type Mention } from './mentions';
 import type { Mood } from './mood';
-import { EMOJI_WORDS } from './phraseTables';
+import { EMOJI_WORDS, WEATHER_COMPLAINTS } from './phraseTables';
 import { createPlaceMatcher } from './placeVectors';
 import { locateArea, readAreas } from './readAreas';
 import { readClimate } from './readClimate';
@@ -28,7 +28,7 @@ const MAX_RARE_WORDS = 12;
 const MAX_TOKENS = 120;
 /** Uncommon words that any request for a trip may contain. */
 const GENERIC_WORD =
-  /^(somewhere|anywhere|everywhere|someplace|vacation|holiday|getaway|destination|travell?(ing|er)|suggest(ion)?|recommend(ation)?|amazing|awesome|lovely|gorgeous|stunning|incredible|decent|proper(ly)?|obsessed|honestly|basically|literally|preferably|absolutely|definitely|whatever|hello|hey|thank|etc|mum|mom|dad|girlfriend|boyfriend|birthday|lunch|dinner|breakfast|surprise|nice|fun|stuff|ourselve|myself)$/;
+  /^(somewhere|anywhere|everywhere|someplace|vacation|holiday|getaway|destination|travell?(ing|er)|suggest(ion)?|recommend(ation)?|amazing|awesome|lovely|gorgeous|stunning|incredible|decent|proper(ly)?|obsessed|honestly|basically|literally|preferably|absolutely|definitely|whatever|hello|hey|thank|etc|mum|mom|dad|girlfriend|boyfriend|birthday|lunch|dinner|breakfast|surprise|nice|fun|stuff|bored|boring|ourselve|myself)$/;
 
 export type MoodContext = { currentMonth: number; homeTimeZone: string };
 
@@ -124,7 +124,7 @@ function listMentions(phrases: ScopedPhrase[], tokens: Token[]): Mention[] {
   return [...phrases, quantities].flatMap(({ text, meanings, scope }, index) =>
     meanings.map((meaning) => ({
       ...meaning,
-      scope,
+      scope: WEATHER_COMPLAINTS.has(text) ? 'affirmed' : scope,
       text,
       previousText: phrases[index - 1]?.text ?? '',
       nextText: phrases[index + 1]?.text ?? '',

@@ -5,6 +5,12 @@ import type { Operator } from './phraseTables';
 const MAX_GAP_WORDS = { affirmed: Infinity, negated: 5, origin: 1, example: 2 };
 const LIST_SEPARATORS = [',', 'and', 'or'];
 const CLAUSE_END = /^[.;:?(),-]$/;
+/** Negations that always have an object, unlike "escape" or "done". */
+const TRANSITIVE_NEGATION =
+  /^(not|nowhere|nothing|avoid|hate|not (want|like|need|fancy|looking for))$/;
+/** Words that may separate a negation from its object, as in "not somewhere with crowds". */
+const FILLER_WORD =
+  /^(somewhere|anywhere|anything|something|a|places?|think|i|we|to|go|be|that|very|really|particularly|especially|even|want|need|with|lots of)$/;
 
 export type Scope = keyof typeof MAX_GAP_WORDS;
 
@@ -48,14 +54,20 @@ function negateLastPlaces(phrases: ScopedPhrase[]): ScopedPhrase[] {
   );
 }
 
-/** Each clause ends with its punctuation. */
+/** Each clause ends with its punctuation. "Beaches? No thanks" is one clause. */
 function splitClauses(phrases: Phrase[]): Phrase[][] {
   const clauses: Phrase[][] = [[]];
-  for (const phrase of phrases) {
+  for (const [index, phrase] of phrases.entries()) {
     clauses.at(-1)?.push(phrase);
-    if (CLAUSE_END.test(phrase.text)) clauses.push([]);
+    if (CLAUSE_END.test(phrase.text) && !isStandaloneNegation(phrases, index + 1)) clauses.push([]);
   }
   return clauses;
+}
+
+/** True if the phrase at `index` is a 'negate-previous' operator that ends its clause. */
+function isStandaloneNegation(phrases: Phrase[], index: number): boolean {
+  const nextText = phrases[index + 1]?.text ?? '.';
+  return getOperator(phrases[index]) === 'negate-previous' && CLAUSE_END.test(nextText);
 }
 
 /** A negation crosses the commas of "not Paris, Rome or Venice", but not that of "no beaches, museums". */
@@ -79,6 +91,9 @@ function applyForwardOperators(clause: Phrase[], initialScope: Scope): ScopedPhr
   let scope = initialScope;
   let gapWordCount = 0;
   return clause.map((phrase, index) => {
+    const isFiller = scope === 'negated' && isNegationPending(clause.slice(0, index + 1));
+    if (isFiller) return { ...phrase, scope };
+
     const nextScope = FORWARD_SCOPES[getOperator(phrase)];
     // "Nowhere like Ibiza" stays negated.
     if (nextScope && !(scope === 'negated' && nextScope === 'example')) scope = nextScope;
@@ -90,6 +105,12 @@ function applyForwardOperators(clause: Phrase[], initialScope: Scope): ScopedPhr
     if (scope === 'origin' && !nextScope && phrase.meanings.length > 0) scope = 'affirmed';
     return scoped;
   });
+}
+
+/** True if `phrases` ends with a negation followed only by filler words. */
+function isNegationPending(phrases: Phrase[]): boolean {
+  const index = phrases.findLastIndex(({ text }) => !FILLER_WORD.test(text));
+  return index < phrases.length - 1 && TRANSITIVE_NEGATION.test(phrases[index]?.text ?? '');
 }
 
 function applyBackwardOperators(clause: ScopedPhrase[]): ScopedPhrase[] {

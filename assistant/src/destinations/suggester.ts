@@ -1,5 +1,6 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
+import { MIN_UNSAFE_ADVISORY_SCORE } from '@daymark/core/places/country';
 import type { Place } from '@daymark/core/places/place';
 import type { SuggestionResult } from '@daymark/core/places/suggestion';
 import { DateTime } from 'luxon';
@@ -21,8 +22,6 @@ import {
 import { getTheme } from './themes/themes';
 import { writeReason } from './writeReason';
 
-/** "Go only if you must". */
-const MIN_UNSAFE_ADVISORY = 3;
 const MIN_GOOD_INTEREST_FIT = 0.2;
 const MAX_GOOD_WEATHER_MISFIT = 0.6;
 
@@ -122,7 +121,7 @@ function getSpecialityCaveat(atlas: Atlas, guides: ScoredGuide[], mood: Mood): s
 }
 
 function isSafe(atlas: Atlas, { country }: Place): boolean {
-  return (atlas.findCountry(country)?.facts?.advisory.score ?? 0) < MIN_UNSAFE_ADVISORY;
+  return (atlas.findCountry(country)?.facts?.advisory.score ?? 0) < MIN_UNSAFE_ADVISORY_SCORE;
 }
 
 function isExcluded(profile: GuideProfile, { excludedAreas, exampleAreas }: Mood): boolean {

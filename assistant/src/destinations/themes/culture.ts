@@ -35,8 +35,8 @@ export const CULTURE_THEMES: Record<string, Theme> = {
   modernHistory: {
     label: '20th-century history',
     terms: 'world war, cold war, communist, soviet, holocaust, bunker, wartime',
-    cues: `war, ww2, wwii, ww1, military, battlefield, communism, iron curtain, brutalist,
-      brutalism, 20th century`,
+    cues: `war, ww2, wwii, ww1, military, battlefield, communism, iron curtain,
+      20th century`,
     weight: 2,
   },
   architecture: {
@@ -50,7 +50,7 @@ export const CULTURE_THEMES: Record<string, Theme> = {
     terms: 'design, modernist',
     cues: `modern architecture, contemporary architecture, furniture, minimalist, bauhaus,
       modern building, contemporary building, starchitect, architecture student, design student,
-      zaha hadid, gehry`,
+      zaha hadid, gehry, brutalist, brutalism`,
   },
   palaces: {
     label: 'palaces',
@@ -98,7 +98,8 @@ export const CULTURE_THEMES: Record<string, Theme> = {
       gelato, truffle, dim sum, paella, pho, pastry, croissant, olive oil`,
     cues: `food, foodie, eat, eating, cuisine, culinary, gastronomy, restaurant, cooking, cook,
       chef, delicious, hungry, feast, meal, bakery, bbq, stuff my face, carbs, stomach, belly,
-      eats, snack, dining, tasty, yummy, gain weight, glutton, flavour, flavor, cooking class`,
+      eats, snack, dining, tasty, yummy, gain weight, glutton, flavour, flavor, cooking class,
+      sweet tooth, taste buds, pig out, eat too much, elastic waistband, stretchy pants`,
     facets: ['dish', 'tag:food'],
   },
   streetFood: {
@@ -127,7 +128,8 @@ export const CULTURE_THEMES: Record<string, Theme> = {
   wine: {
     label: 'wine',
     terms: 'wine, vineyard, winery, vine, malbec',
-    cues: 'wine tasting, champagne, prosecco, sommelier, vino, cellar, grape, pinot',
+    cues: `wine tasting, champagne, prosecco, sommelier, vino, cellar, grape, pinot, glass of red,
+      glass of white, bottle of red, bubbly, oenophile`,
     weight: 1.5,
   },
   beer: {
@@ -152,7 +154,8 @@ export const CULTURE_THEMES: Record<string, Theme> = {
       night out, nights out, night life, drunk, booze, boozy, drinking, hangover, until dawn,
       until sunrise, wild night, hedonism, messy, rager, shots, bar crawl, pub crawl, edm,
       house music, all night, wasted, sesh, 4 am, 5 am, 6 am, out out, go feral, go wild,
-      turning 21`,
+      turning 21, paint the town, paint the town red, on the town, on the tiles, on the lash,
+      small hours, night owl, party animal, dance the night, burn the candle, dance floor`,
     aversions: 'sober, teetotal',
     facets: ['category:nightlife'],
     weight: 1.5,

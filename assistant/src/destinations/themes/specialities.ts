@@ -116,7 +116,7 @@ Dracula, vampire, transylvania: brasov
 Harry Potter, hogwarts, potterhead, wizard: london edinburgh oxford orlando york
 Middle-earth, lord of the rings, hobbit, lotr, tolkien, hobbiton: queenstown rotorua wellington
 Game of Thrones, kings landing, westeros: dubrovnik belfast split
-The Sound of Music, sound of music: salzburg
+The Sound of Music, sound of music, hills are alive, von trapp, edelweiss: salzburg
 Highland scenery, highlands, outlander, kilt, bagpipe, tartan, glen, loch, munro, nessie: inverness
 English villages, thatched, thatched cottage, cotswolds, village green, jane austen: bath oxford cambridge york
 K-pop, kpop, k drama, kdrama, k beauty, bts, skincare: seoul busan
@@ -159,6 +159,7 @@ elephant sanctuaries, elephant sanctuary: chiang-mai luang-prabang chiang-rai ph
 whale sharks, whale shark: male cancun cebu
 horse riding, horseback, horse, pony, gallop, galloping: ulaanbaatar reykjavik mendoza bishkek yellowstone
 puffins, puffin: reykjavik lofoten
+caves, cave, caving, cavern, stalactite, underground river: ljubljana ha-long tulum merida guilin
 geysers, geyser: yellowstone reykjavik rotorua san-pedro-de-atacama
 giant trees, giant tree, redwood, sequoia: yosemite san-francisco
 cactus country, cactus, cacti, saguaro, cowboy, wild west, ranch, rodeo, route 66: sedona phoenix moab santa-fe grand-canyon
