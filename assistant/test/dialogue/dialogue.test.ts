@@ -1,7 +1,7 @@
 import { findItem } from '@daymark/core/plan/day';
 import { describe, expect, it } from 'vitest';
 
-import { paris, tour } from '../answers/situations';
+import { paris, tour, unguided } from '../answers/situations';
 import {
   applyProposal,
   findMeal,
@@ -53,6 +53,15 @@ describe('one message', () => {
     ['make dinner on the 11th 9pm, no wait, 8:45', '20:45'],
   ])('reads the day and time of "%s"', async (text, expectedTime) => {
     expect(findMeal(await sendAndApply(text), 1, 'dinner').startTime).toBe(expectedTime);
+  });
+
+  it('keeps the full name of a landmark in a town with no guide', async () => {
+    const { reply } = await sendMessages(
+      unguided,
+      `add ${unguided.trip.places[0]!.name} Castle on day 1 at 2pm`,
+    );
+    const titles = applyProposal(unguided, reply).trip.days[0]!.items.map(({ title }) => title);
+    expect(titles).toContain(`${unguided.trip.places[0]!.name} Castle`);
   });
 
   it('resolves "that day" from the previous clause', async () => {

@@ -60,6 +60,8 @@ export function activitiesAsked(request: Request, scene: Scene, taken: Mention[]
       RESTS.test(title))
   )
     return [own];
+  const landmark = kinds[0] && findUnguidedLandmark(request, kinds[0], scene);
+  if (landmark) return [landmark];
   if (food) return [{ is: 'food', ...foodAsked(free) }];
   const kind = kindAsked(
     free,
@@ -68,6 +70,19 @@ export function activitiesAsked(request: Request, scene: Scene, taken: Mention[]
   if (kind && (kinds.length > 0 || says(request, SOMETHING))) return [{ is: 'kind', ...kind }];
   const inFocus = says(request, SOMETHING) ? [] : venueIds(scene.memory.focus, scene);
   return inFocus.map((venueId) => ({ is: 'venue', venueId }));
+}
+
+/** With no guide to look it up in, "Ludlow Castle" is a name and not a request for any castle. */
+function findUnguidedLandmark(
+  { text }: Request,
+  kind: Mention,
+  { trip }: Scene,
+): Activity | undefined {
+  const title = trip.places
+    .filter(({ guide }) => !guide)
+    .map(({ name }) => `${name} ${capitalise(kind.words)}`)
+    .find((name) => foldText(text).includes(foldText(name)));
+  return title ? { is: 'own', title, kind: 'sight' } : undefined;
 }
 
 export function unplannedVenues(mention: Mention, scene: Scene): string[] {
