@@ -26,7 +26,7 @@ test('Builder sheets', async ({ page, capture }) => {
   await fillBuilder(page);
   await capture('builder');
   const sheetButtons = {
-    'builder-dates': /^3 nights/,
+    'builder-dates': /^Dates/,
     'builder-preferences': /^Pace and interests/,
     'builder-logistics': /^Stay and arrival/,
   };

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { palettes } from '../../app/src/lib/theme';
 import { test as base } from '../support/fixtures';
 
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../.screenshots', import.meta.url));
@@ -19,6 +20,8 @@ const VIEWPORTS = {
   phone: { width: 390, height: 844 },
 };
 const LAYOUT_DELAY_MS = 400;
+const RENDER_TIMEOUT_MS = 3000;
+const SCHEME_TIMEOUT_MS = 30_000;
 
 type Capture = (name: string, options?: { isLoading?: boolean }) => Promise<void>;
 
@@ -47,6 +50,7 @@ export async function waitForContent(page: Page) {
   await page.locator('main, [role=main]').first().waitFor({ state: 'attached' });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await waitUntilIdle(page);
 }
 
 async function saveScreenshots(page: Page, name: string) {
@@ -77,10 +81,26 @@ async function checkAccessibility(page: Page, name: string) {
 }
 
 async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
-  // The media query fires in the first frame, and React renders the new colors by the second.
-  await page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
+  const otherScheme = colorScheme === 'light' ? 'dark' : 'light';
+  const staleText = page.locator(`[style*="color: ${toCssRgb(palettes[otherScheme].secondary)}"]`);
+  // A switch during a render can leave text in the old colors, so the switch is retried.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: otherScheme });
+    await waitUntilIdle(page);
+    await page.emulateMedia({ colorScheme });
+    await waitUntilIdle(page);
+    await expect(staleText).toHaveCount(0, { timeout: RENDER_TIMEOUT_MS });
+  }).toPass({ timeout: SCHEME_TIMEOUT_MS });
+}
+
+function toCssRgb(hexColor: string) {
+  return `rgb(${Buffer.from(hexColor.slice(1), 'hex').join(', ')})`;
+}
+
+/** Waits for React to render. It uses no timers, which `page.clock` replaces. */
+function waitUntilIdle(page: Page) {
+  return page.evaluate(async () => {
+    await document.body.animate([], { duration: 50 }).finished;
+    await scheduler.postTask(() => undefined, { priority: 'background' });
   });
 }

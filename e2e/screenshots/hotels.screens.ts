@@ -10,7 +10,7 @@ test('Hotel search', async ({ page, capture }) => {
   const trip = await createAccountWithTrip(page, 'free', TRIP_DATES);
   await page.goto(`/app/hotels?tripId=${trip.id}`);
   await capture('hotels');
-  const sheetButtons = { 'hotels-filters': 'Filters', 'hotels-criteria': /, Change/ };
+  const sheetButtons = { 'hotels-filters': 'Filters', 'hotels-criteria': / 1 room$/ };
   for (const [name, label] of Object.entries(sheetButtons)) {
     await button(page, label).tap();
     await capture(name);

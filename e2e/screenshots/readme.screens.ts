@@ -35,7 +35,7 @@ async function saveRow(fileName: string, screenshots: Buffer[]) {
     .composite(
       screenshots.map((input, index) => ({ input, top: GAP, left: GAP + index * (WIDTH + GAP) })),
     )
-    .webp({ quality: 85, smartSubsample: true })
+    .webp({ quality: 82, smartSubsample: true })
     .toFile(join(OUTPUT_DIRECTORY, fileName));
 }
 
@@ -55,7 +55,7 @@ test('README image, light', async ({ page }) => {
   await page.goto(`/app/trips/${trip.id}?day=${trip.days[1]!.date}`);
   const plan = await takeScreenshot(page);
   await openTab(page, 'Assistant');
-  await sendMessage(page, 'Add the Oceanarium on day 3');
+  await sendMessage(page, 'Swap the Gulbenkian Museum for the Oceanarium');
   const assistant = await takeScreenshot(page);
   await openTab(page, 'Bookings');
   const bookings = await takeScreenshot(page);
@@ -75,12 +75,14 @@ test('README image, dark', async ({ page }) => {
       .nth(index)
       .tap();
   const picker = await takeScreenshot(page);
-  await page.goto(`/app/hotels?tripId=${trip.id}`);
+  await page.goto(
+    `/app/hotels?tripId=${trip.id}&checkIn=${trip.startDate}&checkOut=${trip.endDate}`,
+  );
   const hotels = await takeScreenshot(page);
   await page.goto(`/app/trips/${trip.id}?tab=info`);
   const info = await takeScreenshot(page);
-  const { date, timeZone } = trip.days[2]!;
-  await page.clock.setSystemTime(instantAt({ date, time: '10:20' }, timeZone));
+  const { date, timeZone } = trip.days[1]!;
+  await page.clock.setSystemTime(instantAt({ date, time: '09:00' }, timeZone));
   await page.goto(`/app/trips/${trip.id}`);
   const today = await takeScreenshot(page);
   await saveRow('dark.webp', [destination, picker, today, hotels, info]);

@@ -6,6 +6,7 @@ import { button, dateIn, planRows } from '../support/traveller';
 import { FAILS_REQUESTS, test } from './fixtures';
 import { closeSheet, createBookedTrip, failRequests, openTab, stallRequests } from './states';
 
+const LUDLOW_ID = 'geo-2643425';
 const JAPAN_TRIP = {
   placeId: 'tokyo',
   laterStops: [
@@ -63,6 +64,16 @@ test('Plan', async ({ page, capture }) => {
   await page.clock.setSystemTime(instantAt({ date, time: '13:00' }, timeZone));
   await page.reload();
   await capture('plan-today');
+  await page.goto('/app/explore');
+  await capture('explore-during-trip');
+});
+
+test('A town with no guide', async ({ page, capture }) => {
+  const trip = await createAccountWithTrip(page, 'free', { placeId: LUDLOW_ID });
+  await page.goto(`/app/trips/${trip.id}`);
+  await planRows(page).filter({ hasText: 'Lunch' }).tap();
+  await button(page, 'Find somewhere to eat').waitFor();
+  await capture('plan-outline-item');
 });
 
 test('Trip options', async ({ page, capture }) => {
