@@ -21,10 +21,10 @@ const MAX_RARE_WORD_RANK = 25_000;
 /** Trains the Assistant on assistant/examples. The same examples always give the same model. */
 export async function buildAssistant({ outDir }: { outDir: string }): Promise<void> {
   const corpus = readCorpus();
-  const vocabulary = await readVectors(familiarWords(corpus));
+  const vocabulary = await readVectors(familiarWords(corpus), listMessageWords(corpus));
   const slots = new Map(corpus.slots).set('rare-word', listRareWords(vocabulary));
-  const { classifier, tagger } = train({ ...corpus, slots }, new Vocabulary(vocabulary));
-  const file: ModelFile = { intents: INTENTS, vocabulary, classifier, tagger };
+  const models = train({ ...corpus, slots }, new Vocabulary(vocabulary));
+  const file: ModelFile = { intents: INTENTS, vocabulary, ...models };
   await mkdir(outDir, { recursive: true });
   await writeFile(join(outDir, MODEL_FILE), serialize(file));
 }
@@ -36,6 +36,7 @@ function familiarWords({ examples, slots }: Corpus): string[] {
     ...[LEXICON, WEEKDAYS, MONTHS, COUNTRIES, NATIONALITIES].flatMap((table) => [...table.keys()]),
     ...NUMBER_WORDS,
     ...CUE_WORDS,
+    ...SHORTHAND.values(),
   ];
   const words = texts
     .flatMap((text) => tokenise(text.replace(/\{[\w-]+\}|@\w+/g, ' ')))
@@ -44,6 +45,11 @@ function familiarWords({ examples, slots }: Corpus): string[] {
   for (const word of [...words.filter(isWord), ...SHORTHAND.keys()])
     useCounts.set(word, (useCounts.get(word) ?? 0) + 1);
   return [...useCounts].sort((a, b) => b[1] - a[1]).map(([word]) => word);
+}
+
+/** These get vectors but are not familiar, because the messages include names and typos. */
+function listMessageWords({ messages }: Corpus): string[] {
+  return messages.flatMap(({ template }) => tokenise(template)).map(({ word }) => word);
 }
 
 /** Words that no example uses. Mixed into samples, they teach the models to ignore irrelevant text. */

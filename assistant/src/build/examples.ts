@@ -9,18 +9,33 @@ const EXAMPLES_DIR = fileURLToPath(new URL('../../examples', import.meta.url));
 /** A sentence with `{slots}`, `(choices|of|words)` and a `[phrase]` to be picked out. */
 export type Example = { intent: Intent; template: string };
 
-export type Corpus = { examples: Example[]; slots: Map<string, string[]> };
+export type Corpus = {
+  examples: Example[];
+  /** Whole messages as people write them. They have no slots or choices. */
+  messages: Example[];
+  /** Templates of messages with several requests, separated by `//`. */
+  compounds: string[];
+  slots: Map<string, string[]>;
+};
 
 export function readCorpus(): Corpus {
-  const examples = [...readSections(EXAMPLES_DIR)].flatMap(([heading, templates]) => {
-    const { data: intent } = intentSchema.safeParse(heading);
-    if (!intent)
-      throw new Error(`The examples have a heading "${heading}", which is not an intent`);
-    return templates.map((template) => ({ intent, template }));
-  });
+  const examples = readExamples(EXAMPLES_DIR);
   const untaught = INTENTS.find((intent) => !examples.some((example) => example.intent === intent));
   if (untaught) throw new Error(`The intent "${untaught}" has no examples`);
-  return { examples, slots: readSections(join(EXAMPLES_DIR, 'slots')) };
+  return {
+    examples,
+    messages: readExamples(join(EXAMPLES_DIR, 'messages')),
+    compounds: [...readSections(join(EXAMPLES_DIR, 'compounds')).values()].flat(),
+    slots: readSections(join(EXAMPLES_DIR, 'slots')),
+  };
+}
+
+function readExamples(directory: string): Example[] {
+  return [...readSections(directory)].flatMap(([heading, templates]) => {
+    const { data: intent } = intentSchema.safeParse(heading);
+    if (!intent) throw new Error(`The heading "${heading}" in ${directory} is not an intent`);
+    return templates.map((template) => ({ intent, template }));
+  });
 }
 
 /** The lines under each `## heading` of a folder's files. A line that starts with "# " is a comment. */

@@ -1,5 +1,11 @@
 import { addScaled, softmax } from '../understanding/model/algebra';
-import { type Features, type LinearModel, rowOf, scoreLinear } from '../understanding/model/linear';
+import {
+  type Features,
+  type LinearModel,
+  rowOf,
+  scoreCandidates,
+  scoreLinear,
+} from '../understanding/model/linear';
 import { toBytes } from './readVectors';
 
 type OutputError = { output: number; error: number };
@@ -10,10 +16,12 @@ export type TrainerOptions = {
   vectorLength: number;
   sparseRate: number;
   denseRate: number;
+  /** Subtracted from the label's score, so that training continues until the label wins by this much. */
+  margin?: number;
 };
 
 /** Smaller errors are skipped: they cost as much as large ones and barely change the weights. */
-const MIN_ERROR = 0.008;
+const MIN_ERROR = 0.012;
 
 /** Softmax regression. The sparse weights use AdaGrad, so a rare word is learnt from a few samples. */
 export class LinearTrainer {
@@ -31,11 +39,24 @@ export class LinearTrainer {
     };
   }
 
-  /** One step of gradient descent on the cross-entropy. `rateScale` multiplies both learning rates. Returns the squared error. */
-  learn(features: Features, label: number, rateScale: number): number {
+  /** One step of gradient descent on the cross-entropy. `rateScale` multiplies both learning rates. */
+  learn(features: Features, label: number, rateScale: number): void {
+    const scores = scoreLinear(this.model, features);
+    scores[label] = (scores[label] ?? 0) - (this.options.margin ?? 0);
+    this.update(features, getErrors(scores, label), rateScale);
+  }
+
+  /** One step for a single-output model that picks one of `candidates`. The label `candidates.length` picks none. */
+  learnChoice(candidates: Features[], label: number, rateScale: number): void {
+    for (const { output, error } of getErrors(scoreCandidates(this.model, candidates), label)) {
+      const features = candidates[output];
+      if (features) this.update(features, [{ output: 0, error }], rateScale);
+    }
+  }
+
+  private update(features: Features, errors: OutputError[], rateScale: number): void {
     const { model, options, squaredGradients } = this;
-    const errors = getErrors(scoreLinear(model, features), label);
-    if (errors.length === 0) return 0;
+    if (errors.length === 0) return;
 
     const squaredError = errors.reduce((sum, { error }) => sum + error * error, 0);
     for (const hash of features.hashes) {
@@ -57,7 +78,6 @@ export class LinearTrainer {
         vector.length,
         -rateScale * options.denseRate * error,
       );
-    return squaredError;
   }
 
   /** The trained model, with its sparse weights quantised to bytes. */

@@ -10,12 +10,15 @@ const WORDS_READ = 120_000;
 const ENTRY = /"([a-z]+)":(\[-?\d[^\]]*\])/g;
 
 /** Prunes the GloVe vectors, and centres, normalises and quantises the rest. */
-export async function readVectors(familiar: string[]): Promise<VocabularyData> {
-  const wanted = new Set(familiar);
+export async function readVectors(
+  familiar: string[],
+  extraWords: string[],
+): Promise<VocabularyData> {
+  const requiredWords = new Set([...familiar, ...extraWords]);
   const kept = new Map<string, Float32Array>();
   let rank = 0;
   for await (const [word, json] of readEntries()) {
-    if (rank < WORDS_KEPT || wanted.has(word))
+    if (rank < WORDS_KEPT || requiredWords.has(word))
       kept.set(word, new Float32Array(JSON.parse(json)).subarray(0, DIMENSIONS));
     if (++rank === WORDS_READ) break;
   }

@@ -8,15 +8,18 @@ import { allFinders, findTerms } from '../understanding/entities/findTerms';
 import { type Intent, isEdit, isQuestion } from '../understanding/intents';
 import { type Input, toInputs } from '../understanding/model/features';
 import type { Vocabulary } from '../understanding/model/vocabulary';
-import { isWord, tokenise } from '../understanding/text/tokens';
+import { repairSpelling } from '../understanding/text/spelling';
+import { isWord, type Token, tokenise } from '../understanding/text/tokens';
 import type { Corpus, Example } from './examples';
 import { TemplateFiller } from './templates';
 
-type TaggedTerm = Input & { isInPhrase: boolean };
+type TaggedTerm = Input & { isInPhrase: boolean; isDistractor: boolean };
 
 /** One way of saying an example. */
 export type Sample = { intent: Intent; terms: TaggedTerm[] };
 
+const NO_NAMES = new Set<string>();
+const REASON = '({reason}|{backstory})';
 const DATES = listDates('2027-05-10', '2027-05-16');
 /** A name's symbol, such as `@item`, passes through the tokeniser as a word with this before it. */
 const NAME_MARK = 'zzname';
@@ -63,6 +66,8 @@ export class Sampler {
   /** Finding terms is the slowest step of training, so text that surrounds a request is parsed once and reused. */
   private readonly pools = new Map<string, TaggedTerm[][]>();
   private readonly filler: TemplateFiller;
+  /** The corpus's whole messages, parsed once. */
+  readonly messages: Sample[];
 
   constructor(
     private readonly corpus: Corpus,
@@ -70,6 +75,13 @@ export class Sampler {
     private readonly random: Random,
   ) {
     this.filler = new TemplateFiller(corpus.slots, random);
+    this.messages = corpus.messages.map(({ intent, template }) => {
+      const text = markNames(template);
+      return {
+        intent,
+        terms: this.toTerms(text, repairSpelling(tokenise(text), vocabulary, NO_NAMES)),
+      };
+    });
     for (const [name, values] of corpus.slots) {
       const useCount = corpus.examples.filter(({ template }) =>
         template.includes(`{${name}}`),
@@ -79,17 +91,26 @@ export class Sampler {
     }
   }
 
+  /** Every template and message, both as written and with courtesies and reasons added. */
   drawEpoch(): Sample[] {
-    return this.corpus.examples.flatMap((example) =>
-      Array.from({ length: this.getDrawCount(example) }, () =>
-        this.parse(example.template),
-      ).flatMap((terms) =>
-        [terms, this.embellish(terms, example.intent)].map((variant) => ({
-          intent: example.intent,
-          terms: roughen(variant, this.random),
-        })),
-      ),
+    const filled = this.corpus.examples.flatMap((example) =>
+      Array.from({ length: this.getDrawCount(example) }, () => ({
+        intent: example.intent,
+        terms: this.parse(example.template),
+      })),
     );
+    return [...filled, ...this.messages].flatMap(({ intent, terms }) =>
+      [terms, this.embellish(terms, intent)].map((variant) => ({
+        intent,
+        terms: roughen(variant, this.random),
+      })),
+    );
+  }
+
+  /** The terms of one random expansion of `template`. */
+  parse(template: string): TaggedTerm[] {
+    const text = markNames(this.filler.fill(template));
+    return this.toTerms(text, tokenise(text));
   }
 
   /** A template with more alternatives stands for more sentences, so it is drawn more often. */
@@ -102,13 +123,13 @@ export class Sampler {
     return Math.ceil((1 + variety) / CHOICES_A_DRAW[family]);
   }
 
-  private parse(template: string): TaggedTerm[] {
-    const text = this.filler.fill(template).replaceAll('@', NAME_MARK);
-    const terms = findTerms(tokenise(text), FINDERS);
+  private toTerms(text: string, tokens: Token[]): TaggedTerm[] {
+    const terms = findTerms(tokens, FINDERS);
     return toInputs(terms, this.vocabulary).map((input, index) => {
-      const start = terms[index]?.start;
+      const start = terms[index]?.start ?? 0;
       return Object.assign(input, {
         isInPhrase: text.lastIndexOf('[', start) > text.lastIndexOf(']', start),
+        isDistractor: text[start - 1] === '~',
       });
     });
   }
@@ -124,12 +145,12 @@ export class Sampler {
     return terms;
   }
 
-  private embellish(terms: TaggedTerm[], intent: Intent): TaggedTerm[] {
+  embellish(terms: TaggedTerm[], intent: Intent): TaggedTerm[] {
     if (SAID_BARE.includes(intent)) return terms;
     const reasonChance = isQuestion(intent) ? CHANCES.reason / 2 : CHANCES.reason;
     return [
       ...this.drawOptional('{opening}', CHANCES.opening),
-      ...this.drawOptional('{reason} (so|,|.|.|and|)', reasonChance),
+      ...this.drawOptional(`${REASON} (so|, so|,|.|.|.|and|)`, reasonChance),
       ...this.drawOptional(
         '(for|on|about|) {day}(,|:|)',
         ON_ONE_ITEM.includes(intent) ? CHANCES.dayFirst : 0,
@@ -137,10 +158,14 @@ export class Sampler {
       ...terms,
       ...this.drawOptional('in @here', intent === 'out-of-scope' ? 0 : CHANCES.stopName),
       ...this.drawOptional('. {disclaimer}', TEMPTING.includes(intent) ? CHANCES.disclaimer : 0),
-      ...this.drawOptional('(because|,|.|as|) {reason}', reasonChance / 2),
+      ...this.drawOptional(`(because|,|.|.|as|) ${REASON}`, reasonChance / 2),
       ...this.drawOptional(isEdit(intent) ? '({closing}|{urging})' : '{closing}', CHANCES.closing),
     ];
   }
+}
+
+function markNames(text: string): string {
+  return text.replace(/@(?=[a-z])/g, NAME_MARK);
 }
 
 function roughen(terms: TaggedTerm[], random: Random): TaggedTerm[] {

@@ -6,6 +6,7 @@ import { type Intent, isEdit } from '../understanding/intents';
 import { mentionsOf, type Request } from '../understanding/request';
 import { phraseTable } from '../understanding/text/phrases';
 import type { Reading } from '../understanding/understand';
+import { datesNamed } from './calls/dates';
 import { anchorOf, type Scene } from './scene';
 
 const LONGEST_GIST = 600;
@@ -27,7 +28,7 @@ export function familyOf({ type, role }: Mention): string {
 export function amend(request: Request, correction: Reading, scene: Scene): Request | undefined {
   const given = correction.mentions
     .filter(({ role }) => role !== 'instead')
-    .map((mention) => resolveBareNumber(mention, request, scene));
+    .map((mention) => resolveRelativeDay(resolveBareNumber(mention, request, scene), scene));
   const isSearch = request.intent.startsWith('find-');
   if (
     isSearch
@@ -105,6 +106,14 @@ function replacedBy(mention: Mention, mentions: Mention[], isSearch: boolean): M
     current.findLast((old) => old.type === mention.type && familyOf(old) === familyOf(mention)) ??
     current.findLast(isKin)
   );
+}
+
+/** In a correction, "the day before" counts from the day that was asked for. */
+function resolveRelativeDay(mention: Mention, scene: Scene): Mention {
+  const dates = mention.type === 'day' && mention.offset ? datesNamed(mention, scene) : [];
+  return mention.type === 'day' && dates.length > 0
+    ? { ...mention, dates, offset: undefined }
+    : mention;
 }
 
 /** A bare number is a day after "day 3", and otherwise an hour or a price. */

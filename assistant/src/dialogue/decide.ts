@@ -1,13 +1,15 @@
-import { isEdit, isQuestion } from '../understanding/intents';
+import { sumOf } from '@daymark/planner/collections';
+
+import type { Mention } from '../understanding/entities/entity';
+import { type Intent, isEdit, isQuestion } from '../understanding/intents';
 import { mentionsOf, type Request } from '../understanding/request';
 import type { Reading } from '../understanding/understand';
 import { editCalls } from './calls/editCalls';
 import { questionCall } from './calls/questionCalls';
-import { isSubject } from './calls/targets';
-import { isBlank } from './calls/when';
 import type { Scene } from './scene';
-import type { ToolCall } from './toolCall';
+import { isEditCall, type ToolCall } from './toolCall';
 import { type Question, Unclear } from './unclear';
+import { findUnusedMentions } from './unusedMentions';
 
 /** What a request comes to: its tool calls, or the question that stands in their way. Talk has neither. */
 export type Decision = {
@@ -19,8 +21,12 @@ export type Decision = {
 
 const GUESSES_TRIED = 5;
 const LEAST_CHANCE_TRIED = 0.015;
-/** Multiplies the chance of a guess that has nothing to act on, or that ignores a named item. */
-const POOR_FIT_WEIGHT = 0.15;
+const NO_SUBJECT_WEIGHT = 0.15;
+const UNUSED_MENTION_WEIGHT = 0.15;
+/** Low enough that even a certain edit is confirmed before it is proposed. */
+const INCOMPLETE_EDIT_WEIGHT = 0.5;
+/** Their messages name sights, days and times that no call needs. */
+const FREE_TEXT_INTENTS: Intent[] = ['note', 'run-late', 'closed', 'plan-around'];
 
 export function resolve(request: Request, scene: Scene, confidence = 1): Decision {
   const { intent } = request;
@@ -43,42 +49,61 @@ export function resolve(request: Request, scene: Scene, confidence = 1): Decisio
 
 /** Guesses that come to the same thing, as "add" and "move" often do, pool their chances. */
 export function decide({ guesses, ...said }: Reading, scene: Scene): Decision {
-  const outcomes = new Map<string, Decision>();
-  const tried = guesses
+  const candidates = guesses
     .slice(0, GUESSES_TRIED)
-    .filter(({ chance }, place) => place === 0 || chance >= LEAST_CHANCE_TRIED);
-  let total = 1;
-  for (const { intent, chance } of tried) {
-    const resolved = resolve({ ...said, intent }, scene);
-    const lacksSubject =
-      resolved.question?.wants === 'thing' &&
-      !resolved.question.about &&
-      !(resolved.question.options?.length && mentionsOf(said, 'day').length > 0);
-    const isPoorFit = lacksSubject || addsDespiteNamedItem(resolved);
-    const decision = { ...resolved, confidence: isPoorFit ? chance * POOR_FIT_WEIGHT : chance };
-    total -= chance - decision.confidence;
-    const outcome = JSON.stringify([
-      decision.calls,
-      decision.question?.text,
-      ['yes', 'undo'].includes(intent) && intent,
-    ]);
-    const same = outcomes.get(outcome);
-    outcomes.set(
-      outcome,
-      same ? { ...same, confidence: same.confidence + decision.confidence } : decision,
-    );
-  }
-  const best = [...outcomes.values()].reduce((most, each) =>
-    each.confidence > most.confidence ? each : most,
+    .filter(({ chance }, index) => index === 0 || chance >= LEAST_CHANCE_TRIED)
+    .map(({ intent, chance }) => resolve({ ...said, intent }, scene, chance));
+  const weighted = favourCompleteEdits(candidates, scene).map((decision) =>
+    lacksSubject(decision) ? scaleConfidence(decision, NO_SUBJECT_WEIGHT) : decision,
   );
-  return { ...best, confidence: best.confidence / total };
+  const total = 1 - sumConfidence(candidates) + sumConfidence(weighted);
+  const best = weighted
+    .map((decision) => ({
+      ...decision,
+      confidence:
+        sumConfidence(
+          weighted.filter((other) => getOutcomeKey(other) === getOutcomeKey(decision)),
+        ) / total,
+    }))
+    .reduce((most, each) => (each.confidence > most.confidence ? each : most));
+  const ignoresRequest = listUnusedMentions(best, scene).some(({ rank }) => rank === 0);
+  return ignoresRequest ? scaleConfidence(best, INCOMPLETE_EDIT_WEIGHT) : best;
 }
 
-/** An addition with no day or position makes no use of a planned item that the clause names. */
-function addsDespiteNamedItem({ request, calls }: Decision): boolean {
-  return (
-    mentionsOf(request, 'item').some(isSubject) &&
-    (request.phrase !== undefined || mentionsOf(request, 'venue', 'kind').length > 0) &&
-    calls.some((call) => call.tool === 'add' && isBlank(call.when))
+/** Redistributes the edits' share of the probability towards those that use more of the message. */
+function favourCompleteEdits(decisions: Decision[], scene: Scene): Decision[] {
+  const edits = decisions.filter(({ calls }) => calls.some(isEditCall));
+  const weighted = edits.map((edit) =>
+    scaleConfidence(edit, UNUSED_MENTION_WEIGHT ** listUnusedMentions(edit, scene).length),
   );
+  const scale = sumConfidence(edits) / sumConfidence(weighted);
+  return decisions.map((decision) => {
+    const edit = weighted[edits.indexOf(decision)];
+    return edit ? scaleConfidence(edit, scale) : decision;
+  });
+}
+
+function listUnusedMentions({ request, calls }: Decision, scene: Scene): Mention[] {
+  const isChecked = calls.some(isEditCall) && !FREE_TEXT_INTENTS.includes(request.intent);
+  return isChecked ? findUnusedMentions(request, calls, scene) : [];
+}
+
+function lacksSubject({ request, question }: Decision): boolean {
+  return (
+    question?.wants === 'thing' &&
+    !question.about &&
+    !(question.options?.length && mentionsOf(request, 'day').length > 0)
+  );
+}
+
+function getOutcomeKey({ request: { intent }, calls, question }: Decision): string {
+  return JSON.stringify([calls, question?.text, ['yes', 'undo'].includes(intent) && intent]);
+}
+
+function scaleConfidence(decision: Decision, factor: number): Decision {
+  return { ...decision, confidence: decision.confidence * factor };
+}
+
+function sumConfidence(decisions: Decision[]): number {
+  return sumOf(decisions, ({ confidence }) => confidence);
 }

@@ -1,6 +1,7 @@
 import { isFragment } from '../understanding/clauses/fragments';
 import { hasEditVerb } from '../understanding/clauses/stance';
 import type { EntityType, Mention } from '../understanding/entities/entity';
+import { FRACTIONS } from '../understanding/entities/times';
 import { type Intent, isEdit } from '../understanding/intents';
 import { mentionsOf, type Request, says } from '../understanding/request';
 import { phrases } from '../understanding/text/phrases';
@@ -54,9 +55,11 @@ export function followUp(reading: Reading, scene: Scene): Request[] | undefined 
     );
     return [{ ...last, seenVenueIds: [...(last.seenVenueIds ?? []), ...shown].slice(-MOST_SEEN) }];
   }
-  const amended = isAmendment(reading, last)
-    ? amend(last, reading, scene)
-    : shiftPendingTime(last, reading, scene);
+  const amended =
+    shiftPendingTime(last, reading, scene) ??
+    (isAmendment(reading, last) || replacesPendingActivity(reading, last, scene)
+      ? amend(last, reading, scene)
+      : undefined);
   if (!amended) return undefined;
   // Once the trip has changed, the earlier edits have been applied, and are not made again.
   if (!isEdit(last.intent) || scene.memory.revision !== scene.trip.revision) return [amended];
@@ -69,29 +72,46 @@ export function followUp(reading: Reading, scene: Scene): Request[] | undefined 
     : requests.map((each) => (each === last ? amended : each));
 }
 
-/** "Half an hour later" counts from the time that was just proposed, not from the one in the plan. */
-function shiftPendingTime(
-  last: Request,
-  reading: Reading,
-  { memory, trip }: Scene,
-): Request | undefined {
-  const intent = intentOf(reading);
+/** "Half an hour later" and "quarter past" count from the time that was just asked for, not from the one in the plan. */
+function shiftPendingTime(last: Request, reading: Reading, scene: Scene): Request | undefined {
   const [time] = mentionsOf(last, 'time');
-  const [shift, ...others] = reading.mentions;
-  const isPending = memory.hasProposed && memory.revision === trip.revision && isEdit(last.intent);
-  if (
-    !isPending ||
-    !['earlier', 'later'].includes(intent) ||
-    !time?.minutes ||
-    shift?.type !== 'minutes' ||
-    others.length > 0
-  )
-    return undefined;
-  const minutes = Math.max(0, time.minutes + (intent === 'later' ? shift.amount : -shift.amount));
+  const minutes = isPending(last, scene) && time?.minutes && getShiftedTime(time.minutes, reading);
+  if (!time || !minutes || minutes < 0) return undefined;
   return {
     ...last,
     mentions: last.mentions.map((each) => (each === time ? { ...time, minutes } : each)),
   };
+}
+
+function getShiftedTime(minutes: number, reading: Reading): number | undefined {
+  const [shift, ...others] = reading.mentions;
+  if (!shift) {
+    const fraction = [...FRACTIONS].find(
+      ([words]) => words.includes(' ') && says(reading, [words]),
+    );
+    return fraction && minutes - (minutes % 60) + fraction[1];
+  }
+  const intent = intentOf(reading);
+  if (shift.type !== 'minutes' || others.length > 0 || !['earlier', 'later'].includes(intent))
+    return undefined;
+  return minutes + (intent === 'later' ? shift.amount : -shift.amount);
+}
+
+function isPending({ intent }: Request, { memory, trip }: Scene): boolean {
+  return isEdit(intent) && memory.revision === trip.revision;
+}
+
+/** "Make it a wine tasting instead", after an addition or a swap that has not been applied. */
+function replacesPendingActivity(reading: Reading, last: Request, scene: Scene): boolean {
+  const intent = intentOf(reading);
+  const isBareAdd =
+    intent === 'add' && !hasEditVerb(reading.gist.split(' ')) && !says(reading, AS_WELL);
+  return (
+    isPending(last, scene) &&
+    ['add', 'swap'].includes(last.intent) &&
+    (intent === 'swap' || isBareAdd) &&
+    mentionsOf(reading, 'item', 'meal', 'nth', 'day').length === 0
+  );
 }
 
 function intentOf({ guesses }: Reading): Intent {

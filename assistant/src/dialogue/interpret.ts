@@ -1,6 +1,9 @@
+import { sumOf } from '@daymark/planner/collections';
+
+import { isFragment } from '../understanding/clauses/fragments';
 import { hasEditVerb } from '../understanding/clauses/stance';
 import type { Mention } from '../understanding/entities/entity';
-import type { Intent } from '../understanding/intents';
+import { type Intent, isEdit } from '../understanding/intents';
 import { type Model, reweigh } from '../understanding/model/model';
 import { mentionsOf, says } from '../understanding/request';
 import { type Reading, understand } from '../understanding/understand';
@@ -13,6 +16,7 @@ import { isEditCall, type ToolCall } from './toolCall';
 
 const UNLIKELY = 0.2;
 const LIKELY = 3;
+const MIN_RIVAL_CHANCE = 0.3;
 const MAX_FOLLOW_UP_TERMS = 5;
 
 /** A decision for each thing that a message asks, read in the light of the conversation. */
@@ -88,18 +92,7 @@ function inContext(reading: Reading, scene: Scene): Reading {
   const { hasProposed, asked, listed } = scene.memory;
   const getWeight = (intent: Intent): number => {
     if (intent === 'yes' || intent === 'no') return hasProposed || asked ? 1 : UNLIKELY;
-    if (
-      intent === 'amend' &&
-      !hasProposed &&
-      !asked &&
-      hasEditVerb(reading.gist.split(' ').slice(0, 1))
-    )
-      return UNLIKELY;
-    if (intent === 'amend')
-      return hasProposed ||
-        (scene.memory.requests.length > 0 && reading.gist.split(' ').length <= MAX_FOLLOW_UP_TERMS)
-        ? LIKELY
-        : 1;
+    if (intent === 'amend') return getAmendWeight(reading, scene);
     return intent === 'run-late' && !tripToday(scene) ? UNLIKELY : 1;
   };
   const mentions = reading.mentions.map((mention): Mention => {
@@ -107,6 +100,24 @@ function inContext(reading: Reading, scene: Scene): Reading {
     return anchor?.is === 'area' ? { ...mention, type: 'outing', anchors: [anchor] } : mention;
   });
   return { ...reading, mentions, guesses: reweigh(reading.guesses, getWeight) };
+}
+
+function getAmendWeight({ gist, guesses, mentions }: Reading, { memory }: Scene): number {
+  const { hasProposed, asked, requests } = memory;
+  const words = gist.split(' ');
+  const isSearch = requests.some(({ intent }) => intent.startsWith('find-'));
+  const editChance = sumOf(guesses, ({ intent, chance }) => (isEdit(intent) ? chance : 0));
+  const mayBeEdit =
+    hasEditVerb(words.slice(0, 1)) ||
+    (!isSearch && !isFragment(words) && editChance > MIN_RIVAL_CHANCE);
+  // A correction needs something to correct, and something to correct it with.
+  if (
+    mayBeEdit &&
+    (!(hasProposed || asked || requests.some(({ intent }) => isEdit(intent))) ||
+      mentions.length === 0)
+  )
+    return UNLIKELY;
+  return hasProposed || (requests.length > 0 && words.length <= MAX_FOLLOW_UP_TERMS) ? LIKELY : 1;
 }
 
 /** With nothing to correct, a bare name or day is a question about it, and a bare time a new one for "it". */

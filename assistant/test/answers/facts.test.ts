@@ -14,6 +14,11 @@ const fact = (
 ) => ask(situation, { tool: 'fact', topic, question, ...more });
 
 describe('fact', () => {
+  it("answers an LGBT question from the country's facts", () => {
+    const { text } = fact(paris, 'safety', 'is it safe for a gay couple', { country: 'MA' });
+    expect(text).toMatch(/same-sex/i);
+  });
+
   it.each<[string, Fact['topic'], Situation, RegExp]>([
     ['what will it be like', 'weather', paris, /^Paris in May .*20°C.*averages, not a forecast/],
     ['rain tomorrow?', 'weather', paris, /^I can't see a forecast.*one day in 3/],
@@ -27,6 +32,8 @@ describe('fact', () => {
     ['what about strikes', 'safety', paris, /^Strikes/],
     ['I lost my passport', 'visa', paris, /^Contact your embassy/],
     ['is the water safe', 'safety', paris, /^Tap water is safe/],
+    ['can we drink from the taps', 'health', paris, /^Tap water is safe/],
+    ['who do I call if she faints', 'safety', tokyo, /^In an emergency/],
     ['can I bring my meds', 'health', tokyo, /^Japan bans some medicines/],
     ['do I tip the cabbie', 'customs', tokyo, /^Do not tip taxi drivers/],
     ['which currency', 'money', tokyo, /^The money in Japan is the Japanese yen/],

@@ -38,6 +38,7 @@ describe('one message', () => {
     `did you remove ${sight.title}?`,
     `what would happen if we skipped ${sight.title}`,
     `I was going to cancel ${sight.title}, but my wife wants it`,
+    `make sure that ${sight.title} will not be removed`,
     'I almost booked a flight to Berlin on Saturday at 6am',
     'write me a poem about cats',
     'qwerty zxcv',
@@ -50,6 +51,8 @@ describe('one message', () => {
     ['day 2 dinner 20h15', '20:15'],
     ['move dinner on 11.05. to 20:10', '20:10'],
     ['dinner Mon-Fri at 8:20p', '20:20'],
+    ['dinner at 8:25 on all five nights', '20:25'],
+    ['I have a call at 6, so make dinner on Tuesday 8:35', '20:35'],
     ['make dinner on the 11th 9pm, no wait, 8:45', '20:45'],
   ])('reads the day and time of "%s"', async (text, expectedTime) => {
     expect(findMeal(await sendAndApply(text), 1, 'dinner').startTime).toBe(expectedTime);
@@ -67,6 +70,33 @@ describe('one message', () => {
   it('resolves "that day" from the previous clause', async () => {
     const result = await sendAndApply(`remove ${sight.title}, and dinner that day at 9pm`);
     expect(findMeal(result, 1, 'dinner').startTime).toBe('21:00');
+  });
+
+  it('splits two requests that meet in a list of days', async () => {
+    const result = await sendAndApply(
+      `add ${newSight.name} on Thursday and Tuesday's dinner to 9pm`,
+    );
+    expect(findMeal(result, 1, 'dinner').startTime).toBe('21:00');
+  });
+
+  it('ignores the day of a reason', async () => {
+    const result = await sendAndApply(`we're busy on Monday so add ${newSight.name} on Thursday`);
+    expect(listSights(result, 3).map(({ sightId }) => sightId)).toContain(newSight.id);
+  });
+
+  it('asks about a day trip destination that it does not know', async () => {
+    const { reply } = await sendMessages(paris, 'day trip to Mount Zorblat on Friday');
+    expect(reply.text).toContain("I don't know Mount Zorblat");
+  });
+
+  it('removes the sight that follows a named one', async () => {
+    const { trip } = await sendAndApply(`remove the stop after ${sight.title}`);
+    expect(findItem(trip, listSights(paris, 1)[1]!.id)).toBeUndefined();
+  });
+
+  it('lists the day of a named sight', async () => {
+    const { reply } = await sendMessages(paris, `what else is on the same day as ${sight.title}?`);
+    expect(reply.text).toContain(listSights(paris, 1)[1]!.title);
   });
 
   it('answers a question that comes with an edit', async () => {
@@ -120,6 +150,15 @@ describe('a conversation', () => {
       'tell me about the second one',
     );
     expect(reply.text).toContain(results.places![1]!.venue.name);
+  });
+
+  it('makes a search result the restaurant of a meal', async () => {
+    const { reply } = await sendMessages(paris, 'dinner places near the hotel');
+    const result = await sendAndApply(
+      'dinner places near the hotel',
+      "could the first one be Thursday's dinner",
+    );
+    expect(findMeal(result, 3, 'dinner').eateryId).toBe(reply.places![0]!.venue.id);
   });
 
   it.each([

@@ -45,7 +45,9 @@ export function activitiesAsked(request: Request, scene: Scene, taken: Mention[]
 
   // In "a picnic at Retiro Park" and "a bar in Soho", the name only says where.
   const named = venues.filter(({ type }) => type !== 'area' || !(own ?? food ?? kinds[0]));
-  if (named.length > 0)
+  const isQualifier =
+    own && /\ban? @venue (concert|class|lesson|workshop|show|recital|tasting)\b/.test(request.gist);
+  if (named.length > 0 && !isQualifier)
     return named.map((mention) => ({ is: 'venue', venueId: onlyVenue(mention, scene) }));
   // The tagger sometimes marks a stray word, so a phrase outranks a known food or kind only if it includes it.
   const known = food ?? kinds[0];
@@ -113,9 +115,11 @@ function onlyVenue(mention: Mention, scene: Scene): string {
 /** A phrase that says more than any one mention in it: "pasta cooking class", but not "pasta". */
 function ownActivity({ phrase }: Request, mentions: Mention[]): Activity | undefined {
   const folded = foldText(phrase ?? '');
-  const wordCount = folded.split(' ').length;
+  // A mention's words are repaired and the phrase is as typed, so they may differ by a typo.
   const isJustMention = mentions.some(
-    ({ words }) => words.split(' ').length >= wordCount && words.slice(0, 2) === folded.slice(0, 2),
+    ({ words }) =>
+      words.includes(folded) ||
+      (words.slice(0, 2) === folded.slice(0, 2) && Math.abs(words.length - folded.length) <= 2),
   );
   if (!phrase || !folded || isJustMention) return undefined;
   const title = capitalise(phrase.replace(/\s+/g, ' ').slice(0, LONGEST_TITLE));

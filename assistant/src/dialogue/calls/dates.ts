@@ -9,12 +9,19 @@ import { dayOptions, Unclear, whichDay } from '../unclear';
 
 /** The days that a request is for, leaving out those of "not Tuesday" and "except Friday". */
 export function daysAsked(request: Request): Mention<'day'>[] {
-  return mentionsOf(request, 'day').filter(({ role }) => role !== 'except' && role !== 'instead');
+  const days = mentionsOf(request, 'day').filter((day) => !isRuledOut(day));
+  // In "remove that day's lunch, the 11th", the explicit day says which is meant.
+  const explicit = days.filter(({ offset }) => offset !== 0);
+  return explicit.length > 0 ? explicit : days;
+}
+
+function isRuledOut({ role }: Mention): boolean {
+  return role === 'except' || role === 'instead';
 }
 
 export function datesRuledOut(request: Request): CalendarDate[] {
   return mentionsOf(request, 'day')
-    .filter((day) => !daysAsked(request).includes(day))
+    .filter(isRuledOut)
     .flatMap(({ dates }) => dates);
 }
 

@@ -13,6 +13,7 @@ import { isSubject, PRONOUNS } from './targets';
 import { whenAsked } from './when';
 
 const MAX_NEARBY_KM = 250;
+const MAX_OPTIONS = 4;
 const MAX_TOWN_SEARCHES = 4;
 
 export function namesOuting(request: Request): boolean {
@@ -41,6 +42,15 @@ export function dayTripCalls(request: Request, scene: Scene): EditCall[] {
     ],
     scene,
   );
+  const unknownName = placeId ? undefined : findUnknownDestination(request);
+  if (unknownName) {
+    const dayTrips = scene.guides.flatMap((guide) => guide.dayTrips).slice(0, MAX_OPTIONS);
+    throw new Unclear({
+      text: `I don't know ${unknownName}. Which town would you like to go to?`,
+      wants: 'thing',
+      options: dayTrips.map(({ name }) => ({ label: name })),
+    });
+  }
   return [
     {
       tool: 'dayTrip',
@@ -73,6 +83,12 @@ export function cancelDayTripCalls(request: Request, scene: Scene): EditCall[] {
       ? "That day trip isn't in your plan. Which part of the plan do you mean?"
       : "Which day's trip do you mean?";
   throw new Unclear({ text, wants: 'day', options: dayOptions(dates, scene) });
+}
+
+/** A capitalised name after "to" that was linked to no entity. */
+function findUnknownDestination(request: Request): string | undefined {
+  const [name] = request.text.match(/(?<=\bto )\p{Lu}\p{Ll}+( \p{Lu}\p{Ll}+)*/u) ?? [];
+  return name && says(request, [`to ${foldText(name)}`]) ? name : undefined;
 }
 
 /** Nearby towns that the entity stage missed: a common word such as Bath, or a name with no preposition. */

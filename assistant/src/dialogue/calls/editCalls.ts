@@ -15,7 +15,8 @@ import { exchangeCalls, removeCalls, swapCalls } from './swapCalls';
 import { targetsOf } from './targets';
 import { lengthAsked } from './times';
 
-const NOTE = /["“](.+)["”]|(?::\s|\s[-–—]\s|\b(?:saying|that says|to say)\s(?:that\s)?)(.+)/is;
+const NOTE =
+  /["“](.+)["”]|(?::\s|\s[-–—]\s|\b(?:saying|that says|to say)\s(?:that\s)?|\bnote\b[^,:]*,\s)(.+)/is;
 
 export function editCalls(intent: EditIntent, request: Request, scene: Scene): EditCall[] {
   switch (intent) {

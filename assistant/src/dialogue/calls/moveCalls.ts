@@ -6,13 +6,13 @@ import { mentionsOf, type Request, says } from '../../understanding/request';
 import { phrases } from '../../understanding/text/phrases';
 import { dateOf, plannedItems, type Scene } from '../scene';
 import { dayOptions, Unclear } from '../unclear';
-import { activitiesAsked } from './activities';
+import { activitiesAsked, unplannedVenues } from './activities';
 import { addCalls } from './addCalls';
 import { datesRuledOut, daysAsked, isAnyDay } from './dates';
 import { namesOuting } from './dayTripCalls';
 import { itemsMeant } from './items';
 import { exchangeCalls } from './swapCalls';
-import { PRONOUNS, subjectsOf, targetsOf } from './targets';
+import { isSubject, PRONOUNS, subjectsOf, targetsOf } from './targets';
 import { clampLength, lengthAsked, minutesOf, spanAsked, timeAsked } from './times';
 import { isBlank, isEarlier, usualTime, whenAsked } from './when';
 
@@ -30,6 +30,12 @@ const IN_THE_TRIP = phrases('in the week, in the trip, in our stay, in the holid
 export function moveCalls(given: Request, scene: Scene): EditCall[] {
   const request = markCompanion(given);
   const subjects = subjectsOf(request, scene);
+  // In "can the first one be Friday's dinner", the dinner does not move: it gets a restaurant.
+  const namesNewVenue = mentionsOf(request, 'choice', 'nth', 'venue').some(
+    (each) => isSubject(each) && unplannedVenues(each, scene).length > 0,
+  );
+  if (namesNewVenue && subjects.length > 0 && subjects.every(({ type }) => type === 'meal'))
+    return addCalls({ ...request, intent: 'add' }, scene);
   if (subjects.length === 0) {
     const meansItem =
       says(request, PRONOUNS) &&

@@ -1,7 +1,7 @@
 import type { AnswerCall } from '../../tools/answers/answerCall';
 import type { QuestionIntent } from '../../understanding/intents';
-import type { Request } from '../../understanding/request';
-import { isSight, itemsOn, type Scene } from '../scene';
+import { mentionsOf, type Request } from '../../understanding/request';
+import { dateOf, isSight, itemsOn, plannedItems, type Scene } from '../scene';
 import { itemOptions, Unclear, whichDay } from '../unclear';
 import { thingAsked } from './anchors';
 import { dateInMind, datesAsked } from './dates';
@@ -54,6 +54,17 @@ export function planQuestion(
   if (scopes.trip && !scopes.thing && !scopes.day) return { tool: 'aboutTrip', asks: scopes.trip };
 
   const dates = datesAsked(request, scene);
+  // "What else is on with the zoo?" asks for the zoo's day.
+  const companions = mentionsOf(request, 'item').filter(
+    ({ role }) => intent === 'schedule' || (intent === 'when' && role === 'beside'),
+  );
+  const [companion] = plannedItems(
+    companions.flatMap(({ anchors }) => anchors),
+    scene,
+  );
+  if (companion && dates.length === 0)
+    return { tool: 'aboutDay', asks: 'schedule', date: dateOf(companion, scene) };
+
   const named = dates.length === 1 ? dates[0] : undefined;
   const isOnlyOfThings = !scopes.day && !scopes.trip;
   const thing =

@@ -15,6 +15,10 @@ const DATE_CHANGES = phrases(
   'change, move, extend, shorten, postpone, add, extra, another, one more',
 );
 
+/** The booking reader takes the first vehicle that is named, even a rejected one. */
+const NOT_FLYING =
+  /(n['’]?t|\b(not|no|never|hate|avoid|instead of|rather than)) (fly(ing)?|planes)\b/gi;
+
 export function questionCall(intent: QuestionIntent, request: Request, scene: Scene): ToolCall {
   if (intent === 'dates' && says(request, DATE_CHANGES))
     return { tool: 'chat', is: 'how-to-change-dates' };
@@ -35,7 +39,11 @@ export function questionCall(intent: QuestionIntent, request: Request, scene: Sc
       const dates = request.mentions.flatMap((each) =>
         each.type === 'day' && !each.isOneOf ? datesNamed(each, scene) : [],
       );
-      return { tool: 'offerBooking', text: withRepairedTransport(request), dates };
+      return {
+        tool: 'offerBooking',
+        text: withRepairedTransport(request).replace(NOT_FLYING, ''),
+        dates,
+      };
     }
     case 'weather':
     case 'packing':

@@ -1,5 +1,6 @@
 import { endOf, type Meal, type PlanItem, startOf } from '@daymark/core/plan/item';
 import { toMinutes } from '@daymark/core/time/clock';
+import type { CalendarDate } from '@daymark/core/time/dates';
 
 import { localNow } from '../../understanding/entities/calendar';
 import type { Mention, Role } from '../../understanding/entities/entity';
@@ -71,7 +72,9 @@ export function subjectsOf(request: Request, scene: Scene): Mention[] {
   const isOverruled = ({ role }: Mention): boolean =>
     role === 'near' ||
     (role === 'except' &&
-      (!['remove', 'swap'].includes(request.intent) || says(request, APPROVED_EXCEPT)));
+      (!['remove', 'swap'].includes(request.intent) ||
+        says(request, ['avoid', 'love', 'like']) ||
+        says(request, APPROVED_EXCEPT)));
   return items.length === 1 && scene.memory.focus.length === 0 ? items.filter(isOverruled) : [];
 }
 
@@ -136,8 +139,15 @@ function impliedItems(request: Request, scene: Scene): PlanItem[] {
   const next = says(request, THE_NEXT) ? currentItem(scene, true) : undefined;
   if (next) return [next];
 
-  const day = daysAsked(request).find(({ role }) => role !== 'to' || request.intent !== 'move');
-  const dates = day && tripDates(day, scene);
+  const days = daysAsked(request);
+  // A move names its source before its destination.
+  const day =
+    request.intent === 'move'
+      ? days
+          .toSorted((a, b) => request.mentions.indexOf(a) - request.mentions.indexOf(b))
+          .find(({ role }) => role !== 'to')
+      : days[0];
+  const dates = day ? tripDates(day, scene) : getNeighbourDates(request, scene);
   const focus = plannedItems(scene.memory.focus, scene);
   const isElsewhere =
     dates &&
@@ -172,6 +182,15 @@ function impliedItems(request: Request, scene: Scene): PlanItem[] {
   }
   if (sights.length > 1) throw whichOne(itemOptions(sights, scene));
   return sights;
+}
+
+/** In "drop the stop after the zoo", the zoo gives the day. */
+function getNeighbourDates(request: Request, scene: Scene): CalendarDate[] | undefined {
+  const anchors = mentionsOf(request, 'item')
+    .filter(({ role }) => role === 'before' || role === 'after')
+    .flatMap((mention) => mention.anchors);
+  const [neighbour] = plannedItems(anchors, scene);
+  return neighbour && request.intent !== 'move' ? [dateOf(neighbour, scene)] : undefined;
 }
 
 /** "The restaurant" means dinner, unless the time or the part of the day points to lunch. */

@@ -95,7 +95,7 @@ function bareHour(request: Request): Mention<'time'> | undefined {
     last?.type === 'number' &&
     Number.isInteger(last.amount) &&
     last.amount < 24 &&
-    /@number( [.?]| please)*$/.test(request.gist);
+    /@number(( [.?]| please)*$| (would|works|suits|instead|then)\b)/.test(request.gist);
   return isHour
     ? { ...last, type: 'time', minutes: last.amount * HOUR, isExact: last.amount > 12 }
     : undefined;

@@ -14,10 +14,10 @@ const FIRST = phrases(
   'first, start the day, start @day with, begin the day, begin @day with, start with, begin with, start of, beginning of, kick off, top of, open the day',
 );
 const LAST = phrases(
-  'last, end the day, finish the day, end @day, finish @day, end with, finish with, end of, round off',
+  'last, end the day, finish the day, end @day, finish @day, end with, finish with, end of, round off, finale',
 );
 const NOT_A_POSITION = phrases(
-  'last time, first time, last year, last minute, at first, first of all',
+  'whatever, last time, first time, last year, last minute, last @part, last week, last month, last trip, first trip, first visit, at last, at first, first of all',
 );
 const EARLIER = phrases('earlier, before, sooner, forward, up, ahead, early');
 const AFTER_DARK =

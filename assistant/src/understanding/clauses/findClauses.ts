@@ -2,7 +2,6 @@ import { editIntentSchema, type Intent, isEdit, isQuestion } from '../intents';
 import type { Guess } from '../model/model';
 import { phrases } from '../text/phrases';
 import { isFragment } from './fragments';
-import { isSelfCorrection } from './mentions';
 import type { Message } from './message';
 import type { Range } from './segments';
 import { hasCommand, hasEditVerb, isInterrogative } from './stance';
@@ -14,8 +13,6 @@ const LIKELY = 0.55;
 const PROBABLE = 0.7;
 const SURE = 0.85;
 const CERTAIN = 0.95;
-/** Past this, a message is a story or a paste, and is read as one. */
-const MOST_SEGMENTS = 16;
 
 const ITEM_EDITS = editIntentSchema.extract([
   'add',
@@ -31,7 +28,6 @@ const ITEM_EDITS = editIntentSchema.extract([
   'closed',
 ]).options;
 const DAY_EDITS = editIntentSchema.exclude(ITEM_EDITS).options;
-const RESIZES: Intent[] = ['longer', 'shorter', 'length'];
 /** Questions that are never the reason for an edit in the same message. */
 const SEPARATE_QUESTIONS: Intent[] = [
   'weather',
@@ -49,20 +45,14 @@ const UNSPLIT: Intent[] = ['booking', 'note', 'plan-around', 'find-hotels', 'mus
 const PLANNED = phrases('@item, @meal, @nth');
 const SUBJECTS = [...PLANNED, ...phrases('@venue, @choice, @outing, @town, @kind, @food')];
 const RETRACTIONS = phrases('never mind, actually never mind, just kidding, jk, ignore that');
-const PRONOUNS = phrases('it, them, that, there');
 
 /** One clause for each thing asked. Reasons, courtesies and asides stay with the request that they go with. */
 export function findClauses(message: Message): Clause[] {
   const whole = { range: message.whole, guesses: message.guesses(message.whole) };
-  const { segments } = message;
-  if (
-    segments.length < 2 ||
-    segments.length > MOST_SEGMENTS ||
-    message.chance(message.whole, UNSPLIT) > SURE
-  )
-    return [whole];
+  if (message.chance(message.whole, UNSPLIT) > SURE) return [whole];
 
-  const clauses = withGapping(message, rejoin(message, groupBySubject(message)));
+  const ranges = message.findRequestRanges().flatMap((range) => splitOffQuestion(message, range));
+  const clauses = withGapping(message, ranges);
   const edits = clauses.filter((clause) => asksForEdit(message, clause));
   if (edits.length === 0)
     return [
@@ -140,49 +130,6 @@ function chanceOf({ guesses }: Clause, intents: readonly Intent[]): number {
   );
 }
 
-/** A new group starts at each segment with a subject of its own. */
-function groupBySubject(message: Message): Range[] {
-  const groups: Range[] = [];
-  let isOpenToSubject = true;
-  message.segments.forEach((segment, i) => {
-    const group = groups.at(-1);
-    const next = message.segments[i + 1];
-    const isHeading = isHeadingOf(message, segment, next);
-    const hasOwn =
-      hasSubject(message, segment) ||
-      (group !== undefined && isFurtherRequest(message, group, segment));
-    if (!group || (!isOpenToSubject && (hasOwn || isHeading))) {
-      groups.push([...segment]);
-      isOpenToSubject = !hasOwn;
-    } else {
-      group[1] = segment[1];
-      isOpenToSubject &&= !hasOwn;
-    }
-  });
-  return groups;
-}
-
-/** The "make it shorter" of "move the zoo to Friday and make it shorter": a second request with no new subject. */
-function isFurtherRequest(message: Message, group: Range, segment: Range): boolean {
-  const [previous] = message.guesses(group);
-  const [next] = message.guesses(segment);
-  if (
-    !previous ||
-    !next ||
-    !isEdit(previous.intent) ||
-    Math.min(previous.chance, next.chance) < SURE
-  )
-    return false;
-  if (!hasCommand(message.symbols(group))) return false;
-  if (isSeparateQuestion(message, segment)) return true;
-  if (RESIZES.includes(next.intent)) return previous.intent === 'move';
-  return (
-    message.chance(group, ITEM_EDITS) > SURE &&
-    message.chance(segment, DAY_EDITS) > SURE &&
-    message.symbols(segment).includes('@day')
-  );
-}
-
 /** The "what's the weather like" of "drop the zoo, and what's the weather like". */
 function isSeparateQuestion(message: Message, range: Range): boolean {
   return (
@@ -190,100 +137,15 @@ function isSeparateQuestion(message: Message, range: Range): boolean {
   );
 }
 
-/** The "on Friday" of "…, and on Friday, add the zoo". */
-function isHeadingOf(message: Message, segment: Range, next: Range | undefined): boolean {
-  const opensSentence = ['.', 'and', 'then', 'also', ';'].includes(
-    message.terms[segment[0] - 1]?.symbol ?? '',
-  );
-  return (
-    next !== undefined &&
-    opensSentence &&
-    isFragment(message.symbols(segment)) &&
-    message.isAbout(next, SUBJECTS)
-  );
-}
-
-function hasSubject(message: Message, segment: Range): boolean {
-  if (message.isAbout(segment, SUBJECTS)) return true;
-  const symbols = message.symbols(segment);
-  // "That day" refers back to the previous segment, so it is not a new subject.
-  const namesDay = message.terms
-    .slice(...segment)
-    .some(({ entity }) => entity?.type === 'day' && entity.offset !== 0);
-  if (namesDay && message.chance(segment, [...DAY_EDITS, 'keep']) > LIKELY) return true;
-  if (isFragment(symbols))
-    return (
-      symbols.includes('@day') &&
-      symbols.includes('@time') &&
-      message.symbols([0, segment[0]]).includes('@time')
-    );
-  return (
-    !symbols.some((symbol) => PRONOUNS.includes(symbol)) &&
-    message.chance(segment, ['add']) > SURE &&
-    message.phrase(segment) !== undefined
-  );
-}
-
-/** "Not the zoo. Put a park there" is one swap, and "the zoo first and the park after" one move. */
-function rejoin(message: Message, groups: Range[]): Range[] {
-  const joined: Range[] = [];
-  for (const group of groups) {
-    const previous = joined.at(-1);
-    if (previous && isOneRequest(message, previous, group)) previous[1] = group[1];
-    else joined.push(group);
-  }
-  return joined;
-}
-
-function isOneRequest(message: Message, first: Range, second: Range): boolean {
-  const both: Range = [first[0], second[1]];
-  const lastIndex = message.terms.findLastIndex(({ entity }, index) => entity && index < first[1]);
-  const nextIndex = message.terms.findIndex(({ entity }, index) => entity && index >= second[0]);
-  const hasSameType = message.terms[lastIndex]?.symbol === message.terms[nextIndex]?.symbol;
-  if (
-    hasSameType &&
-    isFragment(message.symbols(second)) &&
-    isSelfCorrection(message.symbols([lastIndex + 1, nextIndex]))
-  )
-    return true;
-
-  const hasOwnTime = (range: Range): boolean =>
-    message
-      .symbols(range)
-      .some((symbol) => ['@day', '@time', '@part', '@minutes'].includes(symbol));
-  const isSwap =
-    message.isAbout(first, PLANNED) !== message.isAbout(second, PLANNED) ||
-    !message.isAbout(both, PLANNED);
-  const newThings = message.symbols(both).filter((symbol) => symbol === '@venue').length;
-  if (!message.isAbout(both, SUBJECTS) && message.chance(both, ['exchange']) > LIKELY) return true;
-  // "She is only free on Tuesday, so move the zoo there": the day is the destination of the move.
-  const isDestinationOf = (day: Range, move: Range): boolean =>
-    hasOwnTime(day) &&
-    !message.isAbout(day, SUBJECTS) &&
-    message.isAbout(move, PLANNED) &&
-    message.chance(move, ['remove', ...RESIZES]) < PROBABLE &&
-    (!hasOwnTime(move) ||
-      (!hasEditVerb(message.symbols(move)) &&
-        message.chance(day, DAY_EDITS) < 1 - SURE &&
-        !hasCommand(message.symbols(day)) &&
-        day === second &&
-        message.symbols(day).includes('is')));
-  if (
-    (isDestinationOf(first, second) || isDestinationOf(second, first)) &&
-    message.chance(both, ['move']) > PROBABLE
-  )
-    return true;
-  const keepsFirst = message.chance(first, ['shorter', 'longer', 'length', 'move']) > SURE;
-  if (
-    isSwap &&
-    !keepsFirst &&
-    newThings < 2 &&
-    !hasOwnTime(message.isAbout(first, ['@venue']) ? both : second) &&
-    message.chance(both, ['swap', 'closed']) > LIKELY
-  )
-    return true;
-  const things = message.symbols(both).filter((symbol) => PLANNED.includes(symbol)).length;
-  return things === 2 && !hasOwnTime(both) && message.chance(both, ['move', 'exchange']) > SURE;
+/** Cuts a closing question off a request. The splitter is trained on edits, and rarely finds these. */
+function splitOffQuestion(message: Message, range: Range): Range[] {
+  const [previous, last] = message.segmentsIn(range).slice(-2);
+  return previous &&
+    last &&
+    isSeparateQuestion(message, last) &&
+    hasEditVerb(message.symbols([range[0], previous[1]]))
+    ? [[range[0], previous[1]], last]
+    : [range];
 }
 
 function withGapping(message: Message, groups: Range[]): Clause[] {

@@ -20,6 +20,7 @@ const AROUND_SECOND_THOUGHTS = [
 export function readMentions(message: Message, clause: Clause): Mention[] {
   const [from, to] = clause.range;
   const ranked = rankSegments(message, clause);
+  const ignored = listIgnoredIndexes(message, clause);
   const mentions: Mention[] = [];
   let afterPrevious = from;
   message.terms.slice(from, to).forEach(({ entity, words }, i) => {
@@ -29,10 +30,12 @@ export function readMentions(message: Message, clause: Clause): Mention[] {
       ranked.findIndex((segment) => segment[0] <= at && at < segment[1]),
       0,
     );
-    const mention = {
+    const mention: Mention = {
       ...entity,
       words: words.join(' '),
-      role: getRole(message.symbols([from, at]), message.symbols([at, to])),
+      role: ignored.includes(at)
+        ? 'distractor'
+        : getRole(message.symbols([from, at]), message.symbols([at, to])),
       rank,
     };
     append(
@@ -43,7 +46,18 @@ export function readMentions(message: Message, clause: Clause): Mention[] {
     );
     afterPrevious = at + 1;
   });
-  return mentions.slice(0, MOST_MENTIONS);
+  // Distractors are kept until here because "the next day" may count from one.
+  return mentions.filter(({ role }) => role !== 'distractor').slice(0, MOST_MENTIONS);
+}
+
+/** The indexes of a clause's distractors. Its only day is never one, because the edit needs a day. */
+function listIgnoredIndexes(message: Message, { range, guesses: [best] }: Clause): number[] {
+  const indexes = best ? message.findDistractors(range, best.intent) : [];
+  const isDay = (index: number): boolean => message.terms[index]?.symbol === '@day';
+  const dayCount = message.symbols(range).filter((symbol) => symbol === '@day').length;
+  return indexes.filter(isDay).length < dayCount
+    ? indexes
+    : indexes.filter((index) => !isDay(index));
 }
 
 /** The segments that say most of what the clause asks come first. */
@@ -76,7 +90,7 @@ function append(
   between: string[],
   following: string | undefined,
 ): void {
-  const previous = mentions.at(-1);
+  const previous = mentions.at(-1)?.role === 'distractor' ? undefined : mentions.at(-1);
   const joiner = between.join(' ');
   const isListed =
     ['and', 'or', '+', 'and also', 'as well as'].includes(joiner) ||
@@ -110,7 +124,7 @@ function append(
 }
 
 /** Whether the words between two mentions retract the first, as "no wait" does. */
-export function isSelfCorrection(between: string[]): boolean {
+function isSelfCorrection(between: string[]): boolean {
   const words = between
     .join(' ')
     .replace(/ not that( one)?/, '')

@@ -4,9 +4,11 @@ import type { Intent } from '../intents';
 import { type Input, toInputs } from '../model/features';
 import { classify, type Guess, type Model } from '../model/model';
 import { phrases } from '../text/phrases';
+import { findDistractors } from './distractors';
 import { weighByEntities } from './evidence';
 import { phraseIn } from './phrase';
 import { type Range, splitSegments } from './segments';
+import { splitRequests } from './splitRequests';
 import { weighByStance } from './stance';
 
 const ADDABLE = phrases(
@@ -26,8 +28,19 @@ export class Message {
     private readonly model: Model,
   ) {
     this.whole = [0, terms.length];
-    this.segments = splitSegments(terms);
+    this.segments = splitSegments(this.symbols(this.whole));
     this.inputs = toInputs(terms, model.vocabulary);
+  }
+
+  findRequestRanges(): Range[] {
+    return splitRequests(this.model, this.inputs, this.whole);
+  }
+
+  /** The indexes, in the whole message, of the days and times in `range` that `intent` does not apply to. */
+  findDistractors(range: Range, intent: Intent): number[] {
+    return findDistractors(this.model.distractorTagger, this.inputs.slice(...range), intent).map(
+      (index) => range[0] + index,
+    );
   }
 
   guesses(range: Range): Guess[] {
@@ -79,6 +92,8 @@ export class Message {
   }
 
   segmentsIn([from, to]: Range): Range[] {
-    return this.segments.filter((segment) => segment[0] >= from && segment[1] <= to);
+    return this.segments
+      .map((segment): Range => [Math.max(segment[0], from), Math.min(segment[1], to)])
+      .filter(([start, end]) => start < end);
   }
 }

@@ -9,7 +9,9 @@ import type { Range } from './segments';
 const MIN_SCORE_IF_REQUIRED = -2.5;
 const QUALIFIERS = phrases('@food, @kind, @nationality');
 const OBJECT_MARKERS = phrases('for, with, in, into, to, do, add, try');
-const LOOSE_ENDS = phrases('the, a, an, some, my, our, to, in, on, at, for, and, of, up, it, with');
+const LOOSE_ENDS = phrases(
+  '@stay, the, a, an, some, my, our, to, in, on, at, for, and, of, up, it, with',
+);
 
 /** The words of a title, dish or note: the tagger's best run, grown to a whole noun phrase. */
 export function phraseIn(

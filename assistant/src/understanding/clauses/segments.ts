@@ -1,4 +1,3 @@
-import type { Term } from '../entities/findTerms';
 import { phrases } from '../text/phrases';
 
 /** Some of a message's terms. */
@@ -23,21 +22,32 @@ const LISTED = [
   ['@part'],
 ];
 
-/** Cuts at punctuation and conjunctions, but not inside a list such as "the Louvre and the Orsay". */
-export function splitSegments(terms: readonly Term[]): Range[] {
-  const symbols = terms.map(({ symbol }) => symbol);
-  const segments: Range[] = [];
-  let from = 0;
-  const cut = (to: number, next: number): void => {
-    if (to > from) segments.push([from, to]);
-    from = next;
-  };
-  symbols.forEach((symbol, at) => {
-    if (BREAKS.has(symbol) && !joinsList(symbols, at)) cut(at, at + 1);
-    else if (COMMANDS.includes(symbol) && startsNewCommand(symbols.slice(from, at))) cut(at, at);
+/** Each run of punctuation and conjunctions inside a message. The range is empty where only a verb marks the break. */
+export function findSeparators(symbols: string[]): Range[] {
+  const separators: Range[] = [];
+  symbols.forEach((symbol, index) => {
+    const previous = separators.at(-1);
+    if (BREAKS.has(symbol)) {
+      if (previous?.[1] === index) previous[1] = index + 1;
+      else separators.push([index, index + 1]);
+    } else if (
+      (symbol === '@meal' && symbols[index - 1] === '@item') ||
+      (COMMANDS.includes(symbol) && startsNewCommand(symbols.slice(previous?.[1] ?? 0, index)))
+    ) {
+      separators.push([index, index]);
+    }
   });
-  cut(symbols.length, symbols.length);
-  return segments;
+  return separators.filter(([from, to]) => from > 0 && to < symbols.length);
+}
+
+/** Cuts at every separator, except inside a list such as "the Louvre and the Orsay". */
+export function splitSegments(symbols: string[]): Range[] {
+  const isContent = (symbol: string): boolean => !BREAKS.has(symbol);
+  if (!symbols.some(isContent)) return [];
+  const separators = findSeparators(symbols).filter(([from]) => !joinsList(symbols, from));
+  const starts = [symbols.findIndex(isContent), ...separators.map(([, to]) => to)];
+  const end = symbols.findLastIndex(isContent) + 1;
+  return starts.map((start, index) => [start, separators[index]?.[0] ?? end]);
 }
 
 /** Whether a command verb after `lead` begins a second request. */

@@ -20,7 +20,7 @@ const VERBS = new Map<string | undefined, Intent[]>([
 
 const ASKS =
   phrases(`did, does, do we, do i, do you, have we, have you, has, is, are, am, was, were, will we, should we, should i,
-  what, when, where, which, who, why, how, anything on, anything planned`);
+  what, when, where, which, who, why, how, anything on, anything planned, tell me`);
 /** Questions in form only. */
 const SUGGESTS =
   phrases(`how about, what about, why not, why do not, what do you say, is it possible, is possible, is better, is too, is not,
@@ -32,7 +32,7 @@ const NARRATORS = phrases(
 /** Before a verb, these mark an edit that was considered and not chosen. */
 const ABANDONED =
   phrases(`was going to, were going to, was about to, were about to, nearly, almost, toy with, toyed with,
-  thought about, thought of, considered, considering, was tempted to, were tempted to, nobody is, no one is, nobody said, would have`);
+  thought about, thought of, i considered, we considered, considering, was tempted to, were tempted to, nobody is, no one is, nobody said, would have`);
 const REPORTS = phrases('said, says, saying, told, tells, suggested, suggests, thinks, reckons');
 const REJECTIONS = phrases('no, nope, nah, wrong, disagree, nonsense');
 const IMPERATIVES = phrases(
@@ -102,8 +102,9 @@ export function hasEditVerb(symbols: string[]): boolean {
 function isLive(segment: string[], at: number): boolean {
   const lead = segment.slice(Math.max(at - REACH_OF_NEGATION, 0), at);
   const isNegated =
-    /\b(not|never|no need)( (ever|to|you|want|dare|going|need|even))*$/.test(lead.join(' ')) &&
-    !lead.includes('why');
+    /\b(not|never|no need|refuse|no reason)( (ever|to|you|want|dare|going|need|even|be|get|getting|being))*$/.test(
+      lead.join(' '),
+    ) && !lead.includes('why');
   const isNarrated = (segment[at] ?? '').endsWith('ed') && NARRATORS.includes(lead.at(-1) ?? '');
   const isAbandoned = ABANDONED.some((phrase) => ` ${lead.join(' ')} `.includes(` ${phrase} `));
   return !isNegated && !isNarrated && !isAbandoned && !isInterrogative(segment);

@@ -53,7 +53,9 @@ export function findLength(cursor: Cursor): Entity | undefined {
   // In "this hour" and "what hour", the word means a time of day.
   if (
     cursor.peek() === 'hour' &&
-    ['this', 'that', 'what', 'which', 'the', 'ungodly', 'rush', 'happy'].includes(cursor.peek(-1))
+    ['this', 'that', 'what', 'which', 'the', 'ungodly', 'rush', 'happy', 'quiet'].includes(
+      cursor.peek(-1),
+    )
   )
     return undefined;
   const amount =

@@ -105,7 +105,18 @@ function takeDottedDate(
   if (
     !day ||
     !month ||
-    cursor.sees(['am', 'pm', 'h', 'hours', 'oclock', 'train', 'bus', 'flight', 'ferry'])
+    cursor.sees([
+      'am',
+      'pm',
+      'h',
+      'hours',
+      'oclock',
+      'in the morning',
+      'train',
+      'bus',
+      'flight',
+      'ferry',
+    ])
   )
     return undefined;
   const date = all.find((each) => each.endsWith(`-${twoDigits(month)}-${twoDigits(day)}`));

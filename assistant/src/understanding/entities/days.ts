@@ -40,8 +40,9 @@ const DAY_INDEXES = phraseTable({
 const MIDDLE = phrases('midweek, mid week, middle of the week, middle of the trip, middle day');
 const EVERY_DAY =
   phrases(`every day, each day, every single day, all days, all the days, all our days, daily,
-  whole trip, entire trip, whole week, entire week, all week, all trip, whole stay, whole holiday`);
+  whole trip, entire trip, whole week, entire week, all week, all trip, whole stay, whole holiday, across the board`);
 const DEMONSTRATIVES = phrases('this, that same, that, same, next, following, previous');
+const NEXT_DAY = phrases('day after that, day after, day that follows, day which follows');
 const ANY_DAY = phrases('any day, whichever day, whatever day');
 
 /** "Day 3", "days 2 and 4", "days 2-4". */
@@ -98,7 +99,7 @@ export function findRelativeDay(cursor: Cursor, { today, all }: Calendar): Entit
   const hasArticle = Boolean(cursor.take(['the']));
   const fromToday = cursor.lookUp(FROM_TODAY, 3);
   if (fromToday !== undefined) return day([addDays(today, fromToday)]);
-  if (hasArticle && cursor.take(['day after'])) return relative(1);
+  if (hasArticle && cursor.take(NEXT_DAY)) return relative(1);
   if (hasArticle && cursor.take(['day before'])) return relative(-1);
   if (hasArticle && cursor.sees(['morning after'])) return relative(1);
 
@@ -121,7 +122,7 @@ export function findManyDays(
   { numbered, all, today }: Calendar,
 ): Entity | undefined {
   if (cursor.take(ANY_DAY)) return { type: 'day', dates: numbered, isOneOf: true };
-  if (cursor.take(EVERY_DAY)) return day(numbered);
+  if (cursor.take(EVERY_DAY) ?? cursor.attempt(takeAllDays)) return day(numbered);
   if (cursor.take(['rest of the trip', 'rest of the week']))
     return day(numbered.filter((date) => date >= today));
   if (cursor.take(['the weekend', 'this weekend']))
@@ -144,6 +145,15 @@ function takeDayNumber(cursor: Cursor, isCertain = false): number | undefined {
     Number.isInteger(value) &&
     (isCertain || !cursor.sees(['am', 'pm', 'hours', 'minutes', 'more']));
   return isDay && value !== undefined && value <= HIGHEST_DAY_NUMBER ? value : undefined;
+}
+
+/** "All five days", "each of the 5 nights". */
+function takeAllDays(cursor: Cursor): number | undefined {
+  if (!cursor.take(['all', 'each', 'every one'])) return undefined;
+  cursor.take(['of']);
+  cursor.take(['the', 'our']);
+  const count = takeNumber(cursor);
+  return cursor.take(['days', 'nights', 'evenings', 'mornings']) ? count : undefined;
 }
 
 function takeCountOfDays(cursor: Cursor): number | undefined {

@@ -59,6 +59,7 @@ export const roleSchema = z.enum([
   'except',
   'until',
   'by',
+  'distractor',
 ]);
 
 export const mentionSchema = z.intersection(

@@ -78,10 +78,12 @@ function guideEntries(guide: Guide): Entry[] {
     ),
     ...guide.areas.map((area) => entry('area', { is: 'area', areaId: area.id }, namesOf(area))),
     ...guide.hubs.map((hub) =>
-      entry('hub', { is: 'hub', name: hub.name }, [
-        ...namesOf(hub),
-        ...(hub.code ? [hub.code] : []),
-      ]),
+      entry(
+        'hub',
+        { is: 'hub', name: hub.name },
+        [...namesOf(hub), ...(hub.code ? [hub.code] : [])],
+        true,
+      ),
     ),
   ];
   entriesOfGuides.set(guide, entries);

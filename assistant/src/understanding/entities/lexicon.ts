@@ -12,7 +12,7 @@ const MOST_WORDS = 4;
 const PARTS = phraseTable<PartOfDay>({
   morning: 'morning, mornings, sunrise',
   midday: 'lunchtime, middle of the day',
-  afternoon: 'afternoon, afternoons',
+  afternoon: 'afternoon, afternoons, teatime',
   sunset: 'sunset, dusk, sundown, golden hour',
   evening: 'evening, evenings',
   night: 'night, nighttime, after dark',
@@ -72,12 +72,20 @@ export const LEXICON = new Map<string, Entity>([
   ...[...DIETS].map(([words, diet]): [string, Entity] => [words, { type: 'diet', diet }]),
 ]);
 
+const IDIOMS = phrases(
+  'my cup of tea, our cup of tea, his cup of tea, her cup of tea, their cup of tea, my point of view, our point of view',
+);
 const DEFINITE = phrases('the, that, this, those, these, s, our, both');
 const INDEFINITE = phrases(
   'a, an, some, any, another, of, for, with, to, more, nearest, best, closest',
 );
 
 export function findEverydayWord(cursor: Cursor): Entity | undefined {
+  if (
+    cursor.peek(-1) === 'of' &&
+    IDIOMS.includes([-3, -2, -1, 0].map((offset) => cursor.peek(offset)).join(' '))
+  )
+    return undefined;
   const determiner = [-1, -2, -3]
     .map((offset) => cursor.peek(offset))
     .find((word) => DEFINITE.includes(word) || INDEFINITE.includes(word));

@@ -16,6 +16,10 @@ const COMMON_RANK = 8000;
 const FUNCTION_WORD_RANK = 150;
 const JOINERS = new Set(phrases('of, the, de, du, des, di, del, della, dei, da, do, la, le, s'));
 const INDEFINITE = phrases('a, an, some, any, another');
+/** So many names start with these that they identify none. */
+const NAME_PREFIXES = phrases(
+  'mount, mont, monte, lake, saint, san, santa, sant, sao, port, cape, isle, villa',
+);
 const STAY_OWNERS = phrases('the, our, my, this');
 const STAY_NOUNS = phrases('hotel, hostel, apartment, airbnb, accommodation, flat, lodging');
 const STAY_PHRASES = phrases(
@@ -130,7 +134,8 @@ function isTelling(
     table.has(word),
   );
   const isTheCity = gazetteer.byKey.get(word)?.some(({ type }) => type === 'here');
-  if (isGeneric || isTheCity || !isWord(word) || word.length < 3) return false;
+  if (isGeneric || isTheCity || NAME_PREFIXES.includes(word) || !isWord(word) || word.length < 3)
+    return false;
   if (vocabulary.familiar.has(word)) return cursor.peek(-1) === 'the' && hasCapital(cursor, offset);
   return vocabulary.rankOf(word) > COMMON_RANK || isMarked(cursor, offset);
 }
@@ -139,11 +144,12 @@ function isMarked(cursor: Cursor, offset: number): boolean {
   return ['the', 'that'].includes(cursor.peek(-1)) || hasCapital(cursor, offset);
 }
 
-/** A capital that is not there for the start of the message, or for shouting. */
+/** A capital that is not there for the start of a sentence, or for shouting. */
 function hasCapital({ tokens, at }: Cursor, offset: number): boolean {
   const token = tokens[at + offset];
   return (
     at + offset > 0 &&
+    !['.', '?'].includes(tokens[at + offset - 1]?.word ?? '') &&
     token !== undefined &&
     isCapitalised(token) &&
     token.typed !== token.typed.toUpperCase()

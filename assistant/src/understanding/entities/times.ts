@@ -9,7 +9,7 @@ type Reading = { hour: number; minute: number; isSurelyTime: boolean; isExact?: 
 
 const NOON = 12;
 const NAMED = new Map(Object.entries({ noon: 720, midday: 720, '12 noon': 720, midnight: 0 }));
-const FRACTIONS = new Map(
+export const FRACTIONS = new Map(
   Object.entries({
     'half past': 30,
     half: 30,

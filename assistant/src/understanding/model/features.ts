@@ -10,20 +10,24 @@ import { DIMENSIONS, type Vocabulary } from './vocabulary';
 export type Input = {
   symbol: string;
   cue?: string;
+  /** The hash of the cue, or else of the symbol. */
+  hash: number;
   words: string[];
   vector: Float32Array;
   weight: number;
 };
 
 export const PAUSE = ',';
+const PAUSE_HASH = hashText(PAUSE);
 const PAUSES = new Set([PAUSE, '.', '?', ';', '(', ')']);
 const NEGATORS = new Set(phrases('not, no, never, nothing, without, neither, nor'));
 /** Mentions whose own words matter as well as their type. */
 const WORDY = new Set(phrases('@kind, @food, @errand, @part, @meal, @diet, @currency, @stay'));
+const NO_VECTOR = new Float32Array(0);
 const STEM_LENGTH = 5;
 /** A word of this rank counts half in the mean vector, and commoner words count less. */
 const HALF_WEIGHT_RANK = 300;
-const MOST_SKIPPED = 3;
+const MOST_SKIPPED = 2;
 /** Seeds that keep different features of the same word in different hash buckets. */
 const NAMESPACE = { types: 1, stem: 2, skipGram: 3, negated: 4, word: 5, cue: 6, signature: 7 };
 /** Each word is also paired with the subset of these types that its clause has. */
@@ -49,9 +53,12 @@ export function toInputs(terms: readonly Term[], vocabulary: Vocabulary): Input[
   return terms.map((term) => {
     const words = !term.entity || WORDY.has(term.symbol) ? term.words : [];
     const rank = vocabulary.rankOf(words.at(-1) ?? '');
+    const symbol = PAUSES.has(term.symbol) ? PAUSE : term.symbol;
+    const cue = cueOf(symbol);
     return {
-      symbol: PAUSES.has(term.symbol) ? PAUSE : term.symbol,
-      cue: cueOf(term.symbol),
+      symbol,
+      cue,
+      hash: hashText(cue ?? symbol),
       words,
       vector: vocabulary.vectorOf(words),
       weight: rank === Infinity ? 0 : rank / (rank + HALF_WEIGHT_RANK),
@@ -111,6 +118,14 @@ export function clauseFeatures(inputs: readonly Input[]): Features {
   return { hashes: [...hashes], vector };
 }
 
+/** Features with no vector. The same text in different groups is a different feature. */
+export function toSparseFeatures(groups: string[][]): Features {
+  const hashes = groups.flatMap((group, index) =>
+    group.map((text) => hashPair(index, hashText(text))),
+  );
+  return { hashes, vector: NO_VECTOR };
+}
+
 /** One term among its neighbours. */
 export function termFeatures(inputs: readonly Input[], at: number): Features {
   const vector = new Float32Array(3 * DIMENSIONS);
@@ -120,7 +135,7 @@ export function termFeatures(inputs: readonly Input[], at: number): Features {
   const hashes = TAGGER_WINDOWS.map((offsets, windowIndex) =>
     offsets.reduce((hash, offset) => {
       const input = at + offset < 0 ? undefined : inputs[at + offset];
-      return hashPair(hash, hashText(input?.cue ?? input?.symbol ?? PAUSE));
+      return hashPair(hash, input?.hash ?? PAUSE_HASH);
     }, windowIndex),
   );
   return { hashes, vector };

@@ -11,27 +11,27 @@ import { Vocabulary, type VocabularyData } from './vocabulary';
 export const MODEL_FILE = 'understanding.bin';
 
 /** Divides the scores. Training samples are easier than real messages, so raw scores are overconfident. */
-const TEMPERATURE = 1.25;
+const TEMPERATURE = 1.45;
+
+export type LinearModels = Record<
+  'classifier' | 'tagger' | 'splitter' | 'distractorTagger',
+  LinearModel
+>;
 
 /** What the build writes, in V8's own format, which loads typed arrays unparsed. */
-export type ModelFile = {
-  intents: Intent[];
-  vocabulary: VocabularyData;
-  classifier: LinearModel;
-  tagger: LinearModel;
-};
+export type ModelFile = LinearModels & { intents: Intent[]; vocabulary: VocabularyData };
 
-export type Model = Pick<ModelFile, 'classifier' | 'tagger'> & { vocabulary: Vocabulary };
+export type Model = LinearModels & { vocabulary: Vocabulary };
 
 export type Guess = { intent: Intent; chance: number };
 
 export function loadModel(dir: string): Model {
-  const { intents, vocabulary, classifier, tagger }: ModelFile = deserialize(
+  const { intents, vocabulary, ...models }: ModelFile = deserialize(
     readFileSync(join(dir, MODEL_FILE)),
   );
   if (intents.join() !== INTENTS.join())
     throw new Error(`The Assistant's model in ${dir} is out of date: build it again`);
-  return { vocabulary: new Vocabulary(vocabulary), classifier, tagger };
+  return { vocabulary: new Vocabulary(vocabulary), ...models };
 }
 
 /** Every intent, the likeliest first. */

@@ -110,7 +110,7 @@ export const SHORTHAND = phraseTable<string>({
   honestly: 'tbh',
   reservation: 'resy, reso',
   before: 'b4',
-  tomorrow: 'tmrw, tmr, tmw, tomoz, tomorow, tommorow, tommorrow',
+  tomorrow: 'tmrw, moro, morrow, tomoro, tomo, tmr, tmw, tomoz, tomorow, tommorow, tommorrow',
   night: 'nite',
   nights: 'nites',
   afternoon: 'arvo, aft',

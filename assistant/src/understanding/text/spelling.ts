@@ -24,6 +24,7 @@ export function repairSpelling(
       word.length < SHORTEST_REPAIRED ||
       !isWord(word) ||
       vocabulary.familiar.has(word) ||
+      isFamiliarPlural(word, vocabulary) ||
       nameWords.has(word);
     const rank = vocabulary.rankOf(word);
     const isProperNoun = position > 0 && isCapitalised(token) && rank < Infinity;
@@ -42,6 +43,14 @@ export function repairSpelling(
         : undefined);
     return repaired ? spellOut(repaired).map((each) => ({ ...token, word: each })) : [token];
   });
+}
+
+function isFamiliarPlural(word: string, vocabulary: Vocabulary): boolean {
+  return (
+    word.endsWith('s') &&
+    vocabulary.familiar.has(word.slice(0, -1)) &&
+    vocabulary.rankOf(word) < Infinity
+  );
 }
 
 function hasSameLetters(word: string, other: string): boolean {

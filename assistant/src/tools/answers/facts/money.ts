@@ -47,9 +47,10 @@ export function money(question: Question): Said {
     };
   }
   if (mentions(CARDS) || mentions(CASH)) {
-    return fromFacts(question, 'cards and cash', ({ money: { cards, cash } }) =>
-      mentions(CARDS) ? [cards, cash] : [cash, cards],
-    );
+    return fromFacts(question, 'cards and cash', ({ money: { cards, cash } }, country) => [
+      ...(mentions(CARDS) ? [cards, cash] : [cash, cards]),
+      sayMoneyOf(country),
+    ]);
   }
   if (
     mentions(`${ENTRY}, expensive, budget*, spending, pricey, afford*, how much`) &&

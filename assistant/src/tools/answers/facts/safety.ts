@@ -5,14 +5,17 @@ import { sayCountry } from '../../../wording/countries';
 import { sayMonthAndYear } from '../../../wording/days';
 import { sentences } from '../../../wording/sentences';
 import type { Link, Said } from '../answer';
+import { mentionsIn } from '../cues';
 import { fromFacts, type Question } from './question';
-import { emergencyFacet, notesAbout, waterFacet } from './sharedFacets';
+import { emergencyFacet, notesAbout, splitSentences, waterFacet } from './sharedFacets';
 
 const ALL_ADVISORIES: Link = {
   label: 'Current travel advisories',
   url: 'https://travel.gc.ca/travelling/advisories',
 };
 
+const LGBT_CUES =
+  'gay, lesbian*, lgbt*, queer, trans, transgender, bisexual, homosexual*, same sex, two men, two women';
 const HAZARDS = 'swim*, shark*, snake*, earthquake*, volcan*, flood*, hurricane*, wildfire*, hik*';
 
 export function safety(question: Question): Said {
@@ -41,7 +44,8 @@ export function safety(question: Question): Said {
       advisoryLinks(question),
     );
   }
-  if (mentions('gay, lesbian, lgbt*, queer, trans, same sex, racis*, black, jewish, muslim')) {
+  if (mentions(LGBT_CUES)) return answerLgbtQuestion(question);
+  if (mentions('racis*, black, jewish, muslim')) {
     return {
       text: "My notes don't cover that, and laws and attitudes vary, so read the official advice.",
       links: advisoryLinks(question),
@@ -66,6 +70,24 @@ export function safety(question: Question): Said {
       return wantsTips
         ? [overview, ...tips.slice(0, 2)]
         : [overview, sayAdvisory(advisory, country), advisory.reason];
+    },
+    advisoryLinks(question),
+  );
+}
+
+function answerLgbtQuestion(question: Question): Said {
+  return fromFacts(
+    question,
+    'LGBT travel',
+    ({ safety: { overview, tips }, customs }) => {
+      const notes = splitSentences([overview, ...tips, ...customs.manners]).filter((note) =>
+        mentionsIn(note)(LGBT_CUES),
+      );
+      return notes.length > 0
+        ? [...notes, 'Laws change, so read the official advice before you go']
+        : [
+            'My notes have no warning about that, but laws and attitudes vary, so read the official advice',
+          ];
     },
     advisoryLinks(question),
   );

@@ -18,9 +18,11 @@ const COMMON_WORDS = new Set(
 
 export function emergencyFacet(question: Question): Said | undefined {
   const { mentions } = question;
+  const asksWhomToCall = mentions('who, what') && mentions('call, ring');
   if (
+    !asksWhomToCall &&
     !mentions(
-      'emergenc*, ambulance*, police, cops, fire brigade, fire department, fire service, 911, 999, 112',
+      'emergenc*, ambulance*, dial, which number, what number, number to, police, cops, fire brigade, fire department, fire service, 911, 999, 112',
     )
   )
     return undefined;
@@ -42,7 +44,9 @@ export function emergencyFacet(question: Question): Said | undefined {
 export function waterFacet(question: Question): Said | undefined {
   const { mentions } = question;
   if (
-    !mentions('water, bottled, ice cubes, the tap, tap ok, or tap, faucet, sink, refill*') ||
+    !mentions(
+      'water, bottled, ice cubes, the tap, taps, drinkable, potable, tap ok, or tap, faucet, sink, refill*',
+    ) ||
     mentions('swim*, sea')
   )
     return undefined;
@@ -56,7 +60,7 @@ export function tippingFacet(question: Question): Said | undefined {
     isAdvice ||
     (!/\d ?(%|percent)/.test(question.text) &&
       !mentions(
-        'tip, tips, tipp*, gratuit*, service charge*, service included, on top of the bill, waiter*, waitress*',
+        'tip, tips, tipp*, gratuit*, service charge*, service included, on top, to the bill, round up, on the table, little extra, bit extra, leave something, leave extra, leave anything, stingy, waiter*, waitress*',
       ))
   )
     return undefined;
@@ -89,8 +93,11 @@ export function notesAbout(
     word.length >= SHORTEST_TELLING_WORD &&
     !COMMON_WORDS.has(word) &&
     words.some((asked) => word.startsWith(asked) || asked.startsWith(word));
-  return notes
-    .flatMap((note) => note?.split(/(?<=\.) (?=\p{Lu})/u) ?? [])
+  return splitSentences(notes)
     .filter((sentence) => stemsOf(sentence).some(isShared))
     .slice(0, MOST_SENTENCES);
+}
+
+export function splitSentences(notes: (string | undefined)[]): string[] {
+  return notes.flatMap((note) => note?.split(/(?<=\.) (?=\p{Lu})/u) ?? []);
 }
