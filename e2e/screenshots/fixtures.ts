@@ -4,7 +4,6 @@ import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { palettes } from '../../app/src/lib/theme';
 import { test as base } from '../support/fixtures';
 
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../.screenshots', import.meta.url));
@@ -81,20 +80,22 @@ async function checkAccessibility(page: Page, name: string) {
 }
 
 async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
-  const otherScheme = colorScheme === 'light' ? 'dark' : 'light';
-  const staleText = page.locator(`[style*="color: ${toCssRgb(palettes[otherScheme].secondary)}"]`);
   // A switch during a render can leave text in the old colors, so the switch is retried.
   await expect(async () => {
-    await page.emulateMedia({ colorScheme: otherScheme });
+    await page.emulateMedia({ colorScheme: colorScheme === 'light' ? 'dark' : 'light' });
     await waitUntilIdle(page);
+    const staleText = page.locator(`[style*="color: ${await getSecondaryColor(page)}"]`);
     await page.emulateMedia({ colorScheme });
     await waitUntilIdle(page);
     await expect(staleText).toHaveCount(0, { timeout: RENDER_TIMEOUT_MS });
   }).toPass({ timeout: SCHEME_TIMEOUT_MS });
 }
 
-function toCssRgb(hexColor: string) {
-  return `rgb(${Buffer.from(hexColor.slice(1), 'hex').join(', ')})`;
+async function getSecondaryColor(page: Page) {
+  const channels = await page.evaluate(() =>
+    getComputedStyle(document.body).getPropertyValue('--secondary'),
+  );
+  return `rgb(${channels.trim().split(' ').join(', ')})`;
 }
 
 /** Waits for React to render. It uses no timers, which `page.clock` replaces. */

@@ -1,12 +1,12 @@
 import type { ChatMessage } from '@daymark/core/chat/message';
 import { proposeEdits } from '@daymark/core/plan/proposal';
+import { tripRequestSchema } from '@daymark/core/trips/request';
 
 import { changedDaysOf, type ChangeKind, collapseRetimedRows } from '@/lib/changeRows';
 import { createFormatter } from '@/lib/format';
 import { readPhoneSettings } from '@/lib/settings';
 import { suggestionsFor } from '@/lib/suggestions';
 import { mergeHistory } from '@/services/chat/history';
-import { tripRequestSchema } from '@daymark/core/trips/request';
 
 import { placeWithId } from '../../../dev/app/fakePlaces';
 import { queuedTrip, withSamplePlan } from '../../../dev/app/sampleTrip';
