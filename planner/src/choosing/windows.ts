@@ -49,12 +49,11 @@ export function isSplitVisit(activity: SplittableActivity, minutes: number): boo
   return activity.minutes >= ALL_DAY.minSplitMinutes && minutes === getMinutesBeforeLunch(activity);
 }
 
-export function getMinutesBeforeLunch({ hours = [] }: SplittableActivity): number {
+export function getMinutesBeforeLunch({ minutes, hours }: SplittableActivity): number {
+  if (!hours) return ALL_DAY.beforeLunch;
   const opensAt = Math.min(...hours.flatMap(({ spans }) => spans.map(([start]) => start)));
-  const availableMinutes = ALL_DAY.breaksAt - opensAt;
-  return availableMinutes >= ALL_DAY.minBeforeLunch
-    ? Math.min(ALL_DAY.beforeLunch, availableMinutes)
-    : ALL_DAY.beforeLunch;
+  const minMinutes = roundUpToFive(minutes * ALL_DAY.minBeforeLunchRatio);
+  return Math.min(ALL_DAY.beforeLunch, Math.max(minMinutes, ALL_DAY.breaksAt - opensAt));
 }
 
 /** When a visit may start in a stretch. Its worth is less at a poor time of day. */
