@@ -102,6 +102,13 @@ Llegada Sevilla Santa Justa 12:38`;
   expect(read(text)).toMatchObject([{ fromName: 'Madrid Puerta de Atocha' }]);
 });
 
+it('names an airport by the town printed with its code, not by a slogan', () => {
+  const text = `Madeira is waiting
+Flight DE1414, 13 March 2027
+Frankfurt (FRA) 09:50 - Funchal (FNC) 13:05`;
+  expect(read(text)).toMatchObject([{ toName: 'Funchal' }]);
+});
+
 it('finds a leg and its reference among pages of terms', () => {
   const terms = 'Please read our Conditions of Carriage before you travel.\n'.repeat(200);
   const leg = 'Flight TP1351, 6 May 2027\nLondon (LHR) 07:10\nLisbon (LIS) 09:55\n';

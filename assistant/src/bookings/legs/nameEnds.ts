@@ -54,7 +54,11 @@ export function nameEnd(type: TransportType, stop: Stop, reading: Reading, stops
     );
   });
   const town = foldText(airport.terminal?.townName ?? '');
+  const codedTowns = names.filter(
+    ({ code, readings }) => code && code === airport.terminal?.code && !readings[0]?.isExact,
+  );
   const named =
+    nearest(codedTowns) ??
     nearest(names.filter(({ name }) => foldText(name).includes(town))) ??
     nearest(names.filter(({ readings }) => !readings[0]?.isExact)) ??
     nearest(names) ??
