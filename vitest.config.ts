@@ -1,5 +1,37 @@
-import { defineConfig } from 'vitest/config';
+import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+const MAX_WORKER_COUNT = 4;
+const TIMEOUT_MS = 120_000;
+
+function defineWorkspace(
+  name: string,
+  options: TestProjectInlineConfiguration['test'] = {},
+): TestProjectInlineConfiguration {
+  return {
+    // server/test/offlineSync.test.ts runs the app's edit queue against the server.
+    resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
+    test: { name, root: name, testTimeout: TIMEOUT_MS, hookTimeout: TIMEOUT_MS, ...options },
+  };
+}
 
 export default defineConfig({
-  test: { projects: ['core', 'atlas', 'planner', 'assistant', 'server', 'dev'] },
+  test: {
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    // Test files of pure code share their modules, which saves importing them once per file.
+    projects: [
+      defineWorkspace('core', { isolate: false }),
+      defineWorkspace('atlas', {
+        isolate: false,
+        unstubEnvs: true,
+        globalSetup: './test/support/buildTestAtlas.ts',
+      }),
+      defineWorkspace('planner', { isolate: false, globalSetup: './test/support/globalSetup.ts' }),
+      defineWorkspace('assistant', { isolate: false }),
+      defineWorkspace('server', { globalSetup: './test/support/globalSetup.ts' }),
+      defineWorkspace('dev'),
+    ],
+  },
 });
