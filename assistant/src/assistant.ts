@@ -23,7 +23,10 @@ import type { Situation } from './situation';
 import { isEdit } from './understanding/intents';
 import { loadModel } from './understanding/model/model';
 
-/** Below this confidence an edit is asked about before it is proposed, and a language model is consulted. */
+/** Below this confidence an edit is confirmed before it is proposed. */
+const MIN_EDIT_CONFIDENCE = 0.7;
+const MIN_QUESTION_CONFIDENCE = 0.45;
+/** Below this, a language model is consulted. */
 const SURE = 0.55;
 /** Below this, the Assistant says that it did not understand. */
 const PLAUSIBLE = 0.2;
@@ -131,5 +134,7 @@ async function takeTurn(
 }
 
 function questionOf({ request: { intent }, confidence, question }: Decision): Question | undefined {
-  return isEdit(intent) && confidence < SURE ? askConsent(intent) : question;
+  // An edit's own question, such as "What time?", also confirms the intent.
+  const minConfidence = question ? MIN_QUESTION_CONFIDENCE : MIN_EDIT_CONFIDENCE;
+  return isEdit(intent) && confidence < minConfidence ? askConsent(intent) : question;
 }

@@ -28,7 +28,7 @@ const SPLITTER = {
   denseRate: 0,
 };
 const JOINER =
-  '(and|and|and|, and|, and|,|,|.|.|;|. also|and also|, then|and then|. oh and|, plus|+|, but|. and)';
+  '(and|and|and|, and|, and|,|,|.|.|;|. also|and also|, then|and then|. oh and|, plus|+|, but|. and|)';
 const ITEM_SYMBOLS = phrases('@item, @meal, @nth');
 const ITEM_INTENTS: Intent[] = [
   'remove',

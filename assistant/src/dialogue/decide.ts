@@ -21,7 +21,10 @@ export type Decision = {
 
 const GUESSES_TRIED = 5;
 const LEAST_CHANCE_TRIED = 0.015;
+/** Probability that is spread thinly over many intents is weaker evidence than one rival. */
+const TAIL_WEIGHT = 0.4;
 const NO_SUBJECT_WEIGHT = 0.15;
+const NO_REQUEST_INTENTS: Intent[] = ['keep', 'musing', 'remark'];
 const UNUSED_MENTION_WEIGHT = 0.15;
 /** Low enough that even a certain edit is confirmed before it is proposed. */
 const INCOMPLETE_EDIT_WEIGHT = 0.5;
@@ -56,7 +59,7 @@ export function decide({ guesses, ...said }: Reading, scene: Scene): Decision {
   const weighted = favourCompleteEdits(candidates, scene).map((decision) =>
     lacksSubject(decision) ? scaleConfidence(decision, NO_SUBJECT_WEIGHT) : decision,
   );
-  const total = 1 - sumConfidence(candidates) + sumConfidence(weighted);
+  const total = TAIL_WEIGHT * (1 - sumConfidence(candidates)) + sumConfidence(weighted);
   const best = weighted
     .map((decision) => ({
       ...decision,
@@ -67,7 +70,17 @@ export function decide({ guesses, ...said }: Reading, scene: Scene): Decision {
     }))
     .reduce((most, each) => (each.confidence > most.confidence ? each : most));
   const ignoresRequest = listUnusedMentions(best, scene).some(({ rank }) => rank === 0);
-  return ignoresRequest ? scaleConfidence(best, INCOMPLETE_EDIT_WEIGHT) : best;
+  if (ignoresRequest) return scaleConfidence(best, INCOMPLETE_EDIT_WEIGHT);
+  // An edit that was not asked for is the worst outcome, so that possibility counts twice.
+  const noRequestChance =
+    sumConfidence(weighted.filter(({ request }) => NO_REQUEST_INTENTS.includes(request.intent))) /
+    total;
+  const hasException = said.mentions.some(
+    ({ type, role }) => type === 'day' && (role === 'except' || role === 'instead'),
+  );
+  return isEdit(best.request.intent) && !hasException
+    ? scaleConfidence(best, 1 - noRequestChance)
+    : best;
 }
 
 /** Redistributes the edits' share of the probability towards those that use more of the message. */
@@ -83,7 +96,7 @@ function favourCompleteEdits(decisions: Decision[], scene: Scene): Decision[] {
   });
 }
 
-function listUnusedMentions({ request, calls }: Decision, scene: Scene): Mention[] {
+export function listUnusedMentions({ request, calls }: Decision, scene: Scene): Mention[] {
   const isChecked = calls.some(isEditCall) && !FREE_TEXT_INTENTS.includes(request.intent);
   return isChecked ? findUnusedMentions(request, calls, scene) : [];
 }

@@ -20,7 +20,7 @@ const REPLIES: Intent[] = ['amend', 'remark', 'yes'];
 const SEARCHES: Intent[] = ['find-food', 'find-sights', 'find-hotels'];
 const AS_WELL = phrases('too, also, as well, same, ditto, likewise');
 const REFINEMENT_WORDS = phrases(
-  'what, how, about, near, nearer, close, closer, around, instead, any, anything, only, or, but',
+  'what, how, about, near, nearer, close, closer, around, instead, any, anything, only, or, but, more, now, next',
 );
 const TRAVEL_DETAILS: EntityType[] = [
   'day',

@@ -7,8 +7,9 @@ import { type Intent, isEdit } from '../understanding/intents';
 import { type Model, reweigh } from '../understanding/model/model';
 import { mentionsOf, says } from '../understanding/request';
 import { type Reading, understand } from '../understanding/understand';
+import { familyOf } from './amend';
 import { keepCall } from './calls/editCalls';
-import { decide, type Decision, resolve } from './decide';
+import { decide, type Decision, listUnusedMentions, resolve } from './decide';
 import { followUp, getNearbySearchIntent } from './followUp';
 import { getReferents } from './remember';
 import { plannedItems, type Scene, tripToday } from './scene';
@@ -17,17 +18,48 @@ import { isEditCall, type ToolCall } from './toolCall';
 const UNLIKELY = 0.2;
 const LIKELY = 3;
 const MIN_RIVAL_CHANCE = 0.3;
+const RESPLIT_THRESHOLD = 0.08;
+const MIN_RESPLIT_CONFIDENCE = 0.9;
+const FOCUS_WEIGHT = 6;
+const FOCUS_EDITS: Intent[] = [
+  'remove',
+  'swap',
+  'move',
+  'earlier',
+  'later',
+  'longer',
+  'shorter',
+  'length',
+];
 const MAX_FOLLOW_UP_TERMS = 5;
 
 /** A decision for each thing that a message asks, read in the light of the conversation. */
 export function interpret(model: Model, scene: Scene, text: string): Decision[] {
-  const readings = understand(model, scene, text).map((reading) => inContext(reading, scene));
+  const read = (splitThreshold?: number): Reading[] =>
+    understand(model, scene, text, splitThreshold).map((reading) => inContext(reading, scene));
+  const decideAll = (clauses: Reading[]): Decision[] =>
+    decideInTurn(clauses, scene, (reading, current) =>
+      decide(standingAlone(reading, current), current),
+    );
+
+  const readings = read();
   const [first] = readings;
   const continued = first && readings.length === 1 ? followUp(first, scene) : undefined;
   if (continued) return decideInTurn(continued, scene, resolve);
-  return decideInTurn(readings, scene, (reading, current) =>
-    decide(standingAlone(reading, current), current),
-  );
+  const decisions = decideAll(readings);
+  if (decisions.every((decision) => listUnusedMentions(decision, scene).length === 0))
+    return decisions;
+
+  // What the edits leave unused may be a further request that the splitter missed.
+  const resplit = decideAll(read(RESPLIT_THRESHOLD));
+  const isBetter =
+    resplit.length > decisions.length &&
+    resplit.every(
+      ({ calls, confidence }) =>
+        confidence > MIN_RESPLIT_CONFIDENCE &&
+        calls.some((call) => isEditCall(call) && call.tool !== 'reshape'),
+    );
+  return isBetter ? resplit : decisions;
 }
 
 /** Decides each clause in turn, so that its "it" and "that day" can refer to the clause before. */
@@ -89,10 +121,22 @@ function supersedes(call: ToolCall, other: ToolCall): boolean {
 
 /** Reweighs a reading's intents by the state of the conversation, and resolves a choice of day trip. */
 function inContext(reading: Reading, scene: Scene): Reading {
-  const { hasProposed, asked, listed } = scene.memory;
+  const { hasProposed, asked, listed, focus } = scene.memory;
+  const isFocusPlanned = plannedItems(focus, scene).length > 0;
+  const hasDay = mentionsOf(reading, 'day').length > 0;
+  const isAboutFocus =
+    !hasProposed &&
+    (isFocusPlanned ? !hasDay || says(reading, ['it']) : focus[0]?.is === 'venue') &&
+    reading.mentions.every((mention) => familyOf(mention) !== 'thing');
   const getWeight = (intent: Intent): number => {
     if (intent === 'yes' || intent === 'no') return hasProposed || asked ? 1 : UNLIKELY;
     if (intent === 'amend') return getAmendWeight(reading, scene);
+    // After "tell me about the zoo", "great, Friday" adds the zoo and "double it" lengthens its visit.
+    if (
+      isAboutFocus &&
+      (isFocusPlanned ? FOCUS_EDITS.includes(intent) : intent === 'add' && hasDay)
+    )
+      return FOCUS_WEIGHT;
     return intent === 'run-late' && !tripToday(scene) ? UNLIKELY : 1;
   };
   const mentions = reading.mentions.map((mention): Mention => {

@@ -1,7 +1,7 @@
 import { startOf } from '@daymark/core/plan/item';
 
 import type { Mention } from '../understanding/entities/entity';
-import type { Request } from '../understanding/request';
+import { type Request, says } from '../understanding/request';
 import { dateOf, plannedItems, type Scene } from './scene';
 import type { ToolCall } from './toolCall';
 
@@ -33,6 +33,10 @@ export function findUnusedMentions(request: Request, calls: ToolCall[], scene: S
       case 'meal':
         // Clearing a day leaves its meals.
         return !json.includes('{"is":"free"}');
+      case 'kind':
+        return (
+          mention.rank === 0 || !says(request, ['a @kind']) || /activity|kind|dayTrip/.test(json)
+        );
       case 'outing':
         return /dayTrip/i.test(json);
       case 'day':

@@ -8,7 +8,7 @@ import type { Mention } from './entities/entity';
 import { allFinders, findTerms, type Term } from './entities/findTerms';
 import { gazetteerOf } from './entities/gazetteer';
 import { findDish, findName } from './entities/names';
-import { townFinder } from './entities/towns';
+import { createNearbyTownFinder, townFinder } from './entities/towns';
 import type { Guess, Model } from './model/model';
 import type { Vocabulary } from './model/vocabulary';
 import type { Request } from './request';
@@ -22,10 +22,17 @@ export type Reading = Omit<Request, 'intent'> & { guesses: Guess[] };
 const MOST_TOKENS_AN_END = 80;
 /** The rank of a mention that another clause lends. */
 const LENT = 99;
+/** The probability above which a message is split into two requests. */
+const DEFAULT_SPLIT_THRESHOLD = 0.5;
 
-export function understand(model: Model, situation: Situation, text: string): Reading[] {
+export function understand(
+  model: Model,
+  situation: Situation,
+  text: string,
+  splitThreshold = DEFAULT_SPLIT_THRESHOLD,
+): Reading[] {
   const message = new Message(text, readTerms(model.vocabulary, situation, text), model);
-  const clauses = findClauses(message);
+  const clauses = findClauses(message, splitThreshold);
   const readings: Reading[] = [];
   for (const clause of clauses) {
     const own = readMentions(message, clause);
@@ -62,10 +69,11 @@ export function readTerms(vocabulary: Vocabulary, situation: Situation, text: st
       (cursor) => findDish(cursor, gazetteer),
     ]),
     townFinder(situation.atlas, vocabulary),
+    createNearbyTownFinder(situation, vocabulary),
   ];
-  return findTerms(repairSpelling(tokens, vocabulary, gazetteer.words), finders).map(
-    resolveMealEllipsis,
-  );
+  return findTerms(repairSpelling(tokens, vocabulary, gazetteer.words), finders)
+    .map(resolveMealEllipsis)
+    .map(repairDiner);
 }
 
 /** In "Tuesday's dinner at 7 and the Thursday one at 9", "one" stands for the dinner. */
@@ -73,6 +81,24 @@ function resolveMealEllipsis(term: Term, index: number, terms: Term[]): Term {
   if (term.symbol !== 'one' || terms[index - 1]?.symbol !== '@day') return term;
   const meal = terms.slice(0, index).findLast(({ symbol }) => symbol === '@meal');
   return meal ? { ...meal, start: term.start, end: term.end } : term;
+}
+
+/** Next to a day or a time, "diner" is a misspelt dinner. */
+function repairDiner(term: Term, index: number, terms: Term[]): Term {
+  const isDinner =
+    term.words.join() === 'diner' &&
+    !terms
+      .slice(Math.max(index - 2, 0), index)
+      .some(({ symbol }) => symbol === 'a' || symbol === 'an') &&
+    terms.some(({ symbol }) => symbol === '@day' || symbol === '@time');
+  return isDinner
+    ? {
+        ...term,
+        symbol: '@meal',
+        words: ['dinner'],
+        entity: { type: 'meal', meal: 'dinner', isEvery: false },
+      }
+    : term;
 }
 
 /** The day last named before a clause, or else first named after it. */

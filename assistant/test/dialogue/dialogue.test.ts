@@ -53,6 +53,8 @@ describe('one message', () => {
     ['dinner Mon-Fri at 8:20p', '20:20'],
     ['dinner at 8:25 on all five nights', '20:25'],
     ['I have a call at 6, so make dinner on Tuesday 8:35', '20:35'],
+    ['keep Tuesday dinner at 8.50 pm', '20:50'],
+    ['diner on tuesday at 8:05', '20:05'],
     ['make dinner on the 11th 9pm, no wait, 8:45', '20:45'],
   ])('reads the day and time of "%s"', async (text, expectedTime) => {
     expect(findMeal(await sendAndApply(text), 1, 'dinner').startTime).toBe(expectedTime);
@@ -82,6 +84,13 @@ describe('one message', () => {
   it('ignores the day of a reason', async () => {
     const result = await sendAndApply(`we're busy on Monday so add ${newSight.name} on Thursday`);
     expect(listSights(result, 3).map(({ sightId }) => sightId)).toContain(newSight.id);
+  });
+
+  it('keeps a day trip off the days that must not change', async () => {
+    const { trip } = await sendAndApply(
+      'find a day for Giverny, but Monday and Tuesday are not to be touched',
+    );
+    expect(trip.days.slice(0, 2)).toEqual(paris.trip.days.slice(0, 2));
   });
 
   it('asks about a day trip destination that it does not know', async () => {
@@ -130,6 +139,11 @@ describe('a conversation', () => {
   it('shifts the time of a pending proposal', async () => {
     const result = await sendAndApply('dinner on Tuesday at 8:15pm', 'half an hour later');
     expect(findMeal(result, 1, 'dinner').startTime).toBe('20:45');
+  });
+
+  it('takes the hour of "quarter past" from a pending proposal', async () => {
+    const result = await sendAndApply('dinner on Tuesday at 9pm', 'make it quarter past');
+    expect(findMeal(result, 1, 'dinner').startTime).toBe('21:15');
   });
 
   it('asks for a missing day with a button for each', async () => {

@@ -9,7 +9,10 @@ import { dayOptions, Unclear, whichDay } from '../unclear';
 
 /** The days that a request is for, leaving out those of "not Tuesday" and "except Friday". */
 export function daysAsked(request: Request): Mention<'day'>[] {
-  const days = mentionsOf(request, 'day').filter((day) => !isRuledOut(day));
+  const all = mentionsOf(request, 'day');
+  const isExcepted = ({ words }: Mention): boolean =>
+    all.some((day) => day.role === 'except' && day.words === words);
+  const days = all.filter((day) => !isRuledOut(day) && !isExcepted(day));
   // In "remove that day's lunch, the 11th", the explicit day says which is meant.
   const explicit = days.filter(({ offset }) => offset !== 0);
   return explicit.length > 0 ? explicit : days;

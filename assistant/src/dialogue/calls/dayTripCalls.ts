@@ -1,18 +1,21 @@
 import { distanceKm } from '@daymark/core/geo/point';
-import type { Place } from '@daymark/core/places/place';
 import { everyItem } from '@daymark/core/plan/day';
 import { foldText } from '@daymark/core/text';
 
 import type { Anchor } from '../../tools/arguments';
 import type { EditCall } from '../../tools/edits/editCall';
 import { mentionsOf, type Request, says } from '../../understanding/request';
+import { phrases } from '../../understanding/text/phrases';
+import { sentences } from '../../wording/sentences';
 import { dateOf, findOuting, type Scene } from '../scene';
 import { dayOptions, Unclear } from '../unclear';
 import { datesAsked } from './dates';
 import { isSubject, PRONOUNS } from './targets';
 import { whenAsked } from './when';
 
-const MAX_NEARBY_KM = 250;
+const ANY_DESTINATION =
+  phrases(`trip, excursion, outing, tour, somewhere, anywhere, wherever, some, any, best, pick, choose, surprise,
+  out, outside, away, beyond, escape, leave, town, village, city`);
 const MAX_OPTIONS = 4;
 const MAX_TOWN_SEARCHES = 4;
 
@@ -27,7 +30,11 @@ export function namesOuting(request: Request): boolean {
 export function dayTripCalls(request: Request, scene: Scene): EditCall[] {
   const { date } = whenAsked({ ...request, mentions: mentionsOf(request, 'day') }, scene);
   const named = mentionsOf(request, 'outing', 'town', 'venue', 'area')
-    .filter(({ role }) => !['from', 'instead', 'except'].includes(role))
+    .filter(({ role }) =>
+      role === 'from'
+        ? says(request, ['return from', 'back from', 'and from'])
+        : role !== 'instead' && role !== 'except',
+    )
     .sort((a, b) => a.rank - b.rank || Number(b.role === 'to') - Number(a.role === 'to'));
   const anchors =
     named.length === 0 && says(request, PRONOUNS)
@@ -43,10 +50,14 @@ export function dayTripCalls(request: Request, scene: Scene): EditCall[] {
     scene,
   );
   const unknownName = placeId ? undefined : findUnknownDestination(request);
-  if (unknownName) {
+  const isOurChoice = says(request, ANY_DESTINATION) || mentionsOf(request, 'kind').length > 0;
+  if (unknownName ?? (!placeId && (!isOurChoice || says(request, ['to @country'])))) {
     const dayTrips = scene.guides.flatMap((guide) => guide.dayTrips).slice(0, MAX_OPTIONS);
     throw new Unclear({
-      text: `I don't know ${unknownName}. Which town would you like to go to?`,
+      text: sentences(
+        unknownName && `I don't know ${unknownName}`,
+        'Which town would you like to go to?',
+      ),
       wants: 'thing',
       options: dayTrips.map(({ name }) => ({ label: name })),
     });
@@ -92,17 +103,15 @@ function findUnknownDestination(request: Request): string | undefined {
 }
 
 /** Nearby towns that the entity stage missed: a common word such as Bath, or a name with no preposition. */
-function findNearbyTowns({ text, phrase }: Request, { atlas, trip }: Scene): Anchor[] {
+function findNearbyTowns({ text, gist, phrase }: Request, { atlas, trip }: Scene): Anchor[] {
   const capitalisedWords = text.match(/(?<=\p{L} )\p{Lu}\p{Ll}{3,}/gu) ?? [];
-  const isNearby = (place: Place): boolean =>
-    trip.places.every(({ id }) => id !== place.id) &&
-    trip.places.some((stop) => distanceKm(stop, place) < MAX_NEARBY_KM);
-  return [phrase ?? [], capitalisedWords.slice(0, MAX_TOWN_SEARCHES)]
+  const objects = gist.match(/(?<=\b(to|at|in|see|visit) )\p{L}{5,}/gu) ?? [];
+  return [phrase ?? [], [...capitalisedWords, ...objects].slice(0, MAX_TOWN_SEARCHES)]
     .flat()
     .flatMap((word) =>
       atlas.searchPlaces(word).filter(({ name }) => foldText(name) === foldText(word)),
     )
-    .filter(isNearby)
+    .filter((place) => isWithinDayTripRange(place, trip.places))
     .map(({ id }) => ({ is: 'place', placeId: id }));
 }
 

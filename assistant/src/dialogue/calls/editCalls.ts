@@ -60,7 +60,12 @@ export function editCalls(intent: EditIntent, request: Request, scene: Scene): E
 export function keepCall(requests: Request[], edits: EditCall[], scene: Scene): EditCall[] {
   const mentions = requests.flatMap((request) =>
     request.mentions
-      .filter(({ role }) => request.intent === 'keep' || role === 'except')
+      .filter(
+        ({ role, type }) =>
+          request.intent === 'keep' ||
+          role === 'except' ||
+          (request.intent === 'day-trip' && role === 'instead' && type === 'day'),
+      )
       .map((each) => ({ each, request })),
   );
   const edited = JSON.stringify(edits);

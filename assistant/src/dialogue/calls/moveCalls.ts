@@ -25,6 +25,9 @@ const FROM_ONE_TIME_TO_ANOTHER = phrases(
 const ONE_ITEM = phrases(
   'sight, stop, thing, visit, activity, something, first, second, last, restaurant',
 );
+const REVERSALS = phrases(
+  'reverse, reversed, invert, the order of, change order, other way, trade places, swap places',
+);
 const IN_THE_TRIP = phrases('in the week, in the trip, in our stay, in the holiday');
 
 export function moveCalls(given: Request, scene: Scene): EditCall[] {
@@ -36,6 +39,7 @@ export function moveCalls(given: Request, scene: Scene): EditCall[] {
   );
   if (namesNewVenue && subjects.length > 0 && subjects.every(({ type }) => type === 'meal'))
     return addCalls({ ...request, intent: 'add' }, scene);
+  if (subjects.length === 2 && says(request, REVERSALS)) return exchangeCalls(request, scene);
   if (subjects.length === 0) {
     const meansItem =
       says(request, PRONOUNS) &&

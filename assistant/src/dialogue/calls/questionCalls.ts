@@ -1,12 +1,9 @@
-import { foldText } from '@daymark/core/text';
-
 import type { QuestionIntent } from '../../understanding/intents';
-import { cueOf } from '../../understanding/model/cues';
 import { type Request, says } from '../../understanding/request';
 import { phrases } from '../../understanding/text/phrases';
 import type { Scene } from '../scene';
 import type { ToolCall } from '../toolCall';
-import { datesNamed } from './dates';
+import { buildBookingCall } from './bookingCall';
 import { factCall, routeCall } from './factCalls';
 import { planQuestion } from './planQuestions';
 import { errandCall, foodCall, hotelCall, sightsCall } from './searchCalls';
@@ -14,10 +11,6 @@ import { errandCall, foodCall, hotelCall, sightsCall } from './searchCalls';
 const DATE_CHANGES = phrases(
   'change, move, extend, shorten, postpone, add, extra, another, one more',
 );
-
-/** The booking reader takes the first vehicle that is named, even a rejected one. */
-const NOT_FLYING =
-  /(n['’]?t|\b(not|no|never|hate|avoid|instead of|rather than)) (fly(ing)?|planes)\b/gi;
 
 export function questionCall(intent: QuestionIntent, request: Request, scene: Scene): ToolCall {
   if (intent === 'dates' && says(request, DATE_CHANGES))
@@ -35,16 +28,8 @@ export function questionCall(intent: QuestionIntent, request: Request, scene: Sc
       return routeCall(request, scene);
     case 'choose-destination':
       return { tool: 'chooseDestination', mood: request.text };
-    case 'booking': {
-      const dates = request.mentions.flatMap((each) =>
-        each.type === 'day' && !each.isOneOf ? datesNamed(each, scene) : [],
-      );
-      return {
-        tool: 'offerBooking',
-        text: withRepairedTransport(request).replace(NOT_FLYING, ''),
-        dates,
-      };
-    }
+    case 'booking':
+      return buildBookingCall(request, scene);
     case 'weather':
     case 'packing':
     case 'visa':
@@ -70,10 +55,4 @@ export function questionCall(intent: QuestionIntent, request: Request, scene: Sc
     default:
       return planQuestion(intent, request, scene);
   }
-}
-
-/** The booking reader parses the raw text, so a transport word that was misspelt there is appended. */
-function withRepairedTransport({ text, gist }: Request): string {
-  const word = gist.split(' ').find((each) => cueOf(each) === '#ride');
-  return word && !foldText(text).includes(word) ? `${text} (${word})` : text;
 }

@@ -83,7 +83,14 @@ function reshapings(is: Reshaping['is'], request: Request): Reshaping[] {
       return [{ is, time: clockTimeAsked(request, USUAL_TIMES.night) }];
     case 'free': {
       const parts = foremost(mentionsOf(request, 'part')).map(({ partOfDay }) => partOfDay);
-      if (says(request, ['after @meal']))
+      if (
+        says(request, ['before @meal', 'until @meal', 'first half']) &&
+        parts.length === 0 &&
+        mentionsOf(request, 'meal').every(({ meal }) => meal === 'lunch')
+      )
+        return [{ is, partOfDay: 'morning' }];
+      if (says(request, ['second half'])) return [{ is, partOfDay: 'afternoon' }];
+      if (mentionsOf(request, 'meal').some(({ role }) => role === 'after' || role === 'from'))
         return [
           {
             is,

@@ -15,6 +15,7 @@ import { minutesOf, partAsked, timeAsked, USUAL_TIMES } from './times';
 const BYSTANDERS: Role[] = ['before', 'after', 'near', 'beside', 'except', 'until'];
 export const PRONOUNS = phrases('it, that, this, there, them, those, both, they, one');
 const PLURAL_PRONOUNS = phrases('them, those, both, they, all');
+const UNNAMED_ITEM = phrases('sight, stop, one, thing, the visit, place, activity, whatever, what');
 const THE_NEXT = phrases('next stop, next sight, next one, next thing, next place');
 
 const LATEST_LUNCH = toMinutes('16:30');
@@ -142,7 +143,7 @@ function impliedItems(request: Request, scene: Scene): PlanItem[] {
   const days = daysAsked(request);
   // A move names its source before its destination.
   const day =
-    request.intent === 'move'
+    request.intent === 'move' && !says(request, MEAL_WORDS)
       ? days
           .toSorted((a, b) => request.mentions.indexOf(a) - request.mentions.indexOf(b))
           .find(({ role }) => role !== 'to')
@@ -190,7 +191,9 @@ function getNeighbourDates(request: Request, scene: Scene): CalendarDate[] | und
     .filter(({ role }) => role === 'before' || role === 'after')
     .flatMap((mention) => mention.anchors);
   const [neighbour] = plannedItems(anchors, scene);
-  return neighbour && request.intent !== 'move' ? [dateOf(neighbour, scene)] : undefined;
+  return neighbour && request.intent !== 'move' && says(request, UNNAMED_ITEM)
+    ? [dateOf(neighbour, scene)]
+    : undefined;
 }
 
 /** "The restaurant" means dinner, unless the time or the part of the day points to lunch. */

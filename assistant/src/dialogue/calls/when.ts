@@ -75,7 +75,10 @@ function destinationDay(
   scene: Scene,
   item?: PlanItem,
 ): Mention<'day'> | undefined {
-  const days = daysAsked(request).filter((day) => day.role !== 'from' && !isAnyDay(day, scene));
+  const hasSource = item !== undefined || daysAsked(request).length > 1;
+  const days = daysAsked(request).filter(
+    (day) => !(hasSource && day.role === 'from') && !isAnyDay(day, scene),
+  );
   const elsewhere = days.filter(
     (day) => !item || day.offset || !datesNamed(day, scene).includes(dateOf(item, scene)),
   );

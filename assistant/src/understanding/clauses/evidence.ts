@@ -64,6 +64,19 @@ const RULES: Rule[] = [
     unless: phrases('hotel, hotels, room, rooms, bed'),
     weight: 0.2,
   },
+  {
+    intents: ['none-of', 'fewer-of', 'more-of'],
+    when: ['@kind'],
+    unless: phrases('@item, @venue, @day'),
+    weight: 2.5,
+  },
+  {
+    intents: ['day-trip'],
+    when: phrases('@outing, @town, excursion, town, village'),
+    unless: phrases('@item, @time'),
+    weight: 2.5,
+  },
+  { intents: ['find-errand'], when: phrases('buy, groceries, milk, supplies'), weight: 4 },
   { intents: ['find-hotels'], when: ['@stars'], weight: 5 },
   { intents: ['out-of-scope'], when: phrases('@item, @venue, @outing, @stay, @nth'), weight: 0.1 },
 ];

@@ -47,11 +47,13 @@ const SUBJECTS = [...PLANNED, ...phrases('@venue, @choice, @outing, @town, @kind
 const RETRACTIONS = phrases('never mind, actually never mind, just kidding, jk, ignore that');
 
 /** One clause for each thing asked. Reasons, courtesies and asides stay with the request that they go with. */
-export function findClauses(message: Message): Clause[] {
+export function findClauses(message: Message, splitThreshold: number): Clause[] {
   const whole = { range: message.whole, guesses: message.guesses(message.whole) };
   if (message.chance(message.whole, UNSPLIT) > SURE) return [whole];
 
-  const ranges = message.findRequestRanges().flatMap((range) => splitOffQuestion(message, range));
+  const ranges = message
+    .findRequestRanges(splitThreshold)
+    .flatMap((range) => splitOffQuestion(message, range));
   const clauses = withGapping(message, ranges);
   const edits = clauses.filter((clause) => asksForEdit(message, clause));
   if (edits.length === 0)
@@ -66,6 +68,7 @@ export function findClauses(message: Message): Clause[] {
     (clause) =>
       edits.includes(clause) ||
       chanceOf(clause, ['keep']) > LIKELY ||
+      isUnsureEdit(message, clause) ||
       isSeparateQuestion(message, clause.range),
   );
   if (asked.length > 1) return asked;
@@ -121,6 +124,11 @@ function asksForEdit(message: Message, clause: Clause): boolean {
     best.chance + (isOfThing && next && isEdit(next.intent) ? next.chance : 0) >
     (isBareAdd ? CERTAIN : LIKELY)
   );
+}
+
+/** A clause that is some edit, though not clearly which, is asked about and never silently dropped. */
+function isUnsureEdit(message: Message, clause: Clause): boolean {
+  return chanceOf(clause, ITEM_EDITS) > SURE && message.isAbout(clause.range, ['@item', '@venue']);
 }
 
 function chanceOf({ guesses }: Clause, intents: readonly Intent[]): number {

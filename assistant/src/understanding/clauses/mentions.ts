@@ -1,14 +1,16 @@
 import { addDays } from '@daymark/core/time/dates';
 
-import type { Mention } from '../entities/entity';
+import type { Mention, Role } from '../entities/entity';
 import { getRole } from '../entities/roles';
 import { phrases } from '../text/phrases';
 import type { Clause } from './findClauses';
 import type { Message } from './message';
 import type { Range } from './segments';
+import { hasEditVerb } from './stance';
 
 const MOST_MENTIONS = 24;
 const MOST_SEGMENTS_RANKED = 8;
+const MIN_KEEP_CHANCE = 0.9;
 const CONCLUSION_BONUS = 0.5;
 const SECOND_THOUGHTS = phrases('no, actually, sorry, mean, meant, wait, oops, scratch');
 const AROUND_SECOND_THOUGHTS = [
@@ -33,9 +35,7 @@ export function readMentions(message: Message, clause: Clause): Mention[] {
     const mention: Mention = {
       ...entity,
       words: words.join(' '),
-      role: ignored.includes(at)
-        ? 'distractor'
-        : getRole(message.symbols([from, at]), message.symbols([at, to])),
+      role: getClauseRole(message, clause, at, ignored),
       rank,
     };
     append(
@@ -52,12 +52,62 @@ export function readMentions(message: Message, clause: Clause): Mention[] {
 
 /** The indexes of a clause's distractors. Its only day is never one, because the edit needs a day. */
 function listIgnoredIndexes(message: Message, { range, guesses: [best] }: Clause): number[] {
-  const indexes = best ? message.findDistractors(range, best.intent) : [];
+  // With no name, the day of "Monday's first sight" is all that identifies the item.
+  const identifiesItem = (index: number): boolean =>
+    best?.intent === 'move' &&
+    !message.symbols(range).includes('@item') &&
+    /@(nth|meal|kind) (on|of) @day|@day (s )?@(nth|meal|kind)/.test(
+      message.symbols([Math.max(index - 2, 0), index + 3]).join(' '),
+    );
+  const indexes = (best ? message.findDistractors(range, best.intent) : []).filter(
+    (index) => !identifiesItem(index),
+  );
   const isDay = (index: number): boolean => message.terms[index]?.symbol === '@day';
   const dayCount = message.symbols(range).filter((symbol) => symbol === '@day').length;
   return indexes.filter(isDay).length < dayCount
     ? indexes
     : indexes.filter((index) => !isDay(index));
+}
+
+function getClauseRole(
+  message: Message,
+  clause: Clause,
+  index: number,
+  ignoredIndexes: number[],
+): Role {
+  const [from, to] = clause.range;
+  const role = getRole(message.symbols([from, index]), message.symbols([index, to]));
+  if (role === 'except') return usesKeepAsPut(message, clause) ? 'main' : role;
+  if (isProtectedDay(message, clause, index)) return 'except';
+  return ignoredIndexes.includes(index) ? 'distractor' : role;
+}
+
+/** In "keep Friday's dinner at 9", "keep" is the verb of the edit and protects nothing. */
+function usesKeepAsPut(message: Message, { range, guesses: [best] }: Clause): boolean {
+  const symbols = message.symbols(range);
+  const segments = message
+    .segmentsIn(range)
+    .filter((segment) => message.terms.slice(...segment).some(({ entity }) => entity));
+  return (
+    (best?.intent === 'move' || best?.intent === 'add') &&
+    segments.length === 1 &&
+    symbols.includes('keep') &&
+    !hasEditVerb(symbols)
+  );
+}
+
+/** Whether the term at `index` is the Monday of "find a day for Sintra, but Monday mustn't change". */
+function isProtectedDay(
+  message: Message,
+  { range, guesses: [best] }: Clause,
+  index: number,
+): boolean {
+  const segment = message.segmentsIn(range).find(([, end]) => index < end);
+  if (!segment || (best?.intent !== 'day-trip' && best?.intent !== 'add')) return false;
+  const hasOnlyDays = message.terms
+    .slice(...segment)
+    .every(({ entity }) => !entity || entity.type === 'day');
+  return hasOnlyDays && message.chance(segment, ['keep']) > MIN_KEEP_CHANCE;
 }
 
 /** The segments that say most of what the clause asks come first. */

@@ -32,8 +32,8 @@ export class Message {
     this.inputs = toInputs(terms, model.vocabulary);
   }
 
-  findRequestRanges(): Range[] {
-    return splitRequests(this.model, this.inputs, this.whole);
+  findRequestRanges(threshold: number): Range[] {
+    return splitRequests(this.model, this.inputs, this.whole, threshold);
   }
 
   /** The indexes, in the whole message, of the days and times in `range` that `intent` does not apply to. */

@@ -5,6 +5,7 @@ import { type Features, type LinearModel, scoreCandidates } from '../model/linea
 import { classify, type LinearModels } from '../model/model';
 import { phrases } from '../text/phrases';
 import { findSeparators, type Range } from './segments';
+import { hasEditVerb } from './stance';
 
 /** A separator that may end one request and start another. */
 export type SplitCandidate = { separator: Range; features: Features };
@@ -12,14 +13,21 @@ export type SplitCandidate = { separator: Range; features: Features };
 /** What the features use of the text on one side of a separator. */
 type Side = { words: string[]; types: string; intent: string; family: string };
 
-const MIN_SPLIT_PROBABILITY = 0.6;
 const MIN_CONFIDENT_CHANCE = 0.6;
 /** A message with more separators is a story or a paste, and is read as one request. */
 const MAX_SEPARATORS = 16;
+const RUN_ON_WORDS = phrases(
+  'an, oh, um, next, second, secondly, lastly, make, no, we, i, can, longer, shorter, more, less, extend, shorten, @choice, @meal',
+);
 const KEY_TYPES = phrases('@item, @venue, @outing, @meal, @nth, @kind, @day, @time, @minutes');
 
-/** The range of each request, found by splitting at the likeliest boundary until none is likely. */
-export function splitRequests(models: LinearModels, inputs: Input[], [from, to]: Range): Range[] {
+/** The range of each request, found by splitting at the likeliest boundary while a split has a probability above `threshold`. */
+export function splitRequests(
+  models: LinearModels,
+  inputs: Input[],
+  [from, to]: Range,
+  threshold: number,
+): Range[] {
   const candidates = listSplitCandidates(models.classifier, inputs.slice(from, to));
   const scores = scoreCandidates(
     models.splitter,
@@ -28,15 +36,15 @@ export function splitRequests(models: LinearModels, inputs: Input[], [from, to]:
   const probabilities = [...softmax(scores)];
   const splitProbability = 1 - (probabilities.pop() ?? 1);
   const best = candidates[probabilities.indexOf(Math.max(...probabilities))];
-  if (!best || splitProbability < MIN_SPLIT_PROBABILITY) return [[from, to]];
+  if (!best || splitProbability < threshold) return [[from, to]];
   return [
-    ...splitRequests(models, inputs, [from, from + best.separator[0]]),
-    ...splitRequests(models, inputs, [from + best.separator[1], to]),
+    ...splitRequests(models, inputs, [from, from + best.separator[0]], threshold),
+    ...splitRequests(models, inputs, [from + best.separator[1], to], threshold),
   ];
 }
 
 export function listSplitCandidates(classifier: LinearModel, inputs: Input[]): SplitCandidate[] {
-  const separators = findSeparators(inputs.map(({ symbol }) => symbol));
+  const separators = findSplitPoints(inputs.map(({ symbol }) => symbol));
   if (separators.length > MAX_SEPARATORS || listTypes(inputs) === '') return [];
   return separators.map((separator, index) => {
     const [from, to] = separator;
@@ -67,6 +75,20 @@ export function listSplitCandidates(classifier: LinearModel, inputs: Input[]): S
     ];
     return { separator, features: toSparseFeatures(groups) };
   });
+}
+
+/** The separators, and the points where dictation may run from one request into the next. */
+function findSplitPoints(symbols: string[]): Range[] {
+  const separators = findSeparators(symbols);
+  const runOns = symbols.flatMap((symbol, index): Range[] => {
+    const isRunOn =
+      symbols[index - 1]?.startsWith('@') &&
+      index < symbols.length - 1 &&
+      (RUN_ON_WORDS.includes(symbol) || hasEditVerb([symbol])) &&
+      !separators.some(([from]) => from === index);
+    return isRunOn ? [[index, index]] : [];
+  });
+  return [...separators, ...runOns].sort((a, b) => a[0] - b[0]);
 }
 
 function describeSide(classifier: LinearModel, inputs: Input[]): Side {

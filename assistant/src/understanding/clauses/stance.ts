@@ -32,7 +32,8 @@ const NARRATORS = phrases(
 /** Before a verb, these mark an edit that was considered and not chosen. */
 const ABANDONED =
   phrases(`was going to, were going to, was about to, were about to, nearly, almost, toy with, toyed with,
-  thought about, thought of, i considered, we considered, considering, was tempted to, were tempted to, nobody is, no one is, nobody said, would have`);
+  thought about, thought of, i considered, we considered, considering, was tempted to, were tempted to, nobody is, no one is, nobody said, would have,
+  not saying, not asking, not telling, hold off, refrain from, decided against, no point`);
 const REPORTS = phrases('said, says, saying, told, tells, suggested, suggests, thinks, reckons');
 const REJECTIONS = phrases('no, nope, nah, wrong, disagree, nonsense');
 const IMPERATIVES = phrases(

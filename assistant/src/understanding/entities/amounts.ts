@@ -28,7 +28,7 @@ const SET_LENGTHS = new Map(
 const MOST_HOURS_IN_FIGURES = 5;
 
 const SIGHT_NOUNS = phrases(
-  'sight, site, stop, visit, thing, activity, attraction, item, place, spot',
+  'sightseeing point, sightseeing spot, sightseeing place, sightseeing stop, sightseeing, tourist spot, point, sight, site, stop, visit, thing, activity, attraction, item, place, spot, monument',
 );
 const SIGHT_PLURALS = phrases(
   'sights, sites, stops, visits, things, activities, attractions, items, places',

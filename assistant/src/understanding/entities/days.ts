@@ -90,7 +90,10 @@ export function findCountedDay(cursor: Cursor, { numbered, all }: Calendar): Ent
 
   cursor.take(['full', 'whole', 'proper', 'real']);
   if (index === -1 && cursor.sees(['morning'])) return day(all.slice(-1));
-  const isDay = cursor.take(['day']) ?? cursor.sees(hasArticle ? PARTS_AND_MEALS : PARTS);
+  // On a short trip, "the 12th evening" is a date.
+  const isDay =
+    cursor.take(['day']) ??
+    (index < all.length && cursor.sees(hasArticle ? PARTS_AND_MEALS : PARTS));
   return isDay ? day([(index < 0 ? numbered : all).at(index)]) : undefined;
 }
 
@@ -99,8 +102,10 @@ export function findRelativeDay(cursor: Cursor, { today, all }: Calendar): Entit
   const hasArticle = Boolean(cursor.take(['the']));
   const fromToday = cursor.lookUp(FROM_TODAY, 3);
   if (fromToday !== undefined) return day([addDays(today, fromToday)]);
-  if (hasArticle && cursor.take(NEXT_DAY)) return relative(1);
-  if (hasArticle && cursor.take(['day before'])) return relative(-1);
+  const startsMessage = ['', 'and'].includes(cursor.peek(-1));
+  if ((hasArticle || startsMessage) && cursor.take(NEXT_DAY)) return relative(1);
+  if ((hasArticle || startsMessage) && cursor.take(['day before that', 'day before']))
+    return relative(-1);
   if (hasArticle && cursor.sees(['morning after'])) return relative(1);
 
   const pointer = cursor.take(DEMONSTRATIVES);

@@ -42,9 +42,9 @@ export function findName(
   const entries = match.entries.toSorted((a, b) => order.indexOf(a.type) - order.indexOf(b.type));
   const isArea =
     cursor.peek(-1) === 'in' &&
-    !phrases('fit, put, squeeze, pencil, slot, work, add, throw, sub, swap').includes(
-      cursor.peek(-2),
-    );
+    !phrases(
+      'fit, put, squeeze, pencil, slot, work, add, throw, sub, swap, time, longer, long, hour, hours, minutes, foot, interest, interested',
+    ).includes(cursor.peek(-2));
   const first = (isArea ? entries.find(({ type }) => type === 'area') : undefined) ?? entries[0];
   cursor.at += match.length;
   const anchors = new Map(entries.map(({ anchor }) => [JSON.stringify(anchor), anchor]));
@@ -53,7 +53,11 @@ export function findName(
 
 /** "Our hotel", "where we're staying". */
 export function findStay(cursor: Cursor): Entity | undefined {
-  const isStay = cursor.take(STAY_PHRASES) ?? (cursor.take(STAY_OWNERS) && cursor.take(STAY_NOUNS));
+  const isBare = ['near', 'by', 'from', 'around', 'to'].includes(cursor.peek(-1));
+  const isStay =
+    (isBare ? cursor.take(['hotel']) : undefined) ??
+    cursor.take(STAY_PHRASES) ??
+    (cursor.take(STAY_OWNERS) && cursor.take(STAY_NOUNS));
   return isStay ? { type: 'stay', anchors: [{ is: 'stay' }] } : undefined;
 }
 

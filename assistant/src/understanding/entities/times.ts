@@ -87,7 +87,27 @@ function isLedToTime(cursor: Cursor): boolean {
 /** What makes a time of the 4 in "4-5pm" and "4 in the afternoon". */
 function opensRangeOrPart(cursor: Cursor): boolean {
   if (cursor.take(['-', 'to', 'until'])) return findTime(cursor) !== undefined;
-  return Boolean(cursor.sees(['in the morning', 'in the afternoon', 'in the evening', 'at night']));
+  return Boolean(
+    cursor.sees([
+      'in the morning',
+      'in the afternoon',
+      'in the evening',
+      'at night',
+      'of the morning',
+      'of the afternoon',
+      'of the evening',
+      'of the night',
+      'or later',
+      'or earlier',
+      'at the earliest',
+      'at the latest',
+      'earliest',
+      'latest',
+      'onwards',
+      'sharp',
+      'on the dot',
+    ]),
+  );
 }
 
 function takeFigures(cursor: Cursor): Reading | undefined {

@@ -1,6 +1,9 @@
 import type { Atlas } from '@daymark/atlas/atlas';
+import { distanceKm } from '@daymark/core/geo/point';
+import type { Place } from '@daymark/core/places/place';
 import { foldText } from '@daymark/core/text';
 
+import type { Situation } from '../../situation';
 import type { Vocabulary } from '../model/vocabulary';
 import { phrases } from '../text/phrases';
 import { isCapitalised, isWord } from '../text/tokens';
@@ -8,6 +11,9 @@ import type { Cursor, Finder } from './cursor';
 
 const MOST_WORDS = 3;
 const MOST_SEARCHES = 6;
+const MAX_NEARBY_KM = 250;
+/** A commoner word than this is not looked up as a nearby town. */
+const MIN_TOWN_RANK = 5000;
 const LEADS = phrases('in, to, from, for, at, of, near, around, visit, visiting, see, and, about');
 const NAME_OPENERS = phrases(
   'new, saint, mount, san, los, las, la, le, el, cape, fort, port, lake, long, south, north, west, east, salt',
@@ -73,4 +79,30 @@ export function townFinder(atlas: Atlas, vocabulary: Vocabulary): Finder {
     }
     return undefined;
   };
+}
+
+/** Finds a town within a day's reach of the trip, though its name has no capital or preposition. */
+export function createNearbyTownFinder({ atlas, trip }: Situation, vocabulary: Vocabulary): Finder {
+  let searchCount = 0;
+  return (cursor) => {
+    const word = cursor.peek();
+    const isCandidate =
+      isWord(word) &&
+      word.length > 3 &&
+      !vocabulary.familiar.has(word) &&
+      vocabulary.rankOf(word) > MIN_TOWN_RANK;
+    if (!isCandidate || ++searchCount > MOST_SEARCHES) return undefined;
+    const [place] = atlas.searchPlaces(word);
+    if (!place || foldText(place.name) !== word || !isWithinDayTripRange(place, trip.places))
+      return undefined;
+    cursor.at += 1;
+    return { type: 'town', anchors: [{ is: 'place', placeId: place.id }] };
+  };
+}
+
+export function isWithinDayTripRange(place: Place, stops: Place[]): boolean {
+  return (
+    stops.every(({ id }) => id !== place.id) &&
+    stops.some((stop) => distanceKm(stop, place) < MAX_NEARBY_KM)
+  );
 }

@@ -10,6 +10,8 @@ const SMALL_SLIP = 0.7;
 const ONE_SLIP = 1;
 const TWO_SLIPS = 1.7;
 const LONG_WORD = 8;
+/** The trip's names rank after this many of the commonest candidates. */
+const NAME_RANK = 30;
 const RARITY_COST = 0.12;
 
 /** Mends misspelt words, towards the trip's names and the words of the examples. */
@@ -30,7 +32,9 @@ export function repairSpelling(
     const isProperNoun = position > 0 && isCapitalised(token) && rank < Infinity;
     if (isSound || isProperNoun || rank < COMMON_RANK) return [token];
 
-    const candidates = [...vocabulary.familiarLike(word), ...nameWords];
+    const candidates = vocabulary
+      .familiarLike(word)
+      .toSpliced(NAME_RANK, 0, ...[...nameWords].filter((name) => couldBeSlip(word, name)));
     // A real word, such as "faro", is repaired only to a word with the same letters, as "frist" is to "first".
     const plausible =
       rank < Infinity ? candidates.filter((each) => hasSameLetters(word, each)) : candidates;

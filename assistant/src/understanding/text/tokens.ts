@@ -51,7 +51,7 @@ export function tokenise(text: string): Token[] {
         /^[a-z] no\. ?\d\b/i.test(text.slice(start - 4, end + 3)));
     // The sign of "+30 min".
     const sign =
-      /^\s[+-]\d+ ?[mh]/i.test(text.slice(start - 1, end + 5)) &&
+      /^\s[+-]\d+ ?[mh]/i.test(` ${text}`.slice(start, end + 6)) &&
       (typed === '+' ? 'extra' : 'minus');
     const unit = /\d/.test(text.charAt(start - 1)) && UNIT_SUFFIXES.get(typed.toLowerCase());
     return isHyphen || endsAbbreviation

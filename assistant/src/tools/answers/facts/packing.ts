@@ -18,7 +18,7 @@ const ASKED_ITEMS: [cues: string, ids: string[]][] = [
   ['swim*, bikini*, trunks, bathing', ['swimwear']],
   ['shoes, boots, trainers, sneakers, footwear, heels, sandals', ['walking-shoes', 'trail-shoes']],
   ['shorts, t shirts, summer', ['light-clothes']],
-  ['smart, formal, suit, tie, dressy, fancy', ['smart-outfit']],
+  ['smart, formal, a suit, suits, tie, dressy, fancy', ['smart-outfit']],
   ['pushchair, stroller, buggy, pram', ['pushchair']],
 ];
 

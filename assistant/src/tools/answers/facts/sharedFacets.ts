@@ -22,7 +22,7 @@ export function emergencyFacet(question: Question): Said | undefined {
   if (
     !asksWhomToCall &&
     !mentions(
-      'emergenc*, ambulance*, dial, which number, what number, number to, police, cops, fire brigade, fire department, fire service, 911, 999, 112',
+      'emergenc*, ambulance*, dial, which number, what number, number to, other number, helpline, hotline, nine one one, police, cops, fire brigade, fire department, fire service, 911, 999, 112',
     )
   )
     return undefined;

@@ -1,3 +1,4 @@
+import { distanceKm } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
 import { foldText } from '@daymark/core/text';
 import { renownOf } from '@daymark/planner/choosing/worth';
@@ -15,6 +16,8 @@ import type { Asked } from '../editCall';
 
 /** Door to door. Any longer, and the day is spent getting there and back. */
 const LONGEST_JOURNEY_MINUTES = 210;
+/** A guide's day trip stands for a town only if it goes this close to it. */
+const MAX_TOWN_RADIUS_KM = 4;
 
 /** The day trips from one stop that answer a request, best first, or why there is none. */
 export function findOutings(
@@ -55,7 +58,9 @@ function outingsTo({ situation }: Draft, locale: Locale, place: Place): Outing[]
     [name, ...aliases].some((each) => foldText(each) === foldText(place.name));
   const listed =
     locale.outings.find(isNamesake) ??
-    locale.outings.find(({ centre }) => isSamePlace(centre, place));
+    locale.outings.find(({ centre, sights }) =>
+      [centre, ...sights].some((point) => distanceKm(point, place) < MAX_TOWN_RADIUS_KM),
+    );
   if (listed && place.id !== locale.place.id) return [listed];
   if (isSamePlace(place, locale.place))
     return `You're already staying in ${locale.place.name}, so ${place.name} needs no day trip`;
