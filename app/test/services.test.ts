@@ -5,6 +5,7 @@ import './services/checkoutForm';
 import './services/editQueue';
 import './services/format';
 import './services/http';
+import './services/releasedData';
 import './services/session';
 import './services/store';
 import './services/tripLibrary';

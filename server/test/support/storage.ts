@@ -12,6 +12,8 @@ import { MIGRATIONS } from './paths';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
+export type Storage = Awaited<ReturnType<typeof createStorage>>;
+
 export const scratchFolder = () => mkdtemp(join(inject('scratchDir'), 'folder-'));
 
 /** An empty database: on the PostgreSQL server of TEST_DATABASE_URL if that is set, or else embedded. */
@@ -19,9 +21,20 @@ export function createStorage() {
   return POSTGRES_URL ? createPostgresStorage(POSTGRES_URL) : createEmbeddedStorage();
 }
 
+/** Like `createStorage`, but without the embedded template's migrations. */
+export async function createUnmigratedStorage() {
+  return POSTGRES_URL
+    ? createPostgresStorage(POSTGRES_URL)
+    : describeEmbeddedStorage(await scratchFolder());
+}
+
 export async function createEmbeddedStorage() {
   const dataDir = await scratchFolder();
   await cp(join(inject('scratchDir'), 'template'), dataDir, { recursive: true });
+  return describeEmbeddedStorage(dataDir);
+}
+
+function describeEmbeddedStorage(dataDir: string) {
   return {
     env: { DATA_DIR: dataDir, DATABASE_URL: '' },
     connect: (log: Log) => openEmbedded(dataDir, MIGRATIONS, log),

@@ -18,7 +18,7 @@ import { createClient, type Send, signedIn, type Traveller } from './client';
 import { DIST } from './paths';
 import { createScriptedAssistant } from './scriptedAssistant';
 import { createScriptedPlanner } from './scriptedPlanner';
-import { createStorage, scratchFolder } from './storage';
+import { createStorage, scratchFolder, type Storage } from './storage';
 
 export const atlas = openAtlas(join(DIST, 'atlas'));
 
@@ -32,8 +32,8 @@ export const accountsWith = (settings: NodeJS.ProcessEnv = {}) =>
   accountParts(readSettings({ PUBLIC_URL, RATE_LIMIT_SCALE: '1000', ...settings }));
 
 /** The whole app on a database of its own, for the tests of one file. No port is opened. */
-export async function useTestServer(options: Partial<AppParts> = {}) {
-  const storage = await createStorage();
+export async function useTestServer(options: Partial<AppParts> = {}, existingStorage?: Storage) {
+  const storage = existingStorage ?? (await createStorage());
   const planner = createScriptedPlanner(atlas);
   const assistant = createScriptedAssistant();
   const logged: string[] = [];
