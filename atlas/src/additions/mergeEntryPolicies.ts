@@ -16,11 +16,12 @@ export function mergeEntryPolicies(base: EntryPolicy, imported: EntryPolicy): En
       entriesByPassport.set(passport, importedEntry);
   }
   const source = base.source ?? imported.source;
+  const name = base.source ? `${base.source.name} (rules from Passport Index)` : 'Passport Index';
   const asOf = (isImportCurrent ? imported : base).source?.asOf ?? '';
   return {
     country: base.country,
     rules: groupIntoRules(entriesByPassport),
-    source: source && { ...source, asOf },
+    source: source && { ...source, name, asOf },
   };
 }
 
