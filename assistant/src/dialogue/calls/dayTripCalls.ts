@@ -4,6 +4,7 @@ import { foldText } from '@daymark/core/text';
 
 import type { Anchor } from '../../tools/arguments';
 import type { EditCall } from '../../tools/edits/editCall';
+import { isWithinDayTripRange } from '../../understanding/entities/towns';
 import { mentionsOf, type Request, says } from '../../understanding/request';
 import { phrases } from '../../understanding/text/phrases';
 import { sentences } from '../../wording/sentences';
