@@ -9,6 +9,7 @@ import { type MonthKey, monthKeyOf, yearOf } from './calendar';
 import type { Settings } from './settings';
 
 const MILES_A_KM = 0.621371;
+const MIN_SHOWN_DISTANCE = 0.1;
 
 type NameLength = 'long' | 'short' | 'narrow';
 
@@ -96,7 +97,9 @@ export function createFormatter({ clock, units, dateOrder }: Settings): Formatte
     },
     appendYear: (dates, year) => `${dates}${dateOrder === 'day-first' ? '' : ','} ${year}`,
     temperature: (celsius) => `${Math.round(units === 'metric' ? celsius : celsius * 1.8 + 32)}°`,
-    distance: (km) =>
-      units === 'metric' ? `${km.toFixed(1)} km` : `${(km * MILES_A_KM).toFixed(1)} mi`,
+    distance: (km) => {
+      const [value, unit] = units === 'metric' ? [km, 'km'] : [km * MILES_A_KM, 'mi'];
+      return `${Math.max(value, MIN_SHOWN_DISTANCE).toFixed(1)} ${unit}`;
+    },
   };
 }
