@@ -33,8 +33,8 @@ dishes:
 sights:
   - { name: Göreme Open-Air Museum, is: ruins, area: Göreme, at: [38.6400, 34.8453], fame: 5, minutes: 110, tags: [art, history, religion], setting: mixed, price: 2, hours: "08:00-17:00", best: morning, effort: moderate,
       why: "Byzantine frescoes inside the cliffs", about: "The Dark Church costs extra and has kept the strongest colour." }
-  - { name: Hot-air balloon flight, is: activity, area: Göreme, at: [38.6500, 34.8370], fame: 5, minutes: 150, tags: [adventure, views], setting: outdoor, price: 4, hours: "06:30-09:00; Mar,Oct 05:45-08:15; Apr,Aug,Sep 05:00-07:30; May-Jul 04:15-06:45", best: morning, book: required,
-      why: "An hour adrift over the valleys", about: "Crews collect you in the dark and fly only when the aviation authority allows.", tip: "Children under six and pregnant women are not taken." }
+  - { name: Hot-air balloon flight, is: activity, area: Göreme, at: [38.6500, 34.8370], fame: 5, minutes: 150, tags: [adventure, views], setting: outdoor, price: 4, hours: "06:30-09:00; Mar,Oct 05:45-08:15; Apr-Sep 05:00-07:30", best: morning, book: required,
+      why: "An hour adrift over the valleys", about: "Crews collect you in the dark and fly only when the aviation authority allows.", tip: "From May to July, pick-up can be as early as 04:15. Children under six and pregnant women are not taken." }
   - { name: Derinkuyu Underground City, is: ruins, area: Southern plateau, at: [38.3735, 34.7351], fame: 5, minutes: 75, tags: [history, adventure], setting: indoor, price: 2, hours: "08:00-17:00", effort: moderate, kids: great,
       why: "Eight floors down, behind stone doors", about: "The tunnels are low and narrow, and no place for the claustrophobic." }
   - { name: Uçhisar Castle, is: viewpoint, area: Uçhisar, at: [38.6303, 34.8053], fame: 4, minutes: 55, tags: [views, history], setting: outdoor, price: 1, hours: "08:00-17:30", effort: moderate,

@@ -4,7 +4,7 @@ import type { Stage } from '@daymark/core/trips/trip';
 
 import type { Candidate, Step } from './choosing/candidate';
 import { chooseSteps } from './choosing/chooseSteps';
-import { fillEmptyDays, type ListCandidates } from './choosing/fillEmptyDays';
+import { fillSparseDays, type ListCandidates } from './choosing/fillSparseDays';
 import { stretchForMeal } from './choosing/meals';
 import { type Ration, rationOf } from './choosing/ration';
 import { suitabilityOf } from './choosing/worth';
@@ -96,7 +96,7 @@ function route(setting: Setting, jobs: Job[], supply: Supply): Timetable[] {
   ];
   const candidates = listCandidates(stretches, ration);
   const solved = chooseSteps(setting, stretches, candidates, ration);
-  const chosen = fillEmptyDays(setting, stretches, solved, ration, listCandidates);
+  const chosen = fillSparseDays(setting, stretches, solved, ration, listCandidates);
   const timetables = stretches.map((stretch, index) =>
     resumeAfterLunch(setting, arrange(setting, stretch, chosen[index] ?? [])),
   );

@@ -68,7 +68,14 @@ export const LONG_STAY = {
   leastHeartMinutes: 40,
 };
 
-export const EMPTY_DAY = { minSightMinutes: 90, scoreFactor: 6 };
+export const SPARSE_DAY = {
+  minSightMinutes: 90,
+  retries: [
+    { maxFillRatio: 0.65, scoreFactor: 3, usesIdeas: false },
+    { maxFillRatio: 0, scoreFactor: 6, usesIdeas: false },
+    { maxFillRatio: 0, scoreFactor: 6, usesIdeas: true },
+  ],
+};
 
 export const NIGHTS_OUT = {
   everyNthEvening: { relaxed: 3, balanced: 2, full: 2 },
@@ -156,7 +163,7 @@ export const ALL_DAY = {
   beforeLunch: 180,
   /** For a visit that opens late, the part before lunch is shortened to end at `breaksAt`. */
   breaksAt: at('13:00'),
-  minBeforeLunchRatio: 1 / 3,
+  minBeforeLunchRatio: 1 / 5,
   startsBy: at('11:00'),
   trimMinutes: 30,
 };
@@ -296,7 +303,7 @@ export const TERMINALS = {
 };
 
 export const LODGING = {
-  roomsReady: at('14:00'),
+  roomsReady: at('15:00'),
   checkOutBy: at('11:00'),
   settleInMinutes: 20,
   bagsMinutes: 10,
