@@ -17,7 +17,7 @@ const FEATURE_DROPOUT = 0.3;
 /** Most terms are outside any phrase, so each of those counts for less. */
 const OUTSIDE_PHRASE_WEIGHT = 0.6;
 /** The fraction of the samples with no phrase on which the tagger trains. */
-const NO_PHRASE_SAMPLE_RATE = 0.25;
+const NO_PHRASE_SAMPLE_RATE = 0.15;
 const CLASSIFIER = {
   outputCount: INTENTS.length,
   bucketCount: 131_071,

@@ -16,8 +16,8 @@ type SplitSample = { candidates: Features[]; label: number };
 
 const EPOCH_COUNT = 4;
 const FEATURE_DROPOUT = 0.3;
-const JOINED_MESSAGE_COUNT = 3500;
-const DRAWS_PER_COMPOUND = 30;
+const JOINED_MESSAGE_COUNT = 3000;
+const DRAWS_PER_COMPOUND = 24;
 /** The fraction of requests to which courtesies and reasons are added. */
 const EMBELLISHED_RATE = 0.2;
 const SPLITTER = {

@@ -47,8 +47,9 @@ export function followUp(reading: Reading, scene: Scene): Request[] | undefined 
         each.mentions.some((old) => familyOf(old) === familyOf(mention)),
       ),
     ) ?? requests.at(-1);
-  // A guess that the traveller has not confirmed is not something to build on.
-  if (!last || asked?.wants === 'consent') return undefined;
+  // A guess that the traveller has not confirmed is not something to build on. Giving its missing detail confirms it.
+  if (!last || (asked?.wants === 'consent' && !isFragment(reading.gist.split(' '))))
+    return undefined;
   if (intentOf(reading) === 'others' && SEARCHES.includes(last.intent)) {
     const shown = scene.memory.listed.flatMap((anchor) =>
       anchor.is === 'venue' ? anchor.venueId : [],

@@ -47,19 +47,33 @@ export function interpret(model: Model, scene: Scene, text: string): Decision[] 
   const continued = first && readings.length === 1 ? followUp(first, scene) : undefined;
   if (continued) return decideInTurn(continued, scene, resolve);
   const decisions = decideAll(readings);
+  if (decisions.length > 1 && decisions.some(({ question }) => question)) {
+    // A clause that cannot stand alone, such as "and the park after", suggests a false split.
+    const unsplit = decideAll(read(Infinity));
+    const isComplete = unsplit.every(
+      (each) =>
+        isCertainItemEdit(each) &&
+        each.calls.length === 1 &&
+        listUnusedMentions(each, scene).length === 0 &&
+        mentionsOf(each.request, 'meal').length === 0,
+    );
+    if (isComplete) return unsplit;
+  }
   if (decisions.every((decision) => listUnusedMentions(decision, scene).length === 0))
     return decisions;
 
   // What the edits leave unused may be a further request that the splitter missed.
   const resplit = decideAll(read(RESPLIT_THRESHOLD));
-  const isBetter =
-    resplit.length > decisions.length &&
-    resplit.every(
-      ({ calls, confidence }) =>
-        confidence > MIN_RESPLIT_CONFIDENCE &&
-        calls.some((call) => isEditCall(call) && call.tool !== 'reshape'),
-    );
-  return isBetter ? resplit : decisions;
+  return resplit.length > decisions.length && resplit.every(isCertainItemEdit)
+    ? resplit
+    : decisions;
+}
+
+function isCertainItemEdit({ calls, confidence }: Decision): boolean {
+  return (
+    confidence > MIN_RESPLIT_CONFIDENCE &&
+    calls.some((call) => isEditCall(call) && call.tool !== 'reshape')
+  );
 }
 
 /** Decides each clause in turn, so that its "it" and "that day" can refer to the clause before. */
@@ -161,6 +175,7 @@ function getAmendWeight({ gist, guesses, mentions }: Reading, { memory }: Scene)
       mentions.length === 0)
   )
     return UNLIKELY;
+  if (requests.length > 0 && mentions.length === 1 && isFragment(words)) return FOCUS_WEIGHT;
   return hasProposed || (requests.length > 0 && words.length <= MAX_FOLLOW_UP_TERMS) ? LIKELY : 1;
 }
 

@@ -75,7 +75,7 @@ export function rememberQuestion(
   const options = (question.options ?? []).flatMap(({ anchor }) => anchor ?? []);
   const mention = waiting.request.mentions.findIndex((each) => each === question.about);
   const named = mentionsOf(waiting.request, 'item', 'venue').flatMap(({ anchors }) =>
-    anchors.length === 1 ? anchors : [],
+    anchors.slice(0, 1),
   );
   return {
     ...memory,

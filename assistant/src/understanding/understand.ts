@@ -47,7 +47,7 @@ export function understand(
         ...borrow(own, [
           ...lenders,
           ...(clauses.length > 1 && !message.symbols(clause.range).includes('it')
-            ? nearestDay(message, clause)
+            ? nearestDay(message, clause, clauses)
             : []),
         ]),
       ],
@@ -101,13 +101,16 @@ function repairDiner(term: Term, index: number, terms: Term[]): Term {
     : term;
 }
 
-/** The day last named before a clause, or else first named after it. */
-function nearestDay(message: Message, { range: [from, to] }: Clause): Mention[] {
-  const daysIn = (range: Clause['range']): Mention[] =>
-    readMentions(message, { range, guesses: [] }).filter(
-      ({ type, role }) => type === 'day' && role !== 'except',
-    );
-  const day = daysIn([0, from]).at(-1) ?? daysIn([to, message.terms.length])[0];
+/** The day last named before a clause, or else first named after it. A day that is to be kept is not lent. */
+function nearestDay(message: Message, { range: [from, to] }: Clause, clauses: Clause[]): Mention[] {
+  const listDays = (range: Clause['range']): Mention[] =>
+    readMentions(message, { range, guesses: [] }).filter(({ type }) => type === 'day');
+  const keptDays = clauses
+    .filter(({ guesses }) => guesses[0]?.intent === 'keep')
+    .flatMap(({ range }) => listDays(range));
+  const day = [...listDays([0, from]).reverse(), ...listDays([to, message.terms.length])].find(
+    ({ role, words }) => role !== 'except' && keptDays.every((kept) => kept.words !== words),
+  );
   return day ? [{ ...day, role: 'main' }] : [];
 }
 

@@ -17,16 +17,23 @@ const LONGEST_TITLE = 120;
 const RESTS =
   /\b(nap|siesta|rest|break|downtime|call|meeting|work|laundry|packing|pool|emails?|zoom|interview)\b/;
 const MEALS = /\b(lunch|dinner|supper|breakfast|brunch|picnic|drinks)\b/;
+const OPEN_CHOICE = phrases(
+  'something else, something different, some other, anything else, with anything, for anything',
+);
 const SOMETHING = phrases(
   'something, anything, somewhere, another, else, different, replacement, alternative',
 );
 
 /** What a request wants put in the plan. `taken` are the mentions that name what it replaces. */
 export function activitiesAsked(request: Request, scene: Scene, taken: Mention[] = []): Activity[] {
+  // In "I'm sick of museums, swap it for something else", the museums are only the reason.
+  const isReason = ({ type, rank }: Mention): boolean =>
+    rank > 0 && (type === 'kind' || type === 'food') && says(request, OPEN_CHOICE);
   const free = {
     ...request,
     mentions: request.mentions.filter(
-      (each) => !taken.includes(each) && isSubject(each) && each.role !== 'instead',
+      (each) =>
+        !taken.includes(each) && isSubject(each) && each.role !== 'instead' && !isReason(each),
     ),
   };
   const venues = foremost(
@@ -113,7 +120,9 @@ function onlyVenue(mention: Mention, scene: Scene): string {
 }
 
 /** A phrase that says more than any one mention in it: "pasta cooking class", but not "pasta". */
-function ownActivity({ phrase }: Request, mentions: Mention[]): Activity | undefined {
+function ownActivity(request: Request, mentions: Mention[]): Activity | undefined {
+  const { phrase, intent } = request;
+  if (intent !== 'add' && says(request, OPEN_CHOICE)) return undefined;
   const folded = foldText(phrase ?? '');
   // A mention's words are repaired and the phrase is as typed, so they may differ by a typo.
   const isJustMention = mentions.some(

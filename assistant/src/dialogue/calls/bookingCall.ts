@@ -31,5 +31,5 @@ export function buildBookingCall(request: Request, scene: Scene): ToolCall {
 /** The booking reader parses the raw text, so a transport word that was misspelt there is appended. */
 function appendRepairedTransport({ text, gist }: Request): string {
   const word = gist.split(' ').find((each) => cueOf(each) === '#ride');
-  return word && !foldText(text).includes(word) ? `${text} (${word})` : text;
+  return word && !foldText(text).split(' ').includes(word) ? `${text} (${word})` : text;
 }

@@ -36,6 +36,8 @@ export function dayTripCalls(request: Request, scene: Scene): EditCall[] {
         ? says(request, ['return from', 'back from', 'and from'])
         : role !== 'instead' && role !== 'except',
     )
+    // Of equals the later wins, because in "Champagne houses in Reims" it is the narrower.
+    .reverse()
     .sort((a, b) => a.rank - b.rank || Number(b.role === 'to') - Number(a.role === 'to'));
   const anchors =
     named.length === 0 && says(request, PRONOUNS)

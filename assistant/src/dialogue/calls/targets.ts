@@ -173,6 +173,10 @@ function impliedItems(request: Request, scene: Scene): PlanItem[] {
   );
   const index = [...POSITIONS].find(([phrase]) => says(request, [phrase]))?.[1];
   const sightAtIndex = index === undefined ? undefined : sights.at(Number(index));
+  const count = says(request, ['first @sights', 'last @sights'])
+    ? mentionsOf(request, 'sights')[0]?.amount
+    : undefined;
+  if (count) return index === '0' ? sights.slice(0, count) : sights.slice(-count);
   if (sightAtIndex) return [sightAtIndex];
   if (request.intent === 'remove' && says(request, ['everything'])) {
     const exceptions = plannedItems(

@@ -144,6 +144,10 @@ function positionAsked(request: Request): When['position'] {
   const [nth] = mentionsOf(request, 'nth');
   if (nth && mentionsOf(request, 'item', 'venue').length > 0 && nth.index <= 0)
     return nth.index === 0 ? 'first' : 'last';
+  if (
+    mentionsOf(request, 'food').some(({ words, role }) => words === 'breakfast' && role === 'after')
+  )
+    return 'first';
   if (says(request, NOT_A_POSITION)) return undefined;
   if (says(request, FIRST)) return 'first';
   return says(request, LAST) ? 'last' : undefined;

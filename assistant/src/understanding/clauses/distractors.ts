@@ -23,7 +23,7 @@ export const DISTRACTOR_INTENTS: Intent[] = [
   'free',
 ];
 
-const TEMPORAL_SYMBOLS = phrases('@day, @time, @part, @minutes');
+export const TEMPORAL_SYMBOLS = phrases('@day, @time, @part, @minutes');
 const SUBJECT_SYMBOLS = phrases('@item, @venue, @outing, @meal, @kind, @nth');
 
 /** The indexes of the distractors among the terms of one request. */

@@ -2,7 +2,7 @@ import type { Intent } from '../intents';
 import { type Guess, reweigh } from '../model/model';
 import { phrases } from '../text/phrases';
 
-/** A rule applies when a clause has one of the symbols of `when` and none of those of `unless`. */
+/** A rule applies when a clause has one of the phrases of `when` and none of those of `unless`. */
 type Rule = { intents: Intent[]; when?: string[]; unless?: string[]; weight: number };
 
 const RULES: Rule[] = [
@@ -77,13 +77,23 @@ const RULES: Rule[] = [
     weight: 2.5,
   },
   { intents: ['find-errand'], when: phrases('buy, groceries, milk, supplies'), weight: 4 },
-  { intents: ['find-hotels'], when: ['@stars'], weight: 5 },
+  {
+    intents: ['find-hotels'],
+    when: phrases('@stars, double room, single room, twin room, family room'),
+    weight: 100,
+  },
+  {
+    intents: ['shorter'],
+    when: phrases('more short, more quick, more brief, more fast'),
+    weight: 20,
+  },
   { intents: ['out-of-scope'], when: phrases('@item, @venue, @outing, @stay, @nth'), weight: 0.1 },
 ];
 
 /** In a long message, unfamiliar words can outweigh the entities. This restores the entities' weight. */
 export function weighByEntities(guesses: Guess[], symbols: string[]): Guess[] {
-  const hasAny = (list: string[]): boolean => list.some((symbol) => symbols.includes(symbol));
+  const text = ` ${symbols.join(' ')} `;
+  const hasAny = (list: string[]): boolean => list.some((phrase) => text.includes(` ${phrase} `));
   const matching = RULES.filter(
     ({ when, unless = [] }) => (!when || hasAny(when)) && !hasAny(unless),
   );

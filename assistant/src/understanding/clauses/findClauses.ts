@@ -119,7 +119,7 @@ function asksForEdit(message: Message, clause: Clause): boolean {
   // Without a verb, a comment on a sight or a day is easily taken for a removal or a reshape.
   const mayBeComment =
     ['remove', ...DAY_EDITS].includes(best.intent) && !clause.isGapped && !hasEditVerb(symbols);
-  if (mayBeComment) return best.chance > PROBABLE;
+  if (mayBeComment) return best.chance > (best.intent === 'remove' ? SURE : PROBABLE);
   return (
     best.chance + (isOfThing && next && isEdit(next.intent) ? next.chance : 0) >
     (isBareAdd ? CERTAIN : LIKELY)

@@ -3,7 +3,7 @@ import { isWord } from '../text/tokens';
 
 const SMALL_WORDS = new Set(
   phrases(
-    'the, a, an, our, s, on, at, in, to, for, by, from, with, of, and, also, too, as, well, please, thanks, one, ok, then, same, likewise, ditto, that',
+    'the, a, an, our, s, on, at, in, to, for, by, from, with, of, and, also, too, as, well, please, thanks, one, ok, then, same, likewise, ditto, that, better, works, maybe',
   ),
 );
 

@@ -3,6 +3,7 @@ import { addDays } from '@daymark/core/time/dates';
 import type { Mention, Role } from '../entities/entity';
 import { getRole } from '../entities/roles';
 import { phrases } from '../text/phrases';
+import { TEMPORAL_SYMBOLS } from './distractors';
 import type { Clause } from './findClauses';
 import type { Message } from './message';
 import type { Range } from './segments';
@@ -50,7 +51,7 @@ export function readMentions(message: Message, clause: Clause): Mention[] {
   return mentions.filter(({ role }) => role !== 'distractor').slice(0, MOST_MENTIONS);
 }
 
-/** The indexes of a clause's distractors. Its only day is never one, because the edit needs a day. */
+/** The indexes of a clause's distractors. An edit needs a day and a move needs a destination, so the last of those is kept. */
 function listIgnoredIndexes(message: Message, { range, guesses: [best] }: Clause): number[] {
   // With no name, the day of "Monday's first sight" is all that identifies the item.
   const identifiesItem = (index: number): boolean =>
@@ -62,6 +63,10 @@ function listIgnoredIndexes(message: Message, { range, guesses: [best] }: Clause
   const indexes = (best ? message.findDistractors(range, best.intent) : []).filter(
     (index) => !identifiesItem(index),
   );
+  const temporalCount = message
+    .symbols(range)
+    .filter((symbol) => TEMPORAL_SYMBOLS.includes(symbol)).length;
+  if (best?.intent === 'move' && indexes.length === temporalCount) return [];
   const isDay = (index: number): boolean => message.terms[index]?.symbol === '@day';
   const dayCount = message.symbols(range).filter((symbol) => symbol === '@day').length;
   return indexes.filter(isDay).length < dayCount
@@ -107,7 +112,10 @@ function isProtectedDay(
   const hasOnlyDays = message.terms
     .slice(...segment)
     .every(({ entity }) => !entity || entity.type === 'day');
-  return hasOnlyDays && message.chance(segment, ['keep']) > MIN_KEEP_CHANCE;
+  const asksForOtherDay = /\b(another|other|different) day\b/.test(
+    message.symbols([segment[1], range[1]]).join(' '),
+  );
+  return hasOnlyDays && (asksForOtherDay || message.chance(segment, ['keep']) > MIN_KEEP_CHANCE);
 }
 
 /** The segments that say most of what the clause asks come first. */

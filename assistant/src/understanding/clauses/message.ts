@@ -15,6 +15,9 @@ const ADDABLE = phrases(
   '@item, @venue, @outing, @town, @kind, @food, @meal, @choice, @nth, @sights, one, that, there, something, anything',
 );
 
+const ENDS_WITH_NEW_NOUN =
+  /\b(for|with|in|into) an? (?!change|replacement|substitute|alternative|swap|bit)\p{L}+$/u;
+
 /** A message's terms, any stretch of which can be classified. */
 export class Message {
   readonly whole: Range;
@@ -81,8 +84,11 @@ export class Message {
   }
 
   phrase([from, to]: Range): Range | undefined {
+    const intent = this.guesses([from, to])[0]?.intent;
     const isRequired =
-      this.guesses([from, to])[0]?.intent === 'add' && !this.isAbout([from, to], ADDABLE);
+      intent === 'swap'
+        ? ENDS_WITH_NEW_NOUN.test(this.symbols([from, to]).join(' '))
+        : intent === 'add' && !this.isAbout([from, to], ADDABLE);
     const found = phraseIn(this.inputs.slice(from, to), this.model, isRequired);
     return found && [from + found[0], from + found[1]];
   }

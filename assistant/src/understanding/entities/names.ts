@@ -75,7 +75,8 @@ function matchWhole(
     const words = ahead.slice(0, length).filter(isNameWord);
     const key = words.join('');
     const entries = isNameWord(ahead[length - 1] ?? '') ? byKey.get(key) : undefined;
-    if (!entries) continue;
+    // Keys have no spaces, but "a Roma match" does not name a restaurant called Aroma.
+    if (!entries || (words[0] === 'a' && !entries.some((entry) => entry.words.has('a')))) continue;
     const bearers = entries.filter(({ keys }) => keys[0] === key);
     const isOwnName = bearers.some(({ type }) => type === 'item' || type === 'here');
     const isEveryday = words.every(

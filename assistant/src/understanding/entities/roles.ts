@@ -8,11 +8,11 @@ const CUES = phraseTable<Role>({
   from: 'from, off, out of, between, currently on, leaving',
   before:
     'before, pre, between @item and, between @meal and, between the @kind and, ahead of, prior to, in front of, earlier than, precede, precedes, on the way to, on our way to, before we go to, before going to, before we see, before we do, before visiting, before we have',
-  after: `after, following, behind, later than, follow, follows, post, done with, done at, we finish, we finish at, finishing, finished with, finished at,
+  after: `after, following, behind, later than, follow, follows, post, once, once we have had, once we have seen, once we have done, done with, done at, we finish, we finish at, finishing, finished with, finished at,
     after we see, after we visit, after visiting, after seeing, after we have had, after we have seen, after we leave, after we have done`,
   near: 'near, near to, near of, nearby, around, round, close to, closest to, nearest, nearest to, close by, closer to, next to, beside, area of, distance of, walk of, walk from, stroll of, stroll from, reach of, throw of, throw from, blocks of, steps from, vicinity of, surroundings of, proximity of, zone of, corner from, @minutes of, distance from, distance to, far from, opposite, along, overlooking, @kind on, @kind at, @kind by, @food by, @food at',
   beside:
-    '@day has, @day we see, @day we do, day that has, day which has, date as, day as, day with, morning as, afternoon as, together with, alongside, day we see, day we do, day we visit, day we go to, day of, day we are at',
+    '@day has, @day we see, @day we do, @day we are doing, @day we are seeing, @day we are at, @day we visit, @day we go to, day that has, day which has, date as, day as, day with, morning as, afternoon as, together with, alongside, day we see, day we do, day we visit, day we go to, day of, day we are at',
   instead:
     'instead of, in place of, in lieu of, as opposed to, something other than, anything other than, somewhere other than, than, something less, somewhere less, not, not on, not at, rather than on, rather than at, instead of on, instead of at, than go to, than see, than do, instead of going to, instead of visiting, place of',
   except:
