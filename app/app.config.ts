@@ -22,6 +22,7 @@ const [firebaseForIos, firebaseForAndroid] = [
   './GoogleService-Info.plist',
   './google-services.json',
 ].map((file) => (existsSync(join(__dirname, file)) ? file : undefined));
+const hasFirebase = Boolean(firebaseForIos ?? firebaseForAndroid);
 
 /** These fail without Firebase's files. */
 const crashlyticsPlugins: NonNullable<ExpoConfig['plugins']> = [
@@ -50,6 +51,8 @@ const config: ExpoConfig = {
     package: appId,
     versionCode: Number(buildNumber),
     googleServicesFile: firebaseForAndroid,
+    // expo-brightness adds this for the system's brightness. The app sets only its own window's.
+    blockedPermissions: ['android.permission.WRITE_SETTINGS'],
     intentFilters: linkHost
       ? [
           {
@@ -71,10 +74,11 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', favicon: `${iconDirectory}/favicon.png` },
+  extra: { hasFirebase },
   plugins: [
-    ...(firebaseForIos || firebaseForAndroid ? crashlyticsPlugins : []),
+    ...(hasFirebase ? crashlyticsPlugins : []),
     'expo-localization',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: `${iconDirectory}/adaptive-monochrome.png`, color: '#0a60db' }],
     [
       'expo-image-picker',

@@ -84,6 +84,7 @@ jest.mock('@/services/api/backend', () => ({
 }));
 jest.mock('@/services/payments/submitCard', () => require('../../dev/app/payments'));
 jest.mock('@/services/billing/store', () => require('../../dev/app/billing'));
+jest.mock('@/services/crashReports/hasFirebase', () => ({ hasFirebase: true }));
 jest.mock('@/lib/posterFiles', () => ({ findPosterFile: () => undefined }));
 jest.mock(
   '../src/generated/destinations.json',

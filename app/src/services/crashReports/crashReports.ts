@@ -1,19 +1,22 @@
 import type * as Firebase from '@react-native-firebase/crashlytics';
 
+import { hasFirebase } from './hasFirebase';
 import type { CrashReports } from './types';
 
 export const crashReports: CrashReports = {
   identify: (userId = '') =>
-    void quietly(({ getCrashlytics, setUserId }) => setUserId(getCrashlytics(), userId)),
+    void callCrashlytics(({ getCrashlytics, setUserId }) => setUserId(getCrashlytics(), userId)),
   record: (error) =>
-    void quietly(({ getCrashlytics, recordError }) => recordError(getCrashlytics(), error)),
+    void callCrashlytics(({ getCrashlytics, recordError }) => recordError(getCrashlytics(), error)),
 };
 
-async function quietly(report: (firebase: typeof Firebase) => unknown): Promise<void> {
+async function callCrashlytics(call: (firebase: typeof Firebase) => unknown): Promise<void> {
+  // The package throws on load if it is not linked, and Metro treats that as fatal even inside `try`.
+  if (!hasFirebase) return;
   try {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would throw in a build without Firebase
-    await report(require('@react-native-firebase/crashlytics'));
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would load it in every build
+    await call(require('@react-native-firebase/crashlytics'));
   } catch {
-    // There is nowhere to report this to.
+    // Reports are dropped when Crashlytics is unavailable.
   }
 }
