@@ -3,6 +3,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
 import {
   fitContainer,
   ResumableZoom,
@@ -34,13 +35,19 @@ export function ZoomableImage({ uri, label, onSwipe, onError }: Props): ReactNod
     zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
   }
 
+  // ResumableZoom calls this on the UI thread, where calling `onSwipe` directly would throw.
+  function handleSwipe(direction: SwipeDirection): void {
+    'worklet';
+    scheduleOnRN(onSwipe, direction);
+  }
+
   return (
     <>
       <View
         className="flex-1 overflow-hidden"
         onLayout={({ nativeEvent }) => setContainerSize(nativeEvent.layout)}
       >
-        <ResumableZoom ref={zoomRef} extendGestures maxScale={MAX_SCALE} onSwipe={onSwipe}>
+        <ResumableZoom ref={zoomRef} extendGestures maxScale={MAX_SCALE} onSwipe={handleSwipe}>
           <Image
             source={{ uri }}
             alt={label}
