@@ -4,6 +4,7 @@ import { not, sql } from 'drizzle-orm';
 
 import { type Database, queryRows, type Transaction } from '../db/database';
 import { readSchemaVersion } from '../db/migrations';
+import { disableIdleTimeout } from '../db/postgres';
 import type { BlobStore } from '../features/attachments/blobStore';
 import { attachments, isOrphan } from '../features/attachments/tables';
 import { StartupError } from '../startupError';
@@ -24,10 +25,16 @@ export async function createBackup(
   blobs: BlobStore,
 ): Promise<BackupTotals> {
   if (existsSync(path)) throw new StartupError(`${path} already exists. Choose another file name.`);
-  await db.transaction((tx) => writeBackupFile(path, generateRecords(tx, blobs)), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
-  });
+  await db.transaction(
+    async (tx) => {
+      await disableIdleTimeout(tx);
+      await writeBackupFile(path, generateRecords(tx, blobs));
+    },
+    {
+      isolationLevel: 'repeatable read',
+      accessMode: 'read only',
+    },
+  );
   return verifyBackupFile(path);
 }
 

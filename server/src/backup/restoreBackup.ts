@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Connection, Transaction } from '../db/database';
 import { assertSchemaIsSupported, copyMigrationsUpTo, NewerSchemaError } from '../db/migrations';
+import { disableIdleTimeout } from '../db/postgres';
 import type { BlobStore } from '../features/attachments/blobStore';
 import { StartupError } from '../startupError';
 import { type BackupTotals, readBackupFile, verifyBackupFile } from './backupFile';
@@ -32,6 +33,7 @@ export async function restoreBackup(path: string, target: RestoreTarget): Promis
   const { db, close } = await connectAtVersion(schemaVersion, target);
   try {
     await db.transaction(async (tx) => {
+      await disableIdleTimeout(tx);
       await assertDatabaseIsEmpty(tx);
       for await (const record of readBackupFile(path)) {
         if (record.type === 'rows') await insertRows(tx, record.table, record.rows);

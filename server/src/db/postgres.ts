@@ -1,10 +1,11 @@
+import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 import type { Log } from '../log';
 import { StartupError } from '../startupError';
-import { type Connection, DRIZZLE_OPTIONS } from './database';
+import { type Connection, DRIZZLE_OPTIONS, type Transaction } from './database';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 /** A server that vanishes in mid-transaction holds its row locks no longer than this. */
@@ -37,6 +38,11 @@ export async function openPostgres(
     }
   };
   return { db, close: () => pool.end() };
+}
+
+/** Exempts `tx` from IDLE_TRANSACTION_TIMEOUT_MS, so that it can stay open while files are copied. */
+export async function disableIdleTimeout(tx: Transaction): Promise<void> {
+  await tx.execute(sql`set local idle_in_transaction_session_timeout = 0`);
 }
 
 /** Servers that start together take turns. The lock ends with the connection. */
