@@ -31,7 +31,7 @@ function getReminders(trips: ReturnType<typeof createTrip>[], now = BEFORE_ALL_T
 }
 
 const getFireTimes = (...args: Parameters<typeof getReminders>) =>
-  getReminders(...args).map(({ fireAt }) => fireAt.toISOString().slice(0, 16));
+  getReminders(...args).map(({ fireAtLocal }) => new Date(fireAtLocal).toISOString().slice(0, 16));
 
 const createLongTrips = () =>
   ['2027-09-01', '2027-03-01', '2027-06-01'].map((date) =>

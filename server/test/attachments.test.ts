@@ -88,7 +88,16 @@ describe('uploading an attachment', () => {
     const { client, trip, bookingId, id } = await createAttachment();
     expect(await client.read(trip)).toMatchObject({
       revision: trip.revision + 1,
-      attachments: [{ id, bookingId, kind: 'ticket', name: 'ticket.png', byteLength: PNG.length }],
+      attachments: [
+        {
+          id,
+          bookingId,
+          kind: 'ticket',
+          name: 'ticket.png',
+          byteLength: PNG.length,
+          remotePath: `/attachments/${id}`,
+        },
+      ],
     });
   });
 

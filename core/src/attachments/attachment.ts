@@ -17,6 +17,8 @@ export const attachmentSchema = z.object({
   name: typedText(MAX_FILE_NAME_LENGTH).min(1, 'Give the file a name'),
   mime: attachmentMimeSchema,
   byteLength: z.int(),
+  /** The API path that serves the file. Set by the server. */
+  remotePath: z.string().optional(),
 });
 
 export type Attachment = z.infer<typeof attachmentSchema>;

@@ -15,7 +15,8 @@ export type Reminder = {
   day: Day;
   /** 1-based. Undefined for the departure card. */
   dayNumber: number | undefined;
-  fireAt: Date;
+  /** An ISO 8601 instant, with the offset of the zone in which the traveller wakes up. */
+  fireAtLocal: string;
 };
 
 /**
@@ -38,7 +39,7 @@ export function listReminders(
     if (reminders.length === MAX_REMINDERS) break;
     const plan = readPlan(trip.id);
     const reminder = plan && createReminder(trip, plan, date);
-    if (reminder && reminder.fireAt > now) reminders.push(reminder);
+    if (reminder && new Date(reminder.fireAtLocal) > now) reminders.push(reminder);
   }
   return reminders;
 }
@@ -54,6 +55,6 @@ function createReminder(trip: TripSummary, plan: Plan, date: CalendarDate): Remi
     trip,
     day,
     dayNumber: day === plan.departure ? undefined : index + 1,
-    fireAt: new Date(instantAt({ date, time: REMINDER_TIME }, timeZone)),
+    fireAtLocal: instantAt({ date, time: REMINDER_TIME }, timeZone),
   };
 }

@@ -18,7 +18,11 @@ export const ticketRecordSchema = attachmentSchema.extend({
 
 export type TicketRecord = z.infer<typeof ticketRecordSchema>;
 
-export type Ticket = TicketRecord & { isOnDevice: boolean };
+export type Ticket = TicketRecord & {
+  /** Relative to the device's file store, since iOS moves an app's directories when it is updated. */
+  localPath: string;
+  isOnDevice: boolean;
+};
 
 /** An error whose message is written for the user. */
 export class TicketError extends Error {}

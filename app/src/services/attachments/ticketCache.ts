@@ -77,6 +77,7 @@ export function createTicketCache(
     list: () =>
       [...records.values()].map((record) => ({
         ...record,
+        localPath: getFileName(record),
         isOnDevice: fileNames.has(getFileName(record)),
       })),
     find: (id) => records.get(id),

@@ -8,7 +8,7 @@ import { commonWords } from '@/words/common';
 import { ticketWords } from '@/words/tickets';
 
 import type { PreparedFile } from './prepareFile';
-import { getFileName, type Ticket, TicketError, type TicketRecord } from './ticket';
+import { type Ticket, TicketError, type TicketRecord } from './ticket';
 import { createTicketCache } from './ticketCache';
 import { createTicketSync, type TicketSyncOptions } from './ticketSync';
 
@@ -110,8 +110,8 @@ export function createTicketLibrary({
       if (undoTimers.delete(ticketId)) cache.update(ticketId, { isRemoved: false });
       void sync.run();
     },
-    getUri: (ticket) => files.getUri(getFileName(ticket)),
-    openExternally: (ticket) => files.openExternally(getFileName(ticket), ticket.mime),
+    getUri: (ticket) => files.getUri(ticket.localPath),
+    openExternally: (ticket) => files.openExternally(ticket.localPath, ticket.mime),
     acceptTrip: (trip) => {
       const isPersisted = cache.acceptTrip(trip);
       void sync.run();

@@ -5,7 +5,7 @@ import { getBackoffMs } from '@/lib/backoff';
 import { ApiError, describeError, isRefusal } from '@/services/api/problem';
 import type { FileStore } from '@/services/files/types';
 
-import { getFileName, type Ticket } from './ticket';
+import type { Ticket } from './ticket';
 import type { TicketCache } from './ticketCache';
 
 export type TicketSyncOptions = {
@@ -40,7 +40,7 @@ export function createTicketSync(options: TicketSyncOptions): TicketSync {
 
   async function uploadTicket(ticket: Ticket): Promise<void> {
     const { id, bookingId, name, kind } = ticket;
-    const body = await files.read(getFileName(ticket));
+    const body = await files.read(ticket.localPath);
     const trip = await api.addAttachment({ query: { id, bookingId, name, kind }, body });
     if (isStopped) return;
     onTrip(trip);

@@ -6,7 +6,7 @@ import { reminderWords } from '@/words/reminders';
 import type { ReminderNotification } from './types';
 
 export function toNotification(
-  { trip, day, dayNumber, fireAt }: Reminder,
+  { trip, day, dayNumber, fireAtLocal }: Reminder,
   format: Formatter,
 ): ReminderNotification {
   const [firstItem] = day.items;
@@ -15,7 +15,7 @@ export function toNotification(
     body: firstItem
       ? reminderWords.firstItem(firstItem.title, format.time(firstItem.startTime))
       : reminderWords.emptyDay,
-    fireAt,
+    fireAt: new Date(fireAtLocal),
     target: { tripId: trip.id, day: day.date },
   };
 }

@@ -16,7 +16,8 @@ export type OwnedAttachment = AttachmentRow & { tripId: string };
 export function toAttachments(rows: AttachmentRow[]): Attachment[] {
   return rows.flatMap(({ id, kind, name, mime, byteLength, ...row }) => {
     const bookingId = row.bookingId ?? row.stayId;
-    return bookingId ? { id, bookingId, kind, name, mime, byteLength } : [];
+    const remotePath = `/attachments/${id}`;
+    return bookingId ? { id, bookingId, kind, name, mime, byteLength, remotePath } : [];
   });
 }
 
