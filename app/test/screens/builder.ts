@@ -70,7 +70,9 @@ describe('Trip builder', () => {
     await tap('Build my trip');
     await wait(BUILD_MS);
     expect(serverTrips()).toMatchObject([{ startDate: '2027-06-07', endDate: '2027-06-10' }]);
-    expect(screen.getByText('These dates have the fewest closures.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Why these dates? These dates have the fewest closures.'),
+    ).toBeOnTheScreen();
   });
 
   it('F4: offers the date that the phone shows, though UTC has moved on', async () => {
