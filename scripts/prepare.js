@@ -9,10 +9,6 @@ const invocationDirectory = process.env.INIT_CWD ?? rootDirectory;
 const isInstalledAsDependency = relative(rootDirectory, invocationDirectory).startsWith('..');
 
 if (isInstalledAsDependency) {
-  const { status } = spawnSync('npm', ['run', 'build'], {
-    stdio: 'inherit',
-    // `npm install --global` would otherwise make the build's own install global too.
-    env: { ...process.env, npm_config_global: 'false' },
-  });
+  const { status } = spawnSync('npm', ['run', 'build'], { stdio: 'inherit' });
   process.exitCode = status ?? 1;
 }
