@@ -37,7 +37,9 @@ const CHANCES = {
   lostWord: 0.04,
 };
 /** Edits differ from each other by less than questions do, so they need more practice. */
-const CHOICES_A_DRAW = { question: 7, edit: 4.5, talk: 3 };
+const CHOICES_A_DRAW = { question: 8, edit: 5.5, talk: 3.5 };
+/** An intent with few whole messages has its templates drawn more often, so that common intents do not swamp it. */
+const RARE_INTENT = { maxMessages: 40, drawFactor: 3 };
 const MAX_SLOT_VARIETY = 25;
 const POOL_SIZE = 1000;
 const FEWEST_TERMS_TO_LOSE_ONE = 6;
@@ -65,6 +67,7 @@ export class Sampler {
   private readonly slotVariety = new Map<string, number>();
   /** Finding terms is the slowest step of training, so text that surrounds a request is parsed once and reused. */
   private readonly pools = new Map<string, TaggedTerm[][]>();
+  private readonly messageCounts = new Map<Intent, number>();
   private readonly filler: TemplateFiller;
   /** The corpus's whole messages, parsed once. */
   readonly messages: Sample[];
@@ -82,6 +85,8 @@ export class Sampler {
         terms: this.toTerms(text, repairSpelling(tokenise(text), vocabulary, NO_NAMES)),
       };
     });
+    for (const { intent } of corpus.messages)
+      this.messageCounts.set(intent, (this.messageCounts.get(intent) ?? 0) + 1);
     for (const [name, values] of corpus.slots) {
       const useCount = corpus.examples.filter(({ template }) =>
         template.includes(`{${name}}`),
@@ -120,7 +125,10 @@ export class Sampler {
       (choice) => this.slotVariety.get(choice) ?? 1,
     );
     const family = isQuestion(intent) ? 'question' : isEdit(intent) ? 'edit' : 'talk';
-    return Math.ceil((1 + variety) / CHOICES_A_DRAW[family]);
+    const isRare = (this.messageCounts.get(intent) ?? 0) < RARE_INTENT.maxMessages;
+    return (
+      Math.ceil((1 + variety) / CHOICES_A_DRAW[family]) * (isRare ? RARE_INTENT.drawFactor : 1)
+    );
   }
 
   private toTerms(text: string, tokens: Token[]): TaggedTerm[] {

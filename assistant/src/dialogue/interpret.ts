@@ -18,7 +18,7 @@ import { isEditCall, type ToolCall } from './toolCall';
 const UNLIKELY = 0.2;
 const LIKELY = 3;
 const MIN_RIVAL_CHANCE = 0.3;
-const RESPLIT_THRESHOLD = 0.08;
+const RESPLIT_THRESHOLDS = [0.2, 0.03];
 const MIN_RESPLIT_CONFIDENCE = 0.9;
 const FOCUS_WEIGHT = 6;
 const FOCUS_EDITS: Intent[] = [
@@ -63,10 +63,11 @@ export function interpret(model: Model, scene: Scene, text: string): Decision[] 
     return decisions;
 
   // What the edits leave unused may be a further request that the splitter missed.
-  const resplit = decideAll(read(RESPLIT_THRESHOLD));
-  return resplit.length > decisions.length && resplit.every(isCertainItemEdit)
-    ? resplit
-    : decisions;
+  for (const threshold of RESPLIT_THRESHOLDS) {
+    const resplit = decideAll(read(threshold));
+    if (resplit.length > decisions.length && resplit.every(isCertainItemEdit)) return resplit;
+  }
+  return decisions;
 }
 
 function isCertainItemEdit({ calls, confidence }: Decision): boolean {
@@ -86,7 +87,7 @@ function decideInTurn<Clause extends Pick<Reading, 'gist' | 'mentions'>>(
   for (const clause of clauses) {
     const previousCalls = decisions.at(-1)?.calls ?? [];
     const refersBack =
-      says(clause, ['it']) ||
+      says(clause, ['it', 'slot']) ||
       mentionsOf(clause, 'day').some(({ offset }) => offset !== undefined) ||
       mentionsOf(clause, 'meal').length > 0;
     const memory =
@@ -143,7 +144,10 @@ function inContext(reading: Reading, scene: Scene): Reading {
     (isFocusPlanned ? !hasDay || says(reading, ['it']) : focus[0]?.is === 'venue') &&
     reading.mentions.every((mention) => familyOf(mention) !== 'thing');
   const getWeight = (intent: Intent): number => {
-    if (intent === 'yes' || intent === 'no') return hasProposed || asked ? 1 : UNLIKELY;
+    if (intent === 'yes' || intent === 'no') {
+      if (!hasProposed && !asked) return UNLIKELY;
+      return reading.mentions.length === 0 ? LIKELY : 1;
+    }
     if (intent === 'amend') return getAmendWeight(reading, scene);
     // After "tell me about the zoo", "great, Friday" adds the zoo and "double it" lengthens its visit.
     if (

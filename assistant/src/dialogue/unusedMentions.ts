@@ -2,6 +2,7 @@ import { startOf } from '@daymark/core/plan/item';
 
 import type { Mention } from '../understanding/entities/entity';
 import { type Request, says } from '../understanding/request';
+import { daysAsked } from './calls/dates';
 import { dateOf, plannedItems, type Scene } from './scene';
 import type { ToolCall } from './toolCall';
 
@@ -27,7 +28,7 @@ export function findUnusedMentions(request: Request, calls: ToolCall[], scene: S
         );
       case 'venue':
         return (
-          json.includes('dayTrip') ||
+          /dayTrip|"own"/.test(json) ||
           mention.anchors.some((anchor) => anchor.is === 'venue' && json.includes(anchor.venueId))
         );
       case 'meal':
@@ -42,6 +43,7 @@ export function findUnusedMentions(request: Request, calls: ToolCall[], scene: S
       case 'day':
         return (
           mention.dates.length !== 1 ||
+          !daysAsked(request).includes(mention) ||
           mention.dates.some(
             (date) => json.includes(date) || items.some((item) => dateOf(item, scene) === date),
           )

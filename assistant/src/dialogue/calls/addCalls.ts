@@ -20,7 +20,9 @@ const ANYTHING = phrases(
 );
 
 /** The tokeniser expands "its" to "it is". */
-const VACATED_SLOT = phrases('it is place, it is slot, it is spot, it is old, where it was');
+const VACATED_SLOT = phrases(
+  'it is place, it is slot, it is spot, it is old, where it was, same slot, that slot',
+);
 const SAME_DAY = phrases('to that, to it, in there, into that, onto that, the gap');
 
 export function addCalls(request: Request, scene: Scene): EditCall[] {

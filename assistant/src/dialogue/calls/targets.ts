@@ -217,7 +217,9 @@ function isInSlot(item: PlanItem, request: Request, scene: Scene): boolean {
       return startOf(item) <= time && time < endOf(item);
     }
     if (mention.role !== 'before' && mention.role !== 'after') return true;
-    const day = itemsOn([dateOf(item, scene)], scene).filter((each) => isSight(each) || each.meal);
+    const day = itemsOn([dateOf(item, scene)], scene).filter(
+      (each) => isSight(each) || (mention.type === 'meal' && each.meal),
+    );
     const neighbour = day[day.indexOf(item) + (mention.role === 'before' ? 1 : -1)];
     return neighbour !== undefined && itemsMeant(mention, request, scene).includes(neighbour);
   });

@@ -79,7 +79,9 @@ const RULES: Rule[] = [
   { intents: ['find-errand'], when: phrases('buy, groceries, milk, supplies'), weight: 4 },
   {
     intents: ['find-hotels'],
-    when: phrases('@stars, double room, single room, twin room, family room'),
+    when: phrases(
+      '@stars, double room, single room, twin room, family room, guest house, guest houses',
+    ),
     weight: 100,
   },
   {

@@ -36,11 +36,13 @@ export function gazetteerOf({ atlas, trip }: Situation): Gazetteer {
   const items = everyItem(trip);
   const guided = guides.flatMap(guideEntries);
   const guidedIds = new Set(guided.map(({ anchor }) => anchor.is === 'venue' && anchor.venueId));
+  // The trip may also carry the venues of nearby towns, and "Brighton" must not mean Brighton Beach.
+  const plannedIds = new Set(items.map(venueIdOf));
   const entries = [
     ...[
       ...guided,
       ...Object.values(trip.venues)
-        .filter(({ id }) => !guidedIds.has(id))
+        .filter(({ id }) => plannedIds.has(id) && !guidedIds.has(id))
         .map(venueEntry),
     ].flatMap((each) => asPlanned(each, items)),
     ...items
