@@ -2,25 +2,34 @@
 import { assistantStep } from './build/assistantStep';
 import { atlasStep } from './build/atlasStep';
 import { serverStep } from './build/serverStep';
-import { runStep } from './build/step';
+import { runStep, type Step } from './build/step';
 import { devWebStep, webStep } from './build/webStep';
 import { ToolError } from './commands';
 
-const RELEASE = [atlasStep, assistantStep, serverStep, webStep];
-const STEPS = [...RELEASE, devWebStep];
+/** The sequences run concurrently. The web app bundles a file that the atlas step writes. */
+const SEQUENCES = [
+  [atlasStep, webStep, devWebStep],
+  [assistantStep, serverStep],
+];
 
-const known = STEPS.map(({ name }) => name);
-const wanted = process.argv.length > 2 ? process.argv.slice(2) : RELEASE.map(({ name }) => name);
-const unknown = wanted.find((name) => !known.includes(name));
-if (unknown) {
-  console.error(`There is no step "${unknown}". Choose from ${known.join(', ')}.`);
+const stepNames = SEQUENCES.flat().map(({ name }) => name);
+const releaseNames = stepNames.filter((name) => name !== devWebStep.name);
+const requestedNames = process.argv.length > 2 ? process.argv.slice(2) : releaseNames;
+const unknownName = requestedNames.find((name) => !stepNames.includes(name));
+if (unknownName) {
+  console.error(`There is no step "${unknownName}". Choose from ${stepNames.join(', ')}.`);
   process.exit(1);
 }
 
-try {
-  for (const step of STEPS.filter(({ name }) => wanted.includes(name))) await runStep(step);
-} catch (error) {
-  if (!(error instanceof ToolError)) throw error;
-  console.error(`The build failed: ${error.message}.`);
-  process.exitCode = 1;
+async function runSequence(steps: Step[]): Promise<void> {
+  try {
+    for (const step of steps.filter(({ name }) => requestedNames.includes(name)))
+      await runStep(step);
+  } catch (error) {
+    if (!(error instanceof ToolError)) throw error;
+    console.error(`The build failed: ${error.message}.`);
+    process.exitCode = 1;
+  }
 }
+
+await Promise.all(SEQUENCES.map(runSequence));

@@ -8,6 +8,16 @@ import { describe, expect, it } from 'vitest';
 import { readCountries } from '../src/facts/readCountries';
 import { scratchFolder } from './support/scratchFolder';
 
+const COUNTRIES_DIRECTORY = fileURLToPath(new URL('../countries', import.meta.url));
+const SAMPLE_FILES = [
+  'passports.yaml',
+  'electricity.yaml',
+  'entry/japan.yaml',
+  'entry/schengen.yaml',
+  'facts/FR.yaml',
+  'languages/french.yaml',
+];
+
 const countries = readCountries();
 const country = (code: string) => countries.find((each) => each.code === code)!;
 
@@ -65,7 +75,7 @@ describe('country facts', () => {
     ['electricity.yaml', 'in: JP', 'in: JP FR', /FR is listed twice/],
   ])('name a fault in %s', (file, right, wrong, fault) => {
     const folder = scratchFolder();
-    cpSync(fileURLToPath(new URL('../countries', import.meta.url)), folder, { recursive: true });
+    for (const path of SAMPLE_FILES) cpSync(join(COUNTRIES_DIRECTORY, path), join(folder, path));
     writeFileSync(
       join(folder, file),
       readFileSync(join(folder, file), 'utf8').replace(right, wrong),
