@@ -1,5 +1,5 @@
-import { readGuide } from '@daymark/atlas/guides/readGuide';
 import { DataFileError } from '@daymark/atlas/dataFileError';
+import { readGuide } from '@daymark/atlas/guides/readGuide';
 
 for (const path of process.argv.slice(2)) {
   try {

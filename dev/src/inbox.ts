@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
+import type { App } from '@daymark/server/app';
 import { type Html, html } from '@daymark/server/html';
 import { sendPage, UNLISTED } from '@daymark/server/http/page';
-import type { App } from '@daymark/server/app';
 import type { Mail } from '@daymark/server/mailer';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';

@@ -4,8 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Tappable } from '@/components/buttons/Tappable';
 import { packedAtomOf } from '@/atoms/packing';
+import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { Icon } from '@/components/views/Icon';
