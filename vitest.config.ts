@@ -13,23 +13,29 @@ function defineWorkspace(
   return {
     // server/test/offlineSync.test.ts runs the app's edit queue against the server.
     resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
-    test: { name, root: name, testTimeout: TIMEOUT_MS, hookTimeout: TIMEOUT_MS, ...options },
+    // Without isolation, modules are imported once per worker instead of once per test file.
+    test: {
+      name,
+      root: name,
+      isolate: false,
+      testTimeout: TIMEOUT_MS,
+      hookTimeout: TIMEOUT_MS,
+      ...options,
+    },
   };
 }
 
 export default defineConfig({
   test: {
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-    // Test files of pure code share their modules, which saves importing them once per file.
     projects: [
-      defineWorkspace('core', { isolate: false }),
+      defineWorkspace('core'),
       defineWorkspace('atlas', {
-        isolate: false,
         unstubEnvs: true,
         globalSetup: './test/support/buildTestAtlas.ts',
       }),
-      defineWorkspace('planner', { isolate: false, globalSetup: './test/support/globalSetup.ts' }),
-      defineWorkspace('assistant', { isolate: false }),
+      defineWorkspace('planner', { globalSetup: './test/support/globalSetup.ts' }),
+      defineWorkspace('assistant'),
       defineWorkspace('server', { globalSetup: './test/support/globalSetup.ts' }),
       defineWorkspace('dev'),
     ],
