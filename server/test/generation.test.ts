@@ -7,14 +7,14 @@ import { describe, expect, test } from 'vitest';
 
 import { MAX_TRIES } from '../src/features/generation/runJob';
 import { generationJobs } from '../src/features/generation/tables';
-import { eventually, LISBON_TRIP, type Traveller } from './support/client';
+import { LISBON_TRIP, type Traveller, waitUntil } from './support/client';
 import { useTestServer } from './support/testServer';
 
 const server = await useTestServer();
 const { planner } = server;
 
 const untilRouting = (user: Traveller, generation: { id: string }) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const trip = await user.read(generation);
     expect(trip.stage).toBe('routing');
     return trip;

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { users } from '../src/features/users/tables';
 import { createLog } from '../src/log';
-import { eventually, signedIn } from './support/client';
+import { signedIn, waitUntil } from './support/client';
 import { createStorage, POSTGRES_URL } from './support/storage';
 import { useTestServer } from './support/testServer';
 
@@ -56,7 +56,7 @@ describe.runIf(POSTGRES_URL)('on PostgreSQL', () => {
         where datname = current_database() order by pid = pg_backend_pid()`),
     );
     await expect(cut).rejects.toThrow();
-    await eventually(() => user.getUser({}));
+    await waitUntil(() => user.getUser({}));
     expect((await user.build()).status).toBe('ready');
   });
 });

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 
 import { planQuotas } from '../src/features/quota/tables';
-import { eventually } from './support/client';
+import { waitUntil } from './support/client';
 import { useTestServer } from './support/testServer';
 
 const server = await useTestServer();
@@ -59,7 +59,7 @@ test('a failure after the month has turned frees the month that paid', async () 
   const release = server.planner.hold();
   server.planner.fails = true;
   const generation = await user.start();
-  await eventually(() => expect(server.planner.tasks).toHaveLength(1));
+  await waitUntil(() => expect(server.planner.tasks).toHaveLength(1));
   vi.setSystemTime('2030-04-01T00:00:01Z');
   release();
   await user.settle(generation);

@@ -8,7 +8,7 @@ import { grantPremium } from '../../src/features/billing/grant';
 import { trips } from '../../src/features/trips/tables';
 import { users } from '../../src/features/users/tables';
 import { createLog } from '../../src/log';
-import { eventually, TRAIN, type Traveller } from '../support/client';
+import { TRAIN, type Traveller, waitUntil } from '../support/client';
 import { DIST } from '../support/paths';
 import { spawnServer } from '../support/serverProcess';
 import { createStorage } from '../support/storage';
@@ -88,7 +88,7 @@ describe('guest migration', () => {
       const release = server.planner.hold();
       server.planner.fails = fails;
       const generation = await guest.start();
-      await eventually(() => expect(server.planner.tasks).toHaveLength(2));
+      await waitUntil(() => expect(server.planner.tasks).toHaveLength(2));
       await migrateGuest(member, guest.refreshToken);
       release();
       expect((await member.settle(generation)).status).toBe(status);

@@ -10,7 +10,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { checkouts } from '../../src/features/checkout/tables';
 import { CHECKOUT_TIMING } from '../../src/features/checkout/timing';
 import { stays } from '../../src/features/stays/tables';
-import { eventually as waitUntil, type Traveller } from '../support/client';
+import { type Traveller, waitUntil } from '../support/client';
 import { useHotelServer } from './support';
 
 const { server, hotelParts, submitPayment, bookStay } = await useHotelServer();

@@ -6,7 +6,7 @@ import { TEST_CARDS } from '@daymark/dev/payments/testCards';
 import { assert, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { CHECKOUT_TIMING } from '../../src/features/checkout/timing';
-import { eventually as waitUntil, type Traveller } from '../support/client';
+import { type Traveller, waitUntil } from '../support/client';
 import { atlas } from '../support/testServer';
 import { useHotelServer } from './support';
 

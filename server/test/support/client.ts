@@ -31,7 +31,7 @@ export const TRAIN = {
   arriveTz: 'Europe/Lisbon',
 } as const;
 
-export const eventually = <Result>(check: () => Result | Promise<Result>) =>
+export const waitUntil = <Result>(check: () => Result | Promise<Result>) =>
   vi.waitFor(check, { timeout: 30_000, interval: 15 });
 
 /** The API as the app calls it. It holds every reply to its schema, and a refusal rejects with its status. */
@@ -65,7 +65,7 @@ export function createClient(send: Send, accessToken?: string) {
   const read = ({ id }: { id: string }) => api.getTrip({ params: { id } });
   const start = (fields?: TripFields) => api.generateTrip({ body: { ...LISBON_TRIP, ...fields } });
   const settle = (generation: { id: string }) =>
-    eventually(async () => {
+    waitUntil(async () => {
       const trip = await read(generation);
       expect(trip.status).not.toBe('generating');
       return trip;
