@@ -830,3 +830,21 @@ dayTrips:
           why: A Roman town stopped on a single day,
           about: "Street after street of painted houses, bakeries and baths, with plaster casts of those who did not get away.",
           tip: "Tickets are named and limited each day. Bring a hat and water, and leave large bags behind." }
+  - name: Santa Marinella
+    aka: [Santa Severa]
+    at: [42.0355, 11.8520]
+    by: train
+    minutes: 90
+    around: train
+    how: "Regional trains for Civitavecchia leave Termini, Ostiense and Trastevere about twice an hour."
+    about: "The seaside town where Romans without a car go to swim, with a castle on the sand one stop nearer the city."
+    sights:
+      - { name: Santa Marinella beach, is: beach, at: [42.0335, 11.8545], fame: 3, minutes: 180, tags: [beach], setting: outdoor, price: 2,
+          hours: "24/7", kids: great,
+          why: A sheltered bay by the station,
+          about: "A short curve of sand with calm, shallow water behind breakwaters.",
+          tip: "In summer nearly all of it belongs to beach clubs, so expect to hire loungers." }
+      - { name: Santa Severa Castle, aka: [Castello di Santa Severa], is: castle, at: [42.0158, 11.9568], fame: 2, minutes: 75,
+          tags: [history, views], setting: mixed, price: 1, hours: "Sa,Su 10:00-16:00; Apr-Sep Tu-Su 10:00-17:00",
+          why: A walled village at the water's edge,
+          about: "A medieval fortress on the site of Pyrgi, the port of Etruscan Cerveteri." }
