@@ -16,6 +16,8 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'America/Los_Angeles',
+    // Installing the service worker downloads the whole app again, so only the offline tests allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -10,6 +10,8 @@ import { button, dateIn, planRows } from '../support/traveller';
 
 const TICKET_PATH = fileURLToPath(new URL('../../app/assets/brand/icon.png', import.meta.url));
 
+test.use({ serviceWorkers: 'allow' });
+
 /** Signs the browser in to a new account with a trip to Lisbon that ends with a flight. */
 function createTripWithFlight(page: Page) {
   const endDate = dateIn(8);

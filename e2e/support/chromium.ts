@@ -37,5 +37,6 @@ function installChromium() {
 /** Finds a Chromium, or installs one. */
 export function chromiumLaunchOptions() {
   if (!findChromium()) installChromium();
-  return { executablePath: findChromium(), args: NO_BACKGROUND_TRAFFIC };
+  // Without a GPU, Chromium's software compositor is much cheaper than its emulation of one.
+  return { executablePath: findChromium(), args: [...NO_BACKGROUND_TRAFFIC, '--disable-gpu'] };
 }
