@@ -31,7 +31,7 @@ dishes:
   - { name: bún bề bề, for: meal, about: "Noodle soup with mantis shrimp." }
   - { name: pearl yoghurt, for: snack, about: "Frozen yoghurt with warm tapioca in coconut milk." }
 sights:
-  - { name: Ha Long Bay day cruise, is: boat, area: Tuần Châu, at: [20.9215, 106.9880], fame: 5, minutes: 390, tags: [nature, views, adventure], setting: mixed, price: 3, hours: "11:30-18:00", book: required, effort: moderate, kids: great,
+  - { name: Ha Long Bay day cruise, is: boat, area: Tuần Châu, at: [20.9215, 106.9880], fame: 5, minutes: 390, tags: [nature, views, adventure], setting: mixed, price: 3, hours: "11:00-17:45", book: required, effort: moderate, kids: great,
       why: "Karsts, a great cave and a kayak", about: "The six-hour route calls at Sửng Sốt Cave, Luồn lagoon and the lookout on Ti Tốp." }
   - { name: Thiên Cung Cave cruise, is: boat, area: Bãi Cháy, at: [20.9520, 107.0570], fame: 3, minutes: 240, tags: [nature, views], setting: mixed, price: 2, hours: "07:30-17:00", effort: moderate,
       why: "The short route, for half a day", about: "Shared boats visit a floodlit grotto and the Fighting Cocks rocks." }

@@ -163,7 +163,7 @@ export const ALL_DAY = {
   beforeLunch: 180,
   /** For a visit that opens late, the part before lunch is shortened to end at `breaksAt`. */
   breaksAt: at('13:00'),
-  minBeforeLunchRatio: 1 / 5,
+  minBeforeLunchRatio: 1 / 3,
   startsBy: at('11:00'),
   trimMinutes: 30,
 };
