@@ -60,13 +60,11 @@ describe('applyEdits', () => {
     const edit = fc.oneof(
       item.map((each): PlanEdit => ({ op: 'add', item: each })),
       item.map(({ id }): PlanEdit => ({ op: 'remove', itemId: id })),
-      fc
-        .tuple(item, dayId, times)
-        .map(([{ id }, day, time]): PlanEdit => ({
-          op: 'update',
-          itemId: id,
-          changes: { dayId: day, ...time },
-        })),
+      fc.tuple(item, dayId, times).map(([{ id }, day, time]): PlanEdit => ({
+        op: 'update',
+        itemId: id,
+        changes: { dayId: day, ...time },
+      })),
     );
     fc.assert(
       fc.property(fc.array(edit), (edits) => {
