@@ -45,7 +45,7 @@ export function worthOf(setting: Setting, ground: Ground, sight: Sight): number 
     return renownOf(sight) * suitability * repeatFactor * quarterFactor;
   }
   // People make an exception for what a place is known for.
-  const share = sight.fame === TOP_FAME ? 1 : WORTH.lesserEssential;
+  const share = hasTopFame(sight) ? 1 : WORTH.lesserEssential;
   const standing = WORTH.byRank[ground.sights.indexOf(sight)] ?? 1;
   return renownOf({ ...sight, fame: TOP_FAME }) * share * standing * Math.sqrt(suitability);
 }
