@@ -48,9 +48,23 @@ describe('a sentence', () => {
     ['LH1035 CDG-FRA 18MAY 1320', 'flight Paris Frankfurt 05-18T13:20'],
     ['train to Lille friday 10am, sorry, to Reims at 11am', 'train Paris Reims 05-14T11:00'],
     ['train to marseile on our last day, 7:40 in the evening', 'train Paris Marseille 05-15T19:40'],
+    [
+      'the ferry leaves IJmuiden for Newcastle on Friday at 17:30',
+      'ferry IJmuiden Newcastle 05-14T17:30',
+    ],
+    ['we leave for Lyon by train on Friday at 9am', 'train Paris Lyon 05-14T09:00'],
+    ['train from Paris to Lyon leaves Friday 9am for Nancy and me', 'train Paris Lyon 05-14T09:00'],
   ])('reads %j', (text, outline) => {
     const { type, fromName, toName, departAt } = offered(paris, text);
     expect([type, fromName, toName, departAt.slice(5, 16)].join(' ')).toBe(outline);
+  });
+
+  it.each([
+    ['Coach NX 230 to Rouen on Friday at 9:00', 'NX 230'],
+    ['coach 230 to Rouen on Friday at 9:00', '230'],
+    ['train to Rouen on Friday at 9:00, coach 230', ''],
+  ])('reads the service number of %j as %j', (text, expectedNumber) => {
+    expect(offered(paris, text).number).toBe(expectedNumber);
   });
 
   it('resolves codes, zones and the carrier', () => {

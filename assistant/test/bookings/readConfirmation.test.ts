@@ -95,6 +95,11 @@ Flight A3 7021 20 July 2027 Naxos (JNX) 09:00 Athens (ATH) 09:45`;
   });
 });
 
+it('reads the number after "Coach" as a bus service', () => {
+  const text = 'Coach NX 230\n14 May 2027\nDepart: London 09:00\nArrive: Leeds 13:20';
+  expect(read(text)).toMatchObject([{ type: 'bus', number: 'NX 230' }]);
+});
+
 it('keeps a station name that contains the word for a gate', () => {
   const text = `Renfe, tren AVE 02100, 22/03/2027
 Salida Madrid Puerta de Atocha 10:00

@@ -10,6 +10,7 @@ import { findReferences } from './findReferences';
 import { findRoles } from './findRoles';
 import { findServices } from './findServices';
 import { findCompactTimes, shareMeridiems } from './findTimes';
+import { resolveAmbiguousCues } from './resolveAmbiguousCues';
 import type { Token } from './token';
 import { tokenise } from './tokenise';
 
@@ -35,6 +36,7 @@ export function scan(atlas: Atlas, text: string, today: CalendarDate, isCased: b
   );
   findHeadings(tokens);
   findCarriers(tokens, isCased);
+  resolveAmbiguousCues(tokens);
   findReferences(tokens, isCased);
   findServices(atlas, tokens, isCased);
   findCompactTimes(tokens);
