@@ -1,4 +1,4 @@
-import { startServerProcess } from '@daymark/dev/serverProcess';
+import { DEV_SERVER_PATH, startServerProcess } from '@daymark/dev/serverProcess';
 import { expect } from '@playwright/test';
 
 import { createAccountWithTrip } from './support/apiTrips';
@@ -13,7 +13,7 @@ const NODE_ARGUMENTS = [
   'tsx',
   '--import',
   './e2e/support/shiftClock.ts',
-  'dev/src/main.ts',
+  DEV_SERVER_PATH,
 ];
 
 const test = base.extend({

@@ -1,7 +1,7 @@
 // Builds the steps that are named as arguments, or else those of a release.
 import { assistantStep } from './build/assistantStep';
 import { atlasStep } from './build/atlasStep';
-import { serverStep } from './build/serverStep';
+import { devServerStep, serverStep } from './build/serverStep';
 import { runStep, type Step } from './build/step';
 import { devWebStep, webStep } from './build/webStep';
 import { ToolError } from './commands';
@@ -9,7 +9,7 @@ import { ToolError } from './commands';
 /** The sequences run concurrently. The web app bundles a file that the atlas step writes. */
 const SEQUENCES = [
   [atlasStep, webStep, devWebStep],
-  [assistantStep, serverStep],
+  [assistantStep, serverStep, devServerStep],
 ];
 
 const stepNames = SEQUENCES.flat().map(({ name }) => name);

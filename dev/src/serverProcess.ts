@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const ROOT_URL = new URL('../..', import.meta.url);
-const DEV_SERVER_ARGUMENTS = ['--import', 'tsx', 'dev/src/main.ts'];
+export const DEV_SERVER_PATH = 'dist/server-dev/main.js';
 
 export type ServerProcess = {
   url: string;
@@ -21,7 +21,7 @@ type Child = { url: string; pid?: number; kill(signal?: NodeJS.Signals): Promise
 /** Runs the server of `npm start` on a free port and an empty data directory, for tests and benchmarks. */
 export async function startServerProcess(
   env: NodeJS.ProcessEnv = {},
-  nodeArguments = DEV_SERVER_ARGUMENTS,
+  nodeArguments = [DEV_SERVER_PATH],
 ): Promise<ServerProcess> {
   const dataDirectory = await mkdtemp(join(tmpdir(), 'daymark-'));
   const childEnv = { ...process.env, DATA_DIR: dataDirectory, ...env };

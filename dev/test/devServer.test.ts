@@ -6,12 +6,13 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { signedIn } from '../../server/test/support/client';
 import { spawnServer } from '../../server/test/support/serverProcess';
+import { DEV_SERVER_PATH } from '../src/serverProcess';
 
 test('from an empty folder, the dev server gives test logins, on loopback only', async () => {
   const dataDir = await mkdtemp(join(tmpdir(), 'daymark-dev-'));
   onTestFinished(() => rm(dataDir, { recursive: true }));
   const env = { DATA_DIR: join(dataDir, 'new'), DATABASE_URL: '', HOST: '::1' };
-  const { address, send } = spawnServer(['--import', 'tsx', 'dev/src/main.ts'], env);
+  const { address, send } = spawnServer([DEV_SERVER_PATH], env);
   expect(new URL(await address()).hostname).toBe('127.0.0.1');
 
   const headers = { 'content-type': 'application/json' };

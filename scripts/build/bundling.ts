@@ -18,6 +18,8 @@ export const BUNDLING = {
   platform: 'node',
   format: 'esm',
   target: 'node20',
+  // Without splitting, the libraries behind a dynamic import would be loaded at start-up.
+  splitting: true,
   plugins: [externalLibraries],
 } satisfies BuildOptions;
 

@@ -21,9 +21,21 @@ export const serverStep: Step = {
   code: ['./scripts/build/serverStep.ts', ...Object.values(entryPoints)],
   files: [MIGRATIONS, POSTERS],
   async build(outDir) {
-    // Without splitting, the libraries behind a dynamic import would be loaded at start-up.
-    await build({ ...BUNDLING, entryPoints, splitting: true, outdir: outDir });
+    await build({ ...BUNDLING, entryPoints, outdir: outDir });
     await cp(join(ROOT, MIGRATIONS), join(outDir, 'migrations'), { recursive: true });
     await cp(join(ROOT, POSTERS), join(outDir, 'posters'), { recursive: true });
+  },
+};
+
+const DEV_ENTRY_POINT = './dev/src/main.ts';
+
+/** What `npm start` runs. A bundle starts sooner and runs faster than the source does under tsx. */
+export const devServerStep: Step = {
+  name: 'server-dev',
+  label: 'Server with the sandboxes',
+  code: ['./scripts/build/serverStep.ts', DEV_ENTRY_POINT],
+  files: [],
+  async build(outDir) {
+    await build({ ...BUNDLING, entryPoints: [DEV_ENTRY_POINT], outdir: outDir });
   },
 };
