@@ -1,6 +1,8 @@
+import { type BookingDeparture, getDisplayTime } from '@daymark/core/bookings/displayTime';
 import { type Day, everyDay, findDay, type Plan } from '@daymark/core/plan/day';
 import { durationOf, type PlanItem, startOf } from '@daymark/core/plan/item';
 import type { PlanChange } from '@daymark/core/plan/proposal';
+import type { ClockTime } from '@daymark/core/time/clock';
 import { weekdayOf } from '@daymark/core/time/dates';
 import { joinDetails } from '@daymark/core/wording/grammar';
 
@@ -14,20 +16,28 @@ const MAX_EXPANDED_RETIMED_ROWS = 2;
 
 export type ChangeKind = 'removed' | 'moved-away' | 'added' | 'moved-here' | 'retimed' | 'reworded';
 
-export type ChangeRow = { kind: ChangeKind; item: PlanItem; detail: string };
+export type ChangeRow = { kind: ChangeKind; item: PlanItem; time: ClockTime; detail: string };
 
 /** `day` is missing where the trip's dates do not hold it. */
 export type ChangedDay = { id: string; day: Day | undefined; title: string; rows: ChangeRow[] };
 
 export type ItemChange = Pick<PlanChange, 'before' | 'after'>;
 
+/** The trip's transport bookings on each side of an `ItemChange`. */
+export type BookingChange = Record<keyof ItemChange, BookingDeparture[]>;
+
 export function isLeaving({ kind }: ChangeRow): boolean {
   return kind === 'removed' || kind === 'moved-away';
 }
 
 /** All that a traveller would notice of a change, by day and then by time. */
-export function changedDaysOf(plan: Plan, change: ItemChange, format: Formatter): ChangedDay[] {
-  const rows = rowsOf(plan, change, format).sort(
+export function changedDaysOf(
+  plan: Plan,
+  change: ItemChange,
+  bookings: BookingChange,
+  format: Formatter,
+): ChangedDay[] {
+  const rows = listChangeRows(plan, change, bookings, format).sort(
     (one, other) =>
       startOf(one.item) - startOf(other.item) || Number(isLeaving(other)) - Number(isLeaving(one)),
   );
@@ -62,37 +72,54 @@ export function collapseRetimedRows(days: ChangedDay[]): {
   };
 }
 
-function rowsOf(plan: Plan, { before, after }: ItemChange, format: Formatter): ChangeRow[] {
-  const whenOf = ({ dayId, startTime }: PlanItem): string => {
+function listChangeRows(
+  plan: Plan,
+  { before, after }: ItemChange,
+  bookings: BookingChange,
+  format: Formatter,
+): ChangeRow[] {
+  function getTime(item: PlanItem, side: keyof ItemChange): ClockTime {
+    const day = findDay(plan, item.dayId);
+    return day ? getDisplayTime(item, day.date, bookings[side]) : item.startTime;
+  }
+
+  function describeStart({ dayId }: PlanItem, time: ClockTime): string {
     const day = findDay(plan, dayId);
-    return spoken(day && format.dateWithWeekday(day.date), format.time(startTime));
-  };
+    return spoken(day && format.dateWithWeekday(day.date), format.time(time));
+  }
+
   const removed = before
     .filter(({ id }) => !after.some((item) => item.id === id))
-    .map((item): ChangeRow => ({ kind: 'removed', item, detail: changeWords.removed }));
+    .map((item): ChangeRow => ({
+      kind: 'removed',
+      item,
+      time: getTime(item, 'before'),
+      detail: changeWords.removed,
+    }));
+
   const others = after.flatMap((item): ChangeRow[] => {
+    const time = getTime(item, 'after');
     const old = before.find(({ id }) => id === item.id);
-    if (!old)
-      return [
-        { kind: 'added', item, detail: joinDetails(changeWords.added, lengthOf(item), item.hint) },
-      ];
+    if (!old) {
+      const detail = joinDetails(changeWords.added, lengthOf(item), item.hint);
+      return [{ kind: 'added', item, time, detail }];
+    }
+    const oldTime = getTime(old, 'before');
     if (old.dayId !== item.dayId) {
+      const movedTo = changeWords.movedTo(describeStart(item, time));
+      const movedFrom = changeWords.movedFrom(describeStart(old, oldTime));
       return [
-        { kind: 'moved-away', item: old, detail: changeWords.movedTo(whenOf(item)) },
-        {
-          kind: 'moved-here',
-          item,
-          detail: joinDetails(changeWords.movedFrom(whenOf(old)), describeRest(old, item)),
-        },
+        { kind: 'moved-away', item: old, time: oldTime, detail: movedTo },
+        { kind: 'moved-here', item, time, detail: joinDetails(movedFrom, describeRest(old, item)) },
       ];
     }
     const hasShifted = startOf(old) !== startOf(item);
     const detail = joinDetails(
-      hasShifted && changeWords.was(format.time(old.startTime)),
+      hasShifted && changeWords.was(format.time(oldTime)),
       describeRest(old, item),
     );
     const kind = hasShifted || durationOf(old) !== durationOf(item) ? 'retimed' : 'reworded';
-    return detail ? [{ kind, item, detail }] : [];
+    return detail ? [{ kind, item, time, detail }] : [];
   });
   return [...removed, ...others];
 }

@@ -1,4 +1,4 @@
-import type { TransportBooking } from '@daymark/core/bookings/transport';
+import { getDisplayTime } from '@daymark/core/bookings/displayTime';
 import type { Leg } from '@daymark/core/geo/travel';
 import { type Conflict, findConflicts } from '@daymark/core/plan/conflicts';
 import type { Day, Plan } from '@daymark/core/plan/day';
@@ -6,8 +6,6 @@ import { durationOf, type ItemTimes, type PlanItem } from '@daymark/core/plan/it
 import { approachesOf } from '@daymark/core/plan/legs';
 import { venueOf } from '@daymark/core/plan/surroundings';
 import type { ClockTime } from '@daymark/core/time/clock';
-import type { CalendarDate } from '@daymark/core/time/dates';
-import { wallClockAt } from '@daymark/core/time/zones';
 import { pickedIds } from '@daymark/core/trips/picks';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { joinDetails } from '@daymark/core/wording/grammar';
@@ -48,17 +46,6 @@ export function planRowsOf(trip: TripDetail, day: Day, format: Formatter): PlanR
     isPicked: pickedIds(trip).some((id) => id === item.sightId),
     onward: approaches[index + 1],
   }));
-}
-
-/** A booking's `startTime` is in the day's time zone, but on its departure date the ticket's time is shown. */
-export function getDisplayTime(
-  item: Pick<PlanItem, 'bookingId' | 'startTime'>,
-  date: CalendarDate,
-  bookings: Pick<TransportBooking, 'id' | 'departAt' | 'departTz'>[],
-): ClockTime {
-  const booking = bookings.find(({ id }) => id === item.bookingId);
-  const departure = booking && wallClockAt(booking.departAt, booking.departTz);
-  return departure?.date === date ? departure.time : item.startTime;
 }
 
 export function describeItem(

@@ -64,7 +64,12 @@ describe('the preview of a change', () => {
       ],
       {},
     );
-    const days = changedDaysOf(trip, change, createFormatter(readPhoneSettings()));
+    const days = changedDaysOf(
+      trip,
+      change,
+      { before: [], after: [] },
+      createFormatter(readPhoneSettings()),
+    );
     expect(days.map(({ title, rows }) => [title, ...rows.map(({ detail }) => detail)])).toEqual([
       [
         'Monday · Day 1',

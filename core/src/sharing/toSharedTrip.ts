@@ -1,6 +1,8 @@
+import { getDisplayTime } from '../bookings/displayTime';
 import type { TransportType } from '../bookings/transport';
 import type { Day } from '../plan/day';
 import type { PlanItem } from '../plan/item';
+import type { CalendarDate } from '../time/dates';
 import type { TripDetail } from '../trips/trip';
 import { type SharedTrip, sharedTripSchema } from './sharedContent';
 
@@ -18,14 +20,20 @@ export function toSharedTrip(trip: TripDetail): SharedTrip {
 }
 
 export function toItinerary(trip: TripDetail): Itinerary {
-  function toItem(item: PlanItem): ItineraryItem {
+  function toItem(item: PlanItem, date: CalendarDate): ItineraryItem {
     const booking = trip.bookings.find(({ id }) => id === item.bookingId);
     if (!booking) return { ...item, transportType: null };
     // The stored title is editable, so it may contain the booking's reference.
     const title = `${booking.fromName} → ${booking.toName}`;
-    return { ...item, title, placeName: '', transportType: booking.type };
+    const startTime = getDisplayTime(item, date, [booking]);
+    // `endTime` is in the day's time zone, so it cannot be paired with a `startTime` in another.
+    const endTime = startTime === item.startTime ? item.endTime : null;
+    return { ...item, title, startTime, endTime, placeName: '', transportType: booking.type };
   }
-  const toDay = (day: Day): ItineraryDay => ({ ...day, items: day.items.map(toItem) });
+  const toDay = (day: Day): ItineraryDay => ({
+    ...day,
+    items: day.items.map((item) => toItem(item, day.date)),
+  });
 
   return {
     ...trip,

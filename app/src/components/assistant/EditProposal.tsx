@@ -35,7 +35,12 @@ export function EditProposal({ chat, message, proposal }: Props): ReactNode {
   return (
     <Card className="gap-3.5">
       {day ? (
-        <PlanChanges plan={chat.trip} change={proposal} badge={badge} />
+        <PlanChanges
+          plan={chat.trip}
+          change={proposal}
+          bookings={{ before: chat.trip.bookings, after: chat.trip.bookings }}
+          badge={badge}
+        />
       ) : (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="heading">{assistantWords.sameDays}</Text>

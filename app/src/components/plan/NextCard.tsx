@@ -1,3 +1,4 @@
+import { getDisplayTime } from '@daymark/core/bookings/displayTime';
 import { isAllDay, isOpenThroughout, openSpansOn } from '@daymark/core/places/hours';
 import { startOf } from '@daymark/core/plan/item';
 import { approachesOf } from '@daymark/core/plan/legs';
@@ -16,7 +17,7 @@ import { TicketButton } from '@/components/tickets/TicketButton';
 import { Icon } from '@/components/views/Icon';
 import { useFormat } from '@/hooks/useFormat';
 import { formatDuration } from '@/lib/format';
-import { describeLeg, getDisplayTime } from '@/lib/planRows';
+import { describeLeg } from '@/lib/planRows';
 import { gradients } from '@/lib/theme';
 import { getDestination, openDirections } from '@/services/directions';
 import { spoken } from '@/words/grammar';

@@ -5,7 +5,7 @@ import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { TextButton } from '@/components/buttons/TextButton';
@@ -13,6 +13,7 @@ import { Text } from '@/components/text/Text';
 import type { Emblem } from '@/components/views/IconBadge';
 import { useFormat } from '@/hooks/useFormat';
 import {
+  type BookingChange,
   changedDaysOf,
   type ChangeKind,
   collapseRetimedRows,
@@ -38,14 +39,15 @@ type Props = {
   /** Names the days. It may be from before the change or after it. */
   plan: Plan;
   change: ItemChange;
+  bookings: BookingChange;
   /** Sits beside the first day's name. */
   badge?: ReactNode;
 };
 
 /** A change to the plan, day by day. It goes inside a card. */
-export function PlanChanges({ plan, change, badge }: Props): ReactNode {
+export function PlanChanges({ plan, change, bookings, badge }: Props): ReactNode {
   const format = useFormat();
-  const allDays = useMemo(() => changedDaysOf(plan, change, format), [plan, change, format]);
+  const allDays = changedDaysOf(plan, change, bookings, format);
   const [showsRetimed, setShowsRetimed] = useState(false);
   const { days, hiddenCount } = showsRetimed
     ? { days: allDays, hiddenCount: 0 }
@@ -66,7 +68,7 @@ export function PlanChanges({ plan, change, badge }: Props): ReactNode {
           {rows.map((row) => (
             <TimedRow
               key={row.item.id}
-              time={row.item.startTime}
+              time={row.time}
               emblem={EMBLEMS[row.kind]}
               title={row.item.title}
               detail={row.detail}

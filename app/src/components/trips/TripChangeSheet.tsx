@@ -1,8 +1,10 @@
 import type { ChangePreview, TripChange } from '@daymark/core/bookings/tripChange';
 import type { TripDetail } from '@daymark/core/trips/trip';
+import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
+import { tripLibraryAtom } from '@/atoms/trips';
 import { Button } from '@/components/buttons/Button';
 import { PlanChanges } from '@/components/plan/PlanChanges';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -12,7 +14,7 @@ import { Notice } from '@/components/views/Notice';
 import { Skeleton } from '@/components/views/Skeleton';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { changedDaysOf } from '@/lib/changeRows';
+import { type BookingChange, changedDaysOf } from '@/lib/changeRows';
 import { isRefusal } from '@/services/api/problem';
 import { tripChangeWords } from '@/words/bookings';
 
@@ -49,6 +51,9 @@ export function TripChangeSheet({
   );
   const isOnline = useIsOnline();
   const [declinedIds, setDeclinedIds] = useState<string[]>([]);
+  const savedBookings = useAtomValue(tripLibraryAtom)?.readTrip(tripId)?.bookings ?? [];
+  // An edited booking is in both lists, and a lookup by id finds the first.
+  const bookings = { before: savedBookings, after: [...(change.bookings ?? []), ...savedBookings] };
   const isDeletion = change.removeId !== undefined;
 
   function handleConfirm({ leftOut }: ChangePreview): void {
@@ -71,7 +76,7 @@ export function TripChangeSheet({
             declinedIds={declinedIds}
             onChange={setDeclinedIds}
           />
-          <ChangedItems preview={preview} />
+          <ChangedItems preview={preview} bookings={bookings} />
         </>
       )}
       {!preview && !previewError && isOnline && <Skeleton heights={SKELETON_HEIGHTS} />}
@@ -87,20 +92,22 @@ export function TripChangeSheet({
   );
 }
 
+type ChangedItemsProps = { preview: ChangePreview; bookings: BookingChange };
+
 /** Excludes the left-out items, which are listed with their offers instead. */
-function ChangedItems({ preview }: { preview: ChangePreview }): ReactNode {
+function ChangedItems({ preview, bookings }: ChangedItemsProps): ReactNode {
   const format = useFormat();
   const leftOutIds = new Set(preview.leftOut.map(({ item }) => item.id));
   const change = {
     before: preview.change.before.filter(({ id }) => !leftOutIds.has(id)),
     after: preview.change.after,
   };
-  if (changedDaysOf(preview.plan, change, format).length === 0) {
+  if (changedDaysOf(preview.plan, change, bookings, format).length === 0) {
     return <Notice icon={CircleCheck} message={tripChangeWords.unchanged} />;
   }
   return (
     <Card>
-      <PlanChanges plan={preview.plan} change={change} />
+      <PlanChanges plan={preview.plan} change={change} bookings={bookings} />
     </Card>
   );
 }
