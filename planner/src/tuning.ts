@@ -303,7 +303,6 @@ export const TERMINALS = {
 };
 
 export const LODGING = {
-  roomsReady: at('15:00'),
   checkOutBy: at('11:00'),
   settleInMinutes: 20,
   bagsMinutes: 10,

@@ -20,6 +20,7 @@ export const bookingWords = {
   arrives: (when: string) => `Arrives ${when}`,
   reference: (code: string) => `Ref\u00a0${code}`,
   checkIn: 'Check in',
+  bagDrop: 'Drop bags',
   checkOut: 'Check out',
   confirmed: 'Confirmed',
   outsideTrip: "Outside the trip's dates",
@@ -100,6 +101,7 @@ export const bookingFormWords = {
     skippedTime: 'The clocks go forward over this time. Check your ticket',
     nights: 'Choose your check-in and check-out',
   },
+  ticketsAfterBuild: 'Once your trip is built, add them in its Bookings tab',
   duplicate: 'This looks like a booking that you already have.',
   offlineAdvice: 'Saving a booking needs a connection.',
 };

@@ -2,9 +2,14 @@ import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema } from '../geo/point';
 import { typedText } from '../text';
+import { toMinutes } from '../time/clock';
 import { type CalendarDate, calendarDateSchema } from '../time/dates';
 
 export const MAX_STAYS_A_TRIP = 60;
+
+const ROOMS_READY_MINUTE = toMinutes('15:00');
+/** An arrival before this is a late one for the previous night. */
+const LATE_ARRIVAL_END_MINUTE = toMinutes('05:00');
 
 const stayFields = {
   hotelName: typedText(120).min(1, 'Say where you are staying'),
@@ -67,4 +72,9 @@ export function stayForNight(stays: Stay[], date: CalendarDate): Stay | undefine
   return stays.find(
     ({ status, checkIn, checkOut }) => status === 'confirmed' && checkIn <= date && date < checkOut,
   );
+}
+
+/** False if a guest who arrives at `minuteOfDay` can expect only to leave luggage. */
+export function isRoomReadyAt(minuteOfDay: number): boolean {
+  return minuteOfDay >= ROOMS_READY_MINUTE || minuteOfDay < LATE_ARRIVAL_END_MINUTE;
 }

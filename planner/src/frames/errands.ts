@@ -1,3 +1,4 @@
+import { isRoomReadyAt } from '@daymark/core/bookings/stay';
 import type { Span } from '@daymark/core/time/clock';
 
 import type { Entry } from '../draft';
@@ -51,8 +52,7 @@ export function errandsOf(setting: Setting, spell: Spell): Errands {
 function addCheckIn(setting: Setting, spell: Spell, night: number, errands: Errands): void {
   const lodging = lodgingFor(setting, spell.locale, night);
   if (spell.arrival?.arrivesAt === spell.from) {
-    const time = timeOfDay(spell.from);
-    const isRoomReady = time >= LODGING.roomsReady || time < DAY.smallHoursEnd;
+    const isRoomReady = isRoomReadyAt(timeOfDay(spell.from));
     const entry = checkInEntry(lodging, isRoomReady);
     errands.fixed.push(dated(entry, [spell.from, spell.from], spell.arrival.arrivalDay));
     errands.free[0] += isRoomReady ? LODGING.settleInMinutes : LODGING.bagsMinutes;

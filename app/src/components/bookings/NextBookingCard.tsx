@@ -17,7 +17,7 @@ import { spoken } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 
 import { RouteSummary } from './RouteSummary';
-import { describeEntry } from './scheduleText';
+import { describeCheckIn, describeEntry } from './scheduleText';
 
 const MAX_COUNTDOWN_MINUTES = 12 * 60;
 
@@ -44,7 +44,7 @@ export function NextBookingCard({ entry, now, onPress }: Props): ReactNode {
                 {heading}
               </Text>
               <Text variant="overline" tone="onPoster">
-                {entry.kind === 'travel' ? entry.booking.number : bookingWords.checkIn}
+                {entry.kind === 'travel' ? entry.booking.number : describeCheckIn(entry)}
               </Text>
             </View>
             {entry.kind === 'travel' ? (

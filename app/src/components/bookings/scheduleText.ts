@@ -1,4 +1,6 @@
-import type { ScheduleEntry } from '@daymark/core/bookings/schedule';
+import type { ScheduleEntry, StayEntry } from '@daymark/core/bookings/schedule';
+import { isRoomReadyAt } from '@daymark/core/bookings/stay';
+import { toMinutes } from '@daymark/core/time/clock';
 import { joinDetails } from '@daymark/core/wording/grammar';
 import LogOut from 'lucide-react-native/icons/log-out';
 
@@ -44,11 +46,17 @@ export function describeEntry(entry: ScheduleEntry, format: Formatter): EntryDes
   return {
     bookingId: id,
     emblem: { icon: BOOKING_ICONS.stay, tone: 'accent' },
-    title: joinDetails(bookingWords.checkIn, hotelName),
+    title: joinDetails(describeCheckIn(entry), hotelName),
     detail: joinDetails(
       hotelId && bookingWords.confirmed,
       describeNights(entry.stay),
       ...rooms.map(({ beds }) => beds),
     ),
   };
+}
+
+/** Names the arrival at a stay as the plan does: a check-in, or a bag drop before rooms are ready. */
+export function describeCheckIn({ time }: StayEntry): string {
+  const isBagDrop = time !== undefined && !isRoomReadyAt(toMinutes(time));
+  return isBagDrop ? bookingWords.bagDrop : bookingWords.checkIn;
 }
