@@ -1,5 +1,6 @@
 import { transportTypeSchema } from '@daymark/core/bookings/transport';
 import { addDays, type CalendarDate } from '@daymark/core/time/dates';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
@@ -8,10 +9,13 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { TicketField } from '@/components/tickets/TicketField';
 import { useTickets } from '@/components/tickets/useTickets';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
+import { Row } from '@/components/views/Row';
+import { RowGroup } from '@/components/views/RowGroup';
 import { usePhoneDate } from '@/hooks/useNow';
 import type { BookingFormResult, BookingType } from '@/lib/bookingForm';
 import { bookingFormWords, bookingWords, pasteWords } from '@/words/bookings';
 import { commonWords } from '@/words/common';
+import { ticketWords } from '@/words/tickets';
 
 import { BookingTypePicker } from './BookingTypePicker';
 import type { CalendarOptions } from './LegEndFields';
@@ -122,7 +126,17 @@ export function BookingFormSheet({
           findPlaceId={findPlaceId}
         />
       )}
-      {hasTicketField && <TicketField bookingId={draftId} />}
+      {hasTicketField ? (
+        <TicketField bookingId={draftId} />
+      ) : (
+        <RowGroup>
+          <Row
+            icon={Ticket}
+            label={ticketWords.heading}
+            detail={bookingFormWords.ticketsAfterBuild}
+          />
+        </RowGroup>
+      )}
       {legIndex < legs.length - 1 ? (
         <Button label={pasteWords.nextJourney} onPress={() => form.setLegIndex(legIndex + 1)} />
       ) : (
