@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { type Plan, toPlan } from '../src/plan/day';
+import { toPlan } from '../src/plan/day';
 import { listReminders, MAX_REMINDERS } from '../src/reminders/reminders';
 import { addDays } from '../src/time/dates';
 import type { TripStatus } from '../src/trips/trip';
@@ -22,6 +22,7 @@ function createTrip(startDate: string, zones: string[], status: TripStatus = 're
     status,
     startDate,
     endDate: days.at(-1)!.date,
+    bookings: [],
     ...toPlan(days),
   };
 }
@@ -61,6 +62,11 @@ describe('listReminders', () => {
     );
   });
 
+  it("has its trip's id and is not yet scheduled", () => {
+    const trip = createTrip('2027-05-10', [BERLIN]);
+    expect(getReminders([trip])).toMatchObject([{ tripId: trip.id, scheduled: false }]);
+  });
+
   it('omits archived trips', () => {
     expect(getReminders([createTrip('2027-05-10', [BERLIN], 'archived')])).toEqual([]);
   });
@@ -71,14 +77,14 @@ describe('listReminders', () => {
   });
 
   it('keeps the soonest reminders when over the limit', () => {
-    const dates = getReminders(createLongTrips()).map(({ day }) => day.date);
+    const dates = getReminders(createLongTrips()).map(({ date }) => date);
     expect(dates).toHaveLength(MAX_REMINDERS);
     expect([dates[0], dates.at(-1)]).toEqual(['2027-03-01', '2027-06-29']);
   });
 
   it('does not read the plan of a trip beyond the limit', () => {
     const trips = createLongTrips();
-    const readPlan = vi.fn((tripId): Plan | undefined => trips.find(({ id }) => id === tripId));
+    const readPlan = vi.fn((tripId: string) => trips.find(({ id }) => id === tripId));
     listReminders(trips, readPlan, new Date(BEFORE_ALL_TRIPS));
     expect(readPlan).not.toHaveBeenCalledWith('2027-09-01');
   });

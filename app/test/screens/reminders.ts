@@ -35,6 +35,14 @@ describe('Reminders', () => {
     });
   });
 
+  it('are not scheduled again after a relaunch', async () => {
+    await launchWithTrip();
+    const [request] = listScheduled();
+    await relaunch('trips');
+    await wait(SYNC_DELAY_MS);
+    expect(listScheduled()[0]).toBe(request);
+  });
+
   it('follow an edit made offline', async () => {
     const trip = await launchWithTrip((tripId) => `trips/${tripId}`);
     const [first, second] = trip.days[0]!.items;

@@ -1,4 +1,6 @@
-import { type Day, everyDay, type Plan } from '../plan/day';
+import { type BookingDeparture, getDisplayTime } from '../bookings/displayTime';
+import { everyDay, type Plan } from '../plan/day';
+import type { ClockTime } from '../time/clock';
 import { addDays, type CalendarDate, daysBetween, listDates } from '../time/dates';
 import { instantAt, wallClockAt } from '../time/zones';
 import type { Trip } from '../trips/trip';
@@ -10,13 +12,20 @@ export const MAX_REMINDERS = 60;
 
 type TripSummary = Pick<Trip, 'id' | 'title' | 'status' | 'startDate' | 'endDate'>;
 
+type PlanWithBookings = Plan & { bookings: BookingDeparture[] };
+
 export type Reminder = {
-  trip: TripSummary;
-  day: Day;
+  tripId: string;
+  tripTitle: string;
+  date: CalendarDate;
   /** 1-based. Undefined for the departure card. */
   dayNumber: number | undefined;
   /** An ISO 8601 instant, with the offset of the zone in which the traveller wakes up. */
   fireAtLocal: string;
+  /** Undefined for a day with no items. */
+  firstItem: { title: string; time: ClockTime } | undefined;
+  /** Whether the system holds this reminder's notification. False until the scheduler has checked. */
+  scheduled: boolean;
 };
 
 /**
@@ -25,7 +34,7 @@ export type Reminder = {
  */
 export function listReminders(
   trips: TripSummary[],
-  readPlan: (tripId: string) => Plan | undefined,
+  readPlan: (tripId: string) => PlanWithBookings | undefined,
   now: Date,
 ): Reminder[] {
   const earliestDate = addDays(wallClockAt(now, 'UTC').date, -1);
@@ -44,17 +53,25 @@ export function listReminders(
   return reminders;
 }
 
-function createReminder(trip: TripSummary, plan: Plan, date: CalendarDate): Reminder | undefined {
+function createReminder(
+  trip: TripSummary,
+  plan: PlanWithBookings,
+  date: CalendarDate,
+): Reminder | undefined {
   const days = everyDay(plan);
   const index = days.findIndex((day) => day.date === date);
   const day = days[index];
   if (!day) return undefined;
   // A day's zone is that of its night, so its morning is in the previous day's zone.
   const { timeZone } = days[index - 1] ?? day;
+  const [item] = day.items;
   return {
-    trip,
-    day,
+    tripId: trip.id,
+    tripTitle: trip.title,
+    date,
     dayNumber: day === plan.departure ? undefined : index + 1,
     fireAtLocal: instantAt({ date, time: REMINDER_TIME }, timeZone),
+    firstItem: item && { title: item.title, time: getDisplayTime(item, date, plan.bookings) },
+    scheduled: false,
   };
 }

@@ -22,7 +22,6 @@ import { reminderWords } from '@/words/reminders';
 import {
   type NotificationPermissionState,
   type Notifications,
-  type ReminderNotification,
   reminderTargetSchema,
 } from './types';
 
@@ -48,24 +47,25 @@ export const notifications: Notifications = {
     await requestPermissionsAsync();
   },
 
-  async replaceScheduled(reminders) {
-    const unscheduled = new Map(reminders.map((reminder) => [getIdentifier(reminder), reminder]));
-    for (const { identifier, content } of await getAllScheduledNotificationsAsync()) {
-      const reminder = unscheduled.get(identifier);
-      const isCurrent = reminder?.title === content.title && reminder.body === content.body;
-      if (isCurrent) unscheduled.delete(identifier);
-      else await cancelScheduledNotificationAsync(identifier);
-    }
-
-    if (unscheduled.size > 0) await createChannel();
-    for (const [identifier, { title, body, fireAt, target }] of unscheduled) {
-      await scheduleNotificationAsync({
-        identifier,
-        content: { title, body, data: target, sound: true },
-        trigger: { type: SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: CHANNEL_ID },
-      });
-    }
+  async listScheduled() {
+    const requests = await getAllScheduledNotificationsAsync();
+    return requests.map(({ identifier, content: { title, body } }) => ({
+      id: identifier,
+      title,
+      body,
+    }));
   },
+
+  async schedule({ id, title, body, fireAt, target }) {
+    await createChannel();
+    await scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: target, sound: true },
+      trigger: { type: SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: CHANNEL_ID },
+    });
+  },
+
+  cancel: cancelScheduledNotificationAsync,
 
   watchTaps(onTap) {
     function handleResponse(response: NotificationResponse | null): void {
@@ -79,11 +79,6 @@ export const notifications: Notifications = {
     return () => subscription.remove();
   },
 };
-
-/** Includes the time, because iOS reports a pending date trigger only as a relative interval. */
-function getIdentifier({ target, fireAt }: ReminderNotification): string {
-  return `${target.tripId}/${target.day}/${fireAt.getTime()}`;
-}
 
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;

@@ -26,17 +26,26 @@ export const notifications: Notifications = {
     if (isSupported) await Notification.requestPermission();
   },
 
-  async replaceScheduled(reminders) {
+  async listScheduled() {
+    // The scheduler cancels a notification whose time has passed, so it must be shown first.
     showDueReminders();
-    scheduled = reminders;
-    clearInterval(pollTimer);
-    // Polling, because a long timeout overflows after 24 days and is suspended during sleep.
-    if (reminders.length > 0) pollTimer = setInterval(showDueReminders, POLL_INTERVAL_MS);
+    return scheduled;
   },
+
+  schedule: async (notification) => setScheduled([...scheduled, notification]),
+
+  cancel: async (id) => setScheduled(scheduled.filter((notification) => notification.id !== id)),
 
   // The service worker handles a click by opening the notification's `data.url`.
   watchTaps: () => () => undefined,
 };
+
+function setScheduled(pending: ReminderNotification[]): void {
+  scheduled = pending;
+  clearInterval(pollTimer);
+  // Polling, because a long timeout overflows after 24 days and is suspended during sleep.
+  if (pending.length > 0) pollTimer = setInterval(showDueReminders, POLL_INTERVAL_MS);
+}
 
 function showDueReminders(): void {
   const nowMs = Date.now();

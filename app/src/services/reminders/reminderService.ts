@@ -1,4 +1,4 @@
-import { listReminders } from '@daymark/core/reminders/reminders';
+import { listReminders, type Reminder } from '@daymark/core/reminders/reminders';
 import { focusManager } from '@tanstack/react-query';
 import type { createStore } from 'jotai';
 
@@ -13,8 +13,8 @@ import { tripLibraryAtom, tripListAtom, tripsSnapshotAtom } from '@/atoms/trips'
 import { crashReports } from '@/services/crashReports/crashReports';
 
 import { notifications } from './notifications';
+import { scheduleReminders } from './scheduleReminders';
 import { toNotification } from './toNotification';
-import type { ReminderNotification } from './types';
 
 /** Batches a burst of changes, and keeps the work out of the render that follows them. */
 const SYNC_DELAY_MS = 1000;
@@ -31,12 +31,11 @@ export function createReminderService(state: ReturnType<typeof createStore>): Re
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
   let lastSync = Promise.resolve();
 
-  function listNotifications(): ReminderNotification[] {
+  function listEnabledReminders(): Reminder[] {
     const library = state.get(tripLibraryAtom);
     const isAllowed = state.get(notificationPermissionAtom) === 'granted';
     if (!library || !isAllowed || !state.get(areRemindersEnabledAtom)) return [];
-    const reminders = listReminders(state.get(tripListAtom), library.readTrip, new Date());
-    return reminders.map((reminder) => toNotification(reminder, state.get(formatterAtom)));
+    return listReminders(state.get(tripListAtom), library.readTrip, new Date());
   }
 
   function shouldRequestPermission(): boolean {
@@ -51,9 +50,11 @@ export function createReminderService(state: ReturnType<typeof createStore>): Re
     state.set(notificationPermissionAtom, await notifications.getPermission());
     // Not awaited: the user may leave the prompt unanswered.
     if (shouldRequestPermission()) void requestPermission();
-    const reminders = listNotifications();
-    await notifications.replaceScheduled(reminders);
-    state.set(nextReminderAtom, reminders[0]);
+    const format = state.get(formatterAtom);
+    const reminders = listEnabledReminders();
+    await scheduleReminders(reminders, format);
+    const [next] = reminders;
+    state.set(nextReminderAtom, next && toNotification(next, format));
   }
 
   function cancelScheduledSync(): void {

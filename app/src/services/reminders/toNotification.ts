@@ -5,17 +5,20 @@ import { reminderWords } from '@/words/reminders';
 
 import type { ReminderNotification } from './types';
 
-export function toNotification(
-  { trip, day, dayNumber, fireAtLocal }: Reminder,
-  format: Formatter,
-): ReminderNotification {
-  const [firstItem] = day.items;
+export function toNotification(reminder: Reminder, format: Formatter): ReminderNotification {
+  const { tripId, tripTitle, date, dayNumber, firstItem, fireAtLocal } = reminder;
   return {
-    title: reminderWords.title(trip.title, dayNumber),
+    id: getNotificationId(reminder),
+    title: reminderWords.title(tripTitle, dayNumber),
     body: firstItem
-      ? reminderWords.firstItem(firstItem.title, format.time(firstItem.startTime))
+      ? reminderWords.firstItem(firstItem.title, format.time(firstItem.time))
       : reminderWords.emptyDay,
     fireAt: new Date(fireAtLocal),
-    target: { tripId: trip.id, day: day.date },
+    target: { tripId, day: date },
   };
+}
+
+/** Includes the time, because iOS reports a pending date trigger only as a relative interval. */
+export function getNotificationId({ tripId, date, fireAtLocal }: Reminder): string {
+  return `${tripId}/${date}/${Date.parse(fireAtLocal)}`;
 }

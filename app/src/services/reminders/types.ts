@@ -8,7 +8,10 @@ export const reminderTargetSchema = z.object({ tripId: z.uuid(), day: z.iso.date
 
 export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
 
+export type ScheduledNotification = { id: string; title: string | null; body: string | null };
+
 export type ReminderNotification = {
+  id: string;
   title: string;
   body: string;
   fireAt: Date;
@@ -18,8 +21,9 @@ export type ReminderNotification = {
 export type Notifications = {
   getPermission: () => Promise<NotificationPermissionState>;
   requestPermission: () => Promise<void>;
-  /** Makes `reminders` the only pending notifications. Calls must not overlap. */
-  replaceScheduled: (reminders: ReminderNotification[]) => Promise<void>;
+  listScheduled: () => Promise<ScheduledNotification[]>;
+  schedule: (notification: ReminderNotification) => Promise<void>;
+  cancel: (id: string) => Promise<void>;
   /** Also reports the tap that launched the app. Returns the unsubscribe function. */
   watchTaps: (onTap: (target: ReminderTarget) => void) => () => void;
 };
