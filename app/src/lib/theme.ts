@@ -67,6 +67,9 @@ export const typography = {
   tiny: { fontFamily: 'Inter_500Medium', fontSize: 9, lineHeight: 14 },
 } as const;
 
+/** Navigation and tab bars never scroll away, so their text is capped, as the system's own is. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const radii = { card: 18, poster: 22, sheet: 28 };
 
 export const layout = {

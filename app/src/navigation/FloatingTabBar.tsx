@@ -8,10 +8,8 @@ import { Text } from '@/components/text/Text';
 import { Glass } from '@/components/views/Glass';
 import { useColors } from '@/hooks/useColors';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
-import { layout } from '@/lib/theme';
+import { layout, MAX_BAR_FONT_SCALE } from '@/lib/theme';
 
-/** Screens leave room for a bar of a known height. */
-const MAX_TEXT_SCALE = 1.3;
 const ICON_SIZE = 22;
 const FADE_STYLE = {
   position: 'absolute',
@@ -51,7 +49,7 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
                   }}
                 >
                   {tabBarIcon?.({ focused, color: colors[tone], size: ICON_SIZE })}
-                  <Text variant="small" tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                  <Text variant="small" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                     {title}
                   </Text>
                 </Tappable>

@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import type { FieldProps } from '@/components/form/types';
 import { Row } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { optionsFrom } from '@/lib/options';
 import { accountWords } from '@/words/account';
 
@@ -48,9 +49,10 @@ function SettingRow<Value extends string>({
   value,
   onChange,
 }: RowProps<Value>): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Row label={label} icon={icon}>
-      <View className="w-44 py-1.5">
+      <View className={isLargeText ? 'w-full' : 'w-44 py-1.5'}>
         <SegmentedControl
           label={label}
           options={optionsFrom(names)}

@@ -10,6 +10,7 @@ import { TimedRow } from '@/components/plan/TimedRow';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { describeService } from '@/lib/bookingText';
 import { useTripParams } from '@/screens/trip/useTripParams';
 import { isRefusal } from '@/services/api/problem';
@@ -25,6 +26,7 @@ import { useProposal } from './useProposal';
 type Props = { chat: Chat; message: ChatMessage; proposal: ProposalOf<'booking'> };
 
 export function BookingProposal({ chat, message, proposal }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const words = assistantWords.booking;
   const format = useFormat();
   const controls = useProposal(message);
@@ -46,8 +48,8 @@ export function BookingProposal({ chat, message, proposal }: Props): ReactNode {
         title={`${booking.fromName} → ${booking.toName}`}
         detail={joinDetails(describeService(booking), format.dateWithWeekday(leaves.date))}
       />
-      <View className="min-h-11 flex-row items-center gap-2">
-        <Text variant="caption" tone="secondary" className="flex-1">
+      <View className={isLargeText ? 'items-start py-1' : 'min-h-11 flex-row items-center gap-2'}>
+        <Text variant="caption" tone="secondary" className="shrink grow">
           {sayArrival(
             spoken(
               format.time(arrives.time),

@@ -14,6 +14,7 @@ import { Chip } from '@/components/views/Chip';
 import { ResultRow } from '@/components/views/ResultRow';
 import { RowGroup } from '@/components/views/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { emblemOfVenue } from '@/lib/emblems';
 import { type Formatter, weekdayName } from '@/lib/format';
 import { describeSpans } from '@/lib/openingHours';
@@ -39,6 +40,7 @@ export function PlaceCards({ chat, cards }: Props): ReactNode {
 }
 
 function Place({ chat, card }: { chat: Chat; card: PlaceCard }): ReactNode {
+  const isLargeText = useIsLargeText();
   const { name, venue, date } = card;
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
@@ -56,7 +58,9 @@ function Place({ chat, card }: { chat: Chat; card: PlaceCard }): ReactNode {
         emblem={emblemOfVenue(venue)}
         onPress={() => setIsOpen(true)}
       />
-      <View className="-mt-2.5 flex-row flex-wrap items-center gap-x-5 pl-[66px] pr-2">
+      <View
+        className={`-mt-2.5 flex-row flex-wrap items-center gap-x-5 pr-2 ${isLargeText ? 'pl-3.5' : 'pl-[66px]'}`}
+      >
         <TextButton
           label={venueWords.directions}
           icon={Navigation}

@@ -85,8 +85,8 @@ function TransportDetails({ booking }: { booking: TransportBooking }): ReactNode
         <RouteSummary booking={booking} tone="label" />
       </Card>
       {booking.reference !== '' && (
-        <Card className="flex-row items-center gap-3">
-          <View className="flex-1">
+        <Card className="flex-row flex-wrap items-center gap-x-3">
+          <View className="max-w-full grow">
             <Text variant="small" tone="secondary">
               {bookingFormWords.reference}
             </Text>

@@ -39,7 +39,7 @@ export function NextBookingCard({ entry, now, onPress }: Props): ReactNode {
             className="gap-0.5"
             onPress={onPress}
           >
-            <View className="flex-row justify-between gap-2">
+            <View className="flex-row flex-wrap justify-between gap-x-2">
               <Text variant="overline" tone="onPoster" className="shrink">
                 {heading}
               </Text>

@@ -28,9 +28,12 @@ export function PasteButton({ onAllowed }: Props): ReactNode {
       className="rounded-card bg-card"
       onPress={() => void handlePress()}
     >
-      <Row label={pasteWords.open} icon={ClipboardPaste}>
+      <Row
+        label={pasteWords.open}
+        icon={ClipboardPaste}
+        accessory={<Icon icon={ChevronRight} tone="secondary" size={16} />}
+      >
         {!isPremium && <Chip label={pasteWords.premium} tone="accent" />}
-        <Icon icon={ChevronRight} tone="secondary" size={16} />
       </Row>
     </Tappable>
   );

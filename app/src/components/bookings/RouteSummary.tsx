@@ -9,6 +9,7 @@ import { Text } from '@/components/text/Text';
 import { Icon } from '@/components/views/Icon';
 import { useColors } from '@/hooks/useColors';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { BOOKING_ICONS } from './bookingIcons';
 
@@ -18,14 +19,18 @@ type Props = { booking: TransportBooking; tone: RouteTone };
 
 /** Both ends of a booking in local time, laid out like a boarding pass. */
 export function RouteSummary({ booking, tone }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const { type, fromCode, fromName, toCode, toName } = booking;
   const { departs, arrives } = ticketTimesOf(booking);
   const hasCodes = fromCode !== '' && toCode !== '';
   const endProps = { tone, isCode: hasCodes };
   return (
-    <View className="flex-row gap-2">
+    <View className={isLargeText ? '' : 'flex-row gap-2'}>
       <RouteEnd {...endProps} title={hasCodes ? fromCode : fromName} localTime={departs} />
-      <View aria-hidden className="h-9 min-w-8 grow basis-0 flex-row items-center gap-2">
+      <View
+        aria-hidden
+        className={`h-9 flex-row items-center gap-2 ${isLargeText ? '' : 'min-w-8 grow basis-0'}`}
+      >
         <HorizontalDots tone={tone} />
         <Icon icon={BOOKING_ICONS[type]} tone={tone === 'label' ? 'travel' : tone} size={22} />
         <HorizontalDots tone={tone} />
@@ -44,10 +49,11 @@ type RouteEndProps = {
 };
 
 function RouteEnd({ title, localTime, tone, isCode, isTrailing }: RouteEndProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
-  const alignment = isTrailing ? 'text-right' : '';
+  const alignment = isTrailing && !isLargeText ? 'text-right' : '';
   return (
-    <View className="max-w-[42%]">
+    <View className={isLargeText ? '' : 'max-w-[42%]'}>
       <View className="min-h-9 grow justify-center">
         <Text
           variant={isCode ? 'largeTitle' : 'heading'}

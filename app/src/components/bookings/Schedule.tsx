@@ -14,6 +14,7 @@ import { Chip } from '@/components/views/Chip';
 import { IconBadge } from '@/components/views/IconBadge';
 import { RowGroup } from '@/components/views/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { weekdayName } from '@/lib/format';
 import { bookingWords } from '@/words/bookings';
 import { spoken } from '@/words/grammar';
@@ -54,9 +55,11 @@ export function Schedule({ entries, tripDates, onOpen }: Props): ReactNode {
 }
 
 function ScheduleRow({ entry, onPress }: { entry: ScheduleEntry; onPress: () => void }): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const timeWidth = useTimeColumnWidth();
   const { bookingId, emblem, title, detail } = describeEntry(entry, format);
+  const timeText = !!entry.time && <TimeText time={entry.time} />;
   return (
     <View className="flex-row items-center pr-2">
       <Tappable
@@ -65,9 +68,10 @@ function ScheduleRow({ entry, onPress }: { entry: ScheduleEntry; onPress: () => 
         className="flex-1 flex-row items-center gap-2 py-2.5 pl-3.5 pr-1.5"
         onPress={onPress}
       >
-        <View style={{ width: timeWidth }}>{!!entry.time && <TimeText time={entry.time} />}</View>
+        {!isLargeText && <View style={{ width: timeWidth }}>{timeText}</View>}
         <IconBadge {...emblem} />
         <View className="flex-1 pl-0.5">
+          {isLargeText && timeText}
           <Text variant="rowTitle" numberOfLines={3}>
             {title}
           </Text>

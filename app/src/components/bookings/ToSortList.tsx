@@ -9,6 +9,7 @@ import { SectionHeading } from '@/components/text/SectionHeading';
 import { Text } from '@/components/text/Text';
 import { IconBadge } from '@/components/views/IconBadge';
 import { RowGroup } from '@/components/views/RowGroup';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { toSortWords } from '@/words/bookings';
 import { spoken } from '@/words/grammar';
 
@@ -53,13 +54,14 @@ export function ToSortList({ trip, tasks, onOpenSheet }: Props): ReactNode {
 type TaskRowProps = { description: TaskDescription; onOpen: () => void };
 
 function TaskRow({ description, onOpen }: TaskRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const { emblem, title, detail, primaryAction, otherActions } = description;
   const actionLabel = primaryAction.shortLabel ?? primaryAction.label;
   return (
-    <View className="flex-row">
+    <View className={isLargeText ? '' : 'flex-row'}>
       <Tappable
         label={spoken(title, detail)}
-        className="flex-1 flex-row items-center gap-2.5 py-2.5 pl-3.5"
+        className={`flex-row items-center gap-2.5 pl-3.5 ${isLargeText ? 'pr-3.5 pt-2.5' : 'flex-1 py-2.5'}`}
         onPress={otherActions.length > 0 ? onOpen : primaryAction.onPress}
       >
         <IconBadge {...emblem} />
@@ -72,7 +74,7 @@ function TaskRow({ description, onOpen }: TaskRowProps): ReactNode {
       </Tappable>
       <Tappable
         label={spoken(actionLabel, title)}
-        className="max-w-[40%] justify-center pl-2.5 pr-3.5"
+        className={`justify-center pr-3.5 ${isLargeText ? 'min-h-row items-start pl-14' : 'max-w-[40%] pl-2.5'}`}
         onPress={primaryAction.onPress}
       >
         <Text variant="control" tone="accent" className="text-right">

@@ -7,6 +7,7 @@ import { Tappable } from '@/components/buttons/Tappable';
 import { Stepper } from '@/components/form/Stepper';
 import { Text } from '@/components/text/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { DateRange } from '@/lib/calendar';
 import { describeWhere } from '@/lib/format';
 import { builderWords } from '@/words/builder';
@@ -32,11 +33,12 @@ export function StopRow({
   onOpen,
   onChangeNights,
 }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const words = builderWords.stops;
   const detail = dates ? format.dateRange(dates.first, dates.last) : describeWhere(place);
   return (
-    <View className="flex-row items-center pr-3.5">
+    <View className={`pr-3.5 ${isLargeText ? 'pb-2' : 'flex-row items-center'}`}>
       <Tappable
         label={spoken(
           words.position(stopNumber, stopCount),
@@ -44,7 +46,7 @@ export function StopRow({
           measureWords.nights(nights),
           detail,
         )}
-        className="min-h-row flex-1 flex-row items-center gap-2.5 py-2 pl-3"
+        className={`min-h-row flex-row items-center gap-2.5 py-2 pl-3 ${isLargeText ? '' : 'flex-1'}`}
         onPress={onOpen}
       >
         <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent">
@@ -59,14 +61,16 @@ export function StopRow({
           </Text>
         </View>
       </Tappable>
-      <Stepper
-        label={words.nightsIn(place.name)}
-        unit={words.nightUnit(nights)}
-        value={nights}
-        min={1}
-        max={maxNights}
-        onChange={onChangeNights}
-      />
+      <View className={isLargeText ? 'pl-10' : ''}>
+        <Stepper
+          label={words.nightsIn(place.name)}
+          unit={words.nightUnit(nights)}
+          value={nights}
+          min={1}
+          max={maxNights}
+          onChange={onChangeNights}
+        />
+      </View>
     </View>
   );
 }

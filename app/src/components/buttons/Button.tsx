@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { Icon } from '@/components/views/Icon';
 import { useColors } from '@/hooks/useColors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { type Action, Tappable } from './Tappable';
 
@@ -33,6 +34,7 @@ export function Button({
   className = '',
   onPress,
 }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const colors = useColors();
   const { surface, tone } = LOOKS[look];
   const height = isCompact ? 'min-h-11' : 'min-h-[54px]';
@@ -41,13 +43,13 @@ export function Button({
       label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      className={`flex-row items-center justify-center gap-2 rounded-full px-6 py-2 ${height} ${surface} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-sheet py-2 ${isLargeText ? 'px-4' : 'px-6'} ${height} ${surface} ${isDisabled ? 'opacity-40' : ''} ${className}`}
       onPress={onPress}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
-        icon && <Icon icon={icon} tone={tone} size={18} />
+        icon && !isLargeText && <Icon icon={icon} tone={tone} size={18} />
       )}
       <Text variant={isCompact ? 'control' : 'heading'} tone={tone} className="shrink text-center">
         {label}

@@ -28,14 +28,14 @@ export function FilterChip({
       label={label}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      className="min-h-11 justify-center rounded-full"
+      className="min-h-11 max-w-full justify-center rounded-full py-1"
       onPress={onPress}
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3 ${isSelected ? 'border-label bg-label' : 'border-separator bg-card'}`}
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-poster border px-3 ${isSelected ? 'border-label bg-label' : 'border-separator bg-card'}`}
       >
         {icon && <Icon icon={icon} tone={tone} size={14} />}
-        <Text variant="subtitle" tone={tone}>
+        <Text variant="subtitle" tone={tone} className="shrink">
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={14} />}

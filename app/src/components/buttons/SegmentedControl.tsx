@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/text/Text';
 import type { Option } from '@/lib/options';
-import { shadows } from '@/lib/theme';
+import { MAX_BAR_FONT_SCALE, shadows } from '@/lib/theme';
 import { haptics } from '@/services/haptics';
 
 import { Tappable } from './Tappable';
@@ -27,7 +27,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className="flex-row rounded-full bg-fill"
+      className="flex-row flex-wrap rounded-poster bg-fill"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -45,12 +45,13 @@ export function SegmentedControl<Value extends string>({
             }}
           >
             <View
-              className={`grow justify-center rounded-full px-2 ${isSelected ? 'bg-thumb' : 'bg-fill'}`}
+              className={`grow justify-center rounded-full px-1.5 ${isSelected ? 'bg-thumb' : 'bg-fill'}`}
               style={isSelected && shadows.control}
             >
               <Text
                 variant="control"
                 tone={isSelected ? 'label' : 'secondary'}
+                maxFontSizeMultiplier={isTabs ? MAX_BAR_FONT_SCALE : undefined}
                 className="text-center"
               >
                 {option.label}

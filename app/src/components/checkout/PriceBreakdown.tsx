@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatPrice } from '@/lib/hotelText';
 import { checkoutWords } from '@/words/checkout';
 import { spoken } from '@/words/grammar';
@@ -58,12 +59,15 @@ type PriceLineProps = Pick<ComponentProps<typeof Text>, 'variant' | 'tone'> & {
 };
 
 function PriceLine({ label, value, ...textProps }: PriceLineProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible className="flex-row gap-3">
-      <Text {...textProps} className="flex-1">
+    <View accessible className={isLargeText ? '' : 'flex-row gap-3'}>
+      <Text {...textProps} className={isLargeText ? '' : 'flex-1'}>
         {label}
       </Text>
-      <Text {...textProps}>{value}</Text>
+      <Text {...textProps} className="text-right">
+        {value}
+      </Text>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { Text } from '@/components/text/Text';
 import { Row } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { stayWords } from '@/words/checkout';
 import { hotelWords } from '@/words/hotels';
 
@@ -18,6 +19,7 @@ type Props = PropsWithChildren<{ hotel: BookedHotel; dates: StayDates; rooms: Qu
 
 /** `children` go under the hotel's name. */
 export function StaySummary({ hotel, dates, rooms, children }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const columns = [
     {
@@ -34,9 +36,9 @@ export function StaySummary({ hotel, dates, rooms, children }: Props): ReactNode
   return (
     <RowGroup>
       <HotelRow hotel={hotel}>{children}</HotelRow>
-      <View className="flex-row gap-3 px-3.5 py-3">
+      <View className={`gap-3 px-3.5 py-3 ${isLargeText ? '' : 'flex-row'}`}>
         {columns.map(({ label, date, time }) => (
-          <View key={label} className="flex-1">
+          <View key={label} className={isLargeText ? '' : 'flex-1'}>
             <Text variant="overline" tone="secondary">
               {label}
             </Text>

@@ -7,6 +7,7 @@ import { Tappable } from '@/components/buttons/Tappable';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { Poster } from '@/components/views/Poster';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ExploreRow } from '@/lib/exploreRows';
 import { exploreWords } from '@/words/explore';
 import { spoken } from '@/words/grammar';
@@ -21,13 +22,15 @@ export const PosterRow = memo(function PosterRow({
   row: { heading, destinations, month },
   onOpen,
 }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = destinations.length > 1 && width / fontScale < MIN_FULL_TITLE_WIDTH;
+  const isNarrow =
+    !isLargeText && destinations.length > 1 && width / fontScale < MIN_FULL_TITLE_WIDTH;
   return (
     <View className="gap-3">
       {!!heading && <SectionHeading>{heading}</SectionHeading>}
-      <View className="flex-row gap-3">
+      <View className={`gap-3 ${isLargeText ? '' : 'flex-row'}`}>
         {destinations.map((destination) => {
           const { id, name, countryName, tagline, climate } = destination;
           const highC = climate[month - 1]?.highC ?? 0;
@@ -35,7 +38,7 @@ export const PosterRow = memo(function PosterRow({
             <Tappable
               key={id}
               label={spoken(name, countryName)}
-              className="flex-1 rounded-poster"
+              className={`rounded-poster ${isLargeText ? '' : 'flex-1'}`}
               onPress={() => onOpen(destination)}
             >
               <Poster

@@ -10,6 +10,7 @@ import { FilterChip } from '@/components/buttons/FilterChip';
 import { SmallRoundButton } from '@/components/buttons/SmallRoundButton';
 import { Text } from '@/components/text/Text';
 import { Strip } from '@/components/views/Strip';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import {
   addMonths,
   type DateRange,
@@ -46,6 +47,7 @@ export function MonthCalendar({
   selection,
   onPick,
 }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const { firstWeekday } = useAtomValue(settingsAtom);
   const [month, setMonth] = useState(
     monthKeyOf(selection && isWithin(selection.first, bounds) ? selection.first : initialDate),
@@ -100,7 +102,7 @@ export function MonthCalendar({
               numberOfLines={1}
               className="flex-1 text-center"
             >
-              {weekdayName(weekdayOf(date), 'short')}
+              {weekdayName(weekdayOf(date), isLargeText ? 'narrow' : 'short')}
             </Text>
           ))}
         </View>

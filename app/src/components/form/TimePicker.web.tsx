@@ -72,7 +72,7 @@ function Part({ label, names, index, onChange }: PartProps): ReactNode {
     <select
       aria-label={label}
       value={index}
-      className="h-11 min-w-11 cursor-pointer appearance-none rounded-xl bg-fill px-2.5 text-center text-label"
+      className="min-h-11 min-w-11 cursor-pointer appearance-none rounded-xl bg-fill px-2.5 text-center text-label"
       style={{ fontFamily, fontSize }}
       onChange={({ target }) => onChange(target.selectedIndex)}
     >

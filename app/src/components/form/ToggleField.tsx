@@ -10,16 +10,15 @@ type Props = FieldProps<boolean> & { detail?: string };
 
 export function ToggleField({ label, icon, detail, value, onChange }: Props): ReactNode {
   const colors = useColors();
-  return (
-    <Row label={label} icon={icon} detail={detail}>
-      <Switch
-        aria-label={label}
-        value={value}
-        trackColor={{ false: colors.separator, true: colors.accent }}
-        thumbColor={colors.onPoster}
-        {...(Platform.OS === 'web' && { activeThumbColor: colors.onPoster, style: { height: 26 } })}
-        onValueChange={onChange}
-      />
-    </Row>
+  const toggle = (
+    <Switch
+      aria-label={label}
+      value={value}
+      trackColor={{ false: colors.separator, true: colors.accent }}
+      thumbColor={colors.onPoster}
+      {...(Platform.OS === 'web' && { activeThumbColor: colors.onPoster, style: { height: 26 } })}
+      onValueChange={onChange}
+    />
   );
+  return <Row label={label} icon={icon} detail={detail} accessory={toggle} />;
 }

@@ -19,6 +19,7 @@ import { SectionHeading } from '@/components/text/SectionHeading';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { Icon } from '@/components/views/Icon';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { hotelDetailWords } from '@/words/hotels';
 
 const ICONS: Record<Amenity, LucideIcon> = {
@@ -39,13 +40,17 @@ const ICONS: Record<Amenity, LucideIcon> = {
 type Props = { amenities: Amenity[] };
 
 export function HotelAmenities({ amenities }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   if (amenities.length === 0) return null;
   return (
     <>
       <SectionHeading>{hotelDetailWords.amenities}</SectionHeading>
       <Card className="flex-row flex-wrap gap-y-3">
         {amenities.map((amenity) => (
-          <View key={amenity} className="w-1/2 flex-row items-center gap-2 pr-2">
+          <View
+            key={amenity}
+            className={`flex-row items-center gap-2 pr-2 ${isLargeText ? 'w-full' : 'w-1/2'}`}
+          >
             <Icon icon={ICONS[amenity]} tone="accent" size={18} />
             <Text variant="subtitle" className="shrink">
               {AMENITY_NAMES[amenity]}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/text/Text';
 import { useColors } from '@/hooks/useColors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { hotelWords } from '@/words/hotels';
 
 import { RatingBadge } from './RatingBadge';
@@ -12,11 +13,12 @@ import { RatingBadge } from './RatingBadge';
 type Props = { hotel: HotelSummary; variant: 'heading' | 'title' };
 
 export function HotelHeading({ hotel, variant }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const { name, stars, areaName, rating, reviewCount } = hotel;
   const colors = useColors();
   return (
-    <View className="flex-row gap-3">
-      <View className="flex-1 gap-0.5">
+    <View className={isLargeText ? 'gap-1' : 'flex-row gap-3'}>
+      <View className={`gap-0.5 ${isLargeText ? '' : 'flex-1'}`}>
         <Text variant={variant}>{name}</Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           {stars >= 1 && (
@@ -32,7 +34,7 @@ export function HotelHeading({ hotel, variant }: Props): ReactNode {
         </View>
       </View>
       {rating !== null && (
-        <View className="items-end gap-0.5">
+        <View className={isLargeText ? 'flex-row items-center gap-2' : 'items-end gap-0.5'}>
           <RatingBadge rating={rating} />
           <Text variant="small" tone="secondary">
             {hotelWords.reviewCount(reviewCount)}

@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/text/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { hotelWords } from '@/words/hotels';
 
 import { HotelPhoto } from './HotelPhoto';
@@ -12,10 +13,14 @@ type Props = PropsWithChildren<{ hotel: HotelSummary }>;
 
 /** A thumbnail beside the hotel's name and area. `children` are further lines. */
 export function HotelRow({ hotel, children }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row gap-3 p-3">
-      <HotelPhoto photoId={hotel.photoId} className="min-h-[76px] w-[84px] rounded-xl" />
-      <View className="flex-1 items-start justify-center gap-0.5">
+    <View className={`gap-3 p-3 ${isLargeText ? '' : 'flex-row'}`}>
+      <HotelPhoto
+        photoId={hotel.photoId}
+        className={`rounded-xl ${isLargeText ? 'h-28' : 'min-h-[76px] w-[84px]'}`}
+      />
+      <View className={`items-start justify-center gap-0.5 ${isLargeText ? '' : 'flex-1'}`}>
         <Text variant="heading">{hotel.name}</Text>
         <Text variant="caption" tone="secondary">
           {joinDetails(hotel.areaName, hotel.isSandbox && hotelWords.sandbox)}

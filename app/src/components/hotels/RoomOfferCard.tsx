@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatPrice } from '@/lib/hotelText';
 import { spoken } from '@/words/grammar';
 import { hotelDetailWords as words } from '@/words/hotels';
@@ -31,6 +32,7 @@ export function RoomOfferCard({
   onSelect,
   children,
 }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const availability = describeAvailability(offer, occupancy, obstacle);
   const [lowestRate] = offer.rates;
   const fromPrice =
@@ -48,12 +50,12 @@ export function RoomOfferCard({
         label={spoken(offer.name, offer.description, availability, fromPrice)}
         aria-checked={isSelected}
         disabled={obstacle !== undefined}
-        className="flex-row items-center gap-3 p-2.5"
+        className="flex-row flex-wrap items-center gap-3 p-2.5"
         onPress={onSelect}
       >
         <HotelPhoto
           photoId={offer.photoId}
-          className={`h-[76px] w-[76px] rounded-xl ${obstacle ? 'opacity-40' : ''}`}
+          className={`rounded-xl ${isLargeText ? 'h-28 w-full' : 'h-[76px] w-[76px]'} ${obstacle ? 'opacity-40' : ''}`}
         />
         <View className="flex-1">
           <Text variant="heading" tone={obstacle ? 'secondary' : 'label'}>

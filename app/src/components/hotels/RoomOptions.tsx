@@ -13,6 +13,7 @@ import { FilterChip } from '@/components/buttons/FilterChip';
 import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { describeSaving, formatDeadline } from '@/lib/hotelText';
 import { spoken } from '@/words/grammar';
 import { hotelDetailWords as words, hotelWords } from '@/words/hotels';
@@ -65,6 +66,7 @@ export function RoomOptions({ room, occupancy, timeZone, onChange }: Props): Rea
 type RateRowProps = { rate: Rate; timeZone: string; isSelected: boolean; onSelect: () => void };
 
 function RateRow({ rate, timeZone, isSelected, onSelect }: RateRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const { price, hasBreakfast, freeCancellationUntil } = rate;
   const board = hasBreakfast ? hotelWords.breakfast : words.roomOnly;
@@ -85,7 +87,7 @@ function RateRow({ rate, timeZone, isSelected, onSelect }: RateRowProps): ReactN
         style={{ borderTopWidth: StyleSheet.hairlineWidth }}
       >
         <RadioMark isSelected={isSelected} />
-        <View className="min-w-32 flex-1">
+        <View className={`flex-1 ${isLargeText ? 'min-w-[80%]' : 'min-w-32'}`}>
           <Text variant="control">{board}</Text>
           <Text variant="caption" tone={freeCancellationUntil ? 'rest' : 'secondary'}>
             {terms}

@@ -33,7 +33,7 @@ export function CountrySearch({ chosen, onChoose }: Props): ReactNode {
         }
         renderRow={({ id, name }) => (
           <Tappable label={name} onPress={() => onChoose(id)}>
-            <Row label={name}>{id === chosen && <Icon icon={Check} tone="accent" />}</Row>
+            <Row label={name} accessory={id === chosen && <Icon icon={Check} tone="accent" />} />
           </Tappable>
         )}
       />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { TextButton } from '@/components/buttons/TextButton';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { infoWords } from '@/words/info';
 
 const ESSENTIALS: PhraseId[] = ['hello', 'please', 'thank-you', 'speak-english', 'bill', 'help'];
@@ -12,6 +13,7 @@ const ESSENTIALS: PhraseId[] = ['hello', 'please', 'thank-you', 'speak-english',
 type Props = { phrasebook: Phrasebook };
 
 export function PhraseCard({ phrasebook: { language, phrases } }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const [showsAll, setShowsAll] = useState(false);
   return (
     <Card className="gap-2.5">
@@ -21,11 +23,11 @@ export function PhraseCard({ phrasebook: { language, phrases } }: Props): ReactN
       {phrases
         .filter(({ id }) => showsAll || ESSENTIALS.includes(id))
         .map(({ id, english, local, sounds }) => (
-          <View key={id} accessible className="flex-row gap-3">
-            <Text variant="subtitle" tone="secondary" className="w-[38%]">
+          <View key={id} accessible className={isLargeText ? '' : 'flex-row gap-3'}>
+            <Text variant="subtitle" tone="secondary" className={isLargeText ? '' : 'w-[38%]'}>
               {english}
             </Text>
-            <View className="flex-1">
+            <View className={isLargeText ? '' : 'flex-1'}>
               <Text variant="rowTitle" selectable>
                 {local}
               </Text>

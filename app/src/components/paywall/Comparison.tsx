@@ -14,6 +14,7 @@ import { Text } from '@/components/text/Text';
 import { Icon } from '@/components/views/Icon';
 import { type Emblem, IconBadge } from '@/components/views/IconBadge';
 import { RowGroup } from '@/components/views/RowGroup';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spoken } from '@/words/grammar';
 import { paywallWords } from '@/words/paywall';
 
@@ -45,10 +46,16 @@ const BENEFITS: Benefit[] = [
 
 /** Free beside Premium. */
 export function Comparison(): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <RowGroup>
-      <View className="flex-row pl-3.5">
-        <Text variant="heading" role="heading" aria-level={2} className="flex-1 py-2.5">
+      <View className="flex-row flex-wrap">
+        <Text
+          variant="heading"
+          role="heading"
+          aria-level={2}
+          className={`py-2.5 pl-3.5 ${isLargeText ? 'w-full' : 'flex-1'}`}
+        >
           {paywallWords.compare}
         </Text>
         {TIERS.map((tier) => (
@@ -67,6 +74,7 @@ export function Comparison(): ReactNode {
 }
 
 function BenefitRow({ name, icon, tone, ...values }: Benefit): ReactNode {
+  const isLargeText = useIsLargeText();
   const { width, fontScale } = useWindowDimensions();
   const sayValue = (tier: Column): string =>
     `${tiers[tier]}: ${values[tier] === true ? included : values[tier] || notIncluded}`;
@@ -75,9 +83,11 @@ function BenefitRow({ name, icon, tone, ...values }: Benefit): ReactNode {
       accessible
       role="group"
       aria-label={spoken(name, ...TIERS.map(sayValue))}
-      className="flex-row pl-3.5"
+      className="flex-row flex-wrap"
     >
-      <View className="min-h-11 flex-1 flex-row items-center gap-2.5 py-1.5">
+      <View
+        className={`min-h-11 flex-row items-center gap-2.5 py-1.5 pl-3.5 ${isLargeText ? 'w-full' : 'flex-1'}`}
+      >
         {width / fontScale >= WIDTH_FOR_EMBLEMS && <IconBadge icon={icon} tone={tone} />}
         <Text className="flex-1">{name}</Text>
       </View>
@@ -97,10 +107,12 @@ function BenefitRow({ name, icon, tone, ...values }: Benefit): ReactNode {
 }
 
 function Cell({ tier, children }: PropsWithChildren<{ tier: Column }>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View
-      className={`items-center justify-center ${tier === 'premium' ? 'bg-accent/10' : ''}`}
-      style={{ minWidth: COLUMN_WIDTHS[tier] }}
+      className={`min-h-11 items-center justify-center ${tier === 'premium' ? 'bg-accent/10' : ''}`}
+      style={{ minWidth: isLargeText ? '50%' : COLUMN_WIDTHS[tier] * fontScale }}
     >
       {children}
     </View>

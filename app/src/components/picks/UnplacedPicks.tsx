@@ -47,7 +47,7 @@ export function UnplacedPicks({ trip }: Props): ReactNode {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="heading" role="heading" aria-level={2} className="shrink">
           {words.title(unplaced.length)}
         </Text>

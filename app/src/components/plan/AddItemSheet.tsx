@@ -8,6 +8,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { SmallRoundButton } from '@/components/buttons/SmallRoundButton';
@@ -18,9 +19,11 @@ import { SightRow } from '@/components/venues/SightRow';
 import { VenueSheet } from '@/components/venues/VenueSheet';
 import { Chip } from '@/components/views/Chip';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
+import { IconBadge } from '@/components/views/IconBadge';
 import { ResultRow } from '@/components/views/ResultRow';
 import { RowGroup } from '@/components/views/RowGroup';
 import { Skeleton } from '@/components/views/Skeleton';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { PlanEditor } from '@/hooks/usePlanEditor';
 import { useSights } from '@/hooks/useSights';
 import { weekdayName } from '@/lib/format';
@@ -109,7 +112,7 @@ function Candidates({ trip, day, onAddOwn, onAdd, onOpen }: CandidatesProps): Re
         renderRow={(sight) => (
           <SightRow sight={sight} date={day.date} onPress={() => onOpen(sight)}>
             {planned.has(sight.id) ? (
-              <Chip icon={Check} tone="rest" label={words.planned} />
+              <PlannedMark />
             ) : (
               <SmallRoundButton
                 label={words.sight(sight.name)}
@@ -121,5 +124,16 @@ function Candidates({ trip, day, onAddOwn, onAdd, onOpen }: CandidatesProps): Re
         )}
       />
     </>
+  );
+}
+
+function PlannedMark(): ReactNode {
+  const isLargeText = useIsLargeText();
+  const label = planWords.add.planned;
+  if (!isLargeText) return <Chip icon={Check} tone="rest" label={label} />;
+  return (
+    <View accessible role="img" aria-label={label} className="px-1.5">
+      <IconBadge icon={Check} tone="rest" />
+    </View>
   );
 }

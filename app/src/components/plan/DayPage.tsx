@@ -10,6 +10,7 @@ import { Footnote } from '@/components/text/Footnote';
 import { Text } from '@/components/text/Text';
 import { useContentStyle } from '@/components/views/Screen';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { PlanEditor } from '@/hooks/usePlanEditor';
 import { planRowsOf } from '@/lib/planRows';
 import { planWords } from '@/words/plan';
@@ -28,6 +29,7 @@ type Props = PropsWithChildren<{
 
 /** One day's scrolling card, under any notices given as children. */
 export function DayPage({ trip, day, now, onOpenItem, onReorder, children }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const contentStyle = useContentStyle();
   const scroller = useAnimatedRef<Animated.ScrollView>();
@@ -55,7 +57,7 @@ export function DayPage({ trip, day, now, onOpenItem, onReorder, children }: Pro
           </Text>
         )}
       </View>
-      <View className="min-h-14 justify-center px-12">
+      <View className={isLargeText ? 'pb-16' : 'min-h-14 justify-center px-12'}>
         {rows.length > 1 && <Footnote>{planWords.dragHint}</Footnote>}
       </View>
     </Animated.ScrollView>

@@ -10,6 +10,7 @@ import { TimeText } from '@/components/text/TimeText';
 import { Icon } from '@/components/views/Icon';
 import { IconBadge } from '@/components/views/IconBadge';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { MODE_ICONS } from '@/lib/emblems';
 import { describeLeg, type PlanRow } from '@/lib/planRows';
 import type { Tone } from '@/lib/theme';
@@ -29,9 +30,11 @@ type Props = {
 };
 
 export function ItemRow({ row, hasEnded, isLast, onLayout, onPressIn, onPress }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const { item, time, emblem, detail, warnings, isPicked, onward } = row;
   const format = useFormat();
   const timeWidth = useTimeColumnWidth();
+  const timeText = <TimeText time={time} tone={hasEnded ? 'secondary' : 'accent'} />;
 
   return (
     <Pressable
@@ -51,9 +54,11 @@ export function ItemRow({ row, hasEnded, isLast, onLayout, onPressIn, onPress }:
       onPressIn={onPressIn}
       onPress={onPress}
     >
-      <View className="pt-2.5" style={{ width: timeWidth }}>
-        <TimeText time={time} tone={hasEnded ? 'secondary' : 'accent'} />
-      </View>
+      {!isLargeText && (
+        <View className="pt-2.5" style={{ width: timeWidth }}>
+          {timeText}
+        </View>
+      )}
       <View className="items-center gap-1 pt-1">
         <View className={hasEnded ? 'opacity-50' : 'opacity-100'}>
           <IconBadge {...emblem} />
@@ -62,6 +67,7 @@ export function ItemRow({ row, hasEnded, isLast, onLayout, onPressIn, onPress }:
       </View>
       <View className="min-h-12 flex-1 pb-2.5 pl-0.5">
         <View className="min-h-10 justify-center">
+          {isLargeText && timeText}
           <Text variant="rowTitle" tone={hasEnded ? 'secondary' : 'label'} numberOfLines={3}>
             {item.title}
           </Text>

@@ -6,6 +6,7 @@ import { Text } from '@/components/text/Text';
 import { TimeText } from '@/components/text/TimeText';
 import { type Emblem, IconBadge } from '@/components/views/IconBadge';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spoken } from '@/words/grammar';
 
 import { useTimeColumnWidth } from './useTimeColumnWidth';
@@ -20,8 +21,10 @@ type Props = {
 
 /** A line of a preview, laid out like a row of the plan. */
 export function TimedRow({ time, emblem, title, detail, isStruckOut }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const width = useTimeColumnWidth();
+  const timeText = <TimeText time={time} tone={isStruckOut ? 'secondary' : 'accent'} />;
   return (
     <View
       accessible
@@ -29,13 +32,16 @@ export function TimedRow({ time, emblem, title, detail, isStruckOut }: Props): R
       aria-label={spoken(title, format.time(time), detail)}
       className="flex-row gap-2"
     >
-      <View className="pt-2.5" style={{ width }}>
-        <TimeText time={time} tone={isStruckOut ? 'secondary' : 'accent'} />
-      </View>
+      {!isLargeText && (
+        <View className="pt-2.5" style={{ width }}>
+          {timeText}
+        </View>
+      )}
       <View className={`pt-1 ${isStruckOut ? 'opacity-70' : ''}`}>
         <IconBadge {...emblem} />
       </View>
       <View className="min-h-10 flex-1 justify-center pl-0.5">
+        {isLargeText && timeText}
         <Text
           variant="rowTitle"
           tone={isStruckOut ? 'secondary' : 'label'}

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { Icon } from '@/components/views/Icon';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spoken } from '@/words/grammar';
 import { planWords } from '@/words/plan';
 
@@ -25,6 +26,7 @@ const SKIES = {
 type Props = { climate: MonthClimate };
 
 export function WeatherAverages({ climate }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const sky = skyOf(climate);
   const [high, low] = [format.temperature(climate.highC), format.temperature(climate.lowC)];
@@ -35,7 +37,7 @@ export function WeatherAverages({ climate }: Props): ReactNode {
       aria-label={spoken(planWords.skies[sky], planWords.averages(high, low))}
       className="flex-row items-center gap-2"
     >
-      <View className="items-end">
+      <View className={isLargeText ? 'items-start' : 'items-end'}>
         <Text variant="small">{planWords.skies[sky]}</Text>
         <Text variant="small" tone="secondary">{`${high} | ${low}`}</Text>
       </View>

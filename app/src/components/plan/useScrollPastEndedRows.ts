@@ -3,6 +3,8 @@ import { useRef } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
 /** Scrolls past the rows that have ended, once, when all rows have reported their height. Returns the layout handler. */
 export function useScrollPastEndedRows(
   scroller: AnimatedRef<Animated.ScrollView>,
@@ -12,6 +14,8 @@ export function useScrollPastEndedRows(
   // The sortable grid positions its rows itself, so offsets are summed from heights.
   const heights = useRef(new Map<string, number>());
   const hasScrolled = useRef(false);
+  // With large text, the Next card is the first thing in the scroll view and must stay in sight.
+  const isLargeText = useIsLargeText();
 
   return ({ id }, height) => {
     heights.current.set(id, height);
@@ -20,6 +24,6 @@ export function useScrollPastEndedRows(
     const y = items
       .filter(hasEnded)
       .reduce((offset, item) => offset + (heights.current.get(item.id) ?? 0), 0);
-    if (y > 0) scroller.current?.scrollTo({ y, animated: false });
+    if (y > 0 && !isLargeText) scroller.current?.scrollTo({ y, animated: false });
   };
 }

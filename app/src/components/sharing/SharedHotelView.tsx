@@ -10,7 +10,6 @@ import { HotelPhoto } from '@/components/hotels/HotelPhoto';
 import { Remark } from '@/components/text/Remark';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
-import { Chip } from '@/components/views/Chip';
 import { Notice } from '@/components/views/Notice';
 import { describeNights } from '@/lib/bookingText';
 import { hotelWords } from '@/words/hotels';
@@ -30,10 +29,9 @@ export function SharedHotelView({
         subtitle={joinDetails(
           stars > 0 && hotelWords.stars(stars),
           rating !== null && sharedViewWords.rating(rating, reviewCount),
+          hotel.isSandbox && hotelWords.sandbox,
         )}
-      >
-        {hotel.isSandbox && <Chip label={hotelWords.sandbox} tone="meal" />}
-      </PageTitle>
+      />
       {children}
       <Card className="gap-3">
         {!!description && <Text>{description}</Text>}

@@ -43,9 +43,11 @@ export function ChoiceSheet<Value extends string | number | null>({
                 onChoose(option.value);
               }}
             >
-              <Row label={option.label} detail={option.detail}>
-                {option.value === value && <Icon icon={Check} tone="accent" />}
-              </Row>
+              <Row
+                label={option.label}
+                detail={option.detail}
+                accessory={option.value === value && <Icon icon={Check} tone="accent" />}
+              />
             </Tappable>
           ))}
         </RowGroup>

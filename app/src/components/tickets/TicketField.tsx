@@ -13,6 +13,7 @@ import { Icon } from '@/components/views/Icon';
 import { Notice } from '@/components/views/Notice';
 import { Row } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { ticketWords } from '@/words/tickets';
 
 import { TicketRow } from './TicketRow';
@@ -32,6 +33,7 @@ type Props = {
 
 /** Lists, adds and removes a booking's tickets. Changes take effect immediately, also offline. */
 export function TicketField({ bookingId }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const tickets = useTickets(bookingId);
   const editor = useTicketEditor(bookingId);
   const viewTicket = useSetAtom(viewedTicketAtom);
@@ -39,9 +41,12 @@ export function TicketField({ bookingId }: Props): ReactNode {
   return (
     <View className="gap-3">
       <RowGroup>
-        <Row label={ticketWords.heading} detail={ticketWords.hint} icon={TicketIcon}>
-          {editor.isSaving && <ActivityIndicator aria-label={ticketWords.adding} />}
-        </Row>
+        <Row
+          label={ticketWords.heading}
+          detail={ticketWords.hint}
+          icon={TicketIcon}
+          accessory={editor.isSaving && <ActivityIndicator aria-label={ticketWords.adding} />}
+        />
         {tickets.map((ticket, index) => (
           <TicketRow
             key={ticket.id}
@@ -50,13 +55,13 @@ export function TicketField({ bookingId }: Props): ReactNode {
             onRemove={() => editor.handleRemove(ticket)}
           />
         ))}
-        <View className="flex-row gap-2 p-2.5">
+        <View className={`gap-2 p-2.5 ${isLargeText ? '' : 'flex-row'}`}>
           {SOURCES.map(({ source, icon }) => (
             <Tappable
               key={source}
               label={ticketWords.sources[source]}
               disabled={editor.isSaving}
-              className="flex-1 items-center gap-1 rounded-xl bg-accent/10 px-1 py-2.5"
+              className={`items-center gap-1 rounded-xl bg-accent/10 px-1 py-2.5 ${isLargeText ? '' : 'flex-1'}`}
               onPress={() => void editor.handleAdd(source)}
             >
               <Icon icon={icon} tone="accent" />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { isWithin, weekAround } from '@/lib/calendar';
 import { describeWeek } from '@/lib/openingHours';
 import { venueWords } from '@/words/venue';
@@ -16,6 +17,7 @@ const MONDAY = 1;
 type Props = { hours: Hours; date: CalendarDate };
 
 export function HoursCard({ hours, date }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   return (
     <Card className="gap-1.5">
@@ -30,11 +32,11 @@ export function HoursCard({ hours, date }: Props): ReactNode {
       {describeWeek(hours, weekAround(date, MONDAY), format).map((line) => {
         const tone = isWithin(date, line.dates) ? 'accent' : 'secondary';
         return (
-          <View key={line.days} accessible className="flex-row gap-3">
+          <View key={line.days} accessible className={isLargeText ? '' : 'flex-row gap-3'}>
             <Text variant="subtitle" tone={tone}>
               {line.days}
             </Text>
-            <Text variant="subtitle" tone={tone} className="flex-1 text-right">
+            <Text variant="subtitle" tone={tone} className={isLargeText ? '' : 'flex-1 text-right'}>
               {line.hours}
             </Text>
           </View>

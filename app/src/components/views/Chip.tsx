@@ -20,7 +20,7 @@ type Props = { label: string; icon?: LucideIcon; tone?: keyof typeof OUTLINES };
 export function Chip({ label, icon, tone = 'secondary' }: Props): ReactNode {
   return (
     <View
-      className={`min-h-6 max-w-full flex-row items-center gap-[3px] rounded-full border ${icon ? 'px-1.5' : 'px-2'} ${OUTLINES[tone]}`}
+      className={`min-h-6 max-w-full flex-row items-center gap-[3px] rounded-card border ${icon ? 'px-1.5' : 'px-2'} ${OUTLINES[tone]}`}
     >
       {icon && <Icon icon={icon} tone={tone} size={12} />}
       <Text variant="small" tone={tone} className="shrink">

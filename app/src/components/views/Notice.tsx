@@ -6,12 +6,14 @@ import { View } from 'react-native';
 
 import { type Action, Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Icon } from './Icon';
 
 type Props = { message: string; icon?: LucideIcon; isError?: boolean; action?: Action };
 
 export function Notice({ message, icon, isError, action }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View
       role={isError ? 'alert' : 'status'}
@@ -22,16 +24,21 @@ export function Notice({ message, icon, isError, action }: Props): ReactNode {
         tone={isError ? 'danger' : 'secondary'}
         size={18}
       />
-      <Text variant="caption" className="flex-1 py-3">
-        {message}
-      </Text>
-      {action && (
-        <Tappable {...action} className="min-h-11 min-w-11 justify-center">
-          <Text variant="control" className="underline">
-            {action.label}
-          </Text>
-        </Tappable>
-      )}
+      <View className={`flex-1 ${isLargeText ? 'items-start' : 'flex-row items-center gap-2.5'}`}>
+        <Text variant="caption" className="shrink grow py-3">
+          {message}
+        </Text>
+        {action && (
+          <Tappable
+            {...action}
+            className={`min-h-11 min-w-11 justify-center ${isLargeText ? '-mt-2 mb-2' : ''}`}
+          >
+            <Text variant="control" className="underline">
+              {action.label}
+            </Text>
+          </Tappable>
+        )}
+      </View>
     </View>
   );
 }

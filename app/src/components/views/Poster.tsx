@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { posterFor } from '@/lib/posters';
 import { gradients } from '@/lib/theme';
 
@@ -28,6 +29,7 @@ export function Poster({
   className,
   children,
 }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const regularVariant = isNarrow ? 'heading' : 'title';
   return (
     <View className={`justify-between overflow-hidden rounded-poster bg-scrim ${className}`}>
@@ -41,7 +43,11 @@ export function Poster({
       <View className="flex-row flex-wrap gap-1.5 p-3 pr-14">{children}</View>
       <LinearGradient colors={gradients.posterShade}>
         <View className="px-4 pb-3.5 pt-10">
-          <Text variant={isLarge ? 'display' : regularVariant} tone="onPoster" numberOfLines={2}>
+          <Text
+            variant={isLarge && !isLargeText ? 'display' : regularVariant}
+            tone="onPoster"
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {!!subtitle && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spoken } from '@/words/grammar';
 
 import { type Emblem, IconBadge } from './IconBadge';
@@ -18,6 +19,7 @@ type Props = PropsWithChildren<{
 
 /** A place or sight in a list. Its children sit at the end, and may be buttons of their own. */
 export function ResultRow({ title, detail, note, emblem, onPress, children }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-center pr-2">
       <Tappable
@@ -25,7 +27,7 @@ export function ResultRow({ title, detail, note, emblem, onPress, children }: Pr
         className="flex-1 flex-row items-center gap-2.5 py-2.5 pl-3.5 pr-1"
         onPress={onPress}
       >
-        <IconBadge {...emblem} shape="tile" />
+        {!isLargeText && <IconBadge {...emblem} shape="tile" />}
         <View className="flex-1">
           <Text variant="rowTitle" numberOfLines={2}>
             {title}

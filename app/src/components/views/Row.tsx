@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { type Action, Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spoken } from '@/words/grammar';
 
 import { Icon } from './Icon';
@@ -14,9 +15,20 @@ type RowProps = PropsWithChildren<{
   detail?: string;
   icon?: LucideIcon;
   isDestructive?: boolean;
+  /** An icon or a switch, which stays at the end of the row at any text size. */
+  accessory?: ReactNode;
 }>;
 
-export function Row({ label, detail, icon, isDestructive, children }: RowProps): ReactNode {
+/** `children` follow the label, or go under it when the text is large. */
+export function Row({
+  label,
+  detail,
+  icon,
+  isDestructive,
+  accessory,
+  children,
+}: RowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View className="min-h-row flex-row items-center gap-2.5 px-3.5">
       {icon && <Icon icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
@@ -27,13 +39,15 @@ export function Row({ label, detail, icon, isDestructive, children }: RowProps):
             {detail}
           </Text>
         )}
+        {isLargeText && children && <View className="items-start pt-1">{children}</View>}
       </View>
-      {children}
+      {!isLargeText && children}
+      {accessory}
     </View>
   );
 }
 
-type LinkRowProps = Omit<RowProps, 'children'> &
+type LinkRowProps = Omit<RowProps, 'children' | 'accessory'> &
   Action & {
     value?: string;
     /** Draws `value` in grey, for an optional field that has not been set. */
@@ -41,19 +55,22 @@ type LinkRowProps = Omit<RowProps, 'children'> &
   };
 
 export function LinkRow({ value, isDefaultValue, onPress, ...row }: LinkRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Tappable label={spoken(row.label, value, row.detail)} onPress={onPress}>
-      <Row {...row}>
+      <Row
+        {...row}
+        accessory={!row.isDestructive && <Icon icon={ChevronRight} tone="secondary" size={16} />}
+      >
         {!!value && (
           <Text
             variant={isDefaultValue ? 'subtitle' : 'value'}
             tone={isDefaultValue ? 'secondary' : 'accent'}
-            className="max-w-[55%] text-right"
+            className={isLargeText ? '' : 'max-w-[55%] text-right'}
           >
             {value}
           </Text>
         )}
-        {!row.isDestructive && <Icon icon={ChevronRight} tone="secondary" size={16} />}
       </Row>
     </Tappable>
   );

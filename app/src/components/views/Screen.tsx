@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import { layout } from '@/lib/theme';
 
@@ -10,14 +11,18 @@ type Props = PropsWithChildren<{
   header?: ReactNode;
   /** Stays put below the content, and above the keyboard. */
   footer?: ReactNode;
+  /** With large text, `footer` would cover the content, so it follows it instead. Not for `hasOwnScroll`. */
+  isFooterTall?: boolean;
   /** The content brings its own list, which takes `useContentStyle()`. */
   hasOwnScroll?: boolean;
 }>;
 
 /** Owns the safe areas, the keyboard and the centred column of a wide window. */
-export function Screen({ header, footer, hasOwnScroll, children }: Props): ReactNode {
+export function Screen({ header, footer, isFooterTall, hasOwnScroll, children }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const { top, bottom, left, right } = useScreenEdges();
   const contentStyle = useContentStyle();
+  const isFooterInline = isFooterTall && isLargeText;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View
@@ -31,9 +36,10 @@ export function Screen({ header, footer, hasOwnScroll, children }: Props): React
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
             {children}
+            {isFooterInline && <View className="mt-auto gap-2">{footer}</View>}
           </ScrollView>
         )}
-        {footer && (
+        {footer && !isFooterInline && (
           <View style={{ paddingBottom: bottom }}>
             <Column className="gap-2 pt-2">{footer}</Column>
           </View>

@@ -12,6 +12,7 @@ import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { EmptyState } from '@/components/views/EmptyState';
 import { Screen } from '@/components/views/Screen';
 import { Skeleton } from '@/components/views/Skeleton';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePlanTripTo } from '@/hooks/usePlanTripTo';
 import type { ScreenProps } from '@/navigation/routes';
 import { useScreenTitle } from '@/navigation/useScreenTitle';
@@ -24,6 +25,7 @@ import { useDestination } from './useDestination';
 const SKELETON_HEIGHTS = [280, 68, 160];
 
 export function DestinationScreen({ route, navigation }: ScreenProps<'Destination'>): ReactNode {
+  const isLargeText = useIsLargeText();
   const planTripTo = usePlanTripTo();
   const {
     data: destination,
@@ -66,7 +68,7 @@ export function DestinationScreen({ route, navigation }: ScreenProps<'Destinatio
     <Screen
       header={<TopBar title={destination.name} />}
       footer={
-        <View className="flex-row items-center gap-4 pl-1">
+        <View className="flex-row flex-wrap items-center justify-center gap-x-4 pl-1">
           <TextButton
             label={hotelSearchWords.title}
             icon={BedDouble}
@@ -75,7 +77,7 @@ export function DestinationScreen({ route, navigation }: ScreenProps<'Destinatio
           <Button
             label={destinationWords.planHere}
             icon={Sparkles}
-            className="flex-1"
+            className={isLargeText ? 'w-full' : 'flex-1'}
             onPress={() => planTripTo(destination)}
           />
         </View>

@@ -23,6 +23,7 @@ import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { Screen } from '@/components/views/Screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useGate } from '@/hooks/useGate';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePhoneDate } from '@/hooks/useNow';
 import { describeStayDates, formatPrice } from '@/lib/hotelText';
@@ -36,6 +37,7 @@ const HOTEL_SKELETON_HEIGHTS = [238, 190, 60];
 const ROOM_SKELETON_HEIGHTS = [260, 100];
 
 export function HotelScreen({ route: { params }, navigation }: ScreenProps<'Hotel'>): ReactNode {
+  const isLargeText = useIsLargeText();
   const { hotelId, tripId } = params;
   const format = useFormat();
   const passGate = useGate();
@@ -78,14 +80,16 @@ export function HotelScreen({ route: { params }, navigation }: ScreenProps<'Hote
           <ConnectionNotice offlineAdvice={words.offlineAdvice} />
           <View className="flex-row items-center gap-3">
             <View aria-live="polite" className="flex-1">
-              {total && <Text variant="title">{formatPrice(total)}</Text>}
+              {total && (
+                <Text variant={isLargeText ? 'heading' : 'title'}>{formatPrice(total)}</Text>
+              )}
               <Text variant="small" tone="secondary">
                 {describeStayDates(toStayCriteria(query), format)}
               </Text>
             </View>
             <Button
               label={words.book}
-              className="min-w-[40%]"
+              className={isLargeText ? '' : 'min-w-[40%]'}
               isDisabled={!selection || !isOnline}
               onPress={() => void handleBook()}
             />

@@ -35,6 +35,7 @@ export function BuilderScreen(): ReactNode {
           <QuotaChip />
         </TopBar>
       }
+      isFooterTall
       footer={
         <>
           <ErrorSummary {...section} />

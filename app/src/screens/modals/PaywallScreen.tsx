@@ -41,6 +41,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
           )}
         </TopBar>
       }
+      isFooterTall
       footer={<Purchase {...paywall} />}
     >
       <PremiumCard>

@@ -13,6 +13,7 @@ import { PlanSheets } from '@/components/plan/PlanSheets';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { Notice } from '@/components/views/Notice';
 import { Column } from '@/components/views/Screen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { progressWords } from '@/words/builder';
 import { planWords } from '@/words/plan';
 
@@ -20,18 +21,21 @@ import type { TripTabProps } from './TripTabs';
 import { usePlanTab } from './usePlanTab';
 
 export function PlanTab({ trip }: TripTabProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const { day, now, next, editor, sheet, handleSheet, handleSelectDay } = usePlanTab(trip);
   if (!day) return null;
 
   const handleOpenItem = ({ id }: PlanItem): void => handleSheet({ kind: 'details', itemId: id });
+  // With large text the card scrolls with the day, which it would otherwise cover.
+  const nextCard = next && (
+    <NextCard trip={trip} next={next} now={now} onPress={() => handleOpenItem(next.item)} />
+  );
 
   return (
     <>
       <Column className="gap-3 pb-2 pt-1">
         <DayStrip trip={trip} selected={day} now={now} onSelect={handleSelectDay} />
-        {next && (
-          <NextCard trip={trip} next={next} now={now} onPress={() => handleOpenItem(next.item)} />
-        )}
+        {!isLargeText && nextCard}
       </Column>
       <DayPage
         key={day.id}
@@ -41,6 +45,7 @@ export function PlanTab({ trip }: TripTabProps): ReactNode {
         onOpenItem={handleOpenItem}
         onReorder={editor.reorder}
       >
+        {isLargeText && nextCard}
         <ConnectionNotice offlineAdvice={planWords.offlineAdvice} />
         {trip.generationFailed && <Notice message={progressWords.rebuildFailed} />}
         {!!trip.datesReason && day.date === trip.startDate && daysUntil(day, now) > 0 && (
