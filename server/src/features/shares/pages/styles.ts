@@ -203,6 +203,22 @@ export const PAGE_STYLES = html`<style>
     left: calc(3.75rem + 25px);
     border-left: 2px dotted var(--separator);
   }
+  .timeline {
+    container-type: inline-size;
+  }
+  /* With large text, the time moves above the title. */
+  @container (max-width: 13rem) {
+    .row {
+      flex-wrap: wrap;
+      row-gap: 0;
+    }
+    .row time {
+      flex-basis: 100%;
+    }
+    .row::after {
+      display: none;
+    }
+  }
   .badge {
     display: inline-grid;
     flex: none;
