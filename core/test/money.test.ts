@@ -90,6 +90,11 @@ describe('moneySchema', () => {
 });
 
 describe('formatMoney', () => {
+  it('writes the decimals of a whole amount when keepZeros is set', () => {
+    const money = { amount: '743', currency: 'EUR' };
+    expect(formatMoney(money, 'en-US', { keepZeros: true })).toBe('€743.00');
+  });
+
   it('keeps decimals that Intl omits by default', () => {
     expect(formatMoney({ amount: '1500.250', currency: 'IQD' }, 'en-US')).toBe(
       'IQD\u00a01,500.250',

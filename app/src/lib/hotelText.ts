@@ -18,6 +18,11 @@ export function formatPrice(money: Money): string {
   return formatMoney(money, getPhoneLocale());
 }
 
+/** Always has its decimals, so that a column of amounts lines up. */
+export function formatColumnPrice(money: Money): string {
+  return formatMoney(money, getPhoneLocale(), { keepZeros: true });
+}
+
 export function formatDeadline(instant: string, timeZone: string, format: Formatter): string {
   const { date, time } = wallClockAt(instant, timeZone);
   return `${format.dateWithWeekday(date)}, ${format.time(time)}`;

@@ -63,10 +63,17 @@ export function isSameMoney(left: Money, right: Money): boolean {
   return left.currency === right.currency && toMinorUnits(left) === toMinorUnits(right);
 }
 
-/** Omits the decimals of a whole amount and never rounds. `locale` defaults to the runtime's. */
-export function formatMoney({ amount, currency }: Money, locale: string | undefined): string {
+/**
+ * Omits the decimals of a whole amount unless `keepZeros` is set, and never rounds.
+ * `locale` defaults to the runtime's.
+ */
+export function formatMoney(
+  { amount, currency }: Money,
+  locale: string | undefined,
+  { keepZeros = false } = {},
+): string {
   // Intl's own number of decimals is lower than ISO 4217's for some currencies, such as IQD.
-  const decimalCount = countDecimals(amount) === 0 ? 0 : getExponent(currency);
+  const decimalCount = countDecimals(amount) === 0 && !keepZeros ? 0 : getExponent(currency);
   return Number(amount).toLocaleString(locale, {
     style: 'currency',
     currency,

@@ -9,7 +9,7 @@ import { SectionHeading } from '@/components/text/SectionHeading';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { formatPrice } from '@/lib/hotelText';
+import { formatColumnPrice } from '@/lib/hotelText';
 import { checkoutWords } from '@/words/checkout';
 import { spoken } from '@/words/grammar';
 import { hotelWords } from '@/words/hotels';
@@ -27,25 +27,25 @@ export function PriceBreakdown({ quote, dates, totalLabel }: Props): ReactNode {
       <Card className="gap-2">
         <PriceLine
           label={spoken(hotelWords.roomCount(quote.rooms.length), nights)}
-          value={formatPrice(quote.subtotal)}
+          value={formatColumnPrice(quote.subtotal)}
         />
         {!isZeroMoney(quote.discount) && (
           <PriceLine
             tone="rest"
             label={words.discount(hotelWords.tierNames[quote.tier])}
-            value={`−${formatPrice(quote.discount)}`}
+            value={`−${formatColumnPrice(quote.discount)}`}
           />
         )}
-        <PriceLine label={words.taxes} value={formatPrice(quote.taxes)} />
+        <PriceLine label={words.taxes} value={formatColumnPrice(quote.taxes)} />
         <View className="bg-separator" style={{ height: StyleSheet.hairlineWidth }} />
-        <PriceLine variant="heading" label={totalLabel} value={formatPrice(quote.total)} />
+        <PriceLine variant="heading" label={totalLabel} value={formatColumnPrice(quote.total)} />
         {quote.dueAtHotel.map(({ label, amount }, index) => (
           <PriceLine
             key={index}
             variant="caption"
             tone="secondary"
             label={words.dueAtHotel(label)}
-            value={formatPrice(amount)}
+            value={formatColumnPrice(amount)}
           />
         ))}
       </Card>
