@@ -11,7 +11,7 @@ import { findRow, placeAt } from './places/placeTable';
 import { listSearchResults, searchPlaces, searchTownOfStop } from './search/searchPlaces';
 import { airportsNear, findAirport, searchTerminals } from './travel/terminals';
 
-const GUIDES_KEPT_IN_MEMORY = 40;
+const GUIDES_KEPT_IN_MEMORY = 128;
 
 /** Opens what `buildAtlas` wrote. Only the list of destinations is read now, and the rest on first use. */
 export function openAtlas(dir: string): Atlas {

@@ -9,6 +9,7 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 import { carryDays } from './changes/carryDays';
 import { findLost, offerOtherDays, takeOffers } from './changes/leftOut';
 import { settleDates } from './changes/settleDates';
+import { pickIdsOf } from './choosing/picks';
 import { fitTravel } from './fitTravel';
 import { frameDays } from './frames/frameDays';
 import { createSetting, type Setting } from './setting/setting';
@@ -56,8 +57,9 @@ export function changeTrip(
   );
 
   const setting = createSetting(atlas, changed);
-  const days = everyDay(changed);
-  const awaited = [...trip.unplaced, ...leftOut.map(({ item }) => item)];
+  const missingIds = [...trip.unplaced, ...leftOut.map(({ item }) => item)].map(
+    ({ sightId }) => sightId,
+  );
   return {
     carried,
     edits: [
@@ -65,10 +67,21 @@ export function changeTrip(
       ...retitle([oldSetting, trip], [setting, changed]),
     ],
     leftOut,
-    unplaced: listUnplaced(setting, frameDays(setting, days), days).filter((pick) =>
-      awaited.some(({ sightId }) => sightId === pick.sightId),
-    ),
+    unplaced: listMissingPicks(setting, changed, missingIds),
   };
+}
+
+/** A pick that the traveller removed by hand is not in `missingIds`, and so is not reported. */
+function listMissingPicks(
+  setting: Setting,
+  trip: TripDetail,
+  missingIds: (string | null)[],
+): Unplaced[] {
+  if (!pickIdsOf(trip).some((id) => missingIds.includes(id))) return [];
+  const days = everyDay(trip);
+  return listUnplaced(setting, frameDays(setting, days), days).filter(({ sightId }) =>
+    missingIds.includes(sightId),
+  );
 }
 
 type State = [setting: Setting, trip: TripDetail];
@@ -77,6 +90,7 @@ type State = [setting: Setting, trip: TripDetail];
 function retitle([oldSetting, before]: State, [setting, after]: State): PlanEdit[] {
   return everyDay(after).flatMap((day): PlanEdit | [] => {
     const old = findDay(before, day.id);
+    if (old === day) return [];
     if (old && old.summary !== titleOf(oldSetting, old)) return [];
     const summary = titleOf(setting, day);
     return summary === old?.summary ? [] : { op: 'retitle', dayId: day.id, summary };

@@ -29,6 +29,10 @@ export type Supply = {
   meal: (stretch: Stretch, meal: Meal) => Step | undefined;
   /** The sights and places to eat that are in the plan already. */
   taken: ReadonlySet<string>;
+  /** Stretches that are not being filled, but count when a ground's sights are rationed. */
+  otherStretches?: Stretch[];
+  /** Multiplies the solver's work budget. Defaults to 1. */
+  searchEffort?: number;
 };
 
 type Job = { stretch: Stretch; meals: Meal[] };
@@ -89,13 +93,16 @@ function route(setting: Setting, jobs: Job[], supply: Supply): Timetable[] {
         windowsIn: (other) => (other === stretch ? step.windows : []),
       })),
   );
-  const ration = rationOf(setting, ground, stretches);
+  const rationedStretches = [...stretches, ...(supply.otherStretches ?? [])]
+    .filter((stretch) => stretch.ground.id === ground.id)
+    .sort((left, right) => left.dayIndex - right.dayIndex);
+  const ration = rationOf(setting, ground, rationedStretches);
   const listCandidates: ListCandidates = (days, dayRation) => [
     ...meals,
     ...supply.candidates(ground, days, dayRation),
   ];
   const candidates = listCandidates(stretches, ration);
-  const solved = chooseSteps(setting, stretches, candidates, ration);
+  const solved = chooseSteps(setting, stretches, candidates, ration, supply.searchEffort);
   const chosen = fillSparseDays(setting, stretches, solved, ration, listCandidates);
   const timetables = stretches.map((stretch, index) =>
     resumeAfterLunch(setting, arrange(setting, stretch, chosen[index] ?? [])),

@@ -9,23 +9,25 @@ import type { Frame } from './frames/frame';
 import { frameDays } from './frames/frameDays';
 import { reframe } from './repair/reframe';
 import type { DayRequest } from './repair/request';
-import { replanDays } from './replanDays';
+import { replanReframedDays } from './replanDays';
 import { createSetting, findSight, type Setting } from './setting/setting';
 import { REPAIR } from './tuning';
 
 /** Brings the plan into line with the trip's bookings and stays, after any of them has changed. */
 export function fitTravel(atlas: Atlas, trip: TripDetail): Replan {
   const setting = createSetting(atlas, trip);
-  const days = reframe(setting, frameDays(setting, everyDay(trip))).map(
-    ({ frame, fits, hasNewTravel }): DayRequest => ({
-      dayId: frame.day.id,
-      keepsItsSights: fits,
-      takesNewSights: (hasNewTravel || !fits) && hasTimeToFill(setting, frame, hasNewTravel),
-      // A day that travel does not touch can stretch a little, to take in what another has lost.
-      leeway: fits && !hasNewTravel ? REPAIR.leeway : 1,
-    }),
-  );
-  return replanDays(atlas, trip, { days });
+  const reframedDays = reframe(setting, frameDays(setting, everyDay(trip)));
+  const days = reframedDays.map(({ frame, fits, hasNewTravel }): DayRequest => ({
+    dayId: frame.day.id,
+    keepsItsSights: fits,
+    takesNewSights: (hasNewTravel || !fits) && hasTimeToFill(setting, frame, hasNewTravel),
+    // A day that travel does not touch can stretch a little, to take in what another has lost.
+    leeway: fits && !hasNewTravel ? REPAIR.leeway : 1,
+  }));
+  return replanReframedDays(setting, trip, reframedDays, {
+    days,
+    searchEffort: REPAIR.searchEffort,
+  });
 }
 
 /** Without new travel of its own, a day has time to fill only if it now falls in another place. */

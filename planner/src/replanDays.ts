@@ -7,14 +7,14 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 import { assembleDay, withItems } from './assembleDay';
 import type { Replan } from './brief';
 import { fillDays } from './fillDays';
-import type { Frame } from './frames/frame';
 import { frameDays } from './frames/frameDays';
 import { outingsForPicks } from './outings/chooseOutings';
 import { standingOutings } from './outings/outingDays';
 import { isSubstance } from './repair/itemKinds';
-import { keepIdentities, reframe } from './repair/reframe';
+import { keepIdentities, reframe, type Reframed } from './repair/reframe';
 import { type OpenDay, repairSupply } from './repair/repairSupply';
-import type { ReplanRequest } from './repair/request';
+import type { DayRequest, ReplanRequest } from './repair/request';
+import { selectDaysToSolve } from './repair/selectDays';
 import { createSetting, type Setting } from './setting/setting';
 import { titleOf } from './wording/titles';
 import { listUnplaced } from './wording/unplaced';
@@ -25,16 +25,33 @@ import { listUnplaced } from './wording/unplaced';
  */
 export function replanDays(atlas: Atlas, trip: TripDetail, request: ReplanRequest): Replan {
   const setting = createSetting(atlas, trip);
+  return replanReframedDays(
+    setting,
+    trip,
+    reframe(setting, frameDays(setting, everyDay(trip))),
+    request,
+  );
+}
+
+/** As `replanDays`, for a caller that has already reframed every day of `trip`. */
+export function replanReframedDays(
+  setting: Setting,
+  trip: TripDetail,
+  reframedDays: Reframed[],
+  request: ReplanRequest,
+): Replan {
   const standing = everyDay(trip);
-  const frames = frameDays(setting, standing);
-  const openDays = reframe(setting, frames).flatMap((each): OpenDay | [] => {
-    const asked = request.days.find(({ dayId }) => dayId === each.day.id);
-    return asked ? { ...each, ...asked, fits: each.fits && !asked.isRewritten } : [];
+  const frames = reframedDays.map(({ frame }) => frame);
+  const openDays = reframedDays.flatMap((reframed) => {
+    const dayRequest = request.days.find(({ dayId }) => dayId === reframed.day.id);
+    return dayRequest ? toOpenDay(reframed, dayRequest) : [];
   });
 
-  const repaired = needsSolving(openDays, request)
-    ? solveDays(setting, standing, openDays, request)
-    : openDays.map(({ day }) => day);
+  // Solved days come first, so that the lookup below prefers them.
+  const repaired = [
+    ...solveDays(setting, standing, openDays, request),
+    ...openDays.map(({ day }) => day),
+  ];
   const days = withTravellersItems(
     standing,
     standing.map((old) => repaired.find(({ id }) => id === old.id) ?? old),
@@ -59,16 +76,14 @@ export function replanDays(atlas: Atlas, trip: TripDetail, request: ReplanReques
   };
 }
 
-function needsSolving(
-  openDays: OpenDay[],
-  { mustSee = [], leaveOut = [] }: ReplanRequest,
-): boolean {
-  return (
-    mustSee.length + leaveOut.length > 0 ||
-    openDays.some(
-      ({ fits, hasNewTravel, takesNewSights }) => !fits || hasNewTravel || takesNewSights,
-    )
-  );
+function toOpenDay({ frame, fits, ...reframed }: Reframed, dayRequest: DayRequest): OpenDay {
+  const { leeway, isRewritten } = dayRequest;
+  return {
+    ...reframed,
+    ...dayRequest,
+    frame: { ...frame, stretches: frame.stretches.map((stretch) => ({ ...stretch, leeway })) },
+    fits: fits && !isRewritten,
+  };
 }
 
 function solveDays(
@@ -77,20 +92,21 @@ function solveDays(
   openDays: OpenDay[],
   request: ReplanRequest,
 ): Day[] {
-  const frames = openDays.map(({ frame, leeway }): Frame => ({
-    ...frame,
-    stretches: frame.stretches.map((stretch) => ({ ...stretch, leeway })),
-  }));
-  const kept = standingOutings(frames);
-  const outings = outingsForPicks(setting, frames, request.mustSee ?? [], kept);
-  const filled = fillDays(
-    setting,
-    frames,
-    outings,
-    repairSupply(setting, standing, openDays, outings, request),
-  );
+  const selectedDays = selectDaysToSolve(setting, openDays, request);
+  if (selectedDays.length === 0) return [];
 
-  return openDays.map(({ frame, day, fits, hasNewTravel }) => {
+  const frames = selectedDays.map(({ frame }) => frame);
+  const allFrames = openDays.map(({ frame }) => frame);
+  const kept = standingOutings(allFrames);
+  const outings = outingsForPicks(setting, frames, request.mustSee ?? [], kept);
+  const filled = fillDays(setting, frames, outings, {
+    ...repairSupply(setting, standing, selectedDays, outings, request),
+    otherStretches: allFrames
+      .filter((frame) => !frames.includes(frame) && !outings.has(frame.day.id))
+      .flatMap(({ stretches }) => stretches),
+  });
+
+  return selectedDays.map(({ frame, day, fits, hasNewTravel }) => {
     const solved = keepIdentities(day, assembleDay(setting, frame, filled.get(day.id) ?? []));
     // A meal that the traveller deleted comes back only if travel has changed its day.
     const matters = (item: PlanItem): boolean =>

@@ -372,4 +372,8 @@ export const REPAIR = {
   leeway: 1.35,
   /** A day of travel that holds less than this share of what it could is filled up. */
   sparseShare: 0.6,
+  /** How many other days are tried for the items that may lose their own. Each item adds at least one. */
+  targetDayCount: 6,
+  /** Most items keep their day and time in a repair, so it needs less search than a new plan. */
+  searchEffort: 0.25,
 };

@@ -110,3 +110,24 @@ describe('changed dates', () => {
     });
   });
 });
+
+describe('a late arrival on a long trip', () => {
+  const trip = plan('rome', 21);
+  const flight = booking(
+    'flight',
+    ['London', `${trip.startDate}T17:00`, 'Europe/London'],
+    ['Rome', `${trip.startDate}T20:30`, 'Europe/Rome'],
+  );
+  const { carried, edits, leftOut } = changeTrip(atlas, trip, { bookings: [flight], stays: [] });
+  const laterDays = applyEdits(carried, edits).plan.days.slice(1);
+
+  it("moves each of the first day's sights, or offers another day for it", () => {
+    expect(leftOut.filter(({ offer }) => offer === null)).toEqual([]);
+  });
+
+  it('changes no more other days than it has sights to move', () => {
+    const changedDayCount = laterDays.filter((day) => !trip.days.includes(day)).length;
+    expect(changedDayCount).toBeGreaterThan(0);
+    expect(changedDayCount).toBeLessThanOrEqual(visitsOn(trip.days[0]!).length);
+  });
+});

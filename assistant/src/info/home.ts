@@ -1,22 +1,20 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { Country } from '@daymark/core/places/country';
 import type { Place } from '@daymark/core/places/place';
+import { getZoneCity } from '@daymark/core/time/zones';
 import { IANAZone } from 'luxon';
 
 import type { Traveller } from '../situation';
 
 export type Origin = Pick<Traveller, 'passport' | 'homeTimeZone'>;
 
-/** "New York" for America/New_York. */
-export function cityOfZone(zone: string): string {
-  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
 /** The city that a time zone is named after. */
 export function findHomeCity(atlas: Atlas, homeTimeZone: string): Place | undefined {
+  // "UTC" names no city.
+  if (!homeTimeZone.includes('/')) return undefined;
   return atlas
-    .searchPlaces(cityOfZone(homeTimeZone))
-    .find(({ timeZone }) => canonicalZone(timeZone) === canonicalZone(homeTimeZone));
+    .searchPlaces(getZoneCity(homeTimeZone))
+    .find(({ timeZone }) => isSameZone(timeZone, homeTimeZone));
 }
 
 /** Where they live, and so whose plugs they own. Their clock says it better than their passport. */
@@ -35,6 +33,10 @@ export function minutesAhead(zone: string, otherZone: string, instant: Date): nu
 }
 
 /** Phones still report old names, such as Asia/Calcutta for Asia/Kolkata. */
-function canonicalZone(timeZone: string): string {
+function isSameZone(left: string, right: string): boolean {
+  return left === right || getCanonicalZone(left) === getCanonicalZone(right);
+}
+
+function getCanonicalZone(timeZone: string): string {
   return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 }

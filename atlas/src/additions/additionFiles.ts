@@ -1,5 +1,5 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
 import { DataFileError } from '../dataFileError';
 import { writeFileAtomically } from '../writeFileAtomically';
@@ -14,6 +14,12 @@ export function getGuidePath(
   placeId: string,
 ): string {
   return join(additionsDirectory, origin, `${placeId}.json`);
+}
+
+export function listGuideIds(additionsDirectory: string, origin: GuideOrigin): string[] {
+  const directory = join(additionsDirectory, origin);
+  const fileNames = existsSync(directory) ? readdirSync(directory) : [];
+  return fileNames.filter((name) => name.endsWith('.json')).map((name) => basename(name, '.json'));
 }
 
 export function getEntryPoliciesPath(additionsDirectory: string): string {

@@ -1,6 +1,3 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { basename, join } from 'node:path';
-
 import type { Country, EntryPolicy } from '@daymark/core/places/country';
 import type { Place } from '@daymark/core/places/place';
 import { LRUCache } from 'lru-cache';
@@ -8,7 +5,12 @@ import { LRUCache } from 'lru-cache';
 import type { Atlas } from '../atlas';
 import type { Guide } from '../guides/guide';
 import { lazy } from '../lazy';
-import { getEntryPoliciesPath, getGuidePath, readAdditionFile } from './additionFiles';
+import {
+  getEntryPoliciesPath,
+  getGuidePath,
+  listGuideIds,
+  readAdditionFile,
+} from './additionFiles';
 import { mergeEntryPolicies } from './mergeEntryPolicies';
 
 const GUIDE_CACHE_SIZE = 40;
@@ -18,7 +20,7 @@ const GUIDE_CACHE_SIZE = 40;
  * Drafts are looked up on each cache miss, because another thread may have just written one.
  */
 export function extendAtlas(atlas: Atlas, additionsDirectory: string): Atlas {
-  const importedIds = new Set(listImportedIds(additionsDirectory));
+  const importedIds = new Set(listGuideIds(additionsDirectory, 'imported'));
   const guideCache = new LRUCache<string, Guide>({ max: GUIDE_CACHE_SIZE });
   const getCountries = lazy(() => applyImportedPolicies(atlas.listCountries(), additionsDirectory));
 
@@ -52,12 +54,6 @@ export function extendAtlas(atlas: Atlas, additionsDirectory: string): Atlas {
     findCountry: (code) => getCountries().get(code),
     listCountries: () => [...getCountries().values()],
   };
-}
-
-function listImportedIds(additionsDirectory: string): string[] {
-  const directory = join(additionsDirectory, 'imported');
-  const fileNames = existsSync(directory) ? readdirSync(directory) : [];
-  return fileNames.filter((name) => name.endsWith('.json')).map((name) => basename(name, '.json'));
 }
 
 function applyImportedPolicies(

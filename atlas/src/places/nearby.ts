@@ -1,4 +1,4 @@
-import { distanceKm, nearestTo, type Point } from '@daymark/core/geo/point';
+import { distanceKm, isWithinKm, nearestTo, type Point } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
 
 import type { Town } from '../atlas';
@@ -12,7 +12,7 @@ const DAY_TRIP_KM = 120;
 /** Those of the other places that can be visited in a day, nearest first. */
 export function withinDayTrip(land: Land, from: Place, others: Place[]): Place[] {
   return others
-    .filter((to) => to.id !== from.id && distanceKm(from, to) <= DAY_TRIP_KM)
+    .filter((to) => to.id !== from.id && isWithinKm(from, to, DAY_TRIP_KM))
     .filter((to) => isReachable(land, from, to))
     .sort((one, other) => distanceKm(from, one) - distanceKm(from, other));
 }

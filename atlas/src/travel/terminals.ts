@@ -1,5 +1,5 @@
 import type { TransportType } from '@daymark/core/bookings/transport';
-import { distanceKm, type Point } from '@daymark/core/geo/point';
+import { distanceKm, isWithinKm, type Point } from '@daymark/core/geo/point';
 import type { Place } from '@daymark/core/places/place';
 import type { Terminal } from '@daymark/core/places/terminal';
 
@@ -16,6 +16,7 @@ const TOWN_AIRPORTS_KM = 80;
 const MOST_ALTERNATIVES = 3;
 /** So that a long list of terminals leaves room for the town itself. */
 const MOST_NAMED_TERMINALS = MOST_RESULTS - 2;
+const IATA_CODE_LENGTH = 3;
 const TERMINAL_NUMBER = /^t?\d/;
 
 /** An airport with scheduled flights, or a guide's hub. Lists have the best known first. */
@@ -31,6 +32,7 @@ export type ListedTerminal = {
 
 export function findAirport(listed: ListedTerminal[], typedCode: string): Terminal | undefined {
   const code = typedCode.trim().toUpperCase();
+  if (code.length !== IATA_CODE_LENGTH) return undefined;
   return listed.find(({ terminal }) => terminal.code === code && terminal.kind === 'airport')
     ?.terminal;
 }
@@ -41,7 +43,7 @@ export function airportsNear(listed: ListedTerminal[], point: Point, km: number)
     distanceKm(point, airport.terminal) / KM_A_POINT +
     (servesPoint(airport, point) ? OWN_AIRPORT_POINTS : 0);
   return listed
-    .filter(({ terminal }) => terminal.kind === 'airport' && distanceKm(point, terminal) <= km)
+    .filter(({ terminal }) => terminal.kind === 'airport' && isWithinKm(point, terminal, km))
     .sort((one, other) => likelihood(other) - likelihood(one))
     .map(({ terminal }) => terminal);
 }

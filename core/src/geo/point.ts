@@ -19,6 +19,12 @@ export function distanceKm(from: Point, to: Point): number {
   return EARTH_DIAMETER_KM * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
 
+/** Compares latitudes first, which rules out most points of a long list without trigonometry. */
+export function isWithinKm(from: Point, to: Point, km: number): boolean {
+  const latitudeKm = (Math.abs(to.lat - from.lat) * RADIANS * EARTH_DIAMETER_KM) / 2;
+  return latitudeKm <= km && distanceKm(from, to) <= km;
+}
+
 export function isLocated<Thing extends { lat: number | null; lng: number | null }>(
   thing: Thing,
 ): thing is Thing & Point {

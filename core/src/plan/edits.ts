@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { groupBy } from '../groupBy';
 import { typedText } from '../text';
 import { type Day, everyDay, everyItem, type Plan, toPlan } from './day';
 import { durationOf, MAX_TITLE_LENGTH, type PlanItem, planItemSchema, startOf } from './item';
@@ -48,7 +49,11 @@ export function applyEdits<Edited extends Plan>(
     summaries: new Map(everyDay(plan).map((day) => [day.id, day.summary])),
   };
   const undo = edits.map((edit) => applyEdit(draft, edit)).reverse();
-  return { plan: { ...plan, ...toPlan(everyDay(plan).map((day) => settleDay(day, draft))) }, undo };
+  const itemsByDayId = groupBy([...draft.items.values()], ({ dayId }) => dayId);
+  const days = everyDay(plan).map((day) =>
+    updateDay(day, itemsByDayId.get(day.id) ?? [], draft.summaries.get(day.id) ?? day.summary),
+  );
+  return { plan: { ...plan, ...toPlan(days) }, undo };
 }
 
 /** Leaves out edits whose item or day has gone, for edits that were made on an older copy of the plan. */
@@ -111,13 +116,11 @@ function applyEdit({ items, summaries }: Draft, edit: PlanEdit): PlanEdit {
   return { ...edit, changes: pickFields(item, isChanged) };
 }
 
-function settleDay(day: Day, draft: Draft): Day {
-  const items = [...draft.items.values()]
-    .filter(({ dayId }) => dayId === day.id)
+function updateDay(day: Day, unsortedItems: PlanItem[], summary: string): Day {
+  const items = unsortedItems
     .sort(byTime)
     .map((item, sortOrder) => (item.sortOrder === sortOrder ? item : { ...item, sortOrder }));
   if (items.length > MAX_ITEMS_A_DAY) throw new PlanEditError('day_full');
-  const summary = draft.summaries.get(day.id) ?? day.summary;
   const isSame =
     summary === day.summary &&
     items.length === day.items.length &&

@@ -3,16 +3,14 @@ import { estimateLeg, type Leg, TAXI_TRANSPORT } from '../geo/travel';
 import { isTravel, type PlanItem } from './item';
 import type { Surroundings } from './surroundings';
 
+type Stop = Surroundings['stops'][number];
+
 /** The way to an item from the last one whose position is known. */
 export type Approach = Leg & { from: PlanItem };
 
 export function legBetween(from: Spot, to: Spot, { stops, preferences }: Surroundings): Leg {
-  const stop = nearestTo(
-    to,
-    stops.map(({ place, transport }) => ({ lat: place.lat, lng: place.lng, transport })),
-  );
   return estimateLeg(from, to, {
-    transport: stop?.transport ?? TAXI_TRANSPORT,
+    transport: findNearestStop(to, stops)?.transport ?? TAXI_TRANSPORT,
     lessWalking: preferences.lessWalking,
   });
 }
@@ -38,4 +36,13 @@ export function walkingKm(items: PlanItem[], surroundings: Surroundings): number
     (km, leg) => km + (leg?.mode === 'walk' ? leg.km : 0),
     0,
   );
+}
+
+function findNearestStop(spot: Spot, stops: Stop[]): Stop | undefined {
+  if (stops.length === 1) return stops[0];
+  const nearestPlace = nearestTo(
+    spot,
+    stops.map(({ place }) => place),
+  );
+  return stops.find(({ place }) => place === nearestPlace);
 }

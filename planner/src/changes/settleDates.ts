@@ -29,7 +29,7 @@ function mendClosures(atlas: Atlas, before: TripDetail, trip: TripDetail): TripD
     isRewritten: items.some((item) => spoiled.has(item.id)),
     leeway: REPAIR.leeway,
   }));
-  const { edits, dropped } = replanDays(atlas, trip, { days });
+  const { edits, dropped } = replanDays(atlas, trip, { days, searchEffort: REPAIR.searchEffort });
   return dropped.reduce(putBack, applyEdits(trip, edits).plan);
 }
 

@@ -20,6 +20,7 @@ export function chooseSteps(
   stretches: Stretch[],
   candidates: Candidate[],
   ration: Ration,
+  searchEffort = 1,
 ): Step[][] {
   const entrants = candidates
     .map((candidate): Entrant => ({
@@ -43,13 +44,16 @@ export function chooseSteps(
     );
   });
 
-  const choice = search(setting, stretches, capacities, entrants, getHopCost(setting, stretches));
+  const choice = search(setting, stretches, capacities, entrants, {
+    hopMinutes: getHopCost(setting, stretches),
+    searchEffort,
+  });
   if (choice.isComplete) return choice.steps;
   // A hop is charged as time, which days that are crowded with picks cannot spare.
   const room = roomBesidePicks(capacities, entrants);
   const rankedSights = stretches[0]?.ground.sights ?? [];
   const relaxed = entrants.map((entrant) => relaxLimits(entrant, rankedSights));
-  return search(setting, stretches, room, relaxed, 0).steps;
+  return search(setting, stretches, room, relaxed, { hopMinutes: 0, searchEffort: 1 }).steps;
 }
 
 function getHopCost({ brief: { preferences }, party }: Setting, stretches: Stretch[]): number {
@@ -108,7 +112,7 @@ function search(
   stretches: Stretch[],
   capacities: number[][],
   entrants: Entrant[],
-  hopMinutes: number,
+  { hopMinutes, searchEffort }: { hopMinutes: number; searchEffort: number },
 ): Choice {
   const isLong = setting.dates.length > LONG_STAY.nights + 1;
   const milliseconds = isLong ? SEARCH.longTripMillisecondsADay : SEARCH.millisecondsADay;
@@ -118,6 +122,7 @@ function search(
     seed: setting.variation + 1,
     workBudget:
       Math.min(stretches.length * milliseconds, slots * SEARCH.millisecondsASlot) *
+      searchEffort *
       WORK_PER_MILLISECOND,
   });
   const solved = routes.map((visits) => visits.flatMap(({ stop }) => entrants[stop] ?? []));

@@ -68,15 +68,21 @@ function isSameErrand(item: PlanItem, other: PlanItem): boolean {
 }
 
 function fitsFrame(setting: Setting, frame: Frame, day: Day): boolean {
-  const known = new Set(findConflicts(frame.day, setting.surroundings).map(({ itemId }) => itemId));
   const rest = day.items.filter((item) => !isFrameItem(item));
-  const isBooking = (itemId: string): boolean =>
-    day.items.some(({ id, bookingId }) => id === itemId && bookingId);
   return (
-    findConflicts(day, setting.surroundings).every(
-      ({ itemId }) => known.has(itemId) || isBooking(itemId),
-    ) && rest.every((item) => frame.stretches.some((stretch) => belongsIn(setting, stretch, item)))
+    !addsConflict(setting, frame.day, day) &&
+    rest.every((item) => frame.stretches.some((stretch) => belongsIn(setting, stretch, item)))
   );
+}
+
+/** Conflicts of bookings do not count, since no repair can move a booking. */
+function addsConflict({ surroundings }: Setting, before: Day, after: Day): boolean {
+  if (before === after) return false;
+  const toleratedIds = new Set([
+    ...findConflicts(before, surroundings).map(({ itemId }) => itemId),
+    ...after.items.flatMap(({ id, bookingId }) => (bookingId ? id : [])),
+  ]);
+  return findConflicts(after, surroundings).some(({ itemId }) => !toleratedIds.has(itemId));
 }
 
 function belongsIn(

@@ -21,7 +21,7 @@ export function repairSupply(
   plan: Day[],
   openDays: OpenDay[],
   outings: OutingDays,
-  { mustSee = [], leaveOut = [] }: ReplanRequest,
+  { mustSee = [], leaveOut = [], searchEffort }: ReplanRequest,
 ): Supply {
   const fresh = freshSupply(setting);
   const items = plan.flatMap((day) => day.items);
@@ -57,6 +57,7 @@ export function repairSupply(
     ],
     meal: (stretch, meal) => standingMeal(setting, stretch, meal),
     taken,
+    searchEffort,
   };
 }
 

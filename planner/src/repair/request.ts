@@ -18,4 +18,6 @@ export type ReplanRequest = {
   mustSee?: string[];
   /** Sights to take out of the days, and not to put back. */
   leaveOut?: string[];
+  /** Multiplies the solver's work budget. Defaults to 1. */
+  searchEffort?: number;
 };

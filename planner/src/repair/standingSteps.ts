@@ -42,10 +42,8 @@ export function standingCandidate(
       worth: worth + (isOwnDay ? REPAIR.sameDay : 0),
       isPicked: mayRunLate,
     };
-    const mayKeepTime =
-      canStayPut(setting, stretch, item) && (isTheirs || !isShutOut(setting, stretch, item));
     return [
-      ...(mayKeepTime ? [sameTime(item, wanted.worth)] : []),
+      ...(canKeepTime(setting, stretch, item) ? [sameTime(item, wanted.worth)] : []),
       ...(isPinned ? [] : visitWindows(setting, stretch, wanted, minutes)),
     ];
   };
@@ -74,6 +72,13 @@ export function standingMeal(setting: Setting, stretch: Stretch, meal: Meal): St
   return item.notes && open.length > 0
     ? { ...loose, spot: eatery, windows: open, isSeated: true }
     : loose;
+}
+
+export function canKeepTime(setting: Setting, stretch: Stretch, item: PlanItem): boolean {
+  return (
+    canStayPut(setting, stretch, item) &&
+    (item.origin === 'traveller' || !isShutOut(setting, stretch, item))
+  );
 }
 
 /** With its hours unknown, an item keeps to the part of the day that it had. */

@@ -1,9 +1,9 @@
 import { groupBy } from '@daymark/core/groupBy';
 import type { Place } from '@daymark/core/places/place';
-import { instantAt, wallClockAt } from '@daymark/core/time/zones';
+import { getZoneCity, instantAt, wallClockAt } from '@daymark/core/time/zones';
 import { DateTime } from 'luxon';
 
-import { cityOfZone, homeCountryOf, minutesAhead } from '../../../info/home';
+import { homeCountryOf, minutesAhead } from '../../../info/home';
 import { sayWeekday } from '../../../wording/days';
 import { lines, type Part, sayList, sentences } from '../../../wording/sentences';
 import { sayDuration, sayTime } from '../../../wording/times';
@@ -31,7 +31,7 @@ export function timeZone(question: Question): Said {
 }
 
 function homeOf({ situation: { atlas, traveller }, fromCountry }: Question): Home {
-  const own = { name: cityOfZone(traveller.homeTimeZone), timeZone: traveller.homeTimeZone };
+  const own = { name: getZoneCity(traveller.homeTimeZone), timeZone: traveller.homeTimeZone };
   const country = atlas.findCountry(fromCountry ?? '');
   if (!country || homeCountryOf(atlas, { ...traveller, passport: null }) === country) return own;
   return atlas.searchPlaces(country.name).find((place) => place.country === country.code) ?? own;
