@@ -10,13 +10,20 @@ export const DEV_SERVER_PATH = 'dist/server-dev/main.js';
 export type ServerProcess = {
   url: string;
   getPid(): number | undefined;
+  /** The time from spawning the current process until it was ready. */
+  getStartupMs(): number;
   /** Sends `signal`, then starts a new process with the same port and data directory. */
   restart(signal?: NodeJS.Signals): Promise<void>;
   /** Stops the process and deletes its data directory. */
   stop(): Promise<void>;
 };
 
-type Child = { url: string; pid?: number; kill(signal?: NodeJS.Signals): Promise<void> };
+type Child = {
+  url: string;
+  pid?: number;
+  startupMs: number;
+  kill(signal?: NodeJS.Signals): Promise<void>;
+};
 
 /** Runs the server of `npm start` on a free port and an empty data directory, for tests and benchmarks. */
 export async function startServerProcess(
@@ -30,6 +37,7 @@ export async function startServerProcess(
   return {
     url,
     getPid: () => child.pid,
+    getStartupMs: () => child.startupMs,
     async restart(signal) {
       await child.kill(signal);
       child = await spawnServer(nodeArguments, { ...childEnv, PORT: new URL(url).port });
@@ -42,6 +50,7 @@ export async function startServerProcess(
 }
 
 async function spawnServer(nodeArguments: string[], env: NodeJS.ProcessEnv): Promise<Child> {
+  const startTime = performance.now();
   const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_URL,
     env,
@@ -51,6 +60,7 @@ async function spawnServer(nodeArguments: string[], env: NodeJS.ProcessEnv): Pro
   return {
     url: await waitForServerUrl(child),
     pid: child.pid,
+    startupMs: performance.now() - startTime,
     async kill(signal) {
       child.kill(signal);
       await closed;

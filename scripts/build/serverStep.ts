@@ -13,6 +13,7 @@ const POSTERS = 'app/assets/posters';
 const entryPoints = {
   daymark: './server/src/cli/main.ts',
   worker: './server/src/features/generation/worker.ts',
+  pgliteWorker: './server/src/db/pgliteWorker.ts',
 };
 
 export const serverStep: Step = {

@@ -9,8 +9,7 @@ import { accountParts } from './accounts/parts';
 import { type App, createApp } from './app';
 import { getAtlasDirectories } from './atlasDirectories';
 import type { Database } from './db/database';
-import { getMigrationsDirectory } from './db/migrations';
-import { openDatabase } from './db/openDatabase';
+import { getDatabaseFiles, openDatabase } from './db/openDatabase';
 import { createBlobStore } from './features/attachments/settings';
 import type { Sellers } from './features/billing/seller';
 import { openLanguageModel } from './features/chat/languageModel';
@@ -69,7 +68,7 @@ async function start({ distDir, env, webFolder, extend }: ServeOptions): Promise
     threads: settings.PLANNER_THREADS,
   });
 
-  const connection = await openDatabase(settings, getMigrationsDirectory(distDir), log);
+  const connection = await openDatabase(settings, getDatabaseFiles(distDir), log);
 
   const assistant = openAssistant(join(distDir, 'assistant'), { model, searchHotels });
   const suggestDestinations = assistant.getDestinationSuggester(atlas);

@@ -9,7 +9,6 @@ import { readBackupFile } from '../src/backup/backupFile';
 import { createBackup } from '../src/backup/createBackup';
 import { runBackup, runRestore } from '../src/cli/backup';
 import { createCommandContext } from '../src/cli/commandContext';
-import { queryRows } from '../src/db/database';
 import { getLatestSchemaVersion, readSchemaVersion } from '../src/db/migrations';
 import { createDiskStore } from '../src/features/attachments/diskStore';
 import { attachments } from '../src/features/attachments/tables';
@@ -89,9 +88,9 @@ describe('backup', () => {
     const settings = await server.db.transaction(async (tx) => {
       await tx.execute(sql`set local idle_in_transaction_session_timeout = '1h'`);
       await createBackup(path, tx, sourceBlobs);
-      return queryRows(tx, sql`show idle_in_transaction_session_timeout`);
+      return tx.execute(sql`show idle_in_transaction_session_timeout`);
     });
-    expect(settings).toEqual([{ idle_in_transaction_session_timeout: '0' }]);
+    expect(settings.rows).toEqual([{ idle_in_transaction_session_timeout: '0' }]);
   });
 });
 

@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
 
+import { listDates } from '@daymark/core/time/dates';
 import { describe, expect, it } from 'vitest';
 
 import { runRestore } from '../src/cli/backup';
 import { createCommandContext } from '../src/cli/commandContext';
+import { listVenueIds } from '../src/features/trips/surroundings';
 import fixture from './fixtures/backup-0.1.0.json';
 import { signedIn } from './support/client';
 import { DIST } from './support/paths';
@@ -27,6 +29,18 @@ describe('data that release 0.1.0 stored in PGlite', () => {
   it('keeps the plan', async () => {
     const { days } = await member.getTrip({ params });
     expect(days[0]!.items.map(({ title }) => title)).toEqual(fixture.itemTitles);
+  });
+
+  it('keeps the day of departure apart from the numbered days', async () => {
+    const { days, departure, startDate, endDate } = await member.getTrip({ params });
+    expect([...days, departure!].map(({ date }) => date)).toEqual(listDates(startDate, endDate));
+  });
+
+  it('keeps the venue of every item', async () => {
+    const trip = await member.getTrip({ params });
+    const venueIds = listVenueIds(trip);
+    expect(venueIds).not.toEqual([]);
+    expect(Object.keys(trip.venues).sort()).toEqual(venueIds.sort());
   });
 
   it('keeps the booking and its ticket', async () => {

@@ -254,6 +254,17 @@ describe('the calendar export', () => {
     );
   });
 
+  it('follows a change of UTC offset during the night before', async () => {
+    const { owner, trip } = await createSharedTrip({
+      placeId: 'paris',
+      startDate: '2027-10-31',
+      endDate: '2027-10-31',
+    });
+    const { id } = trip.days[0]!.items[0]!;
+    await owner.reviseItem({ params: { id }, body: { startTime: '09:30', endTime: '11:00' } });
+    expect(await readEvent(owner, trip.id, id)).toContain('DTSTART:20271031T083000Z');
+  });
+
   it('F13: writes a flight between two zones in UTC', async () => {
     const flight = {
       type: 'flight',

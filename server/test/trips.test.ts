@@ -5,8 +5,9 @@ import { expect, test } from 'vitest';
 
 import { bookings } from '../src/features/bookings/tables';
 import { plans } from '../src/features/plans/tables';
+import { createTripService } from '../src/features/trips/service';
 import { TRAIN, type Traveller } from './support/client';
-import { useTestServer } from './support/testServer';
+import { atlas, useTestServer } from './support/testServer';
 
 const server = await useTestServer();
 
@@ -46,6 +47,15 @@ test('trips are listed by date', async () => {
   const sooner = await user.build({ startDate: '2031-01-01', endDate: '2031-01-01' });
   expect([sooner.days.length, sooner.departure]).toEqual([1, undefined]);
   expect((await user.listTrips({})).trips.map(({ id }) => id)).toEqual([sooner.id, later.id]);
+});
+
+test.each([
+  ['several nights and a booking', { bookings: [TRAIN] }],
+  ['one day', { startDate: '2031-01-01', endDate: '2031-01-01' }],
+])('readJson equals read for a trip of %s', async (_label, request) => {
+  const trip = await (await server.login('free')).build(request);
+  const trips = createTripService(server.db, atlas);
+  expect(JSON.parse(String(await trips.readJson(trip)))).toEqual(await trips.read(trip));
 });
 
 test('deleting a trip removes its plan and bookings', async () => {

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 
 import { not, sql } from 'drizzle-orm';
 
-import { type Database, queryRows, type Transaction } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { readSchemaVersion } from '../db/migrations';
 import { disableIdleTimeout } from '../db/postgres';
 import type { BlobStore } from '../features/attachments/blobStore';
@@ -64,8 +64,7 @@ async function* readRowBatches(tx: Transaction, table: string): AsyncGenerator<s
     sql`declare backup_cursor cursor for select table_row::text as literal from ${sql.identifier(table)} table_row`,
   );
   for (;;) {
-    const rows = await queryRows<{ literal: string }>(
-      tx,
+    const { rows } = await tx.execute<{ literal: string }>(
       sql.raw(`fetch ${ROWS_PER_RECORD} from backup_cursor`),
     );
     if (rows.length === 0) break;

@@ -1,13 +1,12 @@
 import { sql } from 'drizzle-orm';
 
-import { queryRows, type Transaction } from '../db/database';
+import type { Transaction } from '../db/database';
 
 type TableReferences = { name: string; parentNames: string[] };
 
 /** Lists the application's tables so that each follows every table that it references. */
 export async function listTablesInDependencyOrder(tx: Transaction): Promise<string[]> {
-  const tables = await queryRows<TableReferences>(
-    tx,
+  const { rows: tables } = await tx.execute<TableReferences>(
     sql`select child.relname::text as name,
           array(select parent.relname::text
                 from pg_constraint join pg_class parent on parent.oid = confrelid

@@ -1,7 +1,6 @@
 import { type AtlasDirectories, getAtlasDirectories } from '../atlasDirectories';
 import type { Connection } from '../db/database';
-import { getMigrationsDirectory } from '../db/migrations';
-import { openDatabase } from '../db/openDatabase';
+import { getDatabaseFiles, openDatabase } from '../db/openDatabase';
 import type { BlobStore } from '../features/attachments/blobStore';
 import { createBlobStore } from '../features/attachments/settings';
 import { createLog } from '../log';
@@ -19,12 +18,12 @@ export function createCommandContext(
   env: NodeJS.ProcessEnv,
 ): CommandContext {
   const settings = readSettings(env);
-  const migrationsDirectory = getMigrationsDirectory(distDirectory);
+  const files = getDatabaseFiles(distDirectory);
   return {
     ...getAtlasDirectories(distDirectory, settings),
-    migrationsDirectory,
-    connect: (directory = migrationsDirectory) =>
-      openDatabase(settings, directory, createLog('error')),
+    migrationsDirectory: files.migrationsDirectory,
+    connect: (migrationsDirectory = files.migrationsDirectory) =>
+      openDatabase(settings, { ...files, migrationsDirectory }, createLog('error')),
     blobs: createBlobStore(settings),
   };
 }

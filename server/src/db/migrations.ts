@@ -7,10 +7,6 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { StartupError } from '../startupError';
 import type { Database } from './database';
 
-export function getMigrationsDirectory(distDirectory: string): string {
-  return join(distDirectory, 'server', 'migrations');
-}
-
 /** The schema version of a database is the number of migrations that were applied to it. */
 export async function readSchemaVersion(db: Pick<Database, '$count'>): Promise<number> {
   return db.$count(sql`drizzle.__drizzle_migrations`);

@@ -5,7 +5,8 @@ import pg from 'pg';
 
 import type { Log } from '../log';
 import { StartupError } from '../startupError';
-import { type Connection, DRIZZLE_OPTIONS, type Transaction } from './database';
+import { connectPool } from './connectPool';
+import type { Connection, Transaction } from './database';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 /** A server that vanishes in mid-transaction holds its row locks no longer than this. */
@@ -19,25 +20,10 @@ export async function openPostgres(
   const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
   await migrateAlone(config, migrationsFolder);
 
-  const pool = new pg.Pool({
-    ...config,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-  });
-  // With no listener, a connection that breaks, idle or in use, would end the process.
-  const report = (err: Error): void => log.warn({ err }, 'A database connection was lost');
-  pool.on('error', report).on('connect', (client) => client.on('error', report));
-
-  const db = drizzle(pool, DRIZZLE_OPTIONS);
-  // Drizzle 0.45 never gives back a connection on which BEGIN fails, so outages would empty the pool.
-  db.transaction = async (work, options) => {
-    const client = await pool.connect();
-    try {
-      return await drizzle(client, DRIZZLE_OPTIONS).transaction(work, options);
-    } finally {
-      client.release();
-    }
-  };
-  return { db, close: () => pool.end() };
+  return connectPool(
+    { ...config, idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS },
+    log,
+  );
 }
 
 /** Exempts `tx` from IDLE_TRANSACTION_TIMEOUT_MS, so that it can stay open while files are copied. */

@@ -10,19 +10,15 @@ import { sendFileReply } from './fileReply';
 type Call<Route extends Endpoint> = ParsedRequestOf<Route> &
   (Route['access'] extends 'public' ? unknown : Caller);
 
+/** A Buffer is a reply that is already serialised. */
+type Result<Route extends Endpoint> = ReplyOf<Route> | Buffer;
+
 type Handler<Route extends Endpoint> = (
   call: Call<Route>,
-) => ReplyOf<Route> | Promise<ReplyOf<Route>>;
-
-/** A quicker way to a reply's JSON, for a route that is read often. */
-type Encoder<Route extends Endpoint> = (reply: ReplyOf<Route>) => Buffer | string;
+) => Result<Route> | Promise<Result<Route>>;
 
 /** Serves an endpoint. Its handler runs only for a caller with access, and with input that is valid. */
-export type Router = <Route extends Endpoint>(
-  endpoint: Route,
-  handler: Handler<Route>,
-  encode?: Encoder<Route>,
-) => void;
+export type Router = <Route extends Endpoint>(endpoint: Route, handler: Handler<Route>) => void;
 
 export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
   app.decorateRequest('caller', null);
@@ -35,11 +31,7 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
     request.setDecorator('caller', caller);
   }
 
-  return <Route extends Endpoint>(
-    endpoint: Route,
-    handler: Handler<Route>,
-    encode: Encoder<Route> = JSON.stringify,
-  ) => {
+  return <Route extends Endpoint>(endpoint: Route, handler: Handler<Route>) => {
     const { method, path, summary, access, params, query, body } = endpoint;
     const isFileReply = endpoint.reply === fileReplySchema;
     app.route({
@@ -72,7 +64,7 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
         } as Call<Route>);
         if (isFileReply) return sendFileReply(reply, fileReplySchema.parse(result));
         reply.type('application/json; charset=utf-8');
-        return encode(result);
+        return Buffer.isBuffer(result) ? result : JSON.stringify(result);
       },
     });
   };

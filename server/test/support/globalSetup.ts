@@ -7,7 +7,7 @@ import type { TestProject } from 'vitest/node';
 
 import { openEmbedded } from '../../src/db/embedded';
 import { createLog } from '../../src/log';
-import { MIGRATIONS, ROOT } from './paths';
+import { DATABASE_FILES, ROOT } from './paths';
 
 declare module 'vitest' {
   export interface ProvidedContext {
@@ -22,7 +22,9 @@ export default async function setup(project: TestProject) {
     stdio: 'inherit',
   });
   const scratchDir = await mkdtemp(join(tmpdir(), 'daymark-test-'));
-  await (await openEmbedded(join(scratchDir, 'template'), MIGRATIONS, createLog('silent'))).close();
+  await (
+    await openEmbedded(join(scratchDir, 'template'), DATABASE_FILES, createLog('silent'))
+  ).close();
   project.provide('scratchDir', scratchDir);
   return () => rm(scratchDir, { recursive: true, force: true });
 }

@@ -8,7 +8,7 @@ import { inject } from 'vitest';
 import { openEmbedded } from '../../src/db/embedded';
 import { openPostgres } from '../../src/db/postgres';
 import type { Log } from '../../src/log';
-import { MIGRATIONS } from './paths';
+import { DATABASE_FILES, MIGRATIONS } from './paths';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -37,7 +37,7 @@ export async function createEmbeddedStorage() {
 function describeEmbeddedStorage(dataDir: string) {
   return {
     env: { DATA_DIR: dataDir, DATABASE_URL: '' },
-    connect: (log: Log) => openEmbedded(dataDir, MIGRATIONS, log),
+    connect: (log: Log) => openEmbedded(dataDir, DATABASE_FILES, log),
     drop: async () => {},
   };
 }

@@ -6,11 +6,11 @@ import { proposeEdits } from '@daymark/core/plan/proposal';
 import { countPicks, type Picks } from '@daymark/core/trips/picks';
 import { planAroundPicks } from '@daymark/planner/planAroundPicks';
 
-import { venuesIn } from '../trips/surroundings';
+import { getPlanVenues } from '../trips/surroundings';
 
 export function proposePicks({ atlas, trip }: Situation, picks: Picks): Reply {
   const { edits, dropped, unplaced } = planAroundPicks(atlas, trip, picks);
-  const change = proposeEdits(trip, edits, venuesIn(atlas, applyEdits(trip, edits).plan));
+  const change = proposeEdits(trip, edits, getPlanVenues(atlas, applyEdits(trip, edits).plan));
   return {
     topic: 'edit',
     text: sentences(

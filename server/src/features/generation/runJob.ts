@@ -9,7 +9,7 @@ import { hasPlan, replacePlan } from '../plans/store';
 import { releasePlan } from '../quota/store';
 import type { TripService } from '../trips/service';
 import { reviseTrip } from '../trips/store';
-import { withTransport } from '../trips/surroundings';
+import { withPlan } from '../trips/views';
 import type { GuideDrafter } from './guideDrafter';
 import type { Planner, PlanTask } from './plannerPool';
 import { endJob, type Job, LEASE_MS, renewLease, saveStage } from './store';
@@ -49,8 +49,12 @@ async function generate(
   { db, atlas, trips, planner, draftMissingGuides, log }: JobTools,
   job: Job,
 ): Promise<void> {
-  const trip = await trips.read({ id: job.tripId, ownerId: job.userId });
-  await draftMissingGuides?.(trip.places);
+  let trip = await trips.read({ id: job.tripId, ownerId: job.userId });
+  if (draftMissingGuides) {
+    await draftMissingGuides(trip.places);
+    // A guide that was just drafted changes its stop's transport.
+    trip = await trips.read(trip);
+  }
 
   let stagesSaved = Promise.resolve();
   let currentStage: Stage | undefined;
@@ -61,17 +65,17 @@ async function generate(
       .then(() => (stage === currentStage ? saveStage(db, job, stage) : undefined))
       .catch((err: unknown) => log.warn({ err }, 'A stage was not saved'));
   };
-  // A guide that was just drafted changes its stop's transport.
   const planned = await planner
-    .plan(toTask({ ...trip, stops: withTransport(atlas, trip.stops) }), onStage)
+    .plan(toTask(trip), onStage)
     .catch((err: unknown) => log.error({ err }, 'A trip could not be planned'));
   currentStage = undefined;
   await stagesSaved;
   if (!planned) return giveUp(db, job);
 
-  await endJob(db, job, async (tx) => {
+  await endJob(db, job, async (tx, { userId }) => {
     await replacePlan(tx, trip, planned);
-    await refreshTripInfo(tx, atlas, await trips.read(trip, tx));
+    // The owner changes if a guest signs in meanwhile.
+    await refreshTripInfo(tx, atlas, withPlan(atlas, { ...trip, ownerId: userId }, planned));
     await reviseTrip(tx, trip.id, { status: 'ready', stage: null });
   });
 }

@@ -1,3 +1,4 @@
+import type { Plan } from '@daymark/core/plan/day';
 import { applyEdits, type PlanEdit, stillApplicable } from '@daymark/core/plan/edits';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { and, eq, inArray, sql } from 'drizzle-orm';
@@ -10,17 +11,17 @@ import { editHistories } from './tables';
 
 /**
  * The one way to change a stored plan, for a trip that `TripService.lock` gave. Edits that a later
- * write has overtaken, or whose item or day has gone, are left out. Resolves to the edits that undo it.
+ * write has overtaken, or whose item or day has gone, are left out. Resolves to the edited plan.
  */
 export async function editPlan(
   tx: Transaction,
   trip: TripDetail,
   edits: PlanEdit[],
   stamp: Stamp,
-): Promise<PlanEdit[]> {
+): Promise<Plan> {
   const histories = await readHistories(tx, trip.id, edits.map(subjectOf));
   const winners = stillApplicable(trip, winningEdits(trip, edits, stamp, histories));
-  if (winners.length === 0) return [];
+  if (winners.length === 0) return trip;
 
   const { plan, undo } = applyEdits(trip, winners);
   winners.forEach((edit, index) => {
@@ -30,7 +31,7 @@ export async function editPlan(
   await updatePlan(tx, trip.id, plan);
   await saveHistories(tx, trip.id, histories);
   await reviseTrip(tx, trip.id);
-  return undo;
+  return plan;
 }
 
 async function readHistories(

@@ -1,6 +1,6 @@
 import type { ParsedRequestOf } from '@daymark/core/api/endpoint';
 import type { endpoints } from '@daymark/core/api/endpoints';
-import { findItem } from '@daymark/core/plan/day';
+import { findItem, type Plan } from '@daymark/core/plan/day';
 import { applyEdits, diffItems, type PlanEdit } from '@daymark/core/plan/edits';
 import type { PlanItem } from '@daymark/core/plan/item';
 import { reorderItem } from '@daymark/core/plan/moves';
@@ -21,14 +21,15 @@ type ItemPatch = ParsedRequestOf<typeof endpoints.reviseItem>['body'];
 
 /** The edits that travellers make by hand. */
 export type PlanService = {
-  applyBatch(caller: Caller, tripId: string, batch: EditBatch): Promise<TripDetail>;
+  /** Resolves to the edited trip's JSON. */
+  applyBatch(caller: Caller, tripId: string, batch: EditBatch): Promise<Buffer>;
   patchItem(caller: Caller, itemId: string, patch: ItemPatch): Promise<PlanItem>;
   removeItem(caller: Caller, itemId: string): Promise<void>;
 };
 
 export function createPlanService(
   db: Database,
-  trips: Pick<TripService, 'lock' | 'read'>,
+  trips: Pick<TripService, 'lock' | 'readJson'>,
 ): PlanService {
   async function lockTripOf(tx: Transaction, ownerId: string, itemId: string): Promise<TripDetail> {
     const [id] = await findTripsHolding(tx, ownerId, [itemId]);
@@ -41,17 +42,16 @@ export function createPlanService(
       const stamp = { sessionId, madeAt: Date.now() - ageMs };
       return db.transaction(async (tx) => {
         const trip = await trips.lock({ id: tripId, ownerId: user.id }, tx);
-        if (!(await spendEditKey(tx, trip.id, key))) return trip;
-        await editByHand(tx, trip, edits, stamp);
-        return trips.read(trip, tx);
+        if (await spendEditKey(tx, trip.id, key)) await editByHand(tx, trip, edits, stamp);
+        return trips.readJson(trip, tx);
       });
     },
 
     patchItem: ({ user, sessionId }, itemId, patch) =>
       db.transaction(async (tx) => {
         const trip = await lockTripOf(tx, user.id, itemId);
-        await editByHand(tx, trip, toEdits(trip, itemId, patch), { sessionId, madeAt: Date.now() });
-        return requireItem(await trips.read(trip, tx), itemId);
+        const stamp = { sessionId, madeAt: Date.now() };
+        return requireItem(await editByHand(tx, trip, toEdits(trip, itemId, patch), stamp), itemId);
       }),
 
     removeItem: ({ user, sessionId }, itemId) =>
@@ -67,7 +67,7 @@ async function editByHand(
   trip: TripDetail,
   edits: PlanEdit[],
   stamp: Stamp,
-): Promise<void> {
+): Promise<Plan> {
   protectBookingItems(trip, edits);
   // `/items/:id` looks among all of a user's trips, so an id must name one item there.
   const addedIds = edits.flatMap((edit) => (edit.op === 'add' ? edit.item.id : []));
@@ -75,7 +75,7 @@ async function editByHand(
   if (holders.some((id) => id !== trip.id)) {
     throw new ApiError('conflict', 'That item is in another of your trips');
   }
-  await editPlan(tx, trip, edits, stamp);
+  return editPlan(tx, trip, edits, stamp);
 }
 
 function toEdits(
@@ -92,8 +92,8 @@ function toEdits(
   return [...edits, ...reorderItem(plan, itemId, sortOrder)];
 }
 
-function requireItem(trip: TripDetail, itemId: string): PlanItem {
-  const item = findItem(trip, itemId);
+function requireItem(plan: Plan, itemId: string): PlanItem {
+  const item = findItem(plan, itemId);
   if (!item) throw notFound('item');
   return item;
 }

@@ -1,9 +1,10 @@
-import { type Day, everyDay, everyItem, type Plan, toPlan } from '@daymark/core/plan/day';
+import { everyDay, everyItem, type Plan, toPlan } from '@daymark/core/plan/day';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import type { PlannedTrip } from '@daymark/planner/brief';
 import { and, arrayOverlaps, eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database';
+import { listVenueIds } from '../trips/surroundings';
 import { trips } from '../trips/tables';
 import { editHistories, editKeys, plans } from './tables';
 
@@ -58,8 +59,13 @@ export async function spendEditKey(tx: Transaction, tripId: string, key: string)
   return rows.length > 0;
 }
 
-function toColumns(plan: Plan): { days: Day[]; itemIds: string[] } {
-  return { days: everyDay(plan), itemIds: everyItem(plan).map(({ id }) => id) };
+function toColumns(plan: Plan): Omit<typeof plans.$inferSelect, 'tripId' | 'unplaced'> {
+  return {
+    days: plan.days,
+    departure: plan.departure ?? null,
+    itemIds: everyItem(plan).map(({ id }) => id),
+    venueIds: listVenueIds(plan),
+  };
 }
 
 /** A date keeps its id, so an item that a phone added offline still finds its day in the new plan. */

@@ -5,16 +5,18 @@ import { json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { trips } from '../trips/tables';
 import type { History } from './lastWriteWins';
 
-/** A plan is read and edited whole, so it is one document. No id inside it can reach another trip. */
+/** A plan is read and edited whole, so it is one row. No id inside it can reach another trip. */
 export const plans = pgTable('plans', {
   tripId: uuid()
     .primaryKey()
     .references(() => trips.id, { onDelete: 'cascade' }),
-  /** Every date of the trip, the day of leaving included. */
   days: json().$type<Day[]>().notNull(),
+  departure: json().$type<Day>(),
   unplaced: json().$type<Unplaced[]>().notNull(),
   /** For finding an item's trip without opening each document. */
   itemIds: text().array().notNull(),
+  /** For looking up a trip's venues without parsing its days. */
+  venueIds: json().$type<string[]>().notNull().default([]),
 });
 
 /** Who last wrote each item or day that has been edited, and when. */

@@ -27,6 +27,7 @@ export type Limiter = (rate: keyof typeof RATES, who: string) => Promise<void>;
 
 /** The counts are in the database, so every server shares them. */
 export function createLimiter(db: Database, scale: number): Limiter {
+  const countQuery = prepareCountQuery(db);
   let sweptAtMs = 0;
 
   async function sweep(now: Date): Promise<void> {
@@ -39,31 +40,40 @@ export function createLimiter(db: Database, scale: number): Limiter {
     const { most, inMs } = RATES[rate];
     const now = new Date();
     await sweep(now);
-    const { count, expiresAt } = await countUse(db, hashToken(`${rate} ${who}`), now, inMs);
+    const { count, expiresAt } = onlyRow(
+      await countQuery.execute({
+        key: hashToken(`${rate} ${who}`),
+        now: now.toISOString(),
+        expiresAt: new Date(now.getTime() + inMs).toISOString(),
+      }),
+    );
     if (count <= most * scale) return;
     const wait = DateTime.fromJSDate(expiresAt).toRelative({ locale: 'en', rounding: 'expand' });
     throw new RateLimitError(`That is too many tries. Try again ${wait}`, expiresAt);
   };
 }
 
-async function countUse(
-  db: Database,
-  key: string,
-  now: Date,
-  windowMs: number,
-): Promise<typeof rateWindows.$inferSelect> {
-  const hasLapsed = lte(rateWindows.expiresAt, now);
-  return onlyRow(
-    await db
-      .insert(rateWindows)
-      .values({ key, count: 1, expiresAt: new Date(now.getTime() + windowMs) })
-      .onConflictDoUpdate({
-        target: rateWindows.key,
-        set: {
-          count: sql`case when ${hasLapsed} then 1 else ${rateWindows.count} + 1 end`,
-          expiresAt: sql`case when ${hasLapsed} then excluded.expires_at else ${rateWindows.expiresAt} end`,
-        },
-      })
-      .returning(),
-  );
+type CountParameters = { key: string; now: string; expiresAt: string };
+type CountQuery = {
+  execute(parameters: CountParameters): Promise<(typeof rateWindows.$inferSelect)[]>;
+};
+
+function prepareCountQuery(db: Database): CountQuery {
+  const hasExpired = lte(rateWindows.expiresAt, sql.placeholder('now'));
+  return db
+    .insert(rateWindows)
+    .values({
+      key: sql.placeholder('key'),
+      count: 1,
+      expiresAt: sql`${sql.placeholder('expiresAt')}`,
+    })
+    .onConflictDoUpdate({
+      target: rateWindows.key,
+      set: {
+        count: sql`case when ${hasExpired} then 1 else ${rateWindows.count} + 1 end`,
+        expiresAt: sql`case when ${hasExpired} then excluded.expires_at else ${rateWindows.expiresAt} end`,
+      },
+    })
+    .returning()
+    .prepare('count_request');
 }

@@ -4,6 +4,7 @@ import { type Day, everyDay } from '@daymark/core/plan/day';
 import { endOf, type PlanItem, startOf } from '@daymark/core/plan/item';
 import { MINUTES_A_DAY, toClockTime } from '@daymark/core/time/clock';
 import { addDays, type CalendarDate } from '@daymark/core/time/dates';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@daymark/core/time/units';
 import { instantAt } from '@daymark/core/time/zones';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { bookingEntry } from '@daymark/planner/wording/travel';
@@ -37,16 +38,25 @@ function createDayEvents(trip: TripDetail, day: Day, previousDay = day): ICalEve
       role === 'journey' ||
       trip.bookings.some(({ id, arriveTz }) => id === bookingId && arriveTz === day.timeZone),
   );
-  return day.items.flatMap((item, index) => {
-    if (item.kind === 'booking') return [];
-    const { timeZone } = index <= journeyIndex ? previousDay : day;
-    return createItemEvent(item, day.date, timeZone);
-  });
+  return [
+    ...createItemEvents(day.items.slice(0, journeyIndex + 1), day.date, previousDay.timeZone),
+    ...createItemEvents(day.items.slice(journeyIndex + 1), day.date, day.timeZone),
+  ];
 }
 
-function createItemEvent(item: PlanItem, date: CalendarDate, timeZone: string): ICalEventData {
-  const start = toInstant(date, startOf(item), timeZone);
-  const end = toInstant(date, endOf(item), timeZone);
+function createItemEvents(
+  items: PlanItem[],
+  date: CalendarDate,
+  timeZone: string,
+): ICalEventData[] {
+  if (items.length === 0) return [];
+  const toInstant = createInstantConverter(date, timeZone);
+  return items
+    .filter(({ kind }) => kind !== 'booking')
+    .map((item) => createItemEvent(item, toInstant(startOf(item)), toInstant(endOf(item))));
+}
+
+function createItemEvent(item: PlanItem, start: Date, end: Date): ICalEventData {
   return {
     id: item.id,
     start,
@@ -83,10 +93,19 @@ function createStayEvent({ id, hotelName, checkIn, checkOut }: Stay): ICalEventD
   };
 }
 
-/** `minutes` counts from the midnight that begins `date`, and may reach into the next day. */
-function toInstant(date: CalendarDate, minutes: number, timeZone: string): Date {
-  const localDate = addDays(date, Math.floor(minutes / MINUTES_A_DAY));
-  return new Date(instantAt({ date: localDate, time: toClockTime(minutes) }, timeZone));
+/** The converter's `minutes` count from the midnight that begins `date`, and may reach into the next day. */
+function createInstantConverter(date: CalendarDate, timeZone: string): (minutes: number) => Date {
+  function lookUpInstant(minutes: number): Date {
+    const localDate = addDays(date, Math.floor(minutes / MINUTES_A_DAY));
+    return new Date(instantAt({ date: localDate, time: toClockTime(minutes) }, timeZone));
+  }
+
+  // A zone lookup is slow, so each item gets its own only if the UTC offset changes.
+  const midnightMs = lookUpInstant(0).getTime();
+  const hasFixedOffset = lookUpInstant(2 * MINUTES_A_DAY).getTime() - midnightMs === 2 * MS_PER_DAY;
+  return hasFixedOffset
+    ? (minutes) => new Date(midnightMs + minutes * MS_PER_MINUTE)
+    : lookUpInstant;
 }
 
 function joinLines(...lines: string[]): string | null {

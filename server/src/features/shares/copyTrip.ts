@@ -4,7 +4,6 @@ import type { Atlas } from '@daymark/atlas/atlas';
 import { everyDay, type Plan, toPlan } from '@daymark/core/plan/day';
 import type { PlanItem } from '@daymark/core/plan/item';
 import { preferencesSchema } from '@daymark/core/trips/preferences';
-import type { TripDetail } from '@daymark/core/trips/trip';
 import { eq } from 'drizzle-orm';
 
 import { type Database, onlyRow, type Transaction } from '../../db/database';
@@ -15,25 +14,29 @@ import { applyChange } from '../tripChanges/applyChange';
 import type { TripService } from '../trips/service';
 import { insertTrip, type TripKey } from '../trips/store';
 import { trips as tripsTable } from '../trips/tables';
+import { withPlan } from '../trips/views';
 import { lockUser } from '../users/store';
 import { readActiveLink } from './store';
 
 /** Copying uses no quota, so this is what bounds an account's storage. */
 const MAX_TRIPS_FOR_COPYING = 500;
 
-type Dependencies = { db: Database; atlas: Atlas; trips: Pick<TripService, 'read'> };
+type Dependencies = { db: Database; atlas: Atlas; trips: Pick<TripService, 'read' | 'readJson'> };
 
-/** Copies a shared trip's places, dates and plan. Bookings, stays, notes and preferences stay private. */
+/**
+ * Copies a shared trip's places, dates and plan, and resolves to the copy's JSON. Bookings, stays,
+ * notes and preferences stay private.
+ */
 export function copySharedTrip(
   { db, atlas, trips }: Dependencies,
   { user, sessionId }: Caller,
   { token, tripId = randomUUID() }: { token: string; tripId?: string },
-): Promise<TripDetail> {
+): Promise<Buffer> {
   const copyKey = { id: tripId, ownerId: user.id };
   return db.transaction(async (tx) => {
     await lockUser(tx, user.id);
     const isRepeatedRequest = (await tx.$count(tripsTable, eq(tripsTable.id, tripId))) > 0;
-    if (isRepeatedRequest) return trips.read(copyKey, tx);
+    if (isRepeatedRequest) return trips.readJson(copyKey, tx);
 
     const link = await readActiveLink(tx, token);
     if (link.targetType !== 'trip') throw new ApiError('conflict', 'Only a trip can be copied');
@@ -42,12 +45,13 @@ export function copySharedTrip(
 
     await insertTripCopy(tx, original.id, copyKey);
     const plan = { ...copyPlan(original, tripId), unplaced: [] };
-    await replacePlan(tx, await trips.read(copyKey, tx), plan);
+    const emptyCopy = await trips.read(copyKey, tx);
+    await replacePlan(tx, emptyCopy, plan);
 
     // An empty change refits the days that lost their bookings, and writes the new owner's info.
     const stamp = { sessionId, madeAt: Date.now() };
-    await applyChange({ tx, atlas, trips, trip: await trips.read(copyKey, tx), stamp }, {});
-    return trips.read(copyKey, tx);
+    await applyChange({ tx, atlas, trips, trip: withPlan(atlas, emptyCopy, plan), stamp }, {});
+    return trips.readJson(copyKey, tx);
   });
 }
 

@@ -21,7 +21,7 @@ import { createShareService } from './service';
 type Dependencies = {
   db: Database;
   atlas: Atlas;
-  trips: Pick<TripService, 'read'>;
+  trips: Pick<TripService, 'read' | 'readJson'>;
   hotels: Pick<HotelService, 'readHotel' | 'readPhoto'>;
   posterDirectory: string;
   getPublicUrl: () => string;

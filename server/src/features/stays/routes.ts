@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@daymark/core/api/endpoints';
 import { type Stay, type StayInput, stayInputSchema } from '@daymark/core/bookings/stay';
 import type { PlanItem } from '@daymark/core/plan/item';
-import type { TripDetail } from '@daymark/core/trips/trip';
 
 import type { Database } from '../../db/database';
 import type { Caller } from '../../http/access';
@@ -14,7 +13,7 @@ import { removeBooking } from '../bookings/changes';
 import { applyChange, type Desk } from '../tripChanges/applyChange';
 import { withinTrip } from '../tripChanges/extendTrip';
 import type { TripChangeService } from '../tripChanges/service';
-import { findTripOfStay } from './store';
+import { findTripOfStay, readStay } from './store';
 
 /** Stays that were booked elsewhere. */
 export function stayRoutes(route: Router, db: Database, { atDesk }: TripChangeService): void {
@@ -24,7 +23,7 @@ export function stayRoutes(route: Router, db: Database, { atDesk }: TripChangeSe
     work: (desk: Desk, stay: Stay) => Promise<Result>,
   ): Promise<Result> {
     const tripId = await findTripOfStay(db, caller.user.id, id);
-    return atDesk(caller, tripId, (desk) => work(desk, requireStay(desk.trip, id.toLowerCase())));
+    return atDesk(caller, tripId, async (desk) => work(desk, await readStay(desk.tx, tripId, id)));
   }
 
   route(endpoints.addStay, ({ body: { tripId, extendTrip, ...input }, ...caller }) =>
@@ -46,12 +45,8 @@ async function putStay(
   extendTrip: boolean,
 ): Promise<Stay & { leftOut: PlanItem[] }> {
   const leftOut = await applyChange(desk, withinTrip(desk.trip, { stays: [stay] }, extendTrip));
-  const saved = requireStay(await desk.trips.read(desk.trip, desk.tx), stay.id);
-  return { ...saved, leftOut: leftOut.map(({ item }) => item) };
-}
-
-function requireStay({ stays }: TripDetail, id: string): Stay {
-  const stay = stays.find((each) => each.id === id);
-  if (!stay) throw notFound('stay');
-  return stay;
+  return {
+    ...(await readStay(desk.tx, desk.trip.id, stay.id)),
+    leftOut: leftOut.map(({ item }) => item),
+  };
 }

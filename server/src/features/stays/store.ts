@@ -1,4 +1,4 @@
-import type { StayInput } from '@daymark/core/bookings/stay';
+import type { Stay, StayInput } from '@daymark/core/bookings/stay';
 import { and, eq } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/database';
@@ -33,6 +33,15 @@ export async function saveStayBookedElsewhere(
 
 export async function deleteStay(tx: Transaction, tripId: string, id: string): Promise<void> {
   await tx.delete(stays).where(and(eq(stays.id, id), eq(stays.tripId, tripId)));
+}
+
+export async function readStay(db: Database, tripId: string, id: string): Promise<Stay> {
+  const [stay] = await db
+    .select()
+    .from(stays)
+    .where(and(eq(stays.id, id), eq(stays.tripId, tripId)));
+  if (!stay) throw notFound('stay');
+  return stay;
 }
 
 export async function findTripOfStay(db: Database, ownerId: string, id: string): Promise<string> {

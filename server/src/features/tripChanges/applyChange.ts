@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Atlas } from '@daymark/atlas/atlas';
 import type { LeftOut, TripChange } from '@daymark/core/bookings/tripChange';
 import type { TripDetail } from '@daymark/core/trips/trip';
@@ -12,6 +14,7 @@ import { updatePlan, updateUnplacedPicks } from '../plans/store';
 import { deleteStay, saveStayBookedElsewhere } from '../stays/store';
 import type { TripService } from '../trips/service';
 import { reviseTrip } from '../trips/store';
+import { withPlan } from '../trips/views';
 import { workOutChange } from './workOut';
 
 /** A locked trip, and what it takes to change it. */
@@ -29,7 +32,7 @@ export async function applyChange(
   change: TripChange,
   moveIds?: string[],
 ): Promise<LeftOut[]> {
-  const { tx, atlas, trips, trip, stamp } = desk;
+  const { tx, atlas, trip, stamp } = desk;
   const { carried, edits, leftOut, unplaced } = workOutChange(atlas, trip, change, moveIds);
 
   for (const booking of change.bookings ?? []) await saveBooking(tx, trip.id, booking);
@@ -39,9 +42,9 @@ export async function applyChange(
     await deleteStay(tx, trip.id, change.removeId);
   }
   if (change.dates || change.relocation) await saveDatesAndStops(desk, carried);
-  await editPlan(tx, carried, edits, stamp);
-  await updateUnplacedPicks(tx, trip.id, unplaced);
-  await refreshTripInfo(tx, atlas, await trips.read(trip, tx));
+  const plan = await editPlan(tx, carried, edits, stamp);
+  if (!isDeepStrictEqual(unplaced, trip.unplaced)) await updateUnplacedPicks(tx, trip.id, unplaced);
+  await refreshTripInfo(tx, atlas, withPlan(atlas, carried, plan));
   return leftOut;
 }
 

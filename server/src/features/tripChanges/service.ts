@@ -8,7 +8,7 @@ import type { Database } from '../../db/database';
 import { type Caller, requireAccess } from '../../http/access';
 import { ApiError } from '../../http/apiError';
 import type { TripService } from '../trips/service';
-import { venuesIn } from '../trips/surroundings';
+import { getPlanVenues } from '../trips/surroundings';
 import { applyChange, type Desk } from './applyChange';
 import { workOutChange } from './workOut';
 
@@ -45,7 +45,7 @@ export function createTripChangeService({ db, atlas, trips }: Tools): TripChange
       const trip = await trips.read({ id: tripId, ownerId: caller.user.id });
       const { carried, edits, leftOut } = workOutChange(atlas, trip, change);
       const { stops, days, departure } = carried;
-      const venues = venuesIn(atlas, applyEdits(carried, edits).plan);
+      const venues = getPlanVenues(atlas, applyEdits(carried, edits).plan);
       return {
         stops,
         plan: { days, departure },

@@ -1,23 +1,38 @@
 import type { Venue } from '@daymark/core/places/venue';
-import type { TripDetail } from '@daymark/core/trips/trip';
+
+import { findVenues, type Guides } from './surroundings';
+import type { StoredTrip } from './tripQuery';
+import { toTripOutline } from './views';
 
 const COMMA = Buffer.from(',');
-const END = Buffer.from('}}');
 
 const encodedVenues = new WeakMap<Venue, Buffer>();
 
-/** Venues are nearly half of a trip's JSON and the same for everyone, so each is encoded once. */
-export function encodeTrip({ venues, ...trip }: TripDetail): Buffer {
-  const start = Buffer.from(JSON.stringify({ ...trip, venues: {} })).subarray(0, -END.length);
-  const entries = Object.values(venues).flatMap((venue) => [COMMA, encodeEntry(venue)]);
-  return Buffer.concat([start, ...entries.slice(1), END]);
+/**
+ * The JSON of `toTripDetail(guides, stored)`, for the most frequent request. It joins the stored
+ * documents and the cached venues, since parsing and serialising them takes most of a read's time.
+ */
+export function encodeTrip(guides: Guides, stored: StoredTrip): Buffer {
+  const { daysJson, departureJson, infoJson, venueIds } = stored;
+  const members = [
+    JSON.stringify(toTripOutline(guides, stored)).slice(1, -1),
+    `"days":${daysJson ?? '[]'}`,
+    departureJson && `"departure":${departureJson}`,
+    infoJson && `"info":${infoJson}`,
+  ];
+  const venueMembers = findVenues(guides, venueIds ?? []).map(encodeVenueMember);
+  return Buffer.concat([
+    Buffer.from(`{${members.filter(Boolean).join()},"venues":{`),
+    ...venueMembers.flatMap((member) => [COMMA, member]).slice(1),
+    Buffer.from('}}'),
+  ]);
 }
 
-function encodeEntry(venue: Venue): Buffer {
-  let entry = encodedVenues.get(venue);
-  if (!entry) {
-    entry = Buffer.from(`${JSON.stringify(venue.id)}:${JSON.stringify(venue)}`);
-    encodedVenues.set(venue, entry);
+function encodeVenueMember(venue: Venue): Buffer {
+  let member = encodedVenues.get(venue);
+  if (!member) {
+    member = Buffer.from(`${JSON.stringify(venue.id)}:${JSON.stringify(venue)}`);
+    encodedVenues.set(venue, member);
   }
-  return entry;
+  return member;
 }

@@ -1,37 +1,41 @@
-import type { Trip, TripDetail } from '@daymark/core/trips/trip';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import type { Trip, TripDetail, TripUpdate } from '@daymark/core/trips/trip';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/database';
 import { notFound } from '../../http/apiError';
-import { attachments } from '../attachments/tables';
-import { bookings } from '../bookings/tables';
 import { stays } from '../stays/tables';
+import { encodeTrip } from './encodeTrip';
 import { isTrip, lockTripRow, type TripKey } from './store';
 import type { Guides } from './surroundings';
 import { trips } from './tables';
-import { toTrip, toTripDetail, type TripWithParts } from './views';
+import { readStoredTrip } from './tripQuery';
+import { updateTrip } from './updateTrip';
+import { toTrip, toTripDetail } from './views';
 
 export type TripService = {
   list(ownerId: string): Promise<Trip[]>;
   read(key: TripKey, tx?: Transaction): Promise<TripDetail>;
+  /** The result of `read`, serialised. */
+  readJson(key: TripKey, tx?: Transaction): Promise<Buffer>;
   /** Reads a trip that nothing else can then change until the transaction ends. */
   lock(key: TripKey, tx: Transaction): Promise<TripDetail>;
+  /** Resolves to the updated trip's JSON. */
+  update(key: TripKey, changes: TripUpdate): Promise<Buffer>;
   remove(key: TripKey): Promise<void>;
 };
 
-type TripQuery = { execute(key: TripKey): Promise<TripWithParts | undefined> };
-
 export function createTripService(db: Database, guides: Guides): TripService {
-  const tripQuery = prepareTripQuery(db);
-
   async function read(key: TripKey, tx?: Transaction): Promise<TripDetail> {
-    const row = await (tx ? prepareTripQuery(tx) : tripQuery).execute(key);
-    if (!row) throw notFound('trip');
-    return toTripDetail(guides, row);
+    return toTripDetail(guides, await readStoredTrip(tx ?? db, key));
+  }
+
+  async function readJson(key: TripKey, tx?: Transaction): Promise<Buffer> {
+    return encodeTrip(guides, await readStoredTrip(tx ?? db, key));
   }
 
   return {
     read,
+    readJson,
 
     async list(ownerId) {
       const rows = await db
@@ -48,6 +52,12 @@ export function createTripService(db: Database, guides: Guides): TripService {
       return read(key, tx);
     },
 
+    update: (key, changes) =>
+      db.transaction(async (tx) => {
+        await updateTrip(tx, key, changes);
+        return readJson(key, tx);
+      }),
+
     remove: (key) =>
       db.transaction(async (tx) => {
         await lockTripRow(tx, key);
@@ -59,22 +69,4 @@ export function createTripService(db: Database, guides: Guides): TripService {
         await tx.delete(trips).where(isTrip(key));
       }),
   };
-}
-
-function prepareTripQuery(db: Database): TripQuery {
-  return db.query.trips
-    .findFirst({
-      where: and(
-        eq(trips.id, sql.placeholder('id')),
-        eq(trips.ownerId, sql.placeholder('ownerId')),
-      ),
-      with: {
-        plan: { columns: { days: true, unplaced: true } },
-        info: { columns: { contents: true } },
-        attachments: { orderBy: [attachments.createdAt] },
-        bookings: { orderBy: [bookings.departAt, bookings.id] },
-        stays: { orderBy: [stays.checkIn, stays.id] },
-      },
-    })
-    .prepare('read_trip');
 }

@@ -1,6 +1,7 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import { type Guide, venuesOf } from '@daymark/atlas/guides/guide';
 import { TAXI_TRANSPORT } from '@daymark/core/geo/travel';
+import { groupBy } from '@daymark/core/groupBy';
 import type { Venue } from '@daymark/core/places/venue';
 import { everyItem, type Plan } from '@daymark/core/plan/day';
 import { venueIdOf } from '@daymark/core/plan/item';
@@ -19,24 +20,36 @@ export function withTransport(guides: Guides, stops: StoredStop[]): TripStop[] {
   }));
 }
 
-/** Looked up at each reading, so that hours corrected in a guide reach the trips already made. */
-export function venuesIn(guides: Guides, plan: Plan): Record<string, Venue> {
-  const venues: Record<string, Venue> = {};
-  for (const id of everyItem(plan).map(venueIdOf)) {
-    const venue = id && findVenue(guides, id);
-    if (venue) venues[id] = venue;
-  }
-  return venues;
+export function listVenueIds(plan: Plan): string[] {
+  return [...new Set(everyItem(plan).map(venueIdOf))].filter((id) => id !== null);
 }
 
-function findVenue(guides: Guides, venueId: string): Venue | undefined {
-  const [guideId = ''] = venueId.split(':', 1);
-  const guide = guides.findGuide(guideId);
-  if (!guide) return undefined;
-  let index = venueIndexes.get(guide);
-  if (!index) {
-    index = new Map(venuesOf(guide).map((venue) => [venue.id, venue]));
-    venueIndexes.set(guide, index);
+/** Looked up at each read, so that hours corrected in a guide reach the trips already made. */
+export function findVenues(guides: Guides, venueIds: string[]): Venue[] {
+  return [...groupBy(venueIds, getGuideId)].flatMap(([guideId, ids]) => {
+    const guide = guides.findGuide(guideId);
+    const venueIndex = guide && getVenueIndex(guide);
+    return ids.map((id) => venueIndex?.get(id)).filter((venue) => venue !== undefined);
+  });
+}
+
+export function getVenuesById(guides: Guides, venueIds: string[]): Record<string, Venue> {
+  return Object.fromEntries(findVenues(guides, venueIds).map((venue) => [venue.id, venue]));
+}
+
+export function getPlanVenues(guides: Guides, plan: Plan): Record<string, Venue> {
+  return getVenuesById(guides, listVenueIds(plan));
+}
+
+function getGuideId(venueId: string): string {
+  return venueId.substring(0, venueId.indexOf(':'));
+}
+
+function getVenueIndex(guide: Guide): Map<string, Venue> {
+  let venueIndex = venueIndexes.get(guide);
+  if (!venueIndex) {
+    venueIndex = new Map(venuesOf(guide).map((venue) => [venue.id, venue]));
+    venueIndexes.set(guide, venueIndex);
   }
-  return index.get(venueId);
+  return venueIndex;
 }

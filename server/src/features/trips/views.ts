@@ -1,19 +1,13 @@
-import { toPlan } from '@daymark/core/plan/day';
-import type { TripInfo } from '@daymark/core/trips/info';
+import type { Plan } from '@daymark/core/plan/day';
 import type { Trip, TripDetail } from '@daymark/core/trips/trip';
 
-import { type AttachmentRow, toAttachments } from '../attachments/store';
-import { type BookingRow, toBooking } from '../bookings/store';
+import { toAttachments } from '../attachments/store';
+import { toBooking } from '../bookings/store';
 import type { TripRow } from './store';
-import { type Guides, venuesIn, withTransport } from './surroundings';
+import { getPlanVenues, getVenuesById, type Guides, withTransport } from './surroundings';
+import type { StoredTrip } from './tripQuery';
 
-export type TripWithParts = TripRow & {
-  plan: Pick<TripDetail, 'days' | 'unplaced'> | null;
-  info: { contents: TripInfo } | null;
-  bookings: BookingRow[];
-  attachments: AttachmentRow[];
-  stays: TripDetail['stays'];
-};
+type TripOutline = Omit<TripDetail, 'days' | 'departure' | 'info' | 'venues'>;
 
 export function toTrip({ stops, preferences, ownSights, ...row }: TripRow): Trip {
   const [{ place }] = stops;
@@ -29,22 +23,40 @@ export function toTrip({ stops, preferences, ownSights, ...row }: TripRow): Trip
   };
 }
 
-export function toTripDetail(
+export function toTripOutline(
   guides: Guides,
-  { plan: stored, info, bookings, stays, attachments, ...row }: TripWithParts,
-): TripDetail {
-  const plan = toPlan(stored?.days ?? []);
+  { trip, bookings, stays, attachments, unplaced }: StoredTrip,
+): TripOutline {
   return {
-    ...toTrip(row),
-    ...plan,
-    stops: withTransport(guides, row.stops),
-    preferences: row.preferences,
-    ownSights: row.ownSights,
+    ...toTrip(trip),
+    stops: withTransport(guides, trip.stops),
+    preferences: trip.preferences,
+    ownSights: trip.ownSights,
     bookings: bookings.map(toBooking),
     stays,
     attachments: toAttachments(attachments),
-    unplaced: stored?.unplaced ?? [],
-    info: info?.contents,
-    venues: venuesIn(guides, plan),
+    unplaced: unplaced ?? [],
+  };
+}
+
+export function toTripDetail(guides: Guides, stored: StoredTrip): TripDetail {
+  const { daysJson, departureJson, infoJson, venueIds } = stored;
+  return {
+    ...toTripOutline(guides, stored),
+    days: JSON.parse(daysJson ?? '[]'),
+    departure: departureJson ? JSON.parse(departureJson) : undefined,
+    info: infoJson ? JSON.parse(infoJson) : undefined,
+    venues: getVenuesById(guides, venueIds ?? []),
+  };
+}
+
+/** Puts `plan` in `trip`, and derives its places and venues again as a read would. */
+export function withPlan(guides: Guides, trip: TripDetail, plan: Plan): TripDetail {
+  return {
+    ...trip,
+    days: plan.days,
+    departure: plan.departure,
+    places: trip.stops.map(({ place }) => place),
+    venues: getPlanVenues(guides, plan),
   };
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "rate_windows" SET UNLOGGED;

@@ -1,0 +1,69 @@
+import type { TripDetail } from '@daymark/core/trips/trip';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { aggregateRows } from '../../db/aggregateRows';
+import type { Database } from '../../db/database';
+import { notFound } from '../../http/apiError';
+import type { AttachmentRow } from '../attachments/store';
+import { attachments } from '../attachments/tables';
+import type { BookingRow } from '../bookings/store';
+import { bookings } from '../bookings/tables';
+import { tripInfos } from '../info/tables';
+import { plans } from '../plans/tables';
+import { stays } from '../stays/tables';
+import type { TripKey, TripRow } from './store';
+import { trips } from './tables';
+
+/** A trip and its related rows. The nullable fields are null until it has a plan. */
+export type StoredTrip = {
+  trip: TripRow;
+  /** The large documents stay JSON text, so that a response can include them without parsing. */
+  daysJson: string | null;
+  departureJson: string | null;
+  infoJson: string | null;
+  unplaced: TripDetail['unplaced'] | null;
+  venueIds: string[] | null;
+  bookings: BookingRow[];
+  stays: TripDetail['stays'];
+  attachments: AttachmentRow[];
+};
+
+type TripQuery = { execute(key: TripKey): Promise<StoredTrip[]> };
+
+const FIELDS = {
+  trip: trips,
+  daysJson: sql<string | null>`${plans.days}::text`,
+  departureJson: sql<string | null>`${plans.departure}::text`,
+  infoJson: sql<string | null>`${tripInfos.contents}::text`,
+  unplaced: plans.unplaced,
+  venueIds: plans.venueIds,
+  bookings: aggregateRows(bookings, eq(bookings.tripId, trips.id), [
+    bookings.departAt,
+    bookings.id,
+  ]),
+  stays: aggregateRows(stays, eq(stays.tripId, trips.id), [stays.checkIn, stays.id]),
+  attachments: aggregateRows(attachments, eq(attachments.tripId, trips.id), [
+    attachments.createdAt,
+  ]),
+};
+
+/** Keyed by Drizzle's session, which is the pool or one of its connections. */
+const preparedQueries = new WeakMap<object, TripQuery>();
+
+export async function readStoredTrip(db: Database, key: TripKey): Promise<StoredTrip> {
+  const query = preparedQueries.get(db._.session) ?? prepareTripQuery(db);
+  preparedQueries.set(db._.session, query);
+  const [stored] = await query.execute(key);
+  if (!stored) throw notFound('trip');
+  return stored;
+}
+
+function prepareTripQuery(db: Database): TripQuery {
+  return db
+    .select(FIELDS)
+    .from(trips)
+    .leftJoin(plans, eq(plans.tripId, trips.id))
+    .leftJoin(tripInfos, eq(tripInfos.tripId, trips.id))
+    .where(and(eq(trips.id, sql.placeholder('id')), eq(trips.ownerId, sql.placeholder('ownerId'))))
+    .prepare('read_trip');
+}
