@@ -16,7 +16,7 @@ test('a guest plans Lisbon, drags an item, and finds it all after a restart', as
   ]);
 
   await expect(planRows(page).first()).toBeVisible();
-  await expect(page.getByText(/2 adults/).last()).toBeVisible();
+  await expect(page.getByText('2 adults').last()).toBeVisible();
   await expect(page.getByRole('tab', { name: /Day \d/ })).toHaveCount(3);
   const [first, second, ...rest] = titlesOf(await readPlan(page));
 

@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 import { createFakeApi } from '../../dev/app/fakeApi';
 import { createNotificationCenter } from './nativeNotifications';
 
@@ -18,5 +20,12 @@ const freshPhone = () => ({
 export const phone = freshPhone();
 
 export function resetPhone() {
+  setFontScale(1);
   Object.assign(phone, freshPhone());
+}
+
+/** Sets the system's text size. React Native's own Jest preset starts with a `fontScale` of 2. */
+export function setFontScale(fontScale: number) {
+  const window = { ...Dimensions.get('window'), fontScale };
+  Dimensions.set({ window, screen: window });
 }

@@ -15,3 +15,4 @@ import './screens/trips';
 import './screens/reminders';
 import './screens/tickets';
 import './screens/duringTrip';
+import './screens/largeText';

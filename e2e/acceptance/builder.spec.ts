@@ -9,7 +9,7 @@ test('acceptance 1: a guest gets a 3-day plan, and a second trip opens Sign-in',
   page,
 }) => {
   await buildTrip(page, { nights: 3 });
-  await expect(page.getByText(/2 adults/).last()).toBeVisible();
+  await expect(page.getByText('2 adults').last()).toBeVisible();
   await expect(page.getByRole('tab', { name: /^Day \d/ })).toHaveCount(3);
 
   await button(page, 'Back').tap();

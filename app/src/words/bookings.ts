@@ -138,7 +138,7 @@ export const toSortWords = {
   allSorted: 'Nothing left to sort',
   noStay: (firstNight: number, lastNight: number) =>
     firstNight === lastNight
-      ? `No stay for night ${firstNight}`
+      ? `No stay for night\u00a0${firstNight}`
       : `No stay for nights ${firstNight}–${lastNight}`,
   addStay: 'Add a stay booked elsewhere',
   noTransport: (from: string, to: string) => `No transport from ${from} to ${to}`,
@@ -182,7 +182,7 @@ export const tripChangeWords = {
   confirmDelete: 'Delete booking',
   deleteTitle: 'Delete this booking?',
   deleteWarning: "Its tickets are deleted with it. This doesn't cancel anything with the company.",
-  bookingSubtitle: 'How your plan fits around it',
+  bookingSubtitle: 'How your plan adapts',
   confirmBooking: 'Save and update plan',
   offlineAdvice: 'This change needs a connection.',
 };

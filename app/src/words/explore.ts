@@ -88,6 +88,5 @@ export const destinationWords = {
   missing: {
     title: 'No guide here',
     message: 'This link names a place that has no guide in Daymark.',
-    action: 'Explore',
   },
 };

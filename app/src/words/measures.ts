@@ -1,6 +1,8 @@
 import { formatCount } from '@daymark/core/wording/grammar';
 import { Info } from 'luxon';
 
+import { preventLineBreaks } from './grammar';
+
 const language = { locale: 'en-US' };
 
 export const measureWords = {
@@ -19,10 +21,12 @@ export const measureWords = {
   am: 'AM',
   pm: 'PM',
   duration: (hours: number, minutes: number) => {
-    if (hours === 0) return `${minutes} min`;
-    return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
+    if (hours === 0) return preventLineBreaks(`${minutes} min`);
+    if (minutes === 0) return preventLineBreaks(`${hours} h`);
+    return preventLineBreaks(`${hours} h ${String(minutes).padStart(2, '0')}`);
   },
-  nights: (nights: number) => (nights === 0 ? 'One day' : formatCount(nights, 'night')),
+  nights: (nights: number) =>
+    nights === 0 ? 'One day' : preventLineBreaks(formatCount(nights, 'night')),
   daysAway: (days: number) => {
     if (days === 0) return 'Today';
     if (Math.abs(days) === 1) return days > 0 ? 'Tomorrow' : 'Yesterday';

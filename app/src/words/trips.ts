@@ -1,6 +1,6 @@
 import { formatCount } from '@daymark/core/wording/grammar';
 
-import { spoken } from './grammar';
+import { preventLineBreaks, spoken } from './grammar';
 
 export const tripsWords = {
   title: 'Trips',
@@ -15,8 +15,8 @@ export const tripsWords = {
   cached: 'Saved offline',
   party: (adults: number, children: number) =>
     spoken(
-      formatCount(adults, 'adult'),
-      children > 0 && formatCount(children, 'child', 'children'),
+      preventLineBreaks(formatCount(adults, 'adult')),
+      children > 0 && preventLineBreaks(formatCount(children, 'child', 'children')),
     ),
   options: (title: string) => `Options for ${title}`,
   sections: 'Trip sections',

@@ -74,7 +74,7 @@ describe('the preview of a change', () => {
       [
         'Monday · Day 1',
         'Moves to Tue 11 May, 16:00',
-        'Was 11:15 · 1 h instead of 30 min',
+        'Was 11:15 · 1\u00a0h instead of 30\u00a0min',
         'Note: Window table',
       ],
       ['Tuesday · Day 2', 'From Mon 10 May, 09:30'],

@@ -29,7 +29,7 @@ export function UnsentMessage({ sender }: Props): ReactNode {
           <Text role="alert" variant="caption" tone="danger" className="text-right">
             {error ? `${assistantWords.notSent} ${describeError(error)}` : assistantWords.notSent}
           </Text>
-          <View className="flex-row gap-3">
+          <View className="flex-row gap-5">
             <TextButton label={assistantWords.editUnsent} onPress={takeBack} />
             <TextButton label={commonWords.retry} onPress={retry} />
           </View>

@@ -10,6 +10,7 @@ import { Tappable } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
 import { TicketButton } from '@/components/tickets/TicketButton';
 import { useFormat } from '@/hooks/useFormat';
+import { describeService } from '@/lib/bookingText';
 import { formatDuration } from '@/lib/format';
 import { gradients } from '@/lib/theme';
 import { bookingWords } from '@/words/bookings';
@@ -44,7 +45,7 @@ export function NextBookingCard({ entry, now, onPress }: Props): ReactNode {
                 {heading}
               </Text>
               <Text variant="overline" tone="onPoster">
-                {entry.kind === 'travel' ? entry.booking.number : describeCheckIn(entry)}
+                {entry.kind === 'travel' ? describeService(entry.booking) : describeCheckIn(entry)}
               </Text>
             </View>
             {entry.kind === 'travel' ? (

@@ -49,7 +49,7 @@ export function StopRow({
         className={`min-h-row flex-row items-center gap-2.5 py-2 pl-3 ${isLargeText ? '' : 'flex-1'}`}
         onPress={onOpen}
       >
-        <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent">
+        <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent px-2">
           <Text variant="small" tone="onAccent">
             {stopNumber}
           </Text>

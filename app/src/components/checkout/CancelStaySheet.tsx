@@ -58,7 +58,7 @@ export function CancelStaySheet({ stay, onClose }: Props): ReactNode {
             <Text variant="largeTitle" tone={isZeroMoney(refund) ? 'danger' : 'rest'}>
               {formatPrice(refund)}
             </Text>
-            <Text variant="caption" tone="secondary">
+            <Text variant="caption" tone="secondary" className="text-center">
               {words.ofPaid(formatPrice(stay.quote.total))}
             </Text>
           </Card>

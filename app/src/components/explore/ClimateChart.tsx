@@ -88,10 +88,12 @@ export function ClimateChart({ climate, bestMonths }: Props): ReactNode {
         <Text variant="small" tone="secondary" className="pr-2">
           {destinationWords.bestMonths}
         </Text>
-        <Icon icon={Droplet} tone="travel" size={13} />
-        <Text variant="small" tone="travel">
-          {destinationWords.rainyDays}
-        </Text>
+        <View className="flex-row items-center gap-1.5">
+          <Icon icon={Droplet} tone="travel" size={13} />
+          <Text variant="small" tone="travel">
+            {destinationWords.rainyDays}
+          </Text>
+        </View>
       </View>
     </Card>
   );

@@ -9,7 +9,7 @@ import { Footnote } from '@/components/text/Footnote';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { Text } from '@/components/text/Text';
 import { Card } from '@/components/views/Card';
-import { Icon } from '@/components/views/Icon';
+import { LineIcon } from '@/components/views/LineIcon';
 import { Poster } from '@/components/views/Poster';
 import { destinationWords } from '@/words/explore';
 import { venueWords } from '@/words/venue';
@@ -40,9 +40,7 @@ export function DestinationGuide({ destination }: Props): ReactNode {
       <Card className="gap-2.5">
         {highlights.map((highlight) => (
           <View key={highlight} className="flex-row gap-2.5">
-            <View className="pt-1">
-              <Icon icon={Sparkle} tone="accent" size={15} />
-            </View>
+            <LineIcon textVariant="body" icon={Sparkle} tone="accent" size={15} />
             <Text className="flex-1">{highlight}</Text>
           </View>
         ))}

@@ -2,7 +2,7 @@ import { MAX_MOOD_LENGTH } from '@daymark/core/places/suggestion';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { SmallRoundButton } from '@/components/buttons/SmallRoundButton';
@@ -12,13 +12,15 @@ import { Card } from '@/components/views/Card';
 import { commonWords } from '@/words/common';
 import { helpMeChooseWords } from '@/words/explore';
 
-const INPUT_STYLE = { minHeight: 64, paddingVertical: 8, textAlignVertical: 'top' } as const;
+const MIN_INPUT_HEIGHT = 68;
+const INPUT_STYLE = { paddingVertical: 8, textAlignVertical: 'top' } as const;
 
 type Props = { text: string; onChange: (text: string) => void; onSubmit: () => void };
 
 export function MoodInput({ text, onChange, onSubmit }: Props): ReactNode {
   // The keyboard would cover the results of an earlier visit.
   const [shouldAutoFocus] = useState(text === '');
+  const { fontScale } = useWindowDimensions();
   return (
     <Card className="gap-1">
       <Text variant="heading">{helpMeChooseWords.inputLabel}</Text>
@@ -35,7 +37,7 @@ export function MoodInput({ text, onChange, onSubmit }: Props): ReactNode {
             submitBehavior="blurAndSubmit"
             // react-native-web reads only this older form of `submitBehavior`.
             blurOnSubmit
-            style={INPUT_STYLE}
+            style={[INPUT_STYLE, { minHeight: MIN_INPUT_HEIGHT * fontScale }]}
             onChangeText={onChange}
             onSubmitEditing={onSubmit}
           />

@@ -31,16 +31,16 @@ export function CalendarDay({ date, selection, isInMonth, isAllowed, onPress }: 
       label={spoken(format.fullDate(date), isSelected && measureWords.calendar.selected)}
       testID={`date-${date}`}
       disabled={!isAllowed}
-      className={`h-11 flex-1 items-center ${isAllowed ? '' : 'opacity-30'}`}
+      className={`h-11 flex-1 items-center justify-center ${isAllowed ? '' : 'opacity-30'}`}
       onPress={onPress}
     >
       {isSelected && (
         <View
-          className={`absolute inset-y-0 bg-accent/15 ${isFirst ? 'left-1/2' : 'left-0'} ${isLast ? 'right-1/2' : 'right-0'}`}
+          className={`absolute inset-y-0.5 bg-accent/15 ${isFirst ? 'left-1/2' : 'left-0'} ${isLast ? 'right-1/2' : 'right-0'}`}
         />
       )}
       <View
-        className={`h-11 w-11 max-w-full items-center justify-center rounded-full ${isEnd ? 'bg-accent' : 'bg-accent/0'}`}
+        className={`h-10 w-10 max-w-full items-center justify-center rounded-full ${isEnd ? 'bg-accent' : 'bg-accent/0'}`}
       >
         <Text
           variant={isInMonth || isEnd ? 'heading' : 'subtitle'}

@@ -9,6 +9,7 @@ import { Text } from '@/components/text/Text';
 import { TimeText } from '@/components/text/TimeText';
 import { Icon } from '@/components/views/Icon';
 import { IconBadge } from '@/components/views/IconBadge';
+import { LineIcon } from '@/components/views/LineIcon';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { MODE_ICONS } from '@/lib/emblems';
@@ -99,9 +100,7 @@ type AsideProps = { icon: LucideIcon; tone: Tone; text: string };
 function Aside({ icon, tone, text }: AsideProps): ReactNode {
   return (
     <View className="flex-row gap-1.5 pt-2">
-      <View className="pt-0.5">
-        <Icon icon={icon} tone={tone} size={13} />
-      </View>
+      <LineIcon textVariant="caption" icon={icon} tone={tone} size={13} />
       <Text variant="caption" tone={tone} numberOfLines={3} className="flex-1">
         {text}
       </Text>

@@ -1,3 +1,4 @@
+import { getDisplayTime } from '@daymark/core/bookings/displayTime';
 import { type Day, everyDay } from '@daymark/core/plan/day';
 import { isFixed, type PlanItem, spanOf } from '@daymark/core/plan/item';
 import { venueOf } from '@daymark/core/plan/surroundings';
@@ -44,7 +45,10 @@ export function ItemSheet(props: Props): ReactNode {
   const { trip, day, item, onClose } = props;
   const format = useFormat();
   const venue = venueOf(item, trip);
-  const when = joinDetails(format.dateWithWeekday(day.date), format.span(spanOf(item)));
+  const time = getDisplayTime(item, day.date, trip.bookings);
+  // The item's span is in the day's time zone, so a departure from another shows its start alone.
+  const times = time === item.startTime ? format.span(spanOf(item)) : format.time(time);
+  const when = joinDetails(format.dateWithWeekday(day.date), times);
   const warnings = planRowsOf(trip, day, format).find((row) => row.item === item)?.warnings ?? [];
 
   const planDetails = (

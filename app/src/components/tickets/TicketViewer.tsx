@@ -12,6 +12,7 @@ import { RoundButton } from '@/components/buttons/RoundButton';
 import { useSheetStack } from '@/components/sheets/useSheetStack';
 import { Text } from '@/components/text/Text';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme';
 import { commonWords } from '@/words/common';
 import { ticketWords } from '@/words/tickets';
 
@@ -73,12 +74,23 @@ function OpenViewer({ selection, onChange }: Props): ReactNode {
           <View className="flex-row items-center gap-2 px-4">
             <RoundButton label={commonWords.close} icon={X} onPress={handleClose} />
             <View className="flex-1 px-1">
-              <Text variant="heading" role="heading" numberOfLines={1}>
+              <Text
+                variant="heading"
+                role="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {tickets.length > 1
                   ? ticketWords.position(index, tickets.length)
                   : ticketWords.title}
               </Text>
-              <Text variant="caption" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+              <Text
+                variant="caption"
+                tone="secondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                ellipsizeMode="middle"
+              >
                 {ticket?.name}
               </Text>
             </View>

@@ -67,7 +67,12 @@ export function TripChangeSheet({
 
   const confirm = preview && { label: confirmLabel, onPress: () => handleConfirm(preview) };
   return (
-    <Sheet title={title} subtitle={subtitle} confirm={confirm} onClose={onClose}>
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      confirm={isDeletion ? undefined : confirm}
+      onClose={onClose}
+    >
       {children}
       {preview && (
         <>

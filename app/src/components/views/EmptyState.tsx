@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import type { Action } from '@/components/buttons/Tappable';
 import { Text } from '@/components/text/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { IconBadge } from './IconBadge';
 
@@ -17,10 +18,13 @@ type Props = {
 };
 
 export function EmptyState({ icon, title, message, isError, action }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="grow items-center justify-center gap-4 px-6 py-10">
+    <View
+      className={`grow items-center justify-center gap-4 ${isLargeText ? 'px-1 py-4' : 'px-6 py-10'}`}
+    >
       <IconBadge icon={icon} tone={isError ? 'danger' : 'accent'} shape="hero" />
-      <View role={isError ? 'alert' : undefined} className="max-w-xs gap-1">
+      <View role={isError ? 'alert' : undefined} className="w-full max-w-xs gap-1">
         <Text variant="title" role="heading" aria-level={2} className="text-center">
           {title}
         </Text>

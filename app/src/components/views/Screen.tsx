@@ -34,7 +34,12 @@ export function Screen({ header, footer, isFooterTall, hasOwnScroll, children }:
         {hasOwnScroll ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+          // Focusable, so that a keyboard can scroll a screen that has no controls.
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={contentStyle}
+          >
             {children}
             {isFooterInline && <View className="mt-auto gap-2">{footer}</View>}
           </ScrollView>

@@ -10,6 +10,7 @@ import { HotelQueryFallback } from '@/components/hotels/HotelQueryFallback';
 import { EmptyState } from '@/components/views/EmptyState';
 import { Screen } from '@/components/views/Screen';
 import type { ScreenProps } from '@/navigation/routes';
+import { useExploreAction } from '@/navigation/useExploreAction';
 import { checkoutWords as words } from '@/words/checkout';
 import { hotelWords } from '@/words/hotels';
 
@@ -22,13 +23,14 @@ export function CheckoutScreen({
   route: { params },
   navigation,
 }: ScreenProps<'Checkout'>): ReactNode {
+  const exploreAction = useExploreAction();
   if (params?.selection)
     return (
       <Checkout selection={params.selection} tripId={params.tripId} onBack={navigation.goBack} />
     );
   return (
     <Screen header={<TopBar title={words.title} />}>
-      <EmptyState {...words.noSelection} icon={BedDouble} />
+      <EmptyState {...words.noSelection} icon={BedDouble} action={exploreAction} />
     </Screen>
   );
 }

@@ -51,16 +51,16 @@ export function ConfirmationScreen({
             <View className="mb-1 h-14 w-14 items-center justify-center rounded-full bg-onPoster/20">
               <Icon icon={Check} tone="onPoster" size={30} />
             </View>
-            <Text variant="largeTitle" tone="onPoster" role="heading">
+            <Text variant="largeTitle" tone="onPoster" role="heading" className="text-center">
               {words.title}
             </Text>
             <Text variant="caption" tone="onPoster" className="text-center">
               {words.sentTo(stay.guest.email)}
             </Text>
-            <Text variant="overline" tone="onPoster" className="pt-3">
+            <Text variant="overline" tone="onPoster" className="pt-3 text-center">
               {words.number}
             </Text>
-            <Text variant="title" tone="onPoster" selectable>
+            <Text variant="title" tone="onPoster" selectable className="text-center">
               {stay.providerReservationId}
             </Text>
           </View>

@@ -15,6 +15,7 @@ import { Skeleton } from '@/components/views/Skeleton';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePlanTripTo } from '@/hooks/usePlanTripTo';
 import type { ScreenProps } from '@/navigation/routes';
+import { useExploreAction } from '@/navigation/useExploreAction';
 import { useScreenTitle } from '@/navigation/useScreenTitle';
 import { isRefusal } from '@/services/api/problem';
 import { destinationWords } from '@/words/explore';
@@ -27,6 +28,7 @@ const SKELETON_HEIGHTS = [280, 68, 160];
 export function DestinationScreen({ route, navigation }: ScreenProps<'Destination'>): ReactNode {
   const isLargeText = useIsLargeText();
   const planTripTo = usePlanTripTo();
+  const exploreAction = useExploreAction();
   const {
     data: destination,
     error,
@@ -36,17 +38,9 @@ export function DestinationScreen({ route, navigation }: ScreenProps<'Destinatio
   useScreenTitle(destination?.name);
 
   if (isRefusal(error)) {
-    const { missing } = destinationWords;
     return (
       <Screen header={<TopBar />}>
-        <EmptyState
-          {...missing}
-          icon={Compass}
-          action={{
-            label: missing.action,
-            onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-          }}
-        />
+        <EmptyState {...destinationWords.missing} icon={Compass} action={exploreAction} />
       </Screen>
     );
   }
@@ -68,7 +62,7 @@ export function DestinationScreen({ route, navigation }: ScreenProps<'Destinatio
     <Screen
       header={<TopBar title={destination.name} />}
       footer={
-        <View className="flex-row flex-wrap items-center justify-center gap-x-4 pl-1">
+        <View className={isLargeText ? '' : 'flex-row items-center gap-4 pl-1'}>
           <TextButton
             label={hotelSearchWords.title}
             icon={BedDouble}
@@ -77,7 +71,7 @@ export function DestinationScreen({ route, navigation }: ScreenProps<'Destinatio
           <Button
             label={destinationWords.planHere}
             icon={Sparkles}
-            className={isLargeText ? 'w-full' : 'flex-1'}
+            className={isLargeText ? '' : 'flex-1'}
             onPress={() => planTripTo(destination)}
           />
         </View>

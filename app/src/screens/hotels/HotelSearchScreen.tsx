@@ -12,6 +12,7 @@ import { Skeleton } from '@/components/views/Skeleton';
 import { useNow, usePhoneDate } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
+import { useExploreAction } from '@/navigation/useExploreAction';
 import { hotelSearchWords, hotelWords } from '@/words/hotels';
 
 import { HotelResults, RESULT_SKELETON_HEIGHTS } from './HotelResults';
@@ -21,6 +22,7 @@ export function HotelSearchScreen({
   route: { params = {} },
 }: ScreenProps<'HotelSearch'>): ReactNode {
   const now = useNow();
+  const exploreAction = useExploreAction();
   const today = usePhoneDate();
   const { trip, isMissing, error, refresh } = useTrip(params.tripId ?? '');
   const checkIn = calendarDateSchema.safeParse(params.checkIn).data;
@@ -46,7 +48,7 @@ export function HotelSearchScreen({
           <Skeleton heights={RESULT_SKELETON_HEIGHTS} />
         </>
       ) : (
-        <EmptyState {...hotelSearchWords.missing} icon={BedDouble} />
+        <EmptyState {...hotelSearchWords.missing} icon={BedDouble} action={exploreAction} />
       )}
     </Screen>
   );

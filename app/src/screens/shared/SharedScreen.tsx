@@ -16,6 +16,7 @@ import { Screen } from '@/components/views/Screen';
 import { Skeleton } from '@/components/views/Skeleton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/routes';
+import { useExploreAction } from '@/navigation/useExploreAction';
 import { useScreenTitle } from '@/navigation/useScreenTitle';
 import { useApi } from '@/providers/ServicesProvider';
 import { describeError, isRefusal } from '@/services/api/problem';
@@ -70,7 +71,9 @@ function SharedAction({ content, token }: { content: SharedContent; token: strin
 
 function Placeholder({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const isOnline = useIsOnline();
-  if (isRefusal(error)) return <EmptyState {...sharedViewWords.unavailable} icon={Link2Off} />;
+  const exploreAction = useExploreAction();
+  if (isRefusal(error))
+    return <EmptyState {...sharedViewWords.unavailable} icon={Link2Off} action={exploreAction} />;
   if (!isOnline) {
     return (
       <EmptyState
