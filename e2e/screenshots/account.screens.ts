@@ -30,6 +30,7 @@ test('Member account', FAILS_REQUESTS, async ({ page, capture }) => {
   await startTrial(page);
   await capture('account-premium');
   const sheetButtons = {
+    'account-home-zone': /^Home time zone/,
     'account-links-empty': /^Shared links/,
     'account-sign-out': 'Sign out',
     'account-delete': 'Delete account',

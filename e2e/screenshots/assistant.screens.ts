@@ -1,7 +1,7 @@
 import { openChat, sendMessage } from '../support/chat';
 import { button } from '../support/traveller';
 import { FAILS_REQUESTS, test } from './fixtures';
-import { createBookedTrip, failRequests } from './states';
+import { closeSheet, createBookedTrip, failRequests } from './states';
 
 const MESSAGES = {
   'assistant-proposal': 'Plan day 2 for rain',
@@ -18,6 +18,9 @@ test('Assistant', FAILS_REQUESTS, async ({ page, context, capture }) => {
     await sendMessage(page, text);
     await capture(name);
   }
+  await button(page, 'Change arrival').tap();
+  await capture('assistant-arrival');
+  await closeSheet(page);
   await failRequests(page, `/trips/${trip.id}/chat`);
   await page.getByRole('textbox', { name: 'Message' }).fill('What should I pack?');
   await button(page, 'Send').tap();

@@ -1,5 +1,6 @@
 import { createAccountWithTrip } from '../support/apiTrips';
-import { button, fillBuilder } from '../support/traveller';
+import { spendPlans } from '../support/quota';
+import { button, dateIn, fillBuilder, tapDate } from '../support/traveller';
 import { FAILS_REQUESTS, test } from './fixtures';
 import { closeSheet, stubTrip } from './states';
 
@@ -55,4 +56,39 @@ test('Progress', async ({ page, capture }) => {
   await stubTrip(page, { ...trip, status: 'failed', revision: trip.revision + 1 });
   await page.getByText("This trip couldn't be built").waitFor();
   await capture('progress-failed');
+});
+
+test('Builder bookings', async ({ page, capture }) => {
+  await fillBuilder(page, { inDays: 5, nights: 3 });
+  await button(page, 'Bookings I already have').tap();
+  await page.getByRole('radio', { name: 'Stay' }).tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Casa do Rio');
+  await button(page, /^Nights/).tap();
+  await tapDate(page, dateIn(9));
+  await tapDate(page, dateIn(10));
+  await button(page, 'Done').tap();
+  await capture('builder-booking-form');
+  await button(page, 'Save').tap();
+  await capture('builder-bookings');
+  await closeSheet(page);
+  await button(page, 'Extend').waitFor();
+  await capture('builder-booking-outside');
+});
+
+test('Builder notices', FAILS_REQUESTS, async ({ page, capture }) => {
+  await createAccountWithTrip(page, 'free');
+  await fillBuilder(page, { place: 'Ludlow' });
+  await capture('builder-no-guide');
+  await page.getByRole('radio', { name: 'Pick dates for me' }).tap();
+  await button(page, /^Month/).tap();
+  await capture('builder-month');
+  await page.getByRole('dialog').getByRole('radio').nth(3).tap();
+  await capture('builder-suggested-dates');
+  await spendPlans(page, 2);
+  await button(page, 'Build my trip').tap();
+  await page.getByRole('heading', { name: 'What you get' }).waitFor();
+  await capture('paywall-quota');
+  await button(page, 'Close').tap();
+  await page.getByText('No plans left').waitFor();
+  await capture('builder-no-quota');
 });

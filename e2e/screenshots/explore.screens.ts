@@ -21,6 +21,8 @@ test('Destination', FAILS_REQUESTS, async ({ page, capture }) => {
   await capture('destination');
   await page.getByRole('heading', { name: 'What to expect' }).scrollIntoViewIfNeeded();
   await capture('destination-climate');
+  await button(page, /^Fushimi Inari/).tap();
+  await capture('destination-sight');
   await page.goto('/app/explore/atlantis');
   await capture('destination-missing');
 });

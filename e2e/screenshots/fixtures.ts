@@ -2,21 +2,40 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
 import { test as base } from '../support/fixtures';
+import { installFontScale, setFontScale } from './fontScale';
+import { checkTextOverflow } from './textOverflow';
 
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../.screenshots', import.meta.url));
 
 /** Tags a test that makes requests fail. Chromium logs each failed request as a console error. */
 export const FAILS_REQUESTS = { tag: '@fails-requests' };
 
-// The last scheme and the last viewport are the defaults, so a capture restores the page.
-const COLOR_SCHEMES = ['dark', 'light'] as const;
-const VIEWPORTS = {
-  desktop: { width: 1280, height: 800 },
-  small: { width: 320, height: 640 },
-  phone: { width: 390, height: 844 },
+type ColorScheme = 'light' | 'dark';
+type Variant = { name: string; viewport: ViewportSize; fontScale?: number };
+
+const DESKTOP = { width: 1280, height: 800 };
+const SMALL_PHONE = { width: 320, height: 640 };
+const PHONE = { width: 390, height: 844 };
+
+// The last scheme and its last variant are the defaults, so a capture restores the page.
+const COLOR_SCHEMES: ColorScheme[] = ['dark', 'light'];
+const VARIANTS: Record<ColorScheme, Variant[]> = {
+  dark: [
+    { name: 'phone-dark', viewport: PHONE },
+    { name: 'desktop-dark', viewport: DESKTOP },
+    { name: 'small-dark', viewport: SMALL_PHONE },
+  ],
+  light: [
+    { name: 'small-light', viewport: SMALL_PHONE },
+    { name: 'desktop-light', viewport: DESKTOP },
+    { name: 'large-text', viewport: { width: 360, height: 740 }, fontScale: 2 },
+    // Shows the content that large text pushes below the first screen.
+    { name: 'large-text-tall', viewport: { width: 360, height: 2000 }, fontScale: 2 },
+    { name: 'phone-light', viewport: PHONE },
+  ],
 };
 const LAYOUT_DELAY_MS = 400;
 const RENDER_TIMEOUT_MS = 3000;
@@ -33,14 +52,21 @@ export const test = base.extend<{ capture: Capture }>({
       if (message.type() === 'error' && !isExpected)
         consoleErrors.push(`${message.text()} (${message.location().url})`);
     });
+    await installFontScale(page);
     await use(page);
     expect(consoleErrors).toEqual([]);
   },
   capture: ({ page }, use) =>
     use(async (name, { isLoading = false } = {}) => {
       await (isLoading ? page.getByRole('progressbar').last().waitFor() : waitForContent(page));
-      await saveScreenshots(page, name);
-      await checkAccessibility(page, name);
+      for (const colorScheme of COLOR_SCHEMES) {
+        await setColorScheme(page, colorScheme);
+        for (const variant of VARIANTS[colorScheme]) {
+          await saveScreenshot(page, name, variant);
+          await checkTextOverflow(page, `${name} (${variant.name})`);
+        }
+        await checkAccessibility(page, `${name} (${colorScheme})`);
+      }
     }),
 });
 
@@ -52,34 +78,34 @@ export async function waitForContent(page: Page) {
   await waitUntilIdle(page);
 }
 
-async function saveScreenshots(page: Page, name: string) {
-  for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await setColorScheme(page, colorScheme);
-      const path = join(OUTPUT_DIRECTORY, `${viewportName}-${colorScheme}`, `${name}.png`);
-      await page.screenshot({ path });
-    }
-  }
+async function saveScreenshot(page: Page, stateName: string, variant: Variant) {
+  await page.setViewportSize(variant.viewport);
+  await setFontScale(page, variant.fontScale ?? 1);
+  await waitForLayout(page);
+  await page.screenshot({ path: join(OUTPUT_DIRECTORY, variant.name, `${stateName}.png`) });
 }
 
-async function checkAccessibility(page: Page, name: string) {
-  for (const colorScheme of COLOR_SCHEMES) {
-    await setColorScheme(page, colorScheme);
-    // Legacy mode does not open a second page, which only cross-origin frames need.
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const findings = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-    expect.soft(findings, `axe findings in ${name} (${colorScheme})`).toEqual([]);
-  }
+/** Waits until a resize has been rendered and every sheet has stopped moving. */
+async function waitForLayout(page: Page) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitUntilIdle(page);
+  for (const sheet of await page.getByRole('dialog').elementHandles())
+    await sheet.waitForElementState('stable');
 }
 
-async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+async function checkAccessibility(page: Page, description: string) {
+  // Legacy mode does not open a second page, which only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(findings, `axe findings in ${description}`).toEqual([]);
+}
+
+async function setColorScheme(page: Page, colorScheme: ColorScheme) {
   // A switch during a render can leave text in the old colors, so the switch is retried.
   await expect(async () => {
     await page.emulateMedia({ colorScheme: colorScheme === 'light' ? 'dark' : 'light' });

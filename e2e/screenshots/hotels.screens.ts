@@ -1,16 +1,26 @@
 import { TEST_CARDS } from '@daymark/dev/payments/testCards';
 
 import { createAccountWithTrip } from '../support/apiTrips';
-import { fillCheckout } from '../support/checkout';
 import { button } from '../support/traveller';
 import { FAILS_REQUESTS, test } from './fixtures';
-import { closeSheet, failRequests, stallRequests, TRIP_DATES } from './states';
+import {
+  closeSheet,
+  failRequests,
+  openCheckout,
+  stallRequests,
+  submitCheckout,
+  TRIP_DATES,
+} from './states';
 
 test('Hotel search', async ({ page, capture }) => {
   const trip = await createAccountWithTrip(page, 'free', TRIP_DATES);
   await page.goto(`/app/hotels?tripId=${trip.id}`);
   await capture('hotels');
-  const sheetButtons = { 'hotels-filters': 'Filters', 'hotels-criteria': / 1 room$/ };
+  const sheetButtons = {
+    'hotels-sort': 'Best match',
+    'hotels-filters': 'Filters',
+    'hotels-criteria': / 1 room$/,
+  };
   for (const [name, label] of Object.entries(sheetButtons)) {
     await button(page, label).tap();
     await capture(name);
@@ -37,25 +47,67 @@ test('Checkout and stays', FAILS_REQUESTS, async ({ page, capture }) => {
   const trip = await createAccountWithTrip(page, 'free', TRIP_DATES);
   await page.goto('/app/stays');
   await capture('stays-empty');
-  await page.goto(`/app/hotels?tripId=${trip.id}`);
-  await page.getByTestId('hotel-result').first().tap();
-  await button(page, 'Book').tap();
+  await openCheckout(page, `/app/hotels?tripId=${trip.id}`);
   await capture('checkout');
 
-  await page.getByRole('textbox', { name: 'E-mail' }).fill('ada@example.com');
-  await fillCheckout(page, { cardNumber: TEST_CARDS.declined });
-  await button(page, /^Pay /).tap();
+  await submitCheckout(page, { cardNumber: TEST_CARDS.declined });
   await page.getByRole('alert').waitFor();
   await capture('checkout-declined');
-  await fillCheckout(page);
-  await button(page, /^Pay /).tap();
+  await submitCheckout(page);
   await page.getByRole('heading', { name: "You're booked" }).waitFor();
   await capture('checkout-confirmation');
 
   await button(page, 'View stay').tap();
   await capture('stay');
-  await button(page, 'Cancel stay').tap();
-  await capture('stay-cancel');
+  await button(page, /^Trip, /).tap();
+  await capture('stay-link');
+  await closeSheet(page);
+  await button(page, /^Fit your days/).tap();
+  await capture('stay-fit-days');
+  await closeSheet(page);
   await page.goto('/app/stays');
   await capture('stays');
+  await button(page, /, Confirmed$/).tap();
+  await button(page, 'Cancel stay').tap();
+  await capture('stay-cancel');
+  await button(page, /^Cancel (and|with no) refund/).tap();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await capture('stay-cancelled');
+});
+
+test('Checkout with a 3-D Secure challenge', async ({ page, capture }) => {
+  const trip = await createAccountWithTrip(page, 'free', TRIP_DATES);
+  await openCheckout(page, `/app/hotels?tripId=${trip.id}`);
+  await button(page, /^Pay /).tap();
+  await capture('checkout-invalid');
+  await page.getByRole('textbox', { name: 'First name' }).fill('Ada');
+  await button(page, 'Back').tap();
+  await capture('checkout-discard');
+  await button(page, 'Keep editing').tap();
+  await submitCheckout(page, { cardNumber: TEST_CARDS.challenged });
+  await button(page, 'Verify with your bank').waitFor();
+  await capture('checkout-challenge');
+
+  const [bankPage] = await Promise.all([
+    page.waitForEvent('popup'),
+    button(page, 'Verify with your bank').tap(),
+  ]);
+  await button(bankPage, 'Approve').waitFor();
+  const bankUrl = bankPage.url();
+  await bankPage.close();
+  await page.goto(bankUrl);
+  await capture('checkout-bank-page');
+});
+
+test('Hotel links without a target', async ({ page, capture }) => {
+  await createAccountWithTrip(page, 'free');
+  const paths = {
+    'hotels-missing': '/app/hotels',
+    'checkout-missing': '/app/checkout',
+    'stay-missing': `/app/stays/${crypto.randomUUID()}`,
+  };
+  for (const [name, path] of Object.entries(paths)) {
+    await page.goto(path);
+    await capture(name);
+  }
 });

@@ -1,12 +1,23 @@
+import { createAccountWithTrip } from '../support/apiTrips';
 import { callApi } from '../support/chat';
 import { button } from '../support/traveller';
 import { FAILS_REQUESTS, test } from './fixtures';
-import { createBookedTrip } from './states';
+import {
+  createBookedTrip,
+  createShareLink,
+  failRequests,
+  openCheckout,
+  stallRequests,
+  submitCheckout,
+  TRIP_DATES,
+} from './states';
 
 test('Sharing', FAILS_REQUESTS, async ({ page, capture }) => {
   const trip = await createBookedTrip(page);
-  const target = { targetType: 'trip', targetId: trip.id };
-  const link = await (await callApi(page, 'POST', '/shares', target)).json();
+  const link = await createShareLink(page, 'trip', trip.id);
+  await page.goto('/app/account');
+  await button(page, /^Shared links/).tap();
+  await capture('account-links');
   await page.goto(`/app/trips/${trip.id}`);
   await button(page, 'Share').tap();
   await capture('share');
@@ -20,4 +31,36 @@ test('Sharing', FAILS_REQUESTS, async ({ page, capture }) => {
   await capture('shared-page-revoked');
   await page.goto(`/app/shared/${link.token}`);
   await capture('shared-trip-revoked');
+});
+
+test('Shared hotel and stay', async ({ page, capture }) => {
+  const trip = await createAccountWithTrip(page, 'free', TRIP_DATES);
+  await openCheckout(page, `/app/hotels?tripId=${trip.id}`);
+  await submitCheckout(page);
+  await button(page, 'View stay').tap();
+  await button(page, 'Share').tap();
+  await capture('share-stay');
+
+  const { stays } = await (await callApi(page, 'GET', '/stays')).json();
+  const targetIds = { hotel: stays[0].hotel.id, stay: stays[0].id };
+  for (const [targetType, targetId] of Object.entries(targetIds)) {
+    const { token } = await createShareLink(page, targetType, targetId);
+    await page.goto(`/app/shared/${token}`);
+    await capture(`shared-${targetType}`);
+    await page.goto(`/shared/${token}`);
+    await capture(`shared-${targetType}-page`);
+  }
+});
+
+test('Shared link without content', FAILS_REQUESTS, async ({ page, context, capture }) => {
+  const trip = await createAccountWithTrip(page, 'free');
+  const { token } = await createShareLink(page, 'trip', trip.id);
+  await stallRequests(page, `/shared/${token}`);
+  await page.goto(`/app/shared/${token}`);
+  await capture('shared-loading', { isLoading: true });
+  await failRequests(page, `/shared/${token}`);
+  await page.reload();
+  await capture('shared-error');
+  await context.setOffline(true);
+  await capture('shared-offline');
 });

@@ -2,6 +2,8 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 import { expect, type Page } from '@playwright/test';
 
 import { createAccountWithTrip } from '../support/apiTrips';
+import { callApi } from '../support/chat';
+import { type CheckoutValues, fillCheckout } from '../support/checkout';
 import { button, dateIn } from '../support/traveller';
 
 export const DAYS_UNTIL_TRIP = 122;
@@ -72,3 +74,22 @@ export const stubTrip = (page: Page, trip: TripDetail) =>
     ({ pathname }) => pathname === `/trips/${trip.id}`,
     (route) => route.fulfill({ json: trip }),
   );
+
+/** Creates a share link through the API, and returns its `id` and `token`. */
+export async function createShareLink(page: Page, targetType: string, targetId: string) {
+  const response = await callApi(page, 'POST', '/shares', { targetType, targetId });
+  return response.json();
+}
+
+/** Opens Checkout for the first hotel in the results at `searchPath`. */
+export async function openCheckout(page: Page, searchPath: string) {
+  await page.goto(searchPath);
+  await page.getByTestId('hotel-result').first().tap();
+  await button(page, 'Book').tap();
+}
+
+export async function submitCheckout(page: Page, values?: CheckoutValues) {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('ada@example.com');
+  await fillCheckout(page, values);
+  await button(page, /^Pay /).tap();
+}

@@ -2,7 +2,7 @@ import { instantAt } from '@daymark/core/time/zones';
 
 import { createAccountWithTrip } from '../support/apiTrips';
 import { callApi } from '../support/chat';
-import { button, dateIn, planRows } from '../support/traveller';
+import { button, dateIn, planRows, tapDate } from '../support/traveller';
 import { FAILS_REQUESTS, test } from './fixtures';
 import { closeSheet, createBookedTrip, failRequests, openTab, stallRequests } from './states';
 
@@ -54,6 +54,12 @@ test('Plan', async ({ page, capture }) => {
   await openTab(page, /^Day 2,/);
   await button(page, 'Add to this day').tap();
   await capture('plan-add');
+  await button(page, /^Add your own/).tap();
+  await capture('plan-add-own');
+  await closeSheet(page);
+  await planRows(page).first().tap();
+  await button(page, 'Change day').tap();
+  await capture('plan-move');
   await closeSheet(page);
   await planRows(page).first().tap();
   await capture('plan-item');
@@ -64,6 +70,9 @@ test('Plan', async ({ page, capture }) => {
   await page.clock.setSystemTime(instantAt({ date, time: '13:00' }, timeZone));
   await page.reload();
   await capture('plan-today');
+  await planRows(page).last().tap();
+  await button(page, 'Delete').tap();
+  await capture('plan-undo');
   await page.goto('/app/explore');
   await capture('explore-during-trip');
 });
@@ -71,6 +80,7 @@ test('Plan', async ({ page, capture }) => {
 test('A town with no guide', async ({ page, capture }) => {
   const trip = await createAccountWithTrip(page, 'free', { placeId: LUDLOW_ID });
   await page.goto(`/app/trips/${trip.id}`);
+  await capture('plan-outline');
   await planRows(page).filter({ hasText: 'Lunch' }).tap();
   await button(page, 'Find somewhere to eat').waitFor();
   await capture('plan-outline-item');
@@ -92,6 +102,13 @@ test('Trip options', async ({ page, capture }) => {
   }
   await button(page, 'Options for Lisbon').tap();
   await capture('trip-options');
+  await button(page, 'Change dates').tap();
+  await button(page, /^Dates/).tap();
+  await tapDate(page, trip.days[1]!.date);
+  await tapDate(page, trip.days[3]!.date);
+  await button(page, 'Done').tap();
+  await button(page, 'Review changes').tap();
+  await capture('trip-dates-review');
 });
 
 test('Info', async ({ page, capture }) => {
@@ -101,6 +118,8 @@ test('Info', async ({ page, capture }) => {
   const sectionButtons = {
     'info-packing': 'Packing',
     'info-entry': 'Visa and entry',
+    'info-safety': 'Safety',
+    'info-customs': 'Local customs',
     'info-phrases': 'Phrases',
   };
   for (const [name, label] of Object.entries(sectionButtons)) {
@@ -109,4 +128,18 @@ test('Info', async ({ page, capture }) => {
   }
   await button(page, /^Your passport/).tap();
   await capture('info-passport');
+});
+
+test('Picks that do not fit', async ({ page, capture }) => {
+  await createAccountWithTrip(page, 'premium');
+  const { sights } = await (await callApi(page, 'GET', '/places/lisbon/sights')).json();
+  const pickedSights = sights.slice(0, 12).map(({ id }: { id: string }) => id);
+  const dates = { startDate: dateIn(60), endDate: dateIn(61) };
+  const request = { placeId: 'lisbon', adults: 2, ...dates, pickedSights };
+  const trip = await (await callApi(page, 'POST', '/trips/generate', request)).json();
+  await page.goto(`/app/trips/${trip.id}`);
+  await button(page, 'Add a night').waitFor();
+  await capture('plan-unplaced-picks');
+  await button(page, 'Add a night').tap();
+  await capture('plan-extra-night');
 });
