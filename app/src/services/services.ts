@@ -66,7 +66,10 @@ export function createServices(): Services {
     if (held?.guest) handOverTrips(held.guest.id, held.user.id);
     // The draft can contain private bookings, so only a guest who signs in keeps it.
     if (previous && (previous.tier !== 'guest' || !user)) state.set(tripDraftAtom, EMPTY_DRAFT);
+    const openTripIds = Object.keys(state.get(tripsSnapshotAtom).details);
     openTripsOf(user);
+    // One render without its trip would unmount a screen, and lose the action that awaits sign-in.
+    if (held?.guest) openTripIds.forEach((tripId) => state.get(tripLibraryAtom)?.open(tripId));
     if (previous) void queryClient.resetQueries();
   }
 

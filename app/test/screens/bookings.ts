@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { launch, seedTrip, setConnected, tap, type } from '../driver';
 import { phone } from '../phone';
+import { signInByCode } from '../signIn';
 
 async function openBookings(tier: Tier) {
   phone.api.world.user = { ...phone.api.world.user, tier };
@@ -82,6 +83,13 @@ describe('Bookings', () => {
     await openBookings('guest');
     await tap('Add booking');
     expect(screen.getByText('Sign in to add a booking')).toBeOnTheScreen();
+  });
+
+  it('opens the form once the guest has signed in', async () => {
+    await openBookings('guest');
+    await tap('Add booking');
+    await signInByCode();
+    expect(screen.getByLabelText('Flight number')).toBeOnTheScreen();
   });
 });
 
