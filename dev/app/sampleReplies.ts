@@ -30,6 +30,9 @@ export function sampleReply(trip: TripDetail, text: string, tier: Tier): Reply {
       opens: tier === 'premium' ? 'picker' : 'paywall-picks',
     };
   }
+  if (says('ferry')) {
+    return { topic: 'booking-status', text: 'This trip has no ferry yet.', opens: 'add-booking' };
+  }
   if (says('delayed')) {
     return {
       topic: 'booking-status',

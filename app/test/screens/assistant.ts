@@ -30,6 +30,13 @@ async function say(text: string) {
 const draft = () => screen.getByLabelText('Message').props.value;
 
 describe('Assistant', () => {
+  it('opens the booking form from a reply that offers it', async () => {
+    await openChat();
+    await say('When is my ferry?');
+    await tap('Add booking');
+    expect(screen.getByLabelText('Flight number')).toBeOnTheScreen();
+  });
+
   it('previews a change, makes it only on Apply, links to the day and undoes it', async () => {
     const id = await openChat();
     await say('swap the castle');

@@ -5,6 +5,7 @@ import { Composer } from '@/components/assistant/Composer';
 import { MessageList } from '@/components/assistant/MessageList';
 import { Suggestions } from '@/components/assistant/Suggestions';
 import { Welcome } from '@/components/assistant/Welcome';
+import { TripBookingSheet } from '@/components/bookings/TripBookingSheet';
 import { TripPicker } from '@/components/picks/TripPicker';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { Column, useContentStyle } from '@/components/views/Screen';
@@ -19,7 +20,8 @@ import { useAssistantTab } from './useAssistantTab';
 const MESSAGE_HEIGHTS = [44, 160, 44];
 
 export function AssistantTab({ trip }: TripTabProps): ReactNode {
-  const { chat, history, sender, sheet, handleCloseSheet } = useAssistantTab(trip);
+  const { chat, history, sender, sheet, handleCloseSheet, handleBookingSaved } =
+    useAssistantTab(trip);
   const contentStyle = useContentStyle();
   const { bottom } = useScreenEdges();
   const isOnline = useIsOnline();
@@ -55,6 +57,14 @@ export function AssistantTab({ trip }: TripTabProps): ReactNode {
         </Column>
       </View>
       {sheet?.kind === 'picker' && <TripPicker trip={trip} onClose={handleCloseSheet} />}
+      {sheet?.kind === 'booking' && (
+        <TripBookingSheet
+          trip={trip}
+          defaults={{}}
+          onSaved={handleBookingSaved}
+          onClose={handleCloseSheet}
+        />
+      )}
     </>
   );
 }

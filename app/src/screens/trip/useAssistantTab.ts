@@ -10,7 +10,7 @@ import { useGate } from '@/hooks/useGate';
 import type { Gate } from '@/lib/gates';
 import type { ScreenProps } from '@/navigation/routes';
 
-export type ChatSheet = { kind: 'picker' | 'booking'; pasted?: string };
+export type ChatSheet = { kind: 'picker' | 'booking' };
 
 const SHEETS: Record<Exclude<Destination, 'explore'>, Gate & { kind: ChatSheet['kind'] }> = {
   picker: { kind: 'picker', needs: 'premium', reason: 'picks' },
@@ -25,6 +25,7 @@ type AssistantTabState = {
   sender: Sender;
   sheet: ChatSheet | null;
   handleCloseSheet: () => void;
+  handleBookingSaved: () => void;
 };
 
 export function useAssistantTab(trip: TripDetail): AssistantTabState {
@@ -58,5 +59,6 @@ export function useAssistantTab(trip: TripDetail): AssistantTabState {
     sender,
     sheet,
     handleCloseSheet: () => setSheet(null),
+    handleBookingSaved: () => navigation.setParams({ tab: 'bookings' }),
   };
 }
