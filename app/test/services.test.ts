@@ -1,5 +1,6 @@
 // One test file, for the same reason as screens.test.ts.
 import './services/bookingForm';
+import './services/bookingText';
 import './services/chat';
 import './services/checkoutForm';
 import './services/editQueue';

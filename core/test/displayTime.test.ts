@@ -21,16 +21,22 @@ describe('getDisplayTime', () => {
 });
 
 describe('toItinerary', () => {
-  /** The flight is in the air from 08:00 to 11:00, Lisbon time. */
-  function getFlightItem(departTz: string) {
+  /** The flight's item is from 08:00 to 11:00, Lisbon time. */
+  function getFlightItem(departTz: string, arrivalTime = '11:00') {
     const plan = sampleTrip([[['Flight', '08:00-11:00', { bookingId: 'flight' }]]]);
-    const departAt = instantAt({ date: plan.days[0]!.date, time: '08:00' }, 'Europe/Lisbon');
-    const trip = { ...plan, stays: [], bookings: [{ id: 'flight', departAt, departTz }] };
+    const { date, timeZone } = plan.days[0]!;
+    const departAt = instantAt({ date, time: '08:00' }, timeZone);
+    const arriveAt = instantAt({ date, time: arrivalTime }, timeZone);
+    const trip = { ...plan, stays: [], bookings: [{ id: 'flight', departAt, departTz, arriveAt }] };
     return toItinerary(trip as unknown as TripDetail).days[0]!.items[0];
   }
 
   it('gives a departure from another time zone its local time and no end', () => {
     expect(getFlightItem('Europe/Berlin')).toMatchObject({ startTime: '09:00', endTime: null });
+  });
+
+  it('gives no end to an item that covers only part of its journey', () => {
+    expect(getFlightItem('Europe/Lisbon', '20:00')).toMatchObject({ endTime: null });
   });
 
   it("keeps both times of a departure in the day's time zone", () => {

@@ -51,6 +51,9 @@ test('Plan', async ({ page, capture }) => {
   const trip = await createBookedTrip(page);
   await page.goto(`/app/trips/${trip.id}`);
   await capture('plan-arrival');
+  await planRows(page).first().tap();
+  await capture('plan-booking');
+  await closeSheet(page);
   await openTab(page, /^Day 2,/);
   await button(page, 'Add to this day').tap();
   await capture('plan-add');
@@ -81,6 +84,9 @@ test('A town with no guide', async ({ page, capture }) => {
   const trip = await createAccountWithTrip(page, 'free', { placeId: LUDLOW_ID });
   await page.goto(`/app/trips/${trip.id}`);
   await capture('plan-outline');
+  await button(page, 'Add to this day').tap();
+  await capture('plan-outline-add');
+  await closeSheet(page);
   await planRows(page).filter({ hasText: 'Lunch' }).tap();
   await button(page, 'Find somewhere to eat').waitFor();
   await capture('plan-outline-item');

@@ -1,7 +1,8 @@
-import { ticketTimesOf } from '@daymark/core/bookings/dates';
+import { minutesAboard, ticketTimesOf } from '@daymark/core/bookings/dates';
 import type { BookingInput } from '@daymark/core/bookings/transport';
 import { MINUTES_A_DAY } from '@daymark/core/time/clock';
-import { daysBetween } from '@daymark/core/time/dates';
+import { type CalendarDate, daysBetween } from '@daymark/core/time/dates';
+import { joinDetails } from '@daymark/core/wording/grammar';
 
 import { bookingFormWords, bookingWords } from '@/words/bookings';
 import { spoken } from '@/words/grammar';
@@ -11,7 +12,7 @@ import { formatDuration, type Formatter } from './format';
 
 const MAX_MINUTES_SHOWN_AS_HOURS = 2 * MINUTES_A_DAY;
 
-type LegTimes = Pick<BookingInput, 'departAt' | 'departTz' | 'arriveAt' | 'arriveTz'>;
+export type LegTimes = Pick<BookingInput, 'departAt' | 'departTz' | 'arriveAt' | 'arriveTz'>;
 
 export function formatTravelDuration(minutes: number): string {
   return minutes > MAX_MINUTES_SHOWN_AS_HOURS
@@ -30,6 +31,16 @@ export function describeArrival(booking: LegTimes, format: Formatter): string {
   return bookingWords.arrives(
     spoken(format.time(arrives.time), arrives.date !== departs.date && format.date(arrives.date)),
   );
+}
+
+/** The detail of a booking's plan row on `date`. The row's own times are clipped to that date. */
+export function describeJourney(booking: LegTimes, date: CalendarDate, format: Formatter): string {
+  const { departs } = ticketTimesOf(booking);
+  const start =
+    departs.date < date
+      ? bookingWords.left(spoken(format.time(departs.time), format.date(departs.date)))
+      : formatTravelDuration(minutesAboard(booking));
+  return joinDetails(start, describeArrival(booking, format));
 }
 
 export function describeNights(stay: { checkIn: string; checkOut: string }): string {

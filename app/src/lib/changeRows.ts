@@ -1,4 +1,4 @@
-import { type BookingDeparture, getDisplayTime } from '@daymark/core/bookings/displayTime';
+import { getDisplayTime } from '@daymark/core/bookings/displayTime';
 import { type Day, everyDay, findDay, type Plan } from '@daymark/core/plan/day';
 import { durationOf, type PlanItem, startOf } from '@daymark/core/plan/item';
 import type { PlanChange } from '@daymark/core/plan/proposal';
@@ -9,6 +9,7 @@ import { joinDetails } from '@daymark/core/wording/grammar';
 import { changeWords } from '@/words/changes';
 import { spoken } from '@/words/grammar';
 
+import { describeJourney, type LegTimes } from './bookingText';
 import { formatDuration, type Formatter, weekdayName } from './format';
 import { nameOfDay } from './planRows';
 
@@ -24,7 +25,7 @@ export type ChangedDay = { id: string; day: Day | undefined; title: string; rows
 export type ItemChange = Pick<PlanChange, 'before' | 'after'>;
 
 /** The trip's transport bookings on each side of an `ItemChange`. */
-export type BookingChange = Record<keyof ItemChange, BookingDeparture[]>;
+export type BookingChange = Record<keyof ItemChange, (LegTimes & { id: string })[]>;
 
 export function isLeaving({ kind }: ChangeRow): boolean {
   return kind === 'removed' || kind === 'moved-away';
@@ -88,6 +89,13 @@ function listChangeRows(
     return spoken(day && format.dateWithWeekday(day.date), format.time(time));
   }
 
+  function describeNewItem(item: PlanItem): string {
+    const day = findDay(plan, item.dayId);
+    const booking = bookings.after.find(({ id }) => id === item.bookingId);
+    if (day && booking) return describeJourney(booking, day.date, format);
+    return joinDetails(lengthOf(item), item.hint);
+  }
+
   const removed = before
     .filter(({ id }) => !after.some((item) => item.id === id))
     .map((item): ChangeRow => ({
@@ -101,7 +109,7 @@ function listChangeRows(
     const time = getTime(item, 'after');
     const old = before.find(({ id }) => id === item.id);
     if (!old) {
-      const detail = joinDetails(changeWords.added, lengthOf(item), item.hint);
+      const detail = joinDetails(changeWords.added, describeNewItem(item));
       return [{ kind: 'added', item, time, detail }];
     }
     const oldTime = getTime(old, 'before');

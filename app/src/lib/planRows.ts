@@ -13,6 +13,7 @@ import { joinDetails } from '@daymark/core/wording/grammar';
 import type { Emblem } from '@/components/views/IconBadge';
 import { planWords } from '@/words/plan';
 
+import { describeJourney } from './bookingText';
 import { emblemOfItem } from './emblems';
 import { formatDuration, type Formatter } from './format';
 import { describeSpans } from './openingHours';
@@ -31,21 +32,20 @@ export type PlanRow = {
 export function planRowsOf(trip: TripDetail, day: Day, format: Formatter): PlanRow[] {
   const conflicts = findConflicts(day, trip);
   const approaches = approachesOf(day.items, trip);
-  return day.items.map((item, index) => ({
-    item,
-    time: getDisplayTime(item, day.date, trip.bookings),
-    emblem: emblemOfItem(
+  return day.items.map((item, index) => {
+    const booking = trip.bookings.find(({ id }) => id === item.bookingId);
+    return {
       item,
-      venueOf(item, trip),
-      trip.bookings.find(({ id }) => id === item.bookingId)?.type,
-    ),
-    detail: describeItem(item),
-    warnings: conflicts
-      .filter(({ itemId }) => itemId === item.id)
-      .map((conflict) => describeConflict(conflict, format)),
-    isPicked: pickedIds(trip).some((id) => id === item.sightId),
-    onward: approaches[index + 1],
-  }));
+      time: getDisplayTime(item, day.date, trip.bookings),
+      emblem: emblemOfItem(item, venueOf(item, trip), booking?.type),
+      detail: booking ? describeJourney(booking, day.date, format) : describeItem(item),
+      warnings: conflicts
+        .filter(({ itemId }) => itemId === item.id)
+        .map((conflict) => describeConflict(conflict, format)),
+      isPicked: pickedIds(trip).some((id) => id === item.sightId),
+      onward: approaches[index + 1],
+    };
+  });
 }
 
 export function describeItem(

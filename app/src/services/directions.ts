@@ -1,3 +1,4 @@
+import type { TransportBooking } from '@daymark/core/bookings/transport';
 import { isLocated, type Point } from '@daymark/core/geo/point';
 import type { Day } from '@daymark/core/plan/day';
 import type { PlanItem } from '@daymark/core/plan/item';
@@ -11,6 +12,11 @@ import { showErrorToast } from './toasts';
 export function getDestination(item: PlanItem, day: Day): Point | string | undefined {
   if (isLocated(item)) return item;
   return item.placeName ? `${item.placeName}, ${day.placeName}` : undefined;
+}
+
+/** A booking's item is located at its arrival, but the user is heading for its departure. */
+export function getDepartureQuery({ fromName, fromCode }: TransportBooking): string {
+  return `${fromName} ${fromCode}`.trim();
 }
 
 /** Hands over to the phone's maps app, with a position or else the name of a place. */

@@ -17,6 +17,7 @@ export const bookingWords = {
     stay: 'Stay',
   },
   route: (from: string, to: string) => `${from} → ${to}`,
+  left: (when: string) => `Left ${when}`,
   arrives: (when: string) => `Arrives ${when}`,
   reference: (code: string) => `Ref\u00a0${code}`,
   checkIn: 'Check in',

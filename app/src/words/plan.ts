@@ -56,6 +56,8 @@ export const planWords = {
     later: 'Later',
     toDay: 'Change day',
     delete: 'Delete',
+    editNotes: 'Edit notes',
+    showInBookings: 'See in Bookings',
   },
   moveTo: 'Move to',
   add: {
@@ -67,6 +69,8 @@ export const planWords = {
     ownDetail: 'A table, a show, a friend to meet',
     sight: (name: string) => `Add ${name}`,
     planned: 'In your plan',
+    noGuide: (place: string) =>
+      `Daymark has no guide to ${place} yet, so there are no sights to list.`,
     offlineAdvice: "The guide's sights need a connection, but you can add your own.",
   },
   form: {

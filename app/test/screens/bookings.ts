@@ -1,5 +1,8 @@
 import type { Tier } from '@daymark/core/accounts/user';
+import { transportBookingSchema } from '@daymark/core/bookings/transport';
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
 
 import { launch, seedTrip, setConnected, tap, type } from '../driver';
 import { phone } from '../phone';
@@ -90,6 +93,49 @@ describe('Bookings', () => {
     await tap('Add booking');
     await signInByCode();
     expect(screen.getByLabelText('Flight number')).toBeOnTheScreen();
+  });
+});
+
+describe("A booking's sheet in the plan", () => {
+  async function openFlightItem() {
+    const trip = seedTrip();
+    const flight = transportBookingSchema.parse({
+      id: randomUUID(),
+      tripId: trip.id,
+      type: 'flight',
+      source: 'typed',
+      carrier: '',
+      number: 'TP1351',
+      reference: 'K7Q2MD',
+      fromName: 'London',
+      fromCode: 'LHR',
+      toName: 'Lisbon',
+      toCode: 'LIS',
+      departAt: '2027-05-10T07:10:00+01:00',
+      departTz: 'Europe/London',
+      arriveAt: '2027-05-10T09:55:00+01:00',
+      arriveTz: 'Europe/Lisbon',
+    });
+    trip.bookings = [flight];
+    Object.assign(trip.days[0]!.items[0]!, {
+      kind: 'booking',
+      title: 'Flight',
+      bookingId: flight.id,
+    });
+    await launch(`trips/${trip.id}`);
+    await tap(/^Flight, /);
+  }
+
+  it('shows the reference', async () => {
+    await openFlightItem();
+    expect(screen.getByText('K7Q2MD')).toBeOnTheScreen();
+  });
+
+  it('opens directions to the departure', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openFlightItem();
+    await tap('Directions');
+    expect(openUrl).toHaveBeenLastCalledWith(expect.stringContaining('London%20LHR'));
   });
 });
 

@@ -5,7 +5,13 @@ import { readPhoneSettings } from '@/lib/settings';
 import { seedTrip } from '../driver';
 
 describe('a previewed departure from another time zone', () => {
-  const flight = { id: 'flight', departAt: '2027-05-10T09:00+02:00', departTz: 'Europe/Berlin' };
+  const flight = {
+    id: 'flight',
+    departAt: '2027-05-10T09:00+02:00',
+    departTz: 'Europe/Berlin',
+    arriveAt: '2027-05-10T13:00+01:00',
+    arriveTz: 'Europe/Lisbon',
+  };
   const laterFlight = { ...flight, departAt: '2027-05-10T11:00+02:00' };
 
   function setUpLisbonTrip() {

@@ -1,7 +1,8 @@
+import { minutesAboard } from '../bookings/dates';
 import { getDisplayTime } from '../bookings/displayTime';
 import type { TransportType } from '../bookings/transport';
 import type { Day } from '../plan/day';
-import type { PlanItem } from '../plan/item';
+import { durationOf, type PlanItem } from '../plan/item';
 import type { CalendarDate } from '../time/dates';
 import type { TripDetail } from '../trips/trip';
 import { type SharedTrip, sharedTripSchema } from './sharedContent';
@@ -26,8 +27,9 @@ export function toItinerary(trip: TripDetail): Itinerary {
     // The stored title is editable, so it may contain the booking's reference.
     const title = `${booking.fromName} → ${booking.toName}`;
     const startTime = getDisplayTime(item, date, [booking]);
-    // `endTime` is in the day's time zone, so it cannot be paired with a `startTime` in another.
-    const endTime = startTime === item.startTime ? item.endTime : null;
+    // `item.endTime` is in the day's time zone and clipped to its date, so it can misstate the length.
+    const isSpanExact = startTime === item.startTime && durationOf(item) === minutesAboard(booking);
+    const endTime = isSpanExact ? item.endTime : null;
     return { ...item, title, startTime, endTime, placeName: '', transportType: booking.type };
   }
   const toDay = (day: Day): ItineraryDay => ({

@@ -1,24 +1,19 @@
 import { minutesAboard } from '@daymark/core/bookings/dates';
 import type { ScheduleEntry } from '@daymark/core/bookings/schedule';
-import type { TransportBooking } from '@daymark/core/bookings/transport';
 import { joinDetails } from '@daymark/core/wording/grammar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ActionBar } from '@/components/buttons/ActionBar';
-import { CopyButton } from '@/components/buttons/CopyButton';
 import { Sheet } from '@/components/sheets/Sheet';
-import { Text } from '@/components/text/Text';
 import { TicketField } from '@/components/tickets/TicketField';
-import { Card } from '@/components/views/Card';
 import { describeNights, describeService, formatTravelDuration } from '@/lib/bookingText';
-import { bookingFormWords, bookingWords } from '@/words/bookings';
+import { bookingWords } from '@/words/bookings';
 
-import { RouteSummary } from './RouteSummary';
 import { StayDetails } from './StayDetails';
+import { TransportDetails } from './TransportDetails';
 
 type Props = {
   entry: ScheduleEntry;
@@ -75,28 +70,5 @@ export function BookingDetailsSheet({
       <TicketField bookingId={booking.id} />
       {actionBar}
     </Sheet>
-  );
-}
-
-function TransportDetails({ booking }: { booking: TransportBooking }): ReactNode {
-  return (
-    <>
-      <Card>
-        <RouteSummary booking={booking} tone="label" />
-      </Card>
-      {booking.reference !== '' && (
-        <Card className="flex-row flex-wrap items-center gap-x-3">
-          <View className="max-w-full grow">
-            <Text variant="small" tone="secondary">
-              {bookingFormWords.reference}
-            </Text>
-            <Text variant="title" selectable>
-              {booking.reference}
-            </Text>
-          </View>
-          <CopyButton text={booking.reference} />
-        </Card>
-      )}
-    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { TripDates } from '@daymark/core/bookings/dates';
+import { isBookingOutside, isStayOutside, type TripDates } from '@daymark/core/bookings/dates';
 import type { ScheduleEntry } from '@daymark/core/bookings/schedule';
 import { weekdayOf } from '@daymark/core/time/dates';
 import { Fragment, type ReactNode } from 'react';
@@ -35,7 +35,7 @@ export function Schedule({ entries, tripDates, onOpen }: Props): ReactNode {
     <Fragment key={date}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <SectionHeading>{`${weekdayName(weekdayOf(date))} ${format.date(date)}`}</SectionHeading>
-        {(date < tripDates.startDate || date > tripDates.endDate) && (
+        {entries.some((entry) => entry.date === date && isEntryOutside(entry, tripDates)) && (
           <Chip label={bookingWords.outsideTrip} />
         )}
       </View>
@@ -52,6 +52,12 @@ export function Schedule({ entries, tripDates, onOpen }: Props): ReactNode {
       </RowGroup>
     </Fragment>
   ));
+}
+
+function isEntryOutside(entry: ScheduleEntry, tripDates: TripDates): boolean {
+  return entry.kind === 'travel'
+    ? isBookingOutside(entry.booking, tripDates)
+    : isStayOutside(entry.stay, tripDates);
 }
 
 function ScheduleRow({ entry, onPress }: { entry: ScheduleEntry; onPress: () => void }): ReactNode {

@@ -20,6 +20,7 @@ import { VenueSheet } from '@/components/venues/VenueSheet';
 import { Chip } from '@/components/views/Chip';
 import { ConnectionNotice } from '@/components/views/ConnectionNotice';
 import { IconBadge } from '@/components/views/IconBadge';
+import { Notice } from '@/components/views/Notice';
 import { ResultRow } from '@/components/views/ResultRow';
 import { RowGroup } from '@/components/views/RowGroup';
 import { Skeleton } from '@/components/views/Skeleton';
@@ -106,6 +107,7 @@ function Candidates({ trip, day, onAddOwn, onAdd, onOpen }: CandidatesProps): Re
                 onRetry={() => void refetch()}
               />
             )}
+            {data?.length === 0 && <Notice message={words.noGuide(day.placeName)} />}
             {isLoading && <Skeleton heights={ROW_HEIGHTS} />}
           </>
         }

@@ -1,4 +1,3 @@
-import { getDisplayTime } from '@daymark/core/bookings/displayTime';
 import { type Day, everyDay } from '@daymark/core/plan/day';
 import { isFixed, type PlanItem, spanOf } from '@daymark/core/plan/item';
 import { venueOf } from '@daymark/core/plan/surroundings';
@@ -15,9 +14,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
+import { TransportDetails } from '@/components/bookings/TransportDetails';
 import { ActionBar } from '@/components/buttons/ActionBar';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Remark } from '@/components/text/Remark';
+import { TicketField } from '@/components/tickets/TicketField';
 import { DirectionsButton } from '@/components/venues/DirectionsButton';
 import { VenueSheet } from '@/components/venues/VenueSheet';
 import { Card } from '@/components/views/Card';
@@ -25,10 +26,11 @@ import { Notice } from '@/components/views/Notice';
 import { useFormat } from '@/hooks/useFormat';
 import type { PlanEditor } from '@/hooks/usePlanEditor';
 import { planRowsOf } from '@/lib/planRows';
-import { getDestination } from '@/services/directions';
+import { getDepartureQuery, getDestination } from '@/services/directions';
 import { planWords } from '@/words/plan';
 import { venueWords } from '@/words/venue';
 
+import { BookingItemActions } from './BookingItemActions';
 import { MapSearchButton } from './MapSearchButton';
 
 type Props = {
@@ -42,18 +44,16 @@ type Props = {
 };
 
 export function ItemSheet(props: Props): ReactNode {
-  const { trip, day, item, onClose } = props;
+  const { trip, day, item, onEdit, onClose } = props;
   const format = useFormat();
   const venue = venueOf(item, trip);
-  const time = getDisplayTime(item, day.date, trip.bookings);
-  // The item's span is in the day's time zone, so a departure from another shows its start alone.
-  const times = time === item.startTime ? format.span(spanOf(item)) : format.time(time);
-  const when = joinDetails(format.dateWithWeekday(day.date), times);
+  const booking = trip.bookings.find(({ id }) => id === item.bookingId);
+  const when = joinDetails(format.dateWithWeekday(day.date), format.span(spanOf(item)));
   const warnings = planRowsOf(trip, day, format).find((row) => row.item === item)?.warnings ?? [];
 
   const planDetails = (
     <>
-      <ItemActions {...props} />
+      {booking ? <BookingItemActions onEditNotes={onEdit} /> : <ItemActions {...props} />}
       {warnings.map((warning, index) => (
         <Notice key={index} isError icon={TriangleAlert} message={warning} />
       ))}
@@ -64,6 +64,16 @@ export function ItemSheet(props: Props): ReactNode {
       )}
     </>
   );
+
+  if (booking)
+    return (
+      <Sheet title={item.title} subtitle={booking.carrier} onClose={onClose}>
+        <TransportDetails booking={booking} />
+        {planDetails}
+        <TicketField bookingId={booking.id} />
+        <DirectionsButton to={getDepartureQuery(booking)} />
+      </Sheet>
+    );
 
   if (venue)
     return (

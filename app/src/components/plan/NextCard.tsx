@@ -19,7 +19,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { formatDuration } from '@/lib/format';
 import { describeLeg } from '@/lib/planRows';
 import { gradients } from '@/lib/theme';
-import { getDestination, openDirections } from '@/services/directions';
+import { getDepartureQuery, getDestination, openDirections } from '@/services/directions';
 import { spoken } from '@/words/grammar';
 import { measureWords } from '@/words/measures';
 import { planWords } from '@/words/plan';
@@ -46,10 +46,7 @@ export function NextCard({ trip, next, now, onPress }: Props): ReactNode {
     ) || item.hint;
 
   const booking = trip.bookings.find(({ id }) => id === item.bookingId);
-  // A booking item's coordinates are those of its arrival, but the user is heading for its departure.
-  const destination = booking
-    ? `${booking.fromName} ${booking.fromCode}`.trim()
-    : getDestination(item, day);
+  const destination = booking ? getDepartureQuery(booking) : getDestination(item, day);
   const ticketBookingId = item.bookingId ?? item.servesId;
 
   return (
