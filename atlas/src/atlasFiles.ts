@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { deserialize } from 'node:v8';
+import { deserialize, Serializer } from 'node:v8';
 
 import type { Country } from '@daymark/core/places/country';
 import type { Place } from '@daymark/core/places/place';
@@ -29,6 +29,14 @@ export type AtlasFiles = {
 
 export function atlasFilePath(dir: string, name: keyof AtlasFiles): string {
   return join(dir, `${name}.bin`);
+}
+
+/** `v8.serialize` would load typed arrays as views of the file, which keeps all of it in memory. */
+export function encodeAtlasFile(contents: AtlasFiles[keyof AtlasFiles]): Buffer {
+  const serializer = new Serializer();
+  serializer.writeHeader();
+  serializer.writeValue(contents);
+  return serializer.releaseBuffer();
 }
 
 export function readAtlasFile<Name extends keyof AtlasFiles>(

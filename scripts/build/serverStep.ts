@@ -14,6 +14,7 @@ const entryPoints = {
   daymark: './server/src/cli/main.ts',
   worker: './server/src/features/generation/worker.ts',
   pgliteWorker: './server/src/db/pgliteWorker.ts',
+  createCluster: './server/src/db/createCluster.ts',
 };
 
 export const serverStep: Step = {

@@ -1,6 +1,4 @@
-import { serialize } from 'node:v8';
-
-import { atlasFilePath, type AtlasFiles } from '../atlasFiles';
+import { atlasFilePath, type AtlasFiles, encodeAtlasFile } from '../atlasFiles';
 import { holidayRegionKey, type HolidayRegions } from '../countries/holidays';
 import { readCountries } from '../facts/readCountries';
 import { toDestination } from '../guides/guide';
@@ -52,7 +50,7 @@ export async function buildAtlas({
   const guideIndex = buildGuideIndex(guides);
 
   const write = <Name extends keyof AtlasFiles>(name: Name, contents: AtlasFiles[Name]): void =>
-    writeFileAtomically(atlasFilePath(outDir, name), serialize(contents));
+    writeFileAtomically(atlasFilePath(outDir, name), encodeAtlasFile(contents));
   for (const guide of guides) write(`guides/${guide.place.id}`, guide);
   write('search', buildSearchIndex(entries, areas, airports));
   write('guideIndex', guideIndex);

@@ -5,6 +5,7 @@ import type { Hotel, Review } from '@daymark/core/hotels/hotel';
 import type { Place } from '@daymark/core/places/place';
 import { addDays } from '@daymark/core/time/dates';
 import type { Random } from '@daymark/planner/solver/random';
+import { LRUCache } from 'lru-cache';
 
 import { getPriceLevel, selectCurrency } from './currencies';
 import { getPictureId, type Scene } from './pictures/drawPicture';
@@ -43,6 +44,8 @@ export type SandboxHotel = {
   country: string;
 };
 
+const CACHED_PLACE_COUNT = 10;
+
 export type Catalogue = {
   listHotels(placeId: string): SandboxHotel[];
   findHotel(hotelId: string): SandboxHotel | undefined;
@@ -50,7 +53,7 @@ export type Catalogue = {
 
 /** Generates `hotelCount` fictional hotels for any place, deterministically from its id. */
 export function createCatalogue(atlas: Atlas, hotelCount: number): Catalogue {
-  const hotelsByPlaceId = new Map<string, SandboxHotel[]>();
+  const hotelsByPlaceId = new LRUCache<string, SandboxHotel[]>({ max: CACHED_PLACE_COUNT });
 
   function listHotels(placeId: string): SandboxHotel[] {
     const place = atlas.findPlace(placeId);

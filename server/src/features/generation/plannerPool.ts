@@ -5,9 +5,12 @@ import type { Stage } from '@daymark/core/trips/trip';
 import type { Brief, PlannedTrip } from '@daymark/planner/brief';
 import { Piscina } from 'piscina';
 
+import { WORKER_OPTIONS } from '../../workerOptions';
+import type { TerminalSearch } from './terminalSearches';
+
 const TIME_LIMIT_MS = 30_000;
 
-export type PlanTask = { brief: Brief; previous?: Plan };
+export type PlanTask = { brief: Brief; previous?: Plan; terminalSearches?: TerminalSearch[] };
 export type WorkerTask = PlanTask & { stages: MessagePort };
 export type WorkerSetup = { atlasDir: string; additionsDirectory: string };
 
@@ -38,8 +41,7 @@ export function startPlannerPool(options: PoolOptions): Planner {
     workerData: { atlasDir, additionsDirectory } satisfies WorkerSetup,
     minThreads: threads,
     maxThreads: threads,
-    // The worker is a bundle, and needs no loader that this process was started with.
-    execArgv: [],
+    ...WORKER_OPTIONS,
   });
   // A fault during a plan fails only that plan. This is one in loading, after which none could be made.
   pool.on('error', (error) => {

@@ -13,6 +13,7 @@ import { withPlan } from '../trips/views';
 import type { GuideDrafter } from './guideDrafter';
 import type { Planner, PlanTask } from './plannerPool';
 import { endJob, type Job, LEASE_MS, renewLease, saveStage } from './store';
+import { searchBookedTerminals } from './terminalSearches';
 
 /** Only a crash or a database fault earns another try: the planner would fail the same way again. */
 export const MAX_TRIES = 3;
@@ -66,7 +67,7 @@ async function generate(
       .catch((err: unknown) => log.warn({ err }, 'A stage was not saved'));
   };
   const planned = await planner
-    .plan(toTask(trip), onStage)
+    .plan(toTask(atlas, trip), onStage)
     .catch((err: unknown) => log.error({ err }, 'A trip could not be planned'));
   currentStage = undefined;
   await stagesSaved;
@@ -89,7 +90,7 @@ function giveUp(db: Database, job: Job): Promise<void> {
   });
 }
 
-function toTask(trip: TripDetail): PlanTask {
+function toTask(atlas: Atlas, trip: TripDetail): PlanTask {
   const brief: Brief = {
     id: trip.id,
     startDate: trip.startDate,
@@ -104,5 +105,9 @@ function toTask(trip: TripDetail): PlanTask {
     stays: trip.stays,
   };
   const { days, departure } = trip;
-  return { brief, previous: days.length > 0 ? { days, departure } : undefined };
+  return {
+    brief,
+    previous: days.length > 0 ? { days, departure } : undefined,
+    terminalSearches: searchBookedTerminals(atlas, trip.bookings),
+  };
 }

@@ -12,6 +12,7 @@ import { workerData } from 'piscina';
 
 import { withTransport } from '../trips/surroundings';
 import type { WorkerSetup, WorkerTask } from './plannerPool';
+import { reuseTerminalSearches } from './terminalSearches';
 
 const WARM_UP_NIGHTS = 3;
 
@@ -19,8 +20,13 @@ const { atlasDir, additionsDirectory }: WorkerSetup = workerData;
 const atlas = extendAtlas(openAtlas(atlasDir), additionsDirectory);
 warmUp();
 
-export default function plan({ brief, previous, stages }: WorkerTask): PlannedTrip {
-  const planned = planTrip(atlas, brief, {
+export default function plan({
+  brief,
+  previous,
+  terminalSearches = [],
+  stages,
+}: WorkerTask): PlannedTrip {
+  const planned = planTrip(reuseTerminalSearches(atlas, terminalSearches), brief, {
     previous,
     onStage: (stage) => stages.postMessage(stage),
   });
