@@ -1,6 +1,5 @@
 import { X509Certificate } from 'node:crypto';
 
-import { X509Certificate as ParsedCertificate } from '@peculiar/x509';
 import { decodeProtectedHeader, jwtVerify } from 'jose';
 
 /** Apple's root also vouches for developers' certificates. Only the App Store's have these extensions. */
@@ -21,8 +20,8 @@ export async function openAppleSigned(jws: string, root: X509Certificate): Promi
   const isTrusted =
     isIssuedBy(intermediate, root) &&
     isIssuedBy(leaf, intermediate) &&
-    hasExtension(intermediate, INTERMEDIATE_MARK) &&
-    hasExtension(leaf, LEAF_MARK) &&
+    (await hasExtension(intermediate, INTERMEDIATE_MARK)) &&
+    (await hasExtension(leaf, LEAF_MARK)) &&
     [leaf, intermediate, root].every((each) => wasValid(each, Number(payload.signedDate)));
   if (!isTrusted) throw new Error("The chain is not the App Store's");
   return payload;
@@ -32,7 +31,9 @@ function isIssuedBy(subject: X509Certificate, issuer: X509Certificate): boolean 
   return issuer.ca && subject.checkIssued(issuer) && subject.verify(issuer.publicKey);
 }
 
-function hasExtension(certificate: X509Certificate, id: string): boolean {
+async function hasExtension(certificate: X509Certificate, id: string): Promise<boolean> {
+  // Imported on first use, since it would add noticeably to start-up time.
+  const { X509Certificate: ParsedCertificate } = await import('@peculiar/x509');
   return new ParsedCertificate(certificate.toString()).getExtension(id) !== null;
 }
 
