@@ -6,6 +6,7 @@ import { venueSchema } from '@daymark/core/places/venue';
 import { describe, expect, it } from 'vitest';
 
 import { readAtlasFile } from '../src/atlasFiles';
+import { readAssociations } from '../src/build/indexAssociations';
 import { venuesOf } from '../src/guides/guide';
 import { lintGuide } from '../src/guides/lintGuide';
 import { lintGuideSet } from '../src/guides/lintGuideSet';
@@ -24,6 +25,10 @@ describe('the shipped guides', () => {
   it('are all in the built atlas', () => {
     const expectedIds = shippedGuideFiles().map((path) => basename(path, '.yaml'));
     expect(guides.map(({ place }) => place.id)).toEqual(expectedIds);
+  });
+
+  it('include every id that has associations', () => {
+    expect([...readAssociations().keys()].filter((id) => !atlas.findPlace(id))).toEqual([]);
   });
 
   it('have no duplicate venues, stray coordinates or impossible hours', () => {

@@ -2,11 +2,14 @@ import type { Guide } from '../guides/guide';
 import { type GuideIndex, type GuideProfile, padStems } from '../search/guideIndex';
 import { getStems } from '../search/stems';
 import { readGuideRatings } from './guideRatings';
+import { indexAssociations } from './indexAssociations';
 import { listPassages, type PassageSource } from './listPassages';
+
+type PassageIndex = Omit<GuideIndex, 'associationsByRoot'>;
 
 export function buildGuideIndex(guides: Guide[]): GuideIndex {
   const getRatings = readGuideRatings();
-  const index: GuideIndex = { profiles: [], passages: [], postings: new Map() };
+  const index: PassageIndex = { profiles: [], passages: [], postings: new Map() };
 
   for (const guide of guides) {
     const { place, aliases, region, tagline, bestMonths, climate } = guide;
@@ -25,11 +28,11 @@ export function buildGuideIndex(guides: Guide[]): GuideIndex {
     for (const source of sources) addPassage(index, profile, source);
   }
   index.profiles.sort((left, right) => right.popularity - left.popularity);
-  return index;
+  return { ...index, associationsByRoot: indexAssociations(index.profiles) };
 }
 
 function addPassage(
-  { passages, postings }: GuideIndex,
+  { passages, postings }: PassageIndex,
   profile: GuideProfile,
   { kind, quote, text, weight, facets = [], closedMonths = [] }: PassageSource,
 ): void {

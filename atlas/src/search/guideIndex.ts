@@ -29,6 +29,15 @@ export type Passage = {
   closedMonths: number[];
 };
 
+/** Something that a place brings to mind, from atlas/data/associations. */
+export type Association = {
+  profile: GuideProfile;
+  /** A noun phrase, such as "yellow trams". */
+  text: string;
+  /** The number of distinct content roots in `text`. */
+  rootCount: number;
+};
+
 /** An inverted index over the text of every guide. */
 export type GuideIndex = {
   /** The most popular first. */
@@ -36,6 +45,7 @@ export type GuideIndex = {
   passages: Passage[];
   /** Indexes into `passages`, by stem or facet. */
   postings: Map<string, number[]>;
+  associationsByRoot: Map<string, Association[]>;
 };
 
 export type Facet = `category:${SightCategory}` | `tag:${Tag}` | 'children:great' | 'dish';
