@@ -68,8 +68,7 @@ export function openAssistant(
   const suggesters = new WeakMap<Atlas, SuggestDestinations>();
 
   function getDestinationSuggester(atlas: Atlas): SuggestDestinations {
-    const suggester =
-      suggesters.get(atlas) ?? createDestinationSuggester(atlas, understanding.vocabulary);
+    const suggester = suggesters.get(atlas) ?? createDestinationSuggester(atlas, understanding);
     suggesters.set(atlas, suggester);
     return suggester;
   }

@@ -11,8 +11,8 @@ import { chooseDestination } from '../src/tools/answers/chooseDestination';
 import { loadModel } from '../src/understanding/model/model';
 import { atlas, paris } from './answers/situations';
 
-const { vocabulary } = loadModel(fileURLToPath(new URL('../../dist/assistant', import.meta.url)));
-const suggestDestinations = createDestinationSuggester(atlas, vocabulary);
+const models = loadModel(fileURLToPath(new URL('../../dist/assistant', import.meta.url)));
+const suggestDestinations = createDestinationSuggester(atlas, models);
 
 const DEFAULTS = {
   now: new Date('2027-01-07T10:00Z'),
@@ -54,7 +54,7 @@ describe('the criteria read from a mood', () => {
     ['Bali and Thailand are popular, so not those', ['Not Bali', 'Not Thailand']],
     ['I hate sand. And heat.', ['Not hot', 'Not beaches']],
     ['sun without leaving Europe', ['Europe', 'Warm']],
-    ['we get altitude sickness', ['Not mountains']],
+    ['we get altitude sickness', ['Not high altitude']],
     ['we have never touched snow', ['Snow']],
     ['🏖️', ['Beaches']],
     ['the last thing we need is a museum', ['Not art and museums']],
@@ -76,6 +76,21 @@ describe('the criteria read from a mood', () => {
     ['I melt in August', ['Not hot', 'August']],
     ['a concrete jungle', ['Big-city energy']],
     ['paint the town red', ['Nightlife']],
+    ['work has left me utterly depleted', ['A slow pace']],
+    ["skiing that won't need a second mortgage", ['Skiing', 'Low prices']],
+    ['altitude makes me ill', ['Not high altitude']],
+    ['history more than beaches', ['History and culture', 'Not beaches']],
+    ['not Thailand, Vietnam, Laos', ['Not Thailand', 'Not Vietnam', 'Not Laos']],
+    ['Delhi is 46 degrees, I need a sweater', ['Cool', 'Not Delhi']],
+    ['Bali before it got popular', ['Like Bali']],
+    ['anywhere in Italy except the north', ['Southern Italy']],
+    ['a Tuscan villa', ['A villa holiday', 'Tuscany']],
+    ['US city', ['A city break', 'United States']],
+    ['ok, lakes', ['Lakes']],
+    ["I can't do humid", ['Not humid']],
+    ['2 hours from Stansted', ['Within 2 hours of London by air']],
+    ['driving from Paris, 5 hours', ['Within 1 hour of Paris by air']],
+    ['from Mumbai, somewhere abroad', ['Not Mumbai', 'Not India']],
   ])('%j gives %j', (text, expectedCriteria) => {
     expect(getResult(text).criteria).toEqual(expectedCriteria);
   });
@@ -119,6 +134,21 @@ describe('suggestions', () => {
 
   it('lead with the place that is known for a speciality', () => {
     expect(listSuggestedIds('tango')[0]).toBe('buenos-aires');
+  });
+
+  it('lead with the place that several words bring to mind', () => {
+    expect(listSuggestedIds('cicadas, plane trees, boules')[0]).toBe('avignon');
+  });
+
+  it('name the associations that matched', () => {
+    expect(getResult('cicadas and boules').suggestions[0]!.reason).toMatch(
+      /Think cicadas and boules/,
+    );
+  });
+
+  it('prefer places that have every theme asked for', () => {
+    for (const { reason } of getResult('a city and a beach').suggestions)
+      expect(reason).toMatch(/^Good for beaches and a city break/);
   });
 
   it('leave out a place that is ruled out', () => {
@@ -168,6 +198,7 @@ describe('suggestions', () => {
 describe('the caveat', () => {
   it.each([
     ['asdf qwerty', /couldn't tell/],
+    ['a tent', /guessing/],
     ['northern lights in June', /^Nowhere/],
     ['tango', /^Few places/],
     ['Liechtenstein', /few guides/],
@@ -183,7 +214,7 @@ describe('the caveat', () => {
     const italy = structuredClone(atlas.findCountry('IT')!);
     italy.facts!.advisory.score = 3;
     const findCountry = (code: string) => (code === 'IT' ? italy : atlas.findCountry(code));
-    const suggest = createDestinationSuggester({ ...atlas, findCountry }, vocabulary);
+    const suggest = createDestinationSuggester({ ...atlas, findCountry }, models);
 
     const { suggestions, caveat } = suggest({ ...DEFAULTS, text: 'art in Italy' });
 
@@ -198,6 +229,11 @@ describe('the themes', () => {
     const listedIds = profiles.flatMap(({ reputations }) => [...reputations.keys()]);
     const expectedIds = [...THEMES].filter(([, { guideIds }]) => !guideIds).map(([id]) => id);
     expect(new Set(listedIds)).toEqual(new Set(expectedIds));
+  });
+
+  it('list only guides that exist', () => {
+    const guideIds = [...THEMES.values()].flatMap((theme) => theme.guideIds ?? []);
+    expect(guideIds.filter((id) => !atlas.findPlace(id))).toEqual([]);
   });
 
   it('refer only to themes that exist', () => {

@@ -12,9 +12,10 @@ import { MODEL_FILE, type ModelFile } from '../understanding/model/model';
 import { Vocabulary, type VocabularyData } from '../understanding/model/vocabulary';
 import { SHORTHAND } from '../understanding/text/shorthand';
 import { isWord, tokenise } from '../understanding/text/tokens';
-import { type Corpus, readCorpus } from './examples';
+import { type Corpus, readCorpus, readMoodCorpus } from './examples';
 import { readVectors } from './readVectors';
 import { train } from './train';
+import { trainMoodModel } from './trainMoodModel';
 
 const MAX_RARE_WORD_RANK = 25_000;
 
@@ -24,7 +25,8 @@ export async function buildAssistant({ outDir }: { outDir: string }): Promise<vo
   const vocabulary = await readVectors(familiarWords(corpus), listMessageWords(corpus));
   const slots = new Map(corpus.slots).set('rare-word', listRareWords(vocabulary));
   const models = train({ ...corpus, slots }, new Vocabulary(vocabulary));
-  const file: ModelFile = { intents: INTENTS, vocabulary, ...models };
+  const moodModel = trainMoodModel(readMoodCorpus(), vocabulary);
+  const file: ModelFile = { intents: INTENTS, vocabulary, moodModel, ...models };
   await mkdir(outDir, { recursive: true });
   await writeFile(join(outDir, MODEL_FILE), serialize(file));
 }

@@ -30,6 +30,26 @@ export function readCorpus(): Corpus {
   };
 }
 
+/** The examples of Help me choose. */
+export type MoodCorpus = {
+  scopeTemplates: string[];
+  sentences: string[];
+  slots: Map<string, string[]>;
+  clausesByWishLabel: Map<string, string[]>;
+  /** Each line has several words, separated by spaces. */
+  wordLinesByWishLabel: Map<string, string[]>;
+};
+
+export function readMoodCorpus(): MoodCorpus {
+  return {
+    scopeTemplates: [...readSections(join(EXAMPLES_DIR, 'moods/scopes')).values()].flat(),
+    sentences: [...readSections(join(EXAMPLES_DIR, 'moods/sentences')).values()].flat(),
+    slots: readSections(join(EXAMPLES_DIR, 'moods/slots')),
+    clausesByWishLabel: readSections(join(EXAMPLES_DIR, 'moods/wishes')),
+    wordLinesByWishLabel: readSections(join(EXAMPLES_DIR, 'moods/words')),
+  };
+}
+
 function readExamples(directory: string): Example[] {
   return [...readSections(directory)].flatMap(([heading, templates]) => {
     const { data: intent } = intentSchema.safeParse(heading);

@@ -3,18 +3,20 @@ import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
 import { COUNTRIES, NATIONALITIES } from '../understanding/entities/countries';
 import { MONTHS } from '../understanding/entities/dates';
 import { phrases } from '../understanding/text/phrases';
-import { tokenise } from '../understanding/text/tokens';
+import { spellOut, tokenise } from '../understanding/text/tokens';
 import type { Area, Budget, Season, Weather } from './mood';
+import { type Operator, OPERATORS } from './operators';
 import {
   BEYOND_DIRECTIONS,
+  BORDER_PHRASES,
   BUDGET_PHRASES,
   COUNTRY_NICKNAMES,
   type Direction,
   FLIGHT_LIMITS,
   HOLIDAY_MONTHS,
-  type Operator,
-  OPERATORS,
+  HOME_COUNTRY_HINTS,
   PART_DIRECTIONS,
+  PLACE_NICKNAMES,
   RAIN_PHRASES,
   RELATIVE_MONTHS,
   SEASON_PHRASES,
@@ -38,6 +40,8 @@ export type Meaning =
   | { type: 'relative-month'; offset: number }
   | { type: 'season'; season: Season }
   | { type: 'flight-limit'; maxHours: number }
+  | { type: 'border'; isCrossed: boolean }
+  | { type: 'home-country'; country: string }
   | { type: 'operator'; operator: Operator };
 
 /** The meanings of each phrase. A key is its tokens, joined by spaces. */
@@ -56,10 +60,16 @@ export function buildLexicon(profiles: GuideProfile[]): Lexicon {
     const key = toKey(phrase);
     if (!lexicon.has(key)) lexicon.set(key, [meaning]);
   }
+  for (const [nickname, name] of PLACE_NICKNAMES) {
+    const meanings = lexicon.get(name);
+    if (meanings) lexicon.set(nickname, meanings);
+  }
   return lexicon;
 }
 
 function toKey(phrase: string): string {
+  // Most phrases are plain words, and skipping the tokeniser for them shortens start-up.
+  if (/^[a-z ]+$/.test(phrase)) return phrase.split(' ').flatMap(spellOut).join(' ');
   return tokenise(phrase)
     .map(({ word }) => word)
     .join(' ');
@@ -94,6 +104,8 @@ function listTableEntries(): Entry[] {
     ...mapTable(HOLIDAY_MONTHS, (month) => ({ type: 'month', month: Number(month) })),
     ...mapTable(RELATIVE_MONTHS, (offset) => ({ type: 'relative-month', offset: Number(offset) })),
     ...mapTable(FLIGHT_LIMITS, (hours) => ({ type: 'flight-limit', maxHours: Number(hours) })),
+    ...mapTable(BORDER_PHRASES, (side) => ({ type: 'border', isCrossed: side === 'abroad' })),
+    ...mapTable(HOME_COUNTRY_HINTS, (country) => ({ type: 'home-country', country })),
     ...phrases(RAIN_PHRASES).map((phrase): Entry => [phrase, { type: 'rain' }]),
   ];
 }
@@ -145,7 +157,7 @@ function toDestinationArea({ place: { id, name } }: GuideProfile): Area {
   return { name, kind: 'destination', contains: ({ place }) => place.id === id };
 }
 
-function toCountryArea(code: string): Area {
+export function toCountryArea(code: string): Area {
   const name = COUNTRY_NAMES.of(code) ?? code;
   return { name, kind: 'country', contains: ({ place }) => place.country === code };
 }

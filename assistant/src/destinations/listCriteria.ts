@@ -1,6 +1,6 @@
 import { MONTH_NAMES } from '../wording/days';
 import { capitalise, sayCount, sayList } from '../wording/sentences';
-import type { Interest } from './interests';
+import type { Interest } from './interests/interest';
 import type { Budget, Mood } from './mood';
 import { getTheme, NEGATION_EFFECTS } from './themes/themes';
 
@@ -10,7 +10,7 @@ const BUDGET_LABELS: Record<Budget, string> = { low: 'low prices', high: 'luxury
 export function listCriteria(mood: Mood, likes: Interest[]): string[] {
   const { flightLimit, budget, months } = mood;
   const labels = [
-    ...[...mood.likedThemes.keys()].map((themeId) => getTheme(themeId).label),
+    ...likes.filter(({ kind }) => kind === 'theme').map(({ label }) => label),
     ...likes.filter(({ kind }) => kind === 'keyword').map(({ label }) => label),
     ...mood.exampleAreas.map(({ name }) => `like ${name}`),
     ...mood.includedAreas.map(({ name }) => name),

@@ -1,12 +1,13 @@
 import type { Meaning } from './lexicon';
-import type { Scope } from './resolveScopes';
+import type { Scope } from './tagScopes';
 
-/** One meaning of one phrase of the text, with the phrases on either side of it. */
+/** One meaning of one phrase of the text. */
 export type Mention = Meaning & {
   scope: Scope;
+  /** Empty if the meaning comes from the wish classifier. */
   text: string;
-  previousText: string;
-  nextText: string;
+  /** Set if the wish classifier inferred the meaning. */
+  probability?: number;
 };
 
 export function filterMentions<Type extends Meaning['type']>(

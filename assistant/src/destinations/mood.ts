@@ -1,9 +1,7 @@
 import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
 import type { Place } from '@daymark/core/places/place';
 
-import type { PlaceAffinities } from './placeVectors';
-
-export type Weather = 'hot' | 'warm' | 'mild' | 'not hot' | 'cool' | 'cold' | 'dry';
+export type Weather = 'hot' | 'warm' | 'mild' | 'not hot' | 'cool' | 'cold' | 'dry' | 'not humid';
 export type Season = 'spring' | 'summer' | 'autumn' | 'winter';
 export type Budget = 'low' | 'high';
 
@@ -14,11 +12,13 @@ export type Area = {
   contains: (profile: GuideProfile) => boolean;
 };
 
-/** A word or phrase to look for in the text of the guides. */
+/** A content word, to look for in the associations and the text of the guides. */
 export type Keyword = {
-  phrase: string;
-  /** Set if the phrase is one of a theme's terms. */
-  themeId?: string;
+  word: string;
+  /** From 0 for the commonest words of English to 1. */
+  rarity: number;
+  /** True if it is part of a phrase that plainly names a theme. */
+  namesTheme: boolean;
 };
 
 /** What a traveller's description asks for. */
@@ -27,8 +27,6 @@ export type Mood = {
   likedThemes: Map<string, number>;
   dislikedThemeIds: string[];
   keywords: Keyword[];
-  /** By word, for the words that bring certain places to mind. */
-  placeAffinities: Map<string, PlaceAffinities>;
   includedAreas: Area[];
   excludedAreas: Area[];
   /** Areas that the suggestions should resemble, as in "somewhere like Lisbon". */
@@ -37,7 +35,7 @@ export type Mood = {
   months: number[];
   weather: Weather[];
   budget?: Budget;
-  /** Where the text says that the trip starts. */
-  namedOrigin?: Place;
+  /** Where the trip starts, if the text names it or makes it matter. */
+  origin?: Place;
   flightLimit?: { origin: Place; maxHours: number };
 };

@@ -5,13 +5,11 @@ import type { Place } from '@daymark/core/places/place';
 import { createDirectedArea } from './directedArea';
 import { filterMentions, type Mention } from './mentions';
 import type { Area, Mood } from './mood';
-import type { Scope } from './resolveScopes';
+import type { Scope } from './tagScopes';
 
-/** A nationality beside these words says where the travellers are from. */
-const BEFORE_OWN_NATIONALITY = /^(am|are|as|two)$/;
-const AFTER_OWN_NATIONALITY =
-  /^(passport|citizen|couple|family|student|here|winter|weather|rain|guy|girl)s?$/;
-const LOCATIVE_PREPOSITION = /^(in|within|around|across)$/;
+const OPPOSITE_DIRECTIONS = { north: 'south', south: 'north', east: 'west', west: 'east' } as const;
+
+type AreaMention = Extract<Mention, { type: 'area' }>;
 
 type Areas = Pick<Mood, 'includedAreas' | 'excludedAreas' | 'exampleAreas'> & { originArea?: Area };
 
@@ -20,22 +18,26 @@ export function readAreas(mentions: Mention[], profiles: GuideProfile[]): Areas 
   const listAreas = (scope: Scope): Area[] =>
     areaMentions
       .filter((mention) => getScope(mention, mentions) === scope)
-      .map((mention) => {
-        const previous = mentions[mentions.indexOf(mention) - 1];
-        const hasDirection =
-          previous?.type === 'direction' && previous.text === mention.previousText;
-        return hasDirection ? createDirectedArea(mention.area, previous, profiles) : mention.area;
-      });
+      .map((mention) => applyDirection(mention, mentions, profiles));
 
   const [affirmedAreas, negatedAreas] = [listAreas('affirmed'), listAreas('negated')];
-  // "Swiss views, but not Switzerland" asks for somewhere like it.
-  const isNegated = (area: Area): boolean => negatedAreas.some(({ name }) => name === area.name);
-  const originAreas = listAreas('origin');
+  const [originAreas, exampleAreas] = [listAreas('origin'), listAreas('example')];
   const homeTowns = originAreas.filter(({ kind }) => kind === 'destination');
+  // "Swiss views, but not Switzerland" asks for somewhere like it.
+  const isRuledOut = (area: Area): boolean =>
+    [...negatedAreas, ...exampleAreas].some(({ name }) => name === area.name);
+  // So does "Hawaii is too expensive. What is similar?"
+  const asksForSimilar = filterMentions(mentions, 'operator').some(
+    ({ operator }) => operator === 'example-previous',
+  );
   return {
-    includedAreas: affirmedAreas.filter((area) => !isNegated(area)),
+    includedAreas: affirmedAreas.filter((area) => !isRuledOut(area)),
     excludedAreas: [...negatedAreas, ...homeTowns],
-    exampleAreas: [...listAreas('example'), ...affirmedAreas.filter(isNegated)],
+    exampleAreas: [
+      ...exampleAreas,
+      ...[...affirmedAreas, ...homeTowns].filter(isRuledOut),
+      ...(asksForSimilar ? negatedAreas : []),
+    ],
     originArea: originAreas[0],
   };
 }
@@ -48,19 +50,35 @@ export function locateArea(atlas: Atlas, area: Area | undefined): Place | undefi
   );
 }
 
-function getScope(mention: Extract<Mention, { type: 'area' }>, mentions: Mention[]): Scope {
-  const { isAdjective, scope, text, previousText, nextText } = mention;
-  const isOwnNationality =
-    isAdjective && (/[^s]s$/.test(text) || BEFORE_OWN_NATIONALITY.test(previousText));
-  const isHomeWeather =
-    (isAdjective || scope === 'negated') && AFTER_OWN_NATIONALITY.test(nextText);
-  if (isOwnNationality || isHomeWeather) return 'origin';
+/** In "Toronto, warm, 5 hours at most", the only place named is where the flight starts. */
+function getScope(mention: AreaMention, mentions: Mention[]): Scope {
+  const isOnlyDestination =
+    mention.area.kind === 'destination' && filterMentions(mentions, 'area').length === 1;
+  const hasFlightTime = filterMentions(mentions, 'flight-limit').some(({ text }) =>
+    /hour|flight|haul/.test(text),
+  );
+  return mention.scope === 'affirmed' && isOnlyDestination && hasFlightTime
+    ? 'origin'
+    : mention.scope;
+}
 
-  const previousType = mentions[mentions.indexOf(mention) - 1]?.type;
-  if (!LOCATIVE_PREPOSITION.test(previousText)) return scope;
-  // "It's raining in Dublin" describes home.
-  const isAfterWeather = previousType === 'weather' || previousType === 'rain';
-  if (isAfterWeather && mention.area.kind === 'destination') return 'origin';
-  // In "no crowds in Italy" the negation applies to the crowds only.
-  return previousType === 'operator' || previousType === 'area' ? scope : 'affirmed';
+/** The direction precedes the name in "southern Italy", and follows it in "Italy, but not the north". */
+function applyDirection(mention: AreaMention, mentions: Mention[], profiles: GuideProfile[]): Area {
+  const index = mentions.indexOf(mention);
+  const previous = mentions[index - 1];
+  if (previous?.type === 'direction') return createDirectedArea(mention.area, previous, profiles);
+
+  const following = mentions.slice(index + 1);
+  const [qualifier] = filterMentions(following, 'direction');
+  if (!qualifier || mention.scope !== 'affirmed' || filterMentions(following, 'area').length > 0)
+    return mention.area;
+  const { direction, scope } = qualifier;
+  return createDirectedArea(
+    mention.area,
+    {
+      direction: scope === 'negated' ? OPPOSITE_DIRECTIONS[direction] : direction,
+      isBeyond: false,
+    },
+    profiles,
+  );
 }

@@ -17,12 +17,10 @@ const NEGATED_WEATHER: Record<Weather, Weather[]> = {
   cool: ['warm'],
   cold: ['warm'],
   dry: [],
+  'not humid': [],
 };
 
 const SEASON_WEATHER: Partial<Record<Season, Weather>> = { summer: 'warm', winter: 'cold' };
-
-/** A month after one of these words is not when the trip is. */
-const BEFORE_OTHER_MONTH = /^(not|except|avoid|since|last)$/;
 
 type Context = {
   currentMonth: number;
@@ -36,13 +34,13 @@ export function readClimate(
 ): Pick<Mood, 'months' | 'weather'> {
   const namedMonths = [
     ...filterMentions(mentions, 'month')
-      .filter(({ previousText }) => !BEFORE_OTHER_MONTH.test(previousText))
+      .filter(({ scope }) => scope !== 'negated' && scope !== 'background')
       .map(({ month }) => month),
     ...filterMentions(mentions, 'relative-month').map(({ offset }) =>
       addMonths(context.currentMonth, offset),
     ),
   ];
-  const seasons = filterMentions(mentions, 'season');
+  const seasons = filterMentions(mentions, 'season').filter(({ scope }) => scope !== 'background');
   const seasonMonths = seasons.flatMap(({ season }) =>
     toLocalMonths(NORTHERN_MONTHS[season], context.latitude),
   );
@@ -63,15 +61,17 @@ export function readClimate(
   return { months: [...new Set(months)], weather: dropComplaints([...new Set(weather)]) };
 }
 
-/** Beside a theme and with no month, "cool" means fashionable. */
+/** Named weather overrides inferred. Beside a theme and with no month, "cool" means fashionable. */
 function listWeatherMentions(
   mentions: Mention[],
   months: number[],
 ): Extract<Mention, { type: 'weather' }>[] {
   const isCoolFigurative = months.length === 0 && filterMentions(mentions, 'theme').length > 0;
-  return filterMentions(mentions, 'weather').filter(
+  const weatherMentions = filterMentions(mentions, 'weather').filter(
     ({ text }) => !(text === 'cool' && isCoolFigurative),
   );
+  const namedMentions = weatherMentions.filter(({ probability }) => probability === undefined);
+  return namedMentions.length > 0 ? namedMentions : weatherMentions;
 }
 
 /** In "it's freezing, I need sun", the cold is the weather at home. */

@@ -1,74 +1,52 @@
-import { stemWord } from '@daymark/atlas/search/stems';
-
 import { filterMentions, type Mention } from './mentions';
 import type { Mood } from './mood';
-import { AMBIGUOUS_CUES } from './phraseTables';
-import type { ScopedPhrase } from './resolveScopes';
-import { SPECIALITY_THEMES } from './themes/specialities';
+import { isAmbiguousCue } from './phraseTables';
+import { SPECIALITY_THEMES } from './themes/specialities/specialities';
 import { getTheme, NEGATION_EFFECTS } from './themes/themes';
-import type { ThemeMatcher } from './themeVectors';
 
-/** The confidence in a theme that only word vectors or an ambiguous cue suggest. */
-const INFERRED_CONFIDENCE = 0.35;
+/** The confidence in a theme that only an ambiguous cue suggests. */
+const AMBIGUOUS_CONFIDENCE = 0.35;
 /** The confidence in a theme that follows from negating another. */
 const IMPLIED_CONFIDENCE = 0.6;
 /** Added for each further phrase that names the same theme. */
 const REPETITION_BONUS = 0.5;
+/** An inferred theme needs a higher probability the more the text says outright. */
+const MIN_PROBABILITIES = { besideMainTheme: 0.6, besideOtherMention: 0.35, alone: 0 };
+/** This fraction of the minimum is subtracted, so that a theme that barely passes counts for little. */
+const THRESHOLD_DISCOUNT = 0.7;
 const MAX_THEME_MENTIONS = 20;
 
-type Themes = Pick<Mood, 'likedThemes' | 'dislikedThemeIds' | 'keywords'>;
+type Themes = Pick<Mood, 'likedThemes' | 'dislikedThemeIds'>;
 
-/** `rareWords` are the uncommon words of the text that are neither in the lexicon nor negated. */
-export function readThemes(
-  mentions: Mention[],
-  rareWords: ScopedPhrase[],
-  matchTheme: ThemeMatcher,
-): Themes {
-  const themes: Themes = { likedThemes: new Map(), dislikedThemeIds: [], keywords: [] };
+export function readThemes(mentions: Mention[]): Themes {
+  const themes: Themes = { likedThemes: new Map(), dislikedThemeIds: [] };
+  const { likedThemes } = themes;
 
-  const themeMentions = listThemeMentions(mentions);
-  const hasPlainCue = themeMentions.some(
-    ({ text, scope, role }) => scope !== 'negated' && role !== 'antonyms' && !isAmbiguous(text),
-  );
-
-  for (const { themeId, role, scope, text } of themeMentions) {
-    const isNegated = scope === 'negated';
+  for (const { themeId, role, scope, text } of listNamedThemes(mentions)) {
+    const confidence = likedThemes.get(themeId) ?? 0;
     if (role === 'antonyms') {
-      if (isNegated) themes.likedThemes.set(themeId, 1);
-    } else if (isNegated || role === 'aversions') {
+      if (scope === 'negated') likedThemes.set(themeId, 1);
+    } else if (scope === 'negated' || role === 'aversions') {
       addDislike(themes, themeId);
-    } else if (hasPlainCue && isAmbiguous(text)) {
-      if (!themes.likedThemes.has(themeId)) themes.likedThemes.set(themeId, INFERRED_CONFIDENCE);
+    } else if (isAmbiguousCue(text)) {
+      likedThemes.set(themeId, confidence + AMBIGUOUS_CONFIDENCE);
     } else {
-      const earlierConfidence = themes.likedThemes.get(themeId) ?? 0;
-      themes.likedThemes.set(themeId, Math.max(1, earlierConfidence + REPETITION_BONUS));
-      if (role === 'terms' && !themes.keywords.some(({ phrase }) => phrase === text))
-        themes.keywords.push({ phrase: text, themeId });
+      likedThemes.set(themeId, Math.max(1, confidence + REPETITION_BONUS));
     }
   }
 
-  // Beside a main theme, unknown words are more often noise than a further wish.
-  const hasMainTheme = [...themes.likedThemes].some(
-    ([themeId, confidence]) => confidence * (getTheme(themeId).weight ?? 1) >= 1,
-  );
-  for (const { text } of hasMainTheme ? [] : rareWords) {
-    themes.keywords.push({ phrase: text });
-    const themeId = matchTheme(text);
-    if (themeId && !themes.likedThemes.has(themeId))
-      themes.likedThemes.set(themeId, INFERRED_CONFIDENCE);
-  }
-
   // "Beaches but no sunbathing" is still about beaches.
-  const dislikedThemeIds = themes.dislikedThemeIds.filter(
-    (id) => (themes.likedThemes.get(id) ?? 0) < 1,
-  );
-  for (const themeId of dislikedThemeIds) themes.likedThemes.delete(themeId);
-  return { ...themes, dislikedThemeIds: [...new Set(dislikedThemeIds)] };
+  const dislikedThemeIds = themes.dislikedThemeIds.filter((id) => (likedThemes.get(id) ?? 0) < 1);
+  addInferredThemes(likedThemes, mentions);
+  for (const themeId of dislikedThemeIds) likedThemes.delete(themeId);
+  return { likedThemes, dislikedThemeIds: [...new Set(dislikedThemeIds)] };
 }
 
 /** A phrase that names a speciality, as "gorillas" does, does not also ask for safaris in general. */
-function listThemeMentions(mentions: Mention[]): Extract<Mention, { type: 'theme' }>[] {
-  const themeMentions = filterMentions(mentions, 'theme').slice(0, MAX_THEME_MENTIONS);
+function listNamedThemes(mentions: Mention[]): Extract<Mention, { type: 'theme' }>[] {
+  const themeMentions = filterMentions(mentions, 'theme')
+    .filter(({ scope, probability }) => scope !== 'background' && probability === undefined)
+    .slice(0, MAX_THEME_MENTIONS);
   const specialityTexts = themeMentions
     .filter(({ themeId, scope }) => themeId in SPECIALITY_THEMES && scope !== 'negated')
     .map(({ text }) => text);
@@ -77,8 +55,27 @@ function listThemeMentions(mentions: Mention[]): Extract<Mention, { type: 'theme
   );
 }
 
-function isAmbiguous(cue: string): boolean {
-  return AMBIGUOUS_CUES.has(cue) || AMBIGUOUS_CUES.has(stemWord(cue));
+function addInferredThemes(likedThemes: Themes['likedThemes'], mentions: Mention[]): void {
+  const minProbability = getMinProbability(likedThemes, mentions);
+  for (const { themeId, probability = 0 } of filterMentions(mentions, 'theme')) {
+    const confidence = likedThemes.get(themeId) ?? 0;
+    if (probability > minProbability && confidence < 1)
+      likedThemes.set(
+        themeId,
+        Math.min(1, confidence + probability - THRESHOLD_DISCOUNT * minProbability),
+      );
+  }
+}
+
+function getMinProbability(likedThemes: Themes['likedThemes'], mentions: Mention[]): number {
+  const hasMainTheme = [...likedThemes].some(
+    ([themeId, confidence]) => confidence >= 1 && (getTheme(themeId).weight ?? 1) >= 1,
+  );
+  if (hasMainTheme) return MIN_PROBABILITIES.besideMainTheme;
+  const hasOtherMention = mentions.some(
+    ({ type, probability }) => type !== 'operator' && probability === undefined,
+  );
+  return hasOtherMention ? MIN_PROBABILITIES.besideOtherMention : MIN_PROBABILITIES.alone;
 }
 
 function addDislike({ likedThemes, dislikedThemeIds }: Themes, themeId: string): void {

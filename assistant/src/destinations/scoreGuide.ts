@@ -2,7 +2,7 @@ import type { GuideProfile } from '@daymark/atlas/search/guideIndex';
 import { distanceKm } from '@daymark/core/geo/point';
 import type { MonthClimate } from '@daymark/core/places/place';
 
-import type { Interest, Interests } from './interests';
+import type { Interest, Interests } from './interests/interest';
 import { addMonths, toLocalMonths } from './months';
 import type { Budget, Mood, Weather } from './mood';
 
@@ -13,9 +13,10 @@ const WEIGHTS = {
   namedSeason: 0.14,
   currentSeason: 0.03,
   popularity: 0.1,
+  relevance: 0.4,
 };
 
-const PENALTY_PER_KM = 0.2 / 10_000;
+const PENALTY_PER_KM = 0.4 / 10_000;
 
 /** By cost level, from 1 to 5. */
 const BUDGET_PENALTIES: Record<Budget, number[]> = {
@@ -23,7 +24,7 @@ const BUDGET_PENALTIES: Record<Budget, number[]> = {
   high: [0.2, 0.15, 0.1, 0.03, 0],
 };
 
-const HIGH_RANGES_C: Record<Exclude<Weather, 'dry'>, [min: number, max: number]> = {
+const HIGH_RANGES_C: Record<Exclude<Weather, 'dry' | 'not humid'>, [min: number, max: number]> = {
   hot: [28, 37],
   warm: [25, 33],
   mild: [17, 25],
@@ -33,11 +34,13 @@ const HIGH_RANGES_C: Record<Exclude<Weather, 'dry'>, [min: number, max: number]>
 };
 /** This far outside a range of highs, a place does not fit at all. */
 const TOLERANCE_C = 8;
+const MAX_DRY_AIR_LOW_C = 17;
 const RAIN_DAYS = { dry: 5, wet: 17 };
 /** How much rain matters to someone who asked only for sun or a beach. */
 const IMPLIED_RAIN_FACTOR = 0.3;
 const OUT_OF_SEASON_FACTOR = 0.15;
-const WEAKEST_THEME_SHARE = 0.2;
+/** Below 1, so that a missing interest costs more than its share. */
+const FIT_EXPONENT = 0.6;
 const FULL_RELEVANCE_FIT = 0.3;
 
 export type ScoredGuide = {
@@ -61,9 +64,7 @@ export function scoreGuide(
   const budgetPenalty = mood.budget
     ? (BUDGET_PENALTIES[mood.budget][profile.costLevel - 1] ?? 0)
     : 0;
-  const distancePenalty = mood.namedOrigin
-    ? PENALTY_PER_KM * distanceKm(mood.namedOrigin, profile.place)
-    : 0;
+  const distancePenalty = mood.origin ? PENALTY_PER_KM * distanceKm(mood.origin, profile.place) : 0;
   const penalty = WEIGHTS.dislike * dislikeFit + budgetPenalty + distancePenalty;
   const isOpenEnded = likes.length === 0 && mood.includedAreas.length === 0 && !mood.flightLimit;
   const seasonWeight = hasMonths || isOpenEnded ? WEIGHTS.namedSeason : WEIGHTS.currentSeason;
@@ -74,9 +75,10 @@ export function scoreGuide(
       mood.weather.map((weather) => getWeatherMisfit(weather, getClimate(profile, month))),
     );
     const seasonBonus = profile.bestMonths.includes(month) ? seasonWeight : 0;
-    // Fame and a good season only choose among places that have what was asked for.
+    // Fame, a good season and low prices only choose among places that have what was asked for.
     const relevance = likes.length === 0 ? 1 : clampToUnit(interestFit / FULL_RELEVANCE_FIT);
-    const prior = relevance * (seasonBonus + WEIGHTS.popularity * profile.popularity);
+    const prior =
+      relevance * (WEIGHTS.relevance + seasonBonus + WEIGHTS.popularity * profile.popularity);
     const score = interestFit + prior - penalty - WEIGHTS.weather * weatherMisfit;
     return { profile, score, interestFit, month };
   }
@@ -98,25 +100,19 @@ function getDefaultMonth(
   return highs.indexOf(Math.max(...highs)) + 1;
 }
 
-/** The weighted mean strength, lowered for a place that lacks one of the main themes. */
+/** A weighted power mean of the strengths, so that having all the interests beats excelling at one. */
 function getInterestFit(
   likes: Interest[],
   profile: GuideProfile,
   month: number | undefined,
 ): number {
-  const matches = likes.map((like) => {
+  const totalWeight = sum(likes.map(({ weight }) => weight));
+  if (totalWeight === 0) return 0;
+  const terms = likes.map((like) => {
     const availability = month === undefined ? 1 : getAvailability(like, profile, month);
-    return {
-      kind: like.kind,
-      weight: like.weight,
-      strength: like.getStrength(profile) * availability,
-    };
+    return like.weight * (like.getStrength(profile) * availability) ** FIT_EXPONENT;
   });
-  const totalWeight = Math.max(1, sum(matches.map(({ weight }) => weight)));
-  const meanStrength = sum(matches.map(({ weight, strength }) => weight * strength)) / totalWeight;
-  const mainThemes = matches.filter(({ kind, weight }) => kind === 'theme' && weight >= 1);
-  const minStrength = Math.min(meanStrength, ...mainThemes.map(({ strength }) => strength));
-  return meanStrength - WEAKEST_THEME_SHARE * (meanStrength - minStrength);
+  return Math.min(1, totalWeight) * (sum(terms) / totalWeight) ** (1 / FIT_EXPONENT);
 }
 
 export function getClimate({ place, climate }: GuideProfile, month: number): MonthClimate {
@@ -141,6 +137,7 @@ export function getAvailability(
 
 export function getWeatherMisfit(weather: Weather, climate: MonthClimate): number {
   if (weather === 'dry') return getWetness(climate);
+  if (weather === 'not humid') return getHumidity(climate);
   const [minC, maxC] = HIGH_RANGES_C[weather];
   const misfit = Math.max(0, minC - climate.highC, climate.highC - maxC) / TOLERANCE_C;
   const wantsSun = weather === 'hot' || weather === 'warm';
@@ -149,6 +146,11 @@ export function getWeatherMisfit(weather: Weather, climate: MonthClimate): numbe
 
 function getWetness({ rainDays }: MonthClimate): number {
   return clampToUnit((rainDays - RAIN_DAYS.dry) / (RAIN_DAYS.wet - RAIN_DAYS.dry));
+}
+
+/** The guides have no humidity, but only humid air keeps the nights warm. */
+function getHumidity({ lowC }: MonthClimate): number {
+  return clampToUnit((lowC - MAX_DRY_AIR_LOW_C) / TOLERANCE_C);
 }
 
 function clampToUnit(value: number): number {

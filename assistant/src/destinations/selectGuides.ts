@@ -7,13 +7,13 @@ import type { ScoredGuide } from './scoreGuide';
 export const MIN_SUGGESTIONS = 3;
 const MAX_SUGGESTIONS = 6;
 /** Past the minimum count, a suggestion must score within this much of the best. */
-const MAX_SCORE_GAP = 0.14;
+const MAX_SCORE_GAP = 0.08;
 
 /** What a candidate loses for each earlier suggestion that it resembles in that way. */
 const SIMILARITY_PENALTIES = { nearby: 0.08, country: 0.06, region: 0.015 };
 const NEARBY_KM = 150;
 
-const FLIGHT = { kmPerHour: 800, overheadHours: 0.5 };
+export const FLIGHT = { kmPerHour: 800, overheadHours: 0.5 };
 /** A place outside the area asked for loses 1 from its score at this distance. */
 const FALLBACK_KM = 4000;
 

@@ -6,11 +6,11 @@ import type { SuggestionResult } from '@daymark/core/places/suggestion';
 import { DateTime } from 'luxon';
 
 import type { Traveller } from '../situation';
-import type { Vocabulary } from '../understanding/model/vocabulary';
-import { type Interest, listInterests } from './interests';
+import type { Interest } from './interests/interest';
+import { createInterestLister } from './interests/listInterests';
 import { listCriteria } from './listCriteria';
 import type { Mood } from './mood';
-import { createMoodParser } from './parseMood';
+import { createMoodParser, type ParserModels } from './parseMood';
 import { locateArea } from './readAreas';
 import { getClimate, getWeatherMisfit, type ScoredGuide, scoreGuide } from './scoreGuide';
 import {
@@ -28,6 +28,7 @@ const MAX_GOOD_WEATHER_MISFIT = 0.6;
 const CAVEATS = {
   notUnderstood:
     "I couldn't tell what you're after, so here are some favourites that are in season. Try a feeling, a month or something you love doing.",
+  guessed: "I'm guessing at what you mean. Name something you love doing for better ideas.",
   advisory:
     'Governments advise against travel to the best match, so here are other places to consider.',
   fewGuides: 'I have few guides there, so I have added others from further afield.',
@@ -49,16 +50,17 @@ export type SuggestDestinations = (request: SuggestionRequest) => SuggestionResu
 /** Loads the guide index and builds the lexicon at once, so that no request has to. */
 export function createDestinationSuggester(
   atlas: Atlas,
-  vocabulary: Vocabulary,
+  models: ParserModels,
 ): SuggestDestinations {
   const index = atlas.getGuideIndex();
-  const parseMood = createMoodParser(atlas, vocabulary);
+  const parseMood = createMoodParser(atlas, models);
+  const listInterests = createInterestLister(index);
   const safeProfiles = index.profiles.filter(({ place }) => isSafe(atlas, place));
 
   return ({ text, now, homeTimeZone, units, excludedPlaceIds = [] }) => {
     const currentMonth = DateTime.fromJSDate(now, { zone: homeTimeZone }).month;
     const mood = parseMood(text, { currentMonth, homeTimeZone });
-    const interests = listInterests(index, mood);
+    const interests = listInterests(mood);
     const criteria = listCriteria(mood, interests.likes);
     const scoredGuides = safeProfiles
       .filter(({ place }) => !excludedPlaceIds.includes(place.id))
@@ -69,12 +71,14 @@ export function createDestinationSuggester(
       ...guide.profile.place,
       reason: writeReason(guide, { mood, likes: interests.likes, units }),
     }));
-    return {
-      suggestions,
-      criteria,
-      caveat: criteria.length === 0 ? CAVEATS.notUnderstood : caveat,
-    };
+    return { suggestions, criteria, caveat: getReadingCaveat(criteria, interests.likes) ?? caveat };
   };
+}
+
+function getReadingCaveat(criteria: string[], likes: Interest[]): string | undefined {
+  if (criteria.length === 0) return CAVEATS.notUnderstood;
+  const hintCount = likes.filter(({ isHint, label }) => isHint && label).length;
+  return hintCount === criteria.length ? CAVEATS.guessed : undefined;
 }
 
 /** Relaxes the mood's locations if they leave too few guides, and says so in the caveat. */
@@ -135,7 +139,7 @@ function isGoodFit(
 ): boolean {
   const climate = getClimate(profile, month);
   return (
-    (likes.length === 0 || interestFit >= MIN_GOOD_INTEREST_FIT) &&
+    (likes.every(({ isHint }) => isHint) || interestFit >= MIN_GOOD_INTEREST_FIT) &&
     mood.weather.every((weather) => getWeatherMisfit(weather, climate) <= MAX_GOOD_WEATHER_MISFIT)
   );
 }

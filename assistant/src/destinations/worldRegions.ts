@@ -23,7 +23,7 @@ const CARIBBEAN = 'AG AW BB BS CU CW DM DO GD HT JM KN KY LC PR TC TT VC VG VI';
 const DEFINITIONS: [name: string, phrases: string, contains: Predicate][] = [
   [
     'Europe',
-    'europe, european, eu, schengen, interrail, interrailing, eurotrip',
+    'europe, europa, european, eu, schengen, interrail, interrailing, eurotrip, euro trip, euro summer, the continent',
     matchRegion('europe'),
   ],
   ['Asia', 'asia, asian', matchRegion('asia')],
@@ -86,7 +86,7 @@ const DEFINITIONS: [name: string, phrases: string, contains: Predicate][] = [
   ['British Isles', 'british isles', matchMembers('GB IE')],
   [
     'Mediterranean',
-    'mediterranean, the med',
+    'mediterranean, the med, med',
     matchMembers(`AL CY GR MC ME MT TN amalfi-coast antalya barcelona bari bodrum cagliari catania
     cinque-terre dubrovnik genoa ibiza izmir malaga mallorca marseille montpellier naples nice palermo rome split valencia`),
   ],
@@ -112,7 +112,7 @@ const DEFINITIONS: [name: string, phrases: string, contains: Predicate][] = [
   ['Indian Ocean', 'indian ocean', matchMembers('LK MG MU MV SC mombasa zanzibar')],
   [
     'Pacific islands',
-    'south pacific, pacific island, polynesia, polynesian, south seas',
+    'pacific, south pacific, pacific island, polynesia, polynesian, south seas',
     matchMembers('CK FJ PF TO VU WS'),
   ],
   ['Patagonia', 'patagonia', matchMembers('bariloche puerto-natales ushuaia')],
@@ -137,6 +137,25 @@ const DEFINITIONS: [name: string, phrases: string, contains: Predicate][] = [
     'pacific northwest, pnw',
     matchMembers('portland seattle vancouver victoria'),
   ],
+  [
+    'US West Coast',
+    'west coast',
+    matchMembers('los-angeles portland san-diego san-francisco seattle'),
+  ],
+  [
+    'US East Coast',
+    'east coast, eastern seaboard',
+    matchMembers('boston charleston key-west miami new-york philadelphia savannah washington'),
+  ],
+  ['Midwest', 'midwest', matchMembers('chicago minneapolis')],
+  [
+    'Rockies',
+    'rockies, rocky mountains',
+    matchMembers('banff calgary denver salt-lake-city yellowstone'),
+  ],
+  ['Iberia', 'iberia, iberian', matchMembers('AD ES PT')],
+  ['Low Countries', 'benelux, low countries', matchMembers('BE LU NL')],
+  ['Holy Land', 'holy land, levant', matchMembers('IL JO LB')],
   ['New England', 'new england', matchMembers('boston')],
   [
     'Southern hemisphere',
@@ -146,7 +165,7 @@ const DEFINITIONS: [name: string, phrases: string, contains: Predicate][] = [
   ['Northern hemisphere', 'northern hemisphere', ({ place }) => place.lat > 0],
   [
     'English-speaking',
-    'english speaking, speak english, speaks english, speak only english, english is spoken',
+    'english speaking, speak english, speaks english, speak only english, english is spoken, learn english, improve my english, practise my english, practice my english',
     matchMembers('AU BB BS CA FJ GB IE JM LC MT NZ SG TT US ZA'),
   ],
   [

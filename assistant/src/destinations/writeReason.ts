@@ -4,16 +4,14 @@ import type { Traveller } from '../situation';
 import { MONTH_NAMES } from '../wording/days';
 import { sayTemperature } from '../wording/measures';
 import { type Part, sayCount, sayList, sentences } from '../wording/sentences';
-import type { Interest } from './interests';
+import type { Interest } from './interests/interest';
 import type { Mood } from './mood';
 import { getAvailability, getClimate, type ScoredGuide } from './scoreGuide';
 
-const MAX_LABELS = 3;
+const MAX_CLAIMS = 3;
 const MAX_QUOTES = 2;
 const MIN_QUOTED_STRENGTH = 0.2;
 const MIN_AVAILABILITY = 0.4;
-/** Only a guide that is listed for a theme reaches this strength. */
-const MIN_REPUTED_STRENGTH = 0.5;
 
 const COST_DESCRIPTIONS = [
   'Prices are very low',
@@ -33,12 +31,9 @@ export function writeReason(
   const hasMonths = mood.months.length > 0;
   const matches = likes
     .filter((like) => like.getStrength(profile) >= MIN_QUOTED_STRENGTH)
-    .filter((like) => !hasMonths || getAvailability(like, profile, month) >= MIN_AVAILABILITY);
-
-  const reputed = matches
-    .filter((like) => like.kind === 'theme' && like.getStrength(profile) >= MIN_REPUTED_STRENGTH)
-    .toSorted((left, right) => right.weight - left.weight)
-    .slice(0, MAX_LABELS);
+    .filter((like) => !hasMonths || getAvailability(like, profile, month) >= MIN_AVAILABILITY)
+    .toSorted((left, right) => right.weight - left.weight);
+  const themes = matches.filter(({ kind }) => kind === 'theme');
 
   const quoted: Passage[] = [];
   for (const like of matches) {
@@ -50,13 +45,20 @@ export function writeReason(
   }
 
   return sentences(
-    describeThemes(
+    describeClaims(
       'Good for',
-      reputed.filter(({ isExcursion }) => !isExcursion),
+      themes.filter(({ isExcursion }) => !isExcursion),
+      profile,
     ),
-    describeThemes(
+    describeClaims(
       'A starting point for',
-      reputed.filter(({ isExcursion }) => isExcursion),
+      themes.filter(({ isExcursion }) => isExcursion),
+      profile,
+    ),
+    describeClaims(
+      'Think',
+      matches.filter(({ kind }) => kind === 'keyword'),
+      profile,
     ),
     ...(quoted.length > 0 ? quoted.map(({ quote }) => quote) : [profile.tagline]),
     (hasMonths || mood.weather.length > 0) && describeClimate(profile, month, { mood, units }),
@@ -64,8 +66,9 @@ export function writeReason(
   );
 }
 
-function describeThemes(prefix: string, themes: Interest[]): Part {
-  return themes.length > 0 && `${prefix} ${sayList(themes.map(({ label }) => label))}`;
+function describeClaims(prefix: string, interests: Interest[], profile: GuideProfile): Part {
+  const claims = interests.flatMap((interest) => interest.listClaims(profile));
+  return claims.length > 0 && `${prefix} ${sayList(claims.slice(0, MAX_CLAIMS))}`;
 }
 
 function describeClimate(

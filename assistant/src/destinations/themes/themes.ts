@@ -1,7 +1,7 @@
 import { ATMOSPHERE_THEMES } from './atmosphere';
 import { CULTURE_THEMES } from './culture';
 import { OUTDOOR_THEMES } from './outdoors';
-import { SPECIALITY_THEMES } from './specialities';
+import { SPECIALITY_THEMES } from './specialities/specialities';
 import type { Theme } from './theme';
 
 /** By id. */

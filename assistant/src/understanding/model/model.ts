@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deserialize } from 'node:v8';
 
+import type { MoodModel } from '../../destinations/moodModel';
 import { type Intent, INTENTS } from '../intents';
 import { softmax } from './algebra';
 import { clauseFeatures, type Input, termFeatures, trimmed } from './features';
@@ -19,13 +20,17 @@ export type LinearModels = Record<
 >;
 
 /** What the build writes, in V8's own format, which loads typed arrays unparsed. */
-export type ModelFile = LinearModels & { intents: Intent[]; vocabulary: VocabularyData };
+export type ModelFile = LinearModels & {
+  intents: Intent[];
+  vocabulary: VocabularyData;
+  moodModel: MoodModel;
+};
 
 export type Model = LinearModels & { vocabulary: Vocabulary };
 
 export type Guess = { intent: Intent; chance: number };
 
-export function loadModel(dir: string): Model {
+export function loadModel(dir: string): Model & { moodModel: MoodModel } {
   const { intents, vocabulary, ...models }: ModelFile = deserialize(
     readFileSync(join(dir, MODEL_FILE)),
   );

@@ -10,12 +10,13 @@ import { stemWord } from '@daymark/atlas/search/stems';
 
 /** Phrases in which a term has another sense. */
 const MISLEADING_PHRASES = [' coral stone ', ' ski jump ', ' white tiger ', ' sand bar '];
+const MAX_QUOTABLE_PASSAGES = 4;
 
 /** What one guide says about a subject. */
 export type Evidence = {
   /** The total weight of the passages that match. */
   weight: number;
-  /** Those of them whose quote shows the match, the best first. */
+  /** The best few of them whose quote shows the match, in order. */
   quotablePassages: Passage[];
 };
 
@@ -39,6 +40,9 @@ export function findEvidence(
     if (quotable.has(passage)) evidence.quotablePassages.push(passage);
     evidenceByProfile.set(passage.profile, evidence);
   }
+  // Callers cache the result, and `slice` also frees each array's spare capacity.
+  for (const evidence of evidenceByProfile.values())
+    evidence.quotablePassages = evidence.quotablePassages.slice(0, MAX_QUOTABLE_PASSAGES);
   return evidenceByProfile;
 }
 
