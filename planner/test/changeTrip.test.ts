@@ -111,6 +111,23 @@ describe('changed dates', () => {
   });
 });
 
+describe('new days in a place with no guide', () => {
+  it.each([
+    [1, 0, 3],
+    [4, -1, 0],
+    [12, 0, 3],
+  ])('get an outline when %i nights are extended by (%i, %i)', (nights, startOffset, endOffset) => {
+    const { after } = shift(plan('Hereford', nights, { dayTrips: false }), startOffset, endOffset);
+    expect(after.days.map((day) => visitsOn(day).length)).not.toContain(0);
+  });
+
+  it('start with ideas that the trip has not used', () => {
+    const { after } = shift(plan('Hereford', 3, { dayTrips: false }), 0, 2);
+    const morningTitles = after.days.map((day) => visitsOn(day)[0]?.title);
+    expect(new Set(morningTitles).size).toBe(5);
+  });
+});
+
 describe('a late arrival on a long trip', () => {
   const trip = plan('rome', 21);
   const flight = booking(

@@ -1,3 +1,4 @@
+import type { PlanItem } from '@daymark/core/plan/item';
 import { type Span, toMinutes } from '@daymark/core/time/clock';
 import { weekdayOf } from '@daymark/core/time/dates';
 
@@ -11,6 +12,7 @@ import {
   AFTERNOONS,
   AWAY,
   EXTRAS,
+  formatIdeaTitle,
   type Idea,
   MORNINGS,
   QUIET_DAY,
@@ -30,15 +32,25 @@ const LATE_EVENING: Span = [toMinutes('21:45'), DAY.endsAt];
 const SUNDAY = 7;
 const POLAR_TWILIGHT_MINUTES = 90;
 
-/** For a place with no guide: kinds of things to do, different each day, that name nothing unknown. */
-export function ideaCandidates(setting: Setting, stretches: Stretch[]): Candidate[] {
+/**
+ * For a place with no guide: kinds of things to do, different each day, that name nothing unknown.
+ * In a repair, `plannedItems` are the items that the trip already has.
+ */
+export function ideaCandidates(
+  setting: Setting,
+  stretches: Stretch[],
+  plannedItems: PlanItem[],
+): Candidate[] {
   return stretches
     .filter(({ sightMinutes, hours }) => sightMinutes > 0 && hours[0] < DAY.eveningStarts)
-    .flatMap((stretch, turn) =>
-      ideasFor(stretch, getIdeaIndex(setting, stretch, turn)).flatMap(([idea, hours]) =>
+    .flatMap((stretch, dayIndex) => {
+      const ideaIndex = getIdeaIndex(setting, stretch, dayIndex);
+      const candidates = listIdeas(stretch, ideaIndex, plannedItems).flatMap(([idea, hours]) =>
         idea ? toCandidate(setting, stretch, idea, hours) : [],
-      ),
-    );
+      );
+      // QUIET_DAY can replace two of a day's ideas.
+      return [...new Map(candidates.map((each) => [each.entry.title, each])).values()];
+    });
 }
 
 /** Index 0 is the orientation walk, which suits only the first day in a place with no guide. */
@@ -47,7 +59,11 @@ function getIdeaIndex({ variation }: Setting, { locale }: Stretch, dayIndex: num
   return index === 0 ? 0 : index + (variation % MORNINGS.length);
 }
 
-function ideasFor(stretch: Stretch, turn: number): [Idea | undefined, Span][] {
+function listIdeas(
+  stretch: Stretch,
+  ideaIndex: number,
+  plannedItems: PlanItem[],
+): [Idea | undefined, Span][] {
   const { ground, locale, daylight, hours } = stretch;
   const daytime: Span = [MORNING[0], AFTERNOON[1]];
   if (ground !== locale.town) {
@@ -61,17 +77,25 @@ function ideasFor(stretch: Stretch, turn: number): [Idea | undefined, Span][] {
   const fitting = (ideas: Idea[], time: number): Idea[] =>
     ideas.filter(({ needsDaylight }) => !needsDaylight || isLitAt(time));
   const isRural = (locale.guide?.rhythm ?? 'city') !== 'city';
-  const morning = inTurn(fitting(isRural ? RURAL_MORNINGS : MORNINGS, DAY.latestStart), turn);
-  const afternoon = inTurn(
-    fitting(isRural ? RURAL_AFTERNOONS : AFTERNOONS, DAY.midAfternoon),
-    turn,
-  );
-  const extra = isRural ? undefined : inTurn(EXTRAS, (turn - 1) / 2);
+  const mornings = fitting(isRural ? RURAL_MORNINGS : MORNINGS, DAY.latestStart);
+  const afternoons = fitting(isRural ? RURAL_AFTERNOONS : AFTERNOONS, DAY.midAfternoon);
+  const selectIdea = (ideas: Idea[], index: number): Idea | undefined =>
+    inTurn(sortByUseCount(ideas, plannedItems, ground.name), index);
+  const extra = isRural ? undefined : selectIdea(EXTRAS, (ideaIndex - 1) / 2);
   return [
-    [morning, hours[0] < DAY.lateMorning ? MORNING : daytime],
-    [afternoon, AFTERNOON],
-    turn % 2 === 0 ? skyIdea(daylight, turn / 2) : [extra, TEATIME],
+    [selectIdea(mornings, ideaIndex), hours[0] < DAY.lateMorning ? MORNING : daytime],
+    [selectIdea(afternoons, ideaIndex), AFTERNOON],
+    ideaIndex % 2 === 0 ? skyIdea(daylight, ideaIndex / 2) : [extra, TEATIME],
   ];
+}
+
+/** The ideas that `plannedItems` use least in `townName` come first. Ties keep their order. */
+function sortByUseCount(ideas: Idea[], plannedItems: PlanItem[], townName: string): Idea[] {
+  const countUses = (idea: Idea): number =>
+    plannedItems.filter(
+      ({ title, placeName }) => placeName === townName && title === formatIdeaTitle(idea, townName),
+    ).length;
+  return [...ideas].sort((left, right) => countUses(left) - countUses(right));
 }
 
 function skyIdea(daylight: Span, turn: number): [Idea | undefined, Span] {
@@ -96,7 +120,7 @@ function toCandidate(setting: Setting, stretch: Stretch, usual: Idea, hours: Spa
   return {
     entry: {
       kind: 'sight',
-      title: idea.title.replace('{town}', ground.name),
+      title: formatIdeaTitle(idea, ground.name),
       placeName: ground.name,
       hint: idea.hint,
       ...positionOf(ground === locale.town ? undefined : ground.centre),

@@ -23,8 +23,8 @@ export function repairSupply(
   outings: OutingDays,
   { mustSee = [], leaveOut = [], searchEffort }: ReplanRequest,
 ): Supply {
-  const fresh = freshSupply(setting);
   const items = plan.flatMap((day) => day.items);
+  const fresh = freshSupply(setting, items);
   const taken = new Set([...leaveOut, ...items.map((item) => venueIdOf(item) ?? item.title)]);
 
   const takesNewSights = ({ day }: Stretch): boolean =>
@@ -37,6 +37,9 @@ export function repairSupply(
           ...candidate,
           windowsIn: (stretch) => (takesNewSights(stretch) ? candidate.windowsIn(stretch) : []),
         };
+
+  const isRepeatedIdea = ({ entry }: Candidate): boolean =>
+    !entry.sightId && taken.has(entry.title);
 
   const standingIn = (ground: Ground, stretches: Stretch[]): Candidate[] =>
     openDays.flatMap((open) =>
@@ -52,12 +55,22 @@ export function repairSupply(
       ...standingIn(ground, stretches),
       ...fresh
         .candidates(ground, stretches, ration)
-        .filter(({ entry }) => !taken.has(entry.sightId ?? entry.title))
+        .filter(({ entry }) => !(entry.sightId && taken.has(entry.sightId)))
+        .map((candidate) => (isRepeatedIdea(candidate) ? limitToEmptyDays(candidate) : candidate))
         .map(whereWanted),
     ],
     meal: (stretch, meal) => standingMeal(setting, stretch, meal),
     taken,
     searchEffort,
+  };
+}
+
+/** A long stay uses up the outline's ideas, and a repeated one is better than an empty day. */
+function limitToEmptyDays(candidate: Candidate): Candidate {
+  return {
+    ...candidate,
+    windowsIn: (stretch) =>
+      stretch.day.items.some(({ kind }) => kind === 'sight') ? [] : candidate.windowsIn(stretch),
   };
 }
 

@@ -106,6 +106,10 @@ export const AWAY = {
   bestKnown: idea(120, 'See what {town} is known for', 'its sights', 'Ask what is open today'),
 };
 
+export function formatIdeaTitle({ title }: Idea, townName: string): string {
+  return title.replace('{town}', townName);
+}
+
 /** The theme of the idea that an item's title came from, if it came from one. */
 export function themeOf(title: string, town: string): string | undefined {
   return [
@@ -118,5 +122,5 @@ export function themeOf(title: string, town: string): string | undefined {
     ...Object.values(SKIES),
   ]
     .flat()
-    .find((each) => each.title.replace('{town}', town) === title)?.theme;
+    .find((each) => formatIdeaTitle(each, town) === title)?.theme;
 }
