@@ -1,15 +1,17 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import fs from 'node:fs';
 import { join } from 'node:path';
 
 import { sql } from 'drizzle-orm';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { openDurablePglite } from '../src/db/durablePglite';
 import { openEmbedded } from '../src/db/embedded';
 import { users } from '../src/features/users/tables';
 import { createLog } from '../src/log';
 import { DATABASE_FILES } from './support/paths';
-import { createEmbeddedStorage } from './support/storage';
+import { createEmbeddedStorage, scratchFolder } from './support/storage';
 
 const log = createLog('silent');
 
@@ -96,4 +98,49 @@ describe('the connection', async () => {
     const pathUnderFile = join(storage.env.DATA_DIR, 'database', 'PG_VERSION', 'data');
     await expect(openEmbedded(pathUnderFile, DATABASE_FILES, log)).rejects.toThrow('DATA_DIR');
   });
+});
+
+describe('after a checkpoint that cannot write to the disk', async () => {
+  const storage = await createEmbeddedStorage();
+  const { db, close } = await storage.connect(log);
+  let uncaughtError: Error;
+
+  beforeAll(async () => {
+    await db.insert(users).values({ isGuest: true, homeTimeZone: 'UTC' });
+    const blockedPath = join(storage.env.DATA_DIR, 'database/pg_logical/replorigin_checkpoint.tmp');
+    fs.mkdirSync(blockedPath);
+    const uncaughtException = once(process, 'uncaughtException');
+    await expect(db.execute('checkpoint')).rejects.toThrow();
+    [uncaughtError] = await uncaughtException;
+    fs.rmdirSync(blockedPath);
+  });
+
+  test('an uncaught exception names the cause', () => {
+    expect(uncaughtError.message).toContain('replorigin_checkpoint.tmp');
+  });
+
+  test('a query fails instead of hanging', async () => {
+    await expect(db.$count(users)).rejects.toThrow();
+  });
+
+  test('the next start recovers the committed rows', async () => {
+    await close();
+    const reopened = await storage.connect(log);
+    expect(await reopened.db.$count(users)).toBe(1);
+    await reopened.close();
+  });
+});
+
+test('SIGINT during the first start leaves no temporary directory', async () => {
+  const dataDirectory = await scratchFolder();
+  const listTemporaryDirectories = () =>
+    fs.readdirSync(dataDirectory).filter((name) => name !== 'database');
+  const child = spawn(process.execPath, [
+    DATABASE_FILES.createClusterFile,
+    join(dataDirectory, 'database'),
+  ]);
+  await vi.waitUntil(() => listTemporaryDirectories().length > 0, { timeout: 20_000 });
+  child.kill('SIGINT');
+  await once(child, 'exit');
+  expect(listTemporaryDirectories()).toEqual([]);
 });
