@@ -39,9 +39,10 @@ export function fakeAccounts(world: World): Partial<ApiClient> {
   };
 }
 
-function quotaIn({ user: { tier }, plansUsed }: World): Quota {
+function quotaIn({ user: { id, tier }, plansUsed }: World): Quota {
   const monthKey = monthKeyOf(new Date().toISOString());
   return {
+    userId: id,
     monthKey,
     used: plansUsed,
     limit: PLAN_LIMITS[tier],

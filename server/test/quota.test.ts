@@ -23,6 +23,11 @@ test.each([
   expect(await user.getQuota({})).toMatchObject({ used: limit, limit, bonus: 0 });
 });
 
+test('the quota names its user', async () => {
+  const member = await server.login('free');
+  expect(await member.getQuota({})).toMatchObject({ userId: member.user.id });
+});
+
 test('the month turns at midnight in the home zone', async () => {
   vi.setSystemTime('2030-01-31T14:50:00Z');
   const user = await server.login('free', { homeTimeZone: 'Asia/Tokyo' });

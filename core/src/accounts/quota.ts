@@ -8,6 +8,7 @@ export const PLAN_LIMITS: Record<Tier, number> = { guest: 1, free: 3, premium: 1
 export const BONUS_PLANS_A_STAY = 2;
 
 export const quotaSchema = z.object({
+  userId: z.uuid(),
   monthKey: z.string(),
   used: z.int(),
   limit: z.int(),

@@ -24,6 +24,7 @@ export async function readQuota(db: Database, user: User): Promise<Quota> {
     .from(planQuotas)
     .where(isRowOf({ userId: user.id, period }));
   return {
+    userId: user.id,
     monthKey,
     used: row?.used ?? 0,
     limit: PLAN_LIMITS[user.tier],
