@@ -13,7 +13,8 @@ const SEQUENCES = [
 ];
 
 const stepNames = SEQUENCES.flat().map(({ name }) => name);
-const releaseNames = stepNames.filter((name) => name !== devWebStep.name);
+const devNames = [devWebStep.name, devServerStep.name];
+const releaseNames = stepNames.filter((name) => !devNames.includes(name));
 const requestedNames = process.argv.length > 2 ? process.argv.slice(2) : releaseNames;
 const unknownName = requestedNames.find((name) => !stepNames.includes(name));
 if (unknownName) {
