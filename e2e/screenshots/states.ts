@@ -93,3 +93,12 @@ export async function submitCheckout(page: Page, values?: CheckoutValues) {
   await fillCheckout(page, values);
   await button(page, /^Pay /).tap();
 }
+
+/** Stops timers of `minDelayMs` or more from firing until the next page load, to keep a toast open. */
+export const disableLongTimers = (page: Page, minDelayMs = 3000) =>
+  page.evaluate((minMs) => {
+    const originalSetTimeout = window.setTimeout.bind(window);
+    const setShortTimeout = (callback: () => void, delayMs = 0) =>
+      delayMs < minMs ? originalSetTimeout(callback, delayMs) : 0;
+    Object.assign(window, { setTimeout: setShortTimeout });
+  }, minDelayMs);

@@ -4,7 +4,14 @@ import { createAccountWithTrip } from '../support/apiTrips';
 import { callApi } from '../support/chat';
 import { button, dateIn, planRows, tapDate } from '../support/traveller';
 import { FAILS_REQUESTS, test } from './fixtures';
-import { closeSheet, createBookedTrip, failRequests, openTab, stallRequests } from './states';
+import {
+  closeSheet,
+  createBookedTrip,
+  disableLongTimers,
+  failRequests,
+  openTab,
+  stallRequests,
+} from './states';
 
 const LUDLOW_ID = 'geo-2643425';
 const JAPAN_TRIP = {
@@ -73,7 +80,10 @@ test('Plan', async ({ page, capture }) => {
   await page.clock.setSystemTime(instantAt({ date, time: '13:00' }, timeZone));
   await page.reload();
   await capture('plan-today');
-  await planRows(page).last().tap();
+  await openTab(page, /^Day 3,/);
+  await capture('plan-tomorrow');
+  await planRows(page).first().tap();
+  await disableLongTimers(page);
   await button(page, 'Delete').tap();
   await capture('plan-undo');
   await page.goto('/app/explore');

@@ -5,7 +5,7 @@ import { joinDetails } from '@daymark/core/wording/grammar';
 import LogOut from 'lucide-react-native/icons/log-out';
 
 import type { Emblem } from '@/components/views/IconBadge';
-import { describeArrival, describeNights } from '@/lib/bookingText';
+import { describeArrival, describeNights, describeService } from '@/lib/bookingText';
 import type { Formatter } from '@/lib/format';
 import { bookingWords } from '@/words/bookings';
 
@@ -22,12 +22,14 @@ type EntryDescription = {
 export function describeEntry(entry: ScheduleEntry, format: Formatter): EntryDescription {
   if (entry.kind === 'travel') {
     const { id, type, fromName, toName, number, carrier, reference } = entry.booking;
+    // A flight number is recognisable alone, but a bare "131" is not.
+    const service = number && type !== 'flight' ? describeService(entry.booking) : number;
     return {
       bookingId: id,
       emblem: { icon: BOOKING_ICONS[type], tone: 'travel' },
       title: bookingWords.route(fromName, toName),
       detail: joinDetails(
-        number || carrier,
+        service || carrier,
         describeArrival(entry.booking, format),
         reference && bookingWords.reference(reference),
       ),

@@ -16,6 +16,7 @@ import { Text } from '@/components/text/Text';
 import { TicketButton } from '@/components/tickets/TicketButton';
 import { Icon } from '@/components/views/Icon';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatDuration } from '@/lib/format';
 import { describeLeg } from '@/lib/planRows';
 import { gradients } from '@/lib/theme';
@@ -30,6 +31,7 @@ const COUNTDOWN_MINUTES = 6 * 60;
 type Props = { trip: TripDetail; next: NextItem; now: Date; onPress: () => void };
 
 export function NextCard({ trip, next, now, onPress }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const { day, item, minutesAway } = next;
   const time = format.time(getDisplayTime(item, day.date, trip.bookings));
@@ -61,7 +63,7 @@ export function NextCard({ trip, next, now, onPress }: Props): ReactNode {
             <Text variant="overline" tone="onPoster">
               {joinDetails(planWords.next.title, when, time)}
             </Text>
-            <Text variant="title" tone="onPoster" numberOfLines={2}>
+            <Text variant={isLargeText ? 'heading' : 'title'} tone="onPoster" numberOfLines={2}>
               {item.title}
             </Text>
             {!!detail && (

@@ -23,7 +23,7 @@ export function SharedHotelView({
   const { name, stars, rating, reviewCount, areaName, address, description, amenities } = hotel;
   return (
     <>
-      <HotelPhoto photoId={hotel.photoId} className="h-56 rounded-poster" />
+      <HotelPhoto photoId={hotel.photoId} className="aspect-[16/10] rounded-poster" />
       <PageTitle
         title={name}
         subtitle={joinDetails(

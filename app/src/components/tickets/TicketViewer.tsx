@@ -11,6 +11,7 @@ import { type TicketSelection, viewedTicketAtom } from '@/atoms/ticketViewer';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { useSheetStack } from '@/components/sheets/useSheetStack';
 import { Text } from '@/components/text/Text';
+import { Column } from '@/components/views/Screen';
 import { useScreenEdges } from '@/hooks/useScreenEdges';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme';
 import { commonWords } from '@/words/common';
@@ -71,7 +72,7 @@ function OpenViewer({ selection, onChange }: Props): ReactNode {
             paddingRight: edges.right,
           }}
         >
-          <View className="flex-row items-center gap-2 px-4">
+          <Column className="flex-row items-center gap-2">
             <RoundButton label={commonWords.close} icon={X} onPress={handleClose} />
             <View className="flex-1 px-1">
               <Text
@@ -104,7 +105,7 @@ function OpenViewer({ selection, onChange }: Props): ReactNode {
                 <RoundButton label={ticketWords.next} icon={ChevronRight} onPress={handleNext} />
               </>
             )}
-          </View>
+          </Column>
           {ticket && <TicketPage key={ticket.id} ticket={ticket} onSwipe={handleSwipe} />}
         </View>
       </GestureHandlerRootView>

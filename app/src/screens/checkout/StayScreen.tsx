@@ -99,7 +99,7 @@ function StayContent({ stay }: { stay: BookedStay }): ReactNode {
       {status === 'confirmed' && <StayTickets stay={stay} />}
       {status !== 'failed' && (
         <PriceBreakdown
-          quote={quote}
+          quote={status === 'cancelled' ? { ...quote, dueAtHotel: [] } : quote}
           dates={stay}
           totalLabel={status === 'pending' ? checkoutWords.price.total : checkoutWords.price.paid}
         />
