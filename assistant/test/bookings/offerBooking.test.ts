@@ -60,6 +60,24 @@ describe('a sentence', () => {
   });
 
   it.each([
+    'train to Lyon on day 3 at 9 for Nancy and me',
+    'train to Lyon on day 3 at 9 for Tom and Nancy',
+    'train to Lyon on day 3 at 9 with Florence',
+    'train to Lyon on day 3 at 9 with my sister Nancy',
+    'Nancy and I booked the train to Lyon on day 3 at 9',
+  ])('does not take a person for the origin in %j', (text) => {
+    expect(offered(paris, text)).toMatchObject({ fromName: 'Paris', toName: 'Lyon' });
+  });
+
+  it.each([
+    'train from Nancy to Lyon on day 3 at 9',
+    'train ticket for Nancy to Lyon on day 3 at 9',
+    'train ticket for Nancy → Lyon on day 3 at 9',
+  ])('keeps an origin that is also a first name in %j', (text) => {
+    expect(offered(paris, text).fromName).toBe('Nancy');
+  });
+
+  it.each([
     ['Coach NX 230 to Rouen on Friday at 9:00', 'NX 230'],
     ['coach 230 to Rouen on Friday at 9:00', '230'],
     ['train to Rouen on Friday at 9:00, coach 230', ''],

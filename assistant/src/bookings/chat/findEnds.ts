@@ -16,6 +16,7 @@ import type { Side } from '../tokens/findPhrases';
 import type { Scan } from '../tokens/scan';
 import { means, type Token } from '../tokens/token';
 import { isCorrection } from './findMoments';
+import { isPersonName } from './isPersonName';
 import { asTerminal, readOnTrip } from './tripStops';
 
 const POINTS = {
@@ -75,12 +76,13 @@ export function isAt(place: Place, { point }: End, type: TransportType): boolean
   );
 }
 
-function findStops(situation: Situation, { phrases }: Scan, type: TransportType): Stop[] {
+function findStops(situation: Situation, scanned: Scan, type: TransportType): Stop[] {
   // Commas in a message part its clauses, so no phrase is read as qualifying another.
   const finder = createStopFinder(situation.atlas, [], false);
-  return phrases
+  return scanned.phrases
     .filter(({ words }) => words.some(({ meanings }) => meanings.length === 0))
     .slice(-MOST_PHRASES_READ)
+    .filter((phrase) => !isPersonName(phrase, scanned))
     .flatMap((phrase) => [
       ...finder.whole(phrase, type),
       ...finder.halves(phrase, type),

@@ -96,7 +96,7 @@ function chooseDay({ depart, arrive }: Group, days: Day[], canInherit: boolean):
       twin.at < arrive.at === each.at < depart.at;
     const isArrivalsOwn =
       each.at > depart.at &&
-      each.at < arrive.at &&
+      (each.at < arrive.at || (each.line === arrive.line && gapBetween(each, arrive) === 1)) &&
       each.line !== depart.line &&
       gapBetween(each, arrive) < gapBetween(each, depart);
     if (isParallel) return cost;

@@ -1,7 +1,7 @@
 import type { LegField } from '@daymark/core/bookings/parsedLeg';
 import { type TransportType, transportTypeSchema } from '@daymark/core/bookings/transport';
 
-import { around, cheapest } from '../nearness';
+import { around, between, cheapest } from '../nearness';
 import { UNLABELLED_RANK } from '../tokens/findReferences';
 import type { Reference, Service, Token } from '../tokens/token';
 import type { Carrier } from '../words/lexicon';
@@ -99,7 +99,7 @@ function referencesByType(
   transportAt: TransportAt,
 ): (group: Group) => Token[] {
   const types = [...new Set(groups.map(({ type }) => type))];
-  const overall = bestReferences(tokens);
+  const overall = dropOrderReference(bestReferences(tokens), groups);
   const lists = new Map(
     types.map((type) => {
       const own = tokens.filter(
@@ -109,6 +109,18 @@ function referencesByType(
     }),
   );
   return ({ type }) => lists.get(type) ?? [];
+}
+
+/** When each of several legs is followed by its own reference, the one above them is the agency's. */
+function dropOrderReference(references: Token[], groups: Group[]): Token[] {
+  const hasOneAfterEachLeg =
+    references.length === groups.length + 1 &&
+    groups.every(
+      ({ start }, index) =>
+        between(references, start, groups[index + 1]?.start ?? Infinity).length === 1,
+    );
+  const areDistinct = new Set(references.map(({ key }) => key)).size === references.length;
+  return groups.length > 1 && hasOneAfterEachLeg && areDistinct ? references.slice(1) : references;
 }
 
 function bestReferences(tokens: Token[]): Token[] {

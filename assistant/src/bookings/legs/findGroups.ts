@@ -1,13 +1,14 @@
 import type { Atlas } from '@daymark/atlas/atlas';
+import { wordsOf } from '@daymark/atlas/search/nameKeys';
 import type { TransportType } from '@daymark/core/bookings/transport';
 import { distanceKm } from '@daymark/core/geo/point';
 import type { CalendarDate } from '@daymark/core/time/dates';
 
 import { around, cheapest } from '../nearness';
 import { createStopFinder } from '../places/findStops';
-import { FIT } from '../places/locate';
+import { FIT, tellingWords } from '../places/locate';
 import { fitOf, SAME_CITY_KM, type Stop } from '../places/stop';
-import type { Phrase } from '../tokens/findPhrases';
+import { isRegionCode, type Phrase } from '../tokens/findPhrases';
 import type { Scan } from '../tokens/scan';
 import {
   gapBetween,
@@ -56,7 +57,7 @@ export function findGroups(
       return type ? finder[how](phrase, type).filter(isLikelyStop) : [];
     });
 
-  const stops = withImpliedSides(stopsBy('whole', times));
+  const stops = withImpliedSides(stopsBy('whole', times).map(resolveGenericStop));
   if (types.get(times[0]) === 'cruise') return { groups: groupCruise(times, stops), stops };
   const score = createScorer(today, sectionHeadings(scanned.tokens));
   const groups = groupLegs(times, stops, transportAt, score);
@@ -98,6 +99,7 @@ function likelyPhrases(phrases: Phrase[], times: TimeToken[]): Phrase[] {
       !first.isInProse ||
       side !== undefined ||
       means(next, 'to') ||
+      isRegionCode(next) ||
       timed.has(first.sentence) ||
       /[(→-]/.test(first.lead + (next?.lead ?? ''))
     );
@@ -156,6 +158,23 @@ function isLikelyStop({ readings, side, phrase: { words, previous, next, line } 
   );
 }
 
+/** "Union Station" takes its town from the start of "Chicago, IL - Union Station". */
+function resolveGenericStop(stop: Stop, index: number, stops: Stop[]): Stop {
+  const isGeneric = stop.hasStopWord && tellingWords(wordsOf(stop.name)).length === 0;
+  if (!isGeneric || !/^(?: -|,) $/.test(stop.phrase.words[0]?.lead ?? '')) return stop;
+  const town = stops
+    .slice(Math.max(0, index - 2), index)
+    .findLast((other) => other.line === stop.line && fitOf(other) >= FIT.sure);
+  if (!town) return stop;
+  return {
+    ...town,
+    name: `${town.name} ${stop.name}`,
+    code: stop.code ?? town.code,
+    at: stop.at,
+    hasStopWord: true,
+  };
+}
+
 function withImpliedSides(stops: Stop[]): Stop[] {
   stops.forEach((to, index) => {
     const from = stops[index - 1];
@@ -163,7 +182,8 @@ function withImpliedSides(stops: Stop[]): Stop[] {
       (stop) => stop?.readings.find(({ fit }) => fit >= FIT.partly)?.terminal,
     );
     const isRoute =
-      from?.line === to.line && (to.side === 'to' || to.phrase.words[0]?.lead.includes(' - '));
+      from?.line === to.line &&
+      (to.side === 'to' || from.phrase === to.phrase || to.phrase.words[0]?.lead.includes(' - '));
     if (!isRoute || !here || !there || distanceKm(here, there) < SAME_CITY_KM) return;
     from.impliedSide = from.impliedSide ? undefined : 'from';
     to.impliedSide = 'to';

@@ -1,3 +1,5 @@
+import { bestOf } from '@daymark/planner/collections';
+
 import { around, cheapest, indexFrom } from '../nearness';
 import type { Stop } from '../places/stop';
 import { gapBetween, type TimeToken } from '../tokens/token';
@@ -6,6 +8,8 @@ import type { TransportAt } from './transportAt';
 
 export const REACH_WORDS = 70;
 const STOPS_EACH_SIDE = 7;
+/** The best group among the nearest stops lets the scorer prune most of the others. */
+const BASELINE_STOPS_EACH_SIDE = 2;
 /** A stray time, such as a duration, may stand between a leg's two. */
 const ARRIVALS_TRIED = 2;
 
@@ -19,8 +23,8 @@ export function groupLegs(
   transportAt: TransportAt,
   score: Scorer,
 ): Group[] {
-  const stopsNear = (time: TimeToken): Stop[] =>
-    around(stops, time.at, STOPS_EACH_SIDE).filter((stop) => gapBetween(stop, time) <= REACH_WORDS);
+  const findNearbyStops = (time: TimeToken, stopCount: number): Stop[] =>
+    around(stops, time.at, stopCount).filter((stop) => gapBetween(stop, time) <= REACH_WORDS);
 
   // Two lines that each have a whole route are two legs.
   const routeLines = new Set(
@@ -43,13 +47,19 @@ export function groupLegs(
           !(routeLines.has(time.line) && routeLines.has(depart.line)),
       );
     for (const arrive of [...arrivals, undefined]) {
-      const destinations = stopsNear(arrive ?? depart);
-      for (const from of stopsNear(depart)) {
-        for (const to of destinations) {
-          const group = score({ type, from, to, depart, arrive });
-          if (group) groups.push(group);
+      const scorePairs = (stopCount: number, baseline?: Group): Group[] => {
+        const scored: Group[] = [];
+        const destinations = findNearbyStops(arrive ?? depart, stopCount);
+        for (const from of findNearbyStops(depart, stopCount)) {
+          for (const to of destinations) {
+            const group = score({ type, from, to, depart, arrive }, baseline);
+            if (group) scored.push(group);
+          }
         }
-      }
+        return scored;
+      };
+      const baseline = bestOf(scorePairs(BASELINE_STOPS_EACH_SIDE), (group) => group.score);
+      groups.push(...scorePairs(STOPS_EACH_SIDE, baseline));
     }
   }
   return bestDisjoint(groups);

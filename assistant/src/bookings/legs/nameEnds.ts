@@ -8,6 +8,7 @@ import { FIT, type Reading } from '../places/locate';
 import { toEnd } from '../places/route';
 import { SAME_CITY_KM, type Stop } from '../places/stop';
 import { gapBetween } from '../tokens/token';
+import { ENGLISH_TOWN_NAMES } from '../words/townNames';
 
 const STOPS_EACH_SIDE = 8;
 const BESIDE_WORDS = 8;
@@ -60,6 +61,7 @@ export function nameEnd(type: TransportType, stop: Stop, reading: Reading, stops
   const named =
     nearest(codedTowns) ??
     nearest(names.filter(({ name }) => foldText(name).includes(town))) ??
+    nearest(names.filter(({ name }) => ENGLISH_TOWN_NAMES.get(foldText(name)) === town)) ??
     nearest(names.filter(({ readings }) => !readings[0]?.isExact)) ??
     nearest(names) ??
     stop;

@@ -26,6 +26,8 @@ const POINTS = {
   sameLines: 1,
   /** A route more often heads its times than follows them. */
   stopsLast: -1.2,
+  routeUnderTimeRange: -0.6,
+  routeUnderStackedTimes: -2.4,
   acrossSections: -2.5,
   stopWord: 0.5,
   inLaterProse: -6,
@@ -48,8 +50,11 @@ export type Group = Parts & {
   isUnbelievable: boolean;
 };
 
-/** Undefined when the parts make no leg. */
-export type Scorer = (parts: Parts) => Group | undefined;
+/**
+ * Returns undefined when `parts` make no leg, or when their span contains that of `baseline` and
+ * their score cannot reach its score. Such a group is never in the best set.
+ */
+export type Scorer = (parts: Parts, baseline?: Group) => Group | undefined;
 
 export function createScorer(today: CalendarDate, sections: Token[]): Scorer {
   const offsets = new Map<string, number[]>();
@@ -88,30 +93,31 @@ export function createScorer(today: CalendarDate, sections: Token[]): Scorer {
     return fits ? POINTS.believable : POINTS.unbelievable;
   };
 
-  return (parts) => {
+  return (parts, baseline) => {
     const { type, from, to, depart, arrive } = parts;
     const isInOrder = from.at < to.at || (from.side === 'from' && to.side === 'to');
     if (
       !isInOrder ||
       from.name === to.name ||
-      isStray(parts) ||
+      isUnrelatedTime(depart, parts) ||
+      isUnrelatedTime(arrive, parts) ||
+      (depart.role === 'unlikely' && arrive?.role === 'depart') ||
       (!arrive && depart.role === 'arrive')
     )
       return undefined;
     const route = getRoute(type, from, to);
     const start = Math.min(from.at, to.at, depart.at);
     const end = Math.max(from.at, to.at, (arrive ?? depart).at);
+    const weight = arrive ? 1 : SHARE_WITH_ONE_TIME;
+    const basePoints = POINTS.anyGroup + route.fit + scoreLabels(parts) + scoreLayout(parts);
+    const minScore =
+      baseline && start <= baseline.start && end >= baseline.end ? baseline.score : 0;
+    if ((basePoints + POINTS.believable) * weight < minScore) return undefined;
+
     const forDuration = pointsForDuration(parts, route);
     const forSections = between(sections, start, end).length > 0 ? POINTS.acrossSections : 0;
-    const points =
-      POINTS.anyGroup +
-      route.fit +
-      pointsForLabels(parts) +
-      pointsForLayout(parts) +
-      forDuration +
-      forSections;
-    if (points <= 0) return undefined;
-    const score = points * (arrive ? 1 : SHARE_WITH_ONE_TIME);
+    const score = (basePoints + forDuration + forSections) * weight;
+    if (score <= 0) return undefined;
     return {
       type,
       from,
@@ -128,46 +134,46 @@ export function createScorer(today: CalendarDate, sections: Token[]): Scorer {
 }
 
 /** An unlabelled time in running text belongs to no stop outside its own sentence. */
-function isStray({ from, to, depart, arrive }: Parts): boolean {
-  const sentences = [from, to].map(({ phrase }) => phrase.words[0]?.sentence);
-  return [depart, arrive].some(
-    (time) =>
-      time?.isInProse &&
-      time.role !== 'depart' &&
-      time.role !== 'arrive' &&
-      !sentences.includes(time.sentence),
-  );
+function isUnrelatedTime(time: TimeToken | undefined, { from, to }: Parts): boolean {
+  if (!time?.isInProse || time.role === 'depart' || time.role === 'arrive') return false;
+  return [from, to].every(({ phrase }) => phrase.words[0]?.sentence !== time.sentence);
 }
 
-function pointsForLabels({ from, to, depart, arrive }: Parts): number {
-  const forStop = ({ side, impliedSide, phrase }: Stop, wanted: Side): number =>
-    (side || (impliedSide ?? wanted) === wanted ? 0 : POINTS.wrongSide) +
-    (side ? (side === wanted ? POINTS.rightSide : POINTS.wrongSide) : 0) +
-    (phrase.words.some(
-      ({ isInProse }) => isInProse && !depart.isInProse && phrase.line > (arrive ?? depart).line,
-    )
-      ? POINTS.inLaterProse
-      : 0) +
-    (phrase.words.some((word) => means(word, 'stop')) ? POINTS.stopWord : 0);
-  const forTime = (role: Role | undefined, wanted: Role): number => {
-    if (role === 'unlikely') return POINTS.unlikelyTime;
-    return role ? (role === wanted ? POINTS.rightRole : POINTS.wrongRole) : 0;
-  };
+function scoreLabels(parts: Parts): number {
   return (
-    forStop(from, 'from') +
-    forStop(to, 'to') +
-    forTime(depart.role, 'depart') +
-    forTime(arrive?.role, 'arrive')
+    scoreStopLabel(parts.from, 'from', parts) +
+    scoreStopLabel(parts.to, 'to', parts) +
+    scoreTimeLabel(parts.depart.role, 'depart') +
+    scoreTimeLabel(parts.arrive?.role, 'arrive')
   );
 }
 
-function pointsForLayout({ from, to, depart, arrive }: Parts): number {
-  // In "York to Leeds", Leeds pairs with the name on its own line.
+function scoreStopLabel(stop: Stop, expected: Side, { depart, arrive = depart }: Parts): number {
+  const { side, impliedSide = expected, phrase, hasStopWord } = stop;
+  const isInLaterProse =
+    phrase.words[0]?.isInProse && !depart.isInProse && phrase.line > arrive.line;
+  return (
+    ((side ?? impliedSide) === expected ? 0 : POINTS.wrongSide) +
+    (side === expected ? POINTS.rightSide : 0) +
+    (isInLaterProse ? POINTS.inLaterProse : 0) +
+    (hasStopWord ? POINTS.stopWord : 0)
+  );
+}
+
+function scoreTimeLabel(role: Role | undefined, expected: Role): number {
+  if (!role) return 0;
+  if (role === 'unlikely') return POINTS.unlikelyTime;
+  return role === expected ? POINTS.rightRole : POINTS.wrongRole;
+}
+
+function scoreLayout(parts: Parts): number {
+  const { from, to, depart, arrive } = parts;
+  // In "York to Leeds" or "York - Leeds", Leeds pairs with the name on its own line.
   const isRouteBroken =
     !from.side &&
     from.line !== to.line &&
-    means(to.phrase.previous, 'to') &&
-    to.phrase.previous?.lead === ' ';
+    (to.impliedSide === 'to' ||
+      (means(to.phrase.previous, 'to') && to.phrase.previous?.lead === ' '));
   const isDashed =
     from.line === to.line &&
     (from.phrase === to.phrase ||
@@ -186,7 +192,16 @@ function pointsForLayout({ from, to, depart, arrive }: Parts): number {
     (gapBetween(depart, arrive) * POINTS.aWordApart) / 2 +
     (depart.time.style === arrive.time.style ? 0 : POINTS.unlikeStyles) +
     (isParallel ? POINTS.parallel : 0) +
-    (from.line > arrive.line ? POINTS.stopsLast : 0) +
+    (from.line > arrive.line ? scoreTrailingStops(parts) : 0) +
     (from.line === depart.line && to.line === arrive.line ? POINTS.sameLines : 0)
   );
+}
+
+/** A one-line route under times on separate lines usually heads the next leg. */
+function scoreTrailingStops({ from, to, depart, arrive = depart }: Parts): number {
+  if (from.line !== to.line) return POINTS.stopsLast;
+  if (depart.line !== arrive.line) return POINTS.routeUnderStackedTimes;
+  return from.line === arrive.line + 1 && to.side === 'to'
+    ? POINTS.routeUnderTimeRange
+    : POINTS.stopsLast;
 }

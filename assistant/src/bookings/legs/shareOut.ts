@@ -1,3 +1,5 @@
+import { sumOf } from '@daymark/planner/collections';
+
 import { between } from '../nearness';
 import type { Token } from '../tokens/token';
 import type { Group } from './scoreGroup';
@@ -32,23 +34,27 @@ export function shareOut(
       near.find(({ at }) => at > start && at < end) ??
       near.find((token) => isOnLinesOf(token, index) && !isShared(token));
     const free = near.filter((token) => isOnLinesOf(token, index) || !isShared(token));
-    const measured = (token: Token | undefined): { token?: Token; gap: number } => ({
-      token,
-      gap: token ? Math.max(0, start - token.at, token.at - end) : 2 * reach,
-    });
+    const toChoice = (token: Token | undefined): { token?: Token; cost: number } => {
+      if (!token) return { cost: 2 * reach };
+      const distance = Math.max(0, start - token.at, token.at - end);
+      return {
+        token,
+        cost: distance + (isRepeatedService(token, tokensFor(group)) ? REPEAT_WORDS : 0),
+      };
+    };
     return {
-      before: measured(own ?? free.findLast(({ at }) => at < start)),
-      after: measured(own ?? free.find(({ at }) => at > end)),
+      before: toChoice(own ?? free.findLast(({ at }) => at < start)),
+      after: toChoice(own ?? free.find(({ at }) => at > end)),
     };
   });
-  const costOf = (side: 'before' | 'after'): number => {
-    // Two legs seldom have one number, but a footnote may repeat it.
-    const numbers = choices.flatMap((choice) => choice[side].token?.service?.number ?? []);
-    return choices.reduce(
-      (sum, choice) => sum + choice[side].gap,
-      (numbers.length - new Set(numbers).size) * REPEAT_WORDS,
-    );
-  };
-  const side = costOf('after') < costOf('before') ? 'after' : 'before';
+  const sumCosts = (side: 'before' | 'after'): number =>
+    sumOf(choices, (choice) => choice[side].cost);
+  const side = sumCosts('after') < sumCosts('before') ? 'after' : 'before';
   return choices.map((choice) => choice[side].token);
+}
+
+/** Two legs seldom have one number, but a footnote may repeat it. */
+function isRepeatedService(token: Token, tokens: Token[]): boolean {
+  const number = token.service?.number;
+  return number !== undefined && tokens.find(({ service }) => service?.number === number) !== token;
 }

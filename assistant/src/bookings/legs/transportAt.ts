@@ -3,7 +3,7 @@ import { type TransportType, transportTypeSchema } from '@daymark/core/bookings/
 import { sumOf } from '@daymark/planner/collections';
 
 import { around, cheapest } from '../nearness';
-import { typeMeant } from '../tokens/findServices';
+import { isAirportCode, typeMeant } from '../tokens/findServices';
 import { means, type Token } from '../tokens/token';
 import { TYPE_HINTS } from '../words/operators';
 import { findLabelledSpans } from './labelledSpans';
@@ -56,11 +56,13 @@ export function createTransportFinder(atlas: Atlas, tokens: Token[]): TransportA
 }
 
 function signOf(atlas: Atlas, token: Token): Sign | undefined {
-  const { at, service, carrier, brand, meanings, key, lead } = token;
+  const { at, service, carrier, brand, meanings, key } = token;
   if (service?.type)
     return { at, type: service.type, weight: service.isSure ? WEIGHTS.service : WEIGHTS.word };
-  if (carrier?.type ?? brand)
-    return { at, type: carrier?.type ?? 'train', weight: WEIGHTS.carrier };
+  if (carrier?.type) return { at, type: carrier.type, weight: WEIGHTS.carrier };
+  // Buses are also called "Intercity".
+  if (brand)
+    return { at, type: 'train', weight: brand === 'Intercity' ? WEIGHTS.hint : WEIGHTS.carrier };
   const hinted = TYPE_HINTS.get(key);
   if (hinted) return { at, type: hinted, weight: WEIGHTS.hint };
   const type = typeMeant(meanings);
@@ -71,7 +73,7 @@ function signOf(atlas: Atlas, token: Token): Sign | undefined {
       type,
       weight: type === 'bus' && means(token, 'detail') ? WEIGHTS.hint : WEIGHTS.word,
     };
-  if (meanings.length > 0 || key.length !== 3 || !/[(→>-] ?$/.test(lead) || !atlas.findAirport(key))
-    return undefined;
-  return { at, type: 'flight', weight: WEIGHTS.airportCode };
+  return isAirportCode(atlas, token)
+    ? { at, type: 'flight', weight: WEIGHTS.airportCode }
+    : undefined;
 }

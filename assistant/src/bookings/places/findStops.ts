@@ -69,7 +69,10 @@ export function createStopFinder(
 }
 
 function whole(context: Context, phrase: Phrase, type: TransportType): Stop[] {
-  const codes = type === 'flight' ? asAirportCodes(context, phrase) : undefined;
+  const codes =
+    type === 'flight'
+      ? (asAirportCodes(context, phrase) ?? splitCodedNames(context, phrase))
+      : undefined;
   if (codes) return codes;
   const stop = asName(context, phrase, type);
   const mayHoldCode = type === 'flight' && fitOf(stop) !== FIT.town;
@@ -79,6 +82,8 @@ function whole(context: Context, phrase: Phrase, type: TransportType): Stop[] {
 function halves(context: Context, phrase: Phrase, type: TransportType): Stop[] {
   const { words } = phrase;
   if (type === 'flight' && asCodeAndName(context, phrase)) return [];
+  // "Glenwood Springs" is one town, though each word is also a town's name.
+  if (fitOf({ readings: context.read(type, phrase.text) }) === FIT.town) return [];
   const cuts = words.slice(1, MOST_WORDS_SPLIT).flatMap((word, last) => {
     if (means(words[last], 'joiner') || means(word, 'stop')) return [];
     const parts = [words.slice(0, last + 1), words.slice(last + 1)].map((part) =>
@@ -121,18 +126,35 @@ function asAirportCodes({ read, airportOf, isCased }: Context, phrase: Phrase): 
   );
 }
 
+/** Two airports with no separator, each with its code: "MNL Manila ICN Seoul". */
+function splitCodedNames(context: Context, phrase: Phrase): Stop[] | undefined {
+  const { words } = phrase;
+  if (words.filter((word) => context.airportOf(word)).length < 2) return undefined;
+  for (let index = 2; index <= words.length - 2; index++) {
+    const stops = [words.slice(0, index), words.slice(index)].flatMap(
+      (part) => asCodeAndName(context, phrase, part) ?? [],
+    );
+    if (stops.length === 2) return stops;
+  }
+  return undefined;
+}
+
 /** "MAN Manchester" and "Paris CDG", but not "LOS ANGELES". */
-function asCodeAndName({ read, airportOf }: Context, phrase: Phrase): Stop | undefined {
-  for (const code of [phrase.words[0], phrase.words.at(-1)]) {
+function asCodeAndName(
+  { read, airportOf }: Context,
+  phrase: Phrase,
+  words = phrase.words,
+): Stop | undefined {
+  for (const code of [words[0], words.at(-1)]) {
     const airport = code && airportOf(code);
     if (!airport) continue;
-    const name = textOf(phrase.words.filter((word) => word !== code));
+    const name = textOf(words.filter((word) => word !== code));
     const agrees = read('flight', name).some(
       ({ terminal }) => terminal && distanceKm(terminal, airport) < SAME_CITY_KM,
     );
     if (agrees)
       return {
-        ...toStop(phrase, phrase.words, [{ terminal: airport, fit: FIT.terminal, isExact: true }]),
+        ...toStop(phrase, words, [{ terminal: airport, fit: FIT.terminal, isExact: true }]),
         name,
       };
   }

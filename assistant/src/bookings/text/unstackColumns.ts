@@ -2,6 +2,8 @@ import { foldText } from '@daymark/core/text';
 
 import { hasMeaning } from '../words/lexicon';
 
+const MAX_HEADING_WORDS = 3;
+
 /** Where the way out and the way back stand side by side, puts the second column under the first. */
 export function unstackColumns(lines: string[]): string[] {
   const result: string[] = [];
@@ -27,6 +29,11 @@ export function unstackColumns(lines: string[]): string[] {
 
 function isPairOfHeadings(cells: string[]): boolean {
   if (cells.length < 2 || cells.length > 3) return false;
-  const [left = '', right = ''] = cells.slice(-2).map((cell) => foldText(cell).split(' ')[0]);
-  return (hasMeaning(left, 'outward') || hasMeaning(left, 'depart')) && hasMeaning(right, 'return');
+  const [left = [], right = []] = cells
+    .slice(-2)
+    .map((cell) => foldText(cell).split(' ', MAX_HEADING_WORDS));
+  return (
+    left.some((word) => hasMeaning(word, 'outward') || hasMeaning(word, 'depart')) &&
+    right.some((word) => hasMeaning(word, 'return'))
+  );
 }

@@ -1,11 +1,13 @@
+import type { Atlas } from '@daymark/atlas/atlas';
 import type { TransportType } from '@daymark/core/bookings/transport';
 
 import { tidyName } from '../text/tidyName';
 import { textOf } from './findPhrases';
+import { isAirportCode } from './findServices';
 import { isFree, means, type Token } from './token';
 
 const LONGEST_NAME_WORDS = 3;
-const EVERYDAY_WORDS = /^(?:re|ave|ice|tap|ana|ado|ter|ir|nj)$/;
+const EVERYDAY_WORDS = /^(?:re|ave|ice|tap|ana|ado|ter|ir|nj|lot)$/;
 /** The last words of companies' names. */
 const ENDINGS = new Map<string, TransportType>([
   ['airlines', 'flight'],
@@ -13,6 +15,7 @@ const ENDINGS = new Map<string, TransportType>([
   ['railway', 'train'],
   ['railways', 'train'],
   ['trains', 'train'],
+  ['bahn', 'train'],
   ['coaches', 'bus'],
   ['buses', 'bus'],
   ['ferries', 'ferry'],
@@ -20,7 +23,7 @@ const ENDINGS = new Map<string, TransportType>([
 ]);
 
 /** Marks the carriers that are in no list, and unmarks words that only look like listed ones. */
-export function findCarriers(tokens: Token[], isCased: boolean): void {
+export function findCarriers(atlas: Atlas, tokens: Token[], isCased: boolean): void {
   tokens.forEach((token, index) => {
     // "Re:", "5th Ave" and "Ana" are not trains or airlines.
     const isNumbered = /^\d/.test(tokens[index + 1]?.key ?? '') && tokens[index + 1]?.lead === ' ';
@@ -36,8 +39,23 @@ export function findCarriers(tokens: Token[], isCased: boolean): void {
     )
       Object.assign(token, { brand: undefined, carrier: undefined });
   });
+  unmarkPlaceNames(atlas, tokens);
   findByEnding(tokens);
   findByLabel(tokens);
+}
+
+/** Operators' names also occur in those of places: "Northern Ireland", "Newcastle (NCL)". */
+function unmarkPlaceNames(atlas: Atlas, tokens: Token[]): void {
+  tokens.forEach((token, index) => {
+    if (!token.carrier && !token.brand) return;
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    const isAdjective =
+      /^(?:northern|southern)$/.test(token.key) &&
+      next?.lead === ' ' &&
+      !means(next, 'service', 'train');
+    const isAirport = isAirportCode(atlas, token) && !previous?.carrier && next?.lead !== ' ';
+    if (isAdjective || isAirport) Object.assign(token, { brand: undefined, carrier: undefined });
+  });
 }
 
 function findByLabel(tokens: Token[]): void {

@@ -50,6 +50,7 @@ export function findDates(sheet: Sheet, languages: Language[], thisYear: number)
   );
   take(String.raw`(?<day>\d\d)/(?<month>\d\d)(?![\d/a-z])`, true);
   take(String.raw`(?<day>\d\d?)\.(?<month>\d\d?)\.(?=\t| \d\d?:)`);
+  take(String.raw`(?<day>\d\d)\.(?<month>\d\d)(?=,?[ \t]\d\d?:\d\d)`);
   if (languages.includes(GERMAN)) take(String.raw`(?<!um )(?<day>\d\d?)\.(?<month>\d\d?)\.(?!\d)`);
 }
 

@@ -1,15 +1,38 @@
 import type { Meaning } from '../words/language';
-import { isTime, means, splitBy, type Token } from './token';
+import { isFree, isTime, means, splitBy, type Token } from './token';
 
 const LONGEST_HEADING_WORDS = 4;
 const MOST_ROWS_APART = 6;
 const FEWEST_STACKED_HEADINGS = 3;
+const MIN_COLUMN_COUNT = 3;
+const CODE = /^(?=.*\d).{3,}$|^[A-Z]{6}$/;
 
 /** Gives each token in a table the meanings of its column's heading. */
 export function findHeadings(tokens: Token[]): void {
   const lines = splitBy('line', tokens);
+  lines.forEach((line, index) => alignOuterColumns(line, lines[index + 1] ?? []));
   findRowHeadings(lines);
   findStackedHeadings(lines);
+}
+
+/** In a table whose column gaps were lost, the codes at each end of a row still align with their labels. */
+function alignOuterColumns(header: Token[], row: Token[]): void {
+  const labels = header.filter((token) => isLabel(token) && !means(token, 'plain', 'number'));
+  const isHeader =
+    cellCount(header) === 1 &&
+    labels.length >= Math.max(MIN_COLUMN_COUNT, header.length / 2) &&
+    !header.some(({ key }) => /\d/.test(key));
+  if (!isHeader) return;
+  const columns = header.filter((token) => !means(token, 'number'));
+  alignLeadingCodes(columns, row);
+  alignLeadingCodes(columns.slice(-1), row.slice(1).slice(-1));
+}
+
+function alignLeadingCodes(columns: Token[], row: Token[]): void {
+  for (const [index, token] of row.entries()) {
+    if (!isFree(token) || !CODE.test(token.text)) return;
+    token.heading = columns[index]?.meanings ?? [];
+  }
 }
 
 function findRowHeadings(lines: Token[][]): void {

@@ -5,6 +5,7 @@ const LONGEST_NAME_WORDS = 9;
 const LABEL_REACH_WORDS = 4;
 const LONGEST_ABBREVIATION = 3;
 const NEVER_FIRST = /^(?:of|am|im|bei|di|du|des|do|sur|della|an der)$/;
+const FARE_LABEL = /^(?:fare|class|cabin|tariff?a?)$/;
 const ARROW = /→|>/;
 
 export type Side = 'from' | 'to';
@@ -31,6 +32,8 @@ export function findPhrases(tokens: Token[], isCased: boolean): Phrase[] {
     /^[a-z]{3}$/.test(token.key) &&
     token.lead.endsWith('(') &&
     !tokens[index - 1]?.time &&
+    !tokens[index - 1]?.date &&
+    !means(token, 'locator') &&
     (tokens[index + 1]?.lead ?? ')').startsWith(')');
 
   const phrases: Phrase[] = [];
@@ -42,7 +45,8 @@ export function findPhrases(tokens: Token[], isCased: boolean): Phrase[] {
   };
   tokens.forEach((token, index) => {
     if (isBracketed(token, index) && !token.isSpent) token.meanings = [];
-    if (!isJoined(tokens[index - 1], token)) close(index);
+    if (!isJoined(tokens[index - 1], token) || (isCased && isRegionCode(tokens[index - 1])))
+      close(index);
     const isStationsBrand = token.brand === 'TGV' && index > start && !tokens[index + 1]?.service;
     const isInitial =
       token.key.length === 1 && token.lead === '.' && index > start && !/\d/.test(token.key);
@@ -70,6 +74,11 @@ function isJoined(previous: Token | undefined, { lead }: Token): boolean {
   return /^[ /-]$/.test(lead) || (isAbbreviation && /^\. ?$/.test(lead));
 }
 
+/** "PR" ends a name in "San Juan, PR Boston, MA". */
+export function isRegionCode(token: Token | undefined): boolean {
+  return token?.lead === ', ' && /^[A-Z]{2}$/.test(token.text) && !means(token, 'joiner');
+}
+
 function toPhrase(tokens: Token[], from: number, to: number): Phrase | undefined {
   let [start, end] = [from, to];
   // "Da Nang" and "La Spezia" open with a joiner, and DEL and LAS are airports.
@@ -87,6 +96,9 @@ function toPhrase(tokens: Token[], from: number, to: number): Phrase | undefined
   if (!first || words.length > LONGEST_NAME_WORDS || textOf(words).length < 2) return undefined;
 
   const previous = tokens[start - 1];
+  const isFareName = FARE_LABEL.test(previous?.key ?? '') && first.lead === ': ';
+  const isTimeZoneName = tokens[end]?.key === 'time' && tokens[end].lead === ' ' && previous?.time;
+  if (isFareName || isTimeZoneName) return undefined;
   const isLabelled =
     previous?.line === first.line
       ? !first.lead.includes(',')

@@ -18,6 +18,9 @@ const UNPRONOUNCEABLE = /[^aeiouy]{4}|q[^u]|^[^aeiouys]{3}|[jvxz][^aeiouy]|[^aei
 
 /** Marks the codes that may be a booking's reference. */
 export function findReferences(tokens: Token[], isCased: boolean): void {
+  const linesWithReferenceColumn = new Set(
+    tokens.filter(({ heading }) => rankOf(heading)).map(({ line }) => line),
+  );
   tokens.forEach((token, index) => {
     if (!isFree(token)) return;
     const parts = partsOfCode(tokens, index);
@@ -26,7 +29,11 @@ export function findReferences(tokens: Token[], isCased: boolean): void {
       .join('');
     if (!isCodeLike(code, isCased)) return;
 
-    const before = tokens.slice(Math.max(0, index - LABEL_REACH_WORDS), index).reverse();
+    // The last heading of a table does not label the first value of the next row.
+    const before = tokens
+      .slice(Math.max(0, index - LABEL_REACH_WORDS), index)
+      .filter(({ line }) => line === token.line || !linesWithReferenceColumn.has(token.line))
+      .reverse();
     const labelRank = rankOfLabel(token, before) ?? rankOf(token.heading);
     if (labelRank === undefined && !(SCRAMBLED.test(token.key) && parts.length === 1)) return;
     const carrier = [
@@ -54,6 +61,9 @@ function rankOfLabel(code: Token, before: Token[]): number | undefined {
   for (const token of before) {
     const rank = rankOf(token.meanings);
     if (rank) return code.line - token.line <= 1 ? rank : undefined;
+    // One label may head a list with a code for each carrier: "SAS R3BQ7W; LOT M9CZ2H".
+    if (token.reference?.carrier && before[0]?.carrier && isUnmistakable)
+      return rankOf(['locator']);
     const isPrefix = token === before[0] && code.lead === '/';
     if (
       token.reference ||

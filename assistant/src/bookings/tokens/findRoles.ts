@@ -8,6 +8,7 @@ const LONGEST_LABEL_LINE = 4;
 const SAME_MOMENT_WORDS = 3;
 const NOTICE_WORDS = 60;
 const FEWEST_PROSE_WORDS = 6;
+const STATUS_BAR_INDICATOR = /^(?:[345]g|lte|wifi|\d{1,3})$/;
 
 /** Says of each date and time whether it is a departure, an arrival or beside the point. */
 export function findRoles(tokens: Token[]): void {
@@ -27,6 +28,8 @@ export function findRoles(tokens: Token[]): void {
   }
   setAsideFormerTimes(tokens);
   setAsideAmounts(tokens.filter(isTime));
+  excludeStatusBarTime(tokens);
+  promoteBoardingTimes(tokens);
 }
 
 function roleOf(meanings: Meaning[]): Role | undefined {
@@ -35,9 +38,7 @@ function roleOf(meanings: Meaning[]): Role | undefined {
 
 /** The time of boarding is beside the point, but its day is the day of leaving. */
 function roleGiven(label: Token, value: Token): Role | undefined {
-  return value.date && means(label, 'aside') && means(label, 'from')
-    ? undefined
-    : roleOf(label.meanings);
+  return value.date && isBoardingLabel(label) ? undefined : roleOf(label.meanings);
 }
 
 /** Returns the role of a label that was left without a value. */
@@ -118,4 +119,36 @@ function setAsideFormerTimes(tokens: Token[]): void {
       if (token.service) token.service.isSure = false;
     }
   }
+}
+
+/** Text copied from a screenshot starts with the phone's clock, which pairs with no other time. */
+function excludeStatusBarTime(tokens: Token[]): void {
+  const [first, ...others] = tokens.filter(({ line }) => line === tokens[0]?.line);
+  if (!first?.time || !others.every(({ key }) => STATUS_BAR_INDICATOR.test(key))) return;
+  const timeCount = tokens.filter(
+    ({ time, role }) => time && role !== 'aside' && role !== 'unlikely',
+  ).length;
+  if (timeCount > 1 && timeCount % 2 === 1) first.role = 'aside';
+}
+
+/** A boarding time is the departure when the arrival after it has no other. */
+function promoteBoardingTimes(tokens: Token[]): void {
+  let boardingTime: Token | undefined;
+  let hasDeparture = false;
+  tokens.forEach((token, index) => {
+    if (!token.time) return;
+    if (token.role === 'arrive') {
+      if (boardingTime && !hasDeparture) boardingTime.role = 'depart';
+      boardingTime = undefined;
+      hasDeparture = false;
+    } else if (token.role !== 'aside') {
+      hasDeparture = true;
+    } else if (tokens.slice(Math.max(0, index - SAME_MOMENT_WORDS), index).some(isBoardingLabel)) {
+      boardingTime = token;
+    }
+  });
+}
+
+function isBoardingLabel(token: Token): boolean {
+  return means(token, 'aside') && means(token, 'from');
 }

@@ -44,7 +44,10 @@ export function findCompactTimes(tokens: Token[]): void {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     const isInLongerNumber =
       previous && isFree(previous) && /^\d+$/.test(previous.key) && token.lead.length === 1;
+    const isAfterDateAndWeekday =
+      means(previous, 'plain') && tokens[index - 2]?.date && tokens[index - 2]?.line === token.line;
     const isExpected =
+      isAfterDateAndWeekday ||
       groups.unit !== undefined ||
       /^(hrs?|hours)$/.test(next?.key ?? '') ||
       means(previous, 'depart', 'arrive') ||

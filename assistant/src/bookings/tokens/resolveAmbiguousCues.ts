@@ -4,9 +4,14 @@ import { isFree, means, splitBy, type Token } from './token';
 const PREFIXED_SERVICE_NUMBER = /^[a-z]{2,3} ?\d{2,5}\b/;
 /** "230" or "N700". Some night trains also number their carriages like this. */
 const LONG_SERVICE_NUMBER = /^[a-z]?\d{3,5}\b/;
+const PICKUP_LABEL = /^pick ?up$/;
+const MAX_RENTAL_LINE_GAP = 4;
 
-/** Sets, in place, the meanings of the cues that depend on their context: "coach" and "for". */
+/** Sets, in place, the meanings of the cues that depend on their context, such as "coach" and "for". */
 export function resolveAmbiguousCues(tokens: Token[]): void {
+  if (isBusTicket(tokens)) resolveBusStopLabels(tokens);
+  else resolveRentalLabels(tokens);
+
   const hasTrain = tokens.some(
     (token) => token.brand ?? (token.carrier?.type === 'train' || means(token, 'train')),
   );
@@ -14,6 +19,32 @@ export function resolveAmbiguousCues(tokens: Token[]): void {
     resolveCoachLabel(sentence, hasTrain);
     resolveDestinationPreposition(sentence);
   }
+}
+
+function isBusTicket(tokens: Token[]): boolean {
+  return (
+    tokens.some(({ key, carrier }) => carrier?.type === 'bus' || /^(?:bus|coach)\b/.test(key)) &&
+    !tokens.some(({ key }) => /^(?:car|rental|hire)$/.test(key))
+  );
+}
+
+/** On a bus ticket, "pick up" and "drop off" label the departure and the arrival. */
+function resolveBusStopLabels(tokens: Token[]): void {
+  for (const token of tokens) {
+    if (PICKUP_LABEL.test(token.key)) token.meanings = ['depart'];
+    if (token.key === 'drop off') token.meanings = ['arrive'];
+  }
+}
+
+/** "Return:" soon after "Pick up:" labels the end of a car rental. */
+function resolveRentalLabels(tokens: Token[]): void {
+  let pickupLine = -Infinity;
+  tokens.forEach((token, index) => {
+    if (!/[:\n\t]/.test(tokens[index + 1]?.lead ?? '')) return;
+    if (PICKUP_LABEL.test(token.key)) pickupLine = token.line;
+    if (token.key === 'return' && token.line - pickupLine <= MAX_RENTAL_LINE_GAP)
+      token.meanings = ['aside'];
+  });
 }
 
 /** "Coach" labels a carriage in "coach 12, seat 45" and a bus service in "coach NX 230". */

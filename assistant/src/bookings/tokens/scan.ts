@@ -35,7 +35,7 @@ export function scan(atlas: Atlas, text: string, today: CalendarDate, isCased: b
     Number(today.slice(0, 4)),
   );
   findHeadings(tokens);
-  findCarriers(tokens, isCased);
+  findCarriers(atlas, tokens, isCased);
   resolveAmbiguousCues(tokens);
   findReferences(tokens, isCased);
   findServices(atlas, tokens, isCased);

@@ -18,7 +18,7 @@ export const FRENCH: Language = {
     aside: `enregistrement, lenregistrement, denregistrement, embarquement, lembarquement, dembarquement,
       fermeture, ferme, limite, duree, emis, demission, achat, dachat, achete, regle, paiement, paye, envoye,
       correspondance, annulation, echange, presentez, presentation, date de reservation, reserve le,
-      commande du, effectuee le, temps de trajet, de trajet, ouvert, ecrit`,
+      commande du, effectuee le, temps de trajet, de trajet, ouvert, ecrit, validite`,
     limit:
       'avant, avant le, jusqua, jusquau, entre, apres, au lieu de, a partir de, au plus tard a',
     outward: 'aller',

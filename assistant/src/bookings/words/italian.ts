@@ -18,7 +18,7 @@ export const ITALIAN: Language = {
     to: 'a, per, destinazione, porto di sbarco, porto di arrivo',
     aside: `imbarco, limbarco, dimbarco, allimbarco, chiusura, chiude, apre, durata, emesso, emissione, acquisto,
       acquistato, pagamento, pagato, inviato, scalo, rimborso, presentarsi, presentazione, data di prenotazione,
-      data prenotazione, effettuata il, scritto, attivo`,
+      data prenotazione, effettuata il, scritto, attivo, validita`,
     limit: 'entro, entro le, entro il, prima delle, fino alle, fino al, dalle, anziche alle',
     outward: 'andata',
     return: 'ritorno',

@@ -3,7 +3,8 @@ import type { TransportType } from '@daymark/core/bookings/transport';
 import { entriesOf } from './language';
 
 type Operators = {
-  type: TransportType;
+  /** Undefined for operators that run both trains and buses. */
+  type?: TransportType;
   /** Where nearly all their stops are, for a stop that the atlas lacks. */
   zone?: string;
   /** Other spellings follow a name after slashes. */
@@ -14,8 +15,10 @@ export const OPERATORS: Operators[] = [
   {
     type: 'train',
     names: `Amtrak, VIA Rail, Brightline, Eurostar, Thalys, European Sleeper, Leo Express, PeruRail, Inca Rail,
-      Rocky Mountaineer, KiwiRail, NSW TrainLink, Queensland Rail, ONCF, Comboios de Portugal, Korail,
-      China Railway, Taiwan High Speed Rail/THSR, Irish Rail/Iarnrod Eireann, Hellenic Train, Vietnam Railways`,
+      Rocky Mountaineer, KiwiRail, NSW TrainLink, Queensland Rail, ONCF, Korail,
+      CP Comboios de Portugal/Comboios de Portugal,
+      China Railway, Taiwan High Speed Rail/THSR, Irish Rail/Iarnrod Eireann, Hellenic Train, Vietnam Railways,
+      KTMB, Journey Beyond, Alaska Railroad, CFR Călători`,
   },
   {
     type: 'train',
@@ -23,20 +26,26 @@ export const OPERATORS: Operators[] = [
     names: `LNER/London North Eastern Railway, Avanti West Coast/Avanti, GWR, Great Western Railway, CrossCountry,
       TransPennine Express, ScotRail, Caledonian Sleeper, Southeastern, South Western Railway, Thameslink, Lumo,
       Greater Anglia, East Midlands Railway, Chiltern Railways, Transport for Wales, Hull Trains,
-      Northern Trains, West Midlands Railway, Heathrow Express, Gatwick Express, Stansted Express`,
+      Northern/Northern Trains, Southern/Southern Railway, Great Northern, Merseyrail,
+      London Northwestern Railway, West Midlands Railway, Heathrow Express, Gatwick Express, Stansted Express`,
   },
   { type: 'train', zone: 'Europe/Berlin', names: 'Deutsche Bahn/DB/DB Fernverkehr, FlixTrain' },
   { type: 'train', zone: 'Europe/Paris', names: 'SNCF/SNCF Connect/SNCF Voyageurs, Ouigo' },
   { type: 'train', zone: 'Europe/Madrid', names: 'Renfe, Iryo' },
   { type: 'train', zone: 'Europe/Rome', names: 'Trenitalia, Italo, Trenord' },
   { type: 'train', zone: 'Europe/Vienna', names: 'ÖBB/OEBB, Westbahn' },
-  { type: 'train', zone: 'Europe/Zurich', names: 'SBB/CFF, Rhaetian Railway/Rhatische Bahn' },
+  {
+    type: 'train',
+    zone: 'Europe/Zurich',
+    names: 'SBB/CFF, BLS, Zentralbahn, Rhaetian Railway/Rhatische Bahn',
+  },
   { type: 'train', zone: 'Europe/Amsterdam', names: 'NS International, SNCB/NMBS' },
   {
     type: 'train',
     zone: 'Europe/Prague',
-    names: 'České dráhy/Czech Railways, RegioJet, PKP Intercity/PKP, MÁV',
+    names: 'České dráhy/Czech Railways, PKP Intercity/PKP, MÁV',
   },
+  { zone: 'Europe/Prague', names: 'RegioJet' },
   { type: 'train', zone: 'Europe/Stockholm', names: 'SJ, DSB' },
   { type: 'train', zone: 'Asia/Kolkata', names: 'Indian Railways/IRCTC' },
   {
@@ -48,7 +57,8 @@ export const OPERATORS: Operators[] = [
     type: 'bus',
     names: `FlixBus/Flix, Greyhound, Megabus, National Express, BlaBlaCar Bus/BlaBlaBus, ALSA, Itabus, MarinoBus,
       Rede Expressos, Eurolines, Lux Express, Ecolines, Peter Pan, Trailways, OurBus, RedCoach, Citylink,
-      Bus Éireann, Aircoach, Willer Express/Willer, Cruz del Sur, ADO, Avanza, Terravision, Turbus`,
+      Bus Éireann, Aircoach, Willer Express/Willer, Cruz del Sur, ADO, Avanza, Terravision, Turbus,
+      Primera Plus, ETN, Pullman Bus, Oltursa, Socibus, OnniBus, Vonlane, Intercape, Giant Ibis, KTEL`,
   },
   {
     type: 'ferry',
@@ -56,7 +66,9 @@ export const OPERATORS: Operators[] = [
       Color Line, Fjord Line, Finnlines, Scandlines, TT-Line, Corsica Ferries, Corsica Linea, Moby, Tirrenia,
       GNV/Grandi Navi Veloci, Grimaldi Lines, SNAV, Caremar, Baleària, Trasmed, Fred. Olsen Express,
       Naviera Armas, Jadrolinija, CalMac/Caledonian MacBrayne, Wightlink, Red Funnel, Interislander,
-      Bluebridge, Spirit of Tasmania, TurboJET, Tokai Kisen`,
+      Bluebridge, Spirit of Tasmania, TurboJET, Tokai Kisen, Eckerö Line, Smyril Line, Alilauro,
+      Liberty Lines, La Méridionale, SeaLink, Steamship Authority, Lomprayah, Cotai Water Jet, Buquebus,
+      Colonia Express`,
   },
   {
     type: 'ferry',
@@ -80,24 +92,34 @@ export const AIRLINE_SHORT_NAMES = `Delta DL, United UA, American AA, Southwest 
   Ryanair FR, easyJet U2, Wizz W6, Jet2 LS, Aer Lingus EI, TAP TP, SAS SK, Norwegian DY, Finnair AY, Condor DE,
   Eurowings EW, Transavia HV, Volotea V7, Aegean A3, Turkish TK, Pegasus PC, Emirates EK, Etihad EY, Qantas QF,
   Jetstar JQ, Virgin Atlantic VS, Virgin Australia VA, Cathay CX, Cathay Pacific CX, ANA NH, JAL JL, Peach MM,
-  Scoot TR, IndiGo 6E, LATAM LA, Avianca AV, Copa CM, Volaris Y4, El Al LY, Saudia SV, Cebu Pacific 5J, Asiana OZ`;
+  Scoot TR, IndiGo 6E, LATAM LA, Avianca AV, Copa CM, Volaris Y4, El Al LY, Saudia SV, Cebu Pacific 5J, Asiana OZ,
+  LOT LO, China Southern CZ, China Eastern MU, Alaska Air AS, Viva Aerobus VB, Luxair LG, SunExpress XQ, Edelweiss WK, Wideroe WF`;
+
+/** For the airlines that print their three-letter code in flight numbers. */
+export const IATA_CODES_BY_ICAO = new Map(
+  entriesOf(
+    'EZY U2, EJU U2, EZS U2, RYR FR, WZZ W6, EXS LS, TOM BY, VLG VY, TRA HV, TVF TO, JAL JL, ANA NH',
+  ).map((entry) => [entry.slice(0, 3), entry.slice(-2)]),
+);
 
 /** Kinds of train whose name comes before the number. */
 export const TRAIN_BRANDS = `ICE, IC, EC, ECE, RE, RB, IR, RJ, RJX, NJ, FLX, TGV, TGV INOUI, INOUI, TGV Lyria, TER,
   Intercités, AVE, Avlo, Alvia, Avant, Vistadome, Shatabdi, Pendolino, Snabbtåg, Euromed, Frecciarossa, Frecciargento, Frecciabianca, Freccia, Regionale,
   Regionale Veloce, Intercity, Intercity Notte, EuroCity, EuroNight, Railjet, Nightjet, Alfa Pendular,
   Intercidades, EIP, EIC, Acela, Northeast Regional, Nozomi, Hikari, Kodama, Hayabusa, Sakura, Mizuho, Kagayaki,
-  Romancecar, Narita Express, Skyliner, Haruka, Leonardo Express, Glacier Express, Bernina Express, RER, KTX`;
+  Romancecar, Narita Express, Skyliner, Haruka, Leonardo Express, Glacier Express, Bernina Express, RER, KTX, KTX-Sancheon,
+  REX, CJX, TLK, Alaris, Talgo, Eurostar City, Lyria, Tsubasa, Komachi, Yamabiko, Hakutaka,
+  Thunderbird, SRT, ITX, XPT`;
 
 const HINTS: [TransportType, string][] = [
   ['flight', 'airport, flughafen, aeroport, aeropuerto, aeroporto, nonstop'],
   [
     'train',
-    'station, platform, carriage, hbf, gleis, wagen, gare, voiture, coche, binario, carrozza, centrale',
+    'station, platform, sleeper, carriage, hbf, gleis, wagen, gare, voiture, coche, binario, carrozza, centrale',
   ],
   [
     'bus',
-    'bus station, coach station, bus terminal, bus stop, zob, gare routiere, estacion de autobuses, autostazione',
+    'bus station, coach station, bus terminal, coach terminal, bus stop, boarding point, dropping point, redbus, busbud, zob, gare routiere, estacion de autobuses, autostazione',
   ],
   ['ferry', 'port, pier, harbour, ferry terminal, ferry port, deck, hafen, gare maritime, molo'],
 ];

@@ -18,7 +18,7 @@ export const SPANISH: Language = {
     to: 'a, hacia, destino',
     aside: `embarque, facturacion, cierre, cierra, abre, duracion, emitido, emision, compra, comprado, pago,
       pagaste, pagado, enviado, escala, cancelacion, fecha de reserva, presentarse, presentate, presentacion,
-      atencion, escribio, realizada el`,
+      atencion, escribio, realizada el, validez`,
     limit:
       'antes de, antes de las, antes del, hasta, hasta las, hasta el, entre, entre las, en lugar de las',
     outward: 'ida',

@@ -19,7 +19,7 @@ const OTHER_NAMES = `vienna/wien/vienne/viena, munich/munchen/muenchen/monaco di
   belgrade/beograd, cairo/kairo/le caire/el cairo, marrakesh/marrakech/marrakesch, tangier/tanger,
   algiers/alger, new york/nueva york, mexico city/ciudad de mexico, havana/la habana, beijing/peking/pekin,
   tokyo/tokio, singapore/singapur/singapour, cape town/kapstadt/le cap, istanbul/estambul,
-  minneapolis/mpls`;
+  minneapolis/mpls, bengaluru/bangalore, mumbai/bombay, kolkata/calcutta, kochi/cochin, ho chi minh city/saigon`;
 
 export const ENGLISH_TOWN_NAMES = new Map(
   entriesOf(OTHER_NAMES).flatMap((entry) => {
