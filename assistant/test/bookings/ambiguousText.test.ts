@@ -70,6 +70,13 @@ describe('times', () => {
     expect(legs).toMatchObject([{ departAt: '2027-05-04T07:10:00+03:00' }]);
   });
 
+  it('takes the new time of a rescheduled flight as its departure', () => {
+    const legs = readLines(
+      'Flight AI 2993 DEL-BOM on 14MAY is rescheduled from 10:30 to 11:45. PNR 6HJ2KL',
+    );
+    expect(legs).toMatchObject([{ departAt: '2027-05-14T11:45:00+05:30' }]);
+  });
+
   it("ignores a ticket's validity period", () => {
     const legs = readLines(
       'Berlin - Hamburg',
@@ -96,6 +103,11 @@ describe('times', () => {
 });
 
 describe('stops', () => {
+  it("prefers an unknown station beside its time to the journey's heading", () => {
+    const legs = readLines('Train 61, 6 July 2027', 'Oslo → Bergen', '08:25 Oslo', '13:05 Myrdal');
+    expect(legs).toMatchObject([{ toName: 'Myrdal' }]);
+  });
+
   it('splits two airports with codes and no separator', () => {
     const legs = readLines(
       'BKK Bangkok ICN Seoul KE 660',

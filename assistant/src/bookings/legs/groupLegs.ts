@@ -1,5 +1,3 @@
-import { bestOf } from '@daymark/planner/collections';
-
 import { around, cheapest, indexFrom } from '../nearness';
 import type { Stop } from '../places/stop';
 import { gapBetween, type TimeToken } from '../tokens/token';
@@ -8,8 +6,6 @@ import type { TransportAt } from './transportAt';
 
 export const REACH_WORDS = 70;
 const STOPS_EACH_SIDE = 7;
-/** The best group among the nearest stops lets the scorer prune most of the others. */
-const BASELINE_STOPS_EACH_SIDE = 2;
 /** A stray time, such as a duration, may stand between a leg's two. */
 const ARRIVALS_TRIED = 2;
 
@@ -23,8 +19,8 @@ export function groupLegs(
   transportAt: TransportAt,
   score: Scorer,
 ): Group[] {
-  const findNearbyStops = (time: TimeToken, stopCount: number): Stop[] =>
-    around(stops, time.at, stopCount).filter((stop) => gapBetween(stop, time) <= REACH_WORDS);
+  const stopsNear = (time: TimeToken): Stop[] =>
+    around(stops, time.at, STOPS_EACH_SIDE).filter((stop) => gapBetween(stop, time) <= REACH_WORDS);
 
   // Two lines that each have a whole route are two legs.
   const routeLines = new Set(
@@ -37,8 +33,7 @@ export function groupLegs(
   for (const [index, depart] of times.entries()) {
     const type = transportAt(depart.at);
     if (!type) continue;
-    const arrivals = times
-      .slice(index + 1, index + 1 + ARRIVALS_TRIED)
+    const arrivals = listArrivalCandidates(times, index)
       .filter((time) => gapBetween(time, depart) <= REACH_WORDS)
       .filter(
         (time) =>
@@ -46,23 +41,27 @@ export function groupLegs(
           time.role === 'arrive' ||
           !(routeLines.has(time.line) && routeLines.has(depart.line)),
       );
-    for (const arrive of [...arrivals, undefined]) {
-      const scorePairs = (stopCount: number, baseline?: Group): Group[] => {
-        const scored: Group[] = [];
-        const destinations = findNearbyStops(arrive ?? depart, stopCount);
-        for (const from of findNearbyStops(depart, stopCount)) {
-          for (const to of destinations) {
-            const group = score({ type, from, to, depart, arrive }, baseline);
-            if (group) scored.push(group);
-          }
+    for (const arrive of depart.role === 'arrive' ? arrivals : [...arrivals, undefined]) {
+      const destinations = stopsNear(arrive ?? depart);
+      for (const from of stopsNear(depart)) {
+        for (const to of destinations) {
+          const group = score({ type, from, to, depart, arrive });
+          if (group) groups.push(group);
         }
-        return scored;
-      };
-      const baseline = bestOf(scorePairs(BASELINE_STOPS_EACH_SIDE), (group) => group.score);
-      groups.push(...scorePairs(STOPS_EACH_SIDE, baseline));
+      }
     }
   }
   return bestDisjoint(groups);
+}
+
+/** The times after `departIndex`, up to a labelled departure that follows an arrival or a boarding time. */
+function listArrivalCandidates(times: TimeToken[], departIndex: number): TimeToken[] {
+  const candidates = times.slice(departIndex + 1, departIndex + 1 + ARRIVALS_TRIED);
+  const nextLegIndex = candidates.findIndex(({ role }, index) => {
+    const previousRole = times[departIndex + index]?.role;
+    return role === 'depart' && (previousRole === 'arrive' || previousRole === 'unlikely');
+  });
+  return nextLegIndex < 0 ? candidates : candidates.slice(0, nextLegIndex);
 }
 
 type Chain = { at: number; total: number; group?: Group; rest?: Chain };

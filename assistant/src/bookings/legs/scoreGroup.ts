@@ -24,6 +24,8 @@ const POINTS = {
   /** Each stop stands in the same relation to its time. */
   parallel: 1.2,
   sameLines: 1,
+  /** Lets a small station that the atlas lacks outweigh a town in the journey's heading. */
+  timelineRows: 3.5,
   /** A route more often heads its times than follows them. */
   stopsLast: -1.2,
   routeUnderTimeRange: -0.6,
@@ -50,11 +52,8 @@ export type Group = Parts & {
   isUnbelievable: boolean;
 };
 
-/**
- * Returns undefined when `parts` make no leg, or when their span contains that of `baseline` and
- * their score cannot reach its score. Such a group is never in the best set.
- */
-export type Scorer = (parts: Parts, baseline?: Group) => Group | undefined;
+/** Undefined when the parts make no leg. */
+export type Scorer = (parts: Parts) => Group | undefined;
 
 export function createScorer(today: CalendarDate, sections: Token[]): Scorer {
   const offsets = new Map<string, number[]>();
@@ -93,31 +92,30 @@ export function createScorer(today: CalendarDate, sections: Token[]): Scorer {
     return fits ? POINTS.believable : POINTS.unbelievable;
   };
 
-  return (parts, baseline) => {
+  return (parts) => {
     const { type, from, to, depart, arrive } = parts;
     const isInOrder = from.at < to.at || (from.side === 'from' && to.side === 'to');
     if (
       !isInOrder ||
       from.name === to.name ||
       isUnrelatedTime(depart, parts) ||
-      isUnrelatedTime(arrive, parts) ||
-      (depart.role === 'unlikely' && arrive?.role === 'depart') ||
-      (!arrive && depart.role === 'arrive')
+      isUnrelatedTime(arrive, parts)
     )
       return undefined;
     const route = getRoute(type, from, to);
     const start = Math.min(from.at, to.at, depart.at);
     const end = Math.max(from.at, to.at, (arrive ?? depart).at);
-    const weight = arrive ? 1 : SHARE_WITH_ONE_TIME;
-    const basePoints = POINTS.anyGroup + route.fit + scoreLabels(parts) + scoreLayout(parts);
-    const minScore =
-      baseline && start <= baseline.start && end >= baseline.end ? baseline.score : 0;
-    if ((basePoints + POINTS.believable) * weight < minScore) return undefined;
-
     const forDuration = pointsForDuration(parts, route);
     const forSections = between(sections, start, end).length > 0 ? POINTS.acrossSections : 0;
-    const score = (basePoints + forDuration + forSections) * weight;
-    if (score <= 0) return undefined;
+    const points =
+      POINTS.anyGroup +
+      route.fit +
+      scoreLabels(parts) +
+      scoreLayout(parts) +
+      forDuration +
+      forSections;
+    if (points <= 0) return undefined;
+    const score = points * (arrive ? 1 : SHARE_WITH_ONE_TIME);
     return {
       type,
       from,
@@ -186,8 +184,11 @@ function scoreLayout(parts: Parts): number {
   if (!arrive) return points;
   const isParallel =
     from.line - depart.line === to.line - arrive.line && from.at < depart.at === to.at < arrive.at;
+  const isTimeline =
+    parts.type !== 'flight' && isTimelineRow(depart, from) && isTimelineRow(arrive, to);
   return (
     points +
+    (isTimeline ? POINTS.timelineRows : 0) +
     POINTS.bothTimes +
     (gapBetween(depart, arrive) * POINTS.aWordApart) / 2 +
     (depart.time.style === arrive.time.style ? 0 : POINTS.unlikeStyles) +
@@ -204,4 +205,9 @@ function scoreTrailingStops({ from, to, depart, arrive = depart }: Parts): numbe
   return from.line === arrive.line + 1 && to.side === 'to'
     ? POINTS.routeUnderTimeRange
     : POINTS.stopsLast;
+}
+
+/** Whether a line starts with `time` and continues with `stop`, as in "13:05 Myrdal". */
+function isTimelineRow(time: TimeToken, stop: Stop): boolean {
+  return stop.at === time.at + 1 && time.lead.includes('\n');
 }

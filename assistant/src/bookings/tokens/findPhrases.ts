@@ -97,7 +97,7 @@ function toPhrase(tokens: Token[], from: number, to: number): Phrase | undefined
 
   const previous = tokens[start - 1];
   const isFareName = FARE_LABEL.test(previous?.key ?? '') && first.lead === ': ';
-  const isTimeZoneName = tokens[end]?.key === 'time' && tokens[end].lead === ' ' && previous?.time;
+  const isTimeZoneName = tokens[end]?.key === 'time' && tokens[end]?.lead === ' ' && previous?.time;
   if (isFareName || isTimeZoneName) return undefined;
   const isLabelled =
     previous?.line === first.line

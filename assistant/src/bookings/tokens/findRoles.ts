@@ -56,6 +56,7 @@ function labelSentence(sentence: Token[]): Role | undefined {
         token.time.minutes === sentence[index - 1]?.time?.minutes &&
         /[(/]/.test(token.lead);
       if (isEcho || means(sentence[index - 1], 'limit')) token.role = 'aside';
+      else if (isRescheduleLabel(sentence[index - 3])) token.role = undefined;
       else if (label && isInReach) token.role = roleGiven(label, token);
       else if (value && continues(value, token)) token.role = value.role;
       [label, value] = [undefined, token];
@@ -151,4 +152,9 @@ function promoteBoardingTimes(tokens: Token[]): void {
 
 function isBoardingLabel(token: Token): boolean {
   return means(token, 'aside') && means(token, 'from');
+}
+
+/** In "moved from 10:30 to 11:45", the second value replaces the first. It does not end a range. */
+function isRescheduleLabel(token: Token | undefined): boolean {
+  return token !== undefined && means(token, 'limit') && token.key.endsWith(' from');
 }

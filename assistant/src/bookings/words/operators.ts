@@ -93,7 +93,7 @@ export const AIRLINE_SHORT_NAMES = `Delta DL, United UA, American AA, Southwest 
   Eurowings EW, Transavia HV, Volotea V7, Aegean A3, Turkish TK, Pegasus PC, Emirates EK, Etihad EY, Qantas QF,
   Jetstar JQ, Virgin Atlantic VS, Virgin Australia VA, Cathay CX, Cathay Pacific CX, ANA NH, JAL JL, Peach MM,
   Scoot TR, IndiGo 6E, LATAM LA, Avianca AV, Copa CM, Volaris Y4, El Al LY, Saudia SV, Cebu Pacific 5J, Asiana OZ,
-  LOT LO, China Southern CZ, China Eastern MU, Alaska Air AS, Viva Aerobus VB, Luxair LG, SunExpress XQ, Edelweiss WK, Wideroe WF`;
+  LOT LO, China Southern CZ, China Eastern MU, Alaska Air AS, Alaska Flight AS, Viva Aerobus VB, Luxair LG, SunExpress XQ, Edelweiss WK, Wideroe WF`;
 
 /** For the airlines that print their three-letter code in flight numbers. */
 export const IATA_CODES_BY_ICAO = new Map(
