@@ -163,6 +163,21 @@ describe('a share link', () => {
 });
 
 describe('the shared page', () => {
+  it('shows an edit made after it was first viewed', async () => {
+    const { owner, trip, link } = await createSharedTrip();
+    await fetchLink(link);
+    await owner.reviseItem({ params: trip.days[0]!.items[0]!, body: { title: 'Custard tarts' } });
+    expect((await fetchLink(link)).body).toContain('Custard tarts');
+  });
+
+  it("uses each visitor's own clock format", async () => {
+    const { link } = await createSharedTrip();
+    await fetchLink(link);
+    const headers = { accept: 'text/html', 'accept-language': 'en-US' };
+    const { body } = await server.app.http.inject({ url: `/shared/${link.token}`, headers });
+    expect(body).toContain('<small>AM</small>');
+  });
+
   it.each([
     ['curl/8.5.0', 'application/json'],
     ['WhatsApp/2.23.20.0', 'text/html'],
@@ -319,14 +334,14 @@ describe('the calendar export', () => {
     expect(headers['content-disposition']).toContain(
       "filename*=UTF-8''%E4%BA%AC%E9%83%BD%E3%81%AE%E6%97%85.ics",
     );
-    expect(body).toContain('X-WR-CALNAME:京都の旅\r\n');
+    expect(body).toContain('X-WR-CALNAME;VALUE=TEXT:京都の旅\r\n');
   });
 
   it('escapes separators and line breaks in the title', async () => {
     const { owner, params } = await createSharedTrip();
     await owner.updateTrip({ params, body: { title: 'Sun, sea;\r\nsand' } });
     const { body } = await downloadFile(owner, `/trips/${params.id}/calendar.ics`);
-    expect(body).toContain(String.raw`X-WR-CALNAME:Sun\, sea\;\nsand`);
+    expect(body).toContain(String.raw`X-WR-CALNAME;VALUE=TEXT:Sun\, sea\;\nsand`);
   });
 });
 

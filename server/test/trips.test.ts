@@ -41,6 +41,20 @@ test.each([randomUUID(), 'not-an-id', '\0', 'x'.repeat(300)])('id %# is not foun
   expect(await statusesOfEveryCall(await server.login('free'), id, id)).toEqual(new Set([404]));
 });
 
+test('simultaneous reads give each caller only their own trip', async () => {
+  const users = [await server.login('free'), await server.login('free')];
+  const trips = await Promise.all(users.map((user) => user.build()));
+  const results = await Promise.allSettled(
+    users.flatMap((user) => trips.map(({ id }) => user.read({ id: id.toUpperCase() }))),
+  );
+  expect(results.map((result) => result.status === 'fulfilled' && result.value.id)).toEqual([
+    trips[0]!.id,
+    false,
+    false,
+    trips[1]!.id,
+  ]);
+});
+
 test('trips are listed by date', async () => {
   const user = await server.login('free');
   const later = await user.build();

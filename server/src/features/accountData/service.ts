@@ -56,19 +56,26 @@ export function createAccountDataService({ db, trips, providers, log }: Tools): 
   }
 
   return {
-    gather: async (user) => ({
-      exportedAt: new Date().toISOString(),
-      user,
-      quota: await readQuota(db, user),
-      signIns: (await identitiesOf(user.id)).map(({ provider, subject }) => ({
-        provider,
-        subject,
-      })),
-      subscriptions: await listSubscriptions(db, user.id),
-      bookedStays: await listBookedStays(db, user.id),
-      shareLinks: await listShareLinks(user.id),
-      trips: await tripsOf(user.id),
-    }),
+    async gather(user) {
+      const [quota, signIns, subscriptions, bookedStays, links, ownTrips] = await Promise.all([
+        readQuota(db, user),
+        identitiesOf(user.id),
+        listSubscriptions(db, user.id),
+        listBookedStays(db, user.id),
+        listShareLinks(user.id),
+        tripsOf(user.id),
+      ]);
+      return {
+        exportedAt: new Date().toISOString(),
+        user,
+        quota,
+        signIns: signIns.map(({ provider, subject }) => ({ provider, subject })),
+        subscriptions,
+        bookedStays,
+        shareLinks: links,
+        trips: ownTrips,
+      };
+    },
 
     async erase(userId) {
       const held = await identitiesOf(userId);

@@ -93,7 +93,7 @@ export function createHyperswitchClient({
     const response = await sendUpstream({ method: 'GET', path, timeoutMs, isReadOnly: true }).catch(
       ignoreNotFound,
     );
-    return response?.json();
+    return response?.body.json();
   }
 
   async function postJson(path: string, body: object): Promise<unknown> {
@@ -104,7 +104,7 @@ export function createHyperswitchClient({
       timeoutMs,
       isReadOnly: false,
     });
-    const text = await response.text();
+    const text = await response.body.text();
     return text ? JSON.parse(text) : undefined;
   }
 

@@ -1,6 +1,5 @@
 import { type Hotel, type HotelOffer, hotelOfferSchema } from '@daymark/core/hotels/hotel';
 import type { RoomOffer } from '@daymark/core/hotels/rooms';
-import type { KyResponse } from 'ky';
 import { z } from 'zod';
 
 import {
@@ -13,11 +12,10 @@ import {
   type SupplierOperation,
   supplierOperations as operations,
 } from './supplierProtocol';
-import { createUpstream, ignoreNotFound } from './upstream';
+import { createUpstream, ignoreNotFound, type UpstreamResponse } from './upstream';
 
 export const MAX_SEARCH_RESULTS = 500;
 const MAX_SEARCH_PAGES = 20;
-const MAX_PHOTO_BYTES = 5 * 2 ** 20;
 
 /** Reads end before the app's own 15 s timeout. Suppliers ask for up to 90 s for a booking. */
 export const SUPPLIER_TIMEOUTS = { readMs: 10_000, writeMs: 90_000 };
@@ -52,7 +50,7 @@ export function createSupplierClient(
   function sendRequest(
     { method, path }: SupplierOperation,
     { id = '', body, isWrite, timeoutMs }: CallOptions,
-  ): Promise<KyResponse> {
+  ): Promise<UpstreamResponse> {
     return sendUpstream({
       method,
       path: path.replace(':id', encodeURIComponent(id)),
@@ -67,7 +65,7 @@ export function createSupplierClient(
     options: CallOptions,
   ): Promise<Reply> {
     const response = await sendRequest(operation, options);
-    return operation.reply.parse(await response.json());
+    return operation.reply.parse(await response.body.json());
   }
 
   return {
@@ -112,17 +110,11 @@ function parseOffers(entries: unknown[]): HotelOffer[] {
   return offers;
 }
 
-async function readPhoto({ headers, body }: KyResponse): Promise<Photo> {
-  const contentType = headers.get('content-type') ?? '';
-  if (!body || !contentType.startsWith('image/')) {
+async function readPhoto({ headers, body }: UpstreamResponse): Promise<Photo> {
+  const bytes = Buffer.from(await body.arrayBuffer());
+  const contentType = String(headers['content-type']);
+  if (!contentType.startsWith('image/')) {
     throw new Error(`Expected an image, but the content type is "${contentType}"`);
   }
-  const chunks: Uint8Array[] = [];
-  let byteCount = 0;
-  for await (const chunk of body) {
-    byteCount += chunk.length;
-    if (byteCount > MAX_PHOTO_BYTES) throw new Error(`The photo exceeds ${MAX_PHOTO_BYTES} bytes`);
-    chunks.push(chunk);
-  }
-  return { contentType, bytes: Buffer.concat(chunks) };
+  return { contentType, bytes };
 }

@@ -1,11 +1,12 @@
 import type { TripInfo } from '@daymark/core/trips/info';
-import { json, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { pgTable, uuid } from 'drizzle-orm/pg-core';
 
+import { asciiJson } from '../../db/columns';
 import { trips } from '../trips/tables';
 
 export const tripInfos = pgTable('trip_infos', {
   tripId: uuid()
     .primaryKey()
     .references(() => trips.id, { onDelete: 'cascade' }),
-  contents: json().$type<TripInfo>().notNull(),
+  contents: asciiJson().$type<TripInfo>().notNull(),
 });

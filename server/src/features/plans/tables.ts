@@ -2,6 +2,7 @@ import type { Day } from '@daymark/core/plan/day';
 import type { Unplaced } from '@daymark/core/trips/picks';
 import { json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
+import { asciiJson } from '../../db/columns';
 import { trips } from '../trips/tables';
 import type { History } from './lastWriteWins';
 
@@ -10,8 +11,8 @@ export const plans = pgTable('plans', {
   tripId: uuid()
     .primaryKey()
     .references(() => trips.id, { onDelete: 'cascade' }),
-  days: json().$type<Day[]>().notNull(),
-  departure: json().$type<Day>(),
+  days: asciiJson().$type<Day[]>().notNull(),
+  departure: asciiJson().$type<Day>(),
   unplaced: json().$type<Unplaced[]>().notNull(),
   /** For finding an item's trip without opening each document. */
   itemIds: text().array().notNull(),

@@ -1,6 +1,7 @@
 import type { Session } from '@daymark/core/accounts/user';
 import { eq, sql } from 'drizzle-orm';
 
+import { batchLookups } from '../../db/batchLookups';
 import type { Database } from '../../db/database';
 import type { Authenticate } from '../../http/access';
 import { ApiError } from '../../http/apiError';
@@ -18,13 +19,22 @@ export type SessionService = {
 };
 
 export function createSessionService(db: Database): SessionService {
-  const findByAccessHash = db
-    .select({ user: users, sessionId: sessions.id, expiresAt: tokenPairs.accessExpiresAt })
+  const callersQuery = db
+    .select({
+      accessHash: tokenPairs.accessHash,
+      user: users,
+      sessionId: sessions.id,
+      expiresAt: tokenPairs.accessExpiresAt,
+    })
     .from(tokenPairs)
     .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(tokenPairs.accessHash, sql.placeholder('hash')))
-    .prepare('find_caller');
+    .where(sql`${tokenPairs.accessHash} = any(${sql.placeholder('hashes')})`)
+    .prepare('find_callers');
+  const findCaller = batchLookups(
+    (hashes) => callersQuery.execute({ hashes }),
+    ({ accessHash }) => accessHash,
+  );
 
   return {
     startForNewUser: (newUser) =>
@@ -48,9 +58,9 @@ export function createSessionService(db: Database): SessionService {
       }),
 
     async authenticate(accessToken) {
-      const [held] = await findByAccessHash.execute({ hash: hashToken(accessToken) });
-      if (!held || held.expiresAt <= new Date()) return undefined;
-      return { user: toUser(held.user), sessionId: held.sessionId };
+      const caller = await findCaller(hashToken(accessToken));
+      if (!caller || caller.expiresAt <= new Date()) return undefined;
+      return { user: toUser(caller.user), sessionId: caller.sessionId };
     },
   };
 }

@@ -8,7 +8,8 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '@daymark/core/time/units';
 import { instantAt } from '@daymark/core/time/zones';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { bookingEntry } from '@daymark/planner/wording/travel';
-import ical, { escape, type ICalEventData } from 'ical-generator';
+
+import { type CalendarEvent, serialiseCalendar } from './serialiseCalendar';
 
 /** Writes a trip as iCalendar text. Times are in UTC, and each UID is stable across exports. */
 export function buildCalendar(trip: TripDetail): string {
@@ -18,20 +19,15 @@ export function buildCalendar(trip: TripDetail): string {
     ...trip.bookings.map(createBookingEvent),
     ...trip.stays.filter(({ status }) => status === 'confirmed').map(createStayEvent),
   ];
-  const calendar = ical({
-    // ical-generator escapes the text of events, but not the calendar's name.
-    name: escape(trip.title, false),
-    prodId: { company: 'Daymark', product: 'Trip', language: 'EN' },
-    events: events.map((event) => ({
-      ...event,
-      stamp: new Date(trip.updatedAt),
-      sequence: trip.revision,
-    })),
+  return serialiseCalendar({
+    name: trip.title,
+    updatedAt: new Date(trip.updatedAt),
+    sequence: trip.revision,
+    events,
   });
-  return `${calendar.toString()}\r\n`;
 }
 
-function createDayEvents(trip: TripDetail, day: Day, previousDay = day): ICalEventData[] {
+function createDayEvents(trip: TripDetail, day: Day, previousDay = day): CalendarEvent[] {
   // On a day that changes zone, the items up to the journey are on the previous day's clock.
   const journeyIndex = day.items.findIndex(
     ({ role, bookingId }) =>
@@ -48,7 +44,7 @@ function createItemEvents(
   items: PlanItem[],
   date: CalendarDate,
   timeZone: string,
-): ICalEventData[] {
+): CalendarEvent[] {
   if (items.length === 0) return [];
   const toInstant = createInstantConverter(date, timeZone);
   return items
@@ -56,18 +52,18 @@ function createItemEvents(
     .map((item) => createItemEvent(item, toInstant(startOf(item)), toInstant(endOf(item))));
 }
 
-function createItemEvent(item: PlanItem, start: Date, end: Date): ICalEventData {
+function createItemEvent(item: PlanItem, start: Date, end: Date): CalendarEvent {
   return {
     id: item.id,
     start,
-    end: end > start ? end : null,
+    end: end > start ? end : undefined,
     summary: item.title,
-    location: item.placeName || null,
+    location: item.placeName,
     description: joinLines(item.notes, item.hint),
   };
 }
 
-function createBookingEvent(booking: TransportBooking): ICalEventData {
+function createBookingEvent(booking: TransportBooking): CalendarEvent {
   const { id, carrier, fromName, fromCode, toName, reference } = booking;
   return {
     id,
@@ -83,10 +79,10 @@ function createBookingEvent(booking: TransportBooking): ICalEventData {
   };
 }
 
-function createStayEvent({ id, hotelName, checkIn, checkOut }: Stay): ICalEventData {
+function createStayEvent({ id, hotelName, checkIn, checkOut }: Stay): CalendarEvent {
   return {
     id,
-    allDay: true,
+    isAllDay: true,
     start: new Date(checkIn),
     end: new Date(checkOut),
     summary: hotelName,
@@ -108,6 +104,6 @@ function createInstantConverter(date: CalendarDate, timeZone: string): (minutes:
     : lookUpInstant;
 }
 
-function joinLines(...lines: string[]): string | null {
-  return lines.filter(Boolean).join('\n') || null;
+function joinLines(...lines: string[]): string {
+  return lines.filter(Boolean).join('\n');
 }

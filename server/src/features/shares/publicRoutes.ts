@@ -7,21 +7,29 @@ import { LINK_UNAVAILABLE_MESSAGE, SHARED_PATH } from '@daymark/core/sharing/sha
 import accepts from '@fastify/accepts';
 import compress from '@fastify/compress';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
 
 import { ApiError } from '../../http/apiError';
 import { UNLISTED } from '../../http/page';
 import type { HotelService } from '../hotels/service';
 import { type PageContent, renderMessagePage, renderSharedPage } from './pages/document';
 import { FONTS } from './pages/fonts';
-import { createPageFormatter, getFormatOptions, type PageFormatter } from './pages/format';
+import {
+  createPageFormatter,
+  type FormatOptions,
+  getFormatOptions,
+  type PageFormatter,
+} from './pages/format';
 import { createHotelPage, createStayPage } from './pages/hotelPage';
 import { createTripPage } from './pages/tripPage';
 import { type ReadPoster, toSvgDataUrl } from './posters';
 import { renderPreviewImage } from './previewImage';
 import type { ShareService } from './service';
+import type { ActiveLink } from './store';
 
 const HTML_TYPE = 'text/html; charset=utf-8';
 const PREVIEW_FILE_NAME = 'preview.jpg';
+const MAX_CACHED_CHARACTERS = 3_000_000;
 
 /** Up to this size, one synchronous gzip call takes less time than a compression stream. */
 const MAX_SYNC_GZIP_BYTES = 256 * 1024;
@@ -52,14 +60,28 @@ export async function registerPublicShareRoutes(
     syncThreshold: MAX_SYNC_GZIP_BYTES,
   });
 
-  async function renderPage(request: TokenRequest): Promise<string> {
-    const { token } = request.params;
-    const content = await shares.readContent(token);
+  const tripPages = new LRUCache<string, string>({
+    maxSize: MAX_CACHED_CHARACTERS,
+    sizeCalculation: (page) => page.length,
+  });
+
+  /** The link and its trip's revision are read for each request, so a cached page is never stale. */
+  async function getPage(link: ActiveLink, options: FormatOptions): Promise<string> {
+    if (link.tripRevision === null) return renderPage(link, options);
+    const key = JSON.stringify([link.id, link.tripRevision, options]);
+    const page = tripPages.get(key) ?? (await renderPage(link, options));
+    tripPages.set(key, page);
+    return page;
+  }
+
+  async function renderPage(link: ActiveLink, options: FormatOptions): Promise<string> {
+    const { token } = link;
+    const content = await shares.readContent(link);
     const photoId = findPhotoId(content);
     const imageUrl = photoId
       ? getHotelPhotoPath(photoId)
       : toSvgDataUrl(await readPoster(findPosterPlace(content)));
-    const formatter = createPageFormatter(getFormatOptions(request.languages()[0]));
+    const formatter = createPageFormatter(options);
     const pageUrl = shares.getUrl(token);
     return renderSharedPage(createPage(content, imageUrl, formatter), {
       pageUrl,
@@ -70,9 +92,11 @@ export async function registerPublicShareRoutes(
 
   async function handleLink(request: TokenRequest, reply: FastifyReply): Promise<unknown> {
     reply.headers(LINK_HEADERS);
-    if (!prefersHtml(request)) return shares.readContent(request.params.token);
+    const { token } = request.params;
+    if (!prefersHtml(request)) return shares.readContent(await shares.readLink(token));
     try {
-      const page = await renderPage(request);
+      const link = await shares.readLink(token);
+      const page = await getPage(link, getFormatOptions(request.languages()[0]));
       return reply.type(HTML_TYPE).send(page);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
@@ -81,7 +105,7 @@ export async function registerPublicShareRoutes(
   }
 
   async function handlePreview(request: TokenRequest, reply: FastifyReply): Promise<FastifyReply> {
-    const content = await shares.readContent(request.params.token);
+    const content = await shares.readContent(await shares.readLink(request.params.token));
     const photoId = findPhotoId(content);
     const source = photoId
       ? (await hotels.readPhoto(photoId)).bytes

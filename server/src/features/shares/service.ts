@@ -13,14 +13,15 @@ import { randomToken } from '../sessions/tokens';
 import { trips } from '../trips/tables';
 import { lockUser } from '../users/store';
 import { readTarget, type TargetSources } from './readTarget';
-import { readActiveLink, type ShareLinkRow } from './store';
+import { type ActiveLink, readActiveLink, type ShareLinkRow } from './store';
 import { shareLinks } from './tables';
 
 export type ShareService = {
   createLink(ownerId: string, target: ShareTarget): Promise<ShareLink>;
   listLinks(ownerId: string): Promise<ShareLink[]>;
   revokeLink(ownerId: string, linkId: string): Promise<void>;
-  readContent(token: string): Promise<SharedContent>;
+  readLink(token: string): Promise<ActiveLink>;
+  readContent(link: ActiveLink): Promise<SharedContent>;
   getUrl(token: string): string;
 };
 
@@ -84,9 +85,8 @@ export function createShareService(
       if (revokedRows.length === 0) throw notFound('link');
     },
 
-    async readContent(token) {
-      return readTarget(sources, await readActiveLink(db, token));
-    },
+    readLink: (token) => readActiveLink(db, token),
+    readContent: (link) => readTarget(sources, link),
   };
 }
 

@@ -14,15 +14,15 @@ const encodedVenues = new WeakMap<Venue, Buffer>();
  */
 export function encodeTrip(guides: Guides, stored: StoredTrip): Buffer {
   const { daysJson, departureJson, infoJson, venueIds } = stored;
-  const members = [
-    JSON.stringify(toTripOutline(guides, stored)).slice(1, -1),
-    `"days":${daysJson ?? '[]'}`,
-    departureJson && `"departure":${departureJson}`,
-    infoJson && `"info":${infoJson}`,
+  const documents = [
+    `,"days":${daysJson ?? '[]'}`,
+    departureJson ? `,"departure":${departureJson}` : '',
+    infoJson ? `,"info":${infoJson}` : '',
   ];
   const venueMembers = findVenues(guides, venueIds ?? []).map(encodeVenueMember);
   return Buffer.concat([
-    Buffer.from(`{${members.filter(Boolean).join()},"venues":{`),
+    Buffer.from(JSON.stringify(toTripOutline(guides, stored)).slice(0, -1)),
+    Buffer.from(`${documents.join('')},"venues":{`),
     ...venueMembers.flatMap((member) => [COMMA, member]).slice(1),
     Buffer.from('}}'),
   ]);

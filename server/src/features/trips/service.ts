@@ -1,6 +1,8 @@
 import type { Trip, TripDetail, TripUpdate } from '@daymark/core/trips/trip';
 import { and, eq, isNotNull } from 'drizzle-orm';
+import { z } from 'zod';
 
+import { batchLookups } from '../../db/batchLookups';
 import type { Database, Transaction } from '../../db/database';
 import { notFound } from '../../http/apiError';
 import { stays } from '../stays/tables';
@@ -8,7 +10,7 @@ import { encodeTrip } from './encodeTrip';
 import { isTrip, lockTripRow, type TripKey } from './store';
 import type { Guides } from './surroundings';
 import { trips } from './tables';
-import { readStoredTrip } from './tripQuery';
+import { selectStoredTrips, type StoredTrip } from './tripQuery';
 import { updateTrip } from './updateTrip';
 import { toTrip, toTripDetail } from './views';
 
@@ -25,12 +27,27 @@ export type TripService = {
 };
 
 export function createTripService(db: Database, guides: Guides): TripService {
+  const findStoredTrip = batchLookups(
+    (ids) => selectStoredTrips(db, ids),
+    ({ trip }) => trip.id,
+  );
+
+  async function readStoredTrip({ id, ownerId }: TripKey, tx?: Transaction): Promise<StoredTrip> {
+    // A malformed id would fail the query for every request in its batch.
+    if (!z.regexes.guid.test(id)) throw notFound('trip');
+    const stored = tx
+      ? (await selectStoredTrips(tx, [id]))[0]
+      : await findStoredTrip(id.toLowerCase());
+    if (stored?.trip.ownerId !== ownerId) throw notFound('trip');
+    return stored;
+  }
+
   async function read(key: TripKey, tx?: Transaction): Promise<TripDetail> {
-    return toTripDetail(guides, await readStoredTrip(tx ?? db, key));
+    return toTripDetail(guides, await readStoredTrip(key, tx));
   }
 
   async function readJson(key: TripKey, tx?: Transaction): Promise<Buffer> {
-    return encodeTrip(guides, await readStoredTrip(tx ?? db, key));
+    return encodeTrip(guides, await readStoredTrip(key, tx));
   }
 
   return {

@@ -1,9 +1,8 @@
 import type { TripDetail } from '@daymark/core/trips/trip';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { aggregateRows } from '../../db/aggregateRows';
 import type { Database } from '../../db/database';
-import { notFound } from '../../http/apiError';
 import type { AttachmentRow } from '../attachments/store';
 import { attachments } from '../attachments/tables';
 import type { BookingRow } from '../bookings/store';
@@ -11,7 +10,7 @@ import { bookings } from '../bookings/tables';
 import { tripInfos } from '../info/tables';
 import { plans } from '../plans/tables';
 import { stays } from '../stays/tables';
-import type { TripKey, TripRow } from './store';
+import type { TripRow } from './store';
 import { trips } from './tables';
 
 /** A trip and its related rows. The nullable fields are null until it has a plan. */
@@ -28,7 +27,7 @@ export type StoredTrip = {
   attachments: AttachmentRow[];
 };
 
-type TripQuery = { execute(key: TripKey): Promise<StoredTrip[]> };
+type TripQuery = { execute(parameters: { ids: readonly string[] }): Promise<StoredTrip[]> };
 
 const FIELDS = {
   trip: trips,
@@ -50,12 +49,11 @@ const FIELDS = {
 /** Keyed by Drizzle's session, which is the pool or one of its connections. */
 const preparedQueries = new WeakMap<object, TripQuery>();
 
-export async function readStoredTrip(db: Database, key: TripKey): Promise<StoredTrip> {
+/** It does not check the owner. */
+export function selectStoredTrips(db: Database, ids: readonly string[]): Promise<StoredTrip[]> {
   const query = preparedQueries.get(db._.session) ?? prepareTripQuery(db);
   preparedQueries.set(db._.session, query);
-  const [stored] = await query.execute(key);
-  if (!stored) throw notFound('trip');
-  return stored;
+  return query.execute({ ids });
 }
 
 function prepareTripQuery(db: Database): TripQuery {
@@ -64,6 +62,6 @@ function prepareTripQuery(db: Database): TripQuery {
     .from(trips)
     .leftJoin(plans, eq(plans.tripId, trips.id))
     .leftJoin(tripInfos, eq(tripInfos.tripId, trips.id))
-    .where(and(eq(trips.id, sql.placeholder('id')), eq(trips.ownerId, sql.placeholder('ownerId'))))
-    .prepare('read_trip');
+    .where(sql`${trips.id} = any(${sql.placeholder('ids')})`)
+    .prepare('read_trips');
 }
