@@ -2,7 +2,8 @@ import { setImmediate } from 'node:timers';
 
 import DataLoader from 'dataloader';
 
-const MAX_BATCH_SIZE = 8;
+/** With larger batches, the server and the database wait for each other instead of overlapping. */
+const MAX_BATCH_SIZE = 4;
 
 /** Merges the lookups of one event loop iteration into one query. It caches nothing. */
 export function batchLookups<Row>(

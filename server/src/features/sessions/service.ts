@@ -1,8 +1,9 @@
 import type { Session } from '@daymark/core/accounts/user';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import { batchLookups } from '../../db/batchLookups';
 import type { Database } from '../../db/database';
+import { prepareKeyedSelect } from '../../db/prepareKeyedSelect';
 import type { Authenticate } from '../../http/access';
 import { ApiError } from '../../http/apiError';
 import { insertUser, type NewUser, toUser } from '../users/store';
@@ -18,8 +19,8 @@ export type SessionService = {
   authenticate: Authenticate;
 };
 
-export function createSessionService(db: Database): SessionService {
-  const callersQuery = db
+const selectCallers = prepareKeyedSelect('select_callers', (db, accessHashes) =>
+  db
     .select({
       accessHash: tokenPairs.accessHash,
       user: users,
@@ -29,10 +30,12 @@ export function createSessionService(db: Database): SessionService {
     .from(tokenPairs)
     .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(sql`${tokenPairs.accessHash} = any(${sql.placeholder('hashes')})`)
-    .prepare('find_callers');
+    .where(inArray(tokenPairs.accessHash, accessHashes)),
+);
+
+export function createSessionService(db: Database): SessionService {
   const findCaller = batchLookups(
-    (hashes) => callersQuery.execute({ hashes }),
+    (accessHashes) => selectCallers(db, accessHashes),
     ({ accessHash }) => accessHash,
   );
 

@@ -4,8 +4,6 @@ import { findVenues, type Guides } from './surroundings';
 import type { StoredTrip } from './tripQuery';
 import { toTripOutline } from './views';
 
-const COMMA = Buffer.from(',');
-
 const encodedVenues = new WeakMap<Venue, Buffer>();
 
 /**
@@ -19,19 +17,23 @@ export function encodeTrip(guides: Guides, stored: StoredTrip): Buffer {
     departureJson ? `,"departure":${departureJson}` : '',
     infoJson ? `,"info":${infoJson}` : '',
   ];
-  const venueMembers = findVenues(guides, venueIds ?? []).map(encodeVenueMember);
+  const [firstVenue = Buffer.alloc(0), ...otherVenues] = findVenues(guides, venueIds ?? []).map(
+    encodeVenueMember,
+  );
   return Buffer.concat([
     Buffer.from(JSON.stringify(toTripOutline(guides, stored)).slice(0, -1)),
     Buffer.from(`${documents.join('')},"venues":{`),
-    ...venueMembers.flatMap((member) => [COMMA, member]).slice(1),
+    firstVenue.subarray(','.length),
+    ...otherVenues,
     Buffer.from('}}'),
   ]);
 }
 
+/** Includes a leading comma. */
 function encodeVenueMember(venue: Venue): Buffer {
   let member = encodedVenues.get(venue);
   if (!member) {
-    member = Buffer.from(`${JSON.stringify(venue.id)}:${JSON.stringify(venue)}`);
+    member = Buffer.from(`,${JSON.stringify(venue.id)}:${JSON.stringify(venue)}`);
     encodedVenues.set(venue, member);
   }
   return member;

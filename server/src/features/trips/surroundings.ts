@@ -1,7 +1,6 @@
 import type { Atlas } from '@daymark/atlas/atlas';
 import { type Guide, venuesOf } from '@daymark/atlas/guides/guide';
 import { TAXI_TRANSPORT } from '@daymark/core/geo/travel';
-import { groupBy } from '@daymark/core/groupBy';
 import type { Venue } from '@daymark/core/places/venue';
 import { everyItem, type Plan } from '@daymark/core/plan/day';
 import { venueIdOf } from '@daymark/core/plan/item';
@@ -26,11 +25,15 @@ export function listVenueIds(plan: Plan): string[] {
 
 /** Looked up at each read, so that hours corrected in a guide reach the trips already made. */
 export function findVenues(guides: Guides, venueIds: string[]): Venue[] {
-  return [...groupBy(venueIds, getGuideId)].flatMap(([guideId, ids]) => {
-    const guide = guides.findGuide(guideId);
-    const venueIndex = guide && getVenueIndex(guide);
-    return ids.map((id) => venueIndex?.get(id)).filter((venue) => venue !== undefined);
-  });
+  const venues: Venue[] = [];
+  let venueIndex: Map<string, Venue> | undefined;
+  for (const id of venueIds) {
+    // Consecutive ids are nearly always in the same guide.
+    if (!venueIndex?.has(id)) venueIndex = findVenueIndex(guides, id);
+    const venue = venueIndex?.get(id);
+    if (venue) venues.push(venue);
+  }
+  return venues;
 }
 
 export function getVenuesById(guides: Guides, venueIds: string[]): Record<string, Venue> {
@@ -41,11 +44,10 @@ export function getPlanVenues(guides: Guides, plan: Plan): Record<string, Venue>
   return getVenuesById(guides, listVenueIds(plan));
 }
 
-function getGuideId(venueId: string): string {
-  return venueId.substring(0, venueId.indexOf(':'));
-}
-
-function getVenueIndex(guide: Guide): Map<string, Venue> {
+function findVenueIndex(guides: Guides, venueId: string): Map<string, Venue> | undefined {
+  const [guideId = ''] = venueId.split(':', 1);
+  const guide = guides.findGuide(guideId);
+  if (!guide) return undefined;
   let venueIndex = venueIndexes.get(guide);
   if (!venueIndex) {
     venueIndex = new Map(venuesOf(guide).map((venue) => [venue.id, venue]));

@@ -1,8 +1,9 @@
 import type { TripDetail } from '@daymark/core/trips/trip';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import { aggregateRows } from '../../db/aggregateRows';
 import type { Database } from '../../db/database';
+import { prepareKeyedSelect } from '../../db/prepareKeyedSelect';
 import type { AttachmentRow } from '../attachments/store';
 import { attachments } from '../attachments/tables';
 import type { BookingRow } from '../bookings/store';
@@ -27,8 +28,6 @@ export type StoredTrip = {
   attachments: AttachmentRow[];
 };
 
-type TripQuery = { execute(parameters: { ids: readonly string[] }): Promise<StoredTrip[]> };
-
 const FIELDS = {
   trip: trips,
   daysJson: sql<string | null>`${plans.days}::text`,
@@ -46,22 +45,12 @@ const FIELDS = {
   ]),
 };
 
-/** Keyed by Drizzle's session, which is the pool or one of its connections. */
-const preparedQueries = new WeakMap<object, TripQuery>();
-
 /** It does not check the owner. */
-export function selectStoredTrips(db: Database, ids: readonly string[]): Promise<StoredTrip[]> {
-  const query = preparedQueries.get(db._.session) ?? prepareTripQuery(db);
-  preparedQueries.set(db._.session, query);
-  return query.execute({ ids });
-}
-
-function prepareTripQuery(db: Database): TripQuery {
-  return db
+export const selectStoredTrips = prepareKeyedSelect<StoredTrip>('select_trips', (db, ids) =>
+  db
     .select(FIELDS)
     .from(trips)
     .leftJoin(plans, eq(plans.tripId, trips.id))
     .leftJoin(tripInfos, eq(tripInfos.tripId, trips.id))
-    .where(sql`${trips.id} = any(${sql.placeholder('ids')})`)
-    .prepare('read_trips');
-}
+    .where(inArray(trips.id, ids)),
+);

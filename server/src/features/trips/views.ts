@@ -9,14 +9,26 @@ import type { StoredTrip } from './tripQuery';
 
 type TripOutline = Omit<TripDetail, 'days' | 'departure' | 'info' | 'venues'>;
 
-export function toTrip({ stops, preferences, ownSights, ...row }: TripRow): Trip {
-  const [{ place }] = stops;
+export function toTrip(row: TripRow): Trip {
+  const [{ place }] = row.stops;
   return {
-    ...row,
+    id: row.id,
+    ownerId: row.ownerId,
+    title: row.title,
     destinationId: place.guide ? place.id : null,
     placeName: place.name,
     timeZone: place.timeZone,
-    places: stops.map((stop) => stop.place),
+    places: row.stops.map((stop) => stop.place),
+    startDate: row.startDate,
+    endDate: row.endDate,
+    datesReason: row.datesReason,
+    adults: row.adults,
+    children: row.children,
+    pickedSights: row.pickedSights,
+    status: row.status,
+    stage: row.stage,
+    generationFailed: row.generationFailed,
+    revision: row.revision,
     cachedOffline: false,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
@@ -28,7 +40,6 @@ export function toTripOutline(
   { trip, bookings, stays, attachments, unplaced }: StoredTrip,
 ): TripOutline {
   return {
-    ...toTrip(trip),
     stops: withTransport(guides, trip.stops),
     preferences: trip.preferences,
     ownSights: trip.ownSights,
@@ -36,6 +47,7 @@ export function toTripOutline(
     stays,
     attachments: toAttachments(attachments),
     unplaced: unplaced ?? [],
+    ...toTrip(trip),
   };
 }
 
