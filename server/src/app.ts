@@ -19,7 +19,6 @@ import type { Planner } from './features/generation/plannerPool';
 import { generationRoutes } from './features/generation/routes';
 import { startRunner } from './features/generation/runner';
 import { createGenerationService } from './features/generation/service';
-import { registerMetrics } from './features/health/metrics';
 import { healthRoutes } from './features/health/routes';
 import type { HotelParts } from './features/hotels/parts';
 import { registerHotelRoutes } from './features/hotels/routes';
@@ -91,7 +90,10 @@ export async function createApp({
 
   const route = createRouter(http, sessions.authenticate);
   healthRoutes(route, db);
-  if (metricsToken) registerMetrics(http, db, metricsToken);
+  if (metricsToken) {
+    const { registerMetrics } = await import('./features/health/metrics');
+    registerMetrics(http, db, metricsToken);
+  }
   sessionRoutes(route, sessions);
   userRoutes(route, db, atlas);
   addAccounts({ ...options, http, route, db, trips }, accounts);

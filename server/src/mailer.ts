@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { lazy } from '@daymark/atlas/lazy';
 
 import { isLoopback } from './http/loopback';
 
@@ -20,9 +20,11 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   for (const [name, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
-  const transport = createTransport(url.href);
+  // Imported on first use, to shorten start-up.
+  const getTransport = lazy(async () => (await import('nodemailer')).createTransport(url.href));
   return {
     async send(mail) {
+      const transport = await getTransport();
       await transport.sendMail({ ...mail, from });
     },
   };

@@ -11,6 +11,15 @@ import { serveWebApp } from './webApp';
 /** Long enough to upload a ticket over a weak mobile connection. */
 const REQUEST_TIMEOUT_MS = 180_000;
 
+/** Replaces Fastify's JSON Schema compilers, which are unused and slow to load. */
+const COMPILERS_FACTORY = {
+  buildValidator(): never {
+    throw new Error('A route with a schema was added without the validator of checkInput');
+  },
+  // The type checker and the tests hold replies to their schemas, so none is parsed again.
+  buildSerializer: () => (): typeof JSON.stringify => JSON.stringify,
+};
+
 export type HttpOptions = {
   log: Log;
   corsOrigins: string[];
@@ -27,6 +36,7 @@ export async function createHttpServer(options: HttpOptions): Promise<FastifyIns
     bodyLimit: BODY_LIMIT_MB * 2 ** 20,
     trustProxy: options.proxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    schemaController: { compilersFactory: COMPILERS_FACTORY },
     frameworkErrors: replyWithError,
     // The database outlasts the last request, so those that arrive during shutdown are answered too.
     return503OnClosing: false,

@@ -49,8 +49,6 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
         ...(body && { body }),
         response: { 200: isFileReply ? bytesSchema : endpoint.reply, default: errorReplySchema },
       },
-      // The compiler and the tests hold replies to their schemas, which spares each read a second parse.
-      serializerCompiler: () => JSON.stringify,
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
         if (access !== 'public') await admit(request, access);

@@ -15,13 +15,21 @@ import { createLog } from '../../src/log';
 import { atlas } from '../support/testServer';
 import { STAY_QUERY, useHotelServer } from './support';
 
-const { server, hotelParts, paymentSandbox, faults, createRequest } = await useHotelServer();
+/** More than one of the sandbox's pages. */
+const HOTEL_COUNT = 260;
+
+const { server, hotelParts, paymentSandbox, faults, createRequest } =
+  await useHotelServer(HOTEL_COUNT);
 const member = await server.login('premium');
 const trip = await member.build();
 const query = { ...STAY_QUERY, dest: 'lisbon' };
 const { hotels } = await member.searchHotels({ query: { ...query, tripId: trip.id } });
 
 describe('GET /hotels', () => {
+  it("joins the supplier's pages", () => {
+    expect(new Set(hotels.map(({ id }) => id)).size).toBe(HOTEL_COUNT);
+  });
+
   it("lists hotels in the guide's neighbourhoods", () => {
     const areaNames = atlas.findGuide('lisbon')!.areas.map(({ name }) => name);
     expect(new Set(hotels.map(({ areaName }) => areaName))).toEqual(new Set(areaNames));

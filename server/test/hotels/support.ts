@@ -28,12 +28,12 @@ type CheckoutOptions = {
 };
 
 /** The test server, connected to both sandboxes. */
-export async function useHotelServer() {
+export async function useHotelServer(hotelCount?: number) {
   /** Keyed by method and route, such as "PUT /v1/reservations/:id". */
   const faults = new Map<string, NetworkFault>();
   const pickFault = ({ method, routeOptions }: FastifyRequest) =>
     faults.get(`${method} ${routeOptions.url}`);
-  const hotelSandbox = await startHotelSandbox({ atlas, pickFault });
+  const hotelSandbox = await startHotelSandbox({ atlas, hotelCount, pickFault });
   const paymentSandbox = await startPaymentSandbox({ pickFault });
   const mails: Mail[] = [];
   const hotelParts = {

@@ -29,11 +29,22 @@ export function registerHotelRoutes(
     const place = atlas.findPlace(dest) ?? atlas.searchPlaces(dest)[0];
     if (!place) throw notFound('place');
     const search = { traveller: user, place, query };
-    const [offers, trip] = await Promise.all([
-      hotels.searchOffers(search),
-      tripId ? trips.read({ id: tripId, ownerId: user.id }) : undefined,
+    const pendingTrip = tripId ? trips.read({ id: tripId, ownerId: user.id }) : undefined;
+    const serialisedPages: Buffer[] = [];
+    await Promise.all([
+      pendingTrip,
+      hotels.searchOffers(search, async (offers) => {
+        if (offers.length === 0) return;
+        const results = addDistances(offers, { ...search, trip: await pendingTrip });
+        const separator = serialisedPages.length > 0 ? ',' : '';
+        serialisedPages.push(Buffer.from(separator + JSON.stringify(results).slice(1, -1)));
+      }),
     ]);
-    return { place, hotels: addDistances(offers, { ...search, trip }) };
+    return Buffer.concat([
+      Buffer.from(`{"place":${JSON.stringify(place)},"hotels":[`),
+      ...serialisedPages,
+      Buffer.from(']}'),
+    ]);
   });
   route(endpoints.getHotel, ({ params }) => hotels.readHotel(params.id));
   route(endpoints.listHotelRooms, async ({ user, params, query }) => ({

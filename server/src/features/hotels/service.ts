@@ -8,7 +8,7 @@ import type { RoomAvailability, StaySelection } from '@daymark/core/hotels/rooms
 import { ApiError, notFound } from '../../http/apiError';
 import type { Log } from '../../log';
 import { addDistances } from './planDistance';
-import type { Photo, SupplierClient } from './supplierClient';
+import type { PageListener, Photo, SupplierClient } from './supplierClient';
 import type { AvailabilityRequest, Customer } from './supplierProtocol';
 
 const RATE_TIERS: Record<Tier, RateTier> = {
@@ -21,7 +21,7 @@ type Traveller = Pick<User, 'tier' | 'passport'>;
 
 /** Every method rejects with the ApiError `unavailable` if there is no supplier or it fails. */
 export type HotelService = {
-  searchOffers(search: HotelSearch): Promise<HotelOffer[]>;
+  searchOffers(search: HotelSearch, onPage?: PageListener): Promise<HotelOffer[]>;
   /** The offers with their distances. */
   searchHotels(search: HotelSearch): Promise<HotelResult[]>;
   readHotel(hotelId: string): Promise<Hotel>;
@@ -46,13 +46,16 @@ export function createHotelService(supplier: SupplierClient | undefined, log: Lo
     }
   }
 
-  function searchOffers({ traveller, place, query }: HotelSearch): Promise<HotelOffer[]> {
+  function searchOffers(
+    { traveller, place, query }: HotelSearch,
+    onPage?: PageListener,
+  ): Promise<HotelOffer[]> {
     const { id, name, country, lat, lng } = place;
     const request = {
       ...toAvailabilityRequest(traveller, query),
       place: { id, name, country, lat, lng },
     };
-    return callSupplier((client) => client.searchHotels(request));
+    return callSupplier((client) => client.searchHotels(request, onPage));
   }
 
   return {

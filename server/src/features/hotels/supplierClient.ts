@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { type Hotel, type HotelOffer, hotelOfferSchema } from '@daymark/core/hotels/hotel';
 import type { RoomOffer } from '@daymark/core/hotels/rooms';
 import { z } from 'zod';
@@ -24,11 +26,19 @@ export const SUPPLIER_TIMEOUTS = { readMs: 10_000, writeMs: 90_000 };
 const searchPageSchema = operations.searchHotels.reply.extend({ hotels: z.array(z.unknown()) });
 const compiledOfferSchema = z.compile(hotelOfferSchema, { strict: true });
 
+type SearchPage = z.infer<typeof searchPageSchema>;
+
 export type Photo = { contentType: string; bytes: Buffer };
+
+/** Receives each page's new offers while the supplier works on the next page. */
+export type PageListener = (offers: HotelOffer[]) => Promise<void>;
 
 /** Every method rejects on a timeout, an error status or a reply that violates the protocol. */
 export type SupplierClient = {
-  searchHotels(request: Omit<SearchRequest, 'pageSize' | 'cursor'>): Promise<HotelOffer[]>;
+  searchHotels(
+    request: Omit<SearchRequest, 'pageSize' | 'cursor'>,
+    onPage?: PageListener,
+  ): Promise<HotelOffer[]>;
   findHotel(hotelId: string): Promise<Hotel | undefined>;
   findPhoto(photoId: string): Promise<Photo | undefined>;
   findRooms(hotelId: string, request: AvailabilityRequest): Promise<RoomOffer[][] | undefined>;
@@ -69,23 +79,40 @@ export function createSupplierClient(
   }
 
   return {
-    async searchHotels(request) {
+    async searchHotels(request, onPage) {
       const deadlineMs = Date.now() + timeouts.readMs;
       const offersById = new Map<string, HotelOffer>();
-      let cursor: string | undefined;
-      for (let pageIndex = 0; pageIndex < MAX_SEARCH_PAGES; pageIndex += 1) {
-        const page = await fetchJson(
+
+      const fetchPage = (cursor?: string): Promise<SearchPage> =>
+        fetchJson(
           { ...operations.searchHotels, reply: searchPageSchema },
           {
             body: { ...request, pageSize: MAX_SEARCH_RESULTS, cursor },
             timeoutMs: Math.max(0, deadlineMs - Date.now()),
           },
         );
-        for (const offer of parseOffers(page.hotels)) offersById.set(offer.id, offer);
-        if (!page.nextCursor || offersById.size >= MAX_SEARCH_RESULTS) break;
-        cursor = page.nextCursor;
+
+      async function addOffers({ hotels }: SearchPage): Promise<void> {
+        // This lets the request for the next page be sent first.
+        await setImmediate();
+        const previousCount = offersById.size;
+        for (const offer of parseOffers(hotels)) {
+          if (offersById.size < MAX_SEARCH_RESULTS && !offersById.has(offer.id))
+            offersById.set(offer.id, offer);
+        }
+        await onPage?.([...offersById.values()].slice(previousCount));
       }
-      return [...offersById.values()].slice(0, MAX_SEARCH_RESULTS);
+
+      let page: SearchPage | undefined = await fetchPage();
+      for (let pageCount = 1; page; pageCount += 1) {
+        const isAtLimit: boolean =
+          pageCount === MAX_SEARCH_PAGES ||
+          offersById.size + page.hotels.length >= MAX_SEARCH_RESULTS;
+        const nextPage: Promise<SearchPage> | undefined =
+          page.nextCursor && !isAtLimit ? fetchPage(page.nextCursor) : undefined;
+        [page] = await Promise.all([nextPage, addOffers(page)]);
+      }
+      return [...offersById.values()];
     },
     findHotel: (id) => fetchJson(operations.getHotel, { id }).catch(ignoreNotFound),
     findPhoto: (id) => sendRequest(operations.getPhoto, { id }).then(readPhoto, ignoreNotFound),

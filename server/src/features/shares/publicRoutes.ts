@@ -120,14 +120,7 @@ export async function registerPublicShareRoutes(
   // The router serves only JSON and files, so this endpoint declares its OpenAPI schema here.
   const { path, summary, params, reply: contentSchema } = endpoints.getSharedContent;
   const response = { 200: contentSchema, default: errorReplySchema };
-  http.get(
-    path,
-    {
-      schema: { summary, security: [], params, response },
-      serializerCompiler: () => JSON.stringify,
-    },
-    handleLink,
-  );
+  http.get(path, { schema: { summary, security: [], params, response } }, handleLink);
   http.get(
     `${path}/${PREVIEW_FILE_NAME}`,
     { ...UNLISTED, config: { rate: 'costly' } },

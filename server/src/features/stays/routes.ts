@@ -6,7 +6,6 @@ import type { PlanItem } from '@daymark/core/plan/item';
 
 import type { Database } from '../../db/database';
 import type { Caller } from '../../http/access';
-import { notFound } from '../../http/apiError';
 import { parseInput } from '../../http/input';
 import type { Router } from '../../http/router';
 import { removeBooking } from '../bookings/changes';

@@ -2,7 +2,6 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import { aggregateRows } from '../../db/aggregateRows';
-import type { Database } from '../../db/database';
 import { prepareKeyedSelect } from '../../db/prepareKeyedSelect';
 import type { AttachmentRow } from '../attachments/store';
 import { attachments } from '../attachments/tables';
