@@ -81,6 +81,7 @@ function startInstance(
   const http = fastify({ loggerInstance: log });
   http.setErrorHandler(replyWithError);
   checkInput(http);
+  http.setSerializerCompiler(() => JSON.stringify);
   const checkout = addCheckout(
     {
       db,
