@@ -4,6 +4,7 @@ import { groupBy } from '@daymark/core/groupBy';
 
 import type { Keyword } from '../mood';
 import { findEvidence } from './evidence';
+import { saturate } from './interest';
 
 /** A commoner word is looked for in the guides' text only if it names a theme. */
 const MIN_TEXT_RARITY = 0.8;
@@ -100,7 +101,7 @@ function getTextStrengths(index: GuideIndex, keyword: Keyword): Map<GuideProfile
   return new Map(
     evidence.map(([profile, { weight }]) => [
       profile,
-      (MAX_TEXT_STRENGTH * weight) / (weight + HALF_PASSAGE_WEIGHT),
+      MAX_TEXT_STRENGTH * saturate(weight, HALF_PASSAGE_WEIGHT),
     ]),
   );
 }

@@ -9,6 +9,7 @@ import { hasPlan, replacePlan } from '../plans/store';
 import { releasePlan } from '../quota/store';
 import type { TripService } from '../trips/service';
 import { reviseTrip } from '../trips/store';
+import { withTransport } from '../trips/surroundings';
 import { withPlan } from '../trips/views';
 import type { GuideDrafter } from './guideDrafter';
 import type { Planner, PlanTask } from './plannerPool';
@@ -54,7 +55,7 @@ async function generate(
   if (draftMissingGuides) {
     await draftMissingGuides(trip.places);
     // A guide that was just drafted changes its stop's transport.
-    trip = await trips.read(trip);
+    trip = { ...trip, stops: withTransport(atlas, trip.stops) };
   }
 
   let stagesSaved = Promise.resolve();
