@@ -11,7 +11,7 @@ import type { Database } from '../../db/database';
 import { notFound } from '../../http/apiError';
 import { findBookedStay } from '../checkout/bookedStays';
 import type { HotelService } from '../hotels/service';
-import { findTripOfStay } from '../stays/store';
+import { findTripOfStay, readStay } from '../stays/store';
 import type { TripService } from '../trips/service';
 
 const SHAREABLE_STAY_STATUSES: Stay['status'][] = ['confirmed', 'cancelled'];
@@ -39,19 +39,17 @@ export async function readTarget(
         hotel: sharedHotelSchema.parse(await sources.hotels.readHotel(targetId)),
       };
     case 'stay':
-      return { targetType, stay: sharedStaySchema.parse(await readStay(sources, key)) };
+      return { targetType, stay: sharedStaySchema.parse(await readShareableStay(sources.db, key)) };
   }
 }
 
-async function readStay(
-  { db, trips }: TargetSources,
+async function readShareableStay(
+  db: Database,
   { id, ownerId }: { id: string; ownerId: string },
 ): Promise<Stay> {
-  let stay: Stay | undefined = await findBookedStay(db, { id, ownerId });
-  if (!stay) {
-    const trip = await trips.read({ id: await findTripOfStay(db, ownerId, id), ownerId });
-    stay = trip.stays.find((tripStay) => tripStay.id === id);
-  }
-  if (!stay || !SHAREABLE_STAY_STATUSES.includes(stay.status)) throw notFound('stay');
+  const stay =
+    (await findBookedStay(db, { id, ownerId })) ??
+    (await readStay(db, await findTripOfStay(db, ownerId, id), id));
+  if (!SHAREABLE_STAY_STATUSES.includes(stay.status)) throw notFound('stay');
   return stay;
 }
