@@ -12,11 +12,15 @@ export type Point = z.infer<typeof pointSchema>;
 /** A point, with the neighbourhood that it lies in when that is known. */
 export type Spot = Point & { areaId?: string | null };
 
-export function distanceKm(from: Point, to: Point): number {
-  const north = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
-  const east = Math.sin(((to.lng - from.lng) * RADIANS) / 2);
-  const chord = north ** 2 + Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * east ** 2;
-  return EARTH_DIAMETER_KM * Math.asin(Math.min(1, Math.sqrt(chord)));
+export function distanceKm(
+  { lat: fromLat, lng: fromLng }: Point,
+  { lat: toLat, lng: toLng }: Point,
+): number {
+  const north = Math.sin(((toLat - fromLat) * RADIANS) / 2);
+  const east = Math.sin(((toLng - fromLng) * RADIANS) / 2);
+  const haversine =
+    north * north + Math.cos(fromLat * RADIANS) * Math.cos(toLat * RADIANS) * (east * east);
+  return EARTH_DIAMETER_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
 /** Compares latitudes first, which rules out most points of a long list without trigonometry. */

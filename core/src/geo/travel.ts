@@ -81,7 +81,8 @@ export function estimateLeg(from: Spot, to: Spot, { transport, lessWalking }: Mo
 
   // Nobody goes down to a platform for a hop that others would walk.
   if (walk <= LONGEST_WALK_MINUTES) return { mode: 'taxi', minutes: Math.min(walk, ride), km };
-  return { mode: transport.localModes[to.areaId ?? ''] ?? transport.mode, minutes: ride, km };
+  const localMode = to.areaId ? transport.localModes[to.areaId] : undefined;
+  return { mode: localMode ?? transport.mode, minutes: ride, km };
 }
 
 function findLink(

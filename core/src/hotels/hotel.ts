@@ -49,14 +49,15 @@ export const hotelSchema = hotelSummarySchema.extend({
   reviews: z.array(reviewSchema).max(50),
 });
 
-/** A hotel with its lowest rate for all the requested rooms. */
-export const hotelOfferSchema = hotelSummarySchema.extend({
+/** A hotel's lowest rate for all the requested rooms. */
+export const lowestRateSchema = z.object({
   price: priceSchema,
   hasFreeCancellation: z.boolean(),
   hasBreakfast: z.boolean(),
 });
 
-export const hotelResultSchema = hotelOfferSchema.extend({
+export const hotelResultSchema = hotelSummarySchema.extend({
+  ...lowestRateSchema.shape,
   centreKm: z.number(),
   /** Null without a trip, or if its plan has no sights at this place on these dates. */
   planDistance: z
@@ -67,7 +68,6 @@ export const hotelResultSchema = hotelOfferSchema.extend({
 export type HotelSummary = z.infer<typeof hotelSummarySchema>;
 export type Review = z.infer<typeof reviewSchema>;
 export type Hotel = z.infer<typeof hotelSchema>;
-export type HotelOffer = z.infer<typeof hotelOfferSchema>;
 export type HotelResult = z.infer<typeof hotelResultSchema>;
 
 export function getHotelPhotoPath(photoId: string): string {

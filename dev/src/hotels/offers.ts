@@ -1,8 +1,8 @@
 import type { Occupancy } from '@daymark/core/hotels/criteria';
-import { type HotelOffer, hotelSummarySchema } from '@daymark/core/hotels/hotel';
 import type { Quote } from '@daymark/core/hotels/rates';
 import { listFittingBeds, type RoomOffer, type RoomSelection } from '@daymark/core/hotels/rooms';
 import { isSameMoney } from '@daymark/core/money/money';
+import type { HotelRate } from '@daymark/server/features/hotels/supplierProtocol';
 
 import { getPictureId } from './pictures/drawPicture';
 import {
@@ -19,11 +19,11 @@ import { createRandom } from './seededRandom';
 /** One hotel on given dates. `reservedRoomIds` has one room type id for each room that is taken. */
 export type Inventory = PricedStay & { reservedRoomIds: string[] };
 
-/** Returns the cheapest rooms that take every occupancy, or undefined if there are none. */
-export function findCheapestOffer(
+/** Prices the cheapest rooms that take every occupancy, or returns undefined if there are none. */
+export function findLowestRate(
   inventory: Inventory,
   occupancies: Occupancy[],
-): HotelOffer | undefined {
+): HotelRate | undefined {
   const [ratePlan] = listRatePlans(inventory.hotel);
   if (!ratePlan) return undefined;
   const rooms: PricedRoom[] = [];
@@ -33,7 +33,7 @@ export function findCheapestOffer(
     rooms.push({ roomType, ratePlan, occupancy });
   }
   return {
-    ...hotelSummarySchema.parse(inventory.hotel.content),
+    hotelId: inventory.hotel.content.id,
     price: calculatePrice(inventory, rooms),
     hasBreakfast: ratePlan.hasBreakfast,
     hasFreeCancellation: findFreeCancellationDeadline(inventory, rooms) !== null,

@@ -62,6 +62,7 @@ export async function startHotelSandbox({
   );
   server.addHook('onResponse', async (_request, reply) => onResponse?.(reply.elapsedTime));
   addRoute(server, operations.searchHotels, ({ body }) => supplier.searchHotels(body));
+  addRoute(server, operations.listRates, ({ body }) => ({ rates: supplier.listRates(body) }));
   addRoute(server, operations.getHotel, ({ id }) => catalogue.findHotel(id)?.content);
   addRoute(server, operations.listRooms, ({ id, body }) => {
     const offersByRoom = supplier.findRooms(id, body);

@@ -1,9 +1,10 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { Random } from '@daymark/planner/solver/random';
 
 export function createRandom(seed: string): Random {
-  return new Random(createHash('sha256').update(seed).digest().readInt32BE());
+  // A search takes thousands of seeds, and the objects of `createHash` are slow to garbage-collect.
+  return new Random(Number.parseInt(hash('sha256', seed).slice(0, 8), 16));
 }
 
 /** Returns `items[index]`, wrapping around. `items` must not be empty. */

@@ -1,21 +1,23 @@
 import { randomInt } from 'node:crypto';
 
 import type { StayDates } from '@daymark/core/hotels/criteria';
-import type { HotelOffer } from '@daymark/core/hotels/hotel';
+import type { HotelSummary } from '@daymark/core/hotels/hotel';
 import type { RoomOffer, StaySelection } from '@daymark/core/hotels/rooms';
 import { isSameMoney, type Money } from '@daymark/core/money/money';
 import type {
   AvailabilityRequest,
   Customer,
+  HotelRate,
   QuoteReply,
   QuoteRequest,
+  RateRequest,
   ReservationRequest,
   SearchRequest,
 } from '@daymark/server/features/hotels/supplierProtocol';
 
 import type { Catalogue, SandboxHotel } from './catalogue';
 import type { Ledger } from './ledger';
-import { findCheapestOffer, type Inventory, listRoomOffers, quoteRooms } from './offers';
+import { findLowestRate, type Inventory, listRoomOffers, quoteRooms } from './offers';
 import { listRoomTypes } from './roomTypes';
 
 const MAX_PAGE_SIZE = 250;
@@ -33,7 +35,8 @@ export type ReservationEntry = {
 type QuoteTokenPayload = QuoteRequest & { total: Money };
 
 export type SandboxSupplier = {
-  searchHotels(request: SearchRequest): { hotels: HotelOffer[]; nextCursor: string | null };
+  searchHotels(request: SearchRequest): { hotels: HotelSummary[]; nextCursor: string | null };
+  listRates(request: RateRequest): HotelRate[];
   findRooms(hotelId: string, request: AvailabilityRequest): RoomOffer[][] | undefined;
   createQuote(request: QuoteRequest): QuoteReply;
   createReservation(reference: string, request: ReservationRequest): ReservationEntry;
@@ -95,15 +98,20 @@ export function createSandboxSupplier(
       const startIndex = Number(request.cursor ?? 0);
       const endIndex = startIndex + Math.min(request.pageSize, MAX_PAGE_SIZE);
       return {
-        hotels: hotels
-          .slice(startIndex, endIndex)
-          .flatMap(
-            (hotel) =>
-              findCheapestOffer(getInventory(hotel, request, request.customer), request.rooms) ??
-              [],
-          ),
+        hotels: hotels.slice(startIndex, endIndex).map(({ content }) => content),
         nextCursor: endIndex < hotels.length ? String(endIndex) : null,
       };
+    },
+
+    listRates(request) {
+      const hotelIds = new Set(request.hotelIds);
+      return catalogue
+        .listHotels(request.place.id)
+        .filter(({ content }) => hotelIds.has(content.id))
+        .flatMap(
+          (hotel) =>
+            findLowestRate(getInventory(hotel, request, request.customer), request.rooms) ?? [],
+        );
     },
 
     findRooms(hotelId, request) {

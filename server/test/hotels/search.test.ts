@@ -11,6 +11,7 @@ import type { TripDetail } from '@daymark/core/trips/trip';
 import { describe, expect, it } from 'vitest';
 
 import { createHotelService } from '../../src/features/hotels/service';
+import { MAX_HOTELS_PER_RATE_REQUEST } from '../../src/features/hotels/supplierProtocol';
 import { createLog } from '../../src/log';
 import { atlas } from '../support/testServer';
 import { STAY_QUERY, useHotelServer } from './support';
@@ -18,7 +19,7 @@ import { STAY_QUERY, useHotelServer } from './support';
 /** More than one of the sandbox's pages. */
 const HOTEL_COUNT = 260;
 
-const { server, hotelParts, paymentSandbox, faults, createRequest } =
+const { server, hotelParts, hotelSandbox, paymentSandbox, faults, createRequest } =
   await useHotelServer(HOTEL_COUNT);
 const member = await server.login('premium');
 const trip = await member.build();
@@ -85,6 +86,24 @@ describe('GET /hotels', () => {
     ).rejects.toMatchObject({ status: 404 });
   });
 
+  it('omits a hotel that has sold out since the previous search', async () => {
+    const romeQuery = { ...query, dest: 'rome' };
+    const [soldOutHotel, ...expectedHotels] = (await member.searchHotels({ query: romeQuery }))
+      .hotels;
+    hotelSandbox.supplier.sellOut(soldOutHotel!.id);
+    expect((await member.searchHotels({ query: romeQuery })).hotels).toEqual(expectedHotels);
+  });
+
+  it('lists the hotels of a later batch if the first batch has no rates', async () => {
+    const madridQuery = { ...query, dest: 'madrid' };
+    const { hotels: allHotels } = await member.searchHotels({ query: madridQuery });
+    for (const { id } of allHotels.slice(0, MAX_HOTELS_PER_RATE_REQUEST))
+      hotelSandbox.supplier.sellOut(id);
+    expect((await member.searchHotels({ query: madridQuery })).hotels).toEqual(
+      allHotels.slice(MAX_HOTELS_PER_RATE_REQUEST),
+    );
+  });
+
   it('lists nothing if no room fits the party', async () => {
     expect(
       (await member.searchHotels({ query: { ...query, adults: 7, rooms: 1 } })).hotels,
@@ -92,7 +111,7 @@ describe('GET /hotels', () => {
   });
 
   it('is unavailable while the supplier fails', async () => {
-    faults.set('POST /v1/search', 'error');
+    faults.set('POST /v1/rates', 'error');
     await expect(member.searchHotels({ query })).rejects.toMatchObject({ status: 503 });
   });
 });

@@ -1,9 +1,13 @@
+import { hotelSummarySchema } from '@daymark/core/hotels/hotel';
+import { createCatalogue } from '@daymark/dev/hotels/catalogue';
 import { type HotelSandboxOptions, startHotelSandbox } from '@daymark/dev/hotels/sandbox';
+import { createSandboxServer, listenOnLoopback } from '@daymark/dev/hotels/sandboxServer';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createHotelParts } from '../../src/features/hotels/parts';
 import {
   createSupplierClient,
+  MAX_SEARCH_PAGES,
   MAX_SEARCH_RESULTS,
   SUPPLIER_TIMEOUTS,
 } from '../../src/features/hotels/supplierClient';
@@ -12,13 +16,28 @@ import type { SearchRequest } from '../../src/features/hotels/supplierProtocol';
 import { readSettings } from '../../src/settings';
 import { atlas } from '../support/testServer';
 
-const SEARCH: Omit<SearchRequest, 'pageSize'> = {
-  place: atlas.findPlace('lisbon')!,
-  checkIn: '2031-05-06',
-  checkOut: '2031-05-09',
-  rooms: [{ adults: 2, childAges: [] }],
-  customer: { rateTier: 'standard', country: null },
-};
+const PLACE = atlas.findPlace('lisbon')!;
+const VALID_HOTEL = hotelSummarySchema.parse(
+  createCatalogue(atlas, 1).findHotel('lisbon~0')!.content,
+);
+const MALFORMED_HOTEL = { id: 'malformed' };
+
+const createHotel = (id: string) => ({ ...VALID_HOTEL, id });
+const createHotels = (count: number) =>
+  Array.from({ length: count }, (_, index) => createHotel(String(index)));
+
+/** Searches a supplier that serves `pages` in order. A page that is null responds with 400. */
+async function searchPages(pages: (object[] | null)[]) {
+  const server = createSandboxServer({});
+  onTestFinished(() => server.close());
+  server.post<{ Body: SearchRequest }>('/v1/search', async ({ body }, reply) => {
+    const pageIndex = Number(body.cursor ?? 0);
+    const hotels = pages[pageIndex];
+    const nextCursor = pageIndex + 1 < pages.length ? String(pageIndex + 1) : null;
+    return reply.code(hotels ? 200 : 400).send({ hotels, nextCursor });
+  });
+  return createSupplierClient(await listenOnLoopback(server), 'key').searchHotels(PLACE);
+}
 
 async function createClient(
   options: Omit<HotelSandboxOptions, 'atlas'>,
@@ -32,7 +51,7 @@ async function createClient(
 describe('the supplier client', () => {
   it('follows pages up to the result limit', async () => {
     const client = await createClient({ hotelCount: MAX_SEARCH_RESULTS + 20 });
-    expect(await client.searchHotels(SEARCH)).toHaveLength(MAX_SEARCH_RESULTS);
+    expect(await client.searchHotels(PLACE)).toHaveLength(MAX_SEARCH_RESULTS);
   });
 
   it.each(['error', 'lost-reply'] as const)('retries a read after the fault %s', async (fault) => {
@@ -40,7 +59,7 @@ describe('the supplier client', () => {
       hotelCount: 3,
       pickFault: vi.fn().mockReturnValueOnce(fault),
     });
-    expect(await client.searchHotels(SEARCH)).toHaveLength(3);
+    expect(await client.searchHotels(PLACE)).toHaveLength(3);
   });
 
   it('does not retry a write', async () => {
@@ -52,7 +71,59 @@ describe('the supplier client', () => {
 
   it('times out on a stalled request', async () => {
     const client = await createClient({ pickFault: () => 'stall' }, { readMs: 50, writeMs: 50 });
-    await expect(client.searchHotels(SEARCH)).rejects.toMatchObject({ name: 'TimeoutError' });
+    await expect(client.searchHotels(PLACE)).rejects.toMatchObject({ name: 'TimeoutError' });
+  });
+});
+
+describe("a place's hotel list", () => {
+  it('drops a malformed hotel', async () => {
+    expect(await searchPages([[MALFORMED_HOTEL, createHotel('a')]])).toEqual([createHotel('a')]);
+  });
+
+  it('is rejected if every hotel of a page is malformed', async () => {
+    await expect(searchPages([[MALFORMED_HOTEL]])).rejects.toMatchObject({ name: 'ZodError' });
+  });
+
+  it('has a repeated hotel once', async () => {
+    expect(await searchPages([[createHotel('a')], [createHotel('a')]])).toHaveLength(1);
+  });
+
+  it('continues after an empty page', async () => {
+    expect(await searchPages([[], [createHotel('a')]])).toEqual([createHotel('a')]);
+  });
+
+  it.each([
+    ['malformed', MALFORMED_HOTEL],
+    ['repeated', createHotel('0')],
+  ])('does not count a %s hotel towards the result limit', async (_kind, droppedHotel) => {
+    const firstPage = [...createHotels(MAX_SEARCH_RESULTS - 1), droppedHotel];
+    const hotels = await searchPages([firstPage, [createHotel('last'), createHotel('excess')]]);
+    expect(hotels.at(-1)?.id).toBe('last');
+  });
+
+  it('stops at the page limit', async () => {
+    const pages = createHotels(MAX_SEARCH_PAGES + 1).map((hotel) => [hotel]);
+    expect(await searchPages(pages)).toHaveLength(MAX_SEARCH_PAGES);
+  });
+
+  it('is rejected if a later page fails', async () => {
+    await expect(searchPages([[createHotel('a')], null])).rejects.toThrow('status 400');
+  });
+
+  it('is requested once for repeated searches', async () => {
+    const pickFault = vi.fn();
+    const client = await createClient({ pickFault });
+    await client.searchHotels(PLACE);
+    await client.searchHotels(PLACE);
+    expect(pickFault).toHaveBeenCalledOnce();
+  });
+
+  it('is requested again after a failure', async () => {
+    const pickFault = vi.fn().mockReturnValue('error');
+    const client = await createClient({ hotelCount: 3, pickFault });
+    await expect(client.searchHotels(PLACE)).rejects.toThrow();
+    pickFault.mockReset();
+    expect(await client.searchHotels(PLACE)).toHaveLength(3);
   });
 });
 

@@ -1,29 +1,27 @@
-import type { HotelSearch } from '@daymark/assistant/tools/hotels/hotelSearch';
 import { distanceKm, isLocated, nearestTo, type Point } from '@daymark/core/geo/point';
 import { estimateLeg, type Mobility } from '@daymark/core/geo/travel';
 import type { StayQuery } from '@daymark/core/hotels/criteria';
-import type { HotelOffer, HotelResult } from '@daymark/core/hotels/hotel';
+import type { HotelResult } from '@daymark/core/hotels/hotel';
 import type { Place } from '@daymark/core/places/place';
 import { everyDay } from '@daymark/core/plan/day';
 import type { TripDetail } from '@daymark/core/trips/trip';
 
-type PlannedSights = { points: Point[]; mobility: Mobility };
+export type PlannedSights = { points: Point[]; mobility: Mobility };
+export type HotelDistances = Pick<HotelResult, 'centreKm' | 'planDistance'>;
 
-/** Adds each offer's distance from the centre of `place`, and from the sights that `trip` plans there during the stay. */
-export function addDistances(
-  offers: HotelOffer[],
-  { place, query, trip }: HotelSearch,
-): HotelResult[] {
-  const sights = trip && findPlannedSights(trip, place, query);
-  // The spread comes last, since V8 is slow to add properties to a copy that a spread has made.
-  return offers.map((offer) => ({
-    centreKm: Math.round(distanceKm(offer, place) * 100) / 100,
-    planDistance: sights ? measurePlanDistance({ lat: offer.lat, lng: offer.lng }, sights) : null,
-    ...offer,
-  }));
+export function measureDistances(
+  hotel: Point,
+  centre: Point,
+  sights: PlannedSights | undefined,
+): HotelDistances {
+  return {
+    centreKm: Math.round(distanceKm(hotel, centre) * 100) / 100,
+    planDistance: sights ? measurePlanDistance(hotel, sights) : null,
+  };
 }
 
-function findPlannedSights(
+/** The sights that `trip` plans at `place` on the dates of `query`. */
+export function findPlannedSights(
   trip: TripDetail,
   place: Place,
   query: StayQuery,

@@ -7,7 +7,6 @@ import { notFound } from '../../http/apiError';
 import { UNLISTED } from '../../http/page';
 import type { Router } from '../../http/router';
 import type { TripService } from '../trips/service';
-import { addDistances } from './planDistance';
 import type { HotelService } from './service';
 import { buildSupplierOpenApi, SUPPLIER_OPENAPI_PATH } from './supplierOpenApi';
 
@@ -28,23 +27,8 @@ export function registerHotelRoutes(
   route(endpoints.searchHotels, async ({ user, query: { dest, tripId, ...query } }) => {
     const place = atlas.findPlace(dest) ?? atlas.searchPlaces(dest)[0];
     if (!place) throw notFound('place');
-    const search = { traveller: user, place, query };
-    const pendingTrip = tripId ? trips.read({ id: tripId, ownerId: user.id }) : undefined;
-    const serialisedPages: Buffer[] = [];
-    await Promise.all([
-      pendingTrip,
-      hotels.searchOffers(search, async (offers) => {
-        if (offers.length === 0) return;
-        const results = addDistances(offers, { ...search, trip: await pendingTrip });
-        const separator = serialisedPages.length > 0 ? ',' : '';
-        serialisedPages.push(Buffer.from(separator + JSON.stringify(results).slice(1, -1)));
-      }),
-    ]);
-    return Buffer.concat([
-      Buffer.from(`{"place":${JSON.stringify(place)},"hotels":[`),
-      ...serialisedPages,
-      Buffer.from(']}'),
-    ]);
+    const trip = tripId ? trips.read({ id: tripId, ownerId: user.id }) : undefined;
+    return hotels.searchHotelsJson({ traveller: user, place, query, trip });
   });
   route(endpoints.getHotel, ({ params }) => hotels.readHotel(params.id));
   route(endpoints.listHotelRooms, async ({ user, params, query }) => ({

@@ -1,14 +1,17 @@
 import type { HotelSearch } from '@daymark/assistant/tools/hotels/hotelSearch';
 import type { Tier, User } from '@daymark/core/accounts/user';
 import { splitParty, type StayQuery, toStayCriteria } from '@daymark/core/hotels/criteria';
-import type { Hotel, HotelOffer, HotelResult } from '@daymark/core/hotels/hotel';
+import type { Hotel, HotelResult } from '@daymark/core/hotels/hotel';
 import type { Quote, RateTier } from '@daymark/core/hotels/rates';
 import type { RoomAvailability, StaySelection } from '@daymark/core/hotels/rooms';
+import type { TripDetail } from '@daymark/core/trips/trip';
 
 import { ApiError, notFound } from '../../http/apiError';
 import type { Log } from '../../log';
-import { addDistances } from './planDistance';
-import type { PageListener, Photo, SupplierClient } from './supplierClient';
+import { encodeBatch, encodeSearchReply } from './encodeSearch';
+import { findPlannedSights } from './planDistance';
+import { type BatchSearch, searchInBatches } from './search';
+import type { Photo, SupplierClient } from './supplierClient';
 import type { AvailabilityRequest, Customer } from './supplierProtocol';
 
 const RATE_TIERS: Record<Tier, RateTier> = {
@@ -19,11 +22,14 @@ const RATE_TIERS: Record<Tier, RateTier> = {
 
 type Traveller = Pick<User, 'tier' | 'passport'>;
 
+/** `trip` may be a promise, so that it is read while the supplier works. */
+type Search = Omit<HotelSearch, 'trip'> & { trip?: TripDetail | Promise<TripDetail> };
+
 /** Every method rejects with the ApiError `unavailable` if there is no supplier or it fails. */
 export type HotelService = {
-  searchOffers(search: HotelSearch, onPage?: PageListener): Promise<HotelOffer[]>;
-  /** The offers with their distances. */
-  searchHotels(search: HotelSearch): Promise<HotelResult[]>;
+  searchHotels(search: Search): Promise<HotelResult[]>;
+  /** The reply to `GET /hotels`, which is serialised one batch at a time as the rates arrive. */
+  searchHotelsJson(search: Search): Promise<Buffer>;
   readHotel(hotelId: string): Promise<Hotel>;
   readPhoto(photoId: string): Promise<Photo>;
   listRooms(traveller: Traveller, hotelId: string, query: StayQuery): Promise<RoomAvailability[]>;
@@ -46,21 +52,34 @@ export function createHotelService(supplier: SupplierClient | undefined, log: Lo
     }
   }
 
-  function searchOffers(
-    { traveller, place, query }: HotelSearch,
-    onPage?: PageListener,
-  ): Promise<HotelOffer[]> {
+  function prepareSearch({ traveller, place, query, trip }: Search): BatchSearch {
     const { id, name, country, lat, lng } = place;
-    const request = {
-      ...toAvailabilityRequest(traveller, query),
-      place: { id, name, country, lat, lng },
+    return {
+      supplier: {
+        searchHotels: (searchedPlace) =>
+          callSupplier((client) => client.searchHotels(searchedPlace)),
+        listRates: (request) => callSupplier((client) => client.listRates(request)),
+      },
+      request: {
+        ...toAvailabilityRequest(traveller, query),
+        place: { id, name, country, lat, lng },
+      },
+      pendingSights: Promise.resolve(trip).then(
+        (tripDetail) => tripDetail && findPlannedSights(tripDetail, place, query),
+      ),
     };
-    return callSupplier((client) => client.searchHotels(request, onPage));
   }
 
   return {
-    searchOffers,
-    searchHotels: async (search) => addDistances(await searchOffers(search), search),
+    async searchHotels(search) {
+      const batches = await searchInBatches(prepareSearch(search), (results) => results);
+      return batches.flat();
+    },
+
+    async searchHotelsJson(search) {
+      const encodedBatches = await searchInBatches(prepareSearch(search), encodeBatch);
+      return encodeSearchReply(search.place, encodedBatches);
+    },
 
     async readHotel(hotelId) {
       const hotel = await callSupplier((client) => client.findHotel(hotelId));

@@ -1,44 +1,43 @@
-import { setImmediate } from 'node:timers/promises';
-
-import { type Hotel, type HotelOffer, hotelOfferSchema } from '@daymark/core/hotels/hotel';
+import { type Hotel, type HotelSummary, hotelSummarySchema } from '@daymark/core/hotels/hotel';
 import type { RoomOffer } from '@daymark/core/hotels/rooms';
+import { MS_PER_HOUR } from '@daymark/core/time/units';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 import {
   type AvailabilityRequest,
+  type HotelRate,
+  hotelRateSchema,
   type QuoteReply,
   type QuoteRequest,
+  type RateRequest,
   type Reservation,
   type ReservationRequest,
-  type SearchRequest,
   type SupplierOperation,
   supplierOperations as operations,
+  type SupplierPlace,
 } from './supplierProtocol';
 import { createUpstream, ignoreNotFound, type UpstreamResponse } from './upstream';
 
 export const MAX_SEARCH_RESULTS = 500;
-const MAX_SEARCH_PAGES = 20;
+export const MAX_SEARCH_PAGES = 20;
+const MAX_CACHED_PLACES = 100;
 
-/** Reads end before the app's own 15 s timeout. Suppliers ask for up to 90 s for a booking. */
+/** A read ends before the app's own 15 s timeout. Suppliers ask for up to 90 s for a booking. */
 export const SUPPLIER_TIMEOUTS = { readMs: 10_000, writeMs: 90_000 };
 
-/** Hotels are validated one at a time, so that one malformed entry does not fail the search. */
-const searchPageSchema = operations.searchHotels.reply.extend({ hotels: z.array(z.unknown()) });
-const compiledOfferSchema = z.compile(hotelOfferSchema, { strict: true });
-
-type SearchPage = z.infer<typeof searchPageSchema>;
+const searchPageSchema = operations.searchHotels.reply.extend({
+  hotels: createLenientArraySchema(hotelSummarySchema),
+});
+const rateReplySchema = z.object({ rates: createLenientArraySchema(hotelRateSchema) });
 
 export type Photo = { contentType: string; bytes: Buffer };
 
-/** Receives each page's new offers while the supplier works on the next page. */
-export type PageListener = (offers: HotelOffer[]) => Promise<void>;
-
 /** Every method rejects on a timeout, an error status or a reply that violates the protocol. */
 export type SupplierClient = {
-  searchHotels(
-    request: Omit<SearchRequest, 'pageSize' | 'cursor'>,
-    onPage?: PageListener,
-  ): Promise<HotelOffer[]>;
+  /** The list is cached. Rates never are. */
+  searchHotels(place: SupplierPlace): Promise<HotelSummary[]>;
+  listRates(request: RateRequest): Promise<HotelRate[]>;
   findHotel(hotelId: string): Promise<Hotel | undefined>;
   findPhoto(photoId: string): Promise<Photo | undefined>;
   findRooms(hotelId: string, request: AvailabilityRequest): Promise<RoomOffer[][] | undefined>;
@@ -78,42 +77,42 @@ export function createSupplierClient(
     return operation.reply.parse(await response.body.json());
   }
 
+  async function fetchHotelList(place: SupplierPlace): Promise<HotelSummary[]> {
+    const deadlineMs = Date.now() + timeouts.readMs;
+    const hotelsById = new Map<string, HotelSummary>();
+    let cursor: string | undefined;
+
+    for (let pageIndex = 0; pageIndex < MAX_SEARCH_PAGES; pageIndex += 1) {
+      const { hotels, nextCursor } = await fetchJson(
+        { ...operations.searchHotels, reply: searchPageSchema },
+        {
+          body: { place, pageSize: MAX_SEARCH_RESULTS, cursor },
+          timeoutMs: Math.max(0, deadlineMs - Date.now()),
+        },
+      );
+      for (const hotel of hotels) hotelsById.set(hotel.id, hotel);
+      if (!nextCursor || hotelsById.size >= MAX_SEARCH_RESULTS) break;
+      cursor = nextCursor;
+    }
+    return [...hotelsById.values()].slice(0, MAX_SEARCH_RESULTS);
+  }
+
+  const hotelLists = new LRUCache<string, HotelSummary[], SupplierPlace>({
+    max: MAX_CACHED_PLACES,
+    ttl: MS_PER_HOUR,
+    // An expired list is returned while it is refreshed in the background.
+    allowStale: true,
+    // Otherwise a search fails if its entry is evicted while it is being fetched.
+    ignoreFetchAbort: true,
+    fetchMethod: (_placeId, _staleList, { context: place }) => fetchHotelList(place),
+  });
+
   return {
-    async searchHotels(request, onPage) {
-      const deadlineMs = Date.now() + timeouts.readMs;
-      const offersById = new Map<string, HotelOffer>();
-
-      const fetchPage = (cursor?: string): Promise<SearchPage> =>
-        fetchJson(
-          { ...operations.searchHotels, reply: searchPageSchema },
-          {
-            body: { ...request, pageSize: MAX_SEARCH_RESULTS, cursor },
-            timeoutMs: Math.max(0, deadlineMs - Date.now()),
-          },
-        );
-
-      async function addOffers({ hotels }: SearchPage): Promise<void> {
-        // This lets the request for the next page be sent first.
-        await setImmediate();
-        const previousCount = offersById.size;
-        for (const offer of parseOffers(hotels)) {
-          if (offersById.size < MAX_SEARCH_RESULTS && !offersById.has(offer.id))
-            offersById.set(offer.id, offer);
-        }
-        await onPage?.([...offersById.values()].slice(previousCount));
-      }
-
-      let page: SearchPage | undefined = await fetchPage();
-      for (let pageCount = 1; page; pageCount += 1) {
-        const isAtLimit: boolean =
-          pageCount === MAX_SEARCH_PAGES ||
-          offersById.size + page.hotels.length >= MAX_SEARCH_RESULTS;
-        const nextPage: Promise<SearchPage> | undefined =
-          page.nextCursor && !isAtLimit ? fetchPage(page.nextCursor) : undefined;
-        [page] = await Promise.all([nextPage, addOffers(page)]);
-      }
-      return [...offersById.values()];
-    },
+    searchHotels: (place) => hotelLists.forceFetch(place.id, { context: place }),
+    listRates: (body) =>
+      fetchJson({ ...operations.listRates, reply: rateReplySchema }, { body }).then(
+        (reply) => reply.rates,
+      ),
     findHotel: (id) => fetchJson(operations.getHotel, { id }).catch(ignoreNotFound),
     findPhoto: (id) => sendRequest(operations.getPhoto, { id }).then(readPhoto, ignoreNotFound),
     findRooms: (id, body) =>
@@ -129,12 +128,15 @@ export function createSupplierClient(
   };
 }
 
-/** Drops malformed entries. Throws the first validation error if all are malformed. */
-function parseOffers(entries: unknown[]): HotelOffer[] {
-  const results = entries.map((entry) => compiledOfferSchema.safeParse(entry));
-  const offers = results.flatMap(({ data }) => data ?? []);
-  if (offers.length === 0 && results[0]) throw results[0].error;
-  return offers;
+/** The schema drops malformed entries. It throws the first validation error if all are malformed. */
+function createLenientArraySchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
+  const compiledSchema = z.compile(entrySchema, { strict: true });
+  return z.array(z.unknown()).transform((entries) => {
+    const results = entries.map((entry) => compiledSchema.safeParse(entry));
+    const validEntries = results.filter((result) => result.success).map(({ data }) => data);
+    if (validEntries.length === 0 && results[0]) throw results[0].error;
+    return validEntries;
+  });
 }
 
 async function readPhoto({ headers, body }: UpstreamResponse): Promise<Photo> {

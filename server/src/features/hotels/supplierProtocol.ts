@@ -1,7 +1,12 @@
 import { pointSchema } from '@daymark/core/geo/point';
 import { guestSchema } from '@daymark/core/hotels/checkout';
 import { MAX_ROOMS, occupancySchema } from '@daymark/core/hotels/criteria';
-import { hotelOfferSchema, hotelSchema } from '@daymark/core/hotels/hotel';
+import {
+  hotelSchema,
+  hotelSummarySchema,
+  lowestRateSchema,
+  supplierIdSchema,
+} from '@daymark/core/hotels/hotel';
 import { quoteSchema, rateTierSchema } from '@daymark/core/hotels/rates';
 import { roomOfferSchema, staySelectionSchema } from '@daymark/core/hotels/rooms';
 import { z } from 'zod';
@@ -15,6 +20,9 @@ export type SupplierOperation = {
   /** Omitted where the response is an image. */
   reply?: z.ZodType;
 };
+
+/** Expedia Rapid's limit for one availability request. */
+export const MAX_HOTELS_PER_RATE_REQUEST = 250;
 
 const customerSchema = z.object({
   rateTier: rateTierSchema,
@@ -31,15 +39,24 @@ const availabilityRequestSchema = z.object({
   customer: customerSchema,
 });
 
-const searchRequestSchema = availabilityRequestSchema.extend({
-  place: pointSchema.extend({
-    id: z.string().describe("Daymark's stable id, for mapping to the supplier's own region"),
-    name: z.string(),
-    country: z.string(),
-  }),
+const supplierPlaceSchema = pointSchema.extend({
+  id: z.string().describe("Daymark's stable id, for mapping to the supplier's own region"),
+  name: z.string(),
+  country: z.string(),
+});
+
+const searchRequestSchema = z.object({
+  place: supplierPlaceSchema,
   pageSize: z.int().min(1).describe('The most hotels to return. A supplier may use smaller pages'),
   cursor: z.string().optional(),
 });
+
+const rateRequestSchema = availabilityRequestSchema.extend({
+  place: supplierPlaceSchema,
+  hotelIds: z.array(supplierIdSchema).min(1).max(MAX_HOTELS_PER_RATE_REQUEST),
+});
+
+export const hotelRateSchema = lowestRateSchema.extend({ hotelId: supplierIdSchema });
 
 const quoteRequestSchema = z.object({ selection: staySelectionSchema, customer: customerSchema });
 
@@ -66,11 +83,19 @@ const reservationSchema = z.discriminatedUnion('status', [
 export const supplierOperations = {
   searchHotels: {
     description:
-      'Lists the hotels at a place that can take all the rooms, with prices in one currency. Read-only, so it is retried.',
+      'Lists the hotels at a place, most relevant first. Daymark caches the list, and refreshes it after an hour. Read-only, so it is retried.',
     method: 'POST',
     path: '/v1/search',
     body: searchRequestSchema,
-    reply: z.object({ hotels: z.array(hotelOfferSchema), nextCursor: z.string().nullable() }),
+    reply: z.object({ hotels: z.array(hotelSummarySchema), nextCursor: z.string().nullable() }),
+  },
+  listRates: {
+    description:
+      'Returns the lowest rate of each hotel that can take all the rooms, in one currency for the whole place. Other ids, known or not, are omitted. Read-only, so it is retried.',
+    method: 'POST',
+    path: '/v1/rates',
+    body: rateRequestSchema,
+    reply: z.object({ rates: z.array(hotelRateSchema) }),
   },
   getHotel: {
     description: "Returns a hotel's content.",
@@ -125,6 +150,9 @@ export const supplierOperations = {
 export type Customer = z.infer<typeof customerSchema>;
 export type AvailabilityRequest = z.infer<typeof availabilityRequestSchema>;
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
+export type SupplierPlace = z.infer<typeof supplierPlaceSchema>;
+export type RateRequest = z.infer<typeof rateRequestSchema>;
+export type HotelRate = z.infer<typeof hotelRateSchema>;
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
 export type QuoteReply = z.infer<typeof quoteReplySchema>;
 export type ReservationRequest = z.infer<typeof reservationRequestSchema>;
