@@ -1,4 +1,5 @@
 import { hotelSummarySchema } from '@daymark/core/hotels/hotel';
+import { MS_PER_HOUR } from '@daymark/core/time/units';
 import { createCatalogue } from '@daymark/dev/hotels/catalogue';
 import { type HotelSandboxOptions, startHotelSandbox } from '@daymark/dev/hotels/sandbox';
 import { createSandboxServer, listenOnLoopback } from '@daymark/dev/hotels/sandboxServer';
@@ -37,6 +38,25 @@ async function searchPages(pages: (object[] | null)[]) {
     return reply.code(hotels ? 200 : 400).send({ hotels, nextCursor });
   });
   return createSupplierClient(await listenOnLoopback(server), 'key').searchHotels(PLACE);
+}
+
+/** A client whose supplier answers successive searches with `lists`, and then with 400. */
+async function createClientWithLists(lists: object[][]) {
+  const server = createSandboxServer({});
+  onTestFinished(() => server.close());
+  server.post('/v1/search', async (_request, reply) => {
+    const hotels = lists.shift();
+    return reply.code(hotels ? 200 : 400).send({ hotels, nextCursor: null });
+  });
+  return createSupplierClient(await listenOnLoopback(server), 'key');
+}
+
+function expireCachedLists() {
+  const readClock = performance.now.bind(performance);
+  const clockSpy = vi
+    .spyOn(performance, 'now')
+    .mockImplementation(() => readClock() + 2 * MS_PER_HOUR);
+  onTestFinished(() => clockSpy.mockRestore());
 }
 
 async function createClient(
@@ -116,6 +136,27 @@ describe("a place's hotel list", () => {
     await client.searchHotels(PLACE);
     await client.searchHotels(PLACE);
     expect(pickFault).toHaveBeenCalledOnce();
+  });
+
+  it('is requested again after an empty reply', async () => {
+    const client = await createClientWithLists([[], createHotels(1)]);
+    expect(await client.searchHotels(PLACE)).toEqual([]);
+    expect(await client.searchHotels(PLACE)).toHaveLength(1);
+  });
+
+  it('is refreshed in the background once it has expired', async () => {
+    const client = await createClientWithLists([createHotels(1), createHotels(2)]);
+    await client.searchHotels(PLACE);
+    expireCachedLists();
+    expect(await client.searchHotels(PLACE)).toHaveLength(1);
+    await expect.poll(() => client.searchHotels(PLACE)).toHaveLength(2);
+  });
+
+  it('is evicted if its background refresh fails', async () => {
+    const client = await createClientWithLists([createHotels(1)]);
+    await client.searchHotels(PLACE);
+    expireCachedLists();
+    await vi.waitFor(() => expect(client.searchHotels(PLACE)).rejects.toThrow('status 400'));
   });
 
   it('is requested again after a failure', async () => {

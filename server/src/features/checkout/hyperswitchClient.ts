@@ -2,7 +2,7 @@ import type { PaymentSession } from '@daymark/core/hotels/checkout';
 import { getExponent, type Money, toMinorUnits } from '@daymark/core/money/money';
 import { z } from 'zod';
 
-import { createUpstream, ignoreNotFound } from '../hotels/upstream';
+import { createUpstream, ignoreNotFound, parseJsonBody } from '../hotels/upstream';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
@@ -93,7 +93,7 @@ export function createHyperswitchClient({
     const response = await sendUpstream({ method: 'GET', path, timeoutMs, isReadOnly: true }).catch(
       ignoreNotFound,
     );
-    return response?.body.json();
+    return response && parseJsonBody(response);
   }
 
   async function postJson(path: string, body: object): Promise<unknown> {
@@ -104,8 +104,7 @@ export function createHyperswitchClient({
       timeoutMs,
       isReadOnly: false,
     });
-    const text = await response.body.text();
-    return text ? JSON.parse(text) : undefined;
+    return response.bytes.length > 0 ? parseJsonBody(response) : undefined;
   }
 
   return {

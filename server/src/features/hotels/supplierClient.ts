@@ -17,13 +17,13 @@ import {
   supplierOperations as operations,
   type SupplierPlace,
 } from './supplierProtocol';
-import { createUpstream, ignoreNotFound, type UpstreamResponse } from './upstream';
+import { createUpstream, ignoreNotFound, parseJsonBody, type UpstreamResponse } from './upstream';
 
 export const MAX_SEARCH_RESULTS = 500;
 export const MAX_SEARCH_PAGES = 20;
 const MAX_CACHED_PLACES = 100;
 
-/** A read ends before the app's own 15 s timeout. Suppliers ask for up to 90 s for a booking. */
+/** One read ends before the app's own 15 s timeout. Suppliers ask for up to 90 s for a booking. */
 export const SUPPLIER_TIMEOUTS = { readMs: 10_000, writeMs: 90_000 };
 
 const searchPageSchema = operations.searchHotels.reply.extend({
@@ -74,7 +74,7 @@ export function createSupplierClient(
     options: CallOptions,
   ): Promise<Reply> {
     const response = await sendRequest(operation, options);
-    return operation.reply.parse(await response.body.json());
+    return operation.reply.parse(parseJsonBody(response));
   }
 
   async function fetchHotelList(place: SupplierPlace): Promise<HotelSummary[]> {
@@ -104,17 +104,21 @@ export function createSupplierClient(
     allowStale: true,
     // Otherwise a search fails if its entry is evicted while it is being fetched.
     ignoreFetchAbort: true,
-    fetchMethod: (_placeId, _staleList, { context: place }) => fetchHotelList(place),
+    async fetchMethod(_placeId, _staleList, { context: place }) {
+      const hotels = await fetchHotelList(place);
+      // An empty list can be a transient supplier fault. Returning undefined leaves it uncached.
+      return hotels.length > 0 ? hotels : undefined;
+    },
   });
 
   return {
-    searchHotels: (place) => hotelLists.forceFetch(place.id, { context: place }),
+    searchHotels: async (place) => (await hotelLists.fetch(place.id, { context: place })) ?? [],
     listRates: (body) =>
       fetchJson({ ...operations.listRates, reply: rateReplySchema }, { body }).then(
         (reply) => reply.rates,
       ),
     findHotel: (id) => fetchJson(operations.getHotel, { id }).catch(ignoreNotFound),
-    findPhoto: (id) => sendRequest(operations.getPhoto, { id }).then(readPhoto, ignoreNotFound),
+    findPhoto: (id) => sendRequest(operations.getPhoto, { id }).then(requireImage, ignoreNotFound),
     findRooms: (id, body) =>
       fetchJson(operations.listRooms, { id, body }).then(
         (reply) => reply.offersByRoom,
@@ -139,9 +143,7 @@ function createLenientArraySchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodTy
   });
 }
 
-async function readPhoto({ headers, body }: UpstreamResponse): Promise<Photo> {
-  const bytes = Buffer.from(await body.arrayBuffer());
-  const contentType = String(headers['content-type']);
+function requireImage({ contentType, bytes }: UpstreamResponse): Photo {
   if (!contentType.startsWith('image/')) {
     throw new Error(`Expected an image, but the content type is "${contentType}"`);
   }
