@@ -79,7 +79,7 @@ async function createTripWithSecrets() {
     owner.user.email!,
     owner.user.id,
   ];
-  return { owner, trip, stay, link, secrets };
+  return { owner, trip, flight, stay, link, secrets };
 }
 
 describe('a share link', () => {
@@ -168,6 +168,21 @@ describe('the shared page', () => {
     await fetchLink(link);
     await owner.reviseItem({ params: trip.days[0]!.items[0]!, body: { title: 'Custard tarts' } });
     expect((await fetchLink(link)).body).toContain('Custard tarts');
+  });
+
+  it('shows a stay that was renamed after it was first viewed', async () => {
+    const stay = { hotelName: 'Casa do Rio', checkIn: '2031-05-08', checkOut: '2031-05-09' };
+    const { owner, trip, link } = await createSharedTrip({ ...ONE_NIGHT, stays: [stay] });
+    await fetchLink(link);
+    await owner.reviseStay({ params: trip.stays[0]!, body: { hotelName: 'Casa do Mar' } });
+    expect((await fetchLink(link)).body).toContain('<h3>Casa do Mar</h3>');
+  });
+
+  it('omits a booking that was deleted after it was first viewed', async () => {
+    const { owner, trip, link } = await createSharedTrip({ ...ONE_NIGHT, bookings: [TRAIN] });
+    expect((await fetchLink(link)).body).toContain('Lisbon → Porto');
+    await owner.deleteBooking({ params: trip.bookings[0]! });
+    expect((await fetchLink(link)).body).not.toContain('Lisbon → Porto');
   });
 
   it("uses each visitor's own clock format", async () => {
@@ -323,6 +338,34 @@ describe('the calendar export', () => {
     );
   });
 
+  it("includes a stay's confirmation number", async () => {
+    const { owner, trip, stay } = await createTripWithSecrets();
+    expect(await readEvent(owner, trip.id, stay.id)).toContain(
+      'DESCRIPTION:Confirmation number RSV-55120',
+    );
+  });
+
+  it("includes the notes of a booking's plan item", async () => {
+    const { owner, trip, flight } = await createTripWithSecrets();
+    expect(await readEvent(owner, trip.id, flight.id)).toContainEqual(
+      expect.stringMatching(/^DESCRIPTION:.*Seat 14C$/),
+    );
+  });
+
+  it('folds every line to at most 75 octets', async () => {
+    const { owner, trip } = await createSharedTrip();
+    await owner.reviseItem({ params: trip.days[0]!.items[0]!, body: { notes: 'x'.repeat(300) } });
+    const { body } = await downloadFile(owner, `/trips/${trip.id}/calendar.ics`);
+    expect(body.split('\r\n').filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  });
+
+  it('writes no control character of a pasted title', async () => {
+    const { owner, params } = await createSharedTrip();
+    await owner.updateTrip({ params, body: { title: 'Sun\vse\u0007a' } });
+    const { body } = await downloadFile(owner, `/trips/${params.id}/calendar.ics`);
+    expect(body).toContain(String.raw`X-WR-CALNAME;VALUE=TEXT:Sun\nsea`);
+  });
+
   it('F14: keeps a non-Latin title, encoded in the download header', async () => {
     const { owner, params } = await createSharedTrip();
     await owner.updateTrip({ params, body: { title: '京都の旅' } });
@@ -350,6 +393,7 @@ describe('the printable plan', () => {
     const { owner, trip } = await createTripWithSecrets();
     const { body } = await downloadFile(owner, `/trips/${trip.id}/plan.html`);
     expect(body).toContain('Reference QX7K2M');
+    expect(body).toContain('Confirmation number RSV-55120');
     expect(body).toContain('Door code 7741');
   });
 

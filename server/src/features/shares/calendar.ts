@@ -1,6 +1,6 @@
 import type { Stay } from '@daymark/core/bookings/stay';
 import type { TransportBooking } from '@daymark/core/bookings/transport';
-import { type Day, everyDay } from '@daymark/core/plan/day';
+import { type Day, everyDay, everyItem } from '@daymark/core/plan/day';
 import { endOf, type PlanItem, startOf } from '@daymark/core/plan/item';
 import { MINUTES_A_DAY, toClockTime } from '@daymark/core/time/clock';
 import { addDays, type CalendarDate } from '@daymark/core/time/dates';
@@ -14,9 +14,10 @@ import { type CalendarEvent, serialiseCalendar } from './serialiseCalendar';
 /** Writes a trip as iCalendar text. Times are in UTC, and each UID is stable across exports. */
 export function buildCalendar(trip: TripDetail): string {
   const days = everyDay(trip);
+  const items = everyItem(trip);
   const events = [
     ...days.flatMap((day, index) => createDayEvents(trip, day, days[index - 1])),
-    ...trip.bookings.map(createBookingEvent),
+    ...trip.bookings.map((booking) => createBookingEvent(booking, items)),
     ...trip.stays.filter(({ status }) => status === 'confirmed').map(createStayEvent),
   ];
   return serialiseCalendar({
@@ -63,8 +64,9 @@ function createItemEvent(item: PlanItem, start: Date, end: Date): CalendarEvent 
   };
 }
 
-function createBookingEvent(booking: TransportBooking): CalendarEvent {
+function createBookingEvent(booking: TransportBooking, items: PlanItem[]): CalendarEvent {
   const { id, carrier, fromName, fromCode, toName, reference } = booking;
+  const notes = items.filter(({ bookingId }) => bookingId === id).map((item) => item.notes);
   return {
     id,
     start: new Date(booking.departAt),
@@ -75,17 +77,20 @@ function createBookingEvent(booking: TransportBooking): CalendarEvent {
       `${fromName} to ${toName}`,
       carrier,
       reference && `Reference ${reference}`,
+      ...notes,
     ),
   };
 }
 
-function createStayEvent({ id, hotelName, checkIn, checkOut }: Stay): CalendarEvent {
+function createStayEvent(stay: Stay): CalendarEvent {
+  const { id, hotelName, checkIn, checkOut, providerReservationId } = stay;
   return {
     id,
     isAllDay: true,
     start: new Date(checkIn),
     end: new Date(checkOut),
     summary: hotelName,
+    description: providerReservationId ? `Confirmation number ${providerReservationId}` : undefined,
   };
 }
 

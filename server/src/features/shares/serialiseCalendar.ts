@@ -1,5 +1,8 @@
 import ICAL from 'ical.js';
 
+// RFC 5545 allows 75 octets in a line, and ical.js does not count a continuation's leading space.
+ICAL.foldLength = 74;
+
 export type CalendarEvent = {
   id: string;
   start: Date;
@@ -35,11 +38,16 @@ export function serialiseCalendar({ name, updatedAt, sequence, events }: Calenda
   return ICAL.stringify(['vcalendar', calendarProperties, components]);
 }
 
-/** Omits empty values. ical.js escapes line feeds only, so carriage returns are converted first. */
+/** Omits empty values. */
 function createTextProperties(values: Record<string, string | undefined>): Property[] {
   return Object.entries(values).flatMap(([name, text]): Property[] =>
-    text ? [[name, {}, 'text', text.replace(/\r\n?/g, '\n')]] : [],
+    text ? [[name, {}, 'text', normaliseControlCharacters(text)]] : [],
   );
+}
+
+/** A text value can represent only line feeds and tabs, and ical.js writes the others unescaped. */
+function normaliseControlCharacters(text: string): string {
+  return text.replace(/\r\n|[\r\v\f]/g, '\n').replace(/(?![\n\t])\p{Control}/gu, '');
 }
 
 function createTimeProperty(name: string, instant: Date, isAllDay = false): Property {

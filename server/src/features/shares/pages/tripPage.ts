@@ -74,22 +74,29 @@ function renderItem(item: SharedItem & { notes?: string }, formatter: PageFormat
 
 function renderBookings({ bookings, stays }: SharedTrip, formatter: PageFormatter): Html {
   if (bookings.length === 0 && stays.length === 0) return html``;
-  const stayRows = stays.map(({ hotelName, checkIn, checkOut }) =>
-    renderRow({
-      badge: renderBadge('check-in', 'sight'),
-      title: hotelName,
-      detail: joinDetails(
-        formatter.formatDateRange(checkIn, checkOut),
-        formatNights(checkIn, checkOut),
-      ),
-    }),
-  );
+  const stayRows = stays.map((stay) => renderStay(stay, formatter));
   return html`<section class="card">
     <h2>Travel and stays</h2>
     <ul>
       ${bookings.map((booking) => renderBooking(booking, formatter))}${stayRows}
     </ul>
   </section>`;
+}
+
+function renderStay(
+  stay: SharedTrip['stays'][number] & { providerReservationId?: string | null },
+  formatter: PageFormatter,
+): Html {
+  const { hotelName, checkIn, checkOut, providerReservationId } = stay;
+  return renderRow({
+    badge: renderBadge('check-in', 'sight'),
+    title: hotelName,
+    detail: joinDetails(
+      formatter.formatDateRange(checkIn, checkOut),
+      formatNights(checkIn, checkOut),
+    ),
+    notes: providerReservationId ? `Confirmation number ${providerReservationId}` : undefined,
+  });
 }
 
 function renderBooking(
