@@ -18,11 +18,14 @@ import { found, refusal, type World } from './world';
 
 type CheckoutRequest = RequestOf<typeof endpoints.authoriseCheckout>['body'];
 
+const SOLD_OUT_OFFER = { ...sampleRoomOffer, availableCount: 0, rates: [] };
+
 /** One hotel at fixed prices. Only the `authorised` test card and the `challenged` one are not declined. */
 export function createFakeHotels(world: World): Partial<ApiClient> {
   const requestsById = new Map<string, CheckoutRequest>();
 
   function createQuote({ checkIn, rooms }: StaySelection): Quote {
+    if (world.isHotelSoldOut) throw refusal('sold_out', 'That room is no longer available');
     return {
       ...sampleQuote,
       total: world.hotelTotal,
@@ -67,7 +70,7 @@ export function createFakeHotels(world: World): Partial<ApiClient> {
     listHotelRooms: async ({ query }) => ({
       rooms: splitParty(toStayCriteria(stayQuerySchema.parse(query))).map((occupancy) => ({
         occupancy,
-        offers: [sampleRoomOffer],
+        offers: [world.isHotelSoldOut ? SOLD_OUT_OFFER : sampleRoomOffer],
       })),
     }),
     quoteStay: async ({ body }) => ({
@@ -94,10 +97,18 @@ export function createFakeHotels(world: World): Partial<ApiClient> {
       if (cardNumber === TEST_CARDS.challenged)
         return { status: 'needs_challenge', challengeUrl: 'https://bank.test' };
       if (cardNumber !== TEST_CARDS.authorised) return { status: 'failed', failure: 'declined' };
-      return {
-        status: 'confirmed',
-        stay: saveStay(createStay(request, createQuote(request.selection))),
-      };
+      const stay = createStay(request, createQuote(request.selection));
+      return world.isReservationPending
+        ? {
+            status: 'processing',
+            stay: saveStay({
+              ...stay,
+              status: 'pending',
+              tripId: null,
+              providerReservationId: null,
+            }),
+          }
+        : { status: 'confirmed', stay: saveStay(stay) };
     },
     voidCheckout: async () => ({ status: 'failed', failure: 'abandoned' }),
 

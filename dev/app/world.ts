@@ -19,6 +19,8 @@ export type World = {
   bookedStays: Map<string, BookedStay>;
   /** The total of every quote. Changing it during a checkout gives `price_changed`. */
   hotelTotal: Money;
+  isHotelSoldOut: boolean;
+  isReservationPending: boolean;
   failsToPlan: boolean;
   accessToken: string;
 };
@@ -38,6 +40,8 @@ export function createWorld(): World {
     plansUsed: 0,
     bookedStays: new Map(),
     hotelTotal: sampleQuote.total,
+    isHotelSoldOut: false,
+    isReservationPending: false,
     failsToPlan: false,
     accessToken: randomUUID(),
   };

@@ -13,6 +13,7 @@ export const checkoutWords = {
     title: 'That room has just gone',
     message: 'You have not been charged. The hotel may have other rooms.',
   },
+  soldOutNotice: 'That room has just gone. You have not been charged.',
   otherRooms: 'Other rooms',
   priceChanged: (before: string, after: string) =>
     `The price has changed from ${before} to ${after}. You have not been charged. Pay to accept it.`,
@@ -30,6 +31,12 @@ export const checkoutWords = {
     title: 'Confirming your stay',
     message: "This usually takes a few seconds. You're only charged once your room is confirmed.",
     offlineAdvice: 'This carries on when you reconnect.',
+  },
+  delayed: {
+    title: 'Still confirming',
+    message:
+      "This is taking longer than usual. You don't need to wait: we'll e-mail you the answer.",
+    offlineAdvice: 'Connect to see the answer.',
   },
   challenge: {
     title: "Your bank wants to check it's you",

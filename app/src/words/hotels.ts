@@ -113,6 +113,7 @@ export const hotelDetailWords = {
   freeCancellationUntil: (deadline: string) => `Free cancellation until ${deadline}`,
   noFreeCancellation: 'No free cancellation',
   noFit: 'No room that is left fits these guests. Try more rooms or other dates.',
+  fullyBooked: 'This hotel is full on these dates. Try other dates or another hotel.',
   book: 'Book',
   offlineAdvice: 'Connect to book.',
 };

@@ -101,6 +101,23 @@ describe('Checkout', () => {
     expect(screen.getByText("You're booked")).toBeOnTheScreen();
   });
 
+  it('stops offering a room that sold out before it opened', async () => {
+    seedMemberTrip();
+    await launch('hotels/casa-do-rio');
+    phone.api.world.isHotelSoldOut = true;
+    await tap('Book');
+    await tap('Other rooms');
+    expect(screen.getByText(/^This hotel is full on these dates/)).toBeOnTheScreen();
+  });
+
+  it('offers to open a stay whose confirmation is delayed', async () => {
+    phone.api.world.isReservationPending = true;
+    await openCheckout();
+    await payWithCard(TEST_CARDS.authorised);
+    await tap('View stay');
+    expect(screen.getByText(/^The hotel hasn't answered yet/)).toBeOnTheScreen();
+  });
+
   it("opens the bank's challenge in the system browser", async () => {
     jest
       .mocked(openAuthSessionAsync)

@@ -61,7 +61,12 @@ export const bookedStaySchema = staySchema.extend({
 export const checkoutStatusSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('needs_card') }),
   z.object({ status: z.literal('needs_challenge'), challengeUrl: z.url({ protocol: /^https?$/ }) }),
-  z.object({ status: z.literal('processing') }),
+  z.object({
+    status: z.literal('processing'),
+    stay: bookedStaySchema
+      .optional()
+      .describe('Present once the reservation has started. The server then finishes it unprompted'),
+  }),
   z.object({ status: z.literal('confirmed'), stay: bookedStaySchema }),
   z.object({ status: z.literal('failed'), failure: checkoutFailureSchema }),
 ]);

@@ -153,6 +153,15 @@ describe('authorising', () => {
     );
   });
 
+  it('returns the pending stay while the supplier has not answered', async () => {
+    faults.set('PUT /v1/reservations/:id', 'error');
+    const { reserveRooms } = await submitPayment(member);
+    expect(await reserveRooms()).toMatchObject({
+      status: 'processing',
+      stay: { status: 'pending' },
+    });
+  });
+
   it('rejects a second checkout while the same stay is being reserved', async () => {
     faults.set('PUT /v1/reservations/:id', 'error');
     const { body, reserveRooms } = await submitPayment(member);

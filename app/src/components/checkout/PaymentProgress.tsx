@@ -1,4 +1,4 @@
-import { PAYMENT_RETURN_PATH } from '@daymark/core/hotels/checkout';
+import { type BookedStay, PAYMENT_RETURN_PATH } from '@daymark/core/hotels/checkout';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -10,20 +10,30 @@ import { EmptyState } from '@/components/views/EmptyState';
 import { useColors } from '@/hooks/useColors';
 import { getReturnUrl, openAuthBrowser } from '@/services/authBrowser';
 import { showErrorToast } from '@/services/toasts';
-import { checkoutWords } from '@/words/checkout';
+import { checkoutWords, stayWords } from '@/words/checkout';
 import { commonWords } from '@/words/common';
 
-const { challenge, confirming } = checkoutWords;
+const { challenge, confirming, delayed } = checkoutWords;
 
 type Props = {
   challengeUrl: string | undefined;
+  pendingStay: BookedStay | undefined;
   error: unknown;
   onRefresh: () => void;
   onAbandon: () => void;
+  onOpenStay: (stay: BookedStay) => void;
 };
 
-export function PaymentProgress({ challengeUrl, error, onRefresh, onAbandon }: Props): ReactNode {
+export function PaymentProgress({
+  challengeUrl,
+  pendingStay,
+  error,
+  onRefresh,
+  onAbandon,
+  onOpenStay,
+}: Props): ReactNode {
   const colors = useColors();
+  const progress = pendingStay ? delayed : confirming;
 
   // Opened by a tap, because a browser blocks a popup that follows a network request.
   function handleVerify(url: string): void {
@@ -34,11 +44,7 @@ export function PaymentProgress({ challengeUrl, error, onRefresh, onAbandon }: P
 
   return (
     <>
-      <ConnectionNotice
-        offlineAdvice={confirming.offlineAdvice}
-        error={error}
-        onRetry={onRefresh}
-      />
+      <ConnectionNotice offlineAdvice={progress.offlineAdvice} error={error} onRetry={onRefresh} />
       <View aria-live="polite" className="my-auto">
         {challengeUrl ? (
           <>
@@ -51,7 +57,16 @@ export function PaymentProgress({ challengeUrl, error, onRefresh, onAbandon }: P
           </>
         ) : (
           <>
-            <EmptyState {...confirming} icon={ConciergeBell} />
+            <EmptyState
+              {...progress}
+              icon={ConciergeBell}
+              action={
+                pendingStay && {
+                  label: stayWords.confirmation.view,
+                  onPress: () => onOpenStay(pendingStay),
+                }
+              }
+            />
             <ActivityIndicator aria-label={confirming.title} size="large" color={colors.accent} />
           </>
         )}

@@ -42,6 +42,8 @@ export function RoomPicker({
     const party = tripsWords.party(occupancy.adults, occupancy.childAges.length);
     const title =
       rooms.length > 1 ? joinDetails(words.roomNumber(index + 1), party) : words.chooseRoom;
+    const isFullyBooked =
+      offers.length > 0 && offers.every(({ availableCount }) => availableCount === 0);
     const isCollapsed = chosenRoom && index !== expandedIndex;
     return (
       <View key={index} role="group" aria-label={title} className="gap-3">
@@ -49,7 +51,7 @@ export function RoomPicker({
         {!chosenRoom && (
           <Notice
             isError
-            message={words.noFit}
+            message={isFullyBooked ? words.fullyBooked : words.noFit}
             action={{ label: hotelWords.criteria.change, onPress: onEditCriteria }}
           />
         )}

@@ -8,7 +8,8 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useApi } from '@/providers/ServicesProvider';
 
-export const HOTEL_ROOMS_KEY = 'hotel-rooms';
+/** The prefix of the query keys for search results and for a hotel's rooms. */
+export const AVAILABILITY_KEY = 'hotel-availability';
 export const PRICE_STALE_MS = 60_000;
 
 const DEFAULT_DAYS_AHEAD = 14;

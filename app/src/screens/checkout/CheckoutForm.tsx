@@ -32,7 +32,7 @@ type Props = {
 };
 
 export function CheckoutForm({ header, hotel, dates, quoteReply, checkout }: Props): ReactNode {
-  const { form, payment, isSoldOut, errorMessage } = checkout;
+  const { form, payment, isSoldOut, isRoomUnavailable, errorMessage } = checkout;
   const { quote } = quoteReply;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -60,7 +60,6 @@ export function CheckoutForm({ header, hotel, dates, quoteReply, checkout }: Pro
     setFieldsOffset(nativeEvent.layout.y);
   }
 
-  const isRoomUnavailable = isSoldOut || payment.failure === 'refused';
   const payFooter = (
     <>
       <ConnectionNotice offlineAdvice={words.offlineAdvice} />

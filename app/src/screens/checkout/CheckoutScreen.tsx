@@ -54,9 +54,11 @@ function Checkout({ selection, tripId, onBack }: CheckoutProps): ReactNode {
       <Screen header={header}>
         <PaymentProgress
           challengeUrl={payment.challengeUrl}
+          pendingStay={payment.pendingStay}
           error={payment.statusError}
           onRefresh={payment.refreshStatus}
           onAbandon={payment.abandonPayment}
+          onOpenStay={checkout.openStay}
         />
       </Screen>
     );

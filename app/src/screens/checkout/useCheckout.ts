@@ -1,15 +1,16 @@
+import type { BookedStay } from '@daymark/core/hotels/checkout';
 import type { StaySelection } from '@daymark/core/hotels/rooms';
 import { isSameMoney, type Money } from '@daymark/core/money/money';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { userAtom } from '@/atoms/user';
 import { useBookedStays, useCacheStay } from '@/components/checkout/useBookedStays';
-import { type QuoteReply, useQuote } from '@/components/hotels/hotelQueries';
+import { AVAILABILITY_KEY, type QuoteReply, useQuote } from '@/components/hotels/hotelQueries';
 import { type CheckoutFormInput, checkoutFormSchema } from '@/lib/checkoutForm';
 import { formatPrice } from '@/lib/hotelText';
 import { describeError, isRefusal } from '@/services/api/problem';
@@ -25,13 +26,18 @@ export type CheckoutState = {
   quoteQuery: UseQueryResult<QuoteReply>;
   payment: Payment;
   isSoldOut: boolean;
+  /** The room is sold out, or the supplier refused its reservation. */
+  isRoomUnavailable: boolean;
   /** Why the last attempt did not book the stay. */
   errorMessage: string | undefined;
+  /** Replaces the booking flow with the screen that shows the status of `stay`. */
+  openStay: (stay: BookedStay) => void;
 };
 
 /** Replaces the booking flow with Confirmation once the stay is confirmed. */
 export function useCheckout(selection: StaySelection, tripId: string | undefined): CheckoutState {
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const cacheStay = useCacheStay();
   const email = useAtomValue(userAtom)?.email ?? '';
   const previousGuest = useBookedStays().data?.findLast(
@@ -46,32 +52,53 @@ export function useCheckout(selection: StaySelection, tripId: string | undefined
   });
   const quoteQuery = useQuote(selection);
   const payment = usePayment(selection, tripId, quoteQuery.refetch);
-  const { confirmedStay } = payment;
+  const { confirmedStay, submitError, failure } = payment;
+  const isSoldOut = isRefusal(submitError, 'sold_out') || isRefusal(quoteQuery.error, 'sold_out');
+  const isRoomUnavailable = isSoldOut || failure === 'refused';
+  const isAvailabilityStale = isRoomUnavailable || isRefusal(submitError, 'price_changed');
+
+  const openStay = useCallback(
+    (stay: BookedStay): void => {
+      cacheStay(stay);
+      navigation.dispatch((state) => {
+        const earlierRoutes = state.routes.filter(
+          ({ name }) => !BOOKING_FLOW_ROUTES.includes(name),
+        );
+        const confirmation = { name: 'Confirmation', params: { stayId: stay.id } };
+        return CommonActions.reset({
+          ...state,
+          index: earlierRoutes.length,
+          routes: [...earlierRoutes, confirmation],
+        });
+      });
+    },
+    [cacheStay, navigation],
+  );
 
   useEffect(() => {
     if (!confirmedStay) return;
     haptics.succeed();
-    cacheStay(confirmedStay);
-    navigation.dispatch((state) => {
-      const earlierRoutes = state.routes.filter(({ name }) => !BOOKING_FLOW_ROUTES.includes(name));
-      const confirmation = { name: 'Confirmation', params: { stayId: confirmedStay.id } };
-      return CommonActions.reset({
-        ...state,
-        index: earlierRoutes.length,
-        routes: [...earlierRoutes, confirmation],
-      });
-    });
-  }, [confirmedStay, cacheStay, navigation]);
+    openStay(confirmedStay);
+  }, [confirmedStay, openStay]);
+
+  useEffect(() => {
+    if (isAvailabilityStale) void queryClient.invalidateQueries({ queryKey: [AVAILABILITY_KEY] });
+  }, [isAvailabilityStale, queryClient]);
+
+  function getErrorMessage(): string | undefined {
+    if (isSoldOut) return checkoutWords.soldOutNotice;
+    if (quoteQuery.error) return describeError(quoteQuery.error);
+    return describePaymentError(payment, quoteQuery.data?.quote.total);
+  }
 
   return {
     form,
     quoteQuery,
     payment,
-    isSoldOut:
-      isRefusal(payment.submitError, 'sold_out') || isRefusal(quoteQuery.error, 'sold_out'),
-    errorMessage: quoteQuery.error
-      ? describeError(quoteQuery.error)
-      : describePaymentError(payment, quoteQuery.data?.quote.total),
+    isSoldOut,
+    isRoomUnavailable,
+    errorMessage: getErrorMessage(),
+    openStay,
   };
 }
 

@@ -9,7 +9,7 @@ import type { Money } from '@daymark/core/money/money';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { HOTEL_ROOMS_KEY, type QuoteReply } from '@/components/hotels/hotelQueries';
+import type { QuoteReply } from '@/components/hotels/hotelQueries';
 import type { CheckoutFormOutput } from '@/lib/checkoutForm';
 import { useApi } from '@/providers/ServicesProvider';
 import { describeError, isRefusal } from '@/services/api/problem';
@@ -33,6 +33,8 @@ export type Payment = {
   acceptedTotal: Money | undefined;
   challengeUrl: string | undefined;
   failure: CheckoutFailure | undefined;
+  /** Set while the server waits for the supplier, which it does even if the app stops polling. */
+  pendingStay: BookedStay | undefined;
   confirmedStay: BookedStay | undefined;
   startPayment: (input: PaymentInput) => void;
   refreshStatus: () => void;
@@ -60,7 +62,6 @@ export function usePayment(
       return { checkoutId };
     },
     onError: (error) => (isRefusal(error, 'price_changed') ? refetchQuote() : undefined),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: [HOTEL_ROOMS_KEY] }),
     // The variables hold the card, so they must not stay in the cache.
     gcTime: 0,
   });
@@ -95,6 +96,7 @@ export function usePayment(
     acceptedTotal: payMutation.variables?.quote.total,
     challengeUrl: checkout?.status === 'needs_challenge' ? checkout.challengeUrl : undefined,
     failure: checkout?.status === 'failed' ? checkout.failure : undefined,
+    pendingStay: checkout?.status === 'processing' ? checkout.stay : undefined,
     confirmedStay: checkout?.status === 'confirmed' ? checkout.stay : undefined,
     startPayment(input) {
       // Reads the cache, because a double tap arrives before `isPending` is rendered.

@@ -15,7 +15,7 @@ import { FlatList, View } from 'react-native';
 import { TopBar } from '@/components/headers/TopBar';
 import { CriteriaBar } from '@/components/hotels/CriteriaBar';
 import { CriteriaSheet } from '@/components/hotels/CriteriaSheet';
-import { PRICE_STALE_MS } from '@/components/hotels/hotelQueries';
+import { AVAILABILITY_KEY, PRICE_STALE_MS } from '@/components/hotels/hotelQueries';
 import { HotelQueryFallback } from '@/components/hotels/HotelQueryFallback';
 import { HotelResultCard } from '@/components/hotels/HotelResultCard';
 import { RateUpsell } from '@/components/hotels/RateUpsell';
@@ -45,7 +45,7 @@ export function HotelResults({ placeId, trip, initialQuery }: Props): ReactNode 
   const tripId = trip?.id;
 
   const searchQuery = useQuery({
-    queryKey: ['hotels', placeId, tripId, query],
+    queryKey: [AVAILABILITY_KEY, 'search', placeId, tripId, query],
     queryFn: () => api.searchHotels({ query: { ...query, dest: placeId, tripId } }),
     staleTime: PRICE_STALE_MS,
   });

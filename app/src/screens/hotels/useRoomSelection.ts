@@ -11,7 +11,7 @@ import type { Money } from '@daymark/core/money/money';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { HOTEL_ROOMS_KEY, PRICE_STALE_MS, useQuote } from '@/components/hotels/hotelQueries';
+import { AVAILABILITY_KEY, PRICE_STALE_MS, useQuote } from '@/components/hotels/hotelQueries';
 import { useApi } from '@/providers/ServicesProvider';
 import { haptics } from '@/services/haptics';
 
@@ -28,7 +28,7 @@ export function useRoomSelection(hotelId: string, query: StayQuery): RoomSelecti
   const api = useApi();
   const [preferences, setPreferences] = useState<Record<number, RoomPreference>>({});
   const roomsQuery = useQuery({
-    queryKey: [HOTEL_ROOMS_KEY, hotelId, query],
+    queryKey: [AVAILABILITY_KEY, 'rooms', hotelId, query],
     queryFn: async () => (await api.listHotelRooms({ params: { id: hotelId }, query })).rooms,
     staleTime: PRICE_STALE_MS,
   });

@@ -58,7 +58,9 @@ export function createCheckoutService(dependencies: Dependencies): CheckoutServi
     const stay = await findBookedStay(db, { id: stayId, ownerId: user.id });
     if (stay?.status === 'cancelled')
       throw new ApiError('conflict', 'This stay has been cancelled');
-    return stay?.status === 'confirmed' ? { status: 'confirmed', stay } : { status: 'processing' };
+    return stay?.status === 'confirmed'
+      ? { status: 'confirmed', stay }
+      : { status: 'processing', stay };
   }
 
   return {
