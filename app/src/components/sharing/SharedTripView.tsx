@@ -65,6 +65,7 @@ export function SharedTripView({ trip }: Props): ReactNode {
             <Text variant="subtitle" tone="secondary">
               {joinDetails(
                 day === trip.departure ? planWords.departure : planWords.day(dayIndex + 1),
+                trip.places.length > 1 && day.placeName,
                 day.summary,
               )}
             </Text>

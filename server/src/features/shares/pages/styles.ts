@@ -130,7 +130,7 @@ export const PAGE_STYLES = html`<style>
     position: relative;
     flex: 1;
     padding: 48px 18px 16px;
-    background: linear-gradient(#0b102600, #0b10268c, #0b1026d9);
+    background: linear-gradient(#0b102600, #0b10268c 60px, #0b1026d9);
   }
   .hero .subtitle {
     color: inherit;
