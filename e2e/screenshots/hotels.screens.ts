@@ -7,6 +7,7 @@ import {
   closeSheet,
   failRequests,
   openCheckout,
+  refuseRequests,
   stallRequests,
   submitCheckout,
   TRIP_DATES,
@@ -97,6 +98,37 @@ test('Checkout with a 3-D Secure challenge', async ({ page, capture }) => {
   await bankPage.close();
   await page.goto(bankUrl);
   await capture('checkout-bank-page');
+});
+
+test('Checkout of a sold-out room', FAILS_REQUESTS, async ({ page, capture }) => {
+  const trip = await createAccountWithTrip(page, 'free', TRIP_DATES);
+  await refuseRequests(page, '/checkout/authorise', 'sold_out');
+  await openCheckout(page, `/app/hotels?tripId=${trip.id}`);
+  await submitCheckout(page);
+  await page.getByRole('alert').waitFor();
+  await capture('checkout-sold-out-at-payment');
+
+  await refuseRequests(page, '/checkout/quote', 'sold_out');
+  await page.reload();
+  await capture('checkout-sold-out');
+});
+
+test('Checkout with a slow supplier', async ({ page, capture }) => {
+  const trip = await createAccountWithTrip(page, 'free', TRIP_DATES);
+  let isDelayed = false;
+  await page.route('**/checkout/reserve', async (route) => {
+    const reply = isDelayed ? await (await route.fetch()).json() : {};
+    await route.fulfill({ json: { ...reply, status: 'processing' } });
+  });
+  await openCheckout(page, `/app/hotels?tripId=${trip.id}`);
+  await submitCheckout(page);
+  await page.getByRole('heading', { name: 'Confirming your stay' }).waitFor();
+  await capture('checkout-confirming');
+
+  isDelayed = true;
+  await button(page, 'View stay').waitFor();
+  await capture('checkout-delayed');
+  await page.unrouteAll({ behavior: 'wait' });
 });
 
 test('Hotel links without a target', async ({ page, capture }) => {

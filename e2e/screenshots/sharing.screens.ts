@@ -1,7 +1,9 @@
+import { join } from 'node:path';
+
 import { createAccountWithTrip } from '../support/apiTrips';
 import { callApi } from '../support/chat';
 import { button } from '../support/traveller';
-import { FAILS_REQUESTS, test } from './fixtures';
+import { FAILS_REQUESTS, OUTPUT_DIRECTORY, test } from './fixtures';
 import {
   createBookedTrip,
   createShareLink,
@@ -31,6 +33,18 @@ test('Sharing', FAILS_REQUESTS, async ({ page, capture }) => {
   await capture('shared-page-revoked');
   await page.goto(`/app/shared/${link.token}`);
   await capture('shared-trip-revoked');
+});
+
+test('Printable plan', async ({ page, context }) => {
+  const trip = await createBookedTrip(page);
+  await openCheckout(page, `/app/hotels?tripId=${trip.id}`);
+  await submitCheckout(page);
+  await button(page, 'View stay').waitFor();
+  const response = await callApi(page, 'GET', `/trips/${trip.id}/plan.html`);
+
+  const printPage = await context.newPage();
+  await printPage.setContent(await response.text());
+  await printPage.pdf({ path: join(OUTPUT_DIRECTORY, 'printable-plan.pdf'), format: 'A4' });
 });
 
 test('Shared hotel and stay', async ({ page, capture }) => {

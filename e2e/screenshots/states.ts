@@ -1,3 +1,4 @@
+import { ERROR_STATUS, type ErrorCode } from '@daymark/core/api/errors';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { expect, type Page } from '@playwright/test';
 
@@ -66,6 +67,14 @@ export const failRequests = (page: Page, path: string) =>
   page.route(
     ({ pathname }) => pathname === path,
     (route) => route.fulfill({ status: 503 }),
+  );
+
+/** Answers requests to `path` with the API error `code`. */
+export const refuseRequests = (page: Page, path: string, code: ErrorCode) =>
+  page.route(
+    ({ pathname }) => pathname === path,
+    (route) =>
+      route.fulfill({ status: ERROR_STATUS[code], json: { error: { code, message: code } } }),
   );
 
 /** Serves `trip` in place of the server's copy, for a status that the server holds only briefly. */
