@@ -5,6 +5,7 @@ import { createStore } from 'jotai';
 import { AppState } from 'react-native';
 
 import { tripDraftAtom } from '@/atoms/builder';
+import { submittedGuestAtom } from '@/atoms/checkout';
 import { NO_TRIPS, tripLibraryAtom, tripsSnapshotAtom } from '@/atoms/trips';
 import { hasSessionEndedAtom, userAtom } from '@/atoms/user';
 import { phoneTimeZone } from '@/lib/settings';
@@ -66,6 +67,7 @@ export function createServices(): Services {
     if (held?.guest) handOverTrips(held.guest.id, held.user.id);
     // The draft can contain private bookings, so only a guest who signs in keeps it.
     if (previous && (previous.tier !== 'guest' || !user)) state.set(tripDraftAtom, EMPTY_DRAFT);
+    state.set(submittedGuestAtom, null);
     const openTripIds = Object.keys(state.get(tripsSnapshotAtom).details);
     openTripsOf(user);
     // One render without its trip would unmount a screen, and lose the action that awaits sign-in.

@@ -110,6 +110,26 @@ describe('Checkout', () => {
     expect(screen.getByText(/^This hotel is full on these dates/)).toBeOnTheScreen();
   });
 
+  describe('after a room sells out at payment', () => {
+    beforeEach(async () => {
+      seedMemberTrip();
+      await launch('hotels/casa-do-rio');
+      await tap('Book');
+      phone.api.failures.authoriseCheckout = 'sold_out';
+      await payWithCard(TEST_CARDS.authorised);
+      await tap('Other rooms');
+      await tap('Book');
+    });
+
+    it('prefills the lead guest for the next room', () => {
+      expect(screen.getByLabelText('Last name')).toHaveDisplayValue('Lovelace');
+    });
+
+    it('does not keep the card', () => {
+      expect(screen.getByLabelText('Card number')).toHaveDisplayValue('');
+    });
+  });
+
   it('offers to open a stay whose confirmation is delayed', async () => {
     phone.api.world.isReservationPending = true;
     await openCheckout();

@@ -1,11 +1,13 @@
 import type { StayDates } from '@daymark/core/hotels/criteria';
 import type { Hotel } from '@daymark/core/hotels/hotel';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useSetAtom } from 'jotai';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useRef, useState } from 'react';
 import { type FieldErrors, useFormState } from 'react-hook-form';
 import { Keyboard, type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
+import { submittedGuestAtom } from '@/atoms/checkout';
 import { Button } from '@/components/buttons/Button';
 import { CancellationTerms } from '@/components/checkout/CancellationTerms';
 import { CheckoutFields } from '@/components/checkout/CheckoutFields';
@@ -40,11 +42,15 @@ export function CheckoutForm({ header, hotel, dates, quoteReply, checkout }: Pro
   const scrollView = useRef<ScrollView>(null);
   const [fieldsOffset, setFieldsOffset] = useState(0);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const { isDirty } = useFormState({ control: form.control });
-  usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
+  const setSubmittedGuest = useSetAtom(submittedGuestAtom);
+  const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
+  // The guest's details carry over to the next room, so leaving needs no confirmation.
+  const mustChangeRoom = isSubmitSuccessful && isRoomUnavailable;
+  usePreventRemove(isDirty && !mustChangeRoom, ({ data }) => setBlockedAction(data.action));
 
   function handleValid(values: CheckoutFormInput): void {
     Keyboard.dismiss();
+    setSubmittedGuest(values.guest);
     payment.startPayment({ ...checkoutFormSchema.parse(values), ...quoteReply });
   }
 
