@@ -506,6 +506,17 @@ describe('help with filling in a booking', () => {
     ).rejects.toMatchObject({ status: 400 });
   });
 
+  it('refuses a confirmation with more legs than a trip holds', async () => {
+    const text = Array.from(
+      { length: 500 },
+      (_, index) => `Flight TP${index + 1}, 6 May 2027, LHR 07:10 - LIS 09:55`,
+    ).join('\n');
+    const premium = await server.login('premium');
+    await expect(premium.parseConfirmation({ body: { text } })).rejects.toThrow(
+      'at most 100 bookings',
+    );
+  });
+
   it('finds terminals and airlines, also for a guest in the builder', async () => {
     const guest = await server.login('guest');
     const { terminals } = await guest.searchTerminals({ query: { q: 'heathrow', type: 'flight' } });

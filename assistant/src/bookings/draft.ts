@@ -36,8 +36,9 @@ export function instantOf(date: CalendarDate, minutes: number, zone: string): st
 
 /** The first instant after a departure at which the clocks at the other end read so. */
 export function firstInstantAfter(departAt: string, minutes: number, zone: string): string {
-  const instants = DAYS_TO_ARRIVAL.map((days) =>
-    instantOf(addDays(departAt.slice(0, 10), days), minutes, zone),
-  );
-  return instants.find((instant) => getMinutesBetween(departAt, instant) > 0) ?? departAt;
+  for (const days of DAYS_TO_ARRIVAL) {
+    const instant = instantOf(addDays(departAt.slice(0, 10), days), minutes, zone);
+    if (getMinutesBetween(departAt, instant) > 0) return instant;
+  }
+  return departAt;
 }

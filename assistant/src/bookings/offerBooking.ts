@@ -9,7 +9,7 @@ import { completeBooking, type Completed } from './chat/completeBooking';
 import { type Mention, readMention } from './chat/readMention';
 import { askFor, sayBooking, sayOffer } from './chat/wordOffer';
 import type { Draft } from './draft';
-import { readDrafts } from './readConfirmation';
+import { readDrafts, TooManyLegsError } from './readConfirmation';
 import { isBoardingPass } from './structured/readBoardingPass';
 import { isHtml } from './text/htmlToText';
 
@@ -53,9 +53,14 @@ function offerPasted(situation: Situation, text: string): BookingReply {
       'paywall-paste',
     );
 
-  const results = readDrafts(situation.atlas, text, localNow(situation).date).map((draft) =>
-    completeBooking(nearerTrip(situation, draft)),
-  );
+  let drafts: Draft[];
+  try {
+    drafts = readDrafts(situation.atlas, text, localNow(situation).date);
+  } catch (error) {
+    if (error instanceof TooManyLegsError) return say(error.message);
+    throw error;
+  }
+  const results = drafts.map((draft) => completeBooking(nearerTrip(situation, draft)));
   if (results.length === 0)
     return say(
       "I couldn't find a flight, train, bus, ferry or cruise in that. Tell me where and when it goes, or enter it in Add booking.",

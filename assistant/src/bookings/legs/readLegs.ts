@@ -21,7 +21,7 @@ const TOWNS_EACH_SIDE = 3;
 
 /** The legs in a confirmation's plain text. */
 export function readLegs(atlas: Atlas, text: string, today: CalendarDate): Draft[] {
-  const scanned = scan(atlas, text, today, /\p{Lu}/u.test(text) && /\p{Ll}/u.test(text));
+  const scanned = scan(atlas, text, today);
   const { tokens } = scanned;
   const transportAt = createTransportFinder(atlas, tokens);
   const { groups, stops } = findGroups(atlas, scanned, transportAt, today);

@@ -98,7 +98,8 @@ function toPhrase(tokens: Token[], from: number, to: number): Phrase | undefined
   const previous = tokens[start - 1];
   const isFareName = FARE_LABEL.test(previous?.key ?? '') && first.lead === ': ';
   const isTimeZoneName = tokens[end]?.key === 'time' && tokens[end]?.lead === ' ' && previous?.time;
-  if (isFareName || isTimeZoneName) return undefined;
+  const isFieldLabel = /^[,;]$/.test(first.lead) && tokens[end]?.lead === ':';
+  if (isFareName || isTimeZoneName || isFieldLabel) return undefined;
   const isLabelled =
     previous?.line === first.line
       ? !first.lead.includes(',')

@@ -26,7 +26,12 @@ export type Scan = {
  * Finds the dates, times, references, services and possible places in plain text.
  * `isCased` says that its capitals can be trusted to mark names and codes.
  */
-export function scan(atlas: Atlas, text: string, today: CalendarDate, isCased: boolean): Scan {
+export function scan(
+  atlas: Atlas,
+  text: string,
+  today: CalendarDate,
+  isCased = /\p{Lu}/u.test(text) && /\p{Ll}/u.test(text),
+): Scan {
   const languages = detectLanguages(foldText(text).split(' '));
   const tokens = tokenise(
     text,

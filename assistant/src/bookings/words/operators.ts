@@ -60,6 +60,7 @@ export const OPERATORS: Operators[] = [
       Bus Éireann, Aircoach, Willer Express/Willer, Cruz del Sur, ADO, Avanza, Terravision, Turbus,
       Primera Plus, ETN, Pullman Bus, Oltursa, Socibus, OnniBus, Vonlane, Intercape, Giant Ibis, KTEL`,
   },
+  { type: 'bus', zone: 'Asia/Kolkata', names: 'APSRTC, GSRTC, KSRTC, MSRTC, RSRTC, TNSTC, UPSRTC' },
   {
     type: 'ferry',
     names: `DFDS, Stena Line, P&O Ferries, Brittany Ferries, Irish Ferries, Tallink/Tallink Silja, Viking Line,

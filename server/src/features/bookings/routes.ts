@@ -1,4 +1,4 @@
-import { readConfirmation } from '@daymark/assistant/bookings/readConfirmation';
+import { readConfirmation, TooManyLegsError } from '@daymark/assistant/bookings/readConfirmation';
 import type { Atlas } from '@daymark/atlas/atlas';
 import { endpoints } from '@daymark/core/api/endpoints';
 import { bookingInputSchema, type TransportBooking } from '@daymark/core/bookings/transport';
@@ -6,6 +6,7 @@ import { wallClockAt } from '@daymark/core/time/zones';
 
 import type { Database } from '../../db/database';
 import type { Caller } from '../../http/access';
+import { ApiError } from '../../http/apiError';
 import { parseInput } from '../../http/input';
 import type { Router } from '../../http/router';
 import type { Desk } from '../tripChanges/applyChange';
@@ -44,7 +45,12 @@ export function bookingRoutes(route: Router, db: Database, { atDesk }: TripChang
 export function bookingAidRoutes(route: Router, atlas: Atlas): void {
   route(endpoints.parseConfirmation, ({ user, body }) => {
     const today = body.today ?? wallClockAt(new Date(), user.homeTimeZone).date;
-    return { legs: readConfirmation(atlas, body.text, today) };
+    try {
+      return { legs: readConfirmation(atlas, body.text, today) };
+    } catch (error) {
+      if (error instanceof TooManyLegsError) throw new ApiError('invalid_request', error.message);
+      throw error;
+    }
   });
   route(endpoints.searchTerminals, ({ query }) => ({
     terminals: atlas.searchTerminals(query.q, query.type),
