@@ -47,8 +47,9 @@ export function changeTrip(
     venues: { ...trip.venues, ...oldSetting.surroundings.venues },
   };
   const carried = dates ? carryDays(atlas, booked, dates, extendedStopIndex) : booked;
+  const setting = createSetting(atlas, carried);
   const fitted = applyEdits(carried, fitTravel(atlas, carried).edits).plan;
-  const settled = dates ? settleDates(atlas, trip, fitted) : fitted;
+  const settled = dates ? settleDates(setting, trip, fitted) : fitted;
 
   const leftOut = offerOtherDays(settled, findLost(trip, settled));
   const changed = takeOffers(
@@ -56,7 +57,6 @@ export function changeTrip(
     leftOut.filter(({ item }) => moveIds.includes(item.id)),
   );
 
-  const setting = createSetting(atlas, changed);
   const missingIds = [...trip.unplaced, ...leftOut.map(({ item }) => item)].map(
     ({ sightId }) => sightId,
   );

@@ -374,6 +374,8 @@ export const REPAIR = {
   sparseShare: 0.6,
   /** How many other days are tried for the items that may lose their own. Each item adds at least one. */
   targetDayCount: 6,
+  /** A day that closures leave with less than this ratio of its sight minutes gets new sights. */
+  depletedRatio: 0.5,
   /** Most items keep their day and time in a repair, so it needs less search than a new plan. */
   searchEffort: 0.25,
 };

@@ -3,22 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { everyDay, everyItem, findItem } from '@daymark/core/plan/day';
 import { applyEdits } from '@daymark/core/plan/edits';
 import { createItem, venueIdOf } from '@daymark/core/plan/item';
-import { addDays } from '@daymark/core/time/dates';
-import type { TripDetail } from '@daymark/core/trips/trip';
 import { describe, expect, it } from 'vitest';
 
 import { changeTrip } from '../src/changeTrip';
 import { isSubstance } from '../src/repair/itemKinds';
-import { atlas, conflictsIn, plan, skeletonOf, visitsOn } from './support/plans';
+import { atlas, conflictsIn, plan, shiftDates, skeletonOf, visitsOn } from './support/plans';
 import { booking, tripFor } from './support/trips';
-
-/** Moves the first and the last date, each by so many days. */
-function shift(trip: TripDetail, first: number, last: number) {
-  const dates = { startDate: addDays(trip.startDate, first), endDate: addDays(trip.endDate, last) };
-  const { bookings, stays } = trip;
-  const { carried, edits, leftOut } = changeTrip(atlas, trip, { bookings, stays, dates });
-  return { leftOut, after: applyEdits(carried, edits).plan };
-}
 
 const paris = plan('paris', 4);
 
@@ -27,7 +17,7 @@ describe('changed dates', () => {
     'keep every item when moved by %i days, and get round closures',
     (days) => {
       for (const trip of [paris, plan('lisbon', 3)]) {
-        const { after, leftOut } = shift(trip, days, days);
+        const { after, leftOut } = shiftDates(trip, days, days);
         const gone = everyItem(trip).filter(
           (item) => isSubstance(item) && !findItem(after, item.id),
         );
@@ -43,7 +33,7 @@ describe('changed dates', () => {
   ])(
     'plan new days (%i, %i) with no repeats, and leave the others on their dates',
     (first, last) => {
-      const { after, leftOut } = shift(paris, first, last);
+      const { after, leftOut } = shiftDates(paris, first, last);
       const venueIds = everyItem(after).flatMap((item) => venueIdOf(item) ?? []);
       expect(new Set(venueIds).size).toBe(venueIds.length);
       expect(
@@ -71,7 +61,7 @@ describe('changed dates', () => {
       ['Oslo', '2027-04-13 07:00', zone],
       ['Orly', '2027-04-13 09:30', zone],
     );
-    const { after } = shift(plan('paris', 4, { bookings: [landing] }), -1, -1);
+    const { after } = shiftDates(plan('paris', 4, { bookings: [landing] }), -1, -1);
     const dates = everyDay(after).filter(({ items }) => items.some(({ bookingId }) => bookingId));
     expect(dates.map(({ date }) => date)).toEqual(['2027-04-13']);
   });
@@ -89,7 +79,7 @@ describe('changed dates', () => {
         ['porto', 2],
       ],
     });
-    const { after } = shift(trip, first, last);
+    const { after } = shiftDates(trip, first, last);
     expect([after.stops.map((stop) => stop.nights), conflictsIn(after)]).toEqual([nights, []]);
   });
 
@@ -103,7 +93,7 @@ describe('changed dates', () => {
       endTime: '10:45',
       origin: 'traveller',
     });
-    const { after } = shift(applyEdits(paris, [{ op: 'add', item }]).plan, 0, -2);
+    const { after } = shiftDates(applyEdits(paris, [{ op: 'add', item }]).plan, 0, -2);
     expect(findItem(after, item.id)).toMatchObject({
       dayId: after.departure!.id,
       startTime: '10:00',
@@ -117,12 +107,16 @@ describe('new days in a place with no guide', () => {
     [4, -1, 0],
     [12, 0, 3],
   ])('get an outline when %i nights are extended by (%i, %i)', (nights, startOffset, endOffset) => {
-    const { after } = shift(plan('Hereford', nights, { dayTrips: false }), startOffset, endOffset);
+    const { after } = shiftDates(
+      plan('Hereford', nights, { dayTrips: false }),
+      startOffset,
+      endOffset,
+    );
     expect(after.days.map((day) => visitsOn(day).length)).not.toContain(0);
   });
 
   it('start with ideas that the trip has not used', () => {
-    const { after } = shift(plan('Hereford', 3, { dayTrips: false }), 0, 2);
+    const { after } = shiftDates(plan('Hereford', 3, { dayTrips: false }), 0, 2);
     const morningTitles = after.days.map((day) => visitsOn(day)[0]?.title);
     expect(new Set(morningTitles).size).toBe(5);
   });

@@ -50,6 +50,6 @@ export function takeOffers(trip: TripDetail, taken: LeftOut[]): TripDetail {
   }, trip);
 }
 
-function isPersonal({ origin, notes }: PlanItem): boolean {
+export function isPersonal({ origin, notes }: PlanItem): boolean {
   return origin === 'traveller' || notes !== '';
 }

@@ -1,5 +1,7 @@
+import { usableLight } from '@daymark/core/plan/conflicts';
+import type { Day } from '@daymark/core/plan/day';
 import type { PlanItem } from '@daymark/core/plan/item';
-import { type Span, toMinutes } from '@daymark/core/time/clock';
+import { MINUTES_A_DAY, type Span, toMinutes } from '@daymark/core/time/clock';
 import { weekdayOf } from '@daymark/core/time/dates';
 
 import { inTurn } from '../collections';
@@ -27,10 +29,12 @@ const MORNING: Span = [toMinutes('09:30'), toMinutes('13:00')];
 const AFTERNOON: Span = [toMinutes('12:30'), toMinutes('18:30')];
 const TEATIME: Span = [DAY.midAfternoon, AFTERNOON[1]];
 const ANY_TIME: Span = [0, DAY.endsAt];
+const EMPTY_SPAN: Span = [0, 0];
 const AFTER_DINNER: Span = [toMinutes('20:30'), DAY.endsAt];
 const LATE_EVENING: Span = [toMinutes('21:45'), DAY.endsAt];
 const SUNDAY = 7;
 const POLAR_TWILIGHT_MINUTES = 90;
+const SUNSET_MARGIN_MINUTES = 75;
 
 /**
  * For a place with no guide: kinds of things to do, different each day, that name nothing unknown.
@@ -51,6 +55,19 @@ export function ideaCandidates(
       // QUIET_DAY can replace two of a day's ideas.
       return [...new Map(candidates.map((each) => [each.entry.title, each])).values()];
     });
+}
+
+/** The span in which `daylight` allows `idea`. It is empty for a sky that the date does not have. */
+export function getIdeaHours(idea: Idea, { daylight }: Pick<Day, 'daylight'>): Span {
+  const [sunrise, sunset] = daylight;
+  if (idea === SKIES.midnightSun) return sunset - sunrise >= MINUTES_A_DAY ? ANY_TIME : EMPTY_SPAN;
+  if (idea === SKIES.polarNight || idea === SKIES.aurora)
+    return sunrise === sunset ? ANY_TIME : EMPTY_SPAN;
+  if (!SKIES.sunsets.includes(idea))
+    return idea.needsDaylight ? usableLight({ daylight }) : ANY_TIME;
+  return sunsetOf(daylight) === undefined
+    ? EMPTY_SPAN
+    : [sunset - SUNSET_MARGIN_MINUTES, sunset + SUNSET_MARGIN_MINUTES];
 }
 
 /** Index 0 is the orientation walk, which suits only the first day in a place with no guide. */

@@ -15,7 +15,12 @@ export function isFrameItem({ bookingId, servesId, role, origin }: PlanItem): bo
 /** It only joins other items up, so it is written afresh whenever they change. */
 export function isFiller(item: PlanItem): boolean {
   if (item.origin !== 'planner' || isFrameItem(item)) return false;
-  return item.role !== null || item.title === sequelTitle(item.placeName);
+  return item.role !== null || isSequel(item);
+}
+
+/** True for the part of an all-day visit that follows lunch. */
+export function isSequel({ title, placeName }: PlanItem): boolean {
+  return title === sequelTitle(placeName);
 }
 
 /** A sight, a meal, or anything of the traveller's own. */

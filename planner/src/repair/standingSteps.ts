@@ -1,17 +1,24 @@
-import { findConflicts } from '@daymark/core/plan/conflicts';
 import { durationOf, type Meal, type PlanItem, spanOf, startOf } from '@daymark/core/plan/item';
 import { venueOf } from '@daymark/core/plan/surroundings';
 import type { Span } from '@daymark/core/time/clock';
 
 import type { Candidate, Step, Window } from '../choosing/candidate';
+import { getIdeaHours } from '../choosing/ideas';
 import { mealStep } from '../choosing/meals';
 import { pickIdsOf } from '../choosing/picks';
-import { openStarts, plainActivity, visitWindows, within } from '../choosing/windows';
+import {
+  type Activity,
+  openStarts,
+  plainActivity,
+  visitWindows,
+  within,
+} from '../choosing/windows';
 import { worthOf } from '../choosing/worth';
 import { spotOf } from '../draft';
 import type { Stretch } from '../frames/frame';
 import { findSight, type Setting } from '../setting/setting';
 import { DAY, MEALS, REPAIR, WORTH } from '../tuning';
+import { findIdeaOfItem, isAvailableOn } from './availability';
 
 /** An item of the plan as a candidate that would rather stay where it is. */
 export function standingCandidate(
@@ -30,14 +37,13 @@ export function standingCandidate(
     (sight && ground ? worthOf(setting, ground, sight) : 0) +
     (item.notes ? REPAIR.withNotes : 0) +
     (keepsToDay || isTheirs ? REPAIR.held : 0);
-  const activity = sight ?? plainActivity(minutes, likelyHours(item));
 
   const windowsIn = (stretch: Stretch): Window[] => {
     const isOwnDay = stretch.day.id === item.dayId;
     if (!isOwnDay && (keepsToDay || isPinned || item.meal)) return [];
     const mayRunLate = isPicked || isTheirs || (isOwnDay && startOf(item) >= DAY.latestSightseeing);
     const wanted = {
-      activity,
+      activity: sight ?? inferActivity(item, stretch),
       spot,
       worth: worth + (isOwnDay ? REPAIR.sameDay : 0),
       isPicked: mayRunLate,
@@ -77,8 +83,19 @@ export function standingMeal(setting: Setting, stretch: Stretch, meal: Meal): St
 export function canKeepTime(setting: Setting, stretch: Stretch, item: PlanItem): boolean {
   return (
     canStayPut(setting, stretch, item) &&
-    (item.origin === 'traveller' || !isShutOut(setting, stretch, item))
+    (item.origin === 'traveller' || isAvailableOn(stretch.day, item, setting.surroundings))
   );
+}
+
+/** The constraints of an item that has no guide entry. */
+function inferActivity(item: PlanItem, stretch: Stretch): Activity {
+  const idea = findIdeaOfItem(item);
+  const { bestTime, needsDaylight = false } = idea ?? {};
+  const [from, to] = idea ? getIdeaHours(idea, stretch.day) : likelyHours(item);
+  // A sunset idea follows the sun to any part of the day.
+  const [earliest, latest] = bestTime ? [from, to] : likelyHours(item);
+  const hours: Span = [Math.max(from, earliest), Math.min(to, latest)];
+  return { ...plainActivity(durationOf(item), hours), bestTime, needsDaylight };
 }
 
 /** With its hours unknown, an item keeps to the part of the day that it had. */
@@ -110,9 +127,4 @@ function canStayPut({ travelMinutes }: Setting, stretch: Stretch, item: PlanItem
     start >= freeAt + travelMinutes(from, spot ?? from) &&
     end <= span[1] - travelMinutes(spot ?? to, to)
   );
-}
-
-/** Its day may have moved to a date with other hours, or less light. */
-function isShutOut({ surroundings }: Setting, { day }: Stretch, item: PlanItem): boolean {
-  return findConflicts({ ...day, items: [item] }, surroundings).length > 0;
 }

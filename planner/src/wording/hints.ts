@@ -7,7 +7,7 @@ import { joinDetails } from '@daymark/core/wording/grammar';
 import type { Stretch } from '../frames/frame';
 import { sunsetOf } from '../setting/sun';
 
-const HOLIDAY_HINT = 'Holiday: check the hours';
+export const HOLIDAY_HINT = 'Holiday: check the hours';
 
 export function hasDoor({ hours }: Venue): boolean {
   return !hours.every(({ spans }) => spans.some(isAllDay));

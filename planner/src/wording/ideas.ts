@@ -110,8 +110,8 @@ export function formatIdeaTitle({ title }: Idea, townName: string): string {
   return title.replace('{town}', townName);
 }
 
-/** The theme of the idea that an item's title came from, if it came from one. */
-export function themeOf(title: string, town: string): string | undefined {
+/** The idea that an item's title came from, if it came from one. */
+export function findIdea(title: string, town: string): Idea | undefined {
   return [
     MORNINGS,
     AFTERNOONS,
@@ -122,5 +122,5 @@ export function themeOf(title: string, town: string): string | undefined {
     ...Object.values(SKIES),
   ]
     .flat()
-    .find((each) => formatIdeaTitle(each, town) === title)?.theme;
+    .find((each) => formatIdeaTitle(each, town) === title);
 }

@@ -1,6 +1,7 @@
 import type { Dish } from '@daymark/atlas/guides/guide';
 import type { Spot } from '@daymark/core/geo/point';
 import type { Eatery } from '@daymark/core/places/venue';
+import type { Day } from '@daymark/core/plan/day';
 import { joinDetails, joinWithAnd } from '@daymark/core/wording/grammar';
 
 import { type Entry, positionOf } from '../draft';
@@ -9,6 +10,9 @@ import { areaNameAt } from '../setting/locale';
 import type { Setting } from '../setting/setting';
 import { venueHint } from './hints';
 import { capitalise, inArea } from './phrases';
+
+const HOLIDAY_TABLE_HINT = 'Holiday: book a table';
+const HOLIDAY_TABLE_PATTERN = new RegExp(`^${HOLIDAY_TABLE_HINT}( · )?`);
 
 export function eateryEntry(
   { brief, party }: Setting,
@@ -44,7 +48,12 @@ export function openMealEntry(
   return {
     title: `${capitalise(meal ?? 'a meal')} ${inArea(area)}`,
     placeName: area,
-    hint: joinDetails(day.holiday && 'Holiday: book a table', dish ? `Try ${dish.name}` : advice),
+    hint: updateOpenMealHint(dish ? `Try ${dish.name}` : advice, day),
     eateryId: null,
   };
+}
+
+/** Returns `hint` with the holiday warning if `day` is a holiday, and otherwise without it. */
+export function updateOpenMealHint(hint: string, day: Day): string {
+  return joinDetails(day.holiday && HOLIDAY_TABLE_HINT, hint.replace(HOLIDAY_TABLE_PATTERN, ''));
 }

@@ -11,6 +11,7 @@ import { DAY, HEAT, PAUSES } from '../tuning';
 import { inArea, midSentence } from './phrases';
 
 const REST_AT = 'Rest at ';
+const BEACH_TITLE = 'Time on the beach';
 
 const FREE_HALF_DAYS = [
   'Go back to a favourite place',
@@ -94,11 +95,15 @@ export function beachEntry(beach: Sight): Entry {
   return {
     kind: 'rest',
     role: 'free',
-    title: 'Time on the beach',
+    title: BEACH_TITLE,
     placeName: beach.name,
     hint: `Nearest is ${midSentence(beach.name)}`,
     ...positionOf(beach),
   };
+}
+
+export function isBeachTime({ role, title }: Entry): boolean {
+  return role === 'free' && title === BEACH_TITLE;
 }
 
 export function isInHeat(

@@ -7,7 +7,7 @@ import { foldText } from '@daymark/core/text';
 import { isHighlight, renownOf } from '../choosing/worth';
 import { bestOf, sumOf } from '../collections';
 import { findSight, type Setting } from '../setting/setting';
-import { themeOf } from './ideas';
+import { findIdea } from './ideas';
 import { capitalise, formatAreaName, isGenericAreaName, midSentence } from './phrases';
 
 const LONGEST_TITLE = 48;
@@ -74,7 +74,7 @@ function subjectsOf(setting: Setting, { items, placeName }: Day): string[] {
       .slice(0, 2);
     return visits
       .filter((item) => longest.includes(item))
-      .map(({ title }) => themeOf(title, placeName) ?? title);
+      .map(({ title }) => findIdea(title, placeName)?.theme ?? title);
   }
   const others = sights.filter(
     (sight) => sight !== lead && (daytime.includes(sight) || isHighlight(sight)),

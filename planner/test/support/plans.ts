@@ -4,10 +4,12 @@ import { findConflicts } from '@daymark/core/plan/conflicts';
 import { type Day, everyDay } from '@daymark/core/plan/day';
 import { applyEdits } from '@daymark/core/plan/edits';
 import { durationOf, type Meal } from '@daymark/core/plan/item';
+import { addDays } from '@daymark/core/time/dates';
 import type { TripDetail } from '@daymark/core/trips/trip';
 import { inject } from 'vitest';
 
 import type { PlanOptions } from '../../src/brief';
+import { changeTrip } from '../../src/changeTrip';
 import { sumOf } from '../../src/collections';
 import { fitTravel } from '../../src/fitTravel';
 import { tripFor, type Wish } from './trips';
@@ -53,4 +55,15 @@ export function refit(trip: TripDetail, change: Partial<Pick<TripDetail, 'bookin
   const changed = { ...trip, ...change };
   const replan = fitTravel(atlas, changed);
   return { ...replan, trip: applyEdits(changed, replan.edits).plan };
+}
+
+/** Moves the start date by `startOffset` days and the end date by `endOffset` days. */
+export function shiftDates(trip: TripDetail, startOffset: number, endOffset: number) {
+  const dates = {
+    startDate: addDays(trip.startDate, startOffset),
+    endDate: addDays(trip.endDate, endOffset),
+  };
+  const { bookings, stays } = trip;
+  const { carried, edits, leftOut } = changeTrip(atlas, trip, { bookings, stays, dates });
+  return { leftOut, after: applyEdits(carried, edits).plan };
 }
