@@ -23,6 +23,7 @@ export type Reframed = {
 /** Lays the days that stand over the frames that the bookings and stays now give. */
 export function reframe(setting: Setting, frames: Frame[]): Reframed[] {
   const drafted = frames.map((frame) => {
+    if (!hasFrameItems(frame)) return { frame, day: frame.day };
     const rest = frame.day.items.filter((item) => !isFrameItem(item));
     return {
       frame,
@@ -45,6 +46,11 @@ export function reframe(setting: Setting, frames: Frame[]): Reframed[] {
       old.items.some(({ role }) => role === 'outing');
     return { frame, day, hasNewTravel, fits: !losesOuting && fitsFrame(setting, frame, day) };
   });
+}
+
+/** True if the day has travel or errands, either as it stands or in its new frame. */
+function hasFrameItems({ day, fixed, opening, closing }: Frame): boolean {
+  return fixed.length + opening.length + closing.length > 0 || day.items.some(isFrameItem);
 }
 
 /** Gives each newly written item the id and notes of the one that it replaces. */

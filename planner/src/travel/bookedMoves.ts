@@ -9,7 +9,7 @@ import type { Setting } from '../setting/setting';
 import { TERMINALS } from '../tuning';
 import { bookingEntry, wayInEntry, wayOutEntry } from '../wording/travel';
 import { blocksOf, endsOf, repeatsTheDate } from './blocks';
-import { findGateway, type Gateway, transferMinutes } from './gateways';
+import { findGateway, type Gateway, getBookingEnds, transferMinutes } from './gateways';
 import type { Layover, Move } from './move';
 import { dated, type DatedDraft, dayIndexOf, midnightOf } from './tripClock';
 
@@ -23,12 +23,12 @@ export function bookedMoves(setting: Setting): Move[] {
   const legs = setting.brief.bookings
     .toSorted((one, other) => getMinutesBetween(other.departAt, one.departAt))
     .map((booking): Leg => {
-      const { type, fromName, fromCode, toName, toCode } = booking;
+      const [fromEnd, toEnd] = getBookingEnds(booking);
       return {
         booking,
         ends: endsOf(setting, booking),
-        from: findGateway(setting, { type, name: fromName, code: fromCode }),
-        to: findGateway(setting, { type, name: toName, code: toCode }),
+        from: findGateway(setting, fromEnd),
+        to: findGateway(setting, toEnd),
       };
     });
   return chainsOf(legs).map((chain) => toMove(setting, chain));

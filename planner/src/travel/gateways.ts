@@ -1,14 +1,16 @@
+import type { Atlas } from '@daymark/atlas/atlas';
 import type { Hub } from '@daymark/atlas/guides/guide';
 import { HUB_KIND_BY_TRANSPORT } from '@daymark/atlas/travel/hubKinds';
-import type { TransportType } from '@daymark/core/bookings/transport';
+import type { TransportBooking, TransportType } from '@daymark/core/bookings/transport';
 import { distanceKm, type Point, type Spot } from '@daymark/core/geo/point';
 import { estimateLeg, TAXI_TRANSPORT } from '@daymark/core/geo/travel';
+import type { Place } from '@daymark/core/places/place';
 import type { Terminal } from '@daymark/core/places/terminal';
 import { foldText } from '@daymark/core/text';
 import { roundUpToFive } from '@daymark/core/time/clock';
 
 import { bestOf } from '../collections';
-import type { Locale } from '../setting/locale';
+import type { Ground, Locale } from '../setting/locale';
 import type { Setting } from '../setting/setting';
 import { TERMINALS } from '../tuning';
 
@@ -33,6 +35,14 @@ export type Gateway = {
 
 export type BookingEnd = { type: TransportType; name: string; code: string };
 
+export function getBookingEnds(booking: TransportBooking): [from: BookingEnd, to: BookingEnd] {
+  const { type, fromName, fromCode, toName, toCode } = booking;
+  return [
+    { type, name: fromName, code: fromCode },
+    { type, name: toName, code: toCode },
+  ];
+}
+
 /** Undefined when that end of the booking is at none of the stops. */
 export function findGateway(setting: Setting, end: BookingEnd): Gateway | undefined {
   const locales = setting.stops.map(({ locale }) => locale);
@@ -44,6 +54,7 @@ export function findGateway(setting: Setting, end: BookingEnd): Gateway | undefi
     locales,
     ({ town }) => longestMention([town.name, ...town.aliases], end.name) || -Infinity,
   );
+  if (named && isTownName(named.town, end)) return gatewayOf(setting, named, end, undefined);
   const terminal = findTerminal(setting, end);
   const locale =
     named ??
@@ -51,6 +62,18 @@ export function findGateway(setting: Setting, end: BookingEnd): Gateway | undefi
       terminal && serves(terminal, place) ? -distanceKm(terminal, place) : -Infinity,
     );
   return locale && gatewayOf(setting, locale, end, terminal);
+}
+
+/** False if `findGateway` resolves `end` from a code, a hub or a stop's name, with no text search. */
+export function needsTerminalSearch(atlas: Atlas, places: Place[], end: BookingEnd): boolean {
+  const isResolvedAt = ({ id, name }: Place): boolean => {
+    const guide = atlas.findGuide(id);
+    return (
+      hubsOf({ guide }, end).some((hub) => isExactly(hub, end)) ||
+      isTownName({ name, aliases: guide?.aliases ?? [] }, end)
+    );
+  };
+  return !places.some(isResolvedAt) && !findAirportByCode(atlas, end);
 }
 
 /** The guide's time is from the centre, so a lodging that is further off or nearer changes it. */
@@ -71,9 +94,8 @@ function gatewayOf(
 ): Gateway {
   const { place, town } = locale;
   const hubs = hubsOf(locale, end);
-  const isTownOnly = [town.name, ...town.aliases].map(foldText).includes(foldText(end.name));
   const terminal =
-    found && found.kind !== 'town' && serves(found, place) && (end.code || !isTownOnly)
+    found && found.kind !== 'town' && serves(found, place) && !isTownName(town, end)
       ? found
       : undefined;
   const hub =
@@ -105,7 +127,7 @@ function throughHub(locale: Locale, hub: Hub): Gateway {
   return { locale, name: hub.name, point: hub, minutes: hub.journey.minutes, journey: hub.journey };
 }
 
-function hubsOf({ guide }: Locale, { type }: BookingEnd): Hub[] {
+function hubsOf({ guide }: Pick<Locale, 'guide'>, { type }: BookingEnd): Hub[] {
   return guide?.hubs.filter(({ kind }) => kind === HUB_KIND_BY_TRANSPORT[type]) ?? [];
 }
 
@@ -118,6 +140,11 @@ function isExactly(hub: Hub, { name, code }: Omit<BookingEnd, 'type'>): boolean 
   return namesOf(hub).some((each) => foldText(each) === foldText(name));
 }
 
+/** True if `end` names only the town, and none of its terminals. */
+function isTownName(town: Pick<Ground, 'name' | 'aliases'>, { name, code }: BookingEnd): boolean {
+  return !code && [town.name, ...town.aliases].map(foldText).includes(foldText(name));
+}
+
 /** The length of the longest name that the text holds as whole words, or 0. */
 export function longestMention(names: string[], text: string): number {
   const words = ` ${foldText(text)} `;
@@ -125,9 +152,12 @@ export function longestMention(names: string[], text: string): number {
   return Math.max(0, ...mentioned.map(({ length }) => length));
 }
 
-function findTerminal({ atlas }: Setting, { type, name, code }: BookingEnd): Terminal | undefined {
-  const airport = type === 'flight' ? atlas.findAirport((code || name).toUpperCase()) : undefined;
-  return airport ?? atlas.searchTerminals(name, type)[0];
+function findTerminal({ atlas }: Setting, end: BookingEnd): Terminal | undefined {
+  return findAirportByCode(atlas, end) ?? atlas.searchTerminals(end.name, end.type)[0];
+}
+
+function findAirportByCode(atlas: Atlas, { type, name, code }: BookingEnd): Terminal | undefined {
+  return type === 'flight' ? atlas.findAirport((code || name).toUpperCase()) : undefined;
 }
 
 function serves(terminal: Terminal, place: Point): boolean {

@@ -109,6 +109,6 @@ function toTask(atlas: Atlas, trip: TripDetail): PlanTask {
   return {
     brief,
     previous: days.length > 0 ? { days, departure } : undefined,
-    terminalSearches: searchBookedTerminals(atlas, trip.bookings),
+    terminalSearches: searchBookedTerminals(atlas, trip),
   };
 }

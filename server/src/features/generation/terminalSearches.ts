@@ -1,21 +1,20 @@
 import type { Atlas } from '@daymark/atlas/atlas';
-import type { TransportBooking, TransportType } from '@daymark/core/bookings/transport';
+import type { TransportType } from '@daymark/core/bookings/transport';
 import type { Terminal } from '@daymark/core/places/terminal';
+import type { TripDetail } from '@daymark/core/trips/trip';
+import { getBookingEnds, needsTerminalSearch } from '@daymark/planner/travel/gateways';
 
 export type TerminalSearch = { text: string; type: TransportType; terminals: Terminal[] };
 
 /** Runs on the main thread, so that no planner thread loads its own 40 MB of search index. */
 export function searchBookedTerminals(
   atlas: Atlas,
-  bookings: TransportBooking[],
+  { bookings, places }: Pick<TripDetail, 'bookings' | 'places'>,
 ): TerminalSearch[] {
-  return bookings.flatMap(({ type, fromName, toName }) =>
-    [fromName, toName].map((text) => ({
-      text,
-      type,
-      terminals: atlas.searchTerminals(text, type),
-    })),
-  );
+  return bookings
+    .flatMap(getBookingEnds)
+    .filter((end) => needsTerminalSearch(atlas, places, end))
+    .map(({ name, type }) => ({ text: name, type, terminals: atlas.searchTerminals(name, type) }));
 }
 
 /** An atlas that answers from `searches` where it can. */

@@ -41,8 +41,12 @@ export async function applyChange(
     await deleteBooking(tx, trip.id, change.removeId);
     await deleteStay(tx, trip.id, change.removeId);
   }
-  if (change.dates || change.relocation) await saveDatesAndStops(desk, carried);
   const plan = await editPlan(tx, carried, edits, stamp);
+  if (change.dates || change.relocation) {
+    await saveDatesAndStops(desk, carried);
+    // With no edit to apply, `editPlan` has not stored the days with their new dates.
+    if (plan === carried) await updatePlan(tx, trip.id, carried);
+  }
   if (!isDeepStrictEqual(unplaced, trip.unplaced)) await updateUnplacedPicks(tx, trip.id, unplaced);
   await refreshTripInfo(tx, atlas, withPlan(atlas, carried, plan));
   return leftOut;
@@ -51,7 +55,6 @@ export async function applyChange(
 async function saveDatesAndStops({ tx, trip }: Desk, carried: TripDetail): Promise<void> {
   const [first, ...later] = carried.stops.map(({ place, nights }) => ({ place, nights }));
   const isNamedByHand = trip.title !== titleOf(trip.places);
-  await updatePlan(tx, trip.id, carried);
   await reviseTrip(tx, trip.id, {
     startDate: carried.startDate,
     endDate: carried.endDate,

@@ -2,7 +2,6 @@ import type { Atlas } from '@daymark/atlas/atlas';
 import type { ChangePreview, LeftOutAnswer, TripChange } from '@daymark/core/bookings/tripChange';
 import { applyEdits } from '@daymark/core/plan/edits';
 import { proposeEdits } from '@daymark/core/plan/proposal';
-import type { TripDetail } from '@daymark/core/trips/trip';
 
 import type { Database } from '../../db/database';
 import { type Caller, requireAccess } from '../../http/access';
@@ -10,6 +9,7 @@ import { ApiError } from '../../http/apiError';
 import type { TripService } from '../trips/service';
 import { getPlanVenues } from '../trips/surroundings';
 import { applyChange, type Desk } from './applyChange';
+import { cacheTerminalSearches } from './terminalCache';
 import { workOutChange } from './workOut';
 
 export type TripChangeService = {
@@ -20,17 +20,23 @@ export type TripChangeService = {
     work: (desk: Desk) => Promise<Result>,
   ): Promise<Result>;
   preview(caller: Caller, tripId: string, change: TripChange): Promise<ChangePreview>;
+  /** Resolves to the changed trip's JSON. */
   confirm(
     caller: Caller,
     tripId: string,
     change: TripChange,
     answers: LeftOutAnswer[],
-  ): Promise<TripDetail>;
+  ): Promise<Buffer>;
 };
 
-type Tools = { db: Database; atlas: Atlas; trips: Pick<TripService, 'lock' | 'read'> };
+type Tools = { db: Database; atlas: Atlas; trips: Pick<TripService, 'lock' | 'read' | 'readJson'> };
 
-export function createTripChangeService({ db, atlas, trips }: Tools): TripChangeService {
+export function createTripChangeService({
+  db,
+  atlas: uncachedAtlas,
+  trips,
+}: Tools): TripChangeService {
+  const atlas = cacheTerminalSearches(uncachedAtlas);
   const atDesk: TripChangeService['atDesk'] = ({ user, sessionId }, tripId, work) =>
     db.transaction(async (tx) => {
       const trip = await trips.lock({ id: tripId, ownerId: user.id }, tx);
@@ -70,7 +76,7 @@ export function createTripChangeService({ db, atlas, trips }: Tools): TripChange
             'This would take things out of the plan. Review them first',
           );
         }
-        return trips.read(desk.trip, desk.tx);
+        return trips.readJson(desk.trip, desk.tx);
       });
     },
   };
