@@ -11,7 +11,7 @@ import type { Land } from './places/land';
 import type { PlaceTable } from './places/placeTable';
 import type { GuideIndex } from './search/guideIndex';
 import type { SearchIndex } from './search/searchIndex';
-import type { ListedTerminal } from './travel/terminals';
+import type { ListedTerminal } from './travel/terminalIndex';
 
 /** The files of a built atlas. They are in V8's own format, which loads typed arrays unparsed. */
 export type AtlasFiles = {

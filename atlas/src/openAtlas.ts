@@ -9,6 +9,7 @@ import { lazy } from './lazy';
 import { townsNear, withinDayTrip } from './places/nearby';
 import { findRow, placeAt } from './places/placeTable';
 import { listSearchResults, searchPlaces, searchTownOfStop } from './search/searchPlaces';
+import { indexTerminals } from './travel/terminalIndex';
 import { airportsNear, findAirport, searchTerminals } from './travel/terminals';
 
 const GUIDES_KEPT_IN_MEMORY = 128;
@@ -19,7 +20,7 @@ export function openAtlas(dir: string): Atlas {
     lazy(() => readAtlasFile(dir, name));
   const places = onFirstUse('places');
   const search = onFirstUse('search');
-  const terminals = onFirstUse('terminals');
+  const terminals = lazy(() => indexTerminals(readAtlasFile(dir, 'terminals')));
   const airlines = onFirstUse('airlines');
   const countries = onFirstUse('countries');
   const land = onFirstUse('land');

@@ -1,4 +1,5 @@
 import type { Atlas } from '@daymark/atlas/atlas';
+import { cacheTerminalSearches } from '@daymark/atlas/travel/terminalCache';
 import type { ParsedLeg } from '@daymark/core/bookings/parsedLeg';
 import { MAX_BOOKINGS_A_TRIP } from '@daymark/core/bookings/transport';
 import type { CalendarDate } from '@daymark/core/time/dates';
@@ -8,7 +9,6 @@ import { finishLeg } from './finishLeg';
 import { dropRepeats } from './legs/dropRepeats';
 import { readFieldList } from './legs/readFieldList';
 import { readLegs } from './legs/readLegs';
-import { memoiseSearches } from './places/memoiseSearches';
 import { type CalendarEvent, parseEvents } from './structured/parseEvents';
 import { readBoardingPass } from './structured/readBoardingPass';
 import { readEvent } from './structured/readEvent';
@@ -66,7 +66,7 @@ function readBestSource(atlas: Atlas, pasted: string, today: CalendarDate): Draf
 function readEvents(atlas: Atlas, events: CalendarEvent[], today: CalendarDate): Draft[] {
   assertLegCount(events.length);
   assertLegCount(estimateLegCount(events.map(({ description }) => description).join()));
-  const cachedAtlas = memoiseSearches(atlas);
+  const cachedAtlas = cacheTerminalSearches(atlas);
   const legs = events.flatMap((event) => readEvent(cachedAtlas, event, today));
   return dropTimedRepeats(legs);
 }
@@ -75,7 +75,7 @@ function readPlainText(atlas: Atlas, text: string, today: CalendarDate): Draft[]
   assertLegCount(estimateLegCount(text));
   const messages = splitFieldLists(text);
   assertLegCount(messages.length);
-  const cachedAtlas = memoiseSearches(atlas);
+  const cachedAtlas = cacheTerminalSearches(atlas);
   const legs = messages.flatMap((message) => readFieldList(cachedAtlas, message, today) ?? []);
   const isEveryMessageRead = legs.length > 0 && legs.length === messages.length;
   return isEveryMessageRead

@@ -4,7 +4,7 @@ import type { Place } from '@daymark/core/places/place';
 
 import type { Guide, Hub } from '../guides/guide';
 import { wordsOf } from '../search/nameKeys';
-import type { ListedTerminal } from '../travel/terminals';
+import type { ListedTerminal } from '../travel/terminalIndex';
 import type { Airport } from './readAirports';
 
 /** A guide lists its hubs with the most used first. */

@@ -7,6 +7,7 @@ import { wordsOf } from '../search/nameKeys';
 import { MOST_RESULTS, type TownsOfStop } from '../search/searchPlaces';
 import { STOP_WORDS } from '../search/vocabulary';
 import { HUB_KIND_BY_TRANSPORT } from './hubKinds';
+import type { ListedTerminal, TerminalIndex } from './terminalIndex';
 
 /** Each such distance counts against an airport as much as one point of importance. */
 const KM_A_POINT = 40;
@@ -19,38 +20,26 @@ const MOST_NAMED_TERMINALS = MOST_RESULTS - 2;
 const IATA_CODE_LENGTH = 3;
 const TERMINAL_NUMBER = /^t?\d/;
 
-/** An airport with scheduled flights, or a guide's hub. Lists have the best known first. */
-export type ListedTerminal = {
-  terminal: Terminal;
-  /** The folded words of its names and its town's, each after a space. */
-  words: string;
-  /** The middle of the place that it serves. */
-  serves: Point;
-  /** From 0 for an airstrip to about 9 for a great city's main airport. */
-  importance: number;
-};
-
-export function findAirport(listed: ListedTerminal[], typedCode: string): Terminal | undefined {
+export function findAirport(index: TerminalIndex, typedCode: string): Terminal | undefined {
   const code = typedCode.trim().toUpperCase();
-  if (code.length !== IATA_CODE_LENGTH) return undefined;
-  return listed.find(({ terminal }) => terminal.code === code && terminal.kind === 'airport')
-    ?.terminal;
+  return code.length === IATA_CODE_LENGTH ? index.findAirportByCode(code) : undefined;
 }
 
-export function airportsNear(listed: ListedTerminal[], point: Point, km: number): Terminal[] {
+export function airportsNear(index: TerminalIndex, point: Point, km: number): Terminal[] {
   const likelihood = (airport: ListedTerminal): number =>
     airport.importance -
     distanceKm(point, airport.terminal) / KM_A_POINT +
     (servesPoint(airport, point) ? OWN_AIRPORT_POINTS : 0);
-  return listed
-    .filter(({ terminal }) => terminal.kind === 'airport' && isWithinKm(point, terminal, km))
+  return index
+    .listAirportsNearLatitude(point, km)
+    .filter(({ terminal }) => isWithinKm(point, terminal, km))
     .sort((one, other) => likelihood(other) - likelihood(one))
     .map(({ terminal }) => terminal);
 }
 
 /** `towns` are the places that the same text may mean, the likeliest first. */
 export function searchTerminals(
-  listed: ListedTerminal[],
+  index: TerminalIndex,
   { towns, isNotable }: TownsOfStop,
   text: string,
   type: TransportType,
@@ -59,7 +48,7 @@ export function searchTerminals(
   const typed = wordsOf(text).filter(
     (word) => !STOP_WORDS.has(word) && !TERMINAL_NUMBER.test(word),
   );
-  const named = findNamed(listed, typed);
+  const named = index.listByWordPrefixes(typed);
   const suited = named.filter(({ terminal }) => terminal.kind === HUB_KIND_BY_TRANSPORT[type]);
   // "Lyon" is the town and not the Gare de Lyon, but "Gatwick" is that airport before any other.
   const namesTown = town !== undefined && wordsOf(town.name).join('').startsWith(typed.join(''));
@@ -68,9 +57,8 @@ export function searchTerminals(
   const likeliest = suited.filter(
     (each) => !namesTown || servesPoint(each, town) || outshinesTown(each),
   );
-  const airport = type === 'flight' ? findAirport(listed, codeIn(text, namesTown)) : undefined;
-  const townAirports =
-    town && type === 'flight' ? airportsNear(listed, town, TOWN_AIRPORTS_KM) : [];
+  const airport = type === 'flight' ? findAirport(index, codeIn(text, namesTown)) : undefined;
+  const townAirports = town && type === 'flight' ? airportsNear(index, town, TOWN_AIRPORTS_KM) : [];
 
   const terminals = new Set([
     ...(airport ? [airport] : []),
@@ -81,13 +69,6 @@ export function searchTerminals(
     ...towns.slice(1).map(toTerminal),
   ]);
   return [...terminals].slice(0, MOST_RESULTS);
-}
-
-/** The terminals in whose names every typed word begins a word. */
-function findNamed(listed: ListedTerminal[], typed: string[]): ListedTerminal[] {
-  const starts = [...new Set(typed)].map((word) => ` ${word}`);
-  if (starts.length === 0) return [];
-  return listed.filter(({ words }) => starts.every((start) => words.includes(start)));
 }
 
 /** "GOA" and "Genoa (GOA)" hold a code, but "Goa" is a place. */

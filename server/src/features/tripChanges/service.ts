@@ -1,4 +1,5 @@
 import type { Atlas } from '@daymark/atlas/atlas';
+import { cacheTerminalSearches } from '@daymark/atlas/travel/terminalCache';
 import type { ChangePreview, LeftOutAnswer, TripChange } from '@daymark/core/bookings/tripChange';
 import { applyEdits } from '@daymark/core/plan/edits';
 import { proposeEdits } from '@daymark/core/plan/proposal';
@@ -9,7 +10,6 @@ import { ApiError } from '../../http/apiError';
 import type { TripService } from '../trips/service';
 import { getPlanVenues } from '../trips/surroundings';
 import { applyChange, type Desk } from './applyChange';
-import { cacheTerminalSearches } from './terminalCache';
 import { workOutChange } from './workOut';
 
 export type TripChangeService = {
@@ -36,6 +36,7 @@ export function createTripChangeService({
   atlas: uncachedAtlas,
   trips,
 }: Tools): TripChangeService {
+  // Each stage of a refit resolves every booking again, for the preview and then for the save.
   const atlas = cacheTerminalSearches(uncachedAtlas);
   const atDesk: TripChangeService['atDesk'] = ({ user, sessionId }, tripId, work) =>
     db.transaction(async (tx) => {

@@ -1,10 +1,11 @@
-import type { Atlas } from '@daymark/atlas/atlas';
 import type { Terminal } from '@daymark/core/places/terminal';
 import { LRUCache } from 'lru-cache';
 
+import type { Atlas } from '../atlas';
+
 const MAX_CACHED_SEARCHES = 1000;
 
-/** Each stage of a refit resolves every booking of the trip again, for the preview and then for the save. */
+/** A copy of `atlas` that caches the results of `searchTerminals`. */
 export function cacheTerminalSearches(atlas: Atlas): Atlas {
   const cache = new LRUCache<string, Terminal[]>({ max: MAX_CACHED_SEARCHES });
   return {
