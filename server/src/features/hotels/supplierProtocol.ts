@@ -21,8 +21,8 @@ export type SupplierOperation = {
   reply?: z.ZodType;
 };
 
-/** Expedia Rapid's limit for one availability request. */
-export const MAX_HOTELS_PER_RATE_REQUEST = 250;
+/** Expedia Rapid allows 250. With smaller batches, less work remains after the last reply. */
+export const MAX_HOTELS_PER_RATE_REQUEST = 100;
 
 const customerSchema = z.object({
   rateTier: rateTierSchema,
