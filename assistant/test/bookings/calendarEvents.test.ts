@@ -82,6 +82,14 @@ describe('times', () => {
     expect(leg).not.toHaveProperty('departAt');
   });
 
+  it.each([
+    ['negative', '-PT5H'],
+    ['too large for a number', `P${'9'.repeat(400)}W`],
+  ])('omits the arrival when the duration is %s', (_, duration) => {
+    const legs = readEvent(SUMMARY, 'DTSTART:20270514T091000Z', `DURATION:${duration}`);
+    expect(legs.map(({ arriveAt }) => arriveAt)).toEqual([undefined]);
+  });
+
   it('gives only the date of an all-day event', () => {
     expect(readEvent(SUMMARY, 'DTSTART;VALUE=DATE:20270514')).toMatchObject([
       { departDate: '2027-05-14' },
@@ -111,6 +119,28 @@ describe('routes', () => {
       { number: 'ICE 103', departAt: '2027-05-21T08:55:00+02:00' },
       { number: 'ICE 275', arriveAt: '2027-05-21T12:47:00+02:00' },
     ]);
+  });
+
+  it('marks both ends of a connection as doubtful when they are in different cities', () => {
+    const legs = readEvent(
+      'SUMMARY:Köln Hbf -> Basel SBB',
+      'DTSTART:20270521T065500Z\nDTEND:20270521T104700Z',
+      'DESCRIPTION:ICE 103\\n08:55 Köln Hbf\\n10:23 Mannheim Hbf\\n',
+      ' ICE 275\\n11:36 Zürich HB\\n12:47 Basel',
+    );
+    expect(legs).toMatchObject([
+      { doubtful: ['toName', 'arriveTz'] },
+      { doubtful: ['fromName', 'departTz'] },
+    ]);
+  });
+
+  it("marks an origin as doubtful when it is the summary's destination", () => {
+    const legs = readEvent(
+      'SUMMARY:Qwyllan -> Köln Hbf',
+      'DTSTART:20270521T065500Z',
+      'DESCRIPTION:ICE 103\\n08:55 Köln Hbf\\n10:23 Mannheim Hbf',
+    );
+    expect(legs).toMatchObject([{ doubtful: ['fromName', 'departTz'] }]);
   });
 
   it('gives a leg for each event', () => {
@@ -154,6 +184,35 @@ describe('pasted text', () => {
 
   it('finds no booking in an event with a malformed time', () => {
     expect(readEvent(SUMMARY, 'DTSTART:tomorrow')).toEqual([]);
+  });
+
+  it('reads the text above a calendar that has no journey', () => {
+    const mail = 'Flight BA117, 14 May 2027\nLondon (LHR) 10:10\nNew York (JFK) 13:10';
+    const reminder = buildCalendar(buildEvent('SUMMARY:Online check-in opens', UTC_TIMES));
+    expect(readText(`${mail}\n${reminder}`)).toMatchObject([EXPECTED_FLIGHT]);
+  });
+
+  it('refuses events that need too many atlas searches', () => {
+    const toName = (index: number) =>
+      `Zx${index}`.replace(/\d/g, (digit) => 'abcdefghij'.charAt(Number(digit)));
+    const events = Array.from({ length: 100 }, (_, index) => toName(index)).map((name) =>
+      buildEvent(
+        `SUMMARY:Train ${name}k to ${name}l`,
+        `DESCRIPTION:${name}m\\n${name}n`,
+        UTC_TIMES,
+      ),
+    );
+    const emptyAtlas = { ...atlas, searchTerminals: () => [] };
+    expect(() => readConfirmation(emptyAtlas, buildCalendar(...events), '2027-03-01')).toThrow(
+      TooManyLegsError,
+    );
+  });
+
+  it('refuses events with too many times in any format', () => {
+    const event = buildEvent(SUMMARY, UTC_TIMES, `DESCRIPTION:${'London 5pm\\n'.repeat(50)}`);
+    expect(() => readText(buildCalendar(...Array<string>(10).fill(event)))).toThrow(
+      TooManyLegsError,
+    );
   });
 
   it('refuses more events than a trip holds', () => {

@@ -91,3 +91,15 @@ it.each([
 ])('finds no booking in %j', (text) => {
   expect(readText(text)).toEqual([]);
 });
+
+it('applies the day offset of an arrival time', () => {
+  const text =
+    'PNR: 4521873690, Train: 12626, From: New Delhi, To: Kochi, Date: 14 May 2027, Dep: 11:25, Arr: 14:10 +2';
+  expect(readText(text)).toMatchObject([{ arriveAt: '2027-05-16T14:10:00+05:30' }]);
+});
+
+it('marks the departure as doubtful when a later time has an unknown label', () => {
+  const text =
+    'PNR: W8KJ2P, Flight: 6E 2134, Date: 21 Apr 27, BLR-DEL, Dep: 06:15, Revised time: 08:40';
+  expect(readText(text)).toMatchObject([{ doubtful: ['departAt'] }]);
+});

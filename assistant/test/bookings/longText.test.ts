@@ -26,3 +26,11 @@ it('reads a leg that follows many copies of other legs', () => {
   const legs = readText(buildItinerary(2).repeat(500) + lastLeg);
   expect(legs.map(({ number }) => number)).toEqual(['TP1351', 'TP1351', 'TP1364']);
 });
+
+it('reads a group booking that repeats its legs for every passenger', () => {
+  const tickets = Array.from(
+    { length: 55 },
+    (_, index) => `Passenger ${index + 1}\n${buildItinerary(4)}`,
+  );
+  expect(readText(tickets.join(''))).toHaveLength(4);
+});

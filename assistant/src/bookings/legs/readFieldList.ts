@@ -1,5 +1,5 @@
 import type { Atlas } from '@daymark/atlas/atlas';
-import type { CalendarDate } from '@daymark/core/time/dates';
+import { addDays, type CalendarDate } from '@daymark/core/time/dates';
 
 import { createCalendar } from '../calendar';
 import type { Draft } from '../draft';
@@ -42,7 +42,21 @@ export function readFieldList(
     route,
     tokens.filter(({ text }) => text !== route.from.code && text !== route.to.code),
   );
-  return leg.reference ? { ...leg, ...schedule } : undefined;
+  if (!leg.reference) return undefined;
+  const draft = { ...leg, ...schedule };
+  return hasUnusedLaterTime(tokens, draft)
+    ? { ...draft, doubtful: [...draft.doubtful, 'departAt'] }
+    : draft;
+}
+
+/** A later time under an unknown label, such as "Revised time", may be the real departure. */
+function hasUnusedLaterTime(tokens: Token[], { depart, arrive }: Draft): boolean {
+  return tokens
+    .filter(isTime)
+    .filter(({ role, time }) => role !== 'aside' && time.style !== '.')
+    .some(
+      ({ time }) => time.minutes > (depart.minutes ?? Infinity) && time.minutes !== arrive.minutes,
+    );
 }
 
 /** The tokens of `field` before its colon. */
@@ -85,10 +99,12 @@ function readSchedule(
 
   const calendar = createCalendar(scanned, today, originCountry === 'United States');
   const { date, otherDate } = calendar(dates.depart) ?? {};
+  const daysLater = times.arrive?.time.daysLater;
+  const offsetDate = date && daysLater ? addDays(date, daysLater) : undefined;
   return {
     depart: { date, minutes: times.depart?.time.minutes },
     arrive: {
-      date: dates.arrive && calendar(dates.arrive)?.date,
+      date: dates.arrive ? calendar(dates.arrive)?.date : offsetDate,
       minutes: times.arrive?.time.minutes,
     },
     otherDate,

@@ -89,13 +89,14 @@ function toEvent(event: ICAL.Component, customZones: ICAL.Timezone[]): CalendarE
   const start = toEventTime(event.getFirstProperty('dtstart'), customZones);
   if (isCancelled || !start) return undefined;
   const duration = event.getFirstPropertyValue('duration');
+  const seconds = duration instanceof ICAL.Duration ? duration.toSeconds() : 0;
   return {
     summary: getText('summary'),
     location: getText('location'),
     description: getText('description'),
     start,
     end: toEventTime(event.getFirstProperty('dtend'), customZones),
-    durationSeconds: duration instanceof ICAL.Duration ? duration.toSeconds() : undefined,
+    durationSeconds: Number.isSafeInteger(seconds) && seconds > 0 ? seconds : undefined,
   };
 }
 

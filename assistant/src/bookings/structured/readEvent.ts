@@ -1,4 +1,5 @@
 import type { Atlas } from '@daymark/atlas/atlas';
+import { distanceKm } from '@daymark/core/geo/point';
 import { type CalendarDate, calendarDateSchema } from '@daymark/core/time/dates';
 import { DateTime } from 'luxon';
 
@@ -7,6 +8,7 @@ import { withSharedZone } from '../finishLeg';
 import { describeRoute, findRoute } from '../legs/findRoute';
 import { readLegs } from '../legs/readLegs';
 import { createTransportFinder } from '../legs/transportAt';
+import { SAME_CITY_KM } from '../places/stop';
 import { htmlToText, isHtml } from '../text/htmlToText';
 import { toPlainText } from '../text/plainText';
 import { type Scan, scan } from '../tokens/scan';
@@ -18,10 +20,8 @@ const REGIONAL_ZONE = /^(?!Etc\/)\w+\//;
 /** The summary of an event that only accompanies a journey. */
 const ANCILLARY_EVENT = /\b(?:check.?in|taxi|parking)\b/i;
 
-/** The legs of a calendar event: those that its text lists with times, or else one from DTSTART to DTEND. */
-export function readEvent(atlas: Atlas, event: CalendarEvent, today: CalendarDate): Draft[] {
+export function scanEvent(atlas: Atlas, event: CalendarEvent, today: CalendarDate): Scan {
   const { summary, location, description, start } = event;
-  if (ANCILLARY_EVENT.test(summary)) return [];
   const text = toPlainText(
     [
       location ? `${summary}\tfrom ${location}` : summary,
@@ -29,9 +29,20 @@ export function readEvent(atlas: Atlas, event: CalendarEvent, today: CalendarDat
       isHtml(description) ? htmlToText(description).text : description,
     ].join('\n'),
   );
-  const scanned = scan(atlas, text, today);
-  const listedLegs = scanned.tokens.some(isTime) ? readLegs(atlas, text, today) : [];
-  if (listedLegs.some((leg) => agreesWithEvent(leg, event))) return listedLegs;
+  return scan(atlas, text, today);
+}
+
+/** The legs of a calendar event: those that its text lists with times, or else one from DTSTART to DTEND. */
+export function readEvent(
+  atlas: Atlas,
+  event: CalendarEvent,
+  scanned: Scan,
+  today: CalendarDate,
+): Draft[] {
+  if (ANCILLARY_EVENT.test(event.summary)) return [];
+  const listedLegs = scanned.tokens.some(isTime) ? readLegs(atlas, scanned.text, today) : [];
+  if (listedLegs.some((leg) => agreesWithEvent(leg, event)))
+    return markDisconnectedEnds(listedLegs, event.summary);
 
   const leg = readUntimedLeg(atlas, scanned);
   return leg ? [applyEventTimes(leg, event)] : [];
@@ -62,6 +73,24 @@ function agreesWithEvent(leg: Draft, event: CalendarEvent): boolean {
     depart.date === leg.depart.date &&
     (depart.minutes === leg.depart.minutes || arrive.minutes === leg.arrive.minutes)
   );
+}
+
+/** One event is one journey, so an end that does not connect to the rest of it may be misread. */
+function markDisconnectedEnds(legs: Draft[], summary: string): Draft[] {
+  const destinationName = toPlainText(summary).split(' → ')[1];
+  return legs.map((leg, index) => {
+    const doubtful = [...leg.doubtful];
+    const startsAtDestination = index === 0 && leg.from.name === destinationName;
+    if (startsAtDestination || areInDifferentCities(legs[index - 1]?.to, leg.from))
+      doubtful.push('fromName', 'departTz');
+    if (areInDifferentCities(leg.to, legs[index + 1]?.from)) doubtful.push('toName', 'arriveTz');
+    return { ...leg, doubtful };
+  });
+}
+
+function areInDifferentCities(first?: End, second?: End): boolean {
+  if (!first?.point || !second?.point) return false;
+  return distanceKm(first.point, second.point) > SAME_CITY_KM;
 }
 
 /** Replaces the times of `leg` with the event's, converted to the zone of each end. */
