@@ -57,6 +57,10 @@ describe('times', () => {
     expect(readEvent(SUMMARY, times)).toMatchObject([{ ...EXPECTED_FLIGHT, doubtful: [] }]);
   });
 
+  it('gives no leg for a date that does not exist', () => {
+    expect(readEvent(SUMMARY, 'DTSTART:20270231T091000Z')).toEqual([]);
+  });
+
   it('converts a custom TZID with its VTIMEZONE', () => {
     const text = buildCalendar(buildOutlookZone('YEARLY'), buildEvent(SUMMARY, OUTLOOK_TIMES));
     expect(readText(text)).toMatchObject([EXPECTED_FLIGHT]);

@@ -103,3 +103,8 @@ it('marks the departure as doubtful when a later time has an unknown label', () 
     'PNR: W8KJ2P, Flight: 6E 2134, Date: 21 Apr 27, BLR-DEL, Dep: 06:15, Revised time: 08:40';
   expect(readText(text)).toMatchObject([{ doubtful: ['departAt'] }]);
 });
+
+it('marks both times as doubtful when each is labelled as a departure', () => {
+  const text = 'PNR: W8KJ2P, Flight: AI 504, Date: 21 Apr 27, BLR-DEL, STD: 06:15, ETD: 08:40';
+  expect(readText(text)).toMatchObject([{ doubtful: ['departAt', 'arriveAt'] }]);
+});

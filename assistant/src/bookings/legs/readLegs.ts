@@ -58,8 +58,13 @@ function toDraft({ group, dates, description }: Candidate, stops: Stop[]): Draft
     isAdrift || (zone && (!end.zone || end.isGuess))
       ? { ...end, zone, point: undefined, isGuess: true }
       : end;
+  // "STD: 06:15, ETD: 08:40" has two departure times and no arrival.
+  const hasTwoDepartures = arrive?.role === 'depart' && arrive.lead.includes(':');
   return {
     ...description,
+    doubtful: hasTwoDepartures
+      ? [...description.doubtful, 'departAt', 'arriveAt']
+      : description.doubtful,
     type,
     carrier: carrier?.name,
     from: zoned(nameEnd(type, from, route.from, stops)),

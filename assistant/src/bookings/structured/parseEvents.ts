@@ -106,7 +106,8 @@ function toEventTime(
 ): EventTime | undefined {
   const time = property?.getFirstValue();
   if (!(time instanceof ICAL.Time)) return undefined;
-  const wallClock = time.toString().replace('Z', '');
+  // The raw jCal value is validated, because `time` turns 31 February into 3 March.
+  const wallClock = String(property?.toJSON()[3]).replace('Z', '');
   if (!calendarDateSchema.safeParse(wallClock.slice(0, 10)).success) return undefined;
 
   const tzid =
