@@ -1,7 +1,9 @@
 import { getDisplayTime } from '@daymark/core/bookings/displayTime';
+import { findConflicts } from '@daymark/core/plan/conflicts';
 import { type Day, everyDay, findDay, type Plan } from '@daymark/core/plan/day';
 import { durationOf, type PlanItem, startOf } from '@daymark/core/plan/item';
 import type { PlanChange } from '@daymark/core/plan/proposal';
+import type { Surroundings } from '@daymark/core/plan/surroundings';
 import type { ClockTime } from '@daymark/core/time/clock';
 import { weekdayOf } from '@daymark/core/time/dates';
 import { joinDetails } from '@daymark/core/wording/grammar';
@@ -11,7 +13,7 @@ import { spoken } from '@/words/grammar';
 
 import { describeJourney, type LegTimes } from './bookingText';
 import { formatDuration, type Formatter, weekdayName } from './format';
-import { nameOfDay } from './planRows';
+import { describeConflict, nameOfDay } from './planRows';
 
 const MAX_EXPANDED_RETIMED_ROWS = 2;
 
@@ -71,6 +73,21 @@ export function collapseRetimedRows(days: ChangedDay[]): {
       .filter((day) => day.rows.length > 0),
     hiddenCount: retimedCount,
   };
+}
+
+/** Undefined unless `item` is closed or in the dark on the date that its day has in `plan`. */
+export function describeClosure(
+  plan: Plan,
+  item: PlanItem,
+  surroundings: Surroundings,
+  format: Formatter,
+): string | undefined {
+  const day = findDay(plan, item.dayId);
+  if (!day) return undefined;
+  const [conflict] = findConflicts({ ...day, items: [item] }, surroundings);
+  return (
+    conflict && joinDetails(format.dateWithWeekday(day.date), describeConflict(conflict, format))
+  );
 }
 
 function listChangeRows(

@@ -67,7 +67,7 @@ export function describeLeg({ minutes, mode }: Leg): string {
   return `${formatDuration(minutes)} ${planWords.modes[mode]}`;
 }
 
-function describeConflict(conflict: Conflict, format: Formatter): string {
+export function describeConflict(conflict: Conflict, format: Formatter): string {
   const words = planWords.conflicts;
   switch (conflict.kind) {
     case 'overlap':

@@ -176,8 +176,10 @@ export const tripChangeWords = {
   leftOut: 'No longer fits',
   moveTo: (date: string) => `Move to ${date}`,
   willBeRemoved: 'Will be removed',
-  noRoom: (count: number) =>
-    `No other day has room, so ${count === 1 ? 'this' : `these ${count}`} will be removed`,
+  noOtherDay: (count: number) =>
+    count === 1
+      ? "This can't move to another day, so it will be removed"
+      : `These ${count} can't move to another day, so they will be removed`,
   hasNote: (note: string) => `Your note: ${note}`,
   confirm: 'Update plan',
   confirmDelete: 'Delete booking',

@@ -1,4 +1,5 @@
-import type { LeftOut } from '@daymark/core/bookings/tripChange';
+import type { ChangePreview, LeftOut } from '@daymark/core/bookings/tripChange';
+import type { TripDetail } from '@daymark/core/trips/trip';
 import { joinDetails } from '@daymark/core/wording/grammar';
 import type { ReactNode } from 'react';
 
@@ -8,16 +9,20 @@ import { Text } from '@/components/text/Text';
 import { Row } from '@/components/views/Row';
 import { RowGroup } from '@/components/views/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
+import { describeClosure } from '@/lib/changeRows';
 import { tripChangeWords } from '@/words/bookings';
 
 type Props = {
-  leftOut: LeftOut[];
+  preview: ChangePreview;
+  /** The saved trip, whose venues give the opening hours. */
+  trip: TripDetail | undefined;
   /** The items whose offer of another day the user has switched off. */
   declinedIds: string[];
   onChange: (declinedIds: string[]) => void;
 };
 
-export function LeftOutItems({ leftOut, declinedIds, onChange }: Props): ReactNode {
+export function LeftOutItems({ preview, trip, declinedIds, onChange }: Props): ReactNode {
+  const { leftOut, plan } = preview;
   const format = useFormat();
   if (leftOut.length === 0) return null;
 
@@ -25,9 +30,13 @@ export function LeftOutItems({ leftOut, declinedIds, onChange }: Props): ReactNo
     onChange(isAccepted ? declinedIds.filter((id) => id !== itemId) : [...declinedIds, itemId]);
   }
 
-  function renderItem({ item: { id, title, notes }, offer }: LeftOut): ReactNode {
+  function renderItem({ item, offer }: LeftOut): ReactNode {
+    const { id, title, notes } = item;
     const note = notes && tripChangeWords.hasNote(notes);
-    if (!offer) return <Row key={id} label={title} detail={note} />;
+    if (!offer) {
+      const closure = trip && describeClosure(plan, item, trip, format);
+      return <Row key={id} label={title} detail={joinDetails(closure, note)} />;
+    }
 
     const isAccepted = !declinedIds.includes(id);
     const outcome = isAccepted
@@ -53,7 +62,7 @@ export function LeftOutItems({ leftOut, declinedIds, onChange }: Props): ReactNo
       {removedItems.length > 0 && (
         <RowGroup>
           <Text variant="subtitle" tone="danger" className="px-3.5 py-3">
-            {tripChangeWords.noRoom(removedItems.length)}
+            {tripChangeWords.noOtherDay(removedItems.length)}
           </Text>
           {removedItems.map(renderItem)}
         </RowGroup>

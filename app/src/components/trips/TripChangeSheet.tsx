@@ -51,7 +51,8 @@ export function TripChangeSheet({
   );
   const isOnline = useIsOnline();
   const [declinedIds, setDeclinedIds] = useState<string[]>([]);
-  const savedBookings = useAtomValue(tripLibraryAtom)?.readTrip(tripId)?.bookings ?? [];
+  const trip = useAtomValue(tripLibraryAtom)?.readTrip(tripId);
+  const savedBookings = trip?.bookings ?? [];
   // An edited booking is in both lists, and a lookup by id finds the first.
   const bookings = { before: savedBookings, after: [...(change.bookings ?? []), ...savedBookings] };
   const isDeletion = change.removeId !== undefined;
@@ -77,7 +78,8 @@ export function TripChangeSheet({
       {preview && (
         <>
           <LeftOutItems
-            leftOut={preview.leftOut}
+            preview={preview}
+            trip={trip}
             declinedIds={declinedIds}
             onChange={setDeclinedIds}
           />
