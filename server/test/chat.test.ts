@@ -245,6 +245,48 @@ describe('Add to trip', () => {
     await act('undo', message);
     expect([(await ana.read(trip)).bookings, await days()]).toEqual([[], everyDay(trip)]);
   });
+
+  it('lists an item that the booking removed, with its note', async () => {
+    const { trip, picnic, offerTrain, act, edit } = await openChat();
+    const dayId = trip.days[0]!.id;
+    await edit({
+      op: 'add',
+      item: { ...picnic, dayId, kind: 'meal', meal: 'lunch', notes: 'Cheese' },
+    });
+    const message = await offerTrain({
+      fromName: 'Porto',
+      toName: 'Lisbon',
+      departAt: `${trip.startDate}T18:00:00+01:00`,
+      arriveAt: `${trip.startDate}T21:00:00+01:00`,
+    });
+    const { text } = await act('apply', message);
+    expect(text).toContain('• Picnic (your note: Cheese)');
+  });
+});
+
+describe('Undo of a booking that extended the trip', () => {
+  async function openExtendedTrip() {
+    const chat = await openChat();
+    const message = await chat.offerTrain({
+      departAt: '2031-05-11T15:00:00+01:00',
+      arriveAt: '2031-05-11T18:00:00+01:00',
+    });
+    await chat.act('apply', message, { extendTrip: true });
+    return { ...chat, message };
+  }
+
+  it('restores the original dates', async () => {
+    const { ana, trip, message, act } = await openExtendedTrip();
+    await act('undo', message);
+    expect((await ana.read(trip)).endDate).toBe(trip.endDate);
+  });
+
+  it('is refused once the traveller has added an item to a new day', async () => {
+    const { picnic, message, act, edit, days } = await openExtendedTrip();
+    const dayId = (await days()).find(({ date }) => date === '2031-05-10')!.id;
+    await edit({ op: 'add', item: { ...picnic, dayId, origin: 'traveller' } });
+    await expect(act('undo', message)).rejects.toMatchObject({ code: 'plan_changed' });
+  });
 });
 
 describe('a typed answer', () => {

@@ -1,3 +1,4 @@
+import { lines } from '@daymark/assistant/wording/sentences';
 import type { ParsedRequestOf } from '@daymark/core/api/endpoint';
 import type { endpoints } from '@daymark/core/api/endpoints';
 import { bookingInputSchema } from '@daymark/core/bookings/transport';
@@ -12,6 +13,7 @@ import { editPlan } from '../plans/editPlan';
 import { updateUnplacedPicks } from '../plans/store';
 import { applyChange, type Desk } from '../tripChanges/applyChange';
 import { reviseTrip } from '../trips/store';
+import { describeLeftOut } from './leftOutText';
 import { canReverse, type PickState, reversalOf, reversingEdits } from './reversal';
 import { type MessageRow, updateMessage } from './store';
 
@@ -34,13 +36,20 @@ async function apply(desk: Desk, row: MessageRow, options: ApplyOptions = {}): P
   }
   if (trip.status === 'generating') throw planChanged();
 
-  await (proposal.kind === 'edit'
-    ? applyEdit(desk, proposal)
-    : addBooking(desk, proposal.booking, { source: 'assistant', extendTrip: options.extendTrip }));
+  let { text } = row.content;
+  if (proposal.kind === 'edit') {
+    await applyEdit(desk, proposal);
+  } else {
+    const { leftOut } = await addBooking(desk, proposal.booking, {
+      source: 'assistant',
+      extendTrip: options.extendTrip,
+    });
+    text = lines(text, describeLeftOut(leftOut));
+  }
   const changed = await trips.read(trip, tx);
   await refreshTripInfo(tx, atlas, changed);
   return updateMessage(tx, row.id, {
-    content: { ...row.content, proposal },
+    content: { ...row.content, text, proposal },
     proposalState: 'applied',
     activeSince: new Date(),
     reversal: reversalOf(trip, changed),
@@ -60,18 +69,20 @@ async function undo(desk: Desk, row: MessageRow): Promise<MessageRow> {
   const { reversal } = row;
   if (row.isUndone) return row;
   if (!reversal) throw new ApiError('conflict', "That wasn't applied, so there is nothing to undo");
-  if (trip.status === 'generating' || !canReverse(trip, reversal)) {
-    throw new ApiError(
-      'plan_changed',
-      "That can't be undone without spoiling a later change. Ask for what you want instead",
-    );
-  }
+  if (trip.status === 'generating' || !canReverse(trip, reversal)) throw createUndoError();
 
   await editPlan(tx, trip, reversingEdits(trip, reversal), stamp);
   if (reversal.picks) await savePicks(desk, reversal.picks.was);
   if (reversal.addedBooking) await deleteBooking(tx, trip.id, reversal.addedBooking.id);
-  if (reversal.dates)
-    await applyChange({ ...desk, trip: await trips.read(trip, tx) }, { dates: reversal.dates.was });
+  if (reversal.dates) {
+    const revertedTrip = await trips.read(trip, tx);
+    const leftOut = await applyChange(
+      { ...desk, trip: revertedTrip },
+      { dates: reversal.dates.was },
+    );
+    // Items added to the new days since the apply would be lost. Throwing rolls the undo back.
+    if (leftOut.length > 0) throw createUndoError();
+  }
   await refreshTripInfo(tx, atlas, await trips.read(trip, tx));
   return updateMessage(tx, row.id, {
     proposalState: 'discarded',
@@ -103,6 +114,13 @@ function corrected(proposal: Proposal, { arriveAt }: ApplyOptions): Proposal {
   const { data: booking, error } = bookingInputSchema.safeParse({ ...proposal.booking, arriveAt });
   if (error) throw fieldError('arriveAt', error.issues.map(({ message }) => message).join('. '));
   return { ...proposal, booking, isArrivalEstimated: false };
+}
+
+function createUndoError(): ApiError {
+  return new ApiError(
+    'plan_changed',
+    "That can't be undone without spoiling a later change. Ask for what you want instead",
+  );
 }
 
 function planChanged(): ApiError {
