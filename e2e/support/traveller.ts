@@ -1,6 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 
-const HOLD_TO_LIFT_MS = 600;
+const LIFT_TIMEOUT_MS = 3000;
 const DRAG_STEPS = 20;
 
 export const dateIn = (days: number) =>
@@ -51,16 +51,33 @@ export async function buildTrip(page: Page, trip?: Parameters<typeof fillBuilder
   await expect(planRows(page).first()).toBeVisible();
 }
 
-/** Holds a row with a finger until it lifts, and carries it to another row's place. */
+async function measureRow(row: Locator) {
+  const { x, y, width, height } = (await row.boundingBox())!;
+  return { centre: { x: x + width / 2, y: y + height / 2 }, width };
+}
+
+/** Long-presses `row` until it scales up. It retries, since the list ignores touches until it has measured its rows. */
+async function liftRow(screen: CDPSession, row: Locator) {
+  await expect(async () => {
+    const { centre, width } = await measureRow(row);
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [centre] });
+    try {
+      await expect
+        .poll(async () => (await measureRow(row)).width, { timeout: LIFT_TIMEOUT_MS })
+        .toBeGreaterThan(width + 1);
+    } catch (error) {
+      await screen.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+      throw error;
+    }
+  }).toPass();
+}
+
+/** Drags the row at `fromIndex` to `toIndex` with touch events. */
 export async function dragRow(page: Page, fromIndex: number, toIndex: number) {
-  const centreOf = async (index: number) => {
-    const { x, y, width, height } = (await planRows(page).nth(index).boundingBox())!;
-    return { x: x + width / 2, y: y + height / 2 };
-  };
-  const [from, to] = [await centreOf(fromIndex), await centreOf(toIndex)];
   const screen = await page.context().newCDPSession(page);
-  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
-  await page.waitForTimeout(HOLD_TO_LIFT_MS);
+  await liftRow(screen, planRows(page).nth(fromIndex));
+  const { centre: from } = await measureRow(planRows(page).nth(fromIndex));
+  const { centre: to } = await measureRow(planRows(page).nth(toIndex));
   for (let step = 1; step <= DRAG_STEPS; step += 1) {
     const y = from.y + ((to.y - from.y) * step) / DRAG_STEPS;
     await screen.send('Input.dispatchTouchEvent', {
