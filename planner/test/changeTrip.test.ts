@@ -122,6 +122,40 @@ describe('new days in a place with no guide', () => {
   });
 });
 
+describe('a late arrival on a short trip', () => {
+  const trip = plan('rome', 3, { dayTrips: false });
+  const flight = booking(
+    'flight',
+    ['London', `${trip.startDate}T17:00`, 'Europe/London'],
+    ['Rome', `${trip.startDate}T20:30`, 'Europe/Rome'],
+  );
+  const listLeftOutItems = (days: typeof trip.days) =>
+    changeTrip(atlas, { ...trip, days }, { bookings: [flight], stays: [] }).leftOut.map(
+      ({ item }) => item,
+    );
+
+  it("keeps the first day's most famous sights in preference to minor ones", () => {
+    const famousItems = visitsOn(trip.days[0]!).filter(
+      ({ sightId }) => trip.venues[sightId!]?.fame === 5,
+    );
+    expect(famousItems).not.toEqual([]);
+    expect(listLeftOutItems(trip.days).filter((item) => famousItems.includes(item))).toEqual([]);
+  });
+
+  it('keeps the sights with notes on other days', () => {
+    const [firstDay, ...laterDays] = trip.days;
+    const annotatedDays = laterDays.map((day) => ({
+      ...day,
+      items: day.items.map((item) =>
+        item.kind === 'sight' ? { ...item, notes: 'Tickets bought' } : item,
+      ),
+    }));
+    expect(listLeftOutItems([firstDay!, ...annotatedDays]).filter(({ notes }) => notes)).toEqual(
+      [],
+    );
+  });
+});
+
 describe('a late arrival on a long trip', () => {
   const trip = plan('rome', 21);
   const flight = booking(

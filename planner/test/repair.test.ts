@@ -76,10 +76,14 @@ describe('a booking added later', () => {
     expect(conflictsIn(after)).toEqual([]);
   });
 
-  it('takes nothing from the other days', () => {
-    const { trip: after } = refit(trip, { bookings: [landing] });
-    for (const { id, dayId } of trip.days.slice(1).flatMap(visitsOn))
-      expect(findItem(after, id)?.dayId).toBe(dayId);
+  it('keeps each sight of the other days on its day, or lists it', () => {
+    const { trip: after, dropped } = refit(trip, { bookings: [landing] });
+    const keptItems = trip.days
+      .slice(1)
+      .flatMap(visitsOn)
+      .filter((item) => !dropped.includes(item));
+    expect(keptItems).not.toEqual([]);
+    for (const { id, dayId } of keptItems) expect(findItem(after, id)?.dayId).toBe(dayId);
   });
 
   it('keeps what the traveller added, at its time if that is still free', () => {

@@ -47,7 +47,7 @@ export function repairSupply(
         .filter((item) => isSubstance(item) && !(item.meal && item.origin === 'planner'))
         .filter((item) => !leaveOut.includes(item.sightId ?? ''))
         .filter((item) => liesIn(setting, ground, item, open, outings))
-        .map((item) => standingCandidate(setting, item, stretches, open.keepsItsSights === true)),
+        .map((item) => standingCandidate(setting, item, stretches, open)),
     );
 
   return {

@@ -1,7 +1,7 @@
 /** How far one day may change. By default its sights may move or go, and it gains no others of its own accord. */
 export type DayRequest = {
   dayId: string;
-  /** Its sights stay on it, and give way only to picks. */
+  /** Its sights move to no other day. One is dropped only for a pick or a more valuable displaced sight. */
   keepsItsSights?: boolean;
   /** Its spare time is filled from the guide. */
   takesNewSights?: boolean;

@@ -54,7 +54,7 @@ function listDisplacedItems(setting: Setting, { fits, day, frame }: OpenDay): Pl
 
 /** The days on which `item` can be done, the most suitable first. */
 function rankTargetDays(setting: Setting, item: PlanItem, days: OpenDay[]): OpenDay[] {
-  const { windowsIn } = standingCandidate(setting, item, [], false);
+  const { windowsIn } = standingCandidate(setting, item, []);
   return days
     .flatMap((open) =>
       open.frame.stretches

@@ -19,28 +19,31 @@ import type { Stretch } from '../frames/frame';
 import { findSight, type Setting } from '../setting/setting';
 import { DAY, MEALS, REPAIR, WORTH } from '../tuning';
 import { findIdeaOfItem, isAvailableOn } from './availability';
+import type { DayRequest } from './request';
 
 /** An item of the plan as a candidate that would rather stay where it is. */
 export function standingCandidate(
   setting: Setting,
   item: PlanItem,
   stretches: Stretch[],
-  keepsToDay: boolean,
+  { keepsItsSights, takesNewSights }: Partial<DayRequest> = {},
 ): Candidate {
   const [sight, spot, minutes] = [findSight(setting, item.sightId), spotOf(item), durationOf(item)];
   const isTheirs = item.origin === 'traveller';
   const isPicked = pickIdsOf(setting.brief).includes(item.sightId ?? '');
   const ground = stretches[0]?.ground;
   const isPinned = isTheirs && stretches.some((stretch) => canStayPut(setting, stretch, item));
+  // Any other sight can be dropped for a more valuable one that has lost its own day.
+  const isProtected = isTheirs || (keepsItsSights && (takesNewSights || item.notes !== ''));
   const worth =
     REPAIR.inPlan +
     (sight && ground ? worthOf(setting, ground, sight) : 0) +
     (item.notes ? REPAIR.withNotes : 0) +
-    (keepsToDay || isTheirs ? REPAIR.held : 0);
+    (isProtected ? REPAIR.held : 0);
 
   const windowsIn = (stretch: Stretch): Window[] => {
     const isOwnDay = stretch.day.id === item.dayId;
-    if (!isOwnDay && (keepsToDay || isPinned || item.meal)) return [];
+    if (!isOwnDay && (keepsItsSights || isPinned || item.meal)) return [];
     const mayRunLate = isPicked || isTheirs || (isOwnDay && startOf(item) >= DAY.latestSightseeing);
     const wanted = {
       activity: sight ?? inferActivity(item, stretch),
