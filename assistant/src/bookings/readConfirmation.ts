@@ -19,6 +19,7 @@ import { dropRepeatedBlocks } from './text/dropRepeatedBlocks';
 import { htmlToText, isHtml } from './text/htmlToText';
 import { toPlainText } from './text/plainText';
 import { splitFieldLists } from './text/splitFieldLists';
+import { scan } from './tokens/scan';
 import { isTime } from './tokens/token';
 
 const CLOCK_TIME = /\d[:h][0-5]\d/g;
@@ -95,7 +96,7 @@ function readPlainText(atlas: Atlas, text: string, today: CalendarDate): Draft[]
   const isEveryMessageRead = legs.length > 0 && legs.length === messages.length;
   return isEveryMessageRead
     ? dropTimedRepeats(legs)
-    : readLegs(atlas, dropDistantLines(text), today);
+    : readLegs(atlas, scan(atlas, dropDistantLines(text), today), today);
 }
 
 /** A copy of `atlas` that throws `TooManyLegsError` after `MAX_TERMINAL_SEARCH_COUNT` searches. */

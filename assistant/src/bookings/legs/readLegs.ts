@@ -6,7 +6,7 @@ import type { Draft, End } from '../draft';
 import { around } from '../nearness';
 import { FIT } from '../places/locate';
 import { fitOf, type Stop } from '../places/stop';
-import { scan } from '../tokens/scan';
+import type { Scan } from '../tokens/scan';
 import { dateGroups } from './dateGroups';
 import { describeGroups } from './describeGroups';
 import { dropRepeats } from './dropRepeats';
@@ -19,9 +19,8 @@ import { createTransportFinder } from './transportAt';
 
 const TOWNS_EACH_SIDE = 3;
 
-/** The legs in a confirmation's plain text. */
-export function readLegs(atlas: Atlas, text: string, today: CalendarDate): Draft[] {
-  const scanned = scan(atlas, text, today);
+/** The legs in a confirmation's scanned text. */
+export function readLegs(atlas: Atlas, scanned: Scan, today: CalendarDate): Draft[] {
   const { tokens } = scanned;
   const transportAt = createTransportFinder(atlas, tokens);
   const { groups, stops } = findGroups(atlas, scanned, transportAt, today);

@@ -40,7 +40,7 @@ export function readEvent(
   today: CalendarDate,
 ): Draft[] {
   if (ANCILLARY_EVENT.test(event.summary)) return [];
-  const listedLegs = scanned.tokens.some(isTime) ? readLegs(atlas, scanned.text, today) : [];
+  const listedLegs = scanned.tokens.some(isTime) ? readLegs(atlas, scanned, today) : [];
   if (listedLegs.some((leg) => agreesWithEvent(leg, event)))
     return markDisconnectedEnds(listedLegs, event.summary);
 
