@@ -48,7 +48,7 @@ export function changeTrip(
   };
   const carried = dates ? carryDays(atlas, booked, dates, extendedStopIndex) : booked;
   const setting = createSetting(atlas, carried);
-  const fitted = applyEdits(carried, fitTravel(atlas, carried).edits).plan;
+  const fitted = applyEdits(carried, fitTravel(setting, carried).edits).plan;
   const settled = dates ? settleDates(setting, trip, fitted) : fitted;
 
   const leftOut = offerOtherDays(settled, findLost(trip, settled));

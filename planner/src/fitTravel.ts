@@ -1,4 +1,3 @@
-import type { Atlas } from '@daymark/atlas/atlas';
 import { everyDay } from '@daymark/core/plan/day';
 import { durationOf } from '@daymark/core/plan/item';
 import type { TripDetail } from '@daymark/core/trips/trip';
@@ -10,12 +9,11 @@ import { frameDays } from './frames/frameDays';
 import { reframe } from './repair/reframe';
 import type { DayRequest } from './repair/request';
 import { replanReframedDays } from './replanDays';
-import { createSetting, findSight, type Setting } from './setting/setting';
+import { findSight, type Setting } from './setting/setting';
 import { REPAIR } from './tuning';
 
 /** Brings the plan into line with the trip's bookings and stays, after any of them has changed. */
-export function fitTravel(atlas: Atlas, trip: TripDetail): Replan {
-  const setting = createSetting(atlas, trip);
+export function fitTravel(setting: Setting, trip: TripDetail): Replan {
   const reframedDays = reframe(setting, frameDays(setting, everyDay(trip)));
   const days = reframedDays.map(({ frame, fits, hasNewTravel }): DayRequest => ({
     dayId: frame.day.id,

@@ -12,6 +12,7 @@ import type { PlanOptions } from '../../src/brief';
 import { changeTrip } from '../../src/changeTrip';
 import { sumOf } from '../../src/collections';
 import { fitTravel } from '../../src/fitTravel';
+import { createSetting } from '../../src/setting/setting';
 import { tripFor, type Wish } from './trips';
 
 export const atlas = openAtlas(inject('atlasDir'));
@@ -53,7 +54,7 @@ export const conflictsIn = (trip: TripDetail) =>
 /** The trip after its bookings or stays have changed and the plan has followed. */
 export function refit(trip: TripDetail, change: Partial<Pick<TripDetail, 'bookings' | 'stays'>>) {
   const changed = { ...trip, ...change };
-  const replan = fitTravel(atlas, changed);
+  const replan = fitTravel(createSetting(atlas, changed), changed);
   return { ...replan, trip: applyEdits(changed, replan.edits).plan };
 }
 
